@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { timeZoneSchema } from './ai';
+
+export const planSchema = z.enum(['free', 'monthly', 'yearly', 'lifetime']);
+export type Plan = z.infer<typeof planSchema>;
+
+export const accountQuerySchema = z.object({ timeZone: timeZoneSchema.optional() });
+
+/** Timestamps are epoch milliseconds. */
+export const accountSchema = z.object({
+  userId: z.string(),
+  /** `null` for an anonymous device account. */
+  email: z.string().nullable(),
+  plan: planSchema,
+  planExpiresAt: z.number().nullable(),
+  lastBackupAt: z.number().nullable(),
+  /** `null` for a premium account. */
+  remainingTurnCount: z.int().nonnegative().nullable(),
+});
+export type Account = z.infer<typeof accountSchema>;
