@@ -1,0 +1,163 @@
+import { distance } from 'fastest-levenshtein';
+import { isNumeric } from './nameWords';
+import { getPhoneticKeys } from './phoneticKeys';
+
+/** A distinct word of the indexed names. */
+export interface Term {
+  text: string;
+  letterMask: number;
+  /** Flat pairs of an entry id and the mask of the words that the term covers in that entry's name. */
+  postings: number[];
+}
+
+const INFLECTION_SIMILARITY = 0.94;
+const PHONETIC_SIMILARITY = 0.9;
+const ABBREVIATION_SIMILARITY = 0.72;
+const INFIX_SIMILARITY = 0.7;
+const MIN_PHONETIC_LENGTH = 3;
+const MIN_INFIX_LENGTH = 3;
+const MIN_FUZZY_LENGTH = 4;
+const MIN_TWO_EDIT_LENGTH = 7;
+const MAX_FUZZY_LENGTH = 40;
+
+function getLetterMask(text: string): number {
+  let mask = 0;
+  for (let index = 0; index < text.length; index++) mask |= 1 << (text.charCodeAt(index) % 30);
+  return mask;
+}
+
+function appendTerm<Key>(termsByKey: Map<Key, Term[]>, key: Key, term: Term): void {
+  const terms = termsByKey.get(key);
+  if (terms) terms.push(term);
+  else termsByKey.set(key, [term]);
+}
+
+/** Returns the possible English and Spanish singular and plural forms of `word`. */
+function listInflections(word: string): string[] {
+  const forms = [`${word}s`, word.replace(/s$/, ''), word.replace(/y$/, 'ies'), word.replace(/ies$/, 'y')];
+  forms.push(word.replace(/([dhlnrsxz])$/, '$1es'), word.replace(/([dhlnrsxz])es$/, '$1'));
+  return forms.filter(form => Math.min(form.length, word.length) >= 3);
+}
+
+/** Returns the Levenshtein distance, except that one transposition counts as one edit. */
+function countEdits(first: string, second: string): number {
+  const editCount = distance(first, second);
+  if (editCount !== 2 || first.length !== second.length) return editCount;
+  let index = 0;
+  while (first[index] === second[index]) index++;
+  const transposed = first.slice(0, index) + first.charAt(index + 1) + first.charAt(index) + first.slice(index + 2);
+  return transposed === second ? 1 : 2;
+}
+
+/** The distinct words of an index. Approximate matching runs once per term, not once per name. */
+export class Vocabulary {
+  private readonly termsByText = new Map<string, Term>();
+  private readonly termsByPhoneticKey = new Map<string, Term[]>();
+  private readonly termsByLength = new Map<number, Term[]>();
+
+  getTerm(text: string): Term | undefined {
+    return this.termsByText.get(text);
+  }
+
+  addPosting(text: string, entryId: number, wordMask: number): Term {
+    const existingTerm = this.termsByText.get(text);
+    if (existingTerm) {
+      existingTerm.postings.push(entryId, wordMask);
+      return existingTerm;
+    }
+    const term: Term = { text, letterMask: 0, postings: [entryId, wordMask] };
+    this.termsByText.set(text, term);
+    if (isNumeric(text)) return term;
+    term.letterMask = getLetterMask(text);
+    appendTerm(this.termsByLength, text.length, term);
+    if (text.length >= MIN_PHONETIC_LENGTH) {
+      for (const key of getPhoneticKeys(text)) appendTerm(this.termsByPhoneticKey, key, term);
+    }
+    return term;
+  }
+
+  /** Returns the terms other than `text` that resemble it, with similarities below 1. Numbers resemble nothing. */
+  findSimilarTerms(text: string, isPrefixSearch: boolean): Map<Term, number> {
+    const similarities = new Map<Term, number>();
+    const addTerm = (term: Term | undefined, similarity: number): void => {
+      if (term && term.text !== text && similarity > (similarities.get(term) ?? 0)) similarities.set(term, similarity);
+    };
+    const addCompletion = (term: Term): void => {
+      const typedRatio = text.length / term.text.length;
+      addTerm(term, isPrefixSearch ? 0.91 + 0.08 * typedRatio : 0.72 + 0.18 * typedRatio);
+    };
+    if (text.length > MAX_FUZZY_LENGTH) return similarities;
+    if (isNumeric(text)) {
+      if (isPrefixSearch) this.termsByText.forEach(term => term.text.startsWith(text) && addCompletion(term));
+      return similarities;
+    }
+
+    for (const form of listInflections(text)) addTerm(this.getTerm(form), INFLECTION_SIMILARITY);
+    if (text.length >= MIN_PHONETIC_LENGTH) {
+      for (const key of getPhoneticKeys(text)) {
+        this.termsByPhoneticKey.get(key)?.forEach(term => addTerm(term, PHONETIC_SIMILARITY));
+      }
+    }
+    if (isPrefixSearch || text.length >= MIN_FUZZY_LENGTH) {
+      for (const term of this.findContainingTerms(text)) {
+        if (term.text.startsWith(text)) addCompletion(term);
+        else if (isPrefixSearch && text.length >= MIN_INFIX_LENGTH) addTerm(term, INFIX_SIMILARITY);
+      }
+    }
+    for (let length = MIN_FUZZY_LENGTH; length < text.length; length++) {
+      addTerm(this.getTerm(text.slice(0, length)), ABBREVIATION_SIMILARITY);
+    }
+    if (text.length >= MIN_FUZZY_LENGTH) this.visitMisspellings(text, addTerm);
+    return similarities;
+  }
+
+  /** Returns the sequences of 2 to `maxTermCount` terms that spell `text`. */
+  findSegmentations(text: string, maxTermCount = 4): Term[][] {
+    const segmentations: Term[][] = [];
+    if (maxTermCount < 2 || text.length > MAX_FUZZY_LENGTH || isNumeric(text)) return segmentations;
+    for (let length = 1; length < text.length; length++) {
+      const head = this.getTerm(text.slice(0, length));
+      if (!head) continue;
+      const tail = this.getTerm(text.slice(length));
+      if (tail) segmentations.push([head, tail]);
+      for (const terms of this.findSegmentations(text.slice(length), maxTermCount - 1)) {
+        segmentations.push([head, ...terms]);
+      }
+    }
+    return segmentations;
+  }
+
+  private findContainingTerms(text: string): Term[] {
+    const letterMask = getLetterMask(text);
+    const containingTerms: Term[] = [];
+    this.termsByLength.forEach((terms, length) => {
+      if (length <= text.length) return;
+      for (let index = 0; index < terms.length; index++) {
+        const term = terms[index]!;
+        if ((term.letterMask & letterMask) === letterMask && term.text.includes(text)) containingTerms.push(term);
+      }
+    });
+    return containingTerms;
+  }
+
+  private visitMisspellings(text: string, visitTerm: (term: Term, similarity: number) => void): void {
+    const maxEditCount = text.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
+    const letterMask = getLetterMask(text);
+    for (let length = text.length - maxEditCount; length <= text.length + maxEditCount; length++) {
+      const terms = this.termsByLength.get(length) ?? [];
+      for (let index = 0; index < terms.length; index++) {
+        const term = terms[index]!;
+        // An edit changes at most two bits of the letter mask, so more than four differing bits exclude the term.
+        let difference = term.letterMask ^ letterMask;
+        difference &= difference - 1;
+        difference &= difference - 1;
+        difference &= difference - 1;
+        if ((difference & (difference - 1)) !== 0 || (maxEditCount === 1 && difference !== 0)) continue;
+        const editCount = countEdits(text, term.text);
+        if (editCount <= maxEditCount) {
+          visitTerm(term, Math.min(PHONETIC_SIMILARITY, 1 - editCount / Math.max(length, text.length)));
+        }
+      }
+    }
+  }
+}
