@@ -1,0 +1,72 @@
+import { TZDateMini } from '@date-fns/tz/date/mini';
+import { startOfDay } from 'date-fns/startOfDay';
+import { listRecurringDays } from './recurrence';
+import { addTimeSpan, listCandidateDays } from './resolveDay';
+import { listCandidateHours, PERIOD_HOURS, setTimeOfDay } from './timeOfDay';
+import type { DateTimeParts, TimeOfDay } from './types';
+
+export interface DueAtOptions {
+  /** Reads an ambiguous hour as morning on any day, as "wake me" does. */
+  prefersMorning?: boolean;
+  /** Reads an ambiguous hour as morning only on a later or recurring day, as an alarm does. */
+  prefersMorningOnLaterDay?: boolean;
+}
+
+const FIRST_MORNING_HOUR = 7;
+
+function listDueDays({ day, offset, recurrence }: DateTimeParts, now: number): Date[] {
+  const namedDays = day ? listCandidateDays(day, now) : [startOfDay(now)];
+  const dates = offset ? namedDays.map(date => new Date(addTimeSpan(date, { ...offset, seconds: 0 }))) : namedDays;
+  const [firstDate] = dates;
+  if (!firstDate) return [];
+  if (recurrence?.kind === 'weekly') return listRecurringDays(recurrence.weekdays, firstDate);
+  return day || offset?.days || offset?.months ? dates : listRecurringDays([], firstDate);
+}
+
+function listDueHours(parts: DateTimeParts, time: TimeOfDay, isToday: boolean, options: DueAtOptions): number[] {
+  const hasDay = Boolean(parts.day ?? (parts.offset?.days || parts.offset?.months));
+  const hours = listCandidateHours(time, parts.period);
+  const [amHour, pmHour] = hours;
+  if (amHour === undefined || pmHour === undefined) return hasDay ? hours : hours.map(hour => hour % 24);
+
+  // "Friday at 9", said on a Friday afternoon, is next week's morning; "today at 9" is this evening.
+  const isLaterDay = hasDay && (!isToday || (parts.day?.weekday !== undefined && parts.day.dayOffset === undefined));
+  if (isLaterDay || parts.recurrence) {
+    const prefersMorning = options.prefersMorning || options.prefersMorningOnLaterDay;
+    return [amHour >= (prefersMorning ? 1 : FIRST_MORNING_HOUR) ? amHour : pmHour];
+  }
+  return options.prefersMorning && !hasDay && amHour > 0 ? [amHour] : hours;
+}
+
+function listWallClockFields(date: Date): [number, number, number, number, number, number] {
+  return [date.getFullYear(), date.getMonth(), date.getDate(), date.getHours(), date.getMinutes(), date.getSeconds()];
+}
+
+function createDueAt(date: Date, time: TimeOfDay, timeZone?: string): number {
+  if (!timeZone) return setTimeOfDay(date, time);
+  const [year, monthIndex, dayOfMonth] = listWallClockFields(date);
+  return new TZDateMini(year, monthIndex, dayOfMonth, time.hour, time.minute, time.second ?? 0, timeZone).getTime();
+}
+
+/**
+ * Returns the moment that `parts` names, in epoch milliseconds. It lies in the past only if the phrase does, as
+ * "yesterday at 5". Returns `null` if the day or the time of day is missing, or if the date is impossible.
+ */
+export function resolveDueAt(parts: DateTimeParts, now: number, options: DueAtOptions = {}): number | null {
+  const { day, period, offset, timeZone } = parts;
+  if (offset && !parts.time && (offset.seconds !== 0 || (!day && !period))) {
+    return !day || day.dayOffset === 0 ? addTimeSpan(now, offset) : null;
+  }
+  const time = parts.time ?? (period && { hour: PERIOD_HOURS[period].defaultHour, minute: 0, is24Hour: true });
+  if (!time) return null;
+
+  const wallClockNow = timeZone ? new Date(...listWallClockFields(new TZDateMini(now, timeZone))).getTime() : now;
+  const todayStart = startOfDay(wallClockNow).getTime();
+  const candidatesByDay = listDueDays(parts, wallClockNow).map(date =>
+    listDueHours(parts, time, date.getTime() === todayStart, options).map(
+      hour => createDueAt(date, { ...time, hour }, timeZone) + (offset?.seconds ?? 0) * 1000,
+    ),
+  );
+  const dueAt = candidatesByDay.flat().find(candidate => candidate > now);
+  return dueAt ?? (parts.time ? (candidatesByDay[0]?.at(-1) ?? null) : null);
+}
