@@ -1,0 +1,5 @@
+import type { AppService } from './apps';
+
+export interface AppServices {
+  apps: AppService;
+}
