@@ -7,6 +7,8 @@ export interface Token {
   /** Offsets in the source text, so that a free-text slot keeps the user's spelling. */
   startOffset: number;
   endOffset: number;
+  /** Whether the token is one capital letter, which distinguishes "5M" (million) from "5m" (meters). */
+  isCapitalLetter?: boolean;
 }
 
 export interface ParseContext {

@@ -1,0 +1,13 @@
+import BaseDecimal from 'decimal.js';
+
+export const WORKING_PRECISION = 128;
+
+export const Decimal = BaseDecimal.clone({ precision: WORKING_PRECISION, rounding: BaseDecimal.ROUND_HALF_UP });
+export type Decimal = BaseDecimal;
+
+const RESULT_PRECISION = 34;
+
+/** Returns `value` without an exponent. A non-integer loses its guard digits, so that 1/3 × 3 is 1. */
+export function toDecimalString(value: Decimal): string {
+  return value.toSignificantDigits(RESULT_PRECISION + Math.max(0, value.e)).toFixed();
+}
