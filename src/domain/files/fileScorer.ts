@@ -1,0 +1,140 @@
+import type { IndexedFile } from '../../services/files/fileIndex';
+import type { NameAlignment } from '../names/nameIndex';
+import { countBits, createWordMask } from '../names/nameWords';
+import type { DateKey } from './dateKeys';
+import { combineWordMasks, type DateFilter, type FileQuery } from './fileQuery';
+
+/** The files of one directory that have one extension. */
+export interface FileGroup {
+  directoryPath: string;
+  extension: string;
+  records: Set<FileRecord>;
+}
+
+export interface FileRecord {
+  file: IndexedFile;
+  group: FileGroup;
+  entryId: number;
+  nameDates: DateKey[] | undefined;
+  modifiedDate: DateKey;
+}
+
+export interface FileCandidate {
+  file: IndexedFile;
+  /** Words of the file's name that matched. */
+  nameMask: number;
+  /** Query words that matched the name. */
+  queryMask: number;
+  /** 0 when every word fits exactly. Each required word that fits nothing adds 1. */
+  cost: number;
+  /** Whether every required word fits well enough to open the file without asking. */
+  isConfident: boolean;
+  /** Whether the whole name was said. */
+  isWholeName: boolean;
+  isReordered: boolean;
+}
+
+/** Query words that the directory and extension of a group account for. */
+interface GroupMasks {
+  directoryMask: number;
+  typeMask: number;
+  secondaryTypeMask: number;
+}
+
+/** Cost of a word that fits only indirectly, such as through a parent directory or the modification time. */
+export const INDIRECT_COST = 0.1;
+const MAX_MEAN_NAME_COST = 0.21;
+
+function isDateInRange(date: DateKey, { minDate, maxDate }: DateFilter): boolean {
+  const comparedDate = maxDate < 10_000 ? date % 10_000 : date;
+  return comparedDate >= minDate && comparedDate <= maxDate;
+}
+
+/** Scores files for one query. Each word must fit the file's name, type, directory or date. */
+export class FileScorer {
+  readonly requiredMask: number;
+  /** Required words that are not a type, date or introduced directory. */
+  readonly contentMask: number;
+  private readonly typeWordMask: number;
+  private readonly dateWordMask: number;
+  private readonly masksByGroup = new Map<FileGroup, GroupMasks>();
+
+  constructor(
+    private readonly query: FileQuery,
+    private readonly masksByDirectory: ReadonlyMap<string, number>,
+  ) {
+    const { words, optionalMask, hintMask, directoryMask, types, dates, order } = query;
+    this.typeWordMask = combineWordMasks(types);
+    this.dateWordMask = combineWordMasks(dates);
+    this.requiredMask = createWordMask(0, words.length) & ~(optionalMask | hintMask | (order?.wordMask ?? 0));
+    this.contentMask = this.requiredMask & ~(this.typeWordMask | this.dateWordMask | directoryMask);
+  }
+
+  /** Returns whether a file of `group` can fit the query although its name does not. */
+  acceptsGroup(group: FileGroup): boolean {
+    const { directoryMask, typeMask, secondaryTypeMask } = this.getGroupMasks(group);
+    return (this.requiredMask & ~(directoryMask | typeMask | secondaryTypeMask | this.dateWordMask)) === 0;
+  }
+
+  /** Returns `null` for a file that is not worth suggesting. */
+  scoreFile(record: FileRecord, alignment?: NameAlignment<unknown>): FileCandidate | null {
+    const { query, requiredMask, contentMask, typeWordMask } = this;
+    const { directoryMask, typeMask, secondaryTypeMask } = this.getGroupMasks(record.group);
+    const queryMask = alignment ? alignment.queryMask : 0;
+    let directMask = queryMask | typeMask | (directoryMask & query.directoryMask);
+    let indirectMask = directoryMask | secondaryTypeMask;
+    for (let index = 0; index < query.dates.length; index++) {
+      const filter = query.dates[index]!;
+      const { nameDates } = record;
+      if (nameDates && (isDateInRange(nameDates[0]!, filter) || isDateInRange(nameDates[1] ?? 0, filter))) {
+        directMask |= filter.wordMask;
+      } else if (filter.isRelative || (!nameDates && (queryMask & contentMask) === 0)) {
+        if (isDateInRange(record.modifiedDate, filter)) indirectMask |= filter.wordMask;
+      }
+    }
+
+    const missingMask = requiredMask & ~(directMask | indirectMask);
+    if (missingMask !== 0) {
+      const matchedContentMask = queryMask & contentMask;
+      if (matchedContentMask === 0 || countBits(matchedContentMask) < countBits(missingMask & contentMask)) return null;
+    }
+    const inexactMask = (requiredMask | query.hintMask) & ~directMask;
+    let cost = inexactMask === 0 ? 0 : countBits(missingMask) + INDIRECT_COST * countBits(inexactMask & ~missingMask);
+    const { file } = record;
+    if (!alignment) {
+      return { file, nameMask: 0, queryMask, cost, isConfident: true, isWholeName: false, isReordered: false };
+    }
+
+    const { nameMask, significantMask, weight, isReordered } = alignment;
+    const isWholeName = (significantMask & ~nameMask) === 0;
+    const nameCost = countBits(queryMask) - weight;
+    cost += nameCost;
+    // "The wedding video" is a video before it is "Wedding video invoice.pdf".
+    if ((queryMask & typeWordMask & ~typeMask) !== 0 && !isWholeName && (contentMask !== 0 || query.order)) {
+      cost += 2 * INDIRECT_COST;
+    }
+    const isConfident =
+      missingMask === 0 && (nameCost === 0 || nameCost <= MAX_MEAN_NAME_COST * countBits(queryMask & requiredMask));
+    return { file, nameMask, queryMask, cost, isConfident, isWholeName, isReordered };
+  }
+
+  private getGroupMasks(group: FileGroup): GroupMasks {
+    return this.masksByGroup.get(group) ?? this.computeGroupMasks(group);
+  }
+
+  private computeGroupMasks(group: FileGroup): GroupMasks {
+    const { words, types, isPrefixSearch } = this.query;
+    const { extension, directoryPath } = group;
+    const lastWord = words.length > 1 ? words[words.length - 1]! : '.';
+    const endsWithExtension = isPrefixSearch ? extension.startsWith(lastWord) : extension === lastWord;
+    const masks: GroupMasks = {
+      directoryMask: (this.masksByDirectory.get(directoryPath) ?? 0) & ~this.typeWordMask,
+      typeMask:
+        combineWordMasks(types.filter(type => type.extensions.includes(extension))) |
+        (endsWithExtension ? 1 << (words.length - 1) : 0),
+      secondaryTypeMask: combineWordMasks(types.filter(type => type.secondaryExtensions.includes(extension))),
+    };
+    this.masksByGroup.set(group, masks);
+    return masks;
+  }
+}

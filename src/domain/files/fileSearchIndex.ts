@@ -1,0 +1,183 @@
+import type { IndexedFile } from '../../services/files/fileIndex';
+import { getHighlightRanges, type HighlightRange } from '../names/highlightRanges';
+import { NameIndex, type NameAlignment } from '../names/nameIndex';
+import { countBits, createWordMask } from '../names/nameWords';
+import { getExtensionCategory, type FileCategory } from './categories';
+import { extractDateKeys, toDateKey } from './dateKeys';
+import type { FileQuery } from './fileQuery';
+import { compareRelevance, selectBestCandidates, selectTop } from './fileRanking';
+import { FileScorer, type FileCandidate, type FileGroup, type FileRecord } from './fileScorer';
+import { getExtension, getFileName, getFileStem, getParentPath, getRelativePath, isHiddenPath } from './paths';
+
+export interface FileMatch {
+  file: IndexedFile;
+  /** Ranges in the file name. */
+  highlightRanges: HighlightRange[];
+}
+
+export interface FileResolution {
+  /**
+   * How the matches fit: by their `wholeName`, by `partialName`, only by `attributes` (type, directory, date),
+   * or not well enough to open, as a `suggestion`.
+   */
+  quality: 'wholeName' | 'partialName' | 'attributes' | 'suggestion';
+  /** The best matches, which fit equally. */
+  matches: FileMatch[];
+  /** The number of such matches before the limit was applied. */
+  matchCount: number;
+}
+
+export interface CategoryUsage {
+  fileCount: number;
+  totalBytes: number;
+}
+
+const MIN_DIRECTORY_SIMILARITY = 0.88;
+
+function toFileMatch({ file, nameMask }: FileCandidate, prefixes?: readonly string[]): FileMatch {
+  return { file, highlightRanges: getHighlightRanges(getFileStem(file.path), nameMask, prefixes) };
+}
+
+/** The visible files of shared storage, searchable by name, type, directory and date. */
+export class FileSearchIndex {
+  private readonly recordsById = new Map<number, FileRecord>();
+  private readonly groupsByDirectory = new Map<string, FileGroup[]>();
+  private readonly fileNames = new NameIndex<FileRecord>();
+  private readonly directoryNames = new NameIndex<string>();
+
+  /** Adds `file`, or replaces the file with its id. */
+  setFile(file: IndexedFile): void {
+    const { id, path } = file;
+    const modifiedDate = toDateKey(new Date(file.modifiedAt));
+    const existingRecord = this.recordsById.get(id);
+    if (existingRecord?.file.path === path) {
+      existingRecord.file = file;
+      existingRecord.modifiedDate = modifiedDate;
+      return;
+    }
+    this.removeFile(id);
+    if (isHiddenPath(path)) return;
+    const stem = getFileStem(path);
+    const group = this.getOrCreateGroup(getParentPath(path), getExtension(path));
+    const record: FileRecord = { file, group, entryId: 0, nameDates: extractDateKeys(stem), modifiedDate };
+    record.entryId = this.fileNames.add(stem, record);
+    group.records.add(record);
+    this.recordsById.set(id, record);
+  }
+
+  removeFile(id: number): void {
+    const record = this.recordsById.get(id);
+    if (!record) return;
+    this.fileNames.remove(record.entryId);
+    record.group.records.delete(record);
+    this.recordsById.delete(id);
+  }
+
+  listIds(): number[] {
+    return Array.from(this.recordsById.keys());
+  }
+
+  /** Returns the most recently modified files, newest first. */
+  listRecentFiles(limit: number, categories?: readonly FileCategory[]): IndexedFile[] {
+    const files = this.listGroups()
+      .filter(group => categories?.includes(getExtensionCategory(group.extension)) ?? true)
+      .flatMap(group => Array.from(group.records, record => record.file));
+    return selectTop(files, limit, (first, second) => second.modifiedAt - first.modifiedAt);
+  }
+
+  getCategoryUsage(): Partial<Record<FileCategory, CategoryUsage>> {
+    const usageByCategory: Partial<Record<FileCategory, CategoryUsage>> = {};
+    for (const { extension, records } of this.listGroups()) {
+      const usage = (usageByCategory[getExtensionCategory(extension)] ??= { fileCount: 0, totalBytes: 0 });
+      usage.fileCount += records.size;
+      records.forEach(record => (usage.totalBytes += record.file.size));
+    }
+    return usageByCategory;
+  }
+
+  /** Returns the files that a spoken `query` refers to, or `null` if nothing resembles it. */
+  resolveQuery(query: FileQuery, limit: number): FileResolution | null {
+    const candidates = selectBestCandidates(this.findCandidates(query), query);
+    const topCandidates = selectTop(candidates, limit, compareRelevance);
+    const [best] = topCandidates;
+    if (!best) return null;
+    const confidentQuality = best.isWholeName ? 'wholeName' : best.nameMask === 0 ? 'attributes' : 'partialName';
+    return {
+      quality: best.isConfident ? confidentQuality : 'suggestion',
+      matches: topCandidates.map(candidate => toFileMatch(candidate)),
+      matchCount: candidates.length,
+    };
+  }
+
+  /** Returns every file that fits a `query` that is still being typed, most relevant first. */
+  searchAsTyped(query: FileQuery, limit: number): FileMatch[] {
+    const lastWordMask = 1 << (query.words.length - 1);
+    const optionalMask = query.optionalMask & ~lastWordMask;
+    const prefixQuery = { ...query, optionalMask, hintMask: 0, exactMask: 0, order: null, isPrefixSearch: true };
+    const candidates = this.findCandidates(prefixQuery).filter(candidate => candidate.cost < 1);
+    return selectTop(candidates, limit, compareRelevance).map(candidate => toFileMatch(candidate, query.words));
+  }
+
+  /** Returns the shallowest directory whose path accounts for every required word of `query`. */
+  findDirectory(query: FileQuery): string | null {
+    const requiredMask = createWordMask(0, query.words.length) & ~query.optionalMask;
+    const paths = this.alignDirectories(query)
+      .filter(alignment => (requiredMask & ~alignment.queryMask) === 0)
+      .map(alignment => alignment.item);
+    return paths.sort((first, second) => first.split('/').length - second.split('/').length)[0] ?? null;
+  }
+
+  private findCandidates(query: FileQuery): FileCandidate[] {
+    const masksByDirectory = new Map(this.alignDirectories(query).map(({ item, queryMask }) => [item, queryMask]));
+    const scorer = new FileScorer(query, masksByDirectory);
+    const { requiredMask } = scorer;
+    const candidates: FileCandidate[] = [];
+    const alignedRecords = new Set<FileRecord>();
+    const acceptedGroups = this.listGroups().filter(
+      group => (requiredMask || query.order) && scorer.acceptsGroup(group),
+    );
+
+    this.fileNames.alignQuery(query, requiredMask || ~0).forEach(alignment => {
+      const candidate = scorer.scoreFile(alignment.item, alignment);
+      // A query of only optional words, such as "it", can still be a whole name.
+      if (!candidate || (requiredMask === 0 && !candidate.isWholeName)) return;
+      candidates.push(candidate);
+      if (acceptedGroups.length > 0) alignedRecords.add(alignment.item);
+    });
+    for (const group of acceptedGroups) {
+      group.records.forEach(record => {
+        const candidate = alignedRecords.has(record) ? null : scorer.scoreFile(record);
+        if (candidate) candidates.push(candidate);
+      });
+    }
+    return candidates;
+  }
+
+  private alignDirectories(query: FileQuery): NameAlignment<string>[] {
+    return this.directoryNames
+      .alignQuery(query, ~query.optionalMask)
+      .filter(({ weight, queryMask }) => weight >= MIN_DIRECTORY_SIMILARITY * countBits(queryMask));
+  }
+
+  private listGroups(): FileGroup[] {
+    return Array.from(this.groupsByDirectory.values()).flat();
+  }
+
+  private getOrCreateGroup(directoryPath: string, extension: string): FileGroup {
+    const groups = this.registerDirectory(directoryPath);
+    let group = groups.find(candidate => candidate.extension === extension);
+    if (!group) groups.push((group = { directoryPath, extension, records: new Set() }));
+    return group;
+  }
+
+  /** Indexes `directoryPath` and its ancestors once, and returns its groups. */
+  private registerDirectory(directoryPath: string): FileGroup[] {
+    let groups = this.groupsByDirectory.get(directoryPath);
+    if (groups) return groups;
+    this.groupsByDirectory.set(directoryPath, (groups = []));
+    const relativePath = getRelativePath(directoryPath);
+    this.directoryNames.add(relativePath, directoryPath);
+    if (relativePath !== getFileName(relativePath)) this.registerDirectory(getParentPath(directoryPath));
+    return groups;
+  }
+}

@@ -1,0 +1,32 @@
+const VOLUME_ROOT_PATTERN = /^\/storage\/(?:emulated\/\d+|[^/]+)(?:\/|$)/;
+const EXTENSION_PATTERN = /^(?!\d+$)[a-z\d]{1,10}$/;
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function getParentPath(path: string): string {
+  return path.slice(0, Math.max(0, path.lastIndexOf('/')));
+}
+
+/** Returns the lowercase extension without its dot, or '' for names such as ".nomedia" and "Notes 1.2". */
+export function getExtension(path: string): string {
+  const dotIndex = path.lastIndexOf('.');
+  const extension = path.slice(dotIndex + 1).toLowerCase();
+  return dotIndex > path.lastIndexOf('/') + 1 && EXTENSION_PATTERN.test(extension) ? extension : '';
+}
+
+/** Returns the file name without its extension. */
+export function getFileStem(path: string): string {
+  const extension = getExtension(path);
+  return getFileName(extension ? path.slice(0, -extension.length - 1) : path);
+}
+
+/** Returns `path` relative to the root of its storage volume. Any other path is returned unchanged. */
+export function getRelativePath(path: string): string {
+  return path.replace(VOLUME_ROOT_PATTERN, '');
+}
+
+export function isHiddenPath(path: string): boolean {
+  return path.includes('/.');
+}
