@@ -1,13 +1,6 @@
 import fc from 'fast-check';
-import { tokenizeText } from '../../tokenizer';
+import { parseSlotText } from '../../../../test/nlu/parseSlotText';
 import { parseInteger, parseNumber, parseOrdinal } from '.';
-
-function parseText(parser, locale, text) {
-  const [language, region] = locale.split('-');
-  const tokens = tokenizeText(text);
-  const match = parser(tokens, 0, { language, region, now: 0 });
-  return match && { value: match.value, rest: text.slice(tokens[match.endIndex - 1].endOffset).trim() };
-}
 
 const NUMBERS = {
   'en-US': {
@@ -70,14 +63,14 @@ const NUMBERS = {
 
 describe.each(Object.entries(NUMBERS))('parseNumber in %s', (locale, numbers) => {
   test.each(Object.entries(numbers))('reads "%s" as %s', (text, value) => {
-    expect(parseText(parseNumber, locale, text)).toEqual({ value, rest: '' });
+    expect(parseSlotText(parseNumber, locale, text)).toEqual({ value, rest: '' });
   });
 
   test('reads every number that Intl formats', () => {
     const format = new Intl.NumberFormat(locale);
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 1e13 }), thousandths => {
-        expect(Number(parseText(parseNumber, locale, format.format(thousandths / 1000)).value)).toBe(
+        expect(Number(parseSlotText(parseNumber, locale, format.format(thousandths / 1000)).value)).toBe(
           thousandths / 1000,
         );
       }),
@@ -94,20 +87,20 @@ test.each([
   ['es-ES', '50 con 20% de descuento', '50', 'con 20% de descuento'],
   ['es-ES', 'cuarenta y once', '40', 'y once'],
 ])('parseNumber in %s stops inside "%s"', (locale, text, value, rest) => {
-  expect(parseText(parseNumber, locale, text)).toEqual({ value, rest });
+  expect(parseSlotText(parseNumber, locale, text)).toEqual({ value, rest });
 });
 
 test.each(['a', 'for', 'to the shop', 'fifth', 'grand', '4,8,15', 'constructor', '- x'])(
   'parseNumber rejects "%s"',
   text => {
-    expect(parseText(parseNumber, 'en-US', text)).toBeNull();
+    expect(parseSlotText(parseNumber, 'en-US', text)).toBeNull();
   },
 );
 
 test('parseInteger reads no fraction', () => {
-  expect(parseText(parseInteger, 'es-ES', 'diez y media')).toEqual({ value: 10, rest: 'y media' });
-  expect(parseText(parseInteger, 'en-US', 'seven forty five')).toEqual({ value: 7, rest: 'forty five' });
-  expect(parseText(parseInteger, 'en-US', '2.5')).toBeNull();
+  expect(parseSlotText(parseInteger, 'es-ES', 'diez y media')).toEqual({ value: 10, rest: 'y media' });
+  expect(parseSlotText(parseInteger, 'en-US', 'seven forty five')).toEqual({ value: 7, rest: 'forty five' });
+  expect(parseSlotText(parseInteger, 'en-US', '2.5')).toBeNull();
 });
 
 test.each([
@@ -119,5 +112,5 @@ test.each([
   ['es-ES', '1.º', 1],
   ['es-MX', '2da', 2],
 ])('parseOrdinal in %s reads "%s"', (locale, text, value) => {
-  expect(parseText(parseOrdinal, locale, text)).toEqual({ value, rest: '' });
+  expect(parseSlotText(parseOrdinal, locale, text)).toEqual({ value, rest: '' });
 });

@@ -1,0 +1,19 @@
+import type { Language } from '../../../contracts/language';
+import type { UnitId } from './definitions';
+import { ENGLISH_UNIT_NAMES } from './names.en';
+import { SPANISH_UNIT_NAMES } from './names.es';
+
+type UnitSpellings = [symbol: string, singularName: string, pluralName: string, ...aliases: string[]];
+
+export function getUnitSpellings(unitId: UnitId, language: Language): UnitSpellings {
+  return (language === 'en' ? ENGLISH_UNIT_NAMES : SPANISH_UNIT_NAMES)[unitId].split(',') as UnitSpellings;
+}
+
+export function getUnitSymbol(unitId: UnitId, language: Language): string {
+  return getUnitSpellings(unitId, language)[0];
+}
+
+/** Returns the name that agrees with `amount`, a decimal string, or the plural name if `amount` is omitted. */
+export function getUnitName(unitId: UnitId, language: Language, amount?: string): string {
+  return getUnitSpellings(unitId, language)[Math.abs(Number(amount)) === 1 ? 1 : 2];
+}
