@@ -12,6 +12,7 @@ export const accountSchema = z.object({
   /** `null` for an anonymous device account. */
   email: z.string().nullable(),
   plan: planSchema,
+  /** End of the paid plan; in the past for a lapsed one. `null` for a lifetime plan or if there never was one. */
   planExpiresAt: z.number().nullable(),
   lastBackupAt: z.number().nullable(),
   /** `null` for a premium account. */

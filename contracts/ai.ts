@@ -34,3 +34,12 @@ export const aiResponseSchema = z.object({
   remainingTurnCount: z.int().nonnegative().nullable(),
 });
 export type AiResponse = z.infer<typeof aiResponseSchema>;
+
+export const REPORT_REASONS = ['offensive', 'harmful', 'inaccurate', 'other'] as const;
+
+export const reportRequestSchema = z.object({
+  answer: z.string().trim().min(1).max(MAX_ANSWER_LENGTH),
+  reason: z.enum(REPORT_REASONS),
+  language: languageSchema,
+});
+export type ReportRequest = z.infer<typeof reportRequestSchema>;

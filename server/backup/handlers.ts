@@ -1,0 +1,66 @@
+import { backupKeySchema, type BackupKey } from '../../contracts/backup';
+import { MAX_BACKUP_BYTES } from '../../contracts/limits';
+import type { Dependencies } from '../dependencies';
+import { ApiError } from '../http/errors';
+import type { Handlers } from '../http/routes';
+
+function encodeCursor({ collection, id }: BackupKey): string {
+  return Buffer.from(JSON.stringify({ collection, id })).toString('base64url');
+}
+
+function decodeCursor(cursor: string): BackupKey {
+  try {
+    return backupKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw new ApiError('invalid_request', 'cursor: expected the nextCursor of a previous page');
+  }
+}
+
+export function createBackupHandlers({
+  repositories: { backups },
+  enforceRateLimit,
+  getNow,
+}: Dependencies): Handlers<'getBackupStatus' | 'uploadBackup' | 'downloadBackup' | 'deleteBackup'> {
+  return {
+    async getBackupStatus({ session: { user } }) {
+      await enforceRateLimit('backup', user.id);
+      return {
+        generation: user.backupGeneration,
+        lastBackupAt: user.lastBackupAt,
+        recordCount: await backups.countRecords(user.id),
+        serverTime: getNow(),
+      };
+    },
+
+    async uploadBackup({ input, session: { user } }) {
+      await enforceRateLimit('backup', user.id);
+      const now = getNow();
+      // A timestamp from a clock that runs ahead would otherwise win against every later edit.
+      const records = input.records.map(record => (record.updatedAt > now ? { ...record, updatedAt: now } : record));
+      const outcome = await backups.mergeRecords(user.id, { ...input, records }, MAX_BACKUP_BYTES, now);
+      if (outcome === 'staleGeneration') {
+        throw new ApiError('backup_deleted', `Generation ${input.generation} is not the backup's current generation.`);
+      }
+      if (outcome === 'full') {
+        throw new ApiError('backup_full', `The backup would exceed ${MAX_BACKUP_BYTES} bytes.`);
+      }
+      return { lastBackupAt: now };
+    },
+
+    async downloadBackup({ input: { cursor }, session: { user } }) {
+      await enforceRateLimit('backup', user.id);
+      const { records, hasNextPage } = await backups.listRecords(user.id, cursor ? decodeCursor(cursor) : undefined);
+      return {
+        generation: user.backupGeneration,
+        records,
+        nextCursor: hasNextPage ? encodeCursor(records.at(-1)!) : null,
+      };
+    },
+
+    async deleteBackup({ session: { user } }) {
+      await enforceRateLimit('backup', user.id);
+      await backups.deleteBackup(user.id);
+      return { status: 'ok' };
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { XMLParser } from 'fast-xml-parser';
+import { z } from 'zod';
+import { currencyCodeSchema, type Rates } from '../../contracts/rates';
+import { UpstreamError } from '../logger';
+
+type PublishedRates = Omit<Rates, 'fetchedAt'>;
+
+const codeSchema = z.string().trim().toUpperCase().pipe(currencyCodeSchema);
+const rateSchema = z.union([z.number(), z.string().transform(Number)]).pipe(z.number().positive());
+
+const jsonSchema = z
+  .object({
+    base: codeSchema,
+    date: z.iso.date(),
+    rates: z.record(codeSchema, rateSchema).refine(rates => Object.keys(rates).length > 0, 'expected a currency'),
+  })
+  .transform(({ base, date, rates }): PublishedRates => ({ base, publicationDate: date, rates }));
+
+const ecbDaySchema = z.object({
+  time: z.iso.date(),
+  Cube: z.array(z.object({ currency: codeSchema, rate: rateSchema })),
+});
+
+const ecbSchema = z
+  .object({ Envelope: z.object({ Cube: z.tuple([z.object({ Cube: z.array(ecbDaySchema) })]) }) })
+  .transform(({ Envelope }): PublishedRates => {
+    // The history feeds list several days.
+    const day = Envelope.Cube[0].Cube.reduce((a, b) => (b.time > a.time ? b : a));
+    const rates = Object.fromEntries(day.Cube.map(({ currency, rate }) => [currency, rate]));
+    return { base: 'EUR', publicationDate: day.time, rates };
+  });
+
+const xmlParser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  processEntities: false,
+  isArray: name => name === 'Cube',
+});
+
+/** Parses the ECB's XML feed or JSON of the form `{base, date, rates}`. One invalid rate rejects the document. */
+export function parseRates(text: string): PublishedRates {
+  const document = text.trim();
+  // Without validation, the second argument, truncated XML yields a partial list.
+  const result = document.startsWith('<')
+    ? ecbSchema.safeParse(xmlParser.parse(document, true))
+    : jsonSchema.safeParse(JSON.parse(document));
+  if (!result.success) {
+    throw new UpstreamError(`Invalid rates. ${z.prettifyError(result.error)}`);
+  }
+  const { base, rates } = result.data;
+  if ((rates[base] ?? 1) !== 1) {
+    throw new UpstreamError(`Invalid rates. The base currency ${base} has rate ${rates[base]}, expected 1.`);
+  }
+  return { ...result.data, rates: { [base]: 1, ...rates } };
+}
