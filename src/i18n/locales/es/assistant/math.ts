@@ -1,0 +1,3 @@
+import type { math as english } from '../../en/assistant/math';
+
+export const math: typeof english = {};
