@@ -13,6 +13,8 @@ export type CardAction = z.infer<typeof cardActionSchema>;
 
 const optionSchema = cardActionSchema.extend({
   detail: z.string().optional(),
+  /** In a confirmation with several options: what is asked after this option has been selected by voice. */
+  question: z.string().optional(),
   /** Offsets of the parts of `label` that matched the request, as [start, end) pairs. */
   highlightRanges: z.array(z.tuple([z.number(), z.number()])).optional(),
   /** `reference` is the file name, the person's name or the app id. */

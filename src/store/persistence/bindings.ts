@@ -1,0 +1,64 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import type { RecordFormat } from './recordStorage';
+
+/** Fields of a backed-up record. A deleted record stays as a tombstone with `deletedAt` set. */
+export const syncFields = { updatedAt: z.number(), deletedAt: z.number().optional() };
+
+interface BindingOptions<Data> extends RecordFormat<Data> {
+  /** Part of the storage format: never rename it. */
+  name: string;
+  /** Only for what Home's first frame needs. Other bindings load through `loadPersisted` or `usePersisted`. */
+  loadsAtStartup?: boolean;
+  /** Requires `syncFields` in each record. A default that the user has not changed has `updatedAt` 0. */
+  isBackedUp?: boolean;
+}
+
+/** Connects part of the state to storage. Changes are detected by reference and written automatically. */
+export interface PersistenceBinding extends BindingOptions<unknown> {
+  partition: string;
+  /** `null` when the binding owns every key of `partition`. */
+  fixedKeys: string[] | null;
+  /** Returns a value whose identity changes whenever a record does. */
+  selectSource: (state: unknown) => unknown;
+  selectRecords: (state: unknown) => [key: string, data: unknown][];
+  createRestoreAction: (records: unknown[]) => UnknownAction;
+}
+
+/** Persists one value. `restore` replaces it, so a binding that loads on demand must be loaded before it changes. */
+export function persistValue<State, Data>({
+  select,
+  restore,
+  ...options
+}: BindingOptions<Data> & {
+  select: (state: State) => NoInfer<Data>;
+  restore: (data: NoInfer<Data>) => UnknownAction;
+}): PersistenceBinding {
+  return {
+    ...options,
+    partition: 'values',
+    fixedKeys: [options.name],
+    selectSource: state => select(state as State),
+    selectRecords: state => [[options.name, select(state as State)]],
+    createRestoreAction: ([data]) => restore(data as Data),
+  };
+}
+
+/** Persists records by id, one key each. `restore` inserts or replaces the given records and keeps the others. */
+export function persistCollection<State, Data>({
+  select,
+  restore,
+  ...options
+}: BindingOptions<Data> & {
+  select: (state: State) => Record<string, NoInfer<Data>>;
+  restore: (records: NoInfer<Data>[]) => UnknownAction;
+}): PersistenceBinding {
+  return {
+    ...options,
+    partition: options.name,
+    fixedKeys: null,
+    selectSource: state => select(state as State),
+    selectRecords: state => Object.entries(select(state as State)),
+    createRestoreAction: records => restore(records as Data[]),
+  };
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import type { CoreServices } from '../../services/core';
+
+export const QUARANTINE_PARTITION = 'quarantine';
+
+export interface RecordFormat<Data = unknown> {
+  schema: z.ZodType<Data>;
+  /** `migrations[n]` converts data of version n + 1 to version n + 2. The current version is `length + 1`. */
+  migrations?: ((data: unknown) => unknown)[];
+}
+
+type StorageServices = Pick<CoreServices, 'clock' | 'logger' | 'storage'>;
+
+const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
+export type RecordEnvelope = z.infer<typeof envelopeSchema>;
+
+export function getFormatVersion({ migrations = [] }: RecordFormat): number {
+  return migrations.length + 1;
+}
+
+/** Migrates and validates a stored record. Throws when it is invalid or newer than `format`. */
+export function decodeRecord<Data>(format: RecordFormat<Data>, { version, data }: RecordEnvelope): Data {
+  if (version > getFormatVersion(format)) {
+    throw new RangeError(`record version ${version} is newer than the supported ${getFormatVersion(format)}`);
+  }
+  const pendingMigrations = format.migrations?.slice(version - 1) ?? [];
+  return format.schema.parse(pendingMigrations.reduce((migratedData, migrate) => migrate(migratedData), data));
+}
+
+/** Reads the records at `keys`. An unreadable record is moved to the quarantine partition and left out. */
+export async function readRecords<Data>(
+  { clock, logger, storage }: StorageServices,
+  partition: string,
+  keys: string[],
+  format: RecordFormat<Data>,
+): Promise<Map<string, Data>> {
+  const records = new Map<string, Data>();
+  for (const [key, json] of Object.entries(await storage.getItems(partition, keys))) {
+    if (json === null) continue;
+    try {
+      records.set(key, decodeRecord(format, envelopeSchema.parse(JSON.parse(json))));
+    } catch (error) {
+      logger.logError(`decode a record of partition ${partition}`, error);
+      await storage.setItems(QUARANTINE_PARTITION, { [`${partition}/${key}/${clock.getNow()}`]: json });
+      await storage.removeItems(partition, [key]);
+    }
+  }
+  return records;
+}
+
+/** Writes `records` in one transaction. */
+export function writeRecords<Data>(
+  { storage }: StorageServices,
+  partition: string,
+  records: [key: string, data: Data][],
+  format: RecordFormat<Data>,
+): Promise<void> {
+  const version = getFormatVersion(format);
+  return storage.setItems(
+    partition,
+    Object.fromEntries(records.map(([key, data]) => [key, JSON.stringify({ version, data })])),
+  );
+}

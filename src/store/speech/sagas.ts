@@ -1,0 +1,52 @@
+import { call, cancel, cancelled, fork, select, type SagaGenerator } from 'typed-redux-saga';
+import type { RecognitionOutcome } from '../../services/assistant/speech';
+import { selectAppLabels } from '../apps/slice';
+import { getServices, watchEvents } from '../effects';
+import { requestPermission } from '../permissions/sagas';
+import { getParseContext } from '../settings/localization';
+import { selectSettings } from '../settings/slice';
+import { selectContactNames } from './slice';
+
+const MAX_BIASING_PHRASES_PER_SOURCE = 250;
+
+/**
+ * Listens for one utterance. `handlePartialTranscript` first receives an empty string, when the microphone opens.
+ * Cancelling the saga closes the microphone.
+ */
+export function* recognizeUtterance(
+  handlePartialTranscript: (transcript: string) => SagaGenerator<unknown>,
+): SagaGenerator<RecognitionOutcome> {
+  const { logger, speechRecognizer, speechSynthesizer } = yield* getServices();
+  if (!(yield* requestPermission('microphone'))) return { failure: 'permissionDenied' };
+  const { language, region } = yield* getParseContext();
+  const biasingPhrases = [yield* select(selectContactNames), yield* select(selectAppLabels)].flatMap(phrases =>
+    phrases.slice(0, MAX_BIASING_PHRASES_PER_SOURCE),
+  );
+  speechSynthesizer.stopSpeaking();
+  yield* handlePartialTranscript('');
+  const partialsTask = yield* fork(() => watchEvents(speechRecognizer.onPartialTranscript, handlePartialTranscript));
+  try {
+    const outcome = yield* call(speechRecognizer.recognizeSpeech, { language, region, biasingPhrases });
+    return 'transcript' in outcome && outcome.transcript.trim() === '' ? { failure: 'noSpeech' } : outcome;
+  } catch (error) {
+    logger.logError('recognize speech', error);
+    return { failure: 'recognizerError' };
+  } finally {
+    yield* cancel(partialsTask);
+    if (yield* cancelled()) speechRecognizer.cancelListening();
+  }
+}
+
+/** Speaks `text` in the selected voice. Cancelling the saga stops the speech. */
+export function* speakText(text: string, rate = 1): SagaGenerator<'finished' | 'interrupted' | 'failed'> {
+  const { logger, speechSynthesizer } = yield* getServices();
+  const { language, voiceId } = yield* select(selectSettings);
+  try {
+    return yield* call(speechSynthesizer.speakText, { text, language, voiceId, rate });
+  } catch (error) {
+    logger.logError('speak text', error);
+    return 'failed';
+  } finally {
+    if (yield* cancelled()) speechSynthesizer.stopSpeaking();
+  }
+}
