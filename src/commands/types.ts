@@ -2,6 +2,8 @@ import type { SagaGenerator } from 'typed-redux-saga';
 import type { AssistantResult, Slots } from '../domain/assistantResult';
 
 export type CommandResult = AssistantResult & {
+  /** Replaces the matched intent when the phone's data decides it, as between an app and a file. */
+  resolvedIntent?: string;
   /** Values that the handler resolved, such as `value` or `path`. They extend the matched slots and are not stored. */
   resolvedSlots?: Slots;
   /** Decimal string that a follow-up calculation continues from. */

@@ -1,0 +1,104 @@
+import { call, select, type SagaGenerator } from 'typed-redux-saga';
+import type { ResultOption } from '../domain/assistantResult';
+import type { MatchContext } from '../nlu/types';
+import { selectAppLabels } from '../store/apps/slice';
+import { appendMessage } from '../store/conversations/sessionSagas';
+import { selectMessages } from '../store/conversations/sessionSlice';
+import { getParseContext } from '../store/settings/localization';
+import { createCloudCommand } from './cloudQuestion';
+import { cancelPrompt, confirmPrompt, presentReply, repeatLastReply, undoLatestAction } from './dialog';
+import { runCommands, type TurnStep } from './execution';
+import { selectPrompt, type Prompt } from './slice';
+
+/** After these delays, "yes" no longer accepts a confirmation and "undo" no longer reverts an action. */
+const CONFIRMATION_TIMEOUT_MS = 2 * 60_000;
+const UNDO_TIMEOUT_MS = 10 * 60_000;
+
+function* loadUnderstanding(): SagaGenerator<typeof import('./understanding')> {
+  return yield* call(() => import('./understanding'));
+}
+
+function* getMatchContext(): SagaGenerator<MatchContext> {
+  const messages = yield* select(selectMessages);
+  return {
+    ...(yield* getParseContext()),
+    appLabels: yield* select(selectAppLabels),
+    previousIntent: messages.findLast(({ role }) => role === 'assistant')?.intent ?? null,
+    previousValue: messages.findLast(({ followUpValue }) => followUpValue !== undefined)?.followUpValue ?? null,
+  };
+}
+
+/** Compiles the grammar of the active language ahead of the first request. */
+export function* preloadGrammar(): SagaGenerator<void> {
+  const { matchCommands } = yield* loadUnderstanding();
+  matchCommands('1 + 1', yield* getMatchContext());
+}
+
+function getOptionText({ label, detail = '' }: ResultOption): string {
+  return `${label} ${detail}`.trim();
+}
+
+/** Treats `text` as the answer to `prompt`. Returns `null` when it is a new request instead. */
+function* answerPrompt(
+  prompt: Prompt,
+  text: string,
+  intent: string | undefined,
+  context: MatchContext,
+): SagaGenerator<TurnStep[] | null> {
+  const { matchOption, matchSlotAnswer } = yield* loadUnderstanding();
+  const { result, queuedCommands } = prompt;
+  // "No" is a valid text for a message.
+  const isDictating = result.kind === 'question' && result.slotName === 'body';
+  if (intent === 'dialog.cancel' || (intent === 'dialog.no' && !isDictating)) return yield* cancelPrompt(prompt);
+  if (intent === 'dialog.repeat') return yield* presentReply(prompt.intent, result, queuedCommands);
+  if (result.kind === 'question') {
+    const command = matchSlotAnswer(text, result.command, result.slotName, context);
+    return command && (yield* runCommands([command, ...queuedCommands]));
+  }
+  if (result.kind !== 'choice' && result.kind !== 'confirmation') return null;
+  if (result.kind === 'confirmation' && intent === 'dialog.yes') {
+    return Math.abs(context.now - prompt.activeAt) <= CONFIRMATION_TIMEOUT_MS
+      ? yield* confirmPrompt(prompt, result)
+      : null;
+  }
+  const isOnlyOptionAccepted = intent === 'dialog.yes' && result.options.length === 1;
+  const option =
+    result.options[isOnlyOptionAccepted ? 0 : (matchOption(text, result.options.map(getOptionText), context) ?? -1)];
+  if (!option) return null;
+  if (result.kind === 'choice') return yield* runCommands([option.command, ...queuedCommands]);
+  // Selecting a recipient is not yet the confirmation.
+  const editableSlot = result.editableSlot && {
+    ...result.editableSlot,
+    text: prompt.editedText ?? result.editableSlot.text,
+  };
+  const narrowedResult = {
+    ...result,
+    text: option.question ?? option.label,
+    speech: undefined,
+    options: [option],
+    editableSlot,
+  };
+  return yield* presentReply(prompt.intent, narrowedResult, queuedCommands);
+}
+
+function* answerFromHistory(intent: string | undefined, now: number): SagaGenerator<TurnStep[] | null> {
+  if (intent === 'dialog.repeat') return yield* repeatLastReply();
+  if (intent !== 'dialog.undo') return null;
+  const messages = yield* select(selectMessages);
+  return yield* undoLatestAction(messages.filter(({ createdAt }) => now - createdAt <= UNDO_TIMEOUT_MS));
+}
+
+/** Adds `text` to the conversation and answers it: from the dialog, else the offline grammar, else the cloud AI. */
+export function* routeUtterance(text: string): SagaGenerator<TurnStep[]> {
+  yield* appendMessage({ role: 'user', text, source: 'offline' });
+  const { matchCommands } = yield* loadUnderstanding();
+  const context = yield* getMatchContext();
+  const commands = matchCommands(text, context);
+  const intent = commands[0]?.intent;
+  const prompt = yield* select(selectPrompt);
+  return (
+    (prompt && (yield* answerPrompt(prompt, text, intent, context))) ??
+    (yield* answerFromHistory(intent, context.now)) ??
+    (yield* runCommands(commands.length > 0 ? commands : [createCloudCommand(text)]))
+  );
+}

@@ -1,0 +1,30 @@
+import type { SagaGenerator } from 'typed-redux-saga';
+import { getTranslator } from '../../store/settings/localization';
+import { createNavigationAction } from '../cardActions';
+import type { CommandHandlers, CommandResult } from '../types';
+
+type ReplyKey = 'acknowledged' | 'greeting' | 'nothingToConfirm' | 'nothingToRepeat' | 'nothingToUndo' | 'thanks';
+
+function* createReply(key: ReplyKey): SagaGenerator<CommandResult> {
+  const t = yield* getTranslator('assistant');
+  return { kind: 'answer', text: t(`dialog.${key}`) };
+}
+
+/** The assistant resolves yes, no, cancel, repeat and undo itself; these handlers run when they refer to nothing. */
+export const handlers: CommandHandlers = {
+  'dialog.yes': () => createReply('nothingToConfirm'),
+  'dialog.no': () => createReply('acknowledged'),
+  'dialog.cancel': () => createReply('acknowledged'),
+  'dialog.repeat': () => createReply('nothingToRepeat'),
+  'dialog.undo': () => createReply('nothingToUndo'),
+  'dialog.greet': () => createReply('greeting'),
+  'dialog.thank': () => createReply('thanks'),
+  *'dialog.help'() {
+    const t = yield* getTranslator('assistant');
+    return {
+      kind: 'answer',
+      text: t('dialog.help'),
+      actions: [createNavigationAction(t('whatCanISay'), { name: 'Help' })],
+    };
+  },
+};
