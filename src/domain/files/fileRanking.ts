@@ -62,7 +62,7 @@ export function selectBestCandidates(candidates: FileCandidate[], query: FileQue
   const literalCandidates = confidentCandidates.filter(
     ({ queryMask, isReordered, isWholeName }) =>
       (queryMask & order.wordMask) !== 0 &&
-      (queryMask & ~(order.wordMask | optionalMask)) !== 0 &&
+      (queryMask & ~(order.wordMask | (isWholeName ? 0 : optionalMask))) !== 0 &&
       (!isReordered || isWholeName || order.direction === 'oldest'),
   );
   if (literalCandidates.length > 0) return preferWholeNames(literalCandidates, query);

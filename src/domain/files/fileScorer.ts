@@ -43,6 +43,8 @@ interface GroupMasks {
 
 /** Cost of a word that fits only indirectly, such as through a parent directory or the modification time. */
 export const INDIRECT_COST = 0.1;
+const UNMATCHED_HINT_COST = 0.2;
+const TYPE_IN_NAME_COST = 0.2;
 const MAX_MEAN_NAME_COST = 0.21;
 
 function isDateInRange(date: DateKey, { minDate, maxDate }: DateFilter): boolean {
@@ -81,7 +83,7 @@ export class FileScorer {
     const { query, requiredMask, contentMask, typeWordMask } = this;
     const { directoryMask, typeMask, secondaryTypeMask } = this.getGroupMasks(record.group);
     const queryMask = alignment ? alignment.queryMask : 0;
-    let directMask = queryMask | typeMask | (directoryMask & query.directoryMask);
+    let directMask = queryMask | typeMask | (directoryMask & (query.directoryMask | query.hintMask));
     let indirectMask = directoryMask | secondaryTypeMask;
     for (let index = 0; index < query.dates.length; index++) {
       const filter = query.dates[index]!;
@@ -98,8 +100,11 @@ export class FileScorer {
       const matchedContentMask = queryMask & contentMask;
       if (matchedContentMask === 0 || countBits(matchedContentMask) < countBits(missingMask & contentMask)) return null;
     }
-    const inexactMask = (requiredMask | query.hintMask) & ~directMask;
-    let cost = inexactMask === 0 ? 0 : countBits(missingMask) + INDIRECT_COST * countBits(inexactMask & ~missingMask);
+    let cost = 0;
+    if (((requiredMask | query.hintMask) & ~directMask) !== 0) {
+      cost += countBits(missingMask) + UNMATCHED_HINT_COST * countBits(query.hintMask & ~directMask);
+      cost += INDIRECT_COST * countBits(requiredMask & indirectMask & ~directMask);
+    }
     const { file } = record;
     if (!alignment) {
       return { file, nameMask: 0, queryMask, cost, isConfident: true, isWholeName: false, isReordered: false };
@@ -111,7 +116,7 @@ export class FileScorer {
     cost += nameCost;
     // "The wedding video" is a video before it is "Wedding video invoice.pdf".
     if ((queryMask & typeWordMask & ~typeMask) !== 0 && !isWholeName && (contentMask !== 0 || query.order)) {
-      cost += 2 * INDIRECT_COST;
+      cost += TYPE_IN_NAME_COST;
     }
     const isConfident =
       missingMask === 0 && (nameCost === 0 || nameCost <= MAX_MEAN_NAME_COST * countBits(queryMask & requiredMask));

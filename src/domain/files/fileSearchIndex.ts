@@ -130,17 +130,17 @@ export class FileSearchIndex {
   private findCandidates(query: FileQuery): FileCandidate[] {
     const masksByDirectory = new Map(this.alignDirectories(query).map(({ item, queryMask }) => [item, queryMask]));
     const scorer = new FileScorer(query, masksByDirectory);
-    const { requiredMask } = scorer;
+    const { requiredMask, contentMask } = scorer;
     const candidates: FileCandidate[] = [];
     const alignedRecords = new Set<FileRecord>();
     const acceptedGroups = this.listGroups().filter(
       group => (requiredMask || query.order) && scorer.acceptsGroup(group),
     );
 
-    this.fileNames.alignQuery(query, requiredMask || ~0).forEach(alignment => {
+    this.fileNames.alignQuery(query, contentMask === 0 ? ~0 : requiredMask).forEach(alignment => {
       const candidate = scorer.scoreFile(alignment.item, alignment);
-      // A query of only optional words, such as "it", can still be a whole name.
-      if (!candidate || (requiredMask === 0 && !candidate.isWholeName)) return;
+      // Optional words match on their own only as a whole name: "the book called It".
+      if (!candidate || ((alignment.queryMask & requiredMask) === 0 && !candidate.isWholeName)) return;
       candidates.push(candidate);
       if (acceptedGroups.length > 0) alignedRecords.add(alignment.item);
     });

@@ -11,6 +11,7 @@ import {
   DIRECTORY_TYPE_WORDS,
   LABEL_WORDS,
   LOCATIVE_WORDS,
+  NUMBER_NOUNS,
   OPTIONAL_WORDS,
   ORDER_PHRASES,
   SYNONYM_GROUPS,
@@ -29,7 +30,6 @@ const DIGITS_BY_HOMOPHONE = createPhraseTable([
   ['for, fore', '4'],
   ['ate', '8'],
 ]);
-const NUMBER_NOUNS = ['number', 'numero', 'no', 'num'];
 
 function selectWords(words: readonly string[], isSelected: (word: string, index: number) => boolean): number {
   return words.reduce((mask, word, index) => (isSelected(word, index) ? mask | (1 << index) : mask), 0);
@@ -84,16 +84,16 @@ export function parseFileQuery(text: string, context: ParseContext): FileQuery {
   const finalWord = finalIndex > 0 ? words[finalIndex]! : '';
   const homophoneDigit = DIGITS_BY_HOMOPHONE.get(finalWord);
   if (homophoneDigit) numbers.push(createSpan(homophoneDigit, finalIndex, finalIndex + 1));
-  const isLabel = LABEL_WORDS.has(finalWord) && order?.endIndex !== finalIndex;
-  const labelMask = homophoneDigit || isLabel ? 1 << finalIndex : 0;
+  const labelMask = homophoneDigit || LABEL_WORDS.has(finalWord) ? 1 << finalIndex : 0;
 
   const numberMask = combineWordMasks(numbers);
   const compoundNumberMask = combineWordMasks(numbers.filter(number => countBits(number.wordMask) > 1));
-  const optionalMask =
-    selectWords(
-      words,
-      (word, index) => OPTIONAL_WORDS.has(word) || (NUMBER_NOUNS.includes(word) && (numberMask & (2 << index)) !== 0),
-    ) & ~(labelMask | compoundNumberMask);
+  const isOptional = (word: string, index: number): boolean => {
+    // "One" is a pronoun in "the one from March" and "the latest one".
+    if (word === 'one') return words[index - 1] === 'the' || order?.endIndex === index;
+    return NUMBER_NOUNS.has(word) ? (numberMask & (2 << index)) !== 0 : OPTIONAL_WORDS.has(word);
+  };
+  const optionalMask = selectWords(words, isOptional) & ~(labelMask | compoundNumberMask);
 
   return {
     words,

@@ -10,15 +10,16 @@ function createWordSet(words: string): ReadonlySet<string> {
 
 export const OPTIONAL_WORDS = createWordSet(`
   the a an my our your his her their this that these those of for from in inside into on at to with about and under by
-  which is was it i me we one file files called named titled name dot point underscore dash hyphen format extension
+  which is was it i me we file files called named titled name dot point underscore dash hyphen format extension
   folder directory please thing just saved stored sent got received made took taken wrote edited modified
   el la los las lo un una unos unas mi mis tu tus su sus nuestro nuestra este esta ese esa de del al en con para por
   sobre y que se es he ha dentro desde archivo archivos fichero ficheros llamado llamada llama titulado titulada nombre
   punto guion bajo formato carpeta directorio favor tengo hay acabo guarde guardado guardada hice tome saque envio
   mando enviaron mandaron recibi edite modifique`);
 
-/** Words that can be a label at the end of a name: "Plan A", "Part One". */
-export const LABEL_WORDS = createWordSet('a i y one');
+/** Words that can be a label at the end of a name: "Plan A", "Part I". */
+export const LABEL_WORDS = createWordSet('a i y');
+export const NUMBER_NOUNS = createWordSet('number numero no num');
 export const CLAUSE_WORDS = createWordSet('that which by i we que');
 export const ARTICLES = createWordSet('the my our el la los las mi mis de del');
 export const LOCATIVE_WORDS = createWordSet('in inside from under en dentro desde carpeta directorio');

@@ -1,28 +1,25 @@
+import { LANGUAGES } from '../../../../contracts/language';
 import type { QueryVariant } from '../../../domain/names/nameQuery';
 import { countBits, isNumeric, stripLeadingZeros, type NameWord } from '../../../domain/names/nameWords';
 import type { ParseContext, Token } from '../../types';
 import { parseInteger, parseOrdinal } from '../number';
+import { getNumberLexicon } from '../number/lexicon';
 import { createSpan, type Span } from './phrases';
 
-/** How file names spell the numbers from 1, other than in digits. */
-const NUMBER_SPELLINGS = [
-  'i one first uno primero primer primera',
-  'ii two second dos segundo segunda',
-  'iii three third tres tercero tercer tercera',
-  'iv four fourth cuatro cuarto cuarta',
-  'v five fifth cinco quinto quinta',
-  'vi six seis',
-  'vii seven siete',
-  'viii eight ocho',
-  'ix nine nueve',
-  'x ten diez',
-  'xi eleven once',
-  'xii twelve doce',
-  ...'xiii xiv xv xvi xvii xviii xix xx xxi'.split(' '),
-];
+const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx xxi'.split(' ');
 const INDEFINITE_ARTICLES = ['un', 'una'];
 const MAX_NUMBER_WORD_COUNT = 8;
 const MAX_DIGIT_COUNT = 12;
+
+/** The words with which a file name can spell a number. */
+const SPELLINGS_BY_NUMBER = new Map(ROMAN_NUMERALS.map((numeral, index) => [index + 1, [numeral]]));
+for (const language of LANGUAGES) {
+  getNumberLexicon(language).forEach(({ cardinal, ordinal }, word) => {
+    const value = cardinal ?? ordinal;
+    if (value === undefined || INDEFINITE_ARTICLES.includes(word)) return;
+    SPELLINGS_BY_NUMBER.set(value, [...(SPELLINGS_BY_NUMBER.get(value) ?? []), word]);
+  });
+}
 
 /** Returns the digits of every number that consecutive `words` of `text` can stand for, overlapping ones included. */
 export function findNumbers(text: string, words: readonly NameWord[], context: ParseContext): Span<string>[] {
@@ -57,7 +54,7 @@ export function findNumbers(text: string, words: readonly NameWord[], context: P
 }
 
 export function listNumberVariants({ value, wordMask }: Span<string>): QueryVariant[] {
-  const spellings = NUMBER_SPELLINGS[Number(value) - 1]?.split(' ') ?? [];
+  const spellings = SPELLINGS_BY_NUMBER.get(Number(value)) ?? [];
   return [
     { text: stripLeadingZeros(value), wordMask, similarity: 1 },
     ...spellings.map(text => ({ text, wordMask, similarity: 1 - 0.09 / countBits(wordMask) })),
