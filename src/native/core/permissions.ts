@@ -1,0 +1,59 @@
+import type * as PermissionLibrary from 'react-native-permissions';
+import type { Permission, PermissionService, RuntimePermission } from '../../services/core/permissions';
+import type { Spec } from '../specs/NativeSpecialPermissions';
+
+/** `notifications` has no manifest permission before Android 13, so the library has separate functions for it. */
+type ManifestPermission = Exclude<RuntimePermission, 'notifications'>;
+
+const MANIFEST_PERMISSIONS: Record<ManifestPermission, PermissionLibrary.Permission[]> = {
+  activityRecognition: ['android.permission.ACTIVITY_RECOGNITION'],
+  calendar: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
+  camera: ['android.permission.CAMERA'],
+  contacts: ['android.permission.READ_CONTACTS'],
+  microphone: ['android.permission.RECORD_AUDIO'],
+  phoneCalls: ['android.permission.CALL_PHONE'],
+};
+
+function isManifestPermission(permission: Permission): permission is ManifestPermission {
+  return permission in MANIFEST_PERMISSIONS;
+}
+
+function areAllGranted(statuses: Record<string, PermissionLibrary.PermissionStatus>): boolean {
+  return Object.values(statuses).every(status => status === 'granted');
+}
+
+export function createPermissionService(
+  library: typeof PermissionLibrary,
+  specialPermissions: Spec,
+): PermissionService {
+  let previousRequest: Promise<unknown> = Promise.resolve();
+
+  async function checkPermission(permission: Permission): Promise<boolean> {
+    if (isManifestPermission(permission))
+      return areAllGranted(await library.checkMultiple(MANIFEST_PERMISSIONS[permission]));
+    if (permission === 'notifications') return (await library.checkNotifications()).status === 'granted';
+    return specialPermissions.checkPermission(permission);
+  }
+
+  async function showPermissionDialog(permission: Permission): Promise<boolean> {
+    if (isManifestPermission(permission))
+      return areAllGranted(await library.requestMultiple(MANIFEST_PERMISSIONS[permission]));
+    if (permission === 'notifications') return (await library.requestNotifications()).status === 'granted';
+    return checkPermission(permission);
+  }
+
+  return {
+    checkPermission,
+    requestPermission(permission) {
+      // Android denies a request that is made while another permission dialog is open.
+      const request = previousRequest.then(() => showPermissionDialog(permission));
+      previousRequest = request.catch(() => undefined);
+      return request;
+    },
+    openPermissionSettings(permission) {
+      if (isManifestPermission(permission)) return library.openSettings('application');
+      if (permission === 'notifications') return library.openSettings('notifications');
+      return specialPermissions.openPermissionSettings(permission);
+    },
+  };
+}
