@@ -29,7 +29,7 @@ check_types() {
   # These diagnostics follow from the missing Android and React Native classes. "???" is an unresolved type.
   local ignored_diagnostics=(
     'UNRESOLVED_[A-Z_]+' 'CANNOT_INFER_[A-Z_]+' ARGUMENT_TYPE_MISMATCH ASSIGNMENT_TYPE_MISMATCH DEPRECATION_ERROR
-    EQUALITY_NOT_APPLICABLE INAPPLICABLE_CANDIDATE ITERATOR_AMBIGUITY OPERATOR_MODIFIER_REQUIRED
+    EQUALITY_NOT_APPLICABLE INAPPLICABLE_CANDIDATE ITERATOR_AMBIGUITY NOTHING_TO_OVERRIDE OPERATOR_MODIFIER_REQUIRED
   )
   local ignored_pattern
   ignored_pattern="\[($(IFS='|' && echo "${ignored_diagnostics[*]}"))\]|\?\?\?"
