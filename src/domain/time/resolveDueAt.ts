@@ -1,9 +1,9 @@
-import { TZDateMini } from '@date-fns/tz/date/mini';
 import { startOfDay } from 'date-fns/startOfDay';
 import { listRecurringDays } from './recurrence';
 import { addTimeSpan, listCandidateDays } from './resolveDay';
 import { listCandidateHours, PERIOD_HOURS, setTimeOfDay } from './timeOfDay';
 import type { DateTimeParts, TimeOfDay } from './types';
+import { convertWallClock, getZonedDate } from './zonedTime';
 
 export interface DueAtOptions {
   /** Reads an ambiguous hour as morning on any day, as "wake me" does. */
@@ -26,8 +26,12 @@ function listDueDays({ day, offset, recurrence }: DateTimeParts, now: number): D
 function listDueHours(parts: DateTimeParts, time: TimeOfDay, isToday: boolean, options: DueAtOptions): number[] {
   const hasDay = Boolean(parts.day ?? (parts.offset?.days || parts.offset?.months));
   const hours = listCandidateHours(time, parts.period);
-  const [amHour, pmHour] = hours;
-  if (amHour === undefined || pmHour === undefined) return hasDay ? hours : hours.map(hour => hour % 24);
+  const [amHour = time.hour, pmHour] = hours;
+  if (pmHour === undefined) {
+    if (!hasDay) return [amHour % 24];
+    // "Tonight at 2", said after midnight, belongs to the night in progress.
+    return isToday && amHour >= 24 && parts.day?.dayOffset === 0 ? [amHour - 24, amHour] : hours;
+  }
 
   // "Friday at 9", said on a Friday afternoon, is next week's morning; "today at 9" is this evening.
   const isLaterDay = hasDay && (!isToday || (parts.day?.weekday !== undefined && parts.day.dayOffset === undefined));
@@ -38,14 +42,13 @@ function listDueHours(parts: DateTimeParts, time: TimeOfDay, isToday: boolean, o
   return options.prefersMorning && !hasDay && amHour > 0 ? [amHour] : hours;
 }
 
-function listWallClockFields(date: Date): [number, number, number, number, number, number] {
-  return [date.getFullYear(), date.getMonth(), date.getDate(), date.getHours(), date.getMinutes(), date.getSeconds()];
-}
-
 function createDueAt(date: Date, time: TimeOfDay, timeZone?: string): number {
   if (!timeZone) return setTimeOfDay(date, time);
-  const [year, monthIndex, dayOfMonth] = listWallClockFields(date);
-  return new TZDateMini(year, monthIndex, dayOfMonth, time.hour, time.minute, time.second ?? 0, timeZone).getTime();
+  const { hour, minute, second = 0 } = time;
+  return convertWallClock(
+    Date.UTC(date.getFullYear(), date.getMonth(), date.getDate(), hour, minute, second),
+    timeZone,
+  );
 }
 
 /**
@@ -60,9 +63,8 @@ export function resolveDueAt(parts: DateTimeParts, now: number, options: DueAtOp
   const time = parts.time ?? (period && { hour: PERIOD_HOURS[period].defaultHour, minute: 0, is24Hour: true });
   if (!time) return null;
 
-  const wallClockNow = timeZone ? new Date(...listWallClockFields(new TZDateMini(now, timeZone))).getTime() : now;
-  const todayStart = startOfDay(wallClockNow).getTime();
-  const candidatesByDay = listDueDays(parts, wallClockNow).map(date =>
+  const todayStart = getZonedDate(now, timeZone).getTime();
+  const candidatesByDay = listDueDays(parts, todayStart).map(date =>
     listDueHours(parts, time, date.getTime() === todayStart, options).map(
       hour => createDueAt(date, { ...time, hour }, timeZone) + (offset?.seconds ?? 0) * 1000,
     ),

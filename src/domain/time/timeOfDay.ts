@@ -10,7 +10,7 @@ export const PERIOD_HOURS: Record<DayPeriod, { startHour: number; defaultHour: n
   night: { startHour: 18, defaultHour: 21, endHour: 24 },
 };
 
-const LAST_NIGHT_HOUR = 5;
+const LAST_NIGHT_HOUR = 4;
 
 /**
  * Returns the hours from the start of the day that `time` can mean, in ascending order: two for an ambiguous hour,

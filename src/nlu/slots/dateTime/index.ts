@@ -1,0 +1,113 @@
+import { canCombineDateTimeParts } from '../../../domain/time/mergeDateTimeParts';
+import type { DateTimeParts } from '../../../domain/time/types';
+import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
+import { memoizeByLanguage } from '../number/lexicon';
+import { buildDateTimeParts, unifyFields, type Fields } from './fields';
+import { canStartTerminal, createRuleIndexGetter, matchSymbol, type RuleSource } from './ruleMatcher';
+import { createEnglishRules, ENGLISH_BOUNDARY_PATTERN } from './rules.en';
+import { createSpanishRules, SPANISH_BOUNDARY_PATTERN } from './rules.es';
+
+interface Phrase extends SlotMatch<Fields> {
+  /** Whether a preposition outside the phrase's own rule precedes it. */
+  hasPreposition: boolean;
+}
+
+const MAX_PHRASE_COUNT = 6;
+const MAX_CONNECTOR_COUNT = 2;
+const BOUNDARY_PATTERNS = { en: ENGLISH_BOUNDARY_PATTERN, es: SPANISH_BOUNDARY_PATTERN };
+
+const getRules = memoizeByLanguage(language => {
+  const getRuleIndex = createRuleIndexGetter(language === 'en' ? createEnglishRules() : createSpanishRules());
+  return { getRuleIndex, phraseIndex: getRuleIndex('phrase'), prepositionIndex: getRuleIndex('preposition') };
+});
+
+function findLongestMatch(source: RuleSource, symbolName: string, index: number): SlotMatch<Fields> | undefined {
+  let longest: SlotMatch<Fields> | undefined;
+  for (const match of matchSymbol(source, symbolName, index)) {
+    if (match.endIndex > (longest?.endIndex ?? 0)) longest = match;
+  }
+  return longest;
+}
+
+/** Returns the phrases that start at `startIndex` or after the connectors there, longest first. */
+function listPhrases(source: RuleSource, startIndex: number, connectorName: string): Phrase[] {
+  const phrases: Phrase[] = [];
+  let index: number | undefined = startIndex;
+  for (let connectorCount = 0; index !== undefined && connectorCount <= MAX_CONNECTOR_COUNT; connectorCount++) {
+    const hasPreposition = connectorCount > 0 && source.tokens[index - 1]?.kind === 'word';
+    for (const { value, endIndex } of matchSymbol(source, 'phrase', index))
+      phrases.push({ value, endIndex, hasPreposition });
+    index = findLongestMatch(source, connectorName, index)?.endIndex;
+  }
+  return phrases.sort((first, second) => second.endIndex - first.endIndex);
+}
+
+function isClauseBoundary({ tokens, context }: RuleSource, index: number): boolean {
+  const token = tokens[index];
+  return !token || BOUNDARY_PATTERNS[context.language].test(token.text);
+}
+
+/** Returns `fields` with `phrase` added, or `null` if the phrase names another moment, as in "today for Friday". */
+function appendPhrase(fields: Fields, { value, hasPreposition }: Phrase, { region }: ParseContext): Fields | null {
+  if (fields.hour !== undefined && value.hour !== undefined) return null;
+  const union = unifyFields(fields, value);
+  if (!union || !hasPreposition) return union;
+  const { day } = buildDateTimeParts(value, region);
+  return !day || canCombineDateTimeParts({ day: buildDateTimeParts(fields, region).day }, { day }) ? union : null;
+}
+
+/** Returns whether a sequence that ends with `phrases` is a date or time rather than ordinary words. */
+function isConclusive(source: RuleSource, phrases: readonly Phrase[], fields: Fields): boolean {
+  const last = phrases[phrases.length - 1];
+  if (!last) return false;
+  // "5 in the afternoon" is a time, but "buy 5 tomorrow" is not.
+  if (phrases[0]?.value.evidence === 'bare' && !fields.period) return false;
+  if (!last.value.evidence || isClauseBoundary(source, last.endIndex)) return true;
+  return phrases.length > 1 && !last.hasPreposition && last.value.period !== undefined;
+}
+
+/** Returns the longest conclusive continuation of `phrases`, whose union is `fields`. */
+function extendSequence(
+  source: RuleSource,
+  startIndex: number,
+  phrases: readonly Phrase[],
+  fields: Fields,
+  isAnswer: boolean,
+): SlotMatch<Fields> | null {
+  if (phrases.length === MAX_PHRASE_COUNT) return null;
+  const isFirst = phrases.length === 0;
+  for (const phrase of listPhrases(source, startIndex, isFirst ? 'preposition' : 'connector')) {
+    const value = isFirst ? phrase.value : appendPhrase(fields, phrase, source.context);
+    if (!value) continue;
+    const sequence = [...phrases, phrase];
+    const match =
+      extendSequence(source, phrase.endIndex, sequence, value, isAnswer) ??
+      (isAnswer || isConclusive(source, sequence, value) ? { value, endIndex: phrase.endIndex } : null);
+    if (match && !isSupersededHour(source, phrase, match.endIndex)) return match;
+  }
+  return null;
+}
+
+/** In "a table for 2 tomorrow at 8", the certain time at `endIndex` shows that "for 2" is not one. */
+function isSupersededHour(source: RuleSource, { value }: Phrase, endIndex: number): boolean {
+  if (!value.evidence || value.hour === undefined) return false;
+  return listPhrases(source, endIndex, 'connector').some(next => !next.value.evidence && next.value.hour !== undefined);
+}
+
+function createParser(isAnswer: boolean): SlotParser<DateTimeParts> {
+  return (tokens: readonly Token[], startIndex, context) => {
+    const token = tokens[startIndex];
+    if (!token) return null;
+    const { getRuleIndex, phraseIndex, prepositionIndex } = getRules(context.language);
+    if (!phraseIndex.has(token.text) && !prepositionIndex.has(token.text) && !canStartTerminal(token, context))
+      return null;
+    const match = extendSequence({ tokens, context, getRuleIndex, cache: [] }, startIndex, [], {}, isAnswer);
+    return match && { value: buildDateTimeParts(match.value, context.region), endIndex: match.endIndex };
+  };
+}
+
+/** Parses adjacent day, time, offset, range and recurrence phrases in any order, with a leading preposition. */
+export const parseDateTime = createParser(false);
+
+/** Parses text that is known to be a date or time, such as the answer to "At what time?". A number alone is an hour. */
+export const parseDateTimeAnswer = createParser(true);

@@ -1,0 +1,157 @@
+import { getTokenText, isAttachedToken } from '../../tokenizer';
+import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
+import { getDurationLexicon } from '../duration/lexicon';
+import { getNumberLexicon } from '../number/lexicon';
+import { unifyFields, type Fields } from './fields';
+import { TERMINALS } from './terminals';
+
+/**
+ * A pattern, with the fields that it adds. Spaces separate its elements:
+ * `a|b_c` is the word "a" or the words "b c", `<name>` is a symbol, `<end:name>` stores the symbol as the end of a
+ * range, and a trailing `?` makes an element optional. `+a` follows the previous token without a space.
+ * `!a|b` excludes the next token and `^a|b` the previous one; neither consumes a token.
+ */
+export type Rule = string | [pattern: string, fields: Fields];
+
+/** Rules by symbol name. Of two rules that match the same tokens, the earlier one applies. */
+export type RuleTable = Record<string, Rule[]>;
+
+interface Element {
+  isOptional: boolean;
+  modifier?: string;
+  symbolName?: string;
+  /** Word sequences by their first word. */
+  phrases: Map<string, string[][]>;
+}
+
+interface CompiledRule {
+  elements: Element[];
+  fields?: Fields;
+}
+
+/** Rules by the text of their first token. */
+type RuleIndex = Map<string, CompiledRule[]>;
+
+export type RuleIndexGetter = (symbolName: string) => RuleIndex;
+
+export interface RuleSource {
+  tokens: readonly Token[];
+  context: ParseContext;
+  getRuleIndex: RuleIndexGetter;
+  /** Matches by token index and symbol name. */
+  cache: Map<string, SlotMatch<Fields>[]>[];
+}
+
+/** Index key of the rules that start with a terminal. No token has this text. */
+const TERMINAL_KEY = '<terminal>';
+const ELEMENT_PATTERN = /^(?:<(end:)?(\w+)>|([+!^])?(.+?))(\?)?$/;
+const NO_MATCHES: SlotMatch<Fields>[] = [];
+const NO_FIELDS: Fields = {};
+
+function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
+  const values = map.get(key);
+  if (!values) map.set(key, [value]);
+  else if (values[values.length - 1] !== value) values.push(value);
+}
+
+function compileElement(text: string): Element {
+  const match = ELEMENT_PATTERN.exec(text) ?? [];
+  const phrases = new Map<string, string[][]>();
+  match[4]?.split('|').forEach(phrase => {
+    const words = phrase.split('_');
+    appendValue(phrases, words[0] ?? '', words);
+  });
+  return { isOptional: Boolean(match[5]), modifier: match[1] ?? match[3], symbolName: match[2], phrases };
+}
+
+/** Returns a function that compiles each symbol of `table` on its first use. */
+export function createRuleIndexGetter(table: RuleTable): RuleIndexGetter {
+  const indexes = new Map<string, RuleIndex>();
+  return function getRuleIndex(symbolName) {
+    const cachedIndex = indexes.get(symbolName);
+    if (cachedIndex) return cachedIndex;
+    const rules = table[symbolName];
+    if (!rules) throw new Error(`Unknown date-time symbol "${symbolName}"`);
+    const index: RuleIndex = new Map();
+    for (const rule of rules) {
+      const elements = (typeof rule === 'string' ? rule : rule[0]).split(' ').map(compileElement);
+      const compiledRule = { elements, fields: typeof rule === 'string' ? undefined : rule[1] };
+      const addKey = (_: unknown, key: string): void => appendValue(index, key, compiledRule);
+      for (const { symbolName: firstName, modifier, phrases, isOptional } of elements) {
+        if (modifier === '!' || modifier === '^') continue;
+        if (!firstName) phrases.forEach(addKey);
+        else if (TERMINALS[firstName]) addKey(null, TERMINAL_KEY);
+        else getRuleIndex(firstName).forEach(addKey);
+        if (!isOptional) break;
+      }
+    }
+    indexes.set(symbolName, index);
+    return index;
+  };
+}
+
+export function canStartTerminal({ kind, text }: Token, { language }: ParseContext): boolean {
+  return kind === 'number' || getNumberLexicon(language).has(text) || getDurationLexicon(language).has(text);
+}
+
+/** Adds to `matches` each way in which the elements of `rule` from `elementIndex` on match at `tokenIndex`. */
+function matchElements(
+  source: RuleSource,
+  rule: CompiledRule,
+  elementIndex: number,
+  tokenIndex: number,
+  fields: Fields,
+  matches: SlotMatch<Fields>[],
+): void {
+  const element = rule.elements[elementIndex];
+  if (!element) {
+    const value = rule.fields ? unifyFields(fields, rule.fields) : fields;
+    if (value && !matches.some(match => match.endIndex === tokenIndex)) matches.push({ value, endIndex: tokenIndex });
+    return;
+  }
+  const { tokens } = source;
+  const { symbolName, modifier } = element;
+  if (symbolName) {
+    for (const match of matchSymbol(source, symbolName, tokenIndex)) {
+      const value = modifier ? { end: match.value } : match.value;
+      const union = fields === NO_FIELDS ? value : unifyFields(fields, value);
+      if (union) matchElements(source, rule, elementIndex + 1, match.endIndex, union, matches);
+    }
+  } else {
+    const phrases = element.phrases.get(getTokenText(tokens, modifier === '^' ? tokenIndex - 1 : tokenIndex));
+    if (modifier === '!' || modifier === '^') {
+      if (!phrases) matchElements(source, rule, elementIndex + 1, tokenIndex, fields, matches);
+    } else if (phrases && (modifier !== '+' || isAttachedToken(tokens, tokenIndex))) {
+      for (const words of phrases) {
+        if (words.every((word, offset) => word === getTokenText(tokens, tokenIndex + offset))) {
+          matchElements(source, rule, elementIndex + 1, tokenIndex + words.length, fields, matches);
+        }
+      }
+    }
+  }
+  if (element.isOptional) matchElements(source, rule, elementIndex + 1, tokenIndex, fields, matches);
+}
+
+/** Returns the matches of a symbol at `tokenIndex`, one for each end index. */
+export function matchSymbol(source: RuleSource, symbolName: string, tokenIndex: number): SlotMatch<Fields>[] {
+  const token = source.tokens[tokenIndex];
+  if (!token) return NO_MATCHES;
+  const cache = (source.cache[tokenIndex] ??= new Map<string, SlotMatch<Fields>[]>());
+  const cachedMatches = cache.get(symbolName);
+  if (cachedMatches) return cachedMatches;
+
+  const matches: SlotMatch<Fields>[] = [];
+  const parseTerminal: SlotParser<Fields> | undefined = TERMINALS[symbolName];
+  if (parseTerminal) {
+    const match = parseTerminal(source.tokens, tokenIndex, source.context);
+    if (match) matches.push(match);
+  } else {
+    const index = source.getRuleIndex(symbolName);
+    const matchRule = (rule: CompiledRule): void => matchElements(source, rule, 0, tokenIndex, NO_FIELDS, matches);
+    index.get(token.text)?.forEach(matchRule);
+    const terminalRules = index.get(TERMINAL_KEY);
+    if (terminalRules && canStartTerminal(token, source.context)) terminalRules.forEach(matchRule);
+  }
+  cache.set(symbolName, matches);
+  return matches;
+}

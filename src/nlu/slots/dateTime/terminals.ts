@@ -1,0 +1,117 @@
+import { getTokenText, isAttachedToken } from '../../tokenizer';
+import type { ParseContext, SlotParser, Token } from '../../types';
+import { convertToSeconds, parseTimeSpan } from '../duration';
+import { parseInteger, parseOrdinal } from '../number';
+import { parseTimeZone } from '../timeZone';
+import type { Fields } from './fields';
+
+const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR', 'CA'];
+/** Above 31, so that "March 32" is reported as impossible instead of being read as March. */
+const MAX_DAY_NUMBER = 39;
+/** 1,000 years. */
+const MAX_SPAN_SECONDS = 1000 * 366 * 86_400;
+const COMPACT_TIME_PATTERN = /^([01]?\d|2[0-4])[.,]?([0-5]\d)$/;
+const YEAR_FIRST_DATE_PATTERN = /^(\d{4})([-/.])(\d\d?)\2(\d\d?)$/;
+const YEAR_LAST_DATE_PATTERN = /^(\d\d?)([-/.])(\d\d?)(?:\2(\d{4}|\d\d))?$/;
+
+/** `buildFields` receives the parsed value and the text of its first token. */
+function createTerminal<Value>(
+  parse: SlotParser<Value>,
+  buildFields: (value: Value, text: string) => Fields | false,
+): SlotParser<Fields> {
+  return (tokens, startIndex, context) => {
+    const match = parse(tokens, startIndex, context);
+    const value = match && buildFields(match.value, getTokenText(tokens, startIndex));
+    return match && value ? { value, endIndex: match.endIndex } : null;
+  };
+}
+
+/** Reads a digit token on its own, since "May 5 930" holds no thousands group. */
+const parseCount: SlotParser<number> = (tokens, startIndex, context) => {
+  const token = tokens[startIndex];
+  if (token?.kind !== 'number') return parseInteger(tokens, startIndex, context);
+  return /^(?:\d\d?|[12]\d{3})$/.test(token.text) ? { value: Number(token.text), endIndex: startIndex + 1 } : null;
+};
+
+function buildHour(hour: number, text: string): Fields {
+  return hour === 0 || hour > 12 || text.startsWith('0') ? { hour, is24Hour: true } : { hour };
+}
+
+/** Parses "836", "0830" or "8.30". */
+const parseCompactTime: SlotParser<Fields> = (tokens, startIndex) => {
+  const [, hour, minute] = COMPACT_TIME_PATTERN.exec(getTokenText(tokens, startIndex)) ?? [];
+  return hour
+    ? { value: { ...buildHour(Number(hour), hour), minute: Number(minute) }, endIndex: startIndex + 1 }
+    : null;
+};
+
+/** Parses "2027", "dos mil veintisiete" or "twenty twenty-seven". */
+const parseYear: SlotParser<number> = (tokens, startIndex, context) => {
+  const century = parseCount(tokens, startIndex, context);
+  if (!century || century.value > 21 || tokens[startIndex]?.kind !== 'word' || context.language !== 'en')
+    return century;
+  const rest = parseCount(tokens, century.endIndex, context);
+  return rest && rest.value >= 10 && rest.value < 100 ? { ...rest, value: century.value * 100 + rest.value } : null;
+};
+
+function readNumericDate(text: string, { region }: ParseContext): Fields | null {
+  const [, isoYear, , isoMonth, isoDay] = YEAR_FIRST_DATE_PATTERN.exec(text) ?? [];
+  if (isoYear) return { year: Number(isoYear), month: Number(isoMonth), dayOfMonth: Number(isoDay) };
+  const [, firstText, separator, secondText, year] = YEAR_LAST_DATE_PATTERN.exec(text) ?? [];
+  if (!year && separator !== '/') return null;
+  const [first, second] = [Number(firstText), Number(secondText)];
+  if (!year && (Math.min(first, second) > 12 || Math.max(first, second) > 31)) return null;
+  const isMonthFirst = first <= 12 && (second > 12 || MONTH_FIRST_REGIONS.includes(region));
+  const date = isMonthFirst ? { month: first, dayOfMonth: second } : { month: second, dayOfMonth: first };
+  if (!year) return { ...date, evidence: 'weak' };
+  const century = year.length === 4 ? 0 : Number(year) < 70 ? 2000 : 1900;
+  return { ...date, year: century + Number(year) };
+}
+
+function joinAttachedTokens(tokens: readonly Token[], startIndex: number, endIndex: number): string {
+  let text = getTokenText(tokens, startIndex);
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    if (!isAttachedToken(tokens, index)) return '';
+    text += getTokenText(tokens, index);
+  }
+  return text;
+}
+
+/** Parses "2027-03-12", "12/3/27", "12/3" or "12.03.2027". */
+const parseNumericDate: SlotParser<Fields> = (tokens, startIndex, context) => {
+  if (tokens[startIndex]?.kind !== 'number') return null;
+  for (const endIndex of [startIndex + 5, startIndex + 3, startIndex + 1]) {
+    const text = joinAttachedTokens(tokens, startIndex, endIndex);
+    const value = text.length > 2 && readNumericDate(text, context);
+    if (value) return { value, endIndex };
+  }
+  return null;
+};
+
+/** The symbols that are parsed by code. A rule may start with any of them except `zoneName` and `place`. */
+export const TERMINALS: Record<string, SlotParser<Fields>> = {
+  hour: createTerminal(parseCount, (hour, text) => hour <= 24 && buildHour(hour, text)),
+  lateHour: createTerminal(parseCount, hour => hour > 12 && hour < 24 && { hour, is24Hour: true }),
+  minute: createTerminal(
+    parseCount,
+    (minute, text) => minute < 60 && (minute >= 10 || /^0\d$/.test(text)) && { minute },
+  ),
+  minuteCount: createTerminal(parseCount, minute => minute > 0 && minute < 60 && { minute }),
+  roundMinuteCount: createTerminal(parseCount, minute => minute > 0 && minute < 30 && minute % 5 === 0 && { minute }),
+  second: createTerminal(parseCount, second => second < 60 && { second }),
+  compactTime: parseCompactTime,
+  hundredsTime: createTerminal(
+    parseInteger,
+    (value, text) =>
+      value >= 100 && value <= 2400 && value % 100 === 0 && text !== 'a' && { hour: value / 100, is24Hour: true },
+  ),
+  dayNumber: createTerminal(parseCount, dayOfMonth => dayOfMonth > 0 && dayOfMonth <= MAX_DAY_NUMBER && { dayOfMonth }),
+  dayOrdinal: createTerminal(parseOrdinal, dayOfMonth => dayOfMonth <= MAX_DAY_NUMBER && { dayOfMonth }),
+  weekOrdinal: createTerminal(parseOrdinal, weekdayOrdinal => weekdayOrdinal <= 5 && { weekdayOrdinal }),
+  monthNumber: createTerminal(parseCount, month => month > 0 && month <= 12 && { month }),
+  year: createTerminal(parseYear, year => year >= 1600 && year < 2200 && { year }),
+  numericDate: parseNumericDate,
+  span: createTerminal(parseTimeSpan, span => convertToSeconds(span) <= MAX_SPAN_SECONDS && { span }),
+  zoneName: createTerminal(parseTimeZone, ({ timeZone, isZoneName }) => isZoneName && { timeZone }),
+  place: createTerminal(parseTimeZone, ({ timeZone }) => ({ timeZone })),
+};
