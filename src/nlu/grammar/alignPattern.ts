@@ -1,0 +1,122 @@
+import type { Chart } from './chart';
+import type { Element, Step } from './compileGrammar';
+import type { Alignment, Capture, Gap, GapKind, Span, WordRole } from './types';
+
+const FORBIDDEN = 100;
+
+/** Cost of one token in a gap. A negative cost is a reward. */
+// prettier-ignore
+const TOKEN_COSTS: Record<Exclude<GapKind, 'text'>, Record<WordRole, number>> = {
+  strict:  { filler: 0, frame: 0, modifier: -0.3, aside: 0.1,  function: FORBIDDEN, clause: FORBIDDEN, content: FORBIDDEN, question: FORBIDDEN, negation: FORBIDDEN },
+  default: { filler: 0, frame: 0, modifier: -0.3, aside: 0.1,  function: 0.1,  clause: 0.25, content: 1,    question: 2,    negation: FORBIDDEN },
+  name:    { filler: 0, frame: 0.3, modifier: -0.3, aside: 0.1, function: 0.1, clause: 0.6,  content: 0.2,  question: 2,    negation: FORBIDDEN },
+  loose:   { filler: 0, frame: 0, modifier: -0.3, aside: 0.05, function: 0.05, clause: 0.1,  content: 0.25, question: 1,    negation: FORBIDDEN },
+  phrase:  { filler: 0, frame: 0, modifier: -0.3, aside: 0.05, function: 0.05, clause: 0.05, content: 0.05, question: 0.05, negation: 0.05 },
+};
+
+const DEFAULT_GAP: Gap = { type: 'gap', kind: 'default' };
+const NO_CAPTURES: readonly Capture[] = [];
+
+/** A partial alignment that covers the tokens before `endIndex`. */
+interface Hypothesis extends Span {
+  /** The gap that begins at `endIndex`. */
+  gap: Gap;
+  previous: Hypothesis | null;
+}
+
+/** Finds the best alignment of the patterns that share one `modifiers` element. */
+export class Aligner {
+  readonly modifierSpans: Span[];
+  private readonly roles: WordRole[];
+  private readonly cumulativeCosts: Partial<Record<GapKind, number[]>> = {};
+
+  constructor(
+    private readonly chart: Chart,
+    modifiers: Element | null,
+  ) {
+    this.modifierSpans = modifiers ? chart.findLongestSpans(modifiers) : [];
+    this.roles = chart.roles.slice();
+    for (const span of this.modifierSpans) this.roles.fill('modifier', span.startIndex, span.endIndex);
+  }
+
+  /** Returns the best alignment of `steps` with all tokens, or `null` if it scores below `minScore`. */
+  alignPattern(steps: readonly Step[], minScore: number): Alignment | null {
+    const tokenCount = this.roles.length;
+    const start = { startIndex: 0, endIndex: 0, score: 0, captures: NO_CAPTURES, gap: DEFAULT_GAP, previous: null };
+    let best: Hypothesis | null = null;
+    let score = minScore;
+    for (const hypothesis of this.advanceSteps([start], steps)) {
+      const finalScore = hypothesis.score - this.getGapCost(hypothesis, tokenCount);
+      if (finalScore <= score) continue;
+      best = hypothesis;
+      score = finalScore;
+    }
+    if (!best) return null;
+
+    const alignment: Alignment = { score, captures: [], gapRanges: [] };
+    let endIndex = tokenCount;
+    for (let part: Hypothesis | null = best; part; part = part.previous) {
+      if (part.endIndex < endIndex) alignment.gapRanges.unshift({ gap: part.gap, startIndex: part.endIndex, endIndex });
+      alignment.captures.unshift(...part.captures);
+      endIndex = part.startIndex;
+    }
+    return alignment;
+  }
+
+  private getGapCost({ gap: { kind }, endIndex }: Hypothesis, nextIndex: number): number {
+    if (kind === 'text' || nextIndex === endIndex) return 0;
+    let sums = this.cumulativeCosts[kind];
+    if (!sums) {
+      let sum = 0;
+      sums = this.cumulativeCosts[kind] = [0];
+      for (const role of this.roles) sums.push((sum += TOKEN_COSTS[kind][role]));
+    }
+    return sums[nextIndex]! - sums[endIndex]!;
+  }
+
+  private advanceSteps(initial: Hypothesis[], steps: readonly Step[]): Hypothesis[] {
+    let hypotheses = initial;
+    for (const step of steps) {
+      if (hypotheses.length === 0) break;
+      hypotheses = this.advanceStep(hypotheses, step);
+    }
+    return hypotheses;
+  }
+
+  private advanceStep(hypotheses: Hypothesis[], step: Step): Hypothesis[] {
+    if (step.type === 'element') return this.advanceElement(hypotheses, step);
+    if (step.type === 'branch') {
+      const advanced: Hypothesis[] = [];
+      for (const steps of step.alternatives) advanced.push(...this.advanceSteps(hypotheses, steps));
+      return advanced;
+    }
+    return hypotheses.map(({ startIndex, endIndex, score, captures, gap, previous }) => ({
+      startIndex,
+      endIndex,
+      score: step.type === 'weight' ? score + step.score : score,
+      captures: step.type === 'constant' ? [...captures, step] : captures,
+      gap: step.type === 'gap' ? step : gap,
+      previous,
+    }));
+  }
+
+  private advanceElement(hypotheses: readonly Hypothesis[], element: Element): Hypothesis[] {
+    const advanced: Hypothesis[] = [];
+    for (const startIndex of this.chart.getStartIndexes(element)) {
+      let previous: Hypothesis | null = null;
+      let bestScore = -FORBIDDEN / 2;
+      for (const hypothesis of hypotheses) {
+        if (hypothesis.endIndex > startIndex) continue;
+        const score = hypothesis.score - this.getGapCost(hypothesis, startIndex);
+        if (score <= bestScore) continue;
+        previous = hypothesis;
+        bestScore = score;
+      }
+      if (!previous) continue;
+      for (const { endIndex, score, captures } of this.chart.getSpans(element, startIndex)) {
+        advanced.push({ startIndex, endIndex, score: bestScore + score, captures, gap: DEFAULT_GAP, previous });
+      }
+    }
+    return advanced;
+  }
+}

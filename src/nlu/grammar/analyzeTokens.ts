@@ -1,0 +1,95 @@
+import { distance } from 'fastest-levenshtein';
+import { tokenizeText } from '../tokenizer';
+import type { MatchContext, Token } from '../types';
+import { Chart } from './chart';
+import type { CompiledGrammar } from './compileGrammar';
+import type { WordRole } from './types';
+
+const MIN_MISSPELLED_LENGTH = 5;
+const MIN_LENGTH_FOR_TWO_EDITS = 10;
+const MAX_REPETITION_LENGTH = 3;
+const MIN_CLAUSE_LENGTH = 2;
+
+function sortLetters(word: string): string {
+  return [...word].sort().join('');
+}
+
+function isMisspelling(word: string, keyword: string): boolean {
+  if (word[0] !== keyword[0] || Math.abs(word.length - keyword.length) > 1) return false;
+  const editCount = distance(word, keyword);
+  if (editCount !== 2) return editCount < 2;
+  return keyword.length >= MIN_LENGTH_FOR_TWO_EDITS || sortLetters(word) === sortLetters(keyword);
+}
+
+function isKnownWord(grammar: CompiledGrammar, tokens: readonly Token[], index: number): boolean {
+  const { text } = tokens[index]!;
+  return grammar.vocabulary.has(text) || grammar.roles.has(text) || grammar.findLemmas(tokens, index).length > 0;
+}
+
+/** Tokenizes `text`, drops hesitations and corrects misspelled keywords. */
+export function readTokens(grammar: CompiledGrammar, text: string): Token[] {
+  return tokenizeText(text)
+    .filter(token => !grammar.hesitations.has(token.text))
+    .map((token, index, tokens) => {
+      if (token.text.length < MIN_MISSPELLED_LENGTH || isKnownWord(grammar, tokens, index)) return token;
+      const keyword = grammar.keywords.find(candidate => isMisspelling(token.text, candidate));
+      return keyword ? { ...token, text: keyword } : token;
+    });
+}
+
+export function isIgnorable(role: WordRole | undefined): boolean {
+  return role === 'filler' || role === 'frame';
+}
+
+/** Marks the first copy of a stutter, such as "open my open my notes". */
+function markRepetitions({ grammar, tokens, roles }: Chart): void {
+  for (let index = 0; index < tokens.length; index++) {
+    for (let length = 1; length <= MAX_REPETITION_LENGTH; length++) {
+      let count = 0;
+      while (count < length && tokens[index + count]?.text === (tokens[index + length + count]?.text ?? '')) count++;
+      if (count === length && roles[index] !== 'negation' && isKnownWord(grammar, tokens, index)) {
+        roles.fill('filler', index, index + length);
+      }
+    }
+  }
+}
+
+function countContentWords(roles: readonly WordRole[], startIndex: number, endIndex: number): number {
+  return roles.slice(startIndex, endIndex).filter(role => role === 'content').length;
+}
+
+/** Marks an explanation before the request ("the meeting is off, so…") or after it ("…because I am done"). */
+function markAsides(chart: Chart): void {
+  const { roles } = chart;
+  const restart = chart
+    .findClassSpans('requestRestart')
+    .find(
+      ({ startIndex, endIndex }) =>
+        startIndex > MIN_CLAUSE_LENGTH &&
+        countContentWords(roles, 0, startIndex) > 0 &&
+        countContentWords(roles, endIndex, roles.length) >= MIN_CLAUSE_LENGTH,
+    );
+  if (restart && !roles.slice(0, restart.startIndex).includes('question')) {
+    roles.fill('aside', 0, restart.startIndex).fill('frame', restart.startIndex, restart.endIndex);
+  }
+  const aside = chart.findClassSpans('asideStart').find(span => countContentWords(roles, 0, span.startIndex) > 0);
+  if (aside) roles.fill('aside', aside.startIndex);
+}
+
+/** Builds the chart of `tokens` and assigns each token its role in the utterance. */
+export function analyzeTokens(
+  grammar: CompiledGrammar,
+  source: string,
+  tokens: readonly Token[],
+  context: MatchContext,
+): Chart {
+  const chart = new Chart(grammar, source, tokens, context);
+  const { roles } = chart;
+  for (const span of chart.findClassSpans('requestFrame')) roles.fill('frame', span.startIndex, span.endIndex);
+  for (const span of chart.findClassSpans('courtesy')) roles.fill('filler', span.startIndex, span.endIndex);
+  markRepetitions(chart);
+  const firstIndex = roles.findIndex(role => !isIgnorable(role) && role !== 'function');
+  if (grammar.questionOpeners.has(tokens[firstIndex]?.text ?? '')) roles[firstIndex] = 'question';
+  markAsides(chart);
+  return chart;
+}

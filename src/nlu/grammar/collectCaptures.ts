@@ -1,0 +1,72 @@
+import type { Slots } from '../../domain/assistantResult';
+import type { Chart } from './chart';
+import type { Alignment, Capture, GapRange, Span } from './types';
+
+const LEADING_PUNCTUATION_PATTERN = /^[\s,.:;-]+/;
+const QUOTED_TEXT_PATTERN = /^["'“‘«[](.*)["'”’»\]]\.?$/s;
+const TRIMMED_SYMBOL_PATTERN = /^[,.:;!?¡¿"'“”‘’«»…-]$/;
+
+/** Adds all of `captures` to `slots`, or none if one conflicts with an earlier value. */
+function addCaptures(slots: Slots, captures: readonly Capture[]): boolean {
+  const added: Slots = {};
+  for (const { slotName, value, merge } of captures) {
+    const earlier = slots[slotName];
+    const merged = earlier === undefined || earlier === value ? value : merge?.(earlier as never, value as never);
+    if (merged === undefined || merged === null) return false;
+    added[slotName] = merged;
+  }
+  Object.assign(slots, added);
+  return true;
+}
+
+function readVerbatimText({ source, tokens }: Chart, { startIndex, endIndex }: GapRange): string {
+  const text = source.slice(tokens[startIndex]!.startOffset, tokens[endIndex - 1]!.endOffset);
+  return text.replace(LEADING_PUNCTUATION_PATTERN, '').replace(QUOTED_TEXT_PATTERN, '$1').trim();
+}
+
+/** Returns the source text of `range` without `removedSpans` and without the words that do not belong at its ends. */
+function readTrimmedText(chart: Chart, range: GapRange, removedSpans: readonly Span[]): string {
+  const { source, tokens, roles } = chart;
+  const isName = range.gap.kind === 'name';
+  const indexes: number[] = [];
+  for (let index = range.startIndex; index < range.endIndex; index++) {
+    if (!removedSpans.some(span => span.startIndex <= index && index < span.endIndex)) indexes.push(index);
+  }
+  const isKept = (index: number): boolean => {
+    const { kind, text } = tokens[index]!;
+    if (kind === 'symbol') return !TRIMMED_SYMBOL_PATTERN.test(text);
+    return roles[index] !== 'filler' && !(isName && (roles[index] === 'function' || roles[index] === 'aside'));
+  };
+
+  let text = '';
+  let endOffset = 0;
+  for (const index of indexes.slice(indexes.findIndex(isKept), indexes.findLastIndex(isKept) + 1)) {
+    const token = tokens[index]!;
+    text += (text && token.startOffset > endOffset ? ' ' : '') + source.slice(token.startOffset, token.endOffset);
+    endOffset = token.endOffset;
+  }
+  return text;
+}
+
+/** Returns the values of typed slots, constants, modifiers and free-text slots, by slot name. */
+export function collectCaptures(chart: Chart, alignment: Alignment, modifierSpans: readonly Span[]): Slots {
+  const slots: Slots = {};
+  for (const capture of alignment.captures) addCaptures(slots, [capture]);
+
+  const appliedSpans = modifierSpans.filter(
+    span =>
+      alignment.gapRanges.some(
+        ({ gap, startIndex, endIndex }) =>
+          gap.kind !== 'text' && startIndex < span.endIndex && span.endIndex <= endIndex,
+      ) && addCaptures(slots, span.captures),
+  );
+
+  for (const range of alignment.gapRanges) {
+    const { kind, slotName } = range.gap;
+    if (!slotName) continue;
+    const text = kind === 'text' ? readVerbatimText(chart, range) : readTrimmedText(chart, range, appliedSpans);
+    const earlier = slots[slotName];
+    if (text) slots[slotName] = typeof earlier === 'string' ? `${earlier} ${text}` : text;
+  }
+  return slots;
+}

@@ -1,0 +1,58 @@
+import type { Command } from '../../domain/assistantResult';
+import type { MatchContext, Token } from '../types';
+import { analyzeTokens, readTokens } from './analyzeTokens';
+import type { Chart } from './chart';
+import type { CompiledGrammar } from './compileGrammar';
+import { findBestMatch } from './findBestMatch';
+import { findSelfCorrection } from './selfCorrection';
+import type { GapKind, Match } from './types';
+
+const MAX_CONJUNCTION_COUNT = 3;
+const MIN_JOINED_SCORE = 1.5;
+/** "Remind me to buy milk and call Ana" is one reminder: only an unmistakable command ends a free-text phrase. */
+const MIN_SCORE_AFTER_PHRASE = 5;
+
+function matchTokens({ grammar, source, context }: Chart, tokens: readonly Token[]): Match | null {
+  return findBestMatch(analyzeTokens(grammar, source, tokens, context));
+}
+
+/** Returns the kind of gap in which `match` leaves the token at `index`, or `null` if a part of its pattern covers it. */
+function getGapKind(match: Match | null, index: number): GapKind | null {
+  if (!match) return 'default';
+  return match.alignment.gapRanges.find(range => range.startIndex <= index && index < range.endIndex)?.gap.kind ?? null;
+}
+
+function matchCorrected(chart: Chart, literalMatch: Match | null): Match | null {
+  const correction = findSelfCorrection(chart);
+  if (!correction) return null;
+  const gapKind = getGapKind(literalMatch, correction.markerIndex);
+  if (gapKind === 'text' || gapKind === null) return null;
+  for (const tokens of correction.readings) {
+    const match = matchTokens(chart, tokens);
+    if (match) return match;
+  }
+  return null;
+}
+
+function matchJoined(chart: Chart, singleMatch: Match | null): Command[] | null {
+  for (const { startIndex, endIndex } of chart.findClassSpans('conjunction').slice(0, MAX_CONJUNCTION_COUNT)) {
+    const gapKind = getGapKind(singleMatch, startIndex);
+    if (gapKind === 'text' || gapKind === null) continue;
+    const second = matchTokens(chart, chart.tokens.slice(endIndex));
+    if (!second || second.alignment.score < (gapKind === 'phrase' ? MIN_SCORE_AFTER_PHRASE : MIN_JOINED_SCORE)) continue;
+    const first = matchTokens(chart, chart.tokens.slice(0, startIndex));
+    if (!first || first.alignment.score + second.alignment.score <= (singleMatch?.alignment.score ?? 0)) continue;
+    const isRestatement = JSON.stringify(first.command) === JSON.stringify(second.command);
+    return isRestatement ? [first.command] : [first.command, second.command];
+  }
+  return null;
+}
+
+/** Returns the commands that `text` requests: none, one, or two that a conjunction joins. */
+export function matchText(grammar: CompiledGrammar, text: string, context: MatchContext): Command[] {
+  const chart = analyzeTokens(grammar, text, readTokens(grammar, text), context);
+  const literalMatch = findBestMatch(chart);
+  const correctedMatch = matchCorrected(chart, literalMatch);
+  if (correctedMatch) return [correctedMatch.command];
+  return matchJoined(chart, literalMatch) ?? (literalMatch ? [literalMatch.command] : []);
+}

@@ -1,0 +1,79 @@
+import type { Token } from '../types';
+import type { Chart } from './chart';
+import type { Span } from './types';
+
+const MAX_REPLACED_TOKEN_COUNT = 6;
+
+export interface SelfCorrection {
+  /** Index of the first token of the marker, such as "no wait". */
+  markerIndex: number;
+  /** Readings of the utterance with the correction applied, most likely first. */
+  readings: Token[][];
+}
+
+function isPause(token: Token | undefined): boolean {
+  return token?.kind === 'symbol' && ',.;…'.includes(token.text);
+}
+
+function isNumber({ grammar, tokens, context }: Chart, index: number): boolean {
+  return !grammar.roles.has(tokens[index]!.text) && Boolean(grammar.slotTypes.number?.parse(tokens, index, context));
+}
+
+/** Returns the index before `endIndex` at which the replaced words begin like the repair at `repairIndex`, or -1. */
+function findParallelIndex(chart: Chart, endIndex: number, repairIndex: number): number {
+  const { tokens } = chart;
+  const original = tokens.slice(0, endIndex);
+  if (!isNumber(chart, repairIndex)) return original.findLastIndex(token => token.text === tokens[repairIndex]!.text);
+
+  const restartIndex = original.findLastIndex(
+    (token, index) =>
+      token.text === tokens[repairIndex]!.text && original[index + 1]?.text === (tokens[repairIndex + 1]?.text ?? ''),
+  );
+  if (restartIndex >= 0) return restartIndex;
+  let index = original.findLastIndex((_, candidateIndex) => isNumber(chart, candidateIndex));
+  while (index > 0 && (tokens[index - 1]!.text === ':' || isNumber(chart, index - 1))) index--;
+  return index;
+}
+
+function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
+  const { tokens } = chart;
+  let endIndex = marker.startIndex;
+  let repairIndex = marker.endIndex;
+  while (isPause(tokens[endIndex - 1])) endIndex--;
+  while (isPause(tokens[repairIndex])) repairIndex++;
+  if (endIndex === 0 || repairIndex === tokens.length) return [];
+
+  const parallelIndex = findParallelIndex(chart, endIndex, repairIndex);
+  const isParallel = parallelIndex >= 0 && endIndex - parallelIndex <= MAX_REPLACED_TOKEN_COUNT;
+  const isSetOff = endIndex < marker.startIndex && repairIndex > marker.endIndex;
+  if (isWeak && !isParallel && !isSetOff) return [];
+
+  const repair = tokens.slice(repairIndex);
+  const readings: Token[][] = [];
+  if (parallelIndex >= 0) {
+    // A repair that is only a number keeps the words after the replaced number: "5 minutes, no, 10".
+    const isOnlyNumber = repair.every((token, offset) => isPause(token) || isNumber(chart, repairIndex + offset));
+    const replaced = tokens.slice(parallelIndex, endIndex);
+    const unitIndex = replaced.findLastIndex((_, offset) => isNumber(chart, parallelIndex + offset)) + 1;
+    readings.push([...tokens.slice(0, parallelIndex), ...repair, ...(isOnlyNumber ? replaced.slice(unitIndex) : [])]);
+  }
+  const wordCount = repair.filter(token => token.kind !== 'symbol').length;
+  if (wordCount > 1) readings.push(repair);
+  for (let count = 1; count <= Math.min(endIndex, MAX_REPLACED_TOKEN_COUNT); count++) {
+    readings.push([...tokens.slice(0, endIndex - count), ...repair]);
+  }
+  return readings;
+}
+
+/**
+ * Finds the last self-correction. A weak marker, which is also an ordinary word ("no", "sorry"), counts only
+ * between pauses or before words that parallel the preceding ones.
+ */
+export function findSelfCorrection(chart: Chart): SelfCorrection | null {
+  for (const className of ['correction', 'weakCorrection'] as const) {
+    const marker = chart.findClassSpans(className).at(-1);
+    const readings = marker ? listReadings(chart, marker, className === 'weakCorrection') : [];
+    if (marker && readings.length > 0) return { markerIndex: marker.startIndex, readings };
+  }
+  return null;
+}

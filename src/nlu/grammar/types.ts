@@ -1,0 +1,127 @@
+import type { Command, Slots } from '../../domain/assistantResult';
+import type { MatchContext, SlotMatch, Token } from '../types';
+
+/** Intent of the rules that describe open questions. When such a rule scores highest, nothing matches. */
+export const NO_INTENT = 'none';
+
+/** Patterns by class name. A pattern refers to a class as `<name>`. */
+export type WordClasses = Readonly<Record<string, string>>;
+
+export interface Rule {
+  intent: string;
+  /** Complete requests, listed on the help screen. */
+  examples?: readonly string[];
+  /** The syntax is described in docs/grammar.md. */
+  patterns: readonly string[];
+  /** A pattern that may match any number of times, anywhere outside the other parts and verbatim text. */
+  modifiers?: string;
+  /** Converts the captured values to the intent's slots. `null` rejects the match. */
+  buildSlots?: (captures: never, context: MatchContext) => object | null;
+}
+
+export interface Grammar {
+  classes?: WordClasses;
+  rules: readonly Rule[];
+}
+
+/** Selects what a token costs when no part of a pattern matches it. */
+export type WordRole =
+  | 'filler'
+  | 'frame'
+  | 'function'
+  | 'clause'
+  | 'question'
+  | 'negation'
+  | 'aside'
+  | 'modifier'
+  | 'content';
+
+/** Word lists are separated by white space. */
+export interface Lexicon {
+  /** Sounds that are removed before matching. */
+  hesitations: string;
+  /** Determiners, prepositions and conjunctions. */
+  functionWords: string;
+  /** Pronouns and auxiliaries. They indicate a clause, so they are unlikely inside a name. */
+  clauseWords: string;
+  questionWords: string;
+  /** Words that indicate a question only at the start of an utterance. */
+  questionOpeners: string;
+  negations: string;
+  /** Words that are also recognized when misspelled. */
+  keywords: string;
+  /** Must define the classes in `EngineClassName`. */
+  classes: WordClasses;
+  /** Returns a function that maps a token to those of `lemmas` that it is a form of. Patterns write them `~lemma`. */
+  createLemmatizer: (lemmas: ReadonlySet<string>) => Lemmatizer;
+}
+
+export type EngineClassName =
+  | 'courtesy'
+  | 'requestFrame'
+  | 'requestRestart'
+  | 'asideStart'
+  | 'correction'
+  | 'weakCorrection'
+  | 'conjunction';
+
+export type Lemmatizer = (tokens: readonly Token[], index: number) => readonly string[];
+
+export interface SlotType {
+  parse: (tokens: readonly Token[], startIndex: number, context: MatchContext) => SlotMatch<unknown> | null;
+  /** Combines two values of one slot. `null` means that they conflict. */
+  merge?: (first: never, second: never) => unknown;
+}
+
+export type SlotTypes = Readonly<Record<string, SlotType>>;
+
+/** Selects the costs of the tokens between two parts of a pattern. */
+export type GapKind = 'default' | 'strict' | 'loose' | 'name' | 'phrase' | 'text';
+
+export interface Gap {
+  type: 'gap';
+  kind: GapKind;
+  slotName?: string;
+}
+
+export type PatternNode =
+  | Gap
+  | { type: 'word'; symbol: string }
+  | { type: 'class'; name: string }
+  | { type: 'sequence' | 'choice'; children: PatternNode[] }
+  | { type: 'group' | 'optional' | 'exclusion'; child: PatternNode }
+  | { type: 'slot'; slotName: string; typeName: string }
+  | { type: 'constant'; slotName: string; value: string | number | boolean }
+  | { type: 'weight'; score: number };
+
+export interface Capture {
+  slotName: string;
+  value: unknown;
+  merge?: SlotType['merge'];
+}
+
+/** A range of tokens that one part of a pattern covers. */
+export interface Span {
+  startIndex: number;
+  endIndex: number;
+  score: number;
+  captures: readonly Capture[];
+}
+
+export interface GapRange {
+  gap: Gap;
+  startIndex: number;
+  endIndex: number;
+}
+
+/** An assignment of every token to a part of a pattern or to a gap. */
+export interface Alignment {
+  score: number;
+  captures: Capture[];
+  gapRanges: GapRange[];
+}
+
+export interface Match {
+  command: Command;
+  alignment: Alignment;
+}

@@ -1,0 +1,125 @@
+import type { Lemmatizer } from '../grammar/types';
+
+/** Stems of the present tense that differ from the infinitive's, by the ending of the infinitive. */
+const STEM_CHANGES = Object.entries({
+  mostrar: 'muestr',
+  cordar: 'cuerd',
+  contar: 'cuent',
+  contrar: 'cuentr',
+  probar: 'prueb',
+  sonar: 'suen',
+  colgar: 'cuelg',
+  olver: 'uelv',
+  mover: 'muev',
+  cerrar: 'cierr',
+  despertar: 'despiert',
+  empezar: 'empiez',
+  comenzar: 'comienz',
+  cender: 'ciend',
+  tender: 'tiend',
+  vertir: 'viert',
+  pedir: 'pid',
+  petir: 'pit',
+  seguir: 'sigu',
+  elegir: 'elig',
+  dormir: 'duerm',
+  cluir: 'cluy',
+  minuir: 'minuy',
+});
+
+/** Imperative, subjunctive stem and conditional stem, by the ending of the infinitive. */
+const IRREGULAR_VERBS = Object.entries({
+  poner: ['pon', 'pong', 'pondr'],
+  tener: ['ten', 'teng', 'tendr'],
+  hacer: ['haz', 'hag', 'har'],
+  traer: ['trae', 'traig', 'traer'],
+  salir: ['sal', 'salg', 'saldr'],
+});
+
+/** Verbs whose request forms follow no rule. */
+const SUPPLETIVE_FORMS = new Map([
+  ['ir', 'ir ve vete vaya vayas vamos anda'],
+  ['ver', 'ver vea veas veamos'],
+  ['dar', 'dar da das de des darias'],
+  ['decir', 'decir di deci dices diga digas dirias'],
+  ['oir', 'oir oiga'],
+]);
+
+const LEMMA_PATTERN = /^(.*[aei]r)(me|le)?$/;
+const ENCLITIC_PATTERN = /^(.{2,}?)(me|te|se|nos|les?)?(l[oa]s?)?$/;
+const PERSON_BY_PRONOUN = new Map([
+  ['me', 'me'],
+  ['nos', 'me'],
+  ['le', 'le'],
+  ['les', 'le'],
+  ['se', 'le'],
+]);
+/** Verb forms that are far more often a preposition. They count as verbs only with an enclitic. */
+const PREPOSITIONS = new Set(['de', 'para', 'entre']);
+const NO_LEMMAS: readonly string[] = [];
+
+function getSubjunctive(stem: string, isFirstConjugation: boolean): string {
+  return isFirstConjugation
+    ? `${stem.replace(/c$/, 'qu').replace(/g$/, 'gu').replace(/z$/, 'c')}e`
+    : `${stem.replace(/g$/, 'j').replace(/gu$/, 'g').replace(/c$/, 'zc')}a`;
+}
+
+/** Returns the forms of `infinitive` that express a request (tú, vos, usted, plural and conditional), unaccented. */
+export function listRequestForms(infinitive: string): string[] {
+  const suppletiveForms = SUPPLETIVE_FORMS.get(infinitive);
+  if (suppletiveForms) return suppletiveForms.split(' ');
+
+  const isFirstConjugation = infinitive.endsWith('ar');
+  const change = STEM_CHANGES.find(entry => infinitive.endsWith(entry[0]));
+  const stem = change ? infinitive.slice(0, -change[0].length) + change[1] : infinitive.slice(0, -2);
+  const present = stem + (isFirstConjugation ? 'a' : 'e');
+  const irregular = IRREGULAR_VERBS.find(entry => infinitive.endsWith(entry[0]));
+  const [imperative = present, subjunctiveStem, conditionalStem = infinitive] =
+    irregular?.[1].map(ending => infinitive.slice(0, -irregular[0].length) + ending) ?? [];
+  const subjunctive = subjunctiveStem ? `${subjunctiveStem}a` : getSubjunctive(stem, isFirstConjugation);
+  const vosImperative = infinitive.slice(0, -1);
+  return [
+    infinitive,
+    imperative,
+    present,
+    `${present}s`,
+    vosImperative,
+    `${vosImperative}s`,
+    `${vosImperative}d`,
+    subjunctive,
+    `${subjunctive}s`,
+    `${subjunctive}mos`,
+    `${conditionalStem}ias`,
+  ];
+}
+
+/**
+ * A lemma is a noun or adjective, which also matches its plural; an infinitive, which matches its request forms
+ * with any enclitics; or an infinitive with "me" or "le", which also requires that pronoun, attached or nearby.
+ */
+export function createSpanishLemmatizer(lemmas: ReadonlySet<string>): Lemmatizer {
+  const nounsByForm = new Map<string, string>();
+  const infinitives = new Set<string>();
+  for (const lemma of lemmas) {
+    const infinitive = LEMMA_PATTERN.exec(lemma)?.[1];
+    if (infinitive) infinitives.add(infinitive);
+    else nounsByForm.set(lemma, lemma).set(lemma + (/[aeiou]$/.test(lemma) ? 's' : 'es'), lemma);
+  }
+  const infinitivesByForm = new Map<string, string>();
+  for (const infinitive of infinitives) {
+    for (const form of listRequestForms(infinitive)) infinitivesByForm.set(form, infinitive);
+  }
+
+  return (tokens, index) => {
+    const { text } = tokens[index]!;
+    if (PREPOSITIONS.has(text)) return NO_LEMMAS;
+    const noun = nounsByForm.get(text);
+    const parts = infinitivesByForm.has(text) ? null : ENCLITIC_PATTERN.exec(text);
+    const infinitive = infinitivesByForm.get(parts?.[1] ?? text);
+    if (!infinitive) return noun ? [noun] : NO_LEMMAS;
+
+    const pronouns = [parts?.[2], tokens[index - 1]?.text, tokens[index + 1]?.text, tokens[index - 2]?.text];
+    const person = PERSON_BY_PRONOUN.get(pronouns.find(pronoun => PERSON_BY_PRONOUN.has(pronoun ?? '')) ?? '');
+    return [infinitive, ...(person ? [infinitive + person] : []), ...(noun ? [noun] : [])];
+  };
+}
