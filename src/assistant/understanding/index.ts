@@ -1,0 +1,3 @@
+export { matchCommands } from './matchCommands';
+export { matchOption } from './matchOption';
+export { matchSlotAnswer } from './matchSlotAnswer';

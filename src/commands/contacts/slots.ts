@@ -1,0 +1,13 @@
+import type { MessagingApp } from '../messages/slots';
+
+export interface ContactCallSlots {
+  /** A name or relation word in the user's spelling, without a leading possessive: "Ana Ruiz", "sister". */
+  recipient?: string;
+  /** Digits, with a leading "+" if one was said. Set instead of `recipient`. */
+  phoneNumber?: string;
+  numberType?: 'mobile' | 'home' | 'work';
+  app?: MessagingApp;
+  isVideo?: boolean;
+  /** "Redial", "call her back": the last person of the conversation or call. */
+  isRedial?: boolean;
+}

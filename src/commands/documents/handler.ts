@@ -1,0 +1,3 @@
+import type { CommandHandlers } from '../types';
+
+export const handlers: CommandHandlers = {};

@@ -1,0 +1,14 @@
+import { resolveDueAt } from '../domain/time/resolveDueAt';
+import type { DateTimeParts } from '../domain/time/types';
+import type { ParseContext } from '../nlu/types';
+
+export interface DueSlots {
+  /** As it was said. It holds the recurrence, and the end of a range. */
+  dateTime?: DateTimeParts;
+  /** Epoch milliseconds. Absent until `dateTime` names a time of day: ask for the slot `dueAt`. */
+  dueAt?: number;
+}
+
+export function addDueAt<IntentSlots extends DueSlots>(slots: IntentSlots, { now }: ParseContext): IntentSlots {
+  return { ...slots, dueAt: (slots.dateTime && resolveDueAt(slots.dateTime, now)) ?? undefined };
+}

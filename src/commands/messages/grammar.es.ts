@@ -1,0 +1,3 @@
+import type { Grammar } from '../../nlu/grammar/types';
+
+export const grammar: Grammar = { rules: [] };

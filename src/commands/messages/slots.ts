@@ -1,0 +1,25 @@
+/** `other` is a named app that Nimbo cannot write to, such as Messenger. */
+export type MessagingApp = 'sms' | 'whatsapp' | 'telegram' | 'signal' | 'other';
+
+/** Slots of `message.send` and `message.reply`. */
+export interface MessageSendSlots {
+  /** A name or relation word in the user's spelling, without a leading possessive. */
+  recipient?: string;
+  /** Digits, with a leading "+" if one was said. Set instead of `recipient`. */
+  phoneNumber?: string;
+  /** In direct speech: "ask her if she can come" gives "Can you come?". */
+  body?: string;
+  /**
+   * Set when no word separates the recipient from the body ("Mary Jane running late"). `recipient` and `body` then
+   * hold a guess, and the longest prefix of this text that names a contact is the better split.
+   */
+  recipientAndBody?: string;
+  app?: MessagingApp;
+}
+
+export interface MessageReadSlots {
+  sender?: string;
+  app?: MessagingApp;
+  /** Only the most recent message is asked for. */
+  isLatest?: boolean;
+}

@@ -1,0 +1,16 @@
+import type { DateTimeParts } from '../../domain/time/types';
+import type { DueSlots } from '../dueSlots';
+import type { ItemSelection } from '../selection';
+
+export interface ReminderSetSlots extends DueSlots {
+  /** "call the bank" or "the dentist", without the date and time. */
+  text?: string;
+}
+
+/** Slots of `reminder.cancel` and `reminder.query`. */
+export interface ReminderSelection extends ItemSelection {
+  /** Words of the reminder's text. */
+  query?: string;
+  /** Resolves to a range with `resolveDateRange`. */
+  dateTime?: DateTimeParts;
+}

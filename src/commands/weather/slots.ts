@@ -1,0 +1,5 @@
+import type { DateTimeParts } from '../../domain/time/types';
+
+export interface WeatherQuerySlots {
+  dateTime?: DateTimeParts;
+}
