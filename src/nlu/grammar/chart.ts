@@ -27,7 +27,9 @@ export class Chart {
     readonly tokens: readonly Token[],
     readonly context: MatchContext,
   ) {
-    this.roles = tokens.map(token => (token.kind === 'symbol' ? 'filler' : (grammar.roles.get(token.text) ?? 'content')));
+    this.roles = tokens.map(token =>
+      token.kind === 'symbol' ? 'filler' : (grammar.roles.get(token.text) ?? 'content'),
+    );
     this.symbols = tokens.map((token, index) => [
       token.text,
       ...grammar.findLemmas(tokens, index).map(lemma => `~${lemma}`),

@@ -15,10 +15,7 @@ export interface Element {
 }
 
 export type Step =
-  | Element
-  | Gap
-  | Extract<PatternNode, { type: 'constant' | 'weight' }>
-  | { type: 'branch'; alternatives: Step[][] };
+  Element | Gap | Extract<PatternNode, { type: 'constant' | 'weight' }> | { type: 'branch'; alternatives: Step[][] };
 
 export interface CompiledPattern {
   id: number;
@@ -160,7 +157,10 @@ class Compiler {
         if (element) element.startsWithSlot = true;
         return false;
       case 'sequence':
-        return node.children.reduce((isEmpty, child) => this.indexNode(child, isEmpty ? element : null) && isEmpty, true);
+        return node.children.reduce(
+          (isEmpty, child) => this.indexNode(child, isEmpty ? element : null) && isEmpty,
+          true,
+        );
       case 'choice':
         return node.children.reduce((isEmpty, child) => this.indexNode(child, element) || isEmpty, false);
       case 'group':

@@ -39,7 +39,8 @@ function matchJoined(chart: Chart, singleMatch: Match | null): Command[] | null 
     const gapKind = getGapKind(singleMatch, startIndex);
     if (gapKind === 'text' || gapKind === null) continue;
     const second = matchTokens(chart, chart.tokens.slice(endIndex));
-    if (!second || second.alignment.score < (gapKind === 'phrase' ? MIN_SCORE_AFTER_PHRASE : MIN_JOINED_SCORE)) continue;
+    if (!second || second.alignment.score < (gapKind === 'phrase' ? MIN_SCORE_AFTER_PHRASE : MIN_JOINED_SCORE))
+      continue;
     const first = matchTokens(chart, chart.tokens.slice(0, startIndex));
     if (!first || first.alignment.score + second.alignment.score <= (singleMatch?.alignment.score ?? 0)) continue;
     const isRestatement = JSON.stringify(first.command) === JSON.stringify(second.command);

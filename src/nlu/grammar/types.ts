@@ -26,15 +26,7 @@ export interface Grammar {
 
 /** Selects what a token costs when no part of a pattern matches it. */
 export type WordRole =
-  | 'filler'
-  | 'frame'
-  | 'function'
-  | 'clause'
-  | 'question'
-  | 'negation'
-  | 'aside'
-  | 'modifier'
-  | 'content';
+  'filler' | 'frame' | 'function' | 'clause' | 'question' | 'negation' | 'aside' | 'modifier' | 'content';
 
 /** Word lists are separated by white space. */
 export interface Lexicon {
@@ -57,13 +49,7 @@ export interface Lexicon {
 }
 
 export type EngineClassName =
-  | 'courtesy'
-  | 'requestFrame'
-  | 'requestRestart'
-  | 'asideStart'
-  | 'correction'
-  | 'weakCorrection'
-  | 'conjunction';
+  'courtesy' | 'requestFrame' | 'requestRestart' | 'asideStart' | 'correction' | 'weakCorrection' | 'conjunction';
 
 export type Lemmatizer = (tokens: readonly Token[], index: number) => readonly string[];
 

@@ -36,7 +36,7 @@ export const lexicon: Lexicon = {
 
     create: `~set [up] | setup | ~create | ~make | ~add | ~start | begin | ~schedule | put [on|in] | new | initiate
       | program | establish | arrange | prepare | generate | fix | configure | place`,
-    want: '(i|we) (need|want|would like|gotta have|could use|require) | i\'d like | (can|could|may) i (get|have) | need',
+    want: "(i|we) (need|want|would like|gotta have|could use|require) | i'd like | (can|could|may) i (get|have) | need",
     delete: `~cancel | ~delete | ~remove | ~erase | ~clear [out] | get rid of | drop | discard | trash | scrap | kill
       | eliminate | wipe [out] | destroy | nuke | ditch | abort | forget [about] | take (away|off|out|down) | unset
       | throw (away|out) | do away with | undo | purge | abolish | scratch`,
@@ -51,13 +51,18 @@ export const lexicon: Lexicon = {
     ask: `what | what's | which | when | when's | where | where's | how (many|much|long|soon) | is | are | was | were | do
       | does | did | have | has | am | will | any | if | whether`,
     whatIs: "what's | what (is|are|was|were|will be|would be)",
-    named: '[that is|that\'s] (called|named|labeled|labelled|titled|entitled) | [and] (call|name|label|title) it | with the (name|title|label)',
+    named:
+      "[that is|that's] (called|named|labeled|labelled|titled|entitled) | [and] (call|name|label|title) it | with the (name|title|label)",
     about: 'about | regarding | concerning | (related|relating|in regards|in regard) to | mentioning | involving',
     all: '(all [of] | every [single] | each | both [of]) {all=true}',
     position: `{ordinal} | (last|latest|final|newest|most recent) {ordinal=-1} | (next|earliest|soonest) {ordinal=1}`,
     existing: `current | currently | existing | active | running | upcoming | pending | scheduled | saved | only | still
       | anymore | already | permanently | [that|which] [i|i've|you] [have|has|had|is|are] [just|been] (set [up]|created|made|got)
       | [that] (i|you) have | do (i|you) have | (on|in|from) (my|the|this) (phone|device|clock)`,
+    choose: "choose | pick | select | open | use | take | show [me] | go with | i (mean|meant) | it's | i'll take",
+    optionNoun: 'one | option | choice | result | number | file | version',
+    optionPosition: `[the] (({ordinal} | top {ordinal=1} | (last|final|bottom|latter) {ordinal=-1} | former {ordinal=1}
+      | (second [to] last | next to last | penultimate) {ordinal=-2}) [<optionNoun>] | [option] [number] {ordinal:integer})`,
     aloud: 'aloud | out loud | to me',
     relation: `mom | mum | mother | mommy | dad | father | daddy | parents | sister | brother | wife | husband | partner
       | spouse | girlfriend | boyfriend | fiance | fiancee | son | daughter | grandma | grandmother | grandpa

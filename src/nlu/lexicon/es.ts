@@ -24,7 +24,8 @@ export const lexicon: Lexicon = {
       | asegúrate de | intenta | intentar | trata de | dime | dígame | decime | me dices | (hazme|déjame) saber | déjame
       | a ver | hola | ok | okay | vale | bueno | pues | venga | solo | nimbo | alexa | siri | google | olly | asistente`,
     requestRestart: '[me] (puedes|podrías) | por favor | así que | ; | . !(m|.)',
-    asideStart: 'porque | ya que | puesto que | para que (yo|pueda) | hasta que (yo|te) | , (que|ya no|no me|no la|no lo|estoy|tengo)',
+    asideStart:
+      'porque | ya que | puesto que | para que (yo|pueda) | hasta que (yo|te) | , (que|ya no|no me|no la|no lo|estoy|tengo)',
     correction: `[no [,]] ([perdón|perdona] [,] (quiero|quise|quería) decir | digo | me refiero a | mejor dicho | o sea | es decir | más bien)
       | no [,] (perdón|perdona|espera|mejor) | (bueno|o) [,] mejor | , (mejor|perdón)`,
     weakCorrection: 'no | perdón | perdona | espera | mejor | oh | esto',
@@ -58,6 +59,11 @@ export const lexicon: Lexicon = {
       | ~guardada | en (curso|marcha) | permanentemente | próximos | próximas | futuros | todavía | (para|por) mí !{word}
       | [que] (tengo|tienes|tenga|puse|creé|hice|establecí|he (puesto|creado|hecho)) | que (programé|configuré)
       | (en|de|del) [mi|el] (móvil|teléfono|celular|dispositivo)`,
+    choose:
+      '~elegir | elijo | ~escoger | ~seleccionar | ~abrir | ~usar | ~poner | ~darme | prefiero | me quedo con | es',
+    optionNoun: 'opción | resultado | número | archivo | versión',
+    optionPosition: `[el|la|al|a la] (({ordinal} | de arriba {ordinal=1} | (último|última|de abajo) {ordinal=-1}
+      | (penúltimo|penúltima) {ordinal=-2}) [<optionNoun>] | [opción] [número] {ordinal:integer})`,
     aloud: 'en (voz alta|alto)',
     again: 'otra vez | de nuevo | nuevamente | una vez más',
     relation: `mamá | madre | mami | papá | padre | papi | padres | hermana | hermano | esposa | esposo | mujer | marido

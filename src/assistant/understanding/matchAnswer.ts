@@ -1,0 +1,19 @@
+import type { Slots } from '../../domain/assistantResult';
+import { compileGrammar, type CompiledGrammar } from '../../nlu/grammar/compileGrammar';
+import { matchText } from '../../nlu/grammar/matchText';
+import { LEXICONS } from '../../nlu/lexicon';
+import { SLOT_TYPES } from '../../nlu/slotTypes';
+import type { MatchContext } from '../../nlu/types';
+
+const answerGrammars = new Map<string, CompiledGrammar>();
+
+/** Matches the answer to a question against the one `pattern` that is expected, and returns its captures. */
+export function matchAnswer(text: string, pattern: string, context: MatchContext): Slots | null {
+  const key = `${context.language} ${pattern}`;
+  let grammar = answerGrammars.get(key);
+  if (!grammar) {
+    const rules = [{ intent: 'answer', patterns: [pattern] }];
+    answerGrammars.set(key, (grammar = compileGrammar(LEXICONS[context.language], [{ rules }], SLOT_TYPES)));
+  }
+  return matchText(grammar, text, context)[0]?.slots ?? null;
+}

@@ -1,0 +1,22 @@
+import type { Language } from '../../../contracts/language';
+import { COMMAND_DOMAINS } from '../../commands/registry';
+import type { Command } from '../../domain/assistantResult';
+import { compileGrammar, type CompiledGrammar } from '../../nlu/grammar/compileGrammar';
+import { matchText } from '../../nlu/grammar/matchText';
+import type { Grammar } from '../../nlu/grammar/types';
+import { LEXICONS } from '../../nlu/lexicon';
+import { SLOT_TYPES } from '../../nlu/slotTypes';
+import type { MatchContext } from '../../nlu/types';
+
+const compiledGrammars: Partial<Record<Language, CompiledGrammar>> = {};
+
+export function loadGrammars(language: Language): Grammar[] {
+  return Object.values(COMMAND_DOMAINS).map(domain => domain.loadGrammar[language]());
+}
+
+/** Returns one command, two joined commands, or none if `text` is a request for the cloud AI. */
+export function matchCommands(text: string, context: MatchContext): Command[] {
+  const { language } = context;
+  compiledGrammars[language] ??= compileGrammar(LEXICONS[language], loadGrammars(language), SLOT_TYPES);
+  return matchText(compiledGrammars[language], text, context);
+}
