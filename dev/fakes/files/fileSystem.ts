@@ -1,0 +1,107 @@
+import { getParentPath } from '../../../src/domain/files/paths';
+import type { DirectoryEntry, FileEncoding, FileSystemService, KnownDirectories } from '../../../src/services/files/fileSystem';
+import { convertToAsync, createState, type FakeState } from '../device';
+import { createFileError, isSharedPath, STORAGE_ROOT, type FakeFile, type FileNode, type FileTree } from './fileTree';
+
+export const KNOWN_DIRECTORIES: KnownDirectories = {
+  storageRoot: STORAGE_ROOT,
+  appFiles: '/data/user/0/app.nimbo/files',
+  appCache: '/data/user/0/app.nimbo/cache',
+};
+
+const TOTAL_BYTES = 128e9;
+const SYSTEM_AND_APP_BYTES = 84e9;
+const BASE64_CHUNK_LENGTH = 3 * 4096;
+
+export interface FakeFileOperations extends FileSystemService {
+  /** While set, every write and copy rejects with `diskFull`. */
+  isDiskFull: FakeState<boolean>;
+  readBytes: (path: string) => Promise<Uint8Array>;
+}
+
+function encodeBytes(bytes: Uint8Array, encoding: FileEncoding): string {
+  if (encoding === 'utf8') return new TextDecoder().decode(bytes);
+  let base64 = '';
+  for (let offset = 0; offset < bytes.length; offset += BASE64_CHUNK_LENGTH) {
+    base64 += btoa(String.fromCharCode(...bytes.subarray(offset, offset + BASE64_CHUNK_LENGTH)));
+  }
+  return base64;
+}
+
+function decodeContent(content: string, encoding: FileEncoding): Uint8Array {
+  if (encoding === 'utf8') return new TextEncoder().encode(content);
+  return Uint8Array.from(atob(content), character => character.charCodeAt(0));
+}
+
+function toDirectoryEntry({ path, name, isDirectory, size, modifiedAt }: FileNode): DirectoryEntry {
+  return { path, name, isDirectory, size, modifiedAt };
+}
+
+export function createFileOperations(getTree: () => FileTree, hasPermission: () => boolean): FakeFileOperations {
+  const isDiskFull = createState(false);
+
+  function getNode(path: string, expectedType?: 'file' | 'directory'): FileNode {
+    if (isSharedPath(path) && !hasPermission()) throw createFileError('permissionDenied', path);
+    return getTree().getNode(path, expectedType);
+  }
+
+  function assertCreatable(path: string, replacedNode?: FileNode): void {
+    getNode(getParentPath(path), 'directory');
+    const existingNode = getTree().findNode(path);
+    if (existingNode && existingNode !== replacedNode) throw createFileError('alreadyExists', path);
+  }
+
+  function createFile(file: FakeFile, replacedNode?: FileNode): void {
+    assertCreatable(file.path, replacedNode);
+    if (isDiskFull.get()) throw createFileError('diskFull', file.path);
+    getTree().putFile(file);
+  }
+
+  async function readBytes(path: string, offset = 0, length = Infinity): Promise<Uint8Array> {
+    const { content, size } = getNode(path, 'file');
+    if (!content) return new Uint8Array(Math.min(length, size - offset));
+    return (typeof content === 'function' ? await content() : content).subarray(offset, offset + length);
+  }
+
+  return {
+    isDiskFull,
+    readBytes,
+    getDirectories: () => KNOWN_DIRECTORIES,
+    listVolumes: convertToAsync(() => {
+      const freeBytes = isDiskFull.get() ? 0 : TOTAL_BYTES - SYSTEM_AND_APP_BYTES - getTree().usedBytes;
+      return [{ rootPath: STORAGE_ROOT, label: 'Internal shared storage', isPrimary: true, totalBytes: TOTAL_BYTES, freeBytes }];
+    }),
+    listDirectory: convertToAsync(path => Array.from(getNode(path, 'directory').children, toDirectoryEntry)),
+    stat: convertToAsync(path => toDirectoryEntry(getNode(path))),
+    exists: convertToAsync(path => getTree().findNode(path) !== undefined),
+    readFile: async (path, encoding) => encodeBytes(await readBytes(path), encoding),
+    readChunk: async (path, offset, length) => encodeBytes(await readBytes(path, offset, length), 'base64'),
+    writeFile: convertToAsync((path, content, encoding) => createFile({ path, content: decodeContent(content, encoding) })),
+    async appendFile(path, content, encoding) {
+      const existingNode = getTree().findNode(path);
+      const head = existingNode ? await readBytes(path) : new Uint8Array();
+      const tail = decodeContent(content, encoding);
+      const bytes = new Uint8Array(head.length + tail.length);
+      bytes.set(head);
+      bytes.set(tail, head.length);
+      createFile({ path, content: bytes }, existingNode);
+    },
+    copyFile: convertToAsync((sourcePath, destinationPath) => {
+      const { content, size } = getNode(sourcePath, 'file');
+      createFile({ path: destinationPath, content, size });
+    }),
+    movePath: convertToAsync((sourcePath, destinationPath) => {
+      const node = getNode(sourcePath);
+      assertCreatable(destinationPath, node);
+      if (destinationPath.startsWith(`${sourcePath}/`)) throw createFileError('failed', destinationPath);
+      getTree().moveNode(node, destinationPath);
+    }),
+    removePath: convertToAsync(path => getTree().removeNode(getNode(path))),
+    // FNV-1a with the size. Files without content are therefore duplicates when their sizes are equal.
+    async hashFile(path) {
+      const { content, size } = getNode(path, 'file');
+      const bytes = content ? await readBytes(path) : new Uint8Array();
+      return `${size}:${bytes.reduce((hash, byte) => Math.imul(hash ^ byte, 0x01000193), 0x811c9dc5)}`;
+    },
+  };
+}
