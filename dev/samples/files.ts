@@ -50,7 +50,9 @@ export function createSampleFiles(now: number): FakeFile[] {
   return FILE_ROWS.map(([path, ageInDays, sizeOrText]) => {
     const modifiedAt = now - ageInDays * DAY_MS;
     return {
-      path: path.replace(/\{(date|month)\}/, (_, unit) => lightFormat(modifiedAt, unit === 'date' ? 'yyyyMMdd' : 'yyyy-MM')),
+      path: path.replace(/\{(date|month)\}/, (_, unit) =>
+        lightFormat(modifiedAt, unit === 'date' ? 'yyyyMMdd' : 'yyyy-MM'),
+      ),
       modifiedAt,
       ...(typeof sizeOrText === 'number' ? { size: sizeOrText } : { content: sizeOrText }),
     };

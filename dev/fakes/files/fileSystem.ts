@@ -1,5 +1,10 @@
 import { getParentPath } from '../../../src/domain/files/paths';
-import type { DirectoryEntry, FileEncoding, FileSystemService, KnownDirectories } from '../../../src/services/files/fileSystem';
+import type {
+  DirectoryEntry,
+  FileEncoding,
+  FileSystemService,
+  KnownDirectories,
+} from '../../../src/services/files/fileSystem';
 import { convertToAsync, createState, type FakeState } from '../device';
 import { createFileError, isSharedPath, STORAGE_ROOT, type FakeFile, type FileNode, type FileTree } from './fileTree';
 
@@ -40,8 +45,12 @@ function toDirectoryEntry({ path, name, isDirectory, size, modifiedAt }: FileNod
 export function createFileOperations(getTree: () => FileTree, hasPermission: () => boolean): FakeFileOperations {
   const isDiskFull = createState(false);
 
-  function getNode(path: string, expectedType?: 'file' | 'directory'): FileNode {
+  function assertAccessible(path: string): void {
     if (isSharedPath(path) && !hasPermission()) throw createFileError('permissionDenied', path);
+  }
+
+  function getNode(path: string, expectedType?: 'file' | 'directory'): FileNode {
+    assertAccessible(path);
     return getTree().getNode(path, expectedType);
   }
 
@@ -69,14 +78,24 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
     getDirectories: () => KNOWN_DIRECTORIES,
     listVolumes: convertToAsync(() => {
       const freeBytes = isDiskFull.get() ? 0 : TOTAL_BYTES - SYSTEM_AND_APP_BYTES - getTree().usedBytes;
-      return [{ rootPath: STORAGE_ROOT, label: 'Internal shared storage', isPrimary: true, totalBytes: TOTAL_BYTES, freeBytes }];
+      return [
+        {
+          rootPath: STORAGE_ROOT,
+          label: 'Internal shared storage',
+          isPrimary: true,
+          totalBytes: TOTAL_BYTES,
+          freeBytes,
+        },
+      ];
     }),
     listDirectory: convertToAsync(path => Array.from(getNode(path, 'directory').children, toDirectoryEntry)),
     stat: convertToAsync(path => toDirectoryEntry(getNode(path))),
     exists: convertToAsync(path => getTree().findNode(path) !== undefined),
     readFile: async (path, encoding) => encodeBytes(await readBytes(path), encoding),
     readChunk: async (path, offset, length) => encodeBytes(await readBytes(path, offset, length), 'base64'),
-    writeFile: convertToAsync((path, content, encoding) => createFile({ path, content: decodeContent(content, encoding) })),
+    writeFile: convertToAsync((path, content, encoding) =>
+      createFile({ path, content: decodeContent(content, encoding) }),
+    ),
     async appendFile(path, content, encoding) {
       const existingNode = getTree().findNode(path);
       const head = existingNode ? await readBytes(path) : new Uint8Array();
@@ -97,6 +116,10 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
       getTree().moveNode(node, destinationPath);
     }),
     removePath: convertToAsync(path => getTree().removeNode(getNode(path))),
+    makeDirectory: convertToAsync(path => {
+      assertAccessible(path);
+      getTree().makeDirectory(path);
+    }),
     // FNV-1a with the size. Files without content are therefore duplicates when their sizes are equal.
     async hashFile(path) {
       const { content, size } = getNode(path, 'file');

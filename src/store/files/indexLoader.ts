@@ -7,12 +7,12 @@ const ITEMS_PER_CLOCK_READ = 16;
 
 /** Calls `visitItem` for each item, and yields to the event loop after every `MAX_SLICE_MS` of work. */
 async function visitInSlices<Item>(items: readonly Item[], visitItem: (item: Item) => void): Promise<void> {
-  let sliceStartedAt = performance.now();
+  let sliceStartedAt = Date.now();
   for (let index = 0; index < items.length; index++) {
     visitItem(items[index]!);
-    if ((index + 1) % ITEMS_PER_CLOCK_READ === 0 && performance.now() - sliceStartedAt >= MAX_SLICE_MS) {
+    if ((index + 1) % ITEMS_PER_CLOCK_READ === 0 && Date.now() - sliceStartedAt >= MAX_SLICE_MS) {
       await new Promise<void>(resolve => setTimeout(resolve, 0));
-      sliceStartedAt = performance.now();
+      sliceStartedAt = Date.now();
     }
   }
 }

@@ -1,3 +1,45 @@
 import type { open as english } from '../../en/assistant/open';
 
-export const open: typeof english = {};
+export const open: typeof english = {
+  whichApp: '¿Qué app?',
+  whichFile: '¿Qué archivo?',
+  opening: 'Abriendo {{name}}.',
+  openAgain: 'Volver a abrir',
+  useTool: 'Abrir en Nimbo',
+
+  smallCount: { two: 'dos', three: 'tres', four: 'cuatro', five: 'cinco' },
+  severalMatches: 'He encontrado {{matchCount}}. ¿Cuál quieres?',
+  severalMatchesSpeech: 'He encontrado {{matchCount}}: {{names}}. ¿Cuál quieres?',
+  manyMatches: 'He encontrado {{matchCount}}. ¿Es alguno de estos?',
+  suggestions_one: 'No encuentro «{{query}}». ¿Te refieres a este?',
+  suggestions: 'No encuentro «{{query}}». ¿Te refieres a alguno de estos?',
+  suggestionSpeech: 'No lo encuentro. ¿Te refieres a {{name}}?',
+
+  appNotFound: 'No encuentro «{{query}}» entre tus apps.',
+  fileNotFound: 'No encuentro «{{query}}» en tus archivos.',
+  nothingFound: 'No encuentro «{{query}}» en tus apps ni en tus archivos.',
+  fileDeleted: '{{name}} ya no está. Se ha movido o eliminado.',
+  appUnavailable: '{{name}} no está disponible ahora.',
+  browseFiles: 'Explorar archivos',
+  searchFiles: 'Buscar en mis archivos',
+  searchStore: 'Buscar en la tienda',
+
+  storageRoot: 'Almacenamiento',
+  workProfile: 'Perfil de trabajo',
+  tool: {
+    benchmark: 'Rendimiento',
+    calculator: 'Calculadora',
+    camera: 'Cámara',
+    cleaner: 'Limpiador',
+    conversations: 'Conversaciones',
+    converter: 'Conversor',
+    files: 'Archivos',
+    lists: 'Listas',
+    memory: 'Memoria',
+    notes: 'Notas',
+    scanner: 'Escáner',
+    schedule: 'Alarmas y recordatorios',
+    steps: 'Pasos',
+    tools: 'Herramientas',
+  },
+};

@@ -1,0 +1,20 @@
+import type { SagaGenerator } from 'typed-redux-saga';
+import { getFormatter, getTranslator } from '../../store/settings/localization';
+
+export const MAX_OPTION_COUNT = 5;
+const MAX_SPOKEN_OPTION_COUNT = 3;
+const SMALL_COUNT_KEYS = ['two', 'three', 'four', 'five'] as const;
+
+/** Returns the question of a choice among `matchCount` matches, of which those in `spokenNames` are shown. */
+export function* createChoiceText(
+  spokenNames: string[],
+  matchCount: number,
+): SagaGenerator<{ text: string; speech?: string }> {
+  const t = yield* getTranslator('open');
+  const { formatList, formatNumber } = yield* getFormatter();
+  const countKey = SMALL_COUNT_KEYS[matchCount - 2];
+  if (!countKey) return { text: t('manyMatches', { matchCount: formatNumber(matchCount) }) };
+  const values = { matchCount: t(`smallCount.${countKey}`), names: formatList(spokenNames) };
+  const canSpeakNames = matchCount <= MAX_SPOKEN_OPTION_COUNT && new Set(spokenNames).size === matchCount;
+  return { text: t('severalMatches', values), speech: canSpeakNames ? t('severalMatchesSpeech', values) : undefined };
+}
