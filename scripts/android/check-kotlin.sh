@@ -25,30 +25,20 @@ check_types() {
   compile_kotlin -Xrender-internal-diagnostic-names -nowarn -d "$output_directory/main" "$source_root/main/java" \
     >"$log_file" 2>&1 && return
   grep -qE 'error: \[[A-Z_]+\]' "$log_file" || exit_with_error "kotlinc did not analyze the sources: $(cat "$log_file")"
-
-  # These diagnostics follow from the missing Android and React Native classes. "???" is an unresolved type.
-  local ignored_diagnostics=(
-    'UNRESOLVED_[A-Z_]+' 'CANNOT_INFER_[A-Z_]+' ARGUMENT_TYPE_MISMATCH ASSIGNMENT_TYPE_MISMATCH DEPRECATION_ERROR
-    EQUALITY_NOT_APPLICABLE INAPPLICABLE_CANDIDATE ITERATOR_AMBIGUITY NOTHING_TO_OVERRIDE OPERATOR_MODIFIER_REQUIRED
-  )
-  local ignored_pattern
-  ignored_pattern="\[($(IFS='|' && echo "${ignored_diagnostics[*]}"))\]|\?\?\?"
-  if grep -E 'error: \[' "$log_file" | grep -vE "$ignored_pattern" | grep -Ff <(printf '%s:\n' "${selected_files[@]}"); then
-    exit 1
-  fi
+  npx tsx scripts/android/reportDiagnostics.ts "$log_file" "${selected_files[@]}"
 }
 
 run_unit_tests() {
   local test_files test_classes source_list source_files
   mapfile -t test_files < <(printf '%s\n' "${selected_files[@]}" | grep "^$source_root/test/java/.*Test\.kt$")
+  source_list=$(npx tsx scripts/android/listJvmSources.ts "${test_files[@]}")
+  mapfile -t source_files <<<"$source_list"
+  compile_kotlin -Werror -cp "$junit_class_path" -include-runtime -d "$output_directory/tests.jar" "${source_files[@]}"
   if [ ${#test_files[@]} -eq 0 ]; then
     echo 'No JUnit test is among the selected files.'
     return
   fi
   mapfile -t test_classes < <(printf '%s\n' "${test_files[@]}" | sed "s|^$source_root/test/java/||; s|\.kt$||; s|/|.|g")
-  source_list=$(npx tsx scripts/android/listJvmSources.ts "${test_files[@]}")
-  mapfile -t source_files <<<"$source_list"
-  compile_kotlin -Werror -cp "$junit_class_path" -include-runtime -d "$output_directory/tests.jar" "${source_files[@]}"
   java -cp "$output_directory/tests.jar:$junit_class_path" org.junit.runner.JUnitCore "${test_classes[@]}"
 }
 

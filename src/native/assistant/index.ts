@@ -1,4 +1,4 @@
-import type { SpeechRecognizerService, SpeechSynthesizerService } from '../../services/assistant/speech';
+import type { AssistantServices } from '../../services/assistant';
 import { toDeviceLocale } from '../core/deviceLocale';
 import { deferService } from '../deferService';
 import { NativeSystem } from '../specs/NativeSystem';
@@ -8,10 +8,7 @@ import { createSpeechSynthesizerService } from './speechSynthesizer';
 type RecognizerSpecModule = typeof import('../specs/NativeSpeechRecognizer');
 type SynthesizerSpecModule = typeof import('../specs/NativeSpeechSynthesizer');
 
-export function createAssistantServices(): {
-  speechRecognizer: SpeechRecognizerService;
-  speechSynthesizer: SpeechSynthesizerService;
-} {
+export function createAssistantServices(): AssistantServices {
   return {
     speechRecognizer: deferService(() =>
       createSpeechRecognizerService(

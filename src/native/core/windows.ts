@@ -1,15 +1,15 @@
 import { BackHandler, StatusBar } from 'react-native';
 import type { WindowService } from '../../services/core/windows';
 import { adaptEventEmitter } from '../adaptEventEmitter';
-import { NativeWindows } from '../specs/NativeWindows';
+import { NativeWindowTracker } from '../specs/NativeWindowTracker';
 
 export function createWindowService(): WindowService {
   return {
-    getActiveWindowId: () => NativeWindows.getActiveWindowId(),
+    getActiveWindowId: () => NativeWindowTracker.getActiveWindowId(),
     onActiveWindowChange: listener =>
-      adaptEventEmitter(NativeWindows.onActiveWindowChange)(({ windowId }) => listener(windowId)),
-    closeWindow: windowId => NativeWindows.closeWindow(windowId),
-    onHomePress: adaptEventEmitter(NativeWindows.onHomePress),
+      adaptEventEmitter(NativeWindowTracker.onActiveWindowChange)(({ windowId }) => listener(windowId)),
+    closeWindow: windowId => NativeWindowTracker.closeWindow(windowId),
+    onHomePress: adaptEventEmitter(NativeWindowTracker.onHomePress),
     onBackPress(listener) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
       return () => subscription.remove();

@@ -11,4 +11,4 @@ export interface Spec extends TurboModule {
   readonly onHomePress: CodegenTypes.EventEmitter<void>;
 }
 
-export const NativeWindows = TurboModuleRegistry.getEnforcing<Spec>('NimboWindows');
+export const NativeWindowTracker = TurboModuleRegistry.getEnforcing<Spec>('NimboWindowTracker');

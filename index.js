@@ -1,0 +1,12 @@
+import { AppRegistry } from 'react-native';
+import { name as componentName } from './app.json';
+import { App } from './src/app/App';
+import { createNativeServices } from './src/native';
+
+const services = createNativeServices();
+
+function Window(windowProps) {
+  return <App services={services} {...windowProps} />;
+}
+
+AppRegistry.registerComponent(componentName, () => Window);

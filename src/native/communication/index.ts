@@ -1,0 +1,5 @@
+import type { CommunicationServices } from '../../services/communication';
+
+export function createCommunicationServices(): CommunicationServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LauncherServices } from '../../services/launcher';
+
+export function createLauncherServices(): LauncherServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SceneServices } from '../../services/scenes';
+
+export function createSceneServices(): SceneServices {
+  return {};
+}

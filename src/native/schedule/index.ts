@@ -1,0 +1,5 @@
+import type { ScheduleServices } from '../../services/schedule';
+
+export function createScheduleServices(): ScheduleServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { StorageServices } from '../../services/storage';
+
+export function createStorageServices(): StorageServices {
+  return {};
+}

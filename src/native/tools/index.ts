@@ -1,0 +1,5 @@
+import type { ToolServices } from '../../services/tools';
+
+export function createToolServices(): ToolServices {
+  return {};
+}

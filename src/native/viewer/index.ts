@@ -1,0 +1,5 @@
+import type { ViewerServices } from '../../services/viewer';
+
+export function createViewerServices(): ViewerServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetServices } from '../../services/widgets';
+
+export function createWidgetServices(): WidgetServices {
+  return {};
+}
