@@ -5,7 +5,7 @@
 set -euo pipefail
 cd "$(dirname "$0")/../.."
 
-export CONDA_PREFIX=${KOTLIN_TOOLS_DIRECTORY:-$PWD/.kotlin-tools}
+export CONDA_PREFIX=${KOTLIN_TOOLS_DIRECTORY:-${XDG_CACHE_HOME:-$HOME/.cache}/nimbo/kotlin-tools}
 export JAVA_HOME=$CONDA_PREFIX/lib/jvm PATH=$CONDA_PREFIX/bin:$PATH
 junit_class_path=${JUNIT_CLASS_PATH:-/usr/share/java/junit4.jar:/usr/share/java/hamcrest.jar}
 source_root=android/app/src

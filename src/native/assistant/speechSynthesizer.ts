@@ -17,10 +17,12 @@ export function createSpeechSynthesizerService(synthesizer: Spec, getRegion: () 
   let generation = 0;
 
   async function listVoices(language: Language): Promise<Voice[]> {
-    // The first call fails if Android has stopped or updated the engine; the second reconnects.
-    const engineVoices = await synthesizer
-      .listVoices()
-      .catch((error: { code?: string }) => (error.code === 'engineDisconnected' ? synthesizer.listVoices() : []));
+    const engineVoices = await synthesizer.listVoices().catch((error: Error & { code?: string }) => {
+      if (error.code === 'engineUnavailable') return [];
+      // Android has stopped or updated the engine, and the next call reconnects.
+      if (error.code === 'engineDisconnected') return synthesizer.listVoices();
+      throw error;
+    });
     const voices = engineVoices.filter(voice => voice.isInstalled && !voice.requiresNetwork);
     const tags = voices.map(voice => voice.languageTag);
     return rankVariants(tags, language, getRegion())
