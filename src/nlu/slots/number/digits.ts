@@ -3,7 +3,7 @@ import { getTokenText, isAttachedToken } from '../../tokenizer';
 import type { SlotMatch } from '../../types';
 import type { NumberSource } from './source';
 
-const MAX_DIGIT_COUNT = 100;
+export const MAX_DIGIT_COUNT = 100;
 const LEADING_GROUP_PATTERN = /^[1-9]\d{0,2}$/;
 const SPACED_GROUP_PATTERN = /^\d{3}(?:[.,]\d+)?$/;
 const APOSTROPHE_PATTERN = /^['’´]$/;

@@ -47,9 +47,10 @@ function readDecimalDigits(source: NumberSource, startIndex: number): SlotMatch<
   return value ? { value, endIndex } : null;
 }
 
-/** Whether the number that ends at `endIndex` is a rate of its own, as in "50 con 20% de descuento". */
-function isSeparateRate(source: NumberSource, endIndex: number): boolean {
+/** Whether the number that ends at `endIndex` is a quantity of its own: "con 20% de descuento", "con 2 decimales". */
+function isSeparateQuantity(source: NumberSource, endIndex: number): boolean {
   const text = getTokenText(source.tokens, endIndex);
+  if (text === 'decimales' || text === 'decimal') return true;
   const isSpelled = text === 'por' && getTokenText(source.tokens, endIndex + 1) === 'ciento';
   if (!isSpelled && text !== '%' && text !== 'porciento') return text === 'de' && !readCardinal(source, endIndex + 1);
   const nextIndex = endIndex + (isSpelled ? 2 : 1);
@@ -68,7 +69,7 @@ function readDecimalPart(source: NumberSource, whole: SlotMatch<string>): Numera
   if (!digits) return null;
   if (
     isPreposition &&
-    (/^una?$/.test(getTokenText(source.tokens, pointIndex + 1)) || isSeparateRate(source, digits.endIndex))
+    (/^una?$/.test(getTokenText(source.tokens, pointIndex + 1)) || isSeparateQuantity(source, digits.endIndex))
   )
     return null;
   return applyScales(source, {
