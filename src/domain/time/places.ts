@@ -24,6 +24,8 @@ const WORD_PATTERN = /[a-z]+/g;
 const UTC_OFFSET_PATTERN = /\b(?:utc|gmt) ?(?:(\+|plus|mas)|-|−|minus|menos) ?0?(\d\d?)(?::00)?$/;
 const FILLER_WORD_PATTERN =
   /^(?:the|in|of|over|time|zone|timezone|standard|city|state|right|now|el|la|de|del|en|hora|horario|horaria|zona|huso|estandar|ciudad|capital|estado|ahora|mismo)$/;
+const LOCAL_PLACE_PATTERN =
+  /^(?:(?:right |over )?here|where i (?:am|live)|(?:my|our|this|(?:the |my )?(?:current|local)) (?:time|time ?zone|zone|area|city|town|country|location)|local|aqui|aca|donde estoy|(?:la )?hora local|(?:mi|est[ae]) (?:hora|zona|zona horaria|ciudad|pais|ubicacion|lugar))$/;
 
 let placeIndex: PlaceIndex | undefined;
 
@@ -64,6 +66,16 @@ export function listPlaces(): readonly Place[] {
   return (placeIndex ??= buildPlaceIndex()).places;
 }
 
+/** Returns the place that represents `timeZone`. */
+export function getZonePlace(timeZone: string): Place | undefined {
+  return listPlaces().find(place => place.timeZone === timeZone);
+}
+
+/** Returns whether `text` means the phone's own location, as "here" or "mi zona" does. */
+export function isLocalPlace(text: string): boolean {
+  return LOCAL_PLACE_PATTERN.test(foldText(text).trim());
+}
+
 /** Returns the name of `place` without its article, for use outside a sentence. */
 export function getPlaceLabel(place: Place, language: Language): string {
   return capitalizeText(place.names[language].replace(ARTICLE_PATTERN, ''));
@@ -101,7 +113,7 @@ function findExactPlace(words: readonly string[]): Place | undefined {
   for (let startIndex = 0; startIndex < words.length; startIndex++) {
     for (let endIndex = words.length; endIndex > startIndex; endIndex--) {
       const key = words.slice(startIndex, endIndex).join('');
-      const place = key === 'la' && words.length > 2 ? undefined : getPlace(key);
+      const place = key === 'la' && words.join('') !== key ? undefined : getPlace(key);
       if (place) return place;
       if (!FILLER_WORD_PATTERN.test(words[endIndex - 1] ?? '')) break;
     }

@@ -37,6 +37,17 @@ function resolveWholeDays({ day = { dayOffset: 0 }, offset }: DateTimeParts, now
   return createRange(getUnitStart(unit, unitOffset, now), end);
 }
 
+function resolveBoundedDays(start: DateTimeParts, end: DateTimeParts, now: number): DateRange {
+  let first = resolveWholeDays(start, now);
+  let last = resolveWholeDays(end, now);
+  if (start.day && first.startAt > last.startAt) {
+    // The start's next occurrence follows the end, so the range is in progress.
+    first = resolveWholeDays({ ...start, day: { direction: 'previous', ...start.day } }, now);
+    if (first.startAt > last.startAt) last = resolveWholeDays(end, first.startAt);
+  }
+  return { startAt: Math.min(first.startAt, last.startAt), endAt: Math.max(first.endAt, last.endAt) };
+}
+
 function resolveTimedRange(parts: DateTimeParts, now: number): DateRange | null {
   const startAt = resolveDueAt(parts, now);
   if (startAt === null) return null;
@@ -57,11 +68,8 @@ export function resolveDateRange(parts: DateTimeParts, now: number): DateRange |
   if (parts.time) return resolveTimedRange(parts, now);
   if (parts.recurrence && !parts.day) return createRange(startOfDay(now), startOfDay(addDays(now, 7)));
 
+  if (parts.end) return resolveBoundedDays(parts, parts.end, now);
   const range = resolveWholeDays(parts, now);
-  if (parts.end) {
-    const endRange = resolveWholeDays(parts.end, Math.max(now, range.startAt));
-    return { startAt: Math.min(range.startAt, endRange.startAt), endAt: Math.max(range.endAt, endRange.endAt) };
-  }
   if (!parts.period) return range;
   const { startHour, endHour } = PERIOD_HOURS[parts.period];
   return {

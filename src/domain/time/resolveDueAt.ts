@@ -37,7 +37,8 @@ function listDueHours(parts: DateTimeParts, time: TimeOfDay, isToday: boolean, o
   const isLaterDay = hasDay && (!isToday || (parts.day?.weekday !== undefined && parts.day.dayOffset === undefined));
   if (isLaterDay || parts.recurrence) {
     const prefersMorning = options.prefersMorning || options.prefersMorningOnLaterDay;
-    return [amHour >= (prefersMorning ? 1 : FIRST_MORNING_HOUR) ? amHour : pmHour];
+    const namedHour = amHour + (time.isBeforeHour ? 1 : 0);
+    return [amHour > 0 && (prefersMorning || namedHour >= FIRST_MORNING_HOUR) ? amHour : pmHour];
   }
   return options.prefersMorning && !hasDay && amHour > 0 ? [amHour] : hours;
 }

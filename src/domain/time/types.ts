@@ -21,6 +21,8 @@ export interface TimeOfDay {
   second?: number;
   meridiem?: 'am' | 'pm';
   is24Hour?: boolean;
+  /** Whether the time was counted back from the next hour, as 6:45 is in "quarter to seven". */
+  isBeforeHour?: boolean;
 }
 
 export interface DayParts {

@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { isImpossibleDate, resolveDateRange, resolveDueAt, resolveRepeatWeekdays } from '../../../domain/time';
 import { tokenizeText } from '../../tokenizer';
 import { parseDateTime, parseDateTimeAnswer } from '.';
-import { createEnglishRules } from './rules.en';
-import { createSpanishRules } from './rules.es';
+import { listRulePatterns, listRuleWords } from './ruleMatcher';
+import { englishRules } from './rules.en';
+import { spanishRules } from './rules.es';
 import { TERMINALS } from './terminals';
 
 /** A Tuesday. */
@@ -110,6 +111,15 @@ test.each(
       'May first at quarter past seven',
       'el primero de mayo a las siete y cuarto|el 1º de mayo a las 7:15',
     ],
+    '06-09 06:45': ['quarter to seven tomorrow', "mañana a las siete menos cuarto|a las 6'45 de la mañana"],
+    '06-09 16:30': [
+      'tomorrow at for thirty',
+      'a las cuatro y media mañana por la tarde|el miércoles 4 y media de la tarde',
+    ],
+    '06-11 17:00': [
+      'at the end of the week at 5|at 5 June 11|11-Jun-2027 5pm|June 11 (Friday) 5pm',
+      'el viernes 5 de la tarde',
+    ],
     '06-07 17:00': ['yesterday at 5', 'ayer a las 5'],
   }),
 )('resolves %s "%s" to %s', (language, text, expected) => {
@@ -208,6 +218,12 @@ test('does not read the "mañana" of "por la mañana" as tomorrow', () => {
   expect(parseText('es', 'por la mañana', { startIndex: 2 })).toBeNull();
 });
 
+test.each(
+  listCases({ 'America/New_York': ['3pm EST|at 3 eastern|at 3 New York time', 'a las 3 hora de Miami|15:00 EST'] }),
+)('reads the zone of %s "%s" as %s', (language, text, expected) => {
+  expect(parseWholeText(language, text).timeZone).toBe(expected);
+});
+
 test('orders a numeric date by region, unless only one order is possible', () => {
   expect(parseWholeText('en', '3/4', { region: 'US' }).day).toEqual({ month: 3, dayOfMonth: 4 });
   expect(parseWholeText('en', '3/4', { region: 'GB' }).day).toEqual({ month: 4, dayOfMonth: 3 });
@@ -240,20 +256,21 @@ test('reads back any formatted date and time', () => {
 });
 
 describe.each([
-  ['en', createEnglishRules()],
-  ['es', createSpanishRules()],
+  ['en', englishRules.createRuleTable()],
+  ['es', spanishRules.createRuleTable()],
 ])('the %s rules', (language, table) => {
-  const patterns = Object.values(table)
-    .flatMap(rules => rules.map(rule => (typeof rule === 'string' ? rule : rule[0])))
-    .join(' ');
-
   test('refer only to defined symbols', () => {
-    const symbolNames = Array.from(patterns.matchAll(/<(?:end:)?(\w+)>/g), match => match[1]);
+    const symbolNames = Array.from(
+      listRulePatterns(table)
+        .join(' ')
+        .matchAll(/<(?:end:)?(\w+)>/g),
+      match => match[1],
+    );
     expect(symbolNames.filter(name => !table[name] && !TERMINALS[name])).toEqual([]);
   });
 
   test('give serializable parts that resolve to valid times for any word sequence', () => {
-    const words = fc.constantFrom(...patterns.replace(/<[^>]+>/g, '').match(/[a-z]+|[:,/-]/g));
+    const words = fc.constantFrom(...listRuleWords(table), ...':,/-');
     const numbers = fc.oneof(fc.nat(32), fc.maxSafeNat()).map(String);
     fc.assert(
       fc.property(fc.array(fc.oneof(words, words, numbers), { maxLength: 6 }), sequence => {

@@ -10,8 +10,6 @@ import type {
 
 /** What the words of a phrase contribute. A rule's result is the union of its elements' fields. */
 export interface Fields extends DayParts, Partial<TimeOfDay> {
-  /** `minute` counts back from `hour`, as in "ten to five". */
-  isBeforeHour?: boolean;
   period?: DayPeriod;
   timeZone?: string;
   span?: TimeSpan;
@@ -74,7 +72,7 @@ function buildTime({ hour, minute = 0, second, meridiem, is24Hour, isBeforeHour 
   if (hour === undefined) return undefined;
   if (!isBeforeHour) return omitUndefined({ hour, minute, second, meridiem, is24Hour });
   const previousHour = is24Hour ? (hour + 23) % 24 : hour - 1 || 12;
-  return omitUndefined({ hour: previousHour, minute: 60 - minute, meridiem, is24Hour });
+  return omitUndefined({ hour: previousHour, minute: 60 - minute, meridiem, is24Hour, isBeforeHour });
 }
 
 function listWeekdays({ weekday, lastWeekday = weekday, weekdays = [] }: Fields): Weekday[] {

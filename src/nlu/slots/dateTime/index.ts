@@ -3,9 +3,9 @@ import type { DateTimeParts } from '../../../domain/time/types';
 import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
 import { memoizeByLanguage } from '../number/lexicon';
 import { buildDateTimeParts, unifyFields, type Fields } from './fields';
-import { canStartTerminal, createRuleIndexGetter, matchSymbol, type RuleSource } from './ruleMatcher';
-import { createEnglishRules, ENGLISH_BOUNDARY_PATTERN } from './rules.en';
-import { createSpanishRules, SPANISH_BOUNDARY_PATTERN } from './rules.es';
+import { canStartTerminal, createRuleIndexGetter, listRuleWords, matchSymbol, type RuleSource } from './ruleMatcher';
+import { englishRules } from './rules.en';
+import { spanishRules } from './rules.es';
 
 interface Phrase extends SlotMatch<Fields> {
   /** Whether a preposition outside the phrase's own rule precedes it. */
@@ -14,12 +14,29 @@ interface Phrase extends SlotMatch<Fields> {
 
 const MAX_PHRASE_COUNT = 6;
 const MAX_CONNECTOR_COUNT = 2;
-const BOUNDARY_PATTERNS = { en: ENGLISH_BOUNDARY_PATTERN, es: SPANISH_BOUNDARY_PATTERN };
+const MAX_FUNCTION_WORD_COUNT = 4;
+const LANGUAGE_RULES = { en: englishRules, es: spanishRules };
 
 const getRules = memoizeByLanguage(language => {
-  const getRuleIndex = createRuleIndexGetter(language === 'en' ? createEnglishRules() : createSpanishRules());
-  return { getRuleIndex, phraseIndex: getRuleIndex('phrase'), prepositionIndex: getRuleIndex('preposition') };
+  const { createRuleTable, functionWords } = LANGUAGE_RULES[language];
+  const table = createRuleTable();
+  return {
+    getRuleIndex: createRuleIndexGetter(table),
+    vocabulary: new Set(listRuleWords(table)),
+    functionWords: new Set(functionWords.split(' ')),
+  };
 });
+
+/** Rejects most positions before any rule runs: the first word after articles and prepositions must occur in a rule. */
+function canStartDateTime(tokens: readonly Token[], startIndex: number, context: ParseContext): boolean {
+  const { vocabulary, functionWords } = getRules(context.language);
+  for (let index = startIndex; index <= startIndex + MAX_FUNCTION_WORD_COUNT; index++) {
+    const token = tokens[index];
+    if (!token) break;
+    if (!functionWords.has(token.text)) return vocabulary.has(token.text) || canStartTerminal(token, context);
+  }
+  return false;
+}
 
 function findLongestMatch(source: RuleSource, symbolName: string, index: number): SlotMatch<Fields> | undefined {
   let longest: SlotMatch<Fields> | undefined;
@@ -35,8 +52,8 @@ function listPhrases(source: RuleSource, startIndex: number, connectorName: stri
   let index: number | undefined = startIndex;
   for (let connectorCount = 0; index !== undefined && connectorCount <= MAX_CONNECTOR_COUNT; connectorCount++) {
     const hasPreposition = connectorCount > 0 && source.tokens[index - 1]?.kind === 'word';
-    for (const { value, endIndex } of matchSymbol(source, 'phrase', index))
-      phrases.push({ value, endIndex, hasPreposition });
+    const matches = canStartDateTime(source.tokens, index, source.context) ? matchSymbol(source, 'phrase', index) : [];
+    for (const { value, endIndex } of matches) phrases.push({ value, endIndex, hasPreposition });
     index = findLongestMatch(source, connectorName, index)?.endIndex;
   }
   return phrases.sort((first, second) => second.endIndex - first.endIndex);
@@ -44,7 +61,7 @@ function listPhrases(source: RuleSource, startIndex: number, connectorName: stri
 
 function isClauseBoundary({ tokens, context }: RuleSource, index: number): boolean {
   const token = tokens[index];
-  return !token || BOUNDARY_PATTERNS[context.language].test(token.text);
+  return !token || LANGUAGE_RULES[context.language].boundaryPattern.test(token.text);
 }
 
 /** Returns `fields` with `phrase` added, or `null` if the phrase names another moment, as in "today for Friday". */
@@ -95,12 +112,9 @@ function isSupersededHour(source: RuleSource, { value }: Phrase, endIndex: numbe
 }
 
 function createParser(isAnswer: boolean): SlotParser<DateTimeParts> {
-  return (tokens: readonly Token[], startIndex, context) => {
-    const token = tokens[startIndex];
-    if (!token) return null;
-    const { getRuleIndex, phraseIndex, prepositionIndex } = getRules(context.language);
-    if (!phraseIndex.has(token.text) && !prepositionIndex.has(token.text) && !canStartTerminal(token, context))
-      return null;
+  return (tokens, startIndex, context) => {
+    if (!canStartDateTime(tokens, startIndex, context)) return null;
+    const { getRuleIndex } = getRules(context.language);
     const match = extendSequence({ tokens, context, getRuleIndex, cache: [] }, startIndex, [], {}, isAnswer);
     return match && { value: buildDateTimeParts(match.value, context.region), endIndex: match.endIndex };
   };

@@ -9,12 +9,21 @@ import { TERMINALS } from './terminals';
  * A pattern, with the fields that it adds. Spaces separate its elements:
  * `a|b_c` is the word "a" or the words "b c", `<name>` is a symbol, `<end:name>` stores the symbol as the end of a
  * range, and a trailing `?` makes an element optional. `+a` follows the previous token without a space.
- * `!a|b` excludes the next token and `^a|b` the previous one; neither consumes a token.
+ * `!a|b` excludes the next words and `^a|b` the previous one; neither consumes a token.
  */
 export type Rule = string | [pattern: string, fields: Fields];
 
 /** Rules by symbol name. Of two rules that match the same tokens, the earlier one applies. */
 export type RuleTable = Record<string, Rule[]>;
+
+export interface LanguageRules {
+  /** The table defines `phrase`, the `preposition` that may lead the first phrase, and the `connector` between two. */
+  createRuleTable: () => RuleTable;
+  /** Matches a token that starts a new clause. */
+  boundaryPattern: RegExp;
+  /** Frequent words that can start a phrase but never complete one, separated by spaces. */
+  functionWords: string;
+}
 
 interface Element {
   isOptional: boolean;
@@ -90,8 +99,25 @@ export function createRuleIndexGetter(table: RuleTable): RuleIndexGetter {
   };
 }
 
+export function listRulePatterns(table: RuleTable): string[] {
+  return Object.values(table).flatMap(rules => rules.map(rule => (typeof rule === 'string' ? rule : rule[0])));
+}
+
+export function listRuleWords(table: RuleTable): string[] {
+  return (
+    listRulePatterns(table)
+      .join(' ')
+      .replace(/<[^>]+>/g, '')
+      .match(/[a-z@]+/g) ?? []
+  );
+}
+
 export function canStartTerminal({ kind, text }: Token, { language }: ParseContext): boolean {
   return kind === 'number' || getNumberLexicon(language).has(text) || getDurationLexicon(language).has(text);
+}
+
+function hasWordsAt(tokens: readonly Token[], index: number, words: readonly string[]): boolean {
+  return words.every((word, offset) => word === getTokenText(tokens, index + offset));
 }
 
 /** Adds to `matches` each way in which the elements of `rule` from `elementIndex` on match at `tokenIndex`. */
@@ -120,10 +146,11 @@ function matchElements(
   } else {
     const phrases = element.phrases.get(getTokenText(tokens, modifier === '^' ? tokenIndex - 1 : tokenIndex));
     if (modifier === '!' || modifier === '^') {
-      if (!phrases) matchElements(source, rule, elementIndex + 1, tokenIndex, fields, matches);
+      const isExcluded = phrases?.some(words => modifier === '^' || hasWordsAt(tokens, tokenIndex, words));
+      if (!isExcluded) matchElements(source, rule, elementIndex + 1, tokenIndex, fields, matches);
     } else if (phrases && (modifier !== '+' || isAttachedToken(tokens, tokenIndex))) {
       for (const words of phrases) {
-        if (words.every((word, offset) => word === getTokenText(tokens, tokenIndex + offset))) {
+        if (hasWordsAt(tokens, tokenIndex, words)) {
           matchElements(source, rule, elementIndex + 1, tokenIndex + words.length, fields, matches);
         }
       }

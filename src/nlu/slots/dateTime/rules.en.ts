@@ -1,5 +1,5 @@
 import { createSpan, WEEKEND_WEEKDAYS, WORKING_WEEKDAYS } from './fields';
-import type { RuleTable } from './ruleMatcher';
+import type { LanguageRules, RuleTable } from './ruleMatcher';
 import {
   createInterval,
   defineHolidays,
@@ -15,7 +15,7 @@ import {
 } from './sharedRules';
 
 const WEEKDAYS =
-  'sunday|sun monday|mon tuesday|tue|tues wednesday|wed|weds|wensday thursday|thu|thur|thurs friday|fri saturday|sat';
+  'sunday|sun monday|mon tuesday|tue|tues wednesday|wed|weds|wensday thursday|thu|thur|thurs friday|fri saturday|sat|saterday';
 const PLURAL_WEEKDAYS = 'sundays mondays tuesdays wednesdays thursdays fridays saturdays';
 const MONTHS =
   'january|jan february|feb|febuary march|mar april|apr may june|jun july|jul august|aug september|sep|sept ' +
@@ -23,9 +23,9 @@ const MONTHS =
 const MINUTES = 'minutes|minute|mins|min';
 const ABOUT = 'about|around|approximately|approx|roughly|exactly|precisely|like|just';
 const UNTIL = 'to|through|thru|until|till|til|-|–';
-const NOT_QUANTITY = `!${MINUTES}|seconds|secs|hour|hours|days|weeks|months|years|percent|degrees|dollars|point|%|:|/`;
+const NOT_QUANTITY = `!${MINUTES}|seconds|secs|hour|hours|days|weeks|months|years|percent|degrees|dollars|point|st|nd|rd|th|%|:|/`;
 
-export const ENGLISH_BOUNDARY_PATTERN =
+const BOUNDARY_PATTERN =
   /^(?:[.,;!?)]|to|about|that|and|or|for|at|on|in|with|so|i|is|was|be|will|falls?|please|thanks|called|named|label+ed|remind|wake|set|what|whats|do)$/;
 
 function createTimeRules(): RuleTable {
@@ -55,7 +55,7 @@ function createTimeRules(): RuleTable {
     clockFace: ['<digitalTime>', '<hour> oclock|o_clock|o_’_clock', '<minutesFromHour> <hour> oclock|o_clock?'],
     markedTime: [
       '<clockFace> <meridiem>?',
-      '<reading> <meridiem>',
+      '<reading> +.? <meridiem>',
       '<reading> -? ish <meridiem>?',
       '<minutesFromHour>? <namedHour>',
       ['<roundMinuteCount> to|till|til|before <namedHour>', { isBeforeHour: true }],
@@ -66,20 +66,30 @@ function createTimeRules(): RuleTable {
       ['<clockFace> in_the_morning', { meridiem: 'am' }],
       ['<reading> in_the_morning', { meridiem: 'am' }],
     ],
-    timeSuffix: ['sharp|exactly|on_the_dot|or_so', '<zoneName> time?', '<place> time'],
+    timeSuffix: ['sharp|exactly|on_the_dot|or_so'],
+    misheardHour: [
+      ['to|too', { hour: 2 }],
+      ['for|fore', { hour: 4 }],
+      ['ate', { hour: 8 }],
+    ],
     boundTime: ['<anyTime> <periodPhrase>?'],
     timePhrase: [
       `from <boundTime> ${UNTIL} <end:boundTime> ${NOT_QUANTITY}`,
       `between <boundTime> and|- <end:boundTime> ${NOT_QUANTITY}`,
-      `at|@? ${ABOUT}? <markedTime> <timeSuffix>?`,
+      `at|@? ${ABOUT}? <markedTime> <timeSuffix>? <zone>?`,
       `<anyTime> ${UNTIL} <end:markedTime>`,
-      `at|@ ${ABOUT}? <reading> ${NOT_QUANTITY} <timeSuffix>?`,
+      `at|@ ${ABOUT}? <reading> ${NOT_QUANTITY} <timeSuffix>? <zone>?`,
+      'at <misheardHour> <spokenMinute>? <meridiem>',
+      'at <misheardHour> oclock',
+      `at <misheardHour> <spokenMinute> ${NOT_QUANTITY}`,
+      ['<markedTime> of <dayNumber>', WEAK],
       ['at <reading> h|hrs|hours', { is24Hour: true }],
-      [`for|by|around|before ${ABOUT}? <reading> <timeSuffix>?`, WEAK],
+      [`for|by|around|before ${ABOUT}? <reading> <timeSuffix>? <zone>?`, WEAK],
       ['<hour> -? <spokenMinute>', WEAK],
       ['<reading>', { evidence: 'bare' }],
       ['the? end_of_day|end_of_the_day|eod', END_OF_DAY],
       ['the? end_of <nearDay>', END_OF_DAY],
+      ['the? end_of_the <weekday>', END_OF_DAY],
       ['the? close_of_business|end_of_business|cob', { hour: 17, is24Hour: true }],
     ],
     period: [
@@ -147,13 +157,14 @@ function createDayRules(): RuleTable {
     ],
     relativeUnit: [
       ['this|the_current|the_rest_of_the|the_rest_of_this <unit>', { unitOffset: 0 }],
-      ['the|this_coming|the_coming|over_the weekend', { unit: 'weekend', unitOffset: 0 }],
+      ['the|for|this_coming|the_coming|over_the weekend', { unit: 'weekend', unitOffset: 0 }],
+      ['for_the <unit>', { unitOffset: 0 }],
       ['the|this? next|following|coming|upcoming <unit>', { unitOffset: 1 }],
       ['the? <unit> after_next', { unitOffset: 2 }],
       ['the|this? last|previous|past <unit>', { unitOffset: -1 }],
     ],
     nearDay: [
-      ['later? today|todays|2day', { dayOffset: 0 }],
+      ['later? today|todays', { dayOffset: 0 }],
       ['tomorrow|tomorrows|tomorow|tommorow|tommorrow|tmrw|tmr|tmw|the_next_day|the_following_day', { dayOffset: 1 }],
       ['the? day_after_tomorrow|overmorrow', { dayOffset: 2 }],
       ['yesterday|yesterdays', { dayOffset: -1 }],
@@ -167,7 +178,7 @@ function createDayRules(): RuleTable {
       ['the? <weekday> after_next', { unit: 'week', unitOffset: 2 }],
       ['this|the? last|past|previous <weekday>', { direction: 'previous' }],
     ],
-    yearSuffix: [',|of|in? <year> !am|pm|hours'],
+    yearSuffix: [',|-|of|in? <year> !am|pm|hours', "'|’ <shortYear>"],
     monthReference: [
       '<month> <yearSuffix>?',
       '<relativeUnit>',
@@ -177,15 +188,16 @@ function createDayRules(): RuleTable {
     nthWeekday: ['<weekOrdinal> <weekday>', ['last|final <weekday>', { weekdayOrdinal: -1 }]],
     date: [
       '<month> .|-|the? <dayOfMonth> <yearSuffix>?',
-      'the? <dayOfMonth> of|day_of|-? <month> <yearSuffix>?',
+      '^at the? <dayOfMonth> of|day_of|-? <month> <yearSuffix>?',
       'the? <dayOrdinal> day? of <monthReference>',
       'the? <nthWeekday> of|in <monthReference>',
       ['the? end|last_day of <monthReference>', { dayOfMonth: -1 }],
+      ['the? end|last_day of the? <unit>', { dayOfMonth: -1, unitOffset: 0 }],
       ['the? start|beginning of <monthReference>', { dayOfMonth: 1 }],
       ['on <numericDate>', STRONG],
       '<numericDate>',
       ['the|on <dayOrdinal>', WEAK],
-      ['on_the <dayNumber>', WEAK],
+      ['on the? <dayNumber>', WEAK],
       'on|this <holiday> <yearSuffix>?',
       ['next <holiday>', { direction: 'next' }],
       ['last <holiday>', { direction: 'previous' }],
@@ -274,7 +286,7 @@ function createRecurrenceRules(): RuleTable {
   };
 }
 
-export function createEnglishRules(): RuleTable {
+function createRuleTable(): RuleTable {
   return {
     ...SHARED_RULES,
     ...createTimeRules(),
@@ -283,6 +295,7 @@ export function createEnglishRules(): RuleTable {
     phrase: [
       '^the|my|our <recurrence> <exception>?',
       '<timePhrase>',
+      ['<month> <dayOfMonth> <digitalTime> <year>', STRONG],
       '<periodPhrase>',
       '<dayPhrase>',
       '<offsetPhrase>',
@@ -290,6 +303,12 @@ export function createEnglishRules(): RuleTable {
       ['^from right? now', NOW],
     ],
     preposition: ['at|on|in|for|by|before|around|from|starting|beginning|sometime|as_of'],
-    connector: ['<preposition>', ',|-|of|about', '+t|.'],
+    connector: ['<preposition>', ',|-|(|)|of|about', '+t|.'],
   };
 }
+
+export const englishRules: LanguageRules = {
+  createRuleTable,
+  boundaryPattern: BOUNDARY_PATTERN,
+  functionWords: 'a an the this all at on in for by from of about',
+};

@@ -1,5 +1,5 @@
 import { createSpan, WEEKEND_WEEKDAYS, WORKING_WEEKDAYS } from './fields';
-import type { RuleTable } from './ruleMatcher';
+import type { LanguageRules, RuleTable } from './ruleMatcher';
 import {
   createInterval,
   defineHolidays,
@@ -27,7 +27,7 @@ const UNTIL = 'a|al|hasta|-|–';
 const NOT_QUANTITY = `!${MINUTES}|segundos|dias|semanas|meses|anos|%|:|/`;
 
 /** The last alternative is an infinitive, with its enclitic pronouns. */
-export const SPANISH_BOUNDARY_PATTERN =
+const BOUNDARY_PATTERN =
   /^(?:[.,;!?)]|que|y|o|a|para|con|en|lo|sobre|es|fue|sera|cae|tengo|hay|por|porfa|gracias|llamad[oa]|recuerdame|avisame|despiertame|pon|\w*[aei]r(?:[mts]e|nos)?(?:l[aeo]s?)?)$/;
 
 function createTimeRules(): RuleTable {
@@ -50,6 +50,7 @@ function createTimeRules(): RuleTable {
       '<hour> horas? <minute> minutos?',
       '<hour> cero <minuteCount>',
       '<hour> cero_cero',
+      "<hour> +'|’ <minute>",
     ],
     reading: ['<hour>', '<compactTime>', '<spokenTime>'],
     markedTime: [
@@ -59,6 +60,8 @@ function createTimeRules(): RuleTable {
       '<reading> en_punto',
       '<lateHour> h|hs|hrs',
       ['al|a|las|a_las|faltando? <minutesBeforeHour> para la|las <hour> <meridiem>? !:', { isBeforeHour: true }],
+      `<minuteCount> ${MINUTES}? pasadas|pasados|pasada de? la|las <hour> <meridiem>?`,
+      ['12|doce m|m_.', NOON],
       '<namedHour>',
       '<namedHour> y <minuteAmount>',
       ['<namedHour> menos <minuteAmount>', { isBeforeHour: true }],
@@ -68,17 +71,16 @@ function createTimeRules(): RuleTable {
       `<reading> ${NOT_QUANTITY}`,
       [`<reading> ${HOURS} <meridiem>?`, { is24Hour: true }],
     ],
-    timeSuffix: ['en_punto|y_pico|mas_o_menos|aproximadamente', '!este <zoneName>', 'hora|horario de|del? <place>'],
+    timeSuffix: ['en_punto|y_pico|pasadas|mas_o_menos|aproximadamente', 'hora|horario de|del? <place>'],
     boundTime: ['la|las|el? <anyTime> <periodPhrase>?', `la|las <reading> ${HOURS}`],
     timePhrase: [
       `de|desde <boundTime> ${UNTIL} <end:boundTime> ${NOT_QUANTITY}|horas`,
       'entre <boundTime> y <end:boundTime>',
-      'a|para|sobre|hacia|como_a|tipo? la|las|el? <markedTime> <timeSuffix>?',
-      'a|para|sobre|hacia|como_a|tipo|a_eso_de|alrededor_de|cerca_de|antes_de la|las <timeAfterArticle> <timeSuffix>?',
+      'a|para|sobre|hacia|como_a|tipo? la|las|el? <markedTime> <timeSuffix>? <zone>?',
+      'a|para|sobre|hacia|como_a|tipo|a_eso_de|alrededor_de|cerca_de|antes_de|pasadas|pasada la|las <timeAfterArticle> <timeSuffix>? <zone>?',
       'alas <timeAfterArticle>',
-      ['las|tipo <timeAfterArticle> <timeSuffix>?', WEAK],
+      ['las|tipo <timeAfterArticle> <timeSuffix>? <zone>?', WEAK],
       ['la !dos|tres|2|3 <timeAfterArticle>', WEAK],
-      [`<spokenTime> ^${MINUTES}`, { evidence: 'bare' }],
       ['<reading>', { evidence: 'bare' }],
       ['al|a|el? final|fin|finalizar|acabar|terminar del|el dia', END_OF_DAY],
       ['al|el? final|fin de|del <nearDay>', END_OF_DAY],
@@ -162,13 +164,14 @@ function createDayRules(): RuleTable {
       ['el? proximo? fin_de_semana|finde', { unit: 'weekend', unitOffset: 0 }],
       [`el|la|este|esta? ${NEXT} <unit>`, { unitOffset: 1 }],
       [`el|la|este|esta? <unit> ${COMING}`, { unitOffset: 1 }],
+      ['para|toda|todo la|el <unit>', { unitOffset: 0 }],
       ['la_otra_semana', { unit: 'week', unitOffset: 1 }],
       ['el|la? <unit> pasado|pasada|anterior', { unitOffset: -1 }],
       ['el|la? pasado|pasada <unit>', { unitOffset: -1 }],
     ],
     nearDay: [
       ['el_dia_de? hoy mismo?', { dayOffset: 0 }],
-      ['^la|esta|cada|una|media el_dia_de? manana|mnn mismo?', { dayOffset: 1 }],
+      ['^la|esta|cada el_dia_de? manana|mnn mismo?', { dayOffset: 1 }],
       ['pasado_manana|pasadomanana', { dayOffset: 2 }],
       ['el_dia_de? ayer', { dayOffset: -1 }],
       ['anteayer|antier|antes_de_ayer|antesdeayer', { dayOffset: -2 }],
@@ -180,7 +183,7 @@ function createDayRules(): RuleTable {
       ['el|este? pasado|ultimo <weekday>', { direction: 'previous' }],
       ['el|este? <weekday> pasado|anterior !manana', { direction: 'previous' }],
     ],
-    yearSuffix: [',|de|del|del_ano|en? <year> !am|pm|horas'],
+    yearSuffix: [',|-|/|de|del|del_ano|en? <year> !am|pm|horas', 'del <shortYear>'],
     monthReference: [
       'mes_de? <month> <yearSuffix>?',
       '<relativeUnit>',
@@ -189,13 +192,14 @@ function createDayRules(): RuleTable {
     ],
     nthWeekday: ['<weekOrdinal> <weekday>', ['ultimo <weekday>', { weekdayOrdinal: -1 }]],
     date: [
-      'el|este? proximo? dia? <dayOfMonth> de|del_mes_de|dia_de|-|/? <month> <yearSuffix>?',
+      '^la|las el|este? proximo? dia? <dayOfMonth> de|del_mes_de|dia_de|-|/? <month> <yearSuffix>?',
       '!mar <month> <dayOfMonth> <yearSuffix>?',
       'el? dia? <dayOfMonth> dia? de|del <monthReference>',
       'el dia? <dayNumber> del <monthNumber> <yearSuffix>?',
       'el? <nthWeekday> de|del <monthReference>',
       ['el? fin|final|finales|ultimo_dia de|del <monthReference>', { dayOfMonth: -1 }],
       ['el? principio|principios|primeros|inicio|inicios|comienzos de|del <monthReference>', { dayOfMonth: 1 }],
+      ['el? final|finales|ultimo_dia de|del|de_la <unit>', { dayOfMonth: -1, unitOffset: 0 }],
       ['el dia? <numericDate>', STRONG],
       '<numericDate>',
       'el? proximo? dia <dayOfMonth>',
@@ -208,7 +212,7 @@ function createDayRules(): RuleTable {
     dayPhrase: [
       '<day>',
       `el|este? ${NEXT}? <weekday> ,? <date>`,
-      [`el|este? ${NEXT}? <weekday> <dayNumber> !y|en`, WEAK],
+      [`el|este? ${NEXT}? <weekday> <dayNumber> !y|en_punto|de_la`, WEAK],
       '<relativeUnit>',
       'en|durante|este|el_mes_de|mes_de <month> <yearSuffix>?',
       [`el? ${NEXT} <month>`, { direction: 'next' }],
@@ -291,7 +295,7 @@ function createRecurrenceRules(): RuleTable {
   };
 }
 
-export function createSpanishRules(): RuleTable {
+function createRuleTable(): RuleTable {
   return {
     ...SHARED_RULES,
     ...createTimeRules(),
@@ -311,6 +315,12 @@ export function createSpanishRules(): RuleTable {
     preposition: [
       'a|al|de|del|en|para|por|desde|hacia|antes_de|antes_del|a_partir_de|a_partir_del|alrededor_de|alrededor_del',
     ],
-    connector: ['<preposition>', ',|-|sobre|empezando', '+t|.'],
+    connector: ['<preposition>', ',|-|(|)|sobre|empezando', '+t|.'],
   };
 }
+
+export const spanishRules: LanguageRules = {
+  createRuleTable,
+  boundaryPattern: BOUNDARY_PATTERN,
+  functionWords: 'un el la los las este esta todos todas a al de del en para por sobre',
+};

@@ -11,8 +11,10 @@ const MAX_DAY_NUMBER = 39;
 /** 1,000 years. */
 const MAX_SPAN_SECONDS = 1000 * 366 * 86_400;
 const COMPACT_TIME_PATTERN = /^([01]?\d|2[0-4])[.,]?([0-5]\d)$/;
-const YEAR_FIRST_DATE_PATTERN = /^(\d{4})([-/.])(\d\d?)\2(\d\d?)$/;
-const YEAR_LAST_DATE_PATTERN = /^(\d\d?)([-/.])(\d\d?)(?:\2(\d{4}|\d\d))?$/;
+const ZONE_ABBREVIATION_PATTERN = /^(?:utc|[a-z]{2,3}t)$/;
+const ZONE_BOUNDARY_PATTERN = /^(?:|[.,?!]|in|on|to|about|today|tomorrow)$/;
+const YEAR_FIRST_DATE_PATTERN = /^([12]\d{3})([-/.])(\d\d?)\2(\d\d?)$/;
+const YEAR_LAST_DATE_PATTERN = /^(\d\d?)([-/.])(\d\d?)(?:\2([12]\d{3}|\d\d))?$/;
 
 /** `buildFields` receives the parsed value and the text of its first token. */
 function createTerminal<Value>(
@@ -54,6 +56,10 @@ const parseYear: SlotParser<number> = (tokens, startIndex, context) => {
   return rest && rest.value >= 10 && rest.value < 100 ? { ...rest, value: century.value * 100 + rest.value } : null;
 };
 
+function expandYear(year: number): number {
+  return year >= 100 ? year : year + (year < 70 ? 2000 : 1900);
+}
+
 function readNumericDate(text: string, { region }: ParseContext): Fields | null {
   const [, isoYear, , isoMonth, isoDay] = YEAR_FIRST_DATE_PATTERN.exec(text) ?? [];
   if (isoYear) return { year: Number(isoYear), month: Number(isoMonth), dayOfMonth: Number(isoDay) };
@@ -64,8 +70,7 @@ function readNumericDate(text: string, { region }: ParseContext): Fields | null 
   const isMonthFirst = first <= 12 && (second > 12 || MONTH_FIRST_REGIONS.includes(region));
   const date = isMonthFirst ? { month: first, dayOfMonth: second } : { month: second, dayOfMonth: first };
   if (!year) return { ...date, evidence: 'weak' };
-  const century = year.length === 4 ? 0 : Number(year) < 70 ? 2000 : 1900;
-  return { ...date, year: century + Number(year) };
+  return { ...date, year: expandYear(Number(year)) };
 }
 
 function joinAttachedTokens(tokens: readonly Token[], startIndex: number, endIndex: number): string {
@@ -88,7 +93,22 @@ const parseNumericDate: SlotParser<Fields> = (tokens, startIndex, context) => {
   return null;
 };
 
-/** The symbols that are parsed by code. A rule may start with any of them except `zoneName` and `place`. */
+/** Parses the zone after a time: "EST", "Tokyo time" or a final "eastern", but not the start of "Central Park". */
+const parseZoneSuffix: SlotParser<Fields> = (tokens, startIndex, context) => {
+  const match = parseTimeZone(tokens, startIndex, context);
+  if (!match) return null;
+  const {
+    value: { timeZone, isZoneName },
+    endIndex,
+  } = match;
+  const nextText = getTokenText(tokens, endIndex);
+  if (nextText === 'time') return { value: { timeZone }, endIndex: endIndex + 1 };
+  const isFinal = context.language === 'en' && ZONE_BOUNDARY_PATTERN.test(nextText);
+  const isAbbreviation = ZONE_ABBREVIATION_PATTERN.test(getTokenText(tokens, startIndex));
+  return isZoneName && (isFinal || isAbbreviation) ? { value: { timeZone }, endIndex } : null;
+};
+
+/** The symbols that are parsed by code. A rule may start with any of them except `zone` and `place`. */
 export const TERMINALS: Record<string, SlotParser<Fields>> = {
   hour: createTerminal(parseCount, (hour, text) => hour <= 24 && buildHour(hour, text)),
   lateHour: createTerminal(parseCount, hour => hour > 12 && hour < 24 && { hour, is24Hour: true }),
@@ -110,8 +130,9 @@ export const TERMINALS: Record<string, SlotParser<Fields>> = {
   weekOrdinal: createTerminal(parseOrdinal, weekdayOrdinal => weekdayOrdinal <= 5 && { weekdayOrdinal }),
   monthNumber: createTerminal(parseCount, month => month > 0 && month <= 12 && { month }),
   year: createTerminal(parseYear, year => year >= 1600 && year < 2200 && { year }),
+  shortYear: createTerminal(parseCount, year => year >= 20 && year < 100 && { year: expandYear(year) }),
   numericDate: parseNumericDate,
   span: createTerminal(parseTimeSpan, span => convertToSeconds(span) <= MAX_SPAN_SECONDS && { span }),
-  zoneName: createTerminal(parseTimeZone, ({ timeZone, isZoneName }) => isZoneName && { timeZone }),
+  zone: parseZoneSuffix,
   place: createTerminal(parseTimeZone, ({ timeZone }) => ({ timeZone })),
 };

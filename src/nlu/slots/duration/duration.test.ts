@@ -1,16 +1,12 @@
 import fc from 'fast-check';
-import { tokenizeText } from '../../tokenizer';
+import { parseSlotText } from '../../../../test/nlu/parseSlotText';
 import { parseDuration, parseTimeSpan } from '.';
 
-const CONTEXTS = {
-  en: { language: 'en', region: 'US', now: 0 },
-  es: { language: 'es', region: 'ES', now: 0 },
-} as const;
+const LOCALES = { en: 'en-US', es: 'es-ES' };
 
 function parseText(language, text) {
-  const tokens = tokenizeText(text);
-  const match = parseDuration(tokens, 0, CONTEXTS[language]);
-  return match && { seconds: match.value, rest: text.slice(tokens[match.endIndex - 1].endOffset).trim() };
+  const match = parseSlotText(parseDuration, LOCALES[language], text);
+  return match && { seconds: match.value, rest: match.rest };
 }
 
 const PHRASES_BY_SECONDS = {
@@ -25,7 +21,7 @@ const PHRASES_BY_SECONDS = {
     1800: 'a half hour|half-hour|half of an hour|0.5 h|.5 hours|1/2 an hour',
     2700: 'three quarters of an hour|forty-five min|¾ hour',
     4500: 'an hour and a quarter|one and a quarter hours|one hour and quarter|1 hr, 15 min|1 hour 15',
-    5400: 'hour and a half|1h30|1 1/2 hours|an hour and half|ninety minutes',
+    5400: 'hour and a half|1h30|1 1/2 hours|an hour and half|ninety minutes|an hour-and-a-half',
     7384: '2 hours, 3 minutes, and 4 seconds|2h3m4s',
     86400: 'one day|all day|24 hrs',
   },
@@ -40,7 +36,7 @@ const PHRASES_BY_SECONDS = {
     2700: 'tres cuartos de hora',
     3630: 'una hora y medio minuto',
     4500: 'hora y cuarto|una hora y un cuarto|una hora y quince',
-    9000: 'dos horas y media|2 h 30 min|dos y media horas',
+    9000: 'dos horas y media|2 h 30 min|2 h. 30 min|dos y media horas',
     86400: 'todo el día|24 hs',
   },
 };
@@ -75,7 +71,7 @@ test.each([
 });
 
 test('keeps calendar units apart from elapsed time', () => {
-  const match = parseTimeSpan(tokenizeText('a year, 2 weeks and 3 hours'), 0, CONTEXTS.en);
+  const match = parseSlotText(parseTimeSpan, 'en-US', 'a year, 2 weeks and 3 hours');
   expect(match?.value).toEqual({ months: 12, days: 14, seconds: 10800 });
 });
 

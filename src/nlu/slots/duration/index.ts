@@ -19,6 +19,7 @@ interface Term {
 const DAY_SECONDS = 86_400;
 const MONTH_DAYS = 30;
 const MAX_FILLER_COUNT = 4;
+const MAX_CONJUNCTION_COUNT = 3;
 const UNKNOWN_WORD: DurationWord = {};
 /** Tokens after which a number without a unit still belongs to the duration, as in "1 hour 30 please". */
 const REMAINDER_BOUNDARY_PATTERN = /^(?:|[.,!?]|timer|please|from|for|to|called|named|para|por|que|llamado)$/;
@@ -75,8 +76,9 @@ function readTerm(source: DurationSource, index: number): Term | null {
 }
 
 function skipConjunctions(source: DurationSource, index: number): number {
-  if (!getWord(source, index).isConjunction) return index;
-  return index + (getWord(source, index + 1).isConjunction ? 2 : 1);
+  let endIndex = index;
+  while (endIndex < index + MAX_CONJUNCTION_COUNT && getWord(source, endIndex).isConjunction) endIndex++;
+  return endIndex;
 }
 
 /** Reads a number without a unit after `previous`: a fraction of its unit ("and a half") or sixtieths ("1h30"). */

@@ -43,7 +43,7 @@ const WORDS: [DurationWord, Record<Language, string>][] = [
     { isFiller: true },
     { en: '- of a an more extra additional full whole entire', es: '- de un una el la cuantos cuantas' },
   ],
-  [{ isConjunction: true }, { en: ', and & plus', es: ', y con' }],
+  [{ isConjunction: true }, { en: ', . - and & plus', es: ', . y con' }],
   [
     { isOrdinalNoun: true },
     { en: 'timer alarm reminder countdown time', es: 'temporizador cronometro recordatorio despertador' },
