@@ -171,3 +171,15 @@ export const ENDPOINTS = {
 } as const satisfies Record<string, Endpoint>;
 
 export type EndpointName = keyof typeof ENDPOINTS;
+
+const ACCESS_ERRORS: Record<Endpoint['access'], ErrorCode[]> = {
+  public: [],
+  device: ['unauthorized'],
+  account: ['unauthorized', 'sign_in_required'],
+  premium: ['unauthorized', 'sign_in_required', 'premium_required'],
+};
+
+export function listErrorCodes({ method, access, request, errors = [] }: Endpoint): ErrorCode[] {
+  const inputErrors: ErrorCode[] = method === 'get' ? ['invalid_request'] : ['invalid_request', 'payload_too_large'];
+  return [...ACCESS_ERRORS[access], ...(request ? inputErrors : []), ...errors, 'internal_error'];
+}
