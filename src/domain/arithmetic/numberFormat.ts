@@ -12,7 +12,7 @@ export interface NumberLocale {
 export interface NumberFormatOptions {
   /** Limits the decimals. Integer digits are never rounded, except in scientific notation. */
   significantDigitCount?: number;
-  /** Pads a non-integer with zeros. */
+
   minDecimalCount?: number;
 }
 
@@ -43,18 +43,33 @@ export function formatNumber(
     return `${sign}${mantissa.replace('.', separators.decimal)} × 10${formatSuperscript(Number(exponent))}`;
   }
   const decimalCount = Math.max(2, significantDigitCount - number.e - 1);
-  const [integer = '', decimals] = number.abs().toDecimalPlaces(decimalCount).toFixed().split('.');
+  const [integer = '', decimals = ''] = number.abs().toDecimalPlaces(decimalCount).toFixed().split('.');
   const groupedInteger = integer.replace(/\B(?=(?:\d{3})+$)/g, separators.group);
-  return sign + groupedInteger + (decimals ? separators.decimal + decimals.padEnd(minDecimalCount, '0') : '');
+  const paddedDecimals = decimals.padEnd(minDecimalCount, '0');
+  return sign + groupedInteger + (paddedDecimals && separators.decimal + paddedDecimals);
 }
 
 /** Formats a decimal string like money, with the symbol of `currency` if it is given. */
-export function formatAmount(value: string, locale: NumberLocale, currency?: string): string {
-  const text = formatNumber(value, locale, { minDecimalCount: 2 });
+export function formatAmount(
+  value: string,
+  locale: NumberLocale,
+  currency?: string,
+  hasCents = value.includes('.'),
+): string {
+  const text = formatNumber(value, locale, { minDecimalCount: hasCents ? 2 : 0 });
   if (!currency) return text;
   const symbol = getCurrencySymbol(currency);
   if (locale.language === 'es' && (locale.region === 'ES' || currency === 'EUR')) return text + NO_BREAK_SPACE + symbol;
   return text.replace(/^−?/, sign => sign + symbol + (/\p{Sc}$/u.test(symbol) ? '' : NO_BREAK_SPACE));
+}
+
+/** Formats a decimal string for the clipboard or a text field: ASCII, with no thousands separators. */
+export function formatPlainNumber(value: string, locale: NumberLocale, options?: NumberFormatOptions): string {
+  return formatNumber(value, locale, options)
+    .replaceAll(getNumberSeparators(locale.region).group, '')
+    .replace(' × 10', 'e')
+    .normalize('NFKD')
+    .replaceAll('−', '-');
 }
 
 export function appendPercentSign(text: string, locale: NumberLocale): string {

@@ -20,6 +20,11 @@ export function areUnitsCompatible(from: UnitId, to: UnitId): boolean {
   return UNITS[from].dimension === UNITS[to].dimension;
 }
 
+/** Whether one factor converts every amount, which is not so between temperature scales. */
+export function areUnitsProportional(from: UnitId, to: UnitId): boolean {
+  return convertUnit('0', from, to) === '0';
+}
+
 function getFactorTerms(unitId: UnitId): [numerator: string, denominator: string] {
   const [numerator = '1', denominator = '1'] = UNITS[unitId].factor.split('/');
   return [numerator, denominator];

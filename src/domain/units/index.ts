@@ -1,4 +1,5 @@
-export { areUnitsCompatible, convertUnit, resolveUnitPair } from './conversion';
+export { areUnitsCompatible, areUnitsProportional, convertUnit, resolveUnitPair } from './conversion';
 export { UNIT_CATEGORIES, UNIT_IDS, UNITS } from './definitions';
 export type { Dimension, UnitCategory, UnitCategoryId, UnitId } from './definitions';
+export { CONVERTED_AMOUNT_FORMAT, formatConversionRate, formatMixedUnits } from './format';
 export { getUnitName, getUnitSpellings, getUnitSymbol } from './names';

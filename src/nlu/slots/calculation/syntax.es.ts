@@ -28,7 +28,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     people: '~persona | ~amigo | ~amiga | comensales | ~nino | ~parte [iguales] | ~pago | ~cuota',
     evenly: '(a | en) partes iguales | por igual',
     among: 'entre | en | para | por',
-    bill: 'cuenta | factura | cena | comida | compra | precio | importe | sueldo | salario | alquiler | producto | articulo | camisa | pantalon',
+    bill: 'cuenta | factura | cena | comida | compra | precio | importe | sueldo | salario | alquiler | articulo | camisa | pantalon',
     add: '~sumar | ~anadir | ~agregar | sumo | anado | agrego',
     subtract: '~restar | ~quitar | ~deducir | ~sustraer | quito | le resto',
     raise: '~aumentar | ~incrementar | ~subir',

@@ -45,6 +45,7 @@ const getUnitTable = memoizeByLanguage(language => {
 
 /** An ambiguous symbol is a unit after digits, or as the target that ends the request: "5 in to cm", "3 km in mi". */
 function isUnitPosition(tokens: readonly Token[], index: number, context: ParseContext): boolean {
+  if (tokens.length === 1) return true;
   if (tokens[index - 1]?.kind !== 'word') {
     if (getTokenText(tokens, index) !== 'in') return index > 0 || PREPOSITION_PATTERN.test(getTokenText(tokens, 1));
     return (

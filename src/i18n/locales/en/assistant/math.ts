@@ -1,1 +1,36 @@
-export const math = {};
+export const math = {
+  whichCalculation: 'What should I calculate?',
+  notUnderstood: 'I couldn’t read that calculation. Try something like “15% of 80” or “12 times 7”.',
+  resultSpeech: 'That’s {{result}}',
+  scientificSpeech: '{{mantissa}} times ten to the power of {{exponent}}',
+  copy: 'Copy the result',
+  copied: 'Result copied',
+  verdict: {
+    equal: { true: 'That’s right', false: 'Not quite' },
+    divisible: { true: 'Yes, it’s divisible', false: 'No, it isn’t divisible' },
+  },
+  byProduct: {
+    saved: 'You save {{amount}}',
+    finalPrice: 'You pay {{amount}}',
+    total: 'Total {{amount}}',
+    tip: 'Tip {{amount}}',
+    tax: 'Tax {{amount}}',
+    added: 'Up by {{amount}}',
+    removed: 'Down by {{amount}}',
+    each: '{{amount}} each',
+    remainder: 'Remainder {{amount}}',
+    unrounded: 'Before rounding {{amount}}',
+  },
+  error: {
+    divisionByZero: 'You can’t divide by zero.',
+    negativeRoot: 'That root of a negative number isn’t a real number.',
+    overflow: 'That number is too large to calculate.',
+    underflow: 'That number is too close to zero to calculate.',
+    undefinedResult: 'That calculation has no defined result.',
+    integerRequired: 'That only works with whole numbers that aren’t negative.',
+    malformedNumber: 'I couldn’t read one of those numbers. Check its commas and periods.',
+    missingRate: 'I need the percentage too, as in “60 plus 10%”.',
+    mixedCurrencies: 'Those amounts are in different currencies. Convert one of them first.',
+    tooLong: 'That calculation is too long. Try it in smaller steps.',
+  },
+};

@@ -1,3 +1,15 @@
 import type { random as english } from '../../en/assistant/random';
 
-export const random: typeof english = {};
+export const random: typeof english = {
+  side: { heads: 'Cara', tails: 'Cruz' },
+  coinTally: 'Caras: {{headsCount}}, cruces: {{tailsCount}}',
+  dieResult: 'Ha salido un {{total}}.',
+  diceResult: 'Han salido {{rolls}}. En total, {{total}}.',
+  total: 'Total',
+  numberResult: 'He elegido {{value}}.',
+  range: 'Del {{minimum}} al {{maximum}}',
+  again: { coin: 'Lanzar otra vez', dice: 'Tirar otra vez', number: 'Elegir otro' },
+  invalidCount: 'Puedo hacer de 1 a {{maximum}} a la vez.',
+  invalidSideCount: 'Un dado puede tener de 2 a {{maximum}} caras.',
+  invalidRange: 'Puedo elegir números enteros hasta {{maximum}}.',
+};

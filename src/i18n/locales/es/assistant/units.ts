@@ -1,3 +1,31 @@
 import type { units as english } from '../../en/assistant/units';
 
-export const units: typeof english = {};
+export const units: typeof english = {
+  whichQuantity: '¿Qué quieres convertir?',
+  whichAmount: '¿Qué cantidad, en {{unit}}?',
+  whichTarget: '¿A qué unidad convierto {{source}}?',
+  unknownUnit: 'No conozco esa unidad. Prueba con algo como «5 millas en kilómetros».',
+  incompatible: 'No puedo convertir {{from}} a {{to}}, porque miden cosas distintas.',
+  densityRequired: 'Pasar de {{from}} a {{to}} depende del ingrediente: una medida es de volumen y la otra, de peso.',
+  undefinedResult: 'Esa conversión no tiene un resultado definido.',
+  result: '{{source}} = {{target}}',
+  resultSpeech: 'El equivalente de {{source}} es {{target}}.',
+  commonYear: 'Año de 365 días',
+  category: {
+    length: 'Longitud',
+    mass: 'Peso',
+    temperature: 'Temperatura',
+    volume: 'Volumen',
+    cooking: 'Cocina',
+    area: 'Superficie',
+    speed: 'Velocidad',
+    time: 'Tiempo',
+    data: 'Datos',
+    energy: 'Energía',
+    power: 'Potencia',
+    pressure: 'Presión',
+    fuelEconomy: 'Consumo',
+    angle: 'Ángulo',
+    frequency: 'Frecuencia',
+  },
+};
