@@ -7,7 +7,7 @@ export type AppMatch = NameMatch<InstalledApp>;
 /** The lowest score of a name that was said in full. */
 export const WHOLE_NAME_SCORE = 0.975;
 const MIN_SCORE = 0.78;
-const EQUAL_SCORE_MARGIN = 0.035;
+const EQUAL_SCORE_MARGIN = 0.022;
 
 /** The generic names of a kind of app in both languages, then the labels of well-known apps of that kind. */
 const APP_ROLES = [

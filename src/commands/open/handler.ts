@@ -1,58 +1,16 @@
-import { call, put, type SagaGenerator } from 'typed-redux-saga';
-import { getFileName, getRelativePath } from '../../domain/files/paths';
-import { parseFileQuery } from '../../nlu/slots/fileQuery';
-import { DIRECTORY_NOUNS, DIRECTORY_TYPE_WORDS } from '../../nlu/slots/fileQuery/lexicon';
+import { call, type SagaGenerator } from 'typed-redux-saga';
 import { getInstalledApps } from '../../store/apps/sagas';
 import { getServices } from '../../store/effects';
-import { getFileSearchIndex } from '../../store/files/sagas';
-import { navigationRequested } from '../../store/navigation/routes';
 import { checkPermission } from '../../store/permissions/sagas';
-import { getParseContext, getTranslator } from '../../store/settings/localization';
+import { getTranslator } from '../../store/settings/localization';
 import { createNavigationAction } from '../cardActions';
 import type { CommandHandlers, CommandResult } from '../types';
 import { findApps, WHOLE_NAME_SCORE, type AppMatch } from './appSearch';
 import { openApp, openMatchingApp } from './openApp';
-import {
-  findFiles,
-  getSpokenFileName,
-  quoteQuery,
-  resolveFile,
-  selectFile,
-  type FileOutcome,
-  type FileSlots,
-} from './resolveFile';
+import { openFile, openStoredItem } from './openFile';
+import { quoteQuery, resolveFile, type FileSlots } from './resolveFile';
 import { parseTargetPhrase, type TargetPhrase } from './targetPhrase';
 import { findTool, getTool, openTool, type ToolName } from './tools';
-
-function* openFile({ path, reply }: FileOutcome): SagaGenerator<CommandResult> {
-  if (reply) return { ...reply, resolvedIntent: 'file.open' };
-  const t = yield* getTranslator('open');
-  yield* put(navigationRequested({ name: 'Viewer', params: { path } }));
-  return {
-    kind: 'done',
-    text: t('opening', { name: getFileName(path) }),
-    speech: t('opening', { name: getSpokenFileName(path) }),
-    actions: [{ label: t('openAgain'), command: { intent: 'file.open', slots: { path } } }],
-    resolvedIntent: 'file.open',
-    resolvedSlots: { path: getRelativePath(path), candidates: [] },
-  };
-}
-
-/** Opens or offers the files that fit `query`, or the directory that it names. `null` leaves the reply to the caller. */
-function* openStoredItem(query: string, offersSuggestions: boolean): SagaGenerator<CommandResult | null> {
-  const resolution = yield* findFiles(query);
-  const fileQuery = parseFileQuery(query, yield* getParseContext());
-  const namesFile = resolution?.quality === 'wholeName' || resolution?.quality === 'partialName';
-  const mayNameDirectory =
-    fileQuery.words.some(word => DIRECTORY_NOUNS.has(word)) ||
-    (!namesFile && (fileQuery.types.length === 0 || DIRECTORY_TYPE_WORDS.has(fileQuery.words.at(-1) ?? '')));
-  const directoryPath = mayNameDirectory && (yield* getFileSearchIndex()).findDirectory(fileQuery);
-  if (directoryPath) {
-    return yield* openTool('files', { name: 'Files', params: { directoryPath } }, getFileName(directoryPath));
-  }
-  if (!resolution || (resolution.quality === 'suggestion' && !offersSuggestions)) return null;
-  return yield* openFile(yield* selectFile('file.open', query, resolution));
-}
 
 /** Opens `tool` or the app whose whole name or role was said. Returns `null` if there is neither. */
 function* openNamedTarget(
@@ -77,7 +35,7 @@ function* handleFileRequest(slots: FileSlots): SagaGenerator<CommandResult> {
     if (namedResult) return namedResult;
     const mayBeApp = appMatches.length > 0 && !phrase.mentionsFile;
     const searchesFiles = !mayBeApp || (!phrase.mentionsApp && (yield* checkPermission('files')));
-    const storedResult = searchesFiles && (yield* openStoredItem(query, !mayBeApp));
+    const storedResult = searchesFiles && (yield* openStoredItem(query, mayBeApp));
     if (storedResult) return storedResult;
     if (mayBeApp) return yield* openMatchingApp(appMatches);
   }
@@ -97,7 +55,7 @@ function* handleAppRequest({ query = '', appId }: { query?: string; appId?: stri
   }
 
   const searchesFiles = !phrase.mentionsApp && (yield* checkPermission('files'));
-  const storedResult = searchesFiles && (yield* openStoredItem(query, false));
+  const storedResult = searchesFiles && (yield* openStoredItem(query, true));
   if (storedResult) return storedResult;
   const actions = [{ label: t('searchStore'), command: { intent: 'app.search', slots: { query: phrase.name } } }];
   if (!searchesFiles && !phrase.mentionsApp) {

@@ -64,11 +64,6 @@ function* createMissingFileResult(text: string): SagaGenerator<CommandResult> {
   return { kind: 'error', text, actions, resolvedSlots: { path: null, candidates: [] } };
 }
 
-export function* findFiles(query: string): SagaGenerator<FileResolution | null> {
-  const index = yield* getFileSearchIndex();
-  return index.resolveQuery(parseFileQuery(query, yield* getParseContext()), MAX_OPTION_COUNT);
-}
-
 /** Turns the `resolution` of `query` into a file or a reply. The options of a choice run `intent` with `path`. */
 export function* selectFile(
   intent: string,
@@ -101,9 +96,10 @@ export function* selectFile(
 /** Resolves the file slots of any `intent` that acts on a file by name. */
 export function* resolveFile(intent: string, { query = '', path }: FileSlots): SagaGenerator<FileOutcome> {
   if (path !== undefined) return yield* verifyFile(path);
-  const resolution = query === '' ? null : yield* findFiles(query);
-  const { words, optionalMask } = parseFileQuery(query, yield* getParseContext());
-  if (resolution || words.length > countBits(optionalMask)) return yield* selectFile(intent, query, resolution);
+  const fileQuery = parseFileQuery(query, yield* getParseContext());
+  const resolution = (yield* getFileSearchIndex()).resolveQuery(fileQuery, MAX_OPTION_COUNT);
+  const hasName = fileQuery.words.length > countBits(fileQuery.optionalMask);
+  if (resolution || hasName) return yield* selectFile(intent, query, resolution);
   const t = yield* getTranslator('open');
   return { reply: { kind: 'question', text: t('whichFile'), command: { intent, slots: {} }, slotName: 'query' } };
 }

@@ -98,7 +98,9 @@ export class FileScorer {
     const missingMask = requiredMask & ~(directMask | indirectMask);
     if (missingMask !== 0) {
       const matchedContentMask = queryMask & contentMask;
-      if (matchedContentMask === 0 || countBits(matchedContentMask) < countBits(missingMask & contentMask)) return null;
+      // A shared number alone is no reason to suggest a file.
+      if ((matchedContentMask & ~(query.exactMask ?? 0)) === 0) return null;
+      if (countBits(matchedContentMask) < countBits(missingMask & contentMask)) return null;
     }
     let cost = 0;
     if (((requiredMask | query.hintMask) & ~directMask) !== 0) {

@@ -28,7 +28,7 @@ export interface TermMatch {
 
 const RESPACED_SIMILARITY = 0.99;
 const MAX_JOINED_WORD_COUNT = 5;
-const MIN_JOINED_SIMILARITY = 0.85;
+const MIN_JOINED_SIMILARITY = 0.81;
 
 /** Returns every way in which words of `query` match terms of `vocabulary`, in descending order of weight. */
 export function findTermMatches(vocabulary: Vocabulary, query: NameQuery): TermMatch[] {

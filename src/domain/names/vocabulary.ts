@@ -13,9 +13,11 @@ export interface Term {
 const INFLECTION_SIMILARITY = 0.94;
 const PHONETIC_SIMILARITY = 0.9;
 const ABBREVIATION_SIMILARITY = 0.72;
-const INFIX_SIMILARITY = 0.7;
+const STEM_SIMILARITY = 0.76;
 const MIN_PHONETIC_LENGTH = 3;
-const MIN_INFIX_LENGTH = 3;
+const MIN_TYPED_INFIX_LENGTH = 3;
+const MIN_SPOKEN_INFIX_LENGTH = 5;
+const MIN_STEM_LENGTH = 5;
 const MIN_FUZZY_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 7;
 const MAX_FUZZY_LENGTH = 40;
@@ -49,11 +51,21 @@ function countEdits(first: string, second: string): number {
   return transposed === second ? 1 : 2;
 }
 
+/** Scores `text` as a part of the longer `word`: its start, or a later word of "carinsurancepolicy". */
+function scoreContainment(text: string, word: string, isPrefixSearch: boolean): number {
+  const coverage = text.length / word.length;
+  if (word.startsWith(text)) return isPrefixSearch ? 0.91 + 0.08 * coverage : 0.74 + 0.16 * coverage;
+  const minLength = isPrefixSearch ? MIN_TYPED_INFIX_LENGTH : MIN_SPOKEN_INFIX_LENGTH;
+  // Fewer than three leading letters are a prefix that changes the meaning, as in "unsigned".
+  return text.length >= minLength && word.includes(text, isPrefixSearch ? 1 : 3) ? 0.73 + 0.14 * coverage : 0;
+}
+
 /** The distinct words of an index. Approximate matching runs once per term, not once per name. */
 export class Vocabulary {
   private readonly termsByText = new Map<string, Term>();
   private readonly termsByPhoneticKey = new Map<string, Term[]>();
   private readonly termsByLength = new Map<number, Term[]>();
+  private readonly numericTermsByInitial = new Map<string, Term[]>();
 
   getTerm(text: string): Term | undefined {
     return this.termsByText.get(text);
@@ -67,7 +79,10 @@ export class Vocabulary {
     }
     const term: Term = { text, letterMask: 0, postings: [entryId, wordMask] };
     this.termsByText.set(text, term);
-    if (isNumeric(text)) return term;
+    if (isNumeric(text)) {
+      appendTerm(this.numericTermsByInitial, text.charAt(0), term);
+      return term;
+    }
     term.letterMask = getLetterMask(text);
     appendTerm(this.termsByLength, text.length, term);
     if (text.length >= MIN_PHONETIC_LENGTH) {
@@ -82,13 +97,11 @@ export class Vocabulary {
     const addTerm = (term: Term | undefined, similarity: number): void => {
       if (term && term.text !== text && similarity > (similarities.get(term) ?? 0)) similarities.set(term, similarity);
     };
-    const addCompletion = (term: Term): void => {
-      const typedRatio = text.length / term.text.length;
-      addTerm(term, isPrefixSearch ? 0.91 + 0.08 * typedRatio : 0.72 + 0.18 * typedRatio);
-    };
     if (text.length > MAX_FUZZY_LENGTH) return similarities;
     if (isNumeric(text)) {
-      if (isPrefixSearch) this.termsByText.forEach(term => term.text.startsWith(text) && addCompletion(term));
+      for (const term of (isPrefixSearch && this.numericTermsByInitial.get(text.charAt(0))) || []) {
+        if (term.text.startsWith(text)) addTerm(term, scoreContainment(text, term.text, true));
+      }
       return similarities;
     }
 
@@ -99,9 +112,12 @@ export class Vocabulary {
       }
     }
     if (isPrefixSearch || text.length >= MIN_FUZZY_LENGTH) {
-      for (const term of this.findContainingTerms(text)) {
-        if (term.text.startsWith(text)) addCompletion(term);
-        else if (isPrefixSearch && text.length >= MIN_INFIX_LENGTH) addTerm(term, INFIX_SIMILARITY);
+      // Without its final vowel, "vaccine" is the start of "vaccination".
+      const stem = text.length > MIN_STEM_LENGTH ? text.replace(/[aeo]$/, '') : text;
+      for (const term of this.findContainingTerms(stem)) {
+        addTerm(term, scoreContainment(text, term.text, isPrefixSearch));
+        if (stem !== text && term.text.length > text.length + 1 && term.text.startsWith(stem))
+          addTerm(term, STEM_SIMILARITY);
       }
     }
     for (let length = MIN_FUZZY_LENGTH; length < text.length; length++) {

@@ -29,7 +29,9 @@ const MONTH_SPELLINGS = [
   'december diciembre dec dic',
 ].map(spellings => spellings.split(' '));
 
-const MONTH_PHRASES = createPhraseTable(MONTH_SPELLINGS.map((names, index) => [names.slice(0, 2).join(), index + 1]));
+const MONTH_PHRASES = createPhraseTable(
+  MONTH_SPELLINGS.map((names, index) => [`${names[0]}, ${names[0]}s, ${names[1]}`, index + 1]),
+);
 
 function getDayRange(firstDay: Date, lastDay = firstDay): DateRange {
   return { minDate: toDateKey(firstDay), maxDate: toDateKey(lastDay), spellings: [] };

@@ -49,6 +49,10 @@ Documents/modelo_303.pdf
 Documents/Horario.ods
 Documents/Horario.pdf
 Documents/DNI.jpg
+Documents/homeinsurancepolicy.pdf
+Documents/Vaccination record.pdf
+Documents/New York hotels.txt
+Movies/Night.Shift.S02E05.720p.mkv
 Books/The Last Lecture.epub
 Books/1984.epub
 Books/It.epub
@@ -140,6 +144,11 @@ it.each([
   ['the newest file', 'PXL_'],
   ["yesterday's picture", 'PXL_'],
   ['the photo from December 24th', 'IMG_20261224'],
+  ['the home insurance', 'homeinsurance'],
+  ['my insurance policy again', 'homeinsurance'],
+  ['a copy of the vaccine record', 'Vaccination'],
+  ['new york hotels', 'New York'],
+  ['night shift season two episode five', 'S02E05'],
   ['the book called It', 'It.epub'],
   ['poliza del vehiculo', 'Póliza'],
 ])('resolves "%s"', (text, expected) => expectMatches(text, 'en', [expected]));
@@ -166,6 +175,9 @@ it.each([
   ['la lección más antigua', 'Lección 21'],
   ['el último documento de WhatsApp', 'menu.pdf'],
   ['la foto de ayer', 'PXL_'],
+  ['la foto del de ene i', 'DNI'],
+  ['el forecast del veinticinco', 'Forecast_2025'],
+  ['el recibo del mes de julio', 'agua julio'],
   ['mi currículum', 'Resume'],
 ])('resolves "%s" in Spanish', (text, expected) => expectMatches(text, 'es', [expected]));
 

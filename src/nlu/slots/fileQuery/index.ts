@@ -1,10 +1,8 @@
 import { combineWordMasks, type FileQuery } from '../../../domain/files/fileQuery';
-import type { QueryVariant } from '../../../domain/names/nameQuery';
 import { countBits, createWordMask, splitName } from '../../../domain/names/nameWords';
 import type { ParseContext } from '../../types';
 import { findDates } from './dates';
 import {
-  ALIAS_GROUPS,
   ARTICLES,
   CLAUSE_WORDS,
   DIRECTORY_NOUNS,
@@ -14,16 +12,12 @@ import {
   NUMBER_NOUNS,
   OPTIONAL_WORDS,
   ORDER_PHRASES,
-  SYNONYM_GROUPS,
   TYPE_PHRASES,
 } from './lexicon';
-import { findNumbers, listNumberVariants } from './numbers';
+import { findNumbers } from './numbers';
 import { createPhraseTable, createSpan, findPhrases, type Span } from './phrases';
+import { listVariants } from './variants';
 
-const ALIAS_COST = 0.04;
-const SYNONYM_COST = 0.18;
-const ALIAS_PHRASES = createPhraseTable(ALIAS_GROUPS.map(group => [group, group.split(', ')]));
-const SYNONYM_PHRASES = createPhraseTable(SYNONYM_GROUPS.map(group => [group, group.split(', ')]));
 const DIGITS_BY_HOMOPHONE = createPhraseTable([
   ['won', '1'],
   ['to, too', '2'],
@@ -33,10 +27,6 @@ const DIGITS_BY_HOMOPHONE = createPhraseTable([
 
 function selectWords(words: readonly string[], isSelected: (word: string, index: number) => boolean): number {
   return words.reduce((mask, word, index) => (isSelected(word, index) ? mask | (1 << index) : mask), 0);
-}
-
-function createVariants(spellings: readonly string[], wordMask: number, cost: number): QueryVariant[] {
-  return spellings.map(text => ({ text, wordMask, similarity: 1 - cost / countBits(wordMask) }));
 }
 
 /** Selects the word that "in", "from" or "folder" marks as a directory. */
@@ -97,12 +87,7 @@ export function parseFileQuery(text: string, context: ParseContext): FileQuery {
 
   return {
     words,
-    variants: [
-      ...numbers.flatMap(listNumberVariants),
-      ...dates.flatMap(date => createVariants(date.spellings, date.wordMask, ALIAS_COST)),
-      ...findPhrases(words, ALIAS_PHRASES).flatMap(span => createVariants(span.value, span.wordMask, ALIAS_COST)),
-      ...findPhrases(words, SYNONYM_PHRASES).flatMap(span => createVariants(span.value, span.wordMask, SYNONYM_COST)),
-    ],
+    variants: listVariants(words, numbers, dates),
     exactMask: optionalMask | attributeMask | numberMask,
     optionalMask,
     hintMask: selectClauseWords(words, optionalMask) & ~(optionalMask | attributeMask | directoryMask | numberMask),

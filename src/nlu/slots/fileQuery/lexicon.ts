@@ -12,6 +12,7 @@ export const OPTIONAL_WORDS = createWordSet(`
   the a an my our your his her their this that these those of for from in inside into on at to with about and under by
   which is was it i me we file files called named titled name dot point underscore dash hyphen format extension
   folder directory please thing just saved stored sent got received made took taken wrote edited modified
+  as again now up copy version month year como otra vez ahora copia mes ano
   el la los las lo un una unos unas mi mis tu tus su sus nuestro nuestra este esta ese esa de del al en con para por
   sobre y que se es he ha dentro desde archivo archivos fichero ficheros llamado llamada llama titulado titulada nombre
   punto guion bajo formato carpeta directorio favor tengo hay acabo guarde guardado guardada hice tome saque envio
@@ -30,11 +31,14 @@ export const DIRECTORY_TYPE_WORDS = createWordSet(
 );
 
 export const ORDER_PHRASES = createPhraseTable<'newest' | 'oldest'>([
-  ['latest, last, newest, recent, most recent, recently, most recently', 'newest'],
+  ['latest, last, new, newer, newest, recent, most recent, recently, most recently', 'newest'],
   ['ultimo, ultima, ultimos, ultimas, reciente, recientes, mas reciente, mas recientes', 'newest'],
-  ['mas nuevo, mas nueva, mas nuevos, mas nuevas', 'newest'],
+  ['nuevo, nueva, mas nuevo, mas nueva, mas nuevos, mas nuevas', 'newest'],
   ['latest version, last version, newest version, most recent version, ultima version, version mas reciente', 'newest'],
-  ['oldest, earliest, first, primer, primero, primera, primeros, primeras', 'oldest'],
+  [
+    'old, older, oldest, earliest, antiguo, antigua, viejo, vieja, first, primer, primero, primera, primeros, primeras',
+    'oldest',
+  ],
   ['mas antiguo, mas antigua, mas antiguos, mas antiguas, mas viejo, mas vieja, mas viejos, mas viejas', 'oldest'],
 ]);
 
@@ -91,7 +95,8 @@ export const TYPE_PHRASES = createPhraseTable<FileType>([
 export const ALIAS_GROUPS = [
   'download, downloads, downloaded, descarga, descargas, descargado, descargada, descargue, descargar',
   'documents, docs, documentos',
-  'pictures, photos, images, imagenes, fotos, dcim, gallery, galeria, camera roll, carrete',
+  'picture, photo, pic, image, foto, imagen',
+  'pictures, photos, pics, images, imagenes, fotos, dcim, gallery, galeria, camera roll, carrete',
   'camera, camara',
   'music, musica',
   'movies, videos, peliculas',
@@ -108,11 +113,15 @@ export const ALIAS_GROUPS = [
   'season, s, temporada',
   'part, pt, parte',
   'volume, vol, volumen',
+  'doctor, doctora, dr, dra',
+  'homework, hw',
+  'street, saint, st',
+  'meeting, mtg',
 ];
 
 /** Words that people use for the same kind of document. The spoken word itself always ranks higher. */
 export const SYNONYM_GROUPS = [
-  'cv, resume, curriculum, curriculo, curriculum vitae, hoja de vida, ce uve',
+  'cv, resume, curriculum, curriculo, curriculum vitae, hoja de vida',
   'voice memo, voice note, voice notes, voice message, nota de voz, notas de voz, mensaje de voz, recording, ptt',
   'invoice, inv, bill, factura, fra',
   'receipt, recibo, comprobante',
@@ -128,5 +137,6 @@ export const SYNONYM_GROUPS = [
   'passport, pasaporte',
   'insurance, seguro',
   'recipe, receta',
+  'vacation, holiday, holidays, vacaciones',
   'birthday, bday, cumpleanos, cumple',
 ];

@@ -1,6 +1,5 @@
 import { LANGUAGES } from '../../../../contracts/language';
-import type { QueryVariant } from '../../../domain/names/nameQuery';
-import { countBits, isNumeric, stripLeadingZeros, type NameWord } from '../../../domain/names/nameWords';
+import { isNumeric, type NameWord } from '../../../domain/names/nameWords';
 import type { ParseContext, Token } from '../../types';
 import { parseInteger, parseOrdinal } from '../number';
 import { getNumberLexicon } from '../number/lexicon';
@@ -10,6 +9,8 @@ const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xv
 const INDEFINITE_ARTICLES = ['un', 'una'];
 const MAX_NUMBER_WORD_COUNT = 8;
 const MAX_DIGIT_COUNT = 12;
+const MIN_SHORT_YEAR = 15;
+const MAX_SHORT_YEAR = 39;
 
 /** The words with which a file name can spell a number. */
 const SPELLINGS_BY_NUMBER = new Map(ROMAN_NUMERALS.map((numeral, index) => [index + 1, [numeral]]));
@@ -53,10 +54,9 @@ export function findNumbers(text: string, words: readonly NameWord[], context: P
   return spans;
 }
 
-export function listNumberVariants({ value, wordMask }: Span<string>): QueryVariant[] {
-  const spellings = SPELLINGS_BY_NUMBER.get(Number(value)) ?? [];
-  return [
-    { text: stripLeadingZeros(value), wordMask, similarity: 1 },
-    ...spellings.map(text => ({ text, wordMask, similarity: 1 - 0.09 / countBits(wordMask) })),
-  ];
+/** Returns the ways in which a name can write `value` other than in its own digits. */
+export function listNumberSpellings(value: number): string[] {
+  const spellings = SPELLINGS_BY_NUMBER.get(value) ?? [];
+  if (value >= MIN_SHORT_YEAR && value <= MAX_SHORT_YEAR) return [...spellings, String(2000 + value)];
+  return value >= 2000 + MIN_SHORT_YEAR && value <= 2000 + MAX_SHORT_YEAR ? [String(value - 2000)] : spellings;
 }
