@@ -17,6 +17,8 @@ const MAX_CONNECTOR_COUNT = 2;
 const MAX_FUNCTION_WORD_COUNT = 4;
 const LANGUAGE_RULES = { en: englishRules, es: spanishRules };
 
+const ruleSources = new WeakMap<readonly Token[], RuleSource>();
+
 const getRules = memoizeByLanguage(language => {
   const { createRuleTable, functionWords } = LANGUAGE_RULES[language];
   const table = createRuleTable();
@@ -111,11 +113,19 @@ function isSupersededHour(source: RuleSource, { value }: Phrase, endIndex: numbe
   return listPhrases(source, endIndex, 'connector').some(next => !next.value.evidence && next.value.hour !== undefined);
 }
 
+/** The grammar tries many positions of one utterance, which share their symbol matches. */
+function getRuleSource(tokens: readonly Token[], context: ParseContext): RuleSource {
+  const cachedSource = ruleSources.get(tokens);
+  if (cachedSource?.context === context) return cachedSource;
+  const source = { tokens, context, getRuleIndex: getRules(context.language).getRuleIndex, cache: [] };
+  ruleSources.set(tokens, source);
+  return source;
+}
+
 function createParser(isAnswer: boolean): SlotParser<DateTimeParts> {
   return (tokens, startIndex, context) => {
     if (!canStartDateTime(tokens, startIndex, context)) return null;
-    const { getRuleIndex } = getRules(context.language);
-    const match = extendSequence({ tokens, context, getRuleIndex, cache: [] }, startIndex, [], {}, isAnswer);
+    const match = extendSequence(getRuleSource(tokens, context), startIndex, [], {}, isAnswer);
     return match && { value: buildDateTimeParts(match.value, context.region), endIndex: match.endIndex };
   };
 }

@@ -11,7 +11,8 @@ const MAX_DAY_NUMBER = 39;
 /** 1,000 years. */
 const MAX_SPAN_SECONDS = 1000 * 366 * 86_400;
 const COMPACT_TIME_PATTERN = /^([01]?\d|2[0-4])[.,]?([0-5]\d)$/;
-const ZONE_ABBREVIATION_PATTERN = /^(?:utc|[a-z]{2,3}t)$/;
+const ZONE_ABBREVIATION_PATTERN = /^(?:utc|gmt|[a-z]{1,2}[des]t)$/;
+const ZONE_ADJECTIVE_PATTERN = /^(?:atlantic|eastern|central|mountain|pacific|[cep]t)$/;
 const ZONE_BOUNDARY_PATTERN = /^(?:|[.,?!]|in|on|to|about|today|tomorrow)$/;
 const YEAR_FIRST_DATE_PATTERN = /^([12]\d{3})([-/.])(\d\d?)\2(\d\d?)$/;
 const YEAR_LAST_DATE_PATTERN = /^(\d\d?)([-/.])(\d\d?)(?:\2([12]\d{3}|\d\d))?$/;
@@ -95,17 +96,18 @@ const parseNumericDate: SlotParser<Fields> = (tokens, startIndex, context) => {
 
 /** Parses the zone after a time: "EST", "Tokyo time" or a final "eastern", but not the start of "Central Park". */
 const parseZoneSuffix: SlotParser<Fields> = (tokens, startIndex, context) => {
+  const text = getTokenText(tokens, startIndex);
+  const isShortName =
+    ZONE_ABBREVIATION_PATTERN.test(text) ||
+    (ZONE_ADJECTIVE_PATTERN.test(text) && ZONE_BOUNDARY_PATTERN.test(getTokenText(tokens, startIndex + 1)));
+  // Returning here leaves the place index unbuilt for ordinary requests.
+  if (!isShortName && !tokens.slice(startIndex + 1, startIndex + 4).some(token => token.text === 'time')) return null;
   const match = parseTimeZone(tokens, startIndex, context);
   if (!match) return null;
-  const {
-    value: { timeZone, isZoneName },
-    endIndex,
-  } = match;
-  const nextText = getTokenText(tokens, endIndex);
-  if (nextText === 'time') return { value: { timeZone }, endIndex: endIndex + 1 };
-  const isFinal = context.language === 'en' && ZONE_BOUNDARY_PATTERN.test(nextText);
-  const isAbbreviation = ZONE_ABBREVIATION_PATTERN.test(getTokenText(tokens, startIndex));
-  return isZoneName && (isFinal || isAbbreviation) ? { value: { timeZone }, endIndex } : null;
+  const endIndex = match.endIndex + (getTokenText(tokens, match.endIndex) === 'time' ? 1 : 0);
+  return isShortName || getTokenText(tokens, endIndex - 1) === 'time'
+    ? { value: { timeZone: match.value.timeZone }, endIndex }
+    : null;
 };
 
 /** The symbols that are parsed by code. A rule may start with any of them except `zone` and `place`. */
