@@ -4,10 +4,10 @@ import type { TargetPhrase } from './targetPhrase';
 
 export type AppMatch = NameMatch<InstalledApp>;
 
-/** The lowest score of a name that was said in full. */
-export const WHOLE_NAME_SCORE = 0.975;
+/** Allows for different spacing and word order only. */
+const EXACT_NAME_SCORE = 0.975;
 const MIN_SCORE = 0.78;
-const EQUAL_SCORE_MARGIN = 0.022;
+const EQUAL_SCORE_MARGIN = 0.035;
 
 /** The generic names of a kind of app in both languages, then the labels of well-known apps of that kind. */
 const APP_ROLES = [
@@ -49,6 +49,10 @@ function getAppIndex(apps: readonly InstalledApp[]): NameIndex<InstalledApp> {
   return index;
 }
 
+export function isExactMatch({ isWholeName, score }: AppMatch): boolean {
+  return isWholeName && score >= EXACT_NAME_SCORE;
+}
+
 function getVendor({ packageName }: InstalledApp): string | undefined {
   return packageName.startsWith('com.android.') ? 'google' : VENDOR_PATTERN.exec(packageName)?.[1];
 }
@@ -61,7 +65,7 @@ function isQualifier(word: string, app: InstalledApp): boolean {
 /** Returns the apps whose whole label is `name`, or else those that have the role that `name` describes. */
 function findByLabelOrRole(index: NameIndex<InstalledApp>, name: string): AppMatch[] {
   const findByLabels = (labels: string[] = []): AppMatch[] =>
-    labels.flatMap(label => index.search(label, { minScore: WHOLE_NAME_SCORE }));
+    labels.flatMap(label => index.search(label).filter(isExactMatch));
   const role = APP_ROLES.find(({ names }) => names.includes(name));
   return [[name], role?.names, role?.labels].map(findByLabels).find(matches => matches.length > 0) ?? [];
 }
@@ -78,7 +82,8 @@ function findQualifiedApps(index: NameIndex<InstalledApp>, key: string): AppMatc
 
 function findSimilarApps(index: NameIndex<InstalledApp>, key: string): AppMatch[] {
   const matches = index.search(key, { minScore: MIN_SCORE });
-  return matches.filter(match => match.score >= matches[0]!.score - EQUAL_SCORE_MARGIN);
+  const equalMatches = matches.filter(match => match.score >= matches[0]!.score - EQUAL_SCORE_MARGIN);
+  return equalMatches[0]?.isWholeName ? equalMatches.filter(match => match.isWholeName) : equalMatches;
 }
 
 /** Returns the apps that fit `phrase` best and equally. Of an app's two profiles, it returns the personal one. */
@@ -86,7 +91,7 @@ export function findApps(apps: readonly InstalledApp[], phrase: TargetPhrase): A
   const index = getAppIndex(apps);
   const matches =
     [
-      index.search(phrase.text, { minScore: WHOLE_NAME_SCORE }),
+      index.search(phrase.text).filter(isExactMatch),
       findByLabelOrRole(index, phrase.key),
       findQualifiedApps(index, phrase.key),
       findSimilarApps(index, phrase.key),

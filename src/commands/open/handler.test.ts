@@ -66,6 +66,7 @@ describe.each(['app.open', 'file.open'])('%s', intent => {
     ['insta', 'Instagram'],
     ["what's app", 'WhatsApp'],
     ['el whats app', 'WhatsApp'],
+    ['WhatsApp', 'WhatsApp'],
     ['el guasap', 'WhatsApp'],
     ['my cash app', 'Cash App'],
     ['the planner', 'Trip Planner'],

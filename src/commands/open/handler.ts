@@ -5,7 +5,7 @@ import { checkPermission } from '../../store/permissions/sagas';
 import { getTranslator } from '../../store/settings/localization';
 import { createNavigationAction } from '../cardActions';
 import type { CommandHandlers, CommandResult } from '../types';
-import { findApps, WHOLE_NAME_SCORE, type AppMatch } from './appSearch';
+import { findApps, isExactMatch, type AppMatch } from './appSearch';
 import { openApp, openMatchingApp } from './openApp';
 import { openFile, openStoredItem } from './openFile';
 import { quoteQuery, resolveFile, type FileSlots } from './resolveFile';
@@ -18,7 +18,7 @@ function* openNamedTarget(
   appMatches: AppMatch[],
   tool = findTool(phrase.key),
 ): SagaGenerator<CommandResult | null> {
-  const namesApp = appMatches.some(match => match.score >= WHOLE_NAME_SCORE);
+  const namesApp = appMatches.some(isExactMatch);
   if (!tool) return namesApp ? yield* openMatchingApp(appMatches) : null;
   const { defersToApp, route } = getTool(tool);
   if (!namesApp || phrase.mentionsTool || !(defersToApp || phrase.mentionsApp)) return yield* openTool(tool);

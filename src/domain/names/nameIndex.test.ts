@@ -69,7 +69,7 @@ describe('spoken names', () => {
     index.add('Mail', 1);
     index.add('Mail inbox', 1);
     index.remove(index.add('Mail', 2));
-    expect(index.search('mail')).toEqual([{ item: 1, score: 1, highlightRanges: [[0, 4]] }]);
+    expect(index.search('mail')).toEqual([{ item: 1, score: 1, isWholeName: true, highlightRanges: [[0, 4]] }]);
   });
 });
 

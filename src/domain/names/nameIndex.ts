@@ -7,6 +7,8 @@ export interface NameMatch<Item> {
   item: Item;
   /** 1 for the whole name, above 0.9 for exact words of it, and about 0.85 for a word that sounds alike. */
   score: number;
+  /** Whether every significant word of the name matched, exactly or not. */
+  isWholeName: boolean;
   highlightRanges: HighlightRange[];
 }
 
@@ -119,9 +121,10 @@ export class NameIndex<Item> {
     const matches = new Map<Item, NameMatch<Item>>();
     for (const { alignment, score, prefixes } of candidates.sort((first, second) => second.score - first.score)) {
       if (matches.size >= limit) break;
-      const { item, name, nameMask } = alignment;
+      const { item, name, nameMask, significantMask } = alignment;
       if (matches.has(item)) continue;
-      matches.set(item, { item, score, highlightRanges: getHighlightRanges(name, nameMask, prefixes) });
+      const isWholeName = (significantMask & ~nameMask) === 0;
+      matches.set(item, { item, score, isWholeName, highlightRanges: getHighlightRanges(name, nameMask, prefixes) });
     }
     return [...matches.values()];
   }

@@ -147,6 +147,7 @@ it.each([
   ['the home insurance', 'homeinsurance'],
   ['my insurance policy again', 'homeinsurance'],
   ['a copy of the vaccine record', 'Vaccination'],
+  ['the q1 update as a pdf', 'Q1 Board Update.pdf'],
   ['new york hotels', 'New York'],
   ['night shift season two episode five', 'S02E05'],
   ['the book called It', 'It.epub'],

@@ -7,6 +7,7 @@ import {
   CLAUSE_WORDS,
   DIRECTORY_NOUNS,
   DIRECTORY_TYPE_WORDS,
+  INDEFINITE_ARTICLES,
   LABEL_WORDS,
   LOCATIVE_WORDS,
   NUMBER_NOUNS,
@@ -64,14 +65,15 @@ export function parseFileQuery(text: string, context: ParseContext): FileQuery {
     ({ wordMask }) => (wordMask & ~directoryMask) !== 0,
   );
   const typeMask = combineWordMasks(types);
-  const [order] = findPhrases(words, ORDER_PHRASES, dateMask);
+  // "A new document" is not the newest one.
+  const [order] = INDEFINITE_ARTICLES.has(words[0] ?? '') ? [] : findPhrases(words, ORDER_PHRASES, dateMask);
   const attributeMask = dateMask | typeMask | (order?.wordMask ?? 0);
 
   // The last word of a name is not a function word: "plan a", "chapter to" for "chapter 2".
   const finalIndex = words.findLastIndex(
     (word, index) => (typeMask & (1 << index)) === 0 && word !== 'dot' && word !== 'file',
   );
-  const finalWord = finalIndex > 0 ? words[finalIndex]! : '';
+  const finalWord = finalIndex > 0 && !OPTIONAL_WORDS.has(words[finalIndex - 1]!) ? words[finalIndex]! : '';
   const homophoneDigit = DIGITS_BY_HOMOPHONE.get(finalWord);
   if (homophoneDigit) numbers.push(createSpan(homophoneDigit, finalIndex, finalIndex + 1));
   const labelMask = homophoneDigit || LABEL_WORDS.has(finalWord) ? 1 << finalIndex : 0;

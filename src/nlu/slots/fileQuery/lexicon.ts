@@ -23,6 +23,7 @@ export const LABEL_WORDS = createWordSet('a i y');
 export const NUMBER_NOUNS = createWordSet('number numero no num');
 export const CLAUSE_WORDS = createWordSet('that which by i we que');
 export const ARTICLES = createWordSet('the my our el la los las mi mis de del');
+export const INDEFINITE_ARTICLES = createWordSet('a an un una');
 export const LOCATIVE_WORDS = createWordSet('in inside from under en dentro desde carpeta directorio');
 export const DIRECTORY_NOUNS = createWordSet('folder directory carpeta directorio');
 /** Type words that also name a standard directory. */

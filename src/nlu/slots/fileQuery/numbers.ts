@@ -3,10 +3,10 @@ import { isNumeric, type NameWord } from '../../../domain/names/nameWords';
 import type { ParseContext, Token } from '../../types';
 import { parseInteger, parseOrdinal } from '../number';
 import { getNumberLexicon } from '../number/lexicon';
+import { INDEFINITE_ARTICLES } from './lexicon';
 import { createSpan, type Span } from './phrases';
 
 const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx xxi'.split(' ');
-const INDEFINITE_ARTICLES = ['un', 'una'];
 const MAX_NUMBER_WORD_COUNT = 8;
 const MAX_DIGIT_COUNT = 12;
 const MIN_SHORT_YEAR = 15;
@@ -17,7 +17,7 @@ const SPELLINGS_BY_NUMBER = new Map(ROMAN_NUMERALS.map((numeral, index) => [inde
 for (const language of LANGUAGES) {
   getNumberLexicon(language).forEach(({ cardinal, ordinal }, word) => {
     const value = cardinal ?? ordinal;
-    if (value === undefined || INDEFINITE_ARTICLES.includes(word)) return;
+    if (value === undefined || INDEFINITE_ARTICLES.has(word)) return;
     SPELLINGS_BY_NUMBER.set(value, [...(SPELLINGS_BY_NUMBER.get(value) ?? []), word]);
   });
 }
@@ -31,7 +31,7 @@ export function findNumbers(text: string, words: readonly NameWord[], context: P
       spans.push(createSpan(text.slice(token.startOffset, token.endOffset), startIndex, startIndex + 1));
     } else if (token.text === 'oh') {
       spans.push(createSpan('0', startIndex, startIndex + 1));
-    } else if (!INDEFINITE_ARTICLES.includes(token.text)) {
+    } else if (!INDEFINITE_ARTICLES.has(token.text)) {
       let integer = parseInteger(tokens.slice(0, startIndex + MAX_NUMBER_WORD_COUNT), startIndex, context);
       while (integer) {
         spans.push(createSpan(String(integer.value), startIndex, integer.endIndex));
