@@ -38,6 +38,16 @@ function toFileMatch({ file, nameMask }: FileCandidate, prefixes?: readonly stri
   return { file, highlightRanges: getHighlightRanges(getFileStem(file.path), nameMask, prefixes) };
 }
 
+function findOldestAndNewest(records: Set<FileRecord>): Set<FileRecord> {
+  let oldest: FileRecord | undefined;
+  let newest: FileRecord | undefined;
+  records.forEach(record => {
+    if (!oldest || record.file.modifiedAt < oldest.file.modifiedAt) oldest = record;
+    if (!newest || record.file.modifiedAt >= newest.file.modifiedAt) newest = record;
+  });
+  return oldest && newest ? new Set([oldest, newest]) : records;
+}
+
 /** The visible files of shared storage, searchable by name, type, directory and date. */
 export class FileSearchIndex {
   private readonly recordsById = new Map<number, FileRecord>();
@@ -145,7 +155,9 @@ export class FileSearchIndex {
       if (acceptedGroups.length > 0) alignedRecords.add(alignment.item);
     });
     for (const group of acceptedGroups) {
-      group.records.forEach(record => {
+      // Without a date, the files of a group fit equally, so an ordered query needs only its two extremes.
+      const records = query.order && query.dates.length === 0 ? findOldestAndNewest(group.records) : group.records;
+      records.forEach(record => {
         const candidate = alignedRecords.has(record) ? null : scorer.scoreFile(record);
         if (candidate) candidates.push(candidate);
       });
