@@ -7,11 +7,15 @@ import type { Grammar } from '../../nlu/grammar/types';
 import { LEXICONS } from '../../nlu/lexicon';
 import { SLOT_TYPES } from '../../nlu/slotTypes';
 import type { MatchContext } from '../../nlu/types';
+import { grammar as en } from './openQuestions.en';
+import { grammar as es } from './openQuestions.es';
+
+const OPEN_QUESTIONS: Record<Language, Grammar> = { en, es };
 
 const compiledGrammars: Partial<Record<Language, CompiledGrammar>> = {};
 
 export function loadGrammars(language: Language): Grammar[] {
-  return Object.values(COMMAND_DOMAINS).map(domain => domain.loadGrammar[language]());
+  return [...Object.values(COMMAND_DOMAINS).map(domain => domain.loadGrammar[language]()), OPEN_QUESTIONS[language]];
 }
 
 /** Returns one command, two joined commands, or none if `text` is a request for the cloud AI. */

@@ -1,3 +1,65 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildAlarmSetSlots } from './slots';
 
-export const grammar: Grammar = { rules: [] };
+const SELECTION = '<all> | <position> | <existing> | <named> | {dateTime} | repeating | recurring';
+
+export const grammar: Grammar = {
+  classes: {
+    alarm: '(alarm [clock] | alarms {all=true} | wake up (call|alarm|time) | wakeup (call|alarm)) +2.5',
+    wakeMe: '(wake (me|us) [up] | (get|help) me [get|wake] up | awaken me | be (woken [up]|awakened)) {isWakeUp=true}',
+    snooze: '(~snooze | snoozed | doze) +3',
+  },
+  rules: [
+    {
+      intent: 'alarm.set',
+      examples: ['Wake me up at 6:30', 'Set an alarm for 7 am on weekdays'],
+      modifiers:
+        '{dateTime} | [for] {seconds:duration} | <named> | [to|that [will]] (<ring>|~repeat|~start) | [to|and] <wakeMe> | new | another | set [up] | recurring | repeating',
+      buildSlots: buildAlarmSetSlots,
+      patterns: [
+        '(<create>|<want>|<enable>|give me|get me|sound|play|ring|change|move|reschedule|update|repeat) {name:name} <alarm> [[to|for] {dateTime:timeAnswer}] {name:phrase}',
+        '^ (have|let) <alarm> (<ring>|<wakeMe>|set) {name:phrase} +1',
+        '^ {name:name} (alarm [set] {dateTime:timeAnswer}) {name:name} +1',
+        '^ ({dateTime} alarm) $ +1.5',
+        '(turn|switch) {name:name} <alarm> ([back] on)',
+        'reset <alarm> ((to|for) {dateTime:timeAnswer})',
+        '... <wakeMe> ... +2',
+        '^ (wake up|get up|be up|be awake|wake) {isWakeUp=true} _ {dateTime} ...',
+        '<create> {name:name} alert _ {dateTime} $',
+      ],
+    },
+    {
+      intent: 'alarm.query',
+      examples: ['What alarms do I have?'],
+      modifiers: `${SELECTION} | <timeLeft> | <ring> | ~time | until | till | before`,
+      patterns: [
+        '[<ask>|<show>|open] ... <alarm> [<named> {name:name} | ...] -0.6',
+        '^ (<ask>|<howLong>|[at] what time|confirm|check|verify) * <alarm> [<named> {name:name} | *] +1',
+        '^ (remind me (of|about|what)) alarms {all=true} ... +8',
+      ],
+    },
+    {
+      intent: 'alarm.snooze',
+      examples: ['Snooze for 5 minutes'],
+      modifiers: '[another] {durationSeconds:duration} | <alarm> | <existing> | more',
+      patterns: [
+        '[hit|press|<create>|<enable>] <snooze> ...',
+        '... <snooze> ... <alarm> ...',
+        '... <alarm> ... <snooze> ...',
+        '(delay|postpone|pause|push [back]|extend|defer|suspend|hold) ... <alarm> ...',
+        '(<stop>|sleep|repeat) <alarm> ((for|in) [another] {durationSeconds:duration}) +1',
+        '^ (let me (sleep|rest) | (ring|wake me [up]|go off) again) [in|for] [another] {durationSeconds:duration} +3',
+      ],
+    },
+    {
+      intent: 'alarm.cancel',
+      examples: ['Cancel my 7 am alarm'],
+      modifiers: SELECTION,
+      patterns: [
+        '(<delete>|(<stop>|mute) {isStop=true}|<unwanted>|skip|reset) {name:name} <alarm> {name:name} +0.2',
+        '[turn|shut|switch|take|<want>] {name:name} <alarm> [needs to be|should be|to be] _ (off {isStop=true}|<delete>|stop|cancelled|canceled|deleted|removed|silenced|turned off|disabled) $',
+        `^ ((don't|do not|no need to) wake me [up]) $ +2`,
+      ],
+    },
+  ],
+};

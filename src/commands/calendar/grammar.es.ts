@@ -1,3 +1,53 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { addDueAt } from '../dueSlots';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    calendar: '(~calendario | agenda) +2',
+    event: '(~reunión | ~cita | ~evento | ~compromiso | ~junta | turno | quedada) +1',
+    occasion: `comida | almuerzo | cena | desayuno | brunch | café | fiesta | entrevista | conferencia | charla | llamada | clase | entrenamiento | práctica
+  | cumpleaños | aniversario | boda | visita | sesión | revisión | partido | concierto | viaje | reserva | examen | encuentro`,
+    planned:
+      '~programado | ~programada | ~planeado | ~planeada | ~previsto | ~prevista | ~agendado | ~agendada | planificado | apuntado',
+    onCalendar: '(a|al|en) [mi|el|la|nuestro] <calendar> | (a|en) mis (citas|eventos)',
+    book: '<create> | ~reservar | ~planear | ~planificar | ~marcar | ~apuntar | ~anotar | ~guardar | ~incluir | ~concertar | ~bloquear | ~insertar',
+  },
+  rules: [
+    {
+      intent: 'calendar.query',
+      examples: ['¿Qué tengo mañana en la agenda?', '¿Cuándo es mi próxima reunión?'],
+      modifiers:
+        '{dateTime} | <planned> | <existing> | (próximo|próxima|siguiente) {isNext=true} | todos | todas | algo | yo | detalles | información | luego | más tarde',
+      patterns: [
+        '[<ask>|<show>|cómo (está|es|va)] ... (mi (<calendar>|horario +1|programa))',
+        '^ [<ask>|<show>] ([el|la] (<calendar>|horario|programa|plan)) [de <event>] $ -0.5',
+        '^ (<ask>|<show>) * <onCalendar> ... +1',
+        '^ ([yo] (tengo|tenemos|hay|tendré|si tengo|si hay|algún|alguna)) <event> [(con|de|para|<about>) {query:name}]',
+        '^ ([a|para|en] (<whatIs>|cuándo|dónde|qué (~hora|día)|cuánto dura|con quién)|<show>|háblame) [es|tengo|empieza|comienza|termina|será] <event> [(con|de|del|para|<about>) {query:name}] -0.7',
+        '^ [qué|cuántas|cuántos|mis] <event> [con {query:name}] -0.3',
+        '^ (qué (tengo|tenemos|planes (tengo|hay|tenemos)|me toca) | (tengo|tenemos) (algo [que hacer]|planes|algún plan) | <whatIs> mis planes) $ +1',
+        '^ (qué hay | hay algo) <planned> $',
+        '^ (qué hay para|qué hago|qué voy a hacer) _ {dateTime} $',
+        '^ ((estoy|estaré) (libre|ocupado|ocupada|disponible) | tengo (tiempo libre|hueco|libre)) ...',
+        '^ (cómo (es|está|va|viene|pinta|tengo) (mi|la) (día|semana|mañana|tarde)) $',
+        '^ ((cuándo|a qué hora|dónde|con quién) (me reúno|he quedado|quedé|voy a (quedar|reunirme)) [con]) {query:name} +1',
+      ],
+    },
+    {
+      intent: 'calendar.create',
+      examples: ['Agenda una comida con Ana el viernes a las 2'],
+      modifiers: '{dateTime} | (de|durante) {durationSeconds:duration} | <onCalendar>',
+      buildSlots: addDueAt,
+      patterns: [
+        '(<book>|<want>) {title:phrase} <onCalendar> {title:phrase} +1',
+        '{title:phrase} (<book> <onCalendar>) +1',
+        '(<book>|<want> un) ([nuevo] (evento|(entrada|nota) de calendario)) [_ (<named>|para|de)] {title:phrase} +2.5',
+        '(<book> [un|una|mi|el|la] [nueva]) {title:phrase} ?<event> +2',
+        '^ (<book> [un|una|mi|el|la]) {title:name} ?<occasion> {title:phrase} {dateTime} {title:phrase}',
+        '^ (~agendar !(de|del|para|{dateTime}) [un|una]) {title:phrase} ?{word}',
+        '^ (~añadir|~agregar|~apuntar|~anotar|~programar|~marcar) {title:name} {dateTime} {title:name} -0.5',
+        '^ (reunión|cita) con {title:name} {dateTime} {title:name} +1',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,64 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    clockWord: `current | currently | exact | exactly | local | correct | present | right | here | over | full | actual
+  | at the moment | today's | and [the] (date|time|day|month|year) | this time zone`,
+    dateNoun: 'date | day [of [the] (week|month)] | weekday',
+    willBe: `is it [going to be|gonna be] | it is | (will|would) it be | it (will|would) be | was it | it was | are we [in|on] | do we have`,
+  },
+  rules: [
+    {
+      intent: 'clock.time',
+      examples: ['What time is it?', 'What time is it in Tokyo?'],
+      modifiers: '<clockWord> | today',
+      patterns: [
+        '((what|which) (time|hour) (<willBe>|do you have|have you got|is now)) [(in|at) {place:name}] +2',
+        '(in {place:name}) (what time <willBe>) +2',
+        `^ [<whatIs>|what|how is|how's|<show>|do you have|have you got|got|say] ([the] (time|clock time)) [is] $ +1`,
+        '^ [<whatIs>|what|<show>] ([the] time [is] (in|at)) {place:name}',
+        '^ [<whatIs>|<show>] (time (for|of) {place} | {place} [current|local] time) $ +1',
+        '^ (what does the clock say) $',
+      ],
+    },
+    {
+      intent: 'clock.time',
+      modifiers: '<clockWord> | <whatIs> | what time [<willBe>] | convert | time',
+      patterns: [
+        `^ [(if|when) (it's|it is)] ^ ({dateTime} [[in] {sourcePlace:place}]) (in|to|into) _ {place} $ +2`,
+        `(in {place}) ((if|when) (it's|it is) {dateTime} [[in] {sourcePlace:place}]) $ +2`,
+        '((time|hour|hours) difference) [(between|from) {sourcePlace:name}] (and|to|with|in) {place:name} {query=difference} +2',
+        '(how many hours (ahead|behind)) [is] {place} [(of|from|than) {sourcePlace:place}] {query=difference}',
+        '^ ((what|which) (time zone|timezone) (am i|are we) in | <whatIs> my (time zone|timezone)) {query=timeZone} $',
+        '^ (how (long|much time|many (hours|minutes)) [is it|left|is left] (until|till|til)) _ {dateTime} {query=countdown} $ +2',
+      ],
+    },
+    {
+      intent: 'clock.date',
+      examples: ["What's the date today?", 'What day is it in 45 days?'],
+      modifiers: '<clockWord> | {dateTime} | another',
+      patterns: [
+        '^ ((what|which) <dateNoun> <willBe>) [in {place}] +2',
+        '^ ((what|which) <dateNoun>) (is|was|will|does|did) {dateTime} [be|fall|land] [on] $ +1',
+        '^ ((what|which) <dateNoun>) {dateTime} (is|falls|will be) [on] $ +1',
+        '^ [<whatIs>|what [will|would]|<show>|share|remind me of|do you have|say] ([the] <dateNoun>) [is|be|will be] [what] $ +1',
+        '^ [<whatIs>|what [will|would]|<show>] {dateTime} _ date [is|be|will be] $ +1',
+        `^ (when is|when's|when was|<whatIs>|is (it|today|tomorrow)) _ {dateTime:day} $`,
+        '^ (is|does|will) {dateTime:day} (a|fall on [a]|be [on] a) {weekday:day} $',
+      ],
+    },
+    {
+      intent: 'clock.date',
+      examples: ['How many days until Christmas?'],
+      modifiers: '<clockWord>',
+      patterns: [
+        '^ (how (many (days|weeks|months|sleeps)|long)) [left|remain|remaining|to go|passed] (until|till|til|to|before|since) _ {dateTime:day} {query=countdown} $ +2.5',
+        '^ (how many days) (left|remain|remaining) {dateTime:day} {query=countdown} $ +2',
+        '^ (how many days) {dateTime:day} [have] {query=dayCount} $ +2',
+        '^ ((what|which) (year {query=year}|month {query=month}|week [number|of the year] {query=weekNumber}) (<willBe>|is this)) $',
+        '^ [<whatIs>] ([the] [current] (year {query=year}|month {query=month}|week number {query=weekNumber})) $',
+        '^ (is (it|this|{dateTime}) a leap year) [{dateTime}] {query=leapYear} $',
+      ],
+    },
+  ],
+};

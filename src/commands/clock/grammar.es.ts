@@ -1,3 +1,59 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    clockWord:
+      'actual | actualmente | exacta | exactamente | local | oficial | aquí | completa | en este momento | y [la|el] (fecha|hora|día|mes|año) | esta (zona horaria|ciudad)',
+    dateNoun: 'fecha | día [de la semana|del mes]',
+    willBe: 'es | son | será | sería | fue | era | va a ser | tenemos | tienes | estamos',
+  },
+  rules: [
+    {
+      intent: 'clock.time',
+      examples: ['¿Qué hora es?', '¿Qué hora es en Tokio?'],
+      modifiers: '<clockWord> | hoy',
+      patterns: [
+        '^ (qué ~hora <willBe>) [en {place:name}] +2',
+        '^ en {place:name} (qué ~hora <willBe>) +2',
+        '^ [<whatIs>|<show>|tienes|recibir|qué] ([la] hora [que es]) $ +1',
+        '^ [<whatIs>|<show>|qué] ([la] hora) ((en|para) {place:name} | (de|del) {place} ...)',
+        '^ (qué [hora] (dice|marca) el reloj) $',
+      ],
+    },
+    {
+      intent: 'clock.time',
+      modifiers: '<clockWord> | <whatIs> | qué hora [<willBe>] | ~convertir | hora | (cuánta|qué|cuál) | hay',
+      patterns: [
+        '^ [(si|cuando) (son|es|sean)] ^ ({dateTime} [(en|de) {sourcePlace:place}]) (en|a) _ {place} $ +2',
+        '(en {place}) ((si|cuando) (son|es|sean) {dateTime} [en {sourcePlace:place}]) $ +2',
+        '(diferencia (horaria|de ~hora) | cuántas horas de diferencia) [entre {sourcePlace:name}] (y|con) {place:name} {query=difference} +2',
+        '^ (en qué zona horaria (estoy|estamos) | <whatIs> mi zona horaria) {query=timeZone} $',
+        '^ ((cuánto [tiempo]|cuántas horas|cuántos minutos) (falta|faltan|queda|quedan) [hasta]) _ {dateTime} {query=countdown} $ +2',
+      ],
+    },
+    {
+      intent: 'clock.date',
+      examples: ['¿Qué día es hoy?', '¿Qué día será dentro de 45 días?'],
+      modifiers: '<clockWord> | {dateTime}',
+      patterns: [
+        '^ ([en|a] qué <dateNoun> (<willBe>|cae|caerá|cayó) | a (cuánto|cuántos) estamos) [en {place}] $ +2',
+        '^ [<whatIs>|<show>|recuérdame] ([la|el] <dateNoun>) $ +1',
+        '^ (cuándo (es|será|fue|cae) | (hoy|mañana) es | es (hoy|mañana) | estamos a) _ {dateTime:day} $',
+        '^ (qué es (hoy|mañana) | hoy es) $',
+        '^ (es|cae|caerá) {dateTime:day} [{weekday:day}] $',
+      ],
+    },
+    {
+      intent: 'clock.date',
+      examples: ['¿Cuántos días faltan para Navidad?'],
+      modifiers: '<clockWord>',
+      patterns: [
+        '^ (cuántos (días|meses)|cuántas semanas|cuánto [tiempo]) (falta|faltan|queda|quedan|hasta|desde|han pasado|ha pasado) [hasta|desde] {dateTime:day} {query=countdown} $ +2.5',
+        '^ (cuántos días (tiene|hay|tendrá|trae)) {dateTime:day} {query=dayCount} $ +2',
+        '^ ([en] qué (año {query=year}|mes {query=month}|[número de] semana [del año] {query=weekNumber}) (es|estamos)) $',
+        '^ [<whatIs>] ([el|la] (año {query=year}|mes {query=month}|semana {query=weekNumber}) actual) $',
+        '^ [{dateTime}] ^ es [{dateTime}] ([año] bisiesto) [{dateTime}] {query=leapYear} $',
+      ],
+    },
+  ],
+};

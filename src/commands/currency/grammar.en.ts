@@ -1,3 +1,33 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildCurrencySlots } from './slots';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    exchangeRate:
+      '((exchange|conversion|currency|forex|fx) ~rate | ~rate of exchange | (currency|foreign|money) (exchange|conversion)) +2',
+    sourceCurrency: '{money} | {from:currency}',
+    currencyWord: `<conversionWord> | ~exchange | ~rate | worth | value | price | cost | today | today's | current | currently | going
+  | get | buy | trade | trading | currency | difference | doing | latest`,
+    comparedWith:
+      '(compared|compare|compares|relative) (to|with) | against | versus | vs | (stronger|weaker|higher|lower|more|less|better) than',
+  },
+  rules: [
+    {
+      intent: 'currency.convert',
+      examples: ['How much is 50 dollars in euros?', 'Exchange rate from pounds to yen'],
+      modifiers: '<currencyWord>',
+      buildSlots: buildCurrencySlots,
+      patterns: [
+        '<sourceCurrency> (<convertTo>|for|<comparedWith>) {to:currency} +0.9',
+        '<howMany> {to:currency} <sourceCurrency> +0.9',
+        '<sourceCurrency> <howMany> {to:currency} +0.9',
+        '(<convert>|~exchange|~rate|value|<whatIs>) <sourceCurrency> {to:currency}',
+        '... <exchangeRate> [... <sourceCurrency> [... {to:currency}]] ...',
+        '... <sourceCurrency> [{to:currency}] <exchangeRate> ...',
+        '(<whatIs>|how much|how|convert) <sourceCurrency> [(worth|<convertTo>) ...] -1.5',
+        '(value|price|rate|worth) & {from:currency} -0.5',
+        '^ (<whatIs>|how much|convert) ({amount:number} <convertTo> {to:currency})',
+      ],
+    },
+  ],
+};

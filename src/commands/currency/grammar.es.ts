@@ -1,3 +1,32 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildCurrencySlots } from './slots';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    exchangeRate:
+      '((~tipo|~tasa) (de|del) (cambio|conversión|intercambio) | (cambio|conversión) de (~moneda|~divisa)) +2',
+    sourceCurrency: '{money} | {from:currency}',
+    currencyWord: `<conversionWord> | cambio | intercambio | tasa | cotización | cotiza | vale | valen | valor | precio | cuesta | cuestan | está | hoy
+  | actual | actualmente | obtener | conseguir | comprar | dan | moneda | dinero | diferencia | compara`,
+    comparedWith:
+      '(frente|respecto|con respecto) (a|al) | (en comparación|comparado) con | contra | versus | vs | (más|menos) [fuerte|débil] que',
+  },
+  rules: [
+    {
+      intent: 'currency.convert',
+      examples: ['¿Cuánto son 50 dólares en euros?', 'Tipo de cambio de la libra al yen'],
+      modifiers: '<currencyWord>',
+      buildSlots: buildCurrencySlots,
+      patterns: [
+        '<sourceCurrency> (<convertTo>|por|<comparedWith>) {to:currency} +0.9',
+        '<howMany> {to:currency} <sourceCurrency> +0.9',
+        '<sourceCurrency> <howMany> {to:currency} +0.9',
+        '(<convert>|cambio|intercambio|tasa|valor|compara|<whatIs>) <sourceCurrency> {to:currency}',
+        '... <exchangeRate> [... <sourceCurrency> [... {to:currency}]] ...',
+        '... <sourceCurrency> [{to:currency}] <exchangeRate> ...',
+        '(cuál es|cuánto (es|son|vale|valen|cuesta|está)|cómo (está|va)|~convertir) <sourceCurrency> [(<convertTo>|<comparedWith>) ...] -1.5',
+        '(valor|precio|tasa|cambio|cotización) {from:currency} -0.5',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,87 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    volume: '([nivel (de|del)] volumen) +2',
+    sound:
+      '~sonido | audio | altavoz | altavoces | ~parlante | ~bocina | música | voz | canción | medios | multimedia | teléfono | móvil | celular | ruido',
+    raise: '(~subir | ~aumentar | ~incrementar | ~elevar | ~alzar | ~amplificar | ~levantar) {action=up}',
+    lower: '(~bajar | ~disminuir | ~reducir | ~decrementar | ~atenuar | ~rebajar) {action=down}',
+    louder: '(más (alto|alta|fuerte) | arriba) {action=up}',
+    quieter: '(más (bajo|baja|bajito|suave|flojo) | menos (alto|fuerte) | abajo) {action=down}',
+    volumeLevel: `{level:integer} [%|por (ciento|cien)] | (máximo|tope|todo volumen|nivel más alto) {level=100} | mínimo {level=5} | (mitad|medio) {level=50}`,
+    volumeWord: `[en] [un] {level:integer} (%|por ciento) | [en] {stepCount:integer} (~nivel|~punto|~raya) | un (poco|poquito|pelín|rato|momento) | algo | mucho
+  | (timbre|tono|llamada) {stream=ring} | alarma {stream=alarm} | [el|la|los|las|mi|mis|tu] <sound> | reproductor`,
+    track: '(~canción | ~pista | ~tema | rola | episodio | capítulo) +1',
+    playback:
+      '<track> | música | reproducción | audio | podcast | vídeo | reproductor | spotify | radio | audiolibro | disco | álbum',
+    trackWord: '(de|en) (esta|la|mi) (lista [de reproducción]|playlist) | actual | una | dos | <again>',
+    skip: '~saltar | ~saltear | ~omitir | ~pasar | ~cambiar | ~avanzar | ~adelantar',
+    flashlight: '(linterna | flash) +2',
+  },
+  rules: [
+    {
+      intent: 'volume.set',
+      examples: ['Sube el volumen', 'Pon el volumen al 40 por ciento'],
+      modifiers: '<volumeWord>',
+      patterns: [
+        '... {action=set} <volume> ... ((a|al|en|hasta) [el|la|un] [nivel] <volumeLevel>) ... +2',
+        '[~poner|~ajustar] {action=set} (<volume> <volumeLevel> | <volumeLevel> <volume>) $ +1',
+        '^ {action=set} (~poner|<raise>|<lower>) [<sound>] _ ((a|al) <volumeLevel>) $',
+        '... (<raise>|<lower>|más {action=up}|menos {action=down}) ... <volume> ...',
+        '... <volume> ... (<raise>|<lower>|<louder>|<quieter>|alto {action=up}|bajo {action=down}) ...',
+        '^ (<raise>|<lower>) [más] $ +0.5',
+        '^ [~poner] (<louder>|<quieter>) $',
+        '(~hablar|~repetir|dilo) ... (<louder>|<quieter>|alto {action=up}|(bajo|bajito) {action=down}) $',
+        '^ [está|suena|hablas] ((demasiado|muy) ((alto|alta|fuerte) {action=down}|(bajo|baja|bajito) {action=up})) $',
+        '<volume> ((demasiado|muy) ((alto|fuerte) {action=down}|bajo {action=up})) ... +1',
+        '^ (no [te|se|lo] (oigo|oye|escucho|escucha|puedo (oír|oírte|escuchar|escucharte))) [nada|bien] {action=up} ...',
+        '^ (~silenciar|silencio|~mutear|mute|~enmudecer|~callar|chitón|shh|(~dejar|para) de (hablar|hacer ruido)|no hables [más]) {action=mute} [todo] [(por|durante|hasta|mientras) *] +0.5',
+        '(~silenciar|~mutear|<disable>|~cortar|~eliminar|sin) {action=mute} (<volume>|~sonido|audio|altavoz|altavoces|ruido) +1',
+        '(~desilenciar | ~desmutear | (<disable>|~anular|~cancelar) [el] [modo] (silencio|mute) | (~activar|~reactivar|~restaurar|~devolver|~encender) [el] (sonido|audio|volumen)) {action=unmute} ... +2.5',
+        '[<enable>|~guardar|~quedar|~mantener|estate] (modo (silencio|silencioso|mudo) | [en] silencio | silencioso | callado | callada | mudo) {action=mute} [activado] [(por|durante|hasta) *]',
+        '(~cambiar|~poner|~ajustar|~configurar) <volume> {action=set}',
+        '[<whatIs>|<show>|a (qué|cuánto) [está]] <volume> [está] $ -1',
+      ],
+    },
+    {
+      intent: 'media.control',
+      examples: ['Siguiente canción', 'Pausa la música'],
+      modifiers: '<trackWord>',
+      patterns: [
+        '... ((siguiente|próxima|próximo|otra|otro) <track> | <track> (siguiente|que sigue)) {action=next} +1',
+        '^ [~poner|~reproducir|(~ir|<skip>) (a|al)] [la|el] (siguiente|próxima) {action=next} $',
+        '^ <skip> {action=next} ... <track> ... +1',
+        '^ (~saltar|~saltear|~omitir) [esta|esto] {action=next} $',
+        '^ (<skip>|para|~detener|~quitar) ... y ... (siguiente|próxima) {action=next} [<track>] +4',
+        '^ (~poner|~reproducir|~repetir|~volver|~regresar|~ir|~retroceder|~escuchar|oír|~tocar|<skip>) ... ((última|último|anterior) <track> | <track> (anterior|previa|de antes) | (la|el|al) anterior) {action=previous} +1',
+        '^ ([<track>] anterior | (anterior|última) <track>) {action=previous} $',
+        '^ (~retroceder|~repetir|~reiniciar|~rebobinar|~volver [atrás|a (poner|reproducir)]|~regresar) <track> {action=previous} +1.5',
+        '^ (~pausar|~suspender|~poner [en] pausa) {action=pause} <playback> +1',
+        '^ (~pausar|~poner [en] pausa) {action=pause} $',
+        '^ ~poner <playback> (en pausa) {action=pause}',
+        '^ (!~silenciar <stop>|para|~quitar) <playback> {action=stop} +0.5',
+        '^ (~reanudar|~reproducir|~continuar|~seguir|~poner|~retomar) <playback> {action=play} $ +0.5',
+        '^ (~reanudar|~reproducir|[dale al] play|sigue reproduciendo) {action=play} $',
+      ],
+    },
+    {
+      intent: 'flashlight.set',
+      examples: ['Enciende la linterna'],
+      patterns: [
+        '((<enable>|<want>|~abrir) {isOn=true} | (<disable>|~cerrar) {isOn=false}) <flashlight>',
+        '<flashlight> [encendida {isOn=true}|apagada {isOn=false}] $ -1',
+      ],
+    },
+    {
+      intent: 'battery.query',
+      examples: ['¿Cuánta batería me queda?'],
+      modifiers:
+        '[me|le] queda | restante | nivel | porcentaje | estado | carga | actual | tengo | tiene | hay | (al|del|el|mi|a mi) (móvil|teléfono|celular)',
+      patterns: [
+        '^ [<ask>|<show>|cómo (está|va|voy|ando)] (batería|pila) $ +1',
+        '^ ([se] está cargando | cuánta carga) $',
+      ],
+    },
+  ],
+};

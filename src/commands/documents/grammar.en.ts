@@ -1,3 +1,27 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: { openDocument: '(this|the|that) [current|open] (document|file|pdf|book|doc)' },
+  rules: [
+    {
+      intent: 'document.read',
+      examples: ['Read the rental agreement aloud'],
+      patterns: [
+        '^ (read [out] [me]) _ <openDocument> [<aloud>] $ +4',
+        '^ (read [me]) {query:name} (aloud|out loud) $',
+        '^ (read (aloud|out loud) | narrate) {query:name}',
+        '^ (read (me|out)) {query:name} ?<documentNoun> +1.5',
+        '^ read {query:name} ?<documentNoun> (to me) $ +2',
+      ],
+    },
+    {
+      intent: 'document.summarize',
+      examples: ['Summarize the rental agreement'],
+      patterns: [
+        '^ (<summarize> <openDocument> | <whatIs> <openDocument> about) $ +4',
+        '^ <summarize> {query:name} ?<documentNoun> +2',
+        '^ (<summarize> my) {query:name} +1',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,26 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: { openDocument: '[este|el|ese] (documento|archivo|pdf|libro) [actual|abierto]' },
+  rules: [
+    {
+      intent: 'document.read',
+      examples: ['Lee en voz alta el contrato de alquiler'],
+      patterns: [
+        '^ ([me] ~leer [<aloud>]) _ <openDocument> [<aloud>] $ +4',
+        '^ ([me] ~leer) {query:name} <aloud> $ -1',
+        '^ ([me] ~leer <aloud> | ~narrar) {query:name} -0.3',
+        '^ ([me] ~leerme) {query:name} ?<documentNoun> +2',
+      ],
+    },
+    {
+      intent: 'document.summarize',
+      examples: ['Resume el contrato de alquiler'],
+      patterns: [
+        '^ (<summarize> <openDocument> | de qué (trata|va) <openDocument>) $ +4',
+        '^ <summarize> {query:name} ?<documentNoun> +2',
+        '^ (<summarize> (mi|mis)) {query:name} +1',
+      ],
+    },
+  ],
+};

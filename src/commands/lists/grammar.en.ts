@@ -1,3 +1,72 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildListSlots } from './buildListSlots';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    list: '(~list | checklist | wishlist) +2',
+    bareList: 'groceries | to dos | todos | tasks | chores | errands',
+    addItem:
+      '~add | ~put | include | insert | append | place | write [down] | throw | stick | enter | save | jot down | note | pop',
+    removeItem: '(<delete> | take | strike | knock | cut | pull | get | move) {scope=items}',
+    checkItem: '(cross|check|tick|mark|scratch) [off|out] {scope=check}',
+    listOwner: `my | the | our | this | that | today's | tomorrow's`,
+  },
+  rules: [
+    {
+      intent: 'list.add',
+      examples: ['Add milk, eggs and bread to my shopping list'],
+      buildSlots: buildListSlots,
+      patterns: [
+        '<addItem> {items:phrase} ((to|on|in|onto|into) <listOwner>) {listName:name} <list> [(of|for|<named>) {listName:name} | ...] +2',
+        '<addItem> {items:phrase} (to|on|in|onto|into) {listName:name} <list> [(of|for|<named>) {listName:name}] +1.5',
+        '<addItem> {items:phrase} ((to|on) [<listOwner>]) {listName:name} ?<bareList> +1',
+        '^ (on|to|in|open|update) {listName:name} <list> (<addItem>|with) {items:phrase} +2',
+        '^ (<addItem> (to|on)) {listName:name} <list> {items:phrase} +3',
+        '(<want>|make sure [that]) {items:phrase} ([to be] (added|put|is|are) (to|on)) {listName:name} <list> ... +1',
+        '^ (update|edit) {listName:name} <list>',
+        `^ ((we're|we are|i'm|i am|we ran|i ran) [all] out of | (we|i) need to buy) {items:name} {listKind=shopping} -1`,
+      ],
+    },
+    {
+      intent: 'list.query',
+      examples: ["What's on my shopping list?"],
+      modifiers:
+        '<aloud> | <existing> | {dateTime} | all | ~item | ~thing !(to|i) | everything | anything | ~name | contents | available | back | ~look like',
+      buildSlots: buildListSlots,
+      patterns: [
+        '^ (<ask>|<show>|remind me (of|what)|open|<want>) * (my|our) {listName:name} <list> [(of|for) {listName:name} | *]',
+        '^ (<ask>|<show>) * ((on|in) (the|this|that|any)) {listName:name} <list> [for {listName:name}]',
+        '((<show>|open|<whatIs>) [me] !(a|an)) {listName:name} (<list> !of) [(for|<named>) {listName:name}] -0.5',
+        '(<ask>|<show>) ... lists ... +2',
+        '^ (is|are|do (i|we) have|did i (put|add)) {items:phrase} ((on|in|to) <listOwner>) {listName:name} <list> ... +2',
+        '^ {listName:name} (<list> !of) [contains|has] [what] -1.5',
+        '^ (remind me (of|what)) * ((on|in) my) {listName:name} <list> +4',
+        '^ (what [else] [do] (i|we) (need|have) to (do {listKind=todo}|get done {listKind=todo}|(buy|get|shop for) {listKind=shopping})) [at the store|from the store] $ +1',
+        '^ (<whatIs>|<show>|what) [my] ((tasks|chores|errands|to dos|todos|jobs) {listKind=todo}) [to (do|be done)] $',
+      ],
+    },
+    {
+      intent: 'list.create',
+      examples: ['Create a packing list'],
+      modifiers: 'new | blank | empty | fresh',
+      buildSlots: buildListSlots,
+      patterns: [
+        '(!(add|put|place) <create> [me]|add [a] [new]|build|write|compile|put together|(<want>|open|<show>) a new) {listName:name} <list> [(of|for|<named>) {listName:phrase}]',
+      ],
+    },
+    {
+      intent: 'list.remove',
+      examples: ['Take milk off my shopping list'],
+      modifiers: '<existing> | entire | whole | completely',
+      buildSlots: buildListSlots,
+      patterns: [
+        '(<removeItem>|<checkItem>) {items:phrase} (from|off [of|from]|out (of|from)|(on|in|of) <listOwner>) {listName:name} <list> [(of|for|<named>) {listName:name} | ...] +1.5',
+        '((clear [out]|empty|wipe|reset|clean [out|up]|blank out) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list}) {listName:name} <list> [(of|for|<named>) {listName:phrase} | ...] +0.5',
+        '<unwanted> {items:name} (<removeItem> (it|them|that) (from|off [of]|of)) {listName:name} <list> +2',
+        '[<show>] {listName:name} <list> ([and] <delete> [it]) {scope=list} $',
+        '^ (cross|check|tick) ({items:name} off $ | off {items:name}) {scope=check}',
+        '^ mark {items:name} ([as] (done|complete|completed|bought)) {scope=check} $',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,75 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildListSlots } from './buildListSlots';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    list: '(~lista | listado -1) +2',
+    bareList: '(compra|compras) {listKind=shopping} | (tareas|pendientes|quehaceres) {listKind=todo}',
+    addItem:
+      '~añadir | ~agregar | ~poner | ~incluir | ~meter | ~apuntar | ~anotar | ~insertar | ~guardar | ~escribir | ~sumar | ~colocar | ~incorporar',
+    removeItem: '(<delete> | ~sacar | ~excluir) {scope=items}',
+    checkItem: '(~tachar|~marcar) {scope=check}',
+    listOwner: 'mi | mis | la | las | el | nuestra | esta | esa | tu | una | alguna',
+  },
+  rules: [
+    {
+      intent: 'list.add',
+      examples: ['Añade leche, huevos y pan a la lista de la compra'],
+      buildSlots: buildListSlots,
+      patterns: [
+        '<addItem> {items:phrase} ((a|en|al) [<listOwner>] <list>) {listName:name} +2',
+        '<addItem> {items:phrase} ((a|en) <listOwner>) {listName:name} ?<bareList> +1',
+        '^ (en|a|~abrir|~actualizar) <list> {listName:name} (<addItem>|con) {items:phrase} +2',
+        '^ (<addItem> (a|en)) <list> {listName:name} (:|,) {items:phrase} +3',
+        '^ (<addItem> (a|en)) <list> _ ([de] [la] <bareList>) {items:phrase} +3',
+        '^ (~actualizar|~editar) <list> {listName:name}',
+        '^ <addItem> ([nuevo] (elemento|artículo|ítem)) $',
+        '^ (se (ha|han) acabado | se [nos|me] (acabó|acabaron) | nos hemos quedado sin | me quedé sin | hay que comprar) {items:name} {listKind=shopping} -0.5',
+      ],
+    },
+    {
+      intent: 'list.query',
+      examples: ['¿Qué hay en la lista de la compra?'],
+      modifiers:
+        '<aloud> | <existing> | {dateTime} | todas | todo | ~elemento | ~artículo | algo | ~nombre | contenido | ~disponible',
+      buildSlots: buildListSlots,
+      patterns: [
+        '^ (<ask>|<show>|lo que|~abrir|<want>) * ((mi|mis|nuestra|tu) <list>) {listName:name}',
+        '^ (<ask>|<show>|lo que) * ((en|de) (la|las|esta|esa|alguna) <list>) {listName:name} -1',
+        '(<show>|~abrir|<whatIs>|~sacar) ([la|esta|esa] <list>) $',
+        '(<show>|~abrir|<whatIs>|~sacar) ([la] <list>) {listName:name} -2',
+        '(<ask>|<show>|~sacar) ... listas ... +2',
+        '^ (está|están|tengo|hay|puse|añadí) {items:phrase} (en <listOwner> <list>) {listName:name} +2',
+        '^ [mi|mis|la|las] <list> $',
+        '^ (mi <list>) {listName:name}',
+        '^ [<show>] [la] <list> {listName:name} ?<bareList>',
+        '^ (qué [más] (tengo que|necesito|hay que|debo|me falta|falta) (hacer {listKind=todo}|comprar {listKind=shopping})) $ +1',
+        '^ (<whatIs>|<show>|qué|tengo) ((~tarea|quehaceres|pendientes|recados) {listKind=todo}) $',
+      ],
+    },
+    {
+      intent: 'list.create',
+      examples: ['Crea una lista de viaje'],
+      modifiers: 'nueva | vacía | en blanco | para mí !{word}',
+      buildSlots: buildListSlots,
+      patterns: [
+        '(<create> [a crear]|~escribir|~elaborar|~redactar|(<want>|~abrir|<show>) una nueva) <list> [_ <named>] {listName:name}',
+      ],
+    },
+    {
+      intent: 'list.remove',
+      examples: ['Quita la leche de la lista de la compra'],
+      modifiers: '<existing> | entera | completa | toda | por completo',
+      buildSlots: buildListSlots,
+      patterns: [
+        '(<removeItem>|<checkItem>) {items:phrase} ((de|en) [<listOwner>] <list>) {listName:name} +1.5',
+        '((~vaciar|~limpiar|~despejar|~reiniciar) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list}) ... <list> [_ <named>] {listName:name} +0.5',
+        '(~deshacer de) {scope=list} <list> {listName:name} +2.5',
+        '<unwanted> {items:name} (<removeItem> de [<listOwner>] <list>) {listName:name} +2',
+        '[<show>] <list> {listName:name} ([y] <delete> [la]) {scope=list} $',
+        '^ ~tachar {items:name} {scope=check}',
+        '^ ~marcar {items:name} (como (~hecho|~hecha|~comprado|~comprada|completado|completada)) {scope=check} $ +1',
+      ],
+    },
+  ],
+};

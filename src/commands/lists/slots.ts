@@ -2,7 +2,7 @@
 export interface ListSlots {
   /** In the user's spelling, without the word "list": "shopping", "to-do", "compra". */
   listName?: string;
-  /** Set when `listName` is one of the usual names of such a list, so that "grocery" can find "Shopping". */
+  /** Set when `listName` is one of the usual names of such a list, or when the request implies one. */
   listKind?: 'shopping' | 'todo';
   /** "milk, eggs and bread" gives three items. */
   items?: string[];

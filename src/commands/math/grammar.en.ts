@@ -1,3 +1,32 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    mathLeadIn: `<whatIs> | what [does|do|would] | how (much|many) [is|are|does|do|would be] | calculate | compute | solve | evaluate
+  | (work|figure) out | find [out] | give me | do | answer | [the] (result|value|answer|solution|total) [of|to|for] | the [equation|math|calculation]
+  | what do (you|i) get [if|when] [you|i] | (remains|is left|is remaining|remaining|left) [after|if|when] [you|i] | and | then`,
+    mathLeadOut: 'is | are | be | ~equal [to] | ~make | ~come [out] to | what | how much | =',
+  },
+  rules: [
+    {
+      intent: 'math.calculate',
+      examples: [
+        "What's 15% of 80?",
+        '128 times 46',
+        '20% off 59.99',
+        'Split 135 between 4 people',
+        'Square root of 729',
+        'What percent of 250 is 40?',
+      ],
+      modifiers: '<mathLeadIn> | <mathLeadOut>',
+      patterns: ['^ {calculation} $ +4'],
+    },
+    {
+      intent: 'math.calculate',
+      patterns: [
+        '^ ((help [me] [with|do|solve] | do | solve) [a|some|my|this] (math [problem|question|equation]|arithmetic|calculation|sum)) $',
+        '^ calculate [something] $',
+      ],
+    },
+  ],
+};

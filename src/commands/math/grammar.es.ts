@@ -1,3 +1,32 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    mathLeadIn: `<whatIs> [igual a] | [a] (cuánto|cuántos) [me] [es|son|da|dan|sería|serían|hace|hacen|suman|vale|sale|equivale|queda|quedan] [si|al|después de]
+  | qué da | lo que (es|son|da) | ~calcular | ~resolver | ~hallar | ~sacar | ~averiguar | ~encontrar | dame | haz
+  | [el|la] (resultado|valor|respuesta|solución|total) [de|a|para] | el | la [cuenta|operación|ecuación] | y | luego`,
+    mathLeadOut: 'es | son | da | igual [a] | cuánto | cuántos | qué | =',
+  },
+  rules: [
+    {
+      intent: 'math.calculate',
+      examples: [
+        '¿Cuánto es el 15% de 80?',
+        '128 por 46',
+        '45 con un 20% de descuento',
+        'Reparte 150 entre 4 personas',
+        'Raíz cuadrada de 729',
+        '¿Qué porcentaje de 250 es 40?',
+      ],
+      modifiers: '<mathLeadIn> | <mathLeadOut>',
+      patterns: ['^ {calculation} $ +4'],
+    },
+    {
+      intent: 'math.calculate',
+      patterns: [
+        '^ ((~ayudar con|~hacer|~resolver) [un|una|unas|las] (cuenta|cuentas|cálculo|operación|[problema de] (matemáticas|mates))) $',
+        '^ ~calcular [algo] $',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,53 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildMemorySaveSlots } from './slots';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    factNoun: `name | birthday | anniversary | address | email | password | passcode | pin | code | number | plate | size | type | spot | age
+  | nickname | color | colour | food | team | movie | song | book | drink | restaurant | combination | id`,
+    memorize: '(remember|memorize|memorise|keep in mind|save the fact) [that]',
+  },
+  rules: [
+    {
+      intent: 'memory.save',
+      examples: ['My sister is Laura', 'Remember that my locker code is 2580'],
+      buildSlots: buildMemorySaveSlots,
+      patterns: [
+        '^ (<memorize> (my|our|the)) {key:name} (is|are) [_ (called|named)] {value:text} +5',
+        '^ <memorize> {value:name} ((is|are) (my|our)) {key:name} +5',
+        '^ (<memorize> !(to|when|the time|me|what|where)) {value:text} +2',
+        '^ my {key:name} ?<factNoun> _ is {value:name} +1',
+        '^ my {key:name} ((is|are) (called|named)) {value:name} +1',
+        '^ my {key:name} ?<relation> _ is {value:name} {isPerson=true} +1',
+        '^ {value:name} (is my) {key:name} ?<relation> $ {isPerson=true} +1',
+        '^ (call me !(a|an|at|in|back|when|later|tomorrow|maybe)) {value:name} {key=name} {isPerson=true}',
+        '^ (i parked [the car|my car]) {value:text} {key=parking}',
+      ],
+    },
+    {
+      intent: 'memory.query',
+      examples: ["What's my locker code?", 'What do you know about me?'],
+      patterns: [
+        `^ ((<whatIs>|when is|when's|do you remember|remind me [of|what]|what) (my|our)) {key:name} ?(<factNoun>|favorite|favourite) [is $] +1`,
+        `^ ((who is|who's) my) {key:name} +1`,
+        '^ (do you remember [what|who|when|where] my) {key:name} [is $] +1',
+        '^ (what (do|did|have) you (know|remember|remembered|saved|learned|stored) [about me] | what (did|have) i (tell|told) you [about (me|myself)]) {all=true} $ +2',
+        '^ (what (do you (know|remember)|did i tell you) about my) {key:name} +2',
+        '^ (<show> [me] (my|your) [saved] (memories|facts)) {all=true} $',
+        '^ (who am i) {key=name} $',
+        `^ (where (did i park|i parked) [the car|my car] | (where is|where's) my car [parked]) {key=parking} $`,
+      ],
+    },
+    {
+      intent: 'memory.delete',
+      examples: ['Forget my locker code'],
+      patterns: [
+        '^ (forget [about|that|what|who|when] (my|our)) {key:name} [(is|are) *] +1',
+        '^ (forget (that i|what i (said|told you) about [my])) {key:phrase} +1',
+        '^ (forget where i parked) {key=parking} $',
+        '^ <delete> {key:name} (from [your] memory) $ +2',
+        '^ (forget (everything|it all) [[you know] about me|i told you] | <delete> ([all] (your|my) (memory|memories|facts) | (everything|all|what) you (know|remember) about me)) {all=true} $ +2',
+      ],
+    },
+  ],
+};

@@ -10,3 +10,17 @@ export interface MemorySelection {
   key?: string;
   all?: boolean;
 }
+
+/** Words that begin a description rather than a name: "my sister is very late", "mi jefe es un pesado". */
+const DESCRIPTION_PATTERN =
+  /^(?:\w{3,}(?:ing|ed|ful|ous|ish|able)|an?|the|so|very|too|really|always|in|at|on|out|here|home|sick|ill|late|mad|angry|sad|mean|rude|nice|cool|great|crazy|old|dead|right|wrong|busy|pregnant|una?|el|la|de|muy|m[aá]s|tan|mal[oa]|buen[oa]|mayor|menor|genial|\w{3,}(?:os[oa]|ad[oa]|ble))(?!\S)/;
+
+/** Rejects a bare statement about a person unless its value reads as a name. */
+export function buildMemorySaveSlots({
+  isPerson,
+  key,
+  value,
+}: MemorySaveSlots & { isPerson?: boolean }): MemorySaveSlots | null {
+  if (isPerson && (!value || DESCRIPTION_PATTERN.test(value) || /\d/.test(value))) return null;
+  return { key, value: value?.replace(/\.$/, '') };
+}

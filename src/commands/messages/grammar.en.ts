@@ -1,3 +1,76 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildMessageSlots } from './buildMessageSlots';
+import type { MessageReadSlots } from './slots';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    messagingApp: `(whatsapp|whats app) {app=whatsapp} | telegram {app=telegram} | signal {app=signal} | sms {app=sms}
+  | ([facebook|fb] messenger|facebook|instagram|skype|viber|snapchat|imessage) {app=other}`,
+    viaApp: '(on|in|via|by|through|over|using|with) <messagingApp>',
+    message:
+      '[<messagingApp>] ([text|video|voice|instant|group] ~message | ~text | ~msg) | (sms|whatsapp|telegram) !{word} | ~whatsapp {app=whatsapp} | sms {app=sms}',
+    send: '~send [out] | write | compose | draft | shoot | drop | leave | record | forward | text | create | start | set up | make | new',
+    textVerb:
+      '(text [message] | message | msg | txt | dm | sms {app=sms} | whatsapp {app=whatsapp} | telegram {app=telegram}) !(from|~message|of|me|to speech)',
+    addressee: 'him | her | them | everyone',
+    bodyLink: `[and|to] (~say | ~tell <addressee> | ~let <addressee> know | ~remind <addressee> | ~inform <addressee>) [that|to] | (that|which) (says|reads) | that | :
+  | with the (message|text|words) [that] | [and|to] ~ask [<addressee>] {isQuestion=true}`,
+    questionLink: `if | whether | what | what's | when | where | why | how | who | which | to | for | about`,
+  },
+  rules: [
+    {
+      intent: 'message.send',
+      examples: ["Text Laura that I'm on my way", 'Send a WhatsApp to Mom saying happy birthday'],
+      modifiers: '<viaApp> | {phoneNumber}',
+      buildSlots: buildMessageSlots,
+      patterns: [
+        '^ <textVerb> {recipient:name} <bodyLink> {body:text} +6',
+        '^ <textVerb> {recipient:name} <viaApp> {body:text} +4',
+        '^ <textVerb> {recipientAndBody:text} +4.5',
+        '^ <send> <message> [(to|for) {recipient:name}] <bodyLink> {body:text} +6',
+        '^ <send> <message> (to|for) {recipient:name} <viaApp> {body:text} +4',
+        '^ <send> <message> (to|for|and tell) {recipientAndBody:text} +4.5',
+        '^ (<send> !(me|a|an|the)) {recipient:name} ((a|an|this) [quick|short|new] <message>) [_ <bodyLink>] {body:text} +4',
+        '<send> <message> $ +1',
+        '^ ((tell|inform|notify) !(me|us|a|an|about|the|what|how|who|if|time|you|something|all)) {recipientAndBody:text} +2.5',
+        '^ ((tell|inform|notify) !(me|us|a|about|what|how)) {recipient:name} (that|to) {body:text} +4',
+        '^ (let !(me|us)) {recipient:name} (know [that]) {body:text} +4',
+        '^ (ask !(me|a|you)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +5',
+        '^ (wish !me) {recipient:name} ?(happy|merry|good) {body:text} +2',
+        '^ (send|forward|record) ([a|an|this|that|the|these] (~video|~photo|~picture|it|this|that)) [(to|for) {recipient:name}] +0.5',
+        '^ ((send|say) !(me|us)) {body:text} to {recipient:name} -0.2',
+        '^ (send !(me|us)) {recipient:name} <bodyLink> {body:text}',
+        '^ (<textVerb> | <send> [a|an] <message> to) {recipient:name} +4.8',
+      ],
+    },
+    {
+      intent: 'message.read',
+      examples: ['Read my messages', 'Any messages from Laura?'],
+      modifiers:
+        '<viaApp> | <aloud> | new | unread | recent | incoming | all | (last|latest|newest|most recent) {isLatest=true} | {dateTime} | again | back | received',
+      buildSlots: ({ sender, app, isLatest }: MessageReadSlots) => ({ sender, app, isLatest }),
+      patterns: [
+        '(<show>|play|<whatIs>|any|(do i have|did i (get|receive|miss)|have i (got|gotten|received)|(are|is) there)|how many|listen to) <message> [do i have] [(from|by|sent (by|to)|with|of) {sender:name}] +2',
+        '((read|show|check|play) [me]) {sender:name} <message> $ +1',
+        '^ [open] <message> from {sender:name} +2',
+        '^ ((new|unread|my) (messages|texts)) $',
+        '^ (did|has|have) {sender:name} ((message|messaged|text|texted|write [to]|written [to]) me|reply|replied|respond|responded|(send|sent) [me] (anything|something|[a|any] <message>)) +2',
+        '^ (what (did|does)) {sender:name} (<message> say|(text|message|send|write [to]) me) +2',
+        '^ (what (did|does)) <message> from {sender:name} say +2',
+        '^ (who [just] (texted|messaged|wrote to) [me]) $',
+      ],
+    },
+    {
+      intent: 'message.reply',
+      examples: ["Reply that I'll be there soon"],
+      modifiers: '<viaApp> | [the|that|this|his|her] [last|latest] <message>',
+      buildSlots: buildMessageSlots,
+      patterns: [
+        '^ (reply|respond|answer|(write|text|message) [<addressee>] back) [to {recipient:name}] (<bodyLink>|with) {body:text} +7',
+        '^ ((reply|respond|write back) to) {recipientAndBody:text} +5',
+        '^ ((reply|respond|answer) [to]) $ +6',
+        '^ ((reply|respond|(write|text|message) [<addressee>] back) !to) {body:text} +5',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,72 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildMessageSlots } from './buildMessageSlots';
+import type { MessageReadSlots } from './slots';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    messagingApp: `(whatsapp|whatsapps|wasap|guasap|whats app) {app=whatsapp} | telegram {app=telegram} | signal {app=signal} | sms {app=sms}
+  | ([facebook] messenger|facebook|instagram|skype|viber|snapchat|imessage) {app=other}`,
+    viaApp:
+      '(por|en|vía|de|con|usando|mediante|a través de|desde) <messagingApp> | (por|en un) (mensaje [de texto]|texto)',
+    message:
+      '[video] ~mensaje [(de|en) (texto|voz|video|audio)] | ~texto | mensajito | videomensaje | !(facebook|instagram|skype|snapchat) <messagingApp>',
+    send: '[le|les] (~enviar | ~mandar | ~escribir | ~redactar | ~dejar | ~grabar | ~reenviar | ~crear | ~poner | ~hacer | nuevo)',
+    textVerb: '[le|les] (~escribir | ~mensajear | ~textear | ~wasapear {app=whatsapp}) | [nuevo] <message>',
+    bodyLink: `[y|para] (diciendo | diciéndole | diciéndoles | ~decirle | decir | di | ~avisarle | avisando | avisándole | ~recordarle | ~contarle | ~ponerle
+  | ~informarle | ~hacerle saber | ~pedirle | pidiéndole) [que] | [de] que [diga|dice|ponga] [que] | : | con el (texto|mensaje)
+  | [y|para] (~preguntar | preguntando | preguntándole | preguntándoles) {isQuestion=true}`,
+    questionLink:
+      'si | [a|de|por|en] qué | cuándo | dónde | cómo | quién | cuál | cuánto | cuántos | cuántas | por | sobre',
+  },
+  rules: [
+    {
+      intent: 'message.send',
+      examples: ['Dile a Laura que voy de camino', 'Manda un WhatsApp a mamá diciendo feliz cumpleaños'],
+      modifiers: '<viaApp> | {phoneNumber}',
+      buildSlots: buildMessageSlots,
+      patterns: [
+        '^ (<textVerb>|<send> [un|una|el|este|ese] [nuevo] <message>) _ (a|al|para) {recipient:name} <bodyLink> {body:text} +6',
+        '^ (<textVerb>|<send> [un|una|el|este|ese] [nuevo] <message>) _ (a|al|para) {recipient:name} <viaApp> {body:text} +4',
+        '^ (<textVerb>|<send> [un|una|el|este|ese|por] [nuevo] <message>) _ (a|al|para) {recipientAndBody:text} +4.5',
+        '^ <send> <message> _ <bodyLink> {body:text} +5',
+        '^ (<send> (a|al)) {recipient:name} ((un|una|este) <message>) [_ <bodyLink>] {body:text} +5',
+        '<send> <message> $ +1',
+        '^ ([le|les] !dime (~decir|~avisar|~contarle|~informar|~comentar|~hacerle saber|~pedirle) (a|al)) {recipient:name} ([de] que) {body:text} +6',
+        '^ ([le|les] (~decirle|~avisar) (a|al) !(las|qué)) {recipientAndBody:text} +2.5',
+        '^ ([le|les] ~preguntar (a|al)) {recipient:name} {body:text} ?<questionLink> {isQuestion=true} +5',
+        '^ (~desearle|~enviarle|~mandarle|~darle|~decirle|dar) {body:text} (a|al) {recipient:name}',
+        '^ (~desearle (a|al)|~felicitar (a|al)) {recipientAndBody:text}',
+        '^ (~enviar|~mandar|~reenviar|~grabar) ([un|una|el|la|las|los|este|ese|esta|esa] (~video|~foto|imagen|audio|esto|eso)) [(a|al|para) {recipient:name}] +0.5',
+        '^ ((~enviar|~mandar) (a|al)) {recipient:name} [<bodyLink> {body:text}]',
+        '^ (<textVerb>|<send> [un] <message>) _ (a|al) {recipient:name} +4.8',
+      ],
+    },
+    {
+      intent: 'message.read',
+      examples: ['Lee mis mensajes', '¿Tengo mensajes de Laura?'],
+      modifiers:
+        '<viaApp> | <aloud> | ~nuevo | sin leer | no leídos | ~reciente | ~pendiente | todos | último {isLatest=true} | últimos | {dateTime} | <again> | ~recibido | cualquier',
+      buildSlots: ({ sender, app, isLatest }: MessageReadSlots) => ({ sender, app, isLatest }),
+      patterns: [
+        '(<show>|~reproducir|~escuchar|<whatIs>|qué|algún|tengo|hay|recibí|he recibido|me (ha llegado|han llegado|llegó|llegaron)|cuántos) <message> [(de|del|enviados (a|por)|con|que me (envió|mandó|ha (enviado|mandado))) {sender:name}] +2',
+        '^ [~abrir] (mensajes|textos) (de|del) {sender:name} +1',
+        '^ (mis mensajes|mensajes (nuevos|sin leer)) $',
+        '^ {sender:name} (me (ha|han) (escrito|enviado|mandado|respondido|contestado)|me (escribió|escribieron|envió|enviaron|mandó|mandaron|respondió|contestó)) [algo|<message>] {sender:name} +0.5',
+        '^ (qué (dice|decía|pone [en]|dicen)) <message> [(de|del) {sender:name}] +2',
+        '^ ((qué|quién) me (ha (escrito|dicho|enviado|mandado)|escribió|dijo|envió|mandó)) [<message>] {sender:name} +1',
+      ],
+    },
+    {
+      intent: 'message.reply',
+      examples: ['Responde que llego enseguida'],
+      modifiers: '<viaApp> | [al|el|a ese|a su] [último] <message>',
+      buildSlots: buildMessageSlots,
+      patterns: [
+        '^ (~responder|~contestar) [(a|al) {recipient:name}] (<bodyLink>|con) {body:text} +7',
+        '^ ((~responder|~contestar) (a|al)) {recipientAndBody:text} +5',
+        '^ (~responder|~contestar) [por un] $ +6',
+        '^ ((~responder|~contestar) !(a|al|esta|una|la|mi)) {body:text} +4',
+      ],
+    },
+  ],
+};

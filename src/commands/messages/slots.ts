@@ -11,7 +11,7 @@ export interface MessageSendSlots {
   body?: string;
   /**
    * Set when no word separates the recipient from the body ("Mary Jane running late"). `recipient` and `body` then
-   * hold a guess, and the longest prefix of this text that names a contact is the better split.
+   * hold a guess, and of `listRecipientSplits(recipientAndBody)`, the first that names a contact is better.
    */
   recipientAndBody?: string;
   app?: MessagingApp;

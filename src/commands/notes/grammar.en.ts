@@ -1,3 +1,34 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    note: '([sticky] note | memo | memorandum | post it [note] | ([sticky] notes|memos) {all=true}) +2',
+    noteWord: `new | quick | short | personal | private | shared | (on|in|from|using) [my|the] (phone|iphone|ipad|tablet|laptop|computer|notes app|[google] keep|onenote|evernote|outlook)`,
+  },
+  rules: [
+    {
+      intent: 'note.create',
+      examples: ['Take a note: the gate code is 4417'],
+      modifiers: '<noteWord>',
+      patterns: [
+        '(<create>|write [down]|take [down]|jot [down]|leave|compose|draft|save|record|type|dictate|<want> (a|an)) {title:name} (!(notes|memos) <note>) [<named> {title:name}] [(saying|(that|which) (says|reads)|that|:|to say) {text:text} +3]',
+        '(<create>|write [down]|take [down]|jot [down]|leave|compose|draft|save|record|type|dictate|<want> (a|an)) {title:name} (!(notes|memos) <note>) {text:phrase}',
+        '^ ((note|write|jot) [this|it] down [that] | note (that|to self|:)) {text:text} +2.5',
+        '^ (add|put|save|write) {text:text} ((to|in|into|as) [my|a|the] [new] (~note|memo)) $ +3',
+        '^ (take notes) $ +2',
+      ],
+    },
+    {
+      intent: 'note.query',
+      examples: ['Read my last note'],
+      modifiers:
+        '<noteWord> | <all> | <position> | <existing> | <aloud> | {dateTime} | [i] (wrote|took) | written | stored',
+      patterns: [
+        '((<show>|<whatIs> [in|on]|what does|do i have|are there|how many|which|what|<want> (the|my)|play) [me]) {query:name} <note> [say] [(<about>|<named>|for|on|with|from|that says) {query:name}]',
+        '^ [my] <note> [(<about>|<named>|for|from) {query:name}] $ -1',
+        '^ open (!notes <note>) [(<about>|<named>|for|with) {query:name}] +1',
+        '^ open <note> (<about>|<named>) {query:name} +1',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,36 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    note: '(nota | notita | note | memo | memorándum | apunte | anotación | post it | postit | pósit | (notas|notes|memos|anotaciones|post its|pósits) {all=true}) +2',
+    noteWord: `nueva | nuevo | rápida | ~personal | ~privada | ~compartida | ~adhesiva | [tipo] post it
+  | (en|de|del|usando) [mi|el|la] (móvil|teléfono|celular|iphone|ipad|tablet|ordenador|portátil|[google] keep|onenote|evernote|outlook|notes)`,
+  },
+  rules: [
+    {
+      intent: 'note.create',
+      examples: ['Anota que el código del portal es 4417'],
+      modifiers: '<noteWord>',
+      patterns: [
+        '(<create>|~escribir|~tomar|~dejar|~redactar|~guardar|~grabar|~apuntar|~anotar|~dictar|<want> (un|una)) (!(notas|memos) <note>) [<named> {title:name}] [(diciendo|que (diga|ponga|dice)|[de] que|:|con el texto) {text:text} +3]',
+        '... (<create>|~escribir|~tomar|~dejar|~redactar|~guardar|~grabar|~apuntar|~anotar|~dictar|<want> (un|una)) (!(notas|memos) <note>) {text:phrase}',
+        '^ ((~anotar|~apuntar) (que|esto|lo siguiente|:)) {text:text} +3',
+        '^ (~anotar|~apuntar) {text:text}',
+        '^ (~añadir|~agregar|~poner|~guardar|~escribir|~apuntar|~anotar) {text:text} ((a|en|como) [mis|una|las] [nueva] ~nota) $ +3',
+        '^ (nota (nueva|para|:)) {text:phrase} +1.5',
+      ],
+    },
+    {
+      intent: 'note.query',
+      examples: ['Lee mi última nota'],
+      modifiers:
+        '<noteWord> | <all> | <position> | <existing> | <aloud> | {dateTime} | que (escribí|tomé|guardé) | ~creada | en [la] pantalla',
+      patterns: [
+        '(<show>|<whatIs>|qué [pone|dice|hay|dicen]|lo que (pone|dice)|tengo|hay|cuántas|(<want>|~poner|~sacar) (la|las|mi|mis)|~reproducir|~acceder|~visionar) ... <note> [(<about>|<named>|de|del|para|con|que (diga|dice|ponga|pone)) {query:name} | ...]',
+        '^ [mis] <note> [(<about>|<named>) {query:name}] $ -1',
+        '^ ([me] ~abrir) (!notas <note>) [(<about>|<named>|de|del|para) {query:name} | ...] +1',
+        '^ ~abrir <note> (<about>|<named>) {query:name} +1',
+      ],
+    },
+  ],
+};

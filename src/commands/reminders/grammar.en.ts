@@ -1,3 +1,55 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { addDueAt } from '../dueSlots';
 
-export const grammar: Grammar = { rules: [] };
+const SELECTION = '<all> | <position> | <existing> | {dateTime}';
+
+export const grammar: Grammar = {
+  classes: {
+    reminder: '(reminder | (reminders|remainders|reminder list|list of reminder) {all=true}) +2.5',
+    remindMe: `remind (me|us|myself) | be (reminded|notified|alerted) | (don't|do not) [let me] forget | help me [to] remember | (make sure|so) i (don't forget|remember)`,
+    notifyMe:
+      '(alert|notify|ping|nudge|warn|prompt|buzz) me | (send|give) me (a|an) (reminder|notification|alert|notice|heads up)',
+    reminderLink:
+      'to | that | of | for | <about> | saying | that says | <named> | (to remind|reminding) me [to|that|of|about]',
+  },
+  rules: [
+    {
+      intent: 'reminder.set',
+      examples: ['Remind me tomorrow at 9 about the dentist', 'Remind me to water the plants every Sunday at 10'],
+      modifiers: '{dateTime}',
+      buildSlots: addDueAt,
+      patterns: [
+        '^ (<remindMe>|<notifyMe>) [_ <reminderLink>] {text:phrase} +5',
+        '... <remindMe> [_ <reminderLink>] {text:phrase} +3',
+        '{text:phrase} (remind me [(of|about) (it|this|that)]) $ +3.5',
+        '^ (remind !(me|us)) [_ <reminderLink>] {text:phrase} +3',
+        '(<create>|<want>|give me|send|leave|write|save) {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5',
+        '(<create>) {text:name} (notification|alert) [_ <reminderLink>] {text:phrase} +0.5',
+        '^ [a] reminder _ (<reminderLink>|{dateTime}|:) {text:phrase} +3.5',
+        '(add|put) {text:phrase} ((to|on|in) [my|the] [list of] <reminder>) +1',
+        '^ (remember to|tell me to) {text:phrase} +1.5',
+      ],
+    },
+    {
+      intent: 'reminder.query',
+      examples: ['What are my reminders for tomorrow?'],
+      modifiers: SELECTION,
+      patterns: [
+        '... <reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
+        '((<show>|open|what are) [me]) {query:name} <reminder> [_ <reminderLink> {query:phrase} | ...] +1.5',
+        '^ (<ask>|[at] what time|go through) * <reminder> [_ <reminderLink> {query:phrase} | *] +3.5',
+        '(what|<show>) * ((i|you) [had|was|were|am] (want|wanted|trying|supposed|ask you|asked you|need|needed|tell you|told you|have) to (remember|recall|remind me|be reminded)) * +3',
+        '^ (remind me (what|of any|of my reminders|which)) * +6',
+      ],
+    },
+    {
+      intent: 'reminder.cancel',
+      examples: ['Delete the reminder about the dentist'],
+      modifiers: SELECTION,
+      patterns: [
+        '(<delete>|<stop>|<unwanted>) {query:name} <reminder> [_ <reminderLink>] {query:phrase} +3',
+        `... ((don't|do not|no longer|no) [need to|want to] (remind me|be reminded) | stop reminding me) [_ <reminderLink>] {query:phrase} +4`,
+      ],
+    },
+  ],
+};

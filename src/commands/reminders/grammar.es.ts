@@ -1,3 +1,53 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { addDueAt } from '../dueSlots';
 
-export const grammar: Grammar = { rules: [] };
+const SELECTION = '<all> | <position> | <existing> | {dateTime}';
+
+export const grammar: Grammar = {
+  classes: {
+    reminder: '(recordatorio | recordatorios {all=true}) +2.5',
+    notice: 'aviso | alerta | notificación',
+    remindMe: `~recordarme | ~acordarme | ~hacerme (acordar|acuerdo|recordar) | [que] no (me dejes (olvidar|olvidarme)|se me olvide|dejes que (olvide|me olvide|se me olvide)|[te] olvides|olvidar)`,
+    reminderLink:
+      'que | de [que] | para [que] | <about> | diciendo | que diga | <named> | (para|que) ~recordarme [que] | que me recuerde',
+  },
+  rules: [
+    {
+      intent: 'reminder.set',
+      examples: ['Recuérdame mañana a las 9 llamar al dentista', 'Recuérdame regar las plantas cada domingo a las 10'],
+      modifiers: '{dateTime}',
+      buildSlots: addDueAt,
+      patterns: [
+        '^ ([me] (<remindMe>|~avisarme|~notificarme|~alertarme)) [_ <reminderLink>] {text:phrase} +5.5',
+        '... <remindMe> [_ <reminderLink>] {text:phrase} +3.5',
+        '{text:phrase} (recuérdamelo|recordármelo|recuérdame) $ +4',
+        '^ ~recordar [_ <reminderLink>] {text:phrase} +1',
+        '^ ~recordar [_ <reminderLink>] {text:phrase} {dateTime} {text:phrase} +1.5',
+        '(<create>|<want>|~activar|~darme un|~enviar|~mandar|~escribir|~guardar|~anotar|~apuntar|~dejar) ~recordatorio [_ <reminderLink>] {text:phrase} +5',
+        '(<create>|~enviarme|~mandarme) <notice> [_ <reminderLink>] {text:phrase} +0.5',
+        '^ [un] recordatorio [_ <reminderLink>] {text:phrase} +3.5',
+        '(~añadir|~agregar|~poner|~apuntar) {text:phrase} ((a|en) [mis|los|mi lista de|la lista de] <reminder>) +1',
+      ],
+    },
+    {
+      intent: 'reminder.query',
+      examples: ['¿Qué recordatorios tengo mañana?'],
+      modifiers: SELECTION,
+      patterns: [
+        '... <reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
+        '(<show>|~abrir|<want> [todos] (mis|los)) ... <reminder> [_ <reminderLink> {query:phrase} | ...] +2.6',
+        '^ ([a|para|yo] <ask>) * <reminder> [_ <reminderLink> {query:phrase} | *] +3',
+        '^ (qué|<show> lo que) * ((quería|tenía que|tengo que|debía|debo|te pedí que) (recordar|me recordaras|me recuerdes)) * +3',
+      ],
+    },
+    {
+      intent: 'reminder.cancel',
+      examples: ['Borra el recordatorio del dentista'],
+      modifiers: SELECTION,
+      patterns: [
+        '(<delete>|<stop>|<unwanted>|~suspender) (<reminder>|<notice> -1) [_ <reminderLink>] {query:phrase} +3',
+        '... ([ya] no (me recuerdes|(necesito|quiero|hace falta) que me recuerdes) | deja de recordarme) [_ <reminderLink>] {query:phrase} +4',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,97 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildTimerAdjustSlots } from './slots';
 
-export const grammar: Grammar = { rules: [] };
+const SELECTION = '<all> | <position> | <existing> | <named> | {durationSeconds:duration} | new | old';
+
+export const grammar: Grammar = {
+  classes: {
+    timer: '(timer | timers {all=true} | countdown [timer] | count down | stopwatch | stop watch) +2.5',
+    ring: '(go|goes|going) off | ~ring | ~sound | ~beep | ~buzz',
+    pause: '~pause | hold | suspend | freeze | mute | snooze | interrupt | break | temporarily stop',
+    resume:
+      '~resume | ~continue | unpause | un pause | carry on | keep | proceed | reactivate | unfreeze | play | go on',
+    lengthen: '(~add | ~extend | ~increase | lengthen | prolong | tack on | plus | bump [up] | raise) {sign=1}',
+    shorten:
+      '(~subtract | ~remove | ~reduce | ~decrease | shorten | take [away|off] | ~cut | deduct | delete | minus | knock | shave | lower | drop) {sign=-1}',
+    timerDelta: '[another|an (additional|extra)] {deltaSeconds:duration} [more]',
+    timeLeft: 'left | remaining | remains | remain | to go | elapsed | passed',
+    howLong: 'how (long|much [more] time|much [longer|more]|many [more] (minutes|seconds|hours))',
+  },
+  rules: [
+    {
+      intent: 'timer.set',
+      examples: ['Set a 10 minute timer', 'Start a pasta timer for 8 minutes'],
+      modifiers:
+        '[for|to|of|in|at] {durationSeconds:duration} [from now|long] | <named> | [to|that [will]] (<ring>|~last|~run|~end) | new | another | going | set',
+      patterns: [
+        '(<create>|<want>|<enable>|run|get|give me|do|introduce|launch) {name:name} (timer|countdown [timer]|count down|stopwatch|stop watch) {name:name} +2.5',
+        '^ [a] ({durationSeconds:duration}) {name:name} <timer> {name:name}',
+        '^ {name:name} <timer> ([for|of|to|in] {durationSeconds:duration}) {name:name} -1',
+        '^ <timer> (start|on|set) $',
+        '[start|begin] (~count down|countdown) [from] {durationSeconds:duration} +2',
+        '^ ((start|begin) (timing|counting) | time (me|my|this|us)) {name:name} +1',
+        '^ [set [the|a]] time {durationSeconds:duration} $',
+        `(tell me|let me know|alert me|notify me) (when|after|once) [it's been|it has been] {durationSeconds:duration} [passed|up|over|elapsed|gone by] +2`,
+      ],
+    },
+    {
+      intent: 'timer.query',
+      examples: ['How much time is left on my timer?'],
+      modifiers: `${SELECTION} | <timeLeft> | <ring> | <howLong> | time | until | till | before | status`,
+      patterns: [
+        '[<ask>|<show>|open] ... [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | ...] -0.6',
+        '^ (<ask>|<howLong>) * [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | *] +0.5',
+        '^ [<show>] (<howLong>|[the] time) <timeLeft> [((on|for) (my|the)) {name:name} -1]',
+        '^ (<howLong> do i have) $',
+        '^ (how much longer | remaining time) $',
+      ],
+    },
+    {
+      intent: 'timer.pause',
+      examples: ['Pause the timer'],
+      modifiers: SELECTION,
+      patterns: [
+        '<pause> {name:name} <timer> {name:name}',
+        '[put|set] {name:name} <timer> ([on|to] <pause>)',
+        '<stop> {name:name} <timer> (for (now|a (moment|bit|while|second|sec|minute)) | temporarily)',
+        '^ (<pause>|stop) ([the] (time|timing|counting|clock)) $',
+      ],
+    },
+    {
+      intent: 'timer.resume',
+      examples: ['Resume the timer'],
+      modifiers: `${SELECTION} | paused | stopped | going | with`,
+      patterns: [
+        '(<resume>|(restart|reset) {restarts=true}) {name:name} (<timer>|timing|counting) {name:name}',
+        '(start|begin|turn|run|get) {name:name} <timer> (again|back [on|up]|over {restarts=true})',
+        '(start|begin) (paused|stopped) <timer>',
+        '^ <timer> <resume>',
+      ],
+    },
+    {
+      intent: 'timer.adjust',
+      examples: ['Add 2 minutes to the timer'],
+      modifiers: '<position> | <existing> | <named> | time | more',
+      buildSlots: buildTimerAdjustSlots,
+      patterns: [
+        '(<lengthen>|<shorten>) <timerDelta> (to|on|onto|from|off [of]|of|for) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}] {name:name} +1',
+        '(<lengthen>|<shorten>) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}] {name:name} ((by|with) <timerDelta>) +1',
+        '(add (to|time|more time) {sign=1} | !add <lengthen> | !(<delete>|take|cut) <shorten> | <shorten> [some] time) {name:name} <timer> {name:name} [<timerDelta>] +0.5',
+        '(put|give [me]|<want>) ((another|an (extra|additional)) {deltaSeconds:duration} | {deltaSeconds:duration} more) {name:name} <timer> +1',
+        '[make|change|modify|update|adjust|edit] {name:name} <timer> ((longer|shorter {sign=-1}|[by] (<lengthen>|<shorten>)) [by] <timerDelta> | <timerDelta> (longer|shorter {sign=-1}))',
+        '(change|modify|update|adjust|edit|reset|reduce|increase|extend|shorten) {name:name} <timer> (to [<ring> in] {remainingSeconds:duration}) +1',
+        '(change|modify|update|adjust|edit) {name:name} <timer>',
+        '^ (<lengthen>|<shorten>) [it] [by] <timerDelta> [to it|off] $',
+      ],
+    },
+    {
+      intent: 'timer.cancel',
+      examples: ['Cancel all timers'],
+      modifiers: SELECTION,
+      patterns: [
+        '(<delete>|<stop>|<unwanted>) {name:name} <timer> {name:name} +0.2',
+        '[turn|shut|switch] {name:name} <timer> _ (off|<delete>|stop|end) $',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,91 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildTimerAdjustSlots } from './slots';
 
-export const grammar: Grammar = { rules: [] };
+const SELECTION = '<all> | <position> | <existing> | <named> | <again> | {durationSeconds:duration} | nuevo | ~viejo';
+
+export const grammar: Grammar = {
+  classes: {
+    timer: `(temporizador | cronómetro | timer | minutero | contador | cronometraje | [alarma de] cuenta (atrás|regresiva)
+  | (temporizadores|cronómetros|timers|cuentas (atrás|regresivas)) {all=true}) +2.5`,
+    ring: '~sonar | suenen | sonará | se (active|apague)',
+    pause:
+      '~pausar | ~suspender | ~congelar | ~interrumpir | ~posponer | ~silenciar | ~poner [en] (pausa|espera) | parada',
+    resume:
+      '~reanudar | ~continuar | ~seguir [adelante] | ~retomar | ~reactivar | ~proseguir | ~despausar | ~volver | ~quitar la pausa | (~dejar|~mantener) [correr]',
+    lengthen: '(~añadir|~agregar|~sumar|~aumentar|~alargar|~extender|~ampliar|~prolongar|~incrementar|~subir) {sign=1}',
+    shorten:
+      '(~quitar|~restar|~reducir|~descontar|~acortar|~disminuir|~bajar|~recortar|~sacar|~eliminar|~borrar|~sustraer|~decrementar) {sign=-1}',
+    timerDelta: '[otros|otro|otra|otras] {deltaSeconds:duration} [más|extra|~adicional]',
+    timeLeft: 'queda | quedan | falta | faltan | resta | restan | ~restante | lleva | llevo | ha pasado | transcurrido',
+    howLong: 'cuánto [más] [tiempo] [más] | cuántos (minutos|segundos) [más] | cuántas horas',
+  },
+  rules: [
+    {
+      intent: 'timer.set',
+      examples: ['Pon un temporizador de 12 minutos', 'Temporizador de 8 minutos para la pasta'],
+      modifiers:
+        '[de|por|para|en|durante|dentro de] {durationSeconds:duration} | <named> | [para] [que] (<ring>|dure|sea) | nuevo | otro | en marcha',
+      patterns: [
+        '(<create>|<want>|<enable>|~arrancar|~lanzar|~darme) {name:name} (!temporizadores <timer>) {name:name}',
+        '^ [un|una] <timer> {name:name} ([de|por|para|en|dentro de] {durationSeconds:duration}) {name:name}',
+        '^ {durationSeconds:duration} <timer> $',
+        '^ (~contar|~cronometrar|~temporizar) {durationSeconds:duration} +1',
+        '^ ([(~empezar|~comenzar) a] (~cronometrar|(~tomar|~medir|~contar) el tiempo)) {name:phrase} +1',
+        '(~avisarme cuando (pasen|pase|hayan pasado)) {durationSeconds:duration} +7',
+      ],
+    },
+    {
+      intent: 'timer.query',
+      examples: ['¿Cuánto le queda al temporizador?'],
+      modifiers: `${SELECTION} | <timeLeft> | <ring> | <howLong> | tiempo | estado`,
+      patterns: [
+        '[<ask>|<show>|~abrir] ... <timer> [(de|del|para|<named>) {name:name} | ...] -0.6',
+        '^ ([a|para|por|en] (<ask>|<howLong>)) * <timer> [(de|del|para|<named>) {name:name} | *] +0.5',
+        '^ (<howLong>|[<show>] [el] tiempo) <timeLeft> [((para|a) mi) {name:name} -1]',
+        '^ (<howLong> [me] tengo) $',
+      ],
+    },
+    {
+      intent: 'timer.pause',
+      examples: ['Pausa el temporizador'],
+      modifiers: SELECTION,
+      patterns: [
+        '<pause> <timer> {name:name} +0.3',
+        '[~poner|~dejar] <timer> {name:name} ([en] (pausa|espera|silencio))',
+        '<stop> <timer> {name:name} (un (momento|rato|segundo) | por ahora | temporalmente)',
+        '^ (<pause>|~detener|para) (el (tiempo|conteo|reloj)) $',
+      ],
+    },
+    {
+      intent: 'timer.resume',
+      examples: ['Reanuda el temporizador'],
+      modifiers: `${SELECTION} | pausado | corriendo | funcionando`,
+      patterns: [
+        '(<resume> !(a (poner|programar))|(~reiniciar|~restablecer|~resetear) {restarts=true}) (<timer>|contando [el tiempo]|cronometrando|conteo) {name:name}',
+        '(~iniciar|~empezar|~comenzar|~activar|~arrancar) (<timer> {name:name} <again> | <again> <timer> {name:name})',
+        '(~volver a (iniciar|activar|arrancar|empezar|poner en marcha)) <timer> {name:name}',
+      ],
+    },
+    {
+      intent: 'timer.adjust',
+      examples: ['Añade 2 minutos al temporizador'],
+      modifiers: '<position> | <existing> | <named> | tiempo | más',
+      buildSlots: buildTimerAdjustSlots,
+      patterns: [
+        '(<lengthen>|<shorten>) <timerDelta> <timer> [(de|para) {durationSeconds:duration}] {name:name} +1.5',
+        '(<lengthen>|<shorten>) <timer> [(de|para) {durationSeconds:duration}] {name:name} ((en|por|con) <timerDelta>) +0.3',
+        '((<lengthen>|<shorten>) [más] tiempo | (<lengthen> al) | !(~añadir|~agregar) <lengthen> | !(<delete>|~sacar) <shorten>) <timer> {name:name} [<timerDelta>] +0.5',
+        '(~poner|~dar|~colocar|<want>) ((otros|otro|otra) {deltaSeconds:duration} | {deltaSeconds:duration} (más|menos {sign=-1})) <timer> {name:name} +1',
+        '[~hacer|~cambiar|~modificar] <timer> {name:name} ((añadiendo|agregando|sumando|(quitando|restando) {sign=-1}) <timerDelta> | {deltaSeconds:duration} más [largo|corto {sign=-1}])',
+        '(~cambiar|~modificar|~actualizar|~editar|~reducir|~aumentar) <timer> {name:name} [(a|para [que] <ring> en) {remainingSeconds:duration} +1]',
+        '^ (<lengthen>|<shorten>) <timerDelta> $',
+      ],
+    },
+    {
+      intent: 'timer.cancel',
+      examples: ['Cancela todos los temporizadores'],
+      modifiers: SELECTION,
+      patterns: ['(<delete>|<stop>|<unwanted>|~sacar) <timer> {name:name} +0.2', '^ para <timer> {name:name} +0.8'],
+    },
+  ],
+};

@@ -1,3 +1,27 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    convert: '~convert | converted | conversion | change | turn | switch | express | translate',
+    convertTo: 'to | in | into | as | in terms of | equals | equal to | =',
+    howMany: 'how (many|much) | what (amount|number) of | the (amount|number) of',
+    conversionWord: `<whatIs> | what [would|does] | how (much|many|long|far|heavy|tall|big|hot|cold|fast) | how (do|does|can|would|are|is|to) [i|you|one|we]
+  | <convert> | ~equal | equivalent | equivalence | same | ~make [up] | fit | go | between | per | need | had | understand | formula | ratio | exactly | measure`,
+    sourceUnit: '{quantity} | {from:unit}',
+  },
+  rules: [
+    {
+      intent: 'unit.convert',
+      examples: ['Convert 5 miles to kilometers', 'How many ounces are in 2 pounds?', '70 Fahrenheit in Celsius'],
+      modifiers: '<conversionWord>',
+      patterns: [
+        '<sourceUnit> <convertTo> {to:unit} +1',
+        '<howMany> {to:unit} <sourceUnit> +1',
+        '<sourceUnit> <howMany> {to:unit} +1',
+        '^ ({to:unit} (in|per) {quantity}) $ +1',
+        '<convert> <sourceUnit> and {to:unit}',
+        '^ convert <sourceUnit> $',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,26 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    convert: '~convertir | convierto | convierten | conversión | ~pasar | paso | ~cambiar | ~transformar | ~expresar',
+    convertTo: 'a | al | en | =',
+    howMany: 'cuánto | cuánta | cuántos | cuántas | qué cantidad de',
+    conversionWord: `<whatIs> | <howMany> | cómo [se|puedo] | <convert> | equivale | equivalen | equivalente | equivalencia | igual | hay | son | es
+  | caben | hacen | serían | sería | mide | pesa | entre | cada | ~calcular | necesito`,
+    sourceUnit: '{quantity} | {from:unit}',
+  },
+  rules: [
+    {
+      intent: 'unit.convert',
+      examples: ['Convierte 5 millas a kilómetros', '¿Cuántos gramos son 12 onzas?', '70 grados Fahrenheit en Celsius'],
+      modifiers: '<conversionWord>',
+      patterns: [
+        '<sourceUnit> <convertTo> {to:unit} +1',
+        '<howMany> {to:unit} <sourceUnit> +1',
+        '<sourceUnit> <howMany> {to:unit} +1',
+        '<convert> <sourceUnit> y {to:unit}',
+        '^ ~convertir <sourceUnit> $',
+      ],
+    },
+  ],
+};

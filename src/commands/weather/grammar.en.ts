@@ -1,3 +1,41 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import type { WeatherQuerySlots } from './slots';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    weather: '(weather | weathers | ~forecast | forecasted) +2',
+    weatherMeasure: `~temperature | ~temp | humidity | wind (speed|chill) | (uv|heat) index | air quality | pollen [count] | dew point
+  | (barometric|air) pressure | visibility | conditions | climate | precipitation | rainfall | snowfall | radar`,
+    precipitation: `~rain | ~snow | ~storm | ~thunderstorm | ~snowstorm | ~shower | ~hail | sleet | ~drizzle | fog | frost | ice | thunder | lightning
+  | ~wind | ~tornado | tornadoes | ~hurricane | ~blizzard | ~flood | sunshine | ~cloud | heat [wave] | ~freeze | flurries | ~pour`,
+    weatherState: `sunny | cloudy | rainy | snowy | windy | foggy | stormy | humid | muggy | overcast | icy | breezy | chilly | hot | cold
+  | warm | cool | freezing | dry | wet | clear | nice | hotter | colder | warmer | cooler | sunniest | hottest | coldest | warmest`,
+    weatherGear: `umbrella | raincoat | rainjacket | jacket | coat | sweater | sunscreen | sunblock | sunglasses | boots | gloves | mittens
+  | scarf | shorts | sandals | hat | sleeves | hoodie | shovel`,
+    weatherWord: `{dateTime} | outside | outdoors | out | here | current | currently | local | like | going | expected | predicted | supposed
+  | likely | overnight | later | soon | next | all day | average | high | low | highest | lowest | (my|this|the) area | near me
+  | [degrees] (celsius|fahrenheit) | {degrees:integer} ~degree | get | getting | ~start | ~stop | coming | very | still`,
+  },
+  rules: [
+    {
+      intent: 'weather.query',
+      examples: ["What's the weather today?"],
+      modifiers: '<weatherWord>',
+      buildSlots: ({ dateTime }: WeatherQuerySlots) => ({ dateTime }),
+      patterns: [
+        '* <weather> *',
+        `[<ask>|<show>|how is|how's] <weatherMeasure> [(in|for|at) ...] +0.3`,
+        `[<ask>] ((is|will|does|did|was|would) it | it (is|will) | it's | (is|are|will) there | are we | will we | do we | (should|can) (i|we) expect) ... (<precipitation>|<weatherState>|degrees) ...`,
+        '^ (how (<weatherState>|many degrees)) (it|{dateTime}|outside) ... +1',
+        '... (~chance|probability|possibility|risk|odds|likelihood|inches) (of|for|that|it) <precipitation> ... +1',
+        '... <precipitation> (~warning|~alert|advisory|advisories|~watch|report|expected|totals) ... +1',
+        '[<ask>] ... <precipitation> ... ({dateTime}|outside|soon|later|coming|start|stop) ... -1',
+        '^ ((do|will|should|would|shall|must) (i|we) | am i) [need|bring|take|wear|pack|carry|grab|put on] ... <weatherGear> ...',
+        '^ (what should i wear | how should i dress) $',
+        '^ [<whatIs>|what will] (the (high|low|highs|lows)) [(in|for) ...]',
+        '^ (is|will) (the sun) (shining|shine|out|come out)',
+        '^ (when|what time) (sunrise|sunset|the sun (rise|set|come up|go down)) [in ...] $',
+      ],
+    },
+  ],
+};

@@ -1,3 +1,43 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import type { WeatherQuerySlots } from './slots';
 
-export const grammar: Grammar = { rules: [] };
+export const grammar: Grammar = {
+  classes: {
+    weather: `(clima | ~pronóstico | previsión | meteorología | ~meteorológico | ~meteorológica | climáticas | (estado|predicción|informe|parte|reporte) del tiempo) +2`,
+    weatherMeasure: `~temperatura | humedad | velocidad del viento | índice (uv|ultravioleta|de calor) | calidad del aire | polen | sensación térmica
+  | presión (atmosférica|barométrica) | visibilidad | ~precipitación | máxima | mínima | grados`,
+    precipitationVerb: `llover | llueve | lloverá | llueva | lloviendo | llovió | nevar | nieva | nevará | nevando | nevó | granizar | graniza | granizará
+  | granizando | helar | helará | lloviznar | lloviznando | refrescar | refrescará | escampar`,
+    precipitation: `~lluvia | nieve | ~nevada | ~tormenta | granizo | llovizna | ~chubasco | aguanieve | niebla | neblina | ~helada | hielo | ~trueno
+  | ~viento | ~tornado | ~huracán | ~inundación | sol | ~nube | calor | frío | fresco | bochorno | ventisca`,
+    weatherState: `soleado | nublado | nuboso | lluvioso | ventoso | despejado | húmedo | caluroso | cálido | caliente | templado | helado | fría | seco | (buen|mal) (tiempo|día) | bueno`,
+    weatherGear: `paraguas | sombrilla | impermeable | chubasquero | chaqueta | abrigo | chamarra | campera | suéter | jersey | (protector|crema|bloqueador) solar
+  | (gafas|lentes) de sol | botas | guantes | bufanda | gorro | pantalones cortos | sandalias | manga (larga|corta)`,
+    weatherWord: `{dateTime} | fuera | afuera | exterior | aquí | ahí | en la calle | actual | actualmente | local | ~previsto | ~prevista | se espera | luego | más tarde
+  | pronto | todo el día | promedio | media | alta | baja | máxima | mínima | (mi|esta|la) (zona|área) | mucho | mucha | muy | más | todavía
+  | [grados] (celsius|centígrados|fahrenheit) | {degrees:integer} grados | (comenzará|empezará|dejará|parará) | hace | hará | hacer | habrá | estará | será`,
+  },
+  rules: [
+    {
+      intent: 'weather.query',
+      examples: ['¿Qué tiempo hace hoy?'],
+      modifiers: '<weatherWord>',
+      buildSlots: ({ dateTime }: WeatherQuerySlots) => ({ dateTime }),
+      patterns: [
+        '* <weather> *',
+        '... (qué tiempo (hace|hará|hizo|va a hacer|habrá|tendremos|tenemos|hay) | (cómo|qué tal) [está|estará|es|será|va|va a (estar|ser)|viene] el tiempo) ... +1',
+        '^ [<whatIs>|<show>|~abrir|cómo|información] ([el] tiempo) [(en|para) ... | de {place}] $ +0.3',
+        '... (el tiempo) ... {dateTime} -1.5',
+        '[<ask>|a qué hora] ... <precipitationVerb> ... +1',
+        '[<ask>] (hace|hará|hizo|hay|habrá|está|estará|será|es un día|va a (hacer|haber|estar|ser)|tendremos|se espera|se esperan|esperar|viene|saldrá) ... (<precipitation>|<weatherState>) ...',
+        '^ (qué tan|qué tanto|cuánto|cuánta|cómo de) (<precipitation>|<weatherState>) ...',
+        '[<ask>|<show>|cómo|a cuántos] <weatherMeasure> [(en|para) ... | de {place}] +0.3',
+        '... (~probabilidad|~posibilidad|riesgo|~alerta|~aviso|~advertencia|pulgadas|centímetros) (de <precipitation>) ... +1.5',
+        '[<ask>] ... (<precipitation>|<weatherState>) ... ({dateTime}|fuera|afuera) ... -1',
+        '^ (necesito|necesitaré|debo|debería|tengo que|hace falta|llevo|me llevo|me pongo|cojo|voy a necesitar|es necesario) ... <weatherGear> ...',
+        '^ (qué [tipo de] [ropa] (me pongo|(debo|debería) (ponerme|usar|llevar|vestir))) $',
+        '^ (a qué hora|cuándo) (amanece|anochece|atardece|oscurece|(sale|se pone) el sol|amanecer|atardecer|puesta de sol) [en ...] $',
+      ],
+    },
+  ],
+};

@@ -21,6 +21,8 @@ const NO_CAPTURES: readonly Capture[] = [];
 interface Hypothesis extends Span {
   /** The gap that begins at `endIndex`. */
   gap: Gap;
+  /** Whether the span stays inside the gap before it. */
+  isIncluded: boolean;
   previous: Hypothesis | null;
 }
 
@@ -42,7 +44,15 @@ export class Aligner {
   /** Returns the best alignment of `steps` with all tokens, or `null` if it scores below `minScore`. */
   alignPattern(steps: readonly Step[], minScore: number): Alignment | null {
     const tokenCount = this.roles.length;
-    const start = { startIndex: 0, endIndex: 0, score: 0, captures: NO_CAPTURES, gap: DEFAULT_GAP, previous: null };
+    const start = {
+      startIndex: 0,
+      endIndex: 0,
+      score: 0,
+      captures: NO_CAPTURES,
+      gap: DEFAULT_GAP,
+      isIncluded: false,
+      previous: null,
+    };
     let best: Hypothesis | null = null;
     let score = minScore;
     for (const hypothesis of this.advanceSteps([start], steps)) {
@@ -56,8 +66,9 @@ export class Aligner {
     const alignment: Alignment = { score, captures: [], gapRanges: [] };
     let endIndex = tokenCount;
     for (let part: Hypothesis | null = best; part; part = part.previous) {
-      if (part.endIndex < endIndex) alignment.gapRanges.unshift({ gap: part.gap, startIndex: part.endIndex, endIndex });
       alignment.captures.unshift(...part.captures);
+      if (part.isIncluded) continue;
+      if (part.endIndex < endIndex) alignment.gapRanges.unshift({ gap: part.gap, startIndex: part.endIndex, endIndex });
       endIndex = part.startIndex;
     }
     return alignment;
@@ -84,23 +95,25 @@ export class Aligner {
   }
 
   private advanceStep(hypotheses: Hypothesis[], step: Step): Hypothesis[] {
-    if (step.type === 'element') return this.advanceElement(hypotheses, step);
+    if (step.type === 'element') return this.advanceElement(hypotheses, step, false);
+    if (step.type === 'inclusion') return this.advanceElement(hypotheses, step.element, true);
     if (step.type === 'branch') {
       const advanced: Hypothesis[] = [];
       for (const steps of step.alternatives) advanced.push(...this.advanceSteps(hypotheses, steps));
       return advanced;
     }
-    return hypotheses.map(({ startIndex, endIndex, score, captures, gap, previous }) => ({
+    return hypotheses.map(({ startIndex, endIndex, score, captures, gap, isIncluded, previous }) => ({
       startIndex,
       endIndex,
       score: step.type === 'weight' ? score + step.score : score,
       captures: step.type === 'constant' ? [...captures, step] : captures,
       gap: step.type === 'gap' ? step : gap,
+      isIncluded,
       previous,
     }));
   }
 
-  private advanceElement(hypotheses: readonly Hypothesis[], element: Element): Hypothesis[] {
+  private advanceElement(hypotheses: readonly Hypothesis[], element: Element, isIncluded: boolean): Hypothesis[] {
     const advanced: Hypothesis[] = [];
     for (const startIndex of this.chart.getStartIndexes(element)) {
       let previous: Hypothesis | null = null;
@@ -113,8 +126,9 @@ export class Aligner {
         bestScore = score;
       }
       if (!previous) continue;
+      const gap = isIncluded ? previous.gap : DEFAULT_GAP;
       for (const { endIndex, score, captures } of this.chart.getSpans(element, startIndex)) {
-        advanced.push({ startIndex, endIndex, score: bestScore + score, captures, gap: DEFAULT_GAP, previous });
+        advanced.push({ startIndex, endIndex, score: bestScore + score, captures, gap, isIncluded, previous });
       }
     }
     return advanced;

@@ -47,6 +47,10 @@ export class Chart {
     });
   }
 
+  getSourceText(startIndex: number, endIndex: number): string {
+    return this.source.slice(this.tokens[startIndex]!.startOffset, this.tokens[endIndex - 1]!.endOffset);
+  }
+
   getStartIndexes(element: Element): readonly number[] {
     return element.startsWithSlot ? this.searchIndexes : (this.startIndexesByElement.get(element) ?? []);
   }
@@ -146,12 +150,13 @@ export class Chart {
       case 'slot': {
         const match = this.parseSlot(node.typeName, endIndex);
         if (!match) return;
-        const { merge } = this.grammar.slotTypes[node.typeName]!;
+        const { merge, capturesText } = this.grammar.slotTypes[node.typeName]!;
+        const value = capturesText ? this.getSourceText(endIndex, match.endIndex) : match.value;
         output.push({
           startIndex,
           endIndex: match.endIndex,
           score: score + SLOT_TOKEN_SCORE * (1 + match.endIndex - endIndex),
-          captures: [...captures, { slotName: node.slotName, value: match.value, merge }],
+          captures: [...captures, { slotName: node.slotName, value, merge }],
         });
         return;
       }

@@ -19,15 +19,20 @@ function addCaptures(slots: Slots, captures: readonly Capture[]): boolean {
   return true;
 }
 
-function readVerbatimText({ source, tokens }: Chart, { startIndex, endIndex }: GapRange): string {
-  const text = source.slice(tokens[startIndex]!.startOffset, tokens[endIndex - 1]!.endOffset);
+/** A typed value applies even if the pattern matched its preposition, as "for" in "a reminder for tomorrow". */
+function isTypedValue({ captures }: Span): boolean {
+  return captures.some(capture => 'merge' in capture);
+}
+
+function readVerbatimText(chart: Chart, { startIndex, endIndex }: GapRange): string {
+  const text = chart.getSourceText(startIndex, endIndex);
   return text.replace(LEADING_PUNCTUATION_PATTERN, '').replace(QUOTED_TEXT_PATTERN, '$1').trim();
 }
 
 /** Returns the source text of `range` without `removedSpans` and without the words that do not belong at its ends. */
 function readTrimmedText(chart: Chart, range: GapRange, removedSpans: readonly Span[]): string {
   const { source, tokens, roles } = chart;
-  const isName = range.gap.kind === 'name';
+  const isName = range.gap.kind !== 'phrase';
   const indexes: number[] = [];
   for (let index = range.startIndex; index < range.endIndex; index++) {
     if (!removedSpans.some(span => span.startIndex <= index && index < span.endIndex)) indexes.push(index);
@@ -35,6 +40,7 @@ function readTrimmedText(chart: Chart, range: GapRange, removedSpans: readonly S
   const isKept = (index: number): boolean => {
     const { kind, text } = tokens[index]!;
     if (kind === 'symbol') return !TRIMMED_SYMBOL_PATTERN.test(text);
+    if (roles[index] === 'frame') return range.startIndex > 0;
     return roles[index] !== 'filler' && !(isName && (roles[index] === 'function' || roles[index] === 'aside'));
   };
 
@@ -57,7 +63,10 @@ export function collectCaptures(chart: Chart, alignment: Alignment, modifierSpan
     span =>
       alignment.gapRanges.some(
         ({ gap, startIndex, endIndex }) =>
-          gap.kind !== 'text' && startIndex < span.endIndex && span.endIndex <= endIndex,
+          gap.kind !== 'text' &&
+          startIndex < span.endIndex &&
+          span.endIndex <= endIndex &&
+          (startIndex <= span.startIndex || isTypedValue(span)),
       ) && addCaptures(slots, span.captures),
   );
 

@@ -15,7 +15,11 @@ export interface Element {
 }
 
 export type Step =
-  Element | Gap | Extract<PatternNode, { type: 'constant' | 'weight' }> | { type: 'branch'; alternatives: Step[][] };
+  | Element
+  | Gap
+  | Extract<PatternNode, { type: 'constant' | 'weight' }>
+  | { type: 'inclusion'; element: Element }
+  | { type: 'branch'; alternatives: Step[][] };
 
 export interface CompiledPattern {
   id: number;
@@ -52,7 +56,8 @@ function containsGap(node: PatternNode): boolean {
 function findRequiredElements(steps: readonly Step[]): Element[] {
   const elements: Element[] = [];
   for (const step of steps) {
-    if (step.type === 'element' && !step.startsWithSlot) elements.push(step);
+    const part = step.type === 'inclusion' ? step.element : step;
+    if (part.type === 'element' && !part.startsWithSlot) elements.push(part);
     if (step.type === 'branch' && step.alternatives.every(alternative => alternative.length > 0)) {
       const [first = [], ...others] = step.alternatives.map(findRequiredElements);
       elements.push(...first.filter(element => others.every(other => other.includes(element))));
@@ -105,6 +110,8 @@ class Compiler {
         return [{ type: 'branch', alternatives: node.children.map(child => this.compileSteps(child)) }];
       case 'optional':
         return [{ type: 'branch', alternatives: [this.compileSteps({ type: 'group', child: node.child }), []] }];
+      case 'inclusion':
+        return [{ type: 'inclusion', element: this.compileElement(node.child) }];
       case 'group':
         return containsGap(node.child) ? this.compileSteps(node.child) : [this.compileElement(node.child)];
       default:

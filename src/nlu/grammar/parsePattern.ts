@@ -1,7 +1,7 @@
 import { foldText } from '../../domain/text';
 import type { GapKind, PatternNode } from './types';
 
-const LEXEME_PATTERN = /[()[\]|&!]|[^\s()[\]|&!]+/g;
+const LEXEME_PATTERN = /[()[\]|&!?]|[^\s()[\]|&!?]+/g;
 const UNFOLDED_PATTERN = /[^a-z~]/;
 const NUMBER_PATTERN = /^[+-]?\d+(\.\d+)?$/;
 const GAP_KINDS = new Map<string, GapKind>([
@@ -29,7 +29,7 @@ function parseSlot(declaration: string): PatternNode {
     const isLiteral = argument === 'true' || argument === 'false' || NUMBER_PATTERN.test(argument);
     return { type: 'constant', slotName, value: isLiteral ? (JSON.parse(argument) as number | boolean) : argument };
   }
-  return argument === 'name' || argument === 'phrase' || argument === 'text'
+  return argument === 'strict' || argument === 'name' || argument === 'phrase' || argument === 'text'
     ? { type: 'gap', kind: argument, slotName }
     : { type: 'slot', slotName, typeName: argument };
 }
@@ -76,6 +76,8 @@ function parsePart(cursor: Cursor): PatternNode {
       return { type: 'optional', child: parseGroup(cursor, ']') };
     case '!':
       return { type: 'exclusion', child: parsePart(cursor) };
+    case '?':
+      return { type: 'inclusion', child: parsePart(cursor) };
     case '<':
       return { type: 'class', name: lexeme.slice(1, -1) };
     case '{':

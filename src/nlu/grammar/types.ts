@@ -55,6 +55,8 @@ export type Lemmatizer = (tokens: readonly Token[], index: number) => readonly s
 
 export interface SlotType {
   parse: (tokens: readonly Token[], startIndex: number, context: MatchContext) => SlotMatch<unknown> | null;
+  /** Whether the slot's value is the text in the user's spelling instead of the parsed value. */
+  capturesText?: boolean;
   /** Combines two values of one slot. `null` means that they conflict. */
   merge?: (first: never, second: never) => unknown;
 }
@@ -75,7 +77,7 @@ export type PatternNode =
   | { type: 'word'; symbol: string }
   | { type: 'class'; name: string }
   | { type: 'sequence' | 'choice'; children: PatternNode[] }
-  | { type: 'group' | 'optional' | 'exclusion'; child: PatternNode }
+  | { type: 'group' | 'optional' | 'exclusion' | 'inclusion'; child: PatternNode }
   | { type: 'slot'; slotName: string; typeName: string }
   | { type: 'constant'; slotName: string; value: string | number | boolean }
   | { type: 'weight'; score: number };

@@ -25,7 +25,7 @@ export const lexicon: Lexicon = {
       | (help|assist) me [to|by] | do me a favor [and] | (be|make) sure [to|you] | try (to|and) | why don't you
       | (tell|inform) me | do you (know|mind) | it's time to | just | so | okay | ok | alright | hi | hello | yo
       | nimbo | alexa | siri | google | olly | assistant`,
-    requestRestart: '(can|could|would|will) you | please | , so | so please | ; | . !(m|.) | !(,) so i need',
+    requestRestart: '(can|could|would|will) you | please | , so | so please | ; | . !(m|.)',
     asideStart: `because | cause | since i | so (that|i|we) | as i | (,|.) (i|i'm|we|it's) !(mean|meant)
       | (until|till) i | i (don't|do not|no longer) (like|need|want) (it|them)`,
     correction: `[no [,]] (i (mean|meant) [to say] | wait [,] no | make that | scratch that | or rather | correction ,)
@@ -59,6 +59,8 @@ export const lexicon: Lexicon = {
     existing: `current | currently | existing | active | running | upcoming | pending | scheduled | saved | only | still
       | anymore | already | permanently | [that|which] [i|i've|you] [have|has|had|is|are] [just|been] (set [up]|created|made|got)
       | [that] (i|you) have | do (i|you) have | (on|in|from) (my|the|this) (phone|device|clock)`,
+    answerLeadIn: "it's | it is | that's | (he|she) is | he's | she's | (his|her|the) name is | (call|name) it",
+    answerLeadOut: 'list | one',
     choose: "choose | pick | select | open | use | take | show [me] | go with | i (mean|meant) | it's | i'll take",
     optionNoun: 'one | option | choice | result | number | file | version',
     optionPosition: `[the] (({ordinal} | top {ordinal=1} | (last|final|bottom|latter) {ordinal=-1} | former {ordinal=1}

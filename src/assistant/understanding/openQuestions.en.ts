@@ -1,0 +1,25 @@
+import { NO_INTENT, type Grammar } from '../../nlu/grammar/types';
+
+export const grammar: Grammar = {
+  classes: {
+    openTopic: `news | ~headline | ~recipe | lyrics | ~stock | ~share price | ~calorie | definition | meaning | synonym | wikipedia
+      | ~joke | ~poem | essay | ~story | history | population | season | ~movie | ~film | invented | discovered | ~idea | ~tip | advice
+      | ~fact | cook | bake | oven | fridge | ever | planet | mars | moon | in the world | on earth`,
+  },
+  rules: [
+    {
+      intent: NO_INTENT,
+      patterns: [
+        '* <openTopic> * +2.5',
+        "^ (who|who's|whose|why|define|explain|translate|recommend|suggest|compare|teach) * +3.5",
+        '^ (how (do|does|did|can|could|would|should|to)) * +2',
+        '^ (when (did|was|were) | where (did|does|do|was) | what (causes|caused|happened|happens|makes) | what (kind|type|kinds|types) of) * +1.5',
+        "^ ((what is|what's) (a|an)) * +2",
+        '^ (what (does|do)) * (mean|stand for|do) $ +3',
+        '^ (write|compose|draft|make up) * (about|on how) * +2.5',
+        '* (difference between) * +2',
+        '(<delete>|<stop>) * (except|but|other than|apart from|besides) * +6',
+      ],
+    },
+  ],
+};

@@ -1,0 +1,24 @@
+import { NO_INTENT, type Grammar } from '../../nlu/grammar/types';
+
+export const grammar: Grammar = {
+  classes: {
+    openTopic: `~noticia | titular | titulares | ~receta | letra | acciones | bolsa | ~caloría | definición | significado | significa | sinónimo
+      | wikipedia | ~chiste | ~poema | redacción | ~historia | cuento | población | ~temporada | ~película | inventó | descubrió | ~idea | ~consejo
+      | cocinar | hornear | planeta | marte | luna | (del|en el) mundo | de la tierra`,
+  },
+  rules: [
+    {
+      intent: NO_INTENT,
+      patterns: [
+        '* <openTopic> * +2.5',
+        '^ ([a|de|con] (quién|quiénes) | por qué | ~definir | ~explicar | ~traducir | recomienda | recomiéndame | ~comparar) * +3.5',
+        '^ (cómo (se|puedo|hago|hacer|funciona|funcionan|abro|pongo)) * +2.5',
+        '^ (cuándo (fue|se|salió|sale|nació|murió) | de dónde | qué (causa|pasó|pasa si|tipo de|clase de)) * +2',
+        '^ (qué (es|son) [un|una]) * +1.5',
+        '^ (~escribir|~redactar|~inventar) * (sobre|acerca de) * +2.5',
+        '* (diferencia entre) * +2',
+        '(<delete>|<stop>) * (excepto|salvo|menos (el|la|los|las)|pero no) * +6',
+      ],
+    },
+  ],
+};
