@@ -1,9 +1,14 @@
 import { z } from 'zod';
+import { accountSchema } from './account';
 import { languageSchema } from './language';
 import { SIGN_IN_CODE_LENGTH } from './limits';
 
 export const sessionResponseSchema = z.object({ token: z.string().min(1) });
 export type SessionResponse = z.infer<typeof sessionResponseSchema>;
+
+/** The session that replaces the calling one. */
+export const sessionChangeSchema = sessionResponseSchema.extend({ account: accountSchema });
+export type SessionChange = z.infer<typeof sessionChangeSchema>;
 
 /** Removes letter case, full-width forms, whitespace and the invisible characters that pasted text can contain. */
 function normalizeCredential(text: string): string {

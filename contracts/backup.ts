@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { MAX_BACKUP_BATCH_RECORD_COUNT, MAX_BACKUP_CONTENT_LENGTH, MAX_BACKUP_ID_LENGTH } from './limits';
 
+/** A deleted record with this id also deletes every record of its collection that is not newer than it. */
+export const COLLECTION_TOMBSTONE_ID = '';
+
 export const backupKeySchema = z.object({
   /** Kind of record, such as `conversations` or `settings`. The app defines the collections. */
-  collection: z.string().regex(/^[a-zA-Z][\w./-]{0,63}$/),
-  id: z.string().min(1).max(MAX_BACKUP_ID_LENGTH),
+  collection: z.string().regex(/^[a-zA-Z][\w./-]{0,127}$/),
+  id: z.string().max(MAX_BACKUP_ID_LENGTH),
 });
 export type BackupKey = z.infer<typeof backupKeySchema>;
 
@@ -21,11 +24,20 @@ const generationSchema = z.int32().nonnegative();
 
 export const backupUploadSchema = z.object({
   generation: generationSchema,
-  records: z.array(backupRecordSchema).max(MAX_BACKUP_BATCH_RECORD_COUNT),
+  records: z
+    .array(
+      backupRecordSchema.refine(
+        record => record.id !== COLLECTION_TOMBSTONE_ID || record.content === null,
+        'a record with an empty id must have null content',
+      ),
+    )
+    .max(MAX_BACKUP_BATCH_RECORD_COUNT),
+  /** More batches follow, so this one leaves `lastBackupAt` unchanged. */
+  isPartial: z.boolean().optional(),
 });
 export type BackupUpload = z.infer<typeof backupUploadSchema>;
 
-export const backupReceiptSchema = z.object({ lastBackupAt: z.number() });
+export const backupReceiptSchema = z.object({ mergedAt: z.number() });
 export type BackupReceipt = z.infer<typeof backupReceiptSchema>;
 
 export const backupPageQuerySchema = z.object({ cursor: z.base64url().max(4_000).optional() });
@@ -39,6 +51,7 @@ export const backupPageSchema = z.object({
 export type BackupPage = z.infer<typeof backupPageSchema>;
 
 export const backupStatusSchema = z.object({
+  userId: z.string(),
   generation: generationSchema,
   lastBackupAt: z.number().nullable(),
   /** Includes deleted records. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { accountQuerySchema, accountSchema } from './account';
 import { aiResponseSchema, reportRequestSchema, summaryRequestSchema, turnRequestSchema } from './ai';
-import { codeRequestSchema, sessionResponseSchema, signInRequestSchema } from './auth';
+import { codeRequestSchema, sessionChangeSchema, sessionResponseSchema, signInRequestSchema } from './auth';
 import {
   backupPageQuerySchema,
   backupPageSchema,
@@ -45,7 +45,7 @@ export const ENDPOINTS = {
     path: '/account',
     summary: 'Delete the account with its sessions, plan and backup, and continue anonymously',
     access: 'account',
-    response: sessionResponseSchema,
+    response: sessionChangeSchema,
   },
   registerDevice: {
     method: 'post',
@@ -70,7 +70,7 @@ export const ENDPOINTS = {
     summary: 'Exchange the calling session and its one-time code for a signed-in session',
     access: 'device',
     request: signInRequestSchema,
-    response: sessionResponseSchema,
+    response: sessionChangeSchema,
     errors: ['invalid_code', 'code_expired', 'rate_limited'],
   },
   signOut: {
@@ -78,7 +78,7 @@ export const ENDPOINTS = {
     path: '/auth/sign-out',
     summary: 'Revoke the calling session and continue anonymously',
     access: 'account',
-    response: sessionResponseSchema,
+    response: sessionChangeSchema,
   },
   answerTurn: {
     method: 'post',

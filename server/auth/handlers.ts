@@ -22,7 +22,8 @@ export function createAuthHandlers(
   return {
     async registerDevice({ request }) {
       await enforceRateLimit('deviceRegistration', request.ip);
-      return createSession(dependencies, null);
+      const { token } = await createSession(dependencies, null);
+      return { token };
     },
 
     // Never reads the account, so neither the response nor its timing reveals whether one exists.

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import type { SessionResponse } from '../../contracts/auth';
+import type { SessionChange } from '../../contracts/auth';
 import type { Endpoint } from '../../contracts/endpoints';
-import { hasPremium } from '../account/plan';
+import { describeAccount, hasPremium } from '../account/plan';
 import type { User } from '../account/repository';
 import type { Quota } from '../ai/quota';
 import type { Dependencies } from '../dependencies';
@@ -24,15 +24,13 @@ export async function createSession(
   { repositories, getNow }: Dependencies,
   email: string | null,
   previousQuota?: Quota,
-): Promise<SessionResponse> {
+): Promise<SessionChange> {
   const now = getNow();
   const user = await repositories.users.ensureUser(email, now);
-  if (previousQuota && previousQuota.quotaResetsAt > now) {
-    await repositories.quotas.raiseQuota(user.id, previousQuota, now);
-  }
+  const quota = previousQuota && (await repositories.quotas.raiseQuota(user.id, previousQuota, now));
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   await repositories.auth.addSession(hashText(token), user.id);
-  return { token };
+  return { token, account: describeAccount({ ...user, ...quota }, now) };
 }
 
 export async function authenticateRequest(

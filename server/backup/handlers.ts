@@ -25,6 +25,7 @@ export function createBackupHandlers({
     async getBackupStatus({ session: { user } }) {
       await enforceRateLimit('backup', user.id);
       return {
+        userId: user.id,
         generation: user.backupGeneration,
         lastBackupAt: user.lastBackupAt,
         recordCount: await backups.countRecords(user.id),
@@ -44,13 +45,14 @@ export function createBackupHandlers({
       if (outcome === 'full') {
         throw new ApiError('backup_full', `The backup would exceed ${MAX_BACKUP_BYTES} bytes.`);
       }
-      return { lastBackupAt: now };
+      return { mergedAt: now };
     },
 
     async downloadBackup({ input: { cursor }, session: { user } }) {
       await enforceRateLimit('backup', user.id);
       const { records, hasNextPage } = await backups.listRecords(user.id, cursor ? decodeCursor(cursor) : undefined);
       return {
+        userId: user.id,
         generation: user.backupGeneration,
         records,
         nextCursor: hasNextPage ? encodeCursor(records.at(-1)!) : null,

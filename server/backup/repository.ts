@@ -1,7 +1,7 @@
-import { and, eq, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
-import type { BackupKey, BackupRecord, BackupUpload } from '../../contracts/backup';
+import { and, eq, gt, inArray, lt, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { COLLECTION_TOMBSTONE_ID, type BackupKey, type BackupRecord, type BackupUpload } from '../../contracts/backup';
 import { MAX_BACKUP_BATCH_RECORD_COUNT } from '../../contracts/limits';
-import { runTransaction, type Database } from '../database/connection';
+import { runTransaction, type Database, type Transaction } from '../database/connection';
 import { backupRecords, users } from '../database/schema';
 
 /** A page ends with the record that takes it past this size. */
@@ -64,6 +64,31 @@ function buildMergeStatement(userId: string, records: BackupRecord[]): SQL {
     from written`;
 }
 
+/** Applies the stored tombstones of the collections of `records`, and returns the deleted byte count. */
+async function applyCollectionTombstones(
+  transaction: Transaction,
+  userId: string,
+  records: BackupRecord[],
+): Promise<number> {
+  const { collection, id, updatedAt, byteCount } = backupRecords;
+  const isUserRecord = eq(backupRecords.userId, userId);
+  const collections = [...new Set(records.map(record => record.collection))];
+  const tombstones = await transaction
+    .select({ collection, updatedAt })
+    .from(backupRecords)
+    .where(and(isUserRecord, inArray(collection, collections), eq(id, COLLECTION_TOMBSTONE_ID)));
+  let deletedByteCount = 0;
+  for (const tombstone of tombstones) {
+    const isCovered = and(eq(collection, tombstone.collection), lte(updatedAt, tombstone.updatedAt));
+    const deletedRows = await transaction
+      .delete(backupRecords)
+      .where(and(isUserRecord, isCovered, ne(id, COLLECTION_TOMBSTONE_ID)))
+      .returning({ byteCount });
+    deletedByteCount += deletedRows.reduce((sum, row) => sum + row.byteCount, 0);
+  }
+  return deletedByteCount;
+}
+
 class BackupFullError extends Error {}
 
 export function createBackupRepository(database: Database): BackupRepository {
@@ -80,7 +105,7 @@ export function createBackupRepository(database: Database): BackupRepository {
   }
 
   return {
-    async mergeRecords(userId, { generation, records }, maxByteCount, now) {
+    async mergeRecords(userId, { generation, records, isPartial }, maxByteCount, now) {
       try {
         return await runTransaction(database, async transaction => {
           // The row lock serializes a user's merges and deletions.
@@ -89,11 +114,13 @@ export function createBackupRepository(database: Database): BackupRepository {
             return 'staleGeneration';
           }
           const { rows } = await transaction.execute<{ addedByteCount: number }>(buildMergeStatement(userId, records));
-          const backupByteCount = user.backupByteCount + rows[0]!.addedByteCount;
+          const deletedByteCount = await applyCollectionTombstones(transaction, userId, records);
+          const backupByteCount = user.backupByteCount + rows[0]!.addedByteCount - deletedByteCount;
           if (backupByteCount > maxByteCount) {
             throw new BackupFullError();
           }
-          await transaction.update(users).set({ backupByteCount, lastBackupAt: now }).where(eq(users.id, userId));
+          const lastBackupAt = isPartial ? user.lastBackupAt : now;
+          await transaction.update(users).set({ backupByteCount, lastBackupAt }).where(eq(users.id, userId));
           return 'merged';
         });
       } catch (error) {
@@ -132,7 +159,7 @@ export function createBackupRepository(database: Database): BackupRepository {
     deleteBackup: userId => deleteBackupIf(userId),
 
     async deleteLapsedBackups(cutoff) {
-      const isLapsed = and(lt(users.planExpiresAt, cutoff), isNotNull(users.lastBackupAt));
+      const isLapsed = and(lt(users.planExpiresAt, cutoff), gt(users.backupByteCount, 0));
       for (const { id } of await database.select({ id: users.id }).from(users).where(isLapsed)) {
         // The condition is evaluated again under the row lock, in case the plan was renewed in between.
         await deleteBackupIf(id, isLapsed);

@@ -1,23 +1,26 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
+import { COLLECTION_TOMBSTONE_ID } from '../../contracts/backup';
 import { grantPlan } from '../../server/purchases/grants';
 import { buildRecord, sortRecords } from './apiClient';
 import { describeBackends } from './harness';
 
 // Few keys and timestamps, so that conflicts and ties are frequent.
-const recordArbitrary = fc.record({
-  collection: fc.constantFrom('messages', 'facts'),
-  id: fc.constantFrom('a', 'A', 'ñ'),
-  updatedAt: fc.nat(2),
-  content: fc.option(fc.oneof(fc.string({ unit: 'binary', maxLength: 3 }), fc.constantFrom('a', 'B', 'null', ''))),
-});
+const recordArbitrary = fc
+  .record({
+    collection: fc.constantFrom('messages', 'facts'),
+    id: fc.constantFrom('a', 'A', 'ñ', COLLECTION_TOMBSTONE_ID),
+    updatedAt: fc.nat(2),
+    content: fc.option(fc.oneof(fc.string({ unit: 'binary', maxLength: 3 }), fc.constantFrom('a', 'B', 'null', ''))),
+  })
+  .map(record => (record.id === COLLECTION_TOMBSTONE_ID ? { ...record, content: null } : record));
 
 describeBackends(context => {
   test('keeps the newest version of each record', async () => {
     const phone = await context.signInAsPremium();
     await phone.uploadRecords([buildRecord('a', 10, 'old'), buildRecord('b', 20, 'new'), buildRecord('c', 1)]);
     expect(await phone.uploadRecords([buildRecord('a', 11, 'new'), buildRecord('b', 19, 'old')])).toEqual({
-      lastBackupAt: context.now,
+      mergedAt: context.now,
     });
     expect(await phone.downloadRecords()).toEqual([
       buildRecord('a', 11, 'new'),
@@ -32,6 +35,25 @@ describeBackends(context => {
     await phone.uploadRecords([buildRecord('a', 20, null)]);
     await phone.uploadRecords([buildRecord('a', 10), buildRecord('a', 20)]);
     expect(await phone.downloadRecords()).toEqual([buildRecord('a', 20, null)]);
+  });
+
+  test("a collection's tombstone deletes its records that are not newer, whenever they arrive", async () => {
+    const phone = await context.signInAsPremium();
+    const tombstone = buildRecord(COLLECTION_TOMBSTONE_ID, 20, null);
+    const keptRecords = [buildRecord('a', 10, 'fact', 'facts'), buildRecord('c', 21)];
+    await phone.uploadRecords([buildRecord('a', 10), ...keptRecords]);
+    await phone.uploadRecords([tombstone]);
+    await phone.uploadRecords([buildRecord('b', 20)]);
+    expect(await phone.downloadRecords()).toEqual(sortRecords([tombstone, ...keptRecords]));
+    expect(await phone.uploadRecords([{ ...tombstone, content: 'text' }])).toMatchObject({ code: 'invalid_request' });
+  });
+
+  test('a partial upload leaves lastBackupAt unchanged', async () => {
+    const phone = await context.signInAsPremium();
+    await phone.call('uploadBackup', { generation: 0, records: [buildRecord('a', 1)], isPartial: true });
+    expect(await phone.getAccount()).toMatchObject({ lastBackupAt: null });
+    await phone.uploadRecords([]);
+    expect(await phone.getAccount()).toMatchObject({ lastBackupAt: context.now });
   });
 
   test('a clock in the future cannot freeze a record', async () => {
@@ -80,7 +102,7 @@ describeBackends(context => {
     const buildBatch = version =>
       Array.from({ length: 50 }, (_, index) => buildRecord(`${(index * 7 + version) % 50}`, version));
     const receipts = await Promise.all([3, 8, 1, 5, 2, 7].map(version => phone.uploadRecords(buildBatch(version))));
-    expect(receipts).toEqual(Array(6).fill({ lastBackupAt: context.now }));
+    expect(receipts).toEqual(Array(6).fill({ mergedAt: context.now }));
     expect(await phone.downloadRecords()).toEqual(sortRecords(buildBatch(8)));
   });
 
@@ -116,6 +138,7 @@ describeBackends(context => {
     expect(await other.call('downloadBackup', { userId })).toMatchObject({ records: [] });
     expect(await other.call('getBackupStatus')).toMatchObject({ recordCount: 0, lastBackupAt: null });
     await other.call('uploadBackup', { userId, generation: 0, records: [{ ...buildRecord('a', 2, null), userId }] });
+    await other.uploadRecords([buildRecord(COLLECTION_TOMBSTONE_ID, 2, null)]);
     await other.call('deleteBackup', { userId });
     await other.call('deleteAccount', { userId });
     expect(await owner.downloadRecords()).toEqual([buildRecord('a', 1)]);

@@ -55,7 +55,7 @@ async function uploadDuring(phone, disruptServer) {
         buildRecord(`${batchIndex}/${index}`, batchIndex),
       );
       const receipt = await phone.uploadRecords(records).catch(() => ({}));
-      if (receipt.lastBackupAt) {
+      if (receipt.mergedAt) {
         acknowledged.push(batchIndex);
       }
     }

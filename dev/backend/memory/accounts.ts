@@ -94,10 +94,12 @@ export function createMemoryQuotas(state: MemoryState): Synchronous<QuotaReposit
       updateUser(state, userId, user =>
         user.quotaResetsAt === reservation.quotaResetsAt ? { turnCount: user.turnCount - 1 } : {},
       ),
-    raiseQuota: (userId, quota, now) =>
+    raiseQuota(userId, quota, now) {
       updateUser(state, userId, user => ({
-        turnCount: Math.max(getUsedTurnCount(user, now), quota.turnCount),
+        turnCount: Math.max(getUsedTurnCount(user, now), getUsedTurnCount(quota, now)),
         quotaResetsAt: Math.max(user.quotaResetsAt, quota.quotaResetsAt),
-      })),
+      }));
+      return state.users.get(userId);
+    },
   };
 }

@@ -1,4 +1,4 @@
-import type { BackupKey, BackupRecord } from '../../../contracts/backup';
+import { COLLECTION_TOMBSTONE_ID, type BackupKey, type BackupRecord } from '../../../contracts/backup';
 import { MAX_BACKUP_BATCH_RECORD_COUNT } from '../../../contracts/limits';
 import { getRecordByteCount, PAGE_BYTE_COUNT, type BackupRepository } from '../../../server/backup/repository';
 import { updateUser, type MemoryState, type Synchronous } from './state';
@@ -30,25 +30,32 @@ export function createMemoryBackups(state: MemoryState): Synchronous<BackupRepos
   }
 
   return {
-    mergeRecords(userId, { generation, records }, maxByteCount, now) {
+    mergeRecords(userId, { generation, records, isPartial }, maxByteCount, now) {
       const user = state.users.get(userId);
       if (user?.backupGeneration !== generation) {
         return 'staleGeneration';
       }
       const merged = new Map(getRecords(userId));
-      let { backupByteCount } = user;
       for (const record of records) {
         const previous = merged.get(formatKey(record));
         if (!previous || compareVersions(record, previous) > 0) {
           merged.set(formatKey(record), record);
-          backupByteCount += getRecordByteCount(record) - (previous ? getRecordByteCount(previous) : 0);
+        }
+      }
+      let backupByteCount = 0;
+      for (const [key, record] of merged) {
+        const tombstone = merged.get(formatKey({ collection: record.collection, id: COLLECTION_TOMBSTONE_ID }));
+        if (tombstone && tombstone !== record && record.updatedAt <= tombstone.updatedAt) {
+          merged.delete(key);
+        } else {
+          backupByteCount += getRecordByteCount(record);
         }
       }
       if (backupByteCount > maxByteCount) {
         return 'full';
       }
       state.backups.set(userId, merged);
-      updateUser(state, userId, () => ({ backupByteCount, lastBackupAt: now }));
+      updateUser(state, userId, () => ({ backupByteCount, lastBackupAt: isPartial ? user.lastBackupAt : now }));
       return 'merged';
     },
     listRecords(userId, after) {
@@ -70,7 +77,7 @@ export function createMemoryBackups(state: MemoryState): Synchronous<BackupRepos
     deleteBackup,
     deleteLapsedBackups(cutoff) {
       for (const user of state.users.values()) {
-        if (user.lastBackupAt !== null && (user.planExpiresAt ?? Infinity) < cutoff) {
+        if (user.backupByteCount > 0 && (user.planExpiresAt ?? Infinity) < cutoff) {
           deleteBackup(user.id);
         }
       }
