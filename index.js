@@ -1,5 +1,6 @@
 import { AppRegistry } from 'react-native';
 import { name as componentName } from './app.json';
+import './global.css';
 import { App } from './src/app/App';
 import { createNativeServices } from './src/native';
 

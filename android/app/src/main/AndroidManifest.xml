@@ -92,6 +92,7 @@
       android:launchMode="singleTask"
       android:screenOrientation="nosensor"
       android:stateNotNeeded="true"
+      android:theme="@style/Theme.Nimbo.Home"
       android:windowSoftInputMode="adjustResize">
       <intent-filter>
         <action android:name="android.intent.action.MAIN" />

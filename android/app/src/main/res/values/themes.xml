@@ -9,6 +9,10 @@
     <item name="android:windowBackground">@color/window_background</item>
   </style>
 
+  <style name="Theme.Nimbo.Home">
+    <item name="android:windowBackground">@color/home_background</item>
+  </style>
+
   <!-- For a window that is shown over another app. -->
   <style name="Theme.Nimbo.Translucent">
     <item name="android:windowAnimationStyle">@null</item>
