@@ -54,6 +54,12 @@ export function answerDate(context: AnswerContext, range: DateRange): CommandRes
   });
 }
 
+function describeWeekCount(context: AnswerContext, dayCount: number): string[] {
+  if (dayCount < 14) return [];
+  const weeks = context.t('weeks', { weekCount: context.formatter.formatNumber(Math.floor(dayCount / 7)) });
+  return [dayCount % 7 === 0 ? weeks : context.formatter.formatList([weeks, formatDayCount(context, dayCount % 7)])];
+}
+
 /** Counts to the start of a future range, to the last day of a current one, and from the last day of a past one. */
 export function answerDayCountdown(context: AnswerContext, range: DateRange): CommandResult {
   const { t, now } = context;
@@ -68,7 +74,7 @@ export function answerDayCountdown(context: AnswerContext, range: DateRange): Co
     {
       caption: t(`countdownCaption.${direction}`),
       value: days,
-      details: [capitalizeText(date)],
+      details: [capitalizeText(date), ...describeWeekCount(context, Math.abs(dayOffset))],
     },
   );
 }

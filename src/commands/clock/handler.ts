@@ -49,6 +49,21 @@ function* answerForPlaces(
   return answer({ t, formatter: yield* getFormatter(), now: clock.getNow(), timeZone: clock.getTimeZone() }, places);
 }
 
+function getQueriedDateTime({
+  dateTime = {},
+  query,
+  isPast,
+  year,
+}: ClockDateSlots & { isPast?: boolean; year?: number }): DateTimeParts {
+  const { day } = dateTime;
+  if (year !== undefined) return { day: { year } };
+  if (!day) return dateTime;
+  if (isPast) return { ...dateTime, day: { direction: 'previous', ...day } };
+  // "How many days does February have?" asks about this year, also after February.
+  const isBareMonth = query === 'dayCount' && day.month !== undefined && Object.keys(day).length === 1;
+  return isBareMonth ? { day: { ...day, unit: 'year', unitOffset: 0 } } : dateTime;
+}
+
 function answerDateQuery(
   context: AnswerContext,
   dateTime: DateTimeParts,
@@ -96,14 +111,13 @@ export const handlers: CommandHandlers = {
     answerForPlaces([slots.place, slots.sourcePlace], (context, [place, source]) =>
       answerTimeQuery(context, slots, place, source),
     ),
-  'clock.date': ({ place: placeText, dateTime: parts = {}, query, isPast }: ClockDateSlots & { isPast?: boolean }) =>
-    answerForPlaces([placeText], (context, [place]) => {
-      const dateTime: DateTimeParts = isPast
-        ? { ...parts, day: { direction: 'previous', ...(parts.day ?? { dayOffset: 0 }) } }
-        : parts;
-      if (!place) return answerDateQuery(context, dateTime, query ?? 'date');
+  'clock.date': (slots: ClockDateSlots) =>
+    answerForPlaces([slots.place], (context, [place]) => {
+      const { query = 'date' } = slots;
+      const dateTime = getQueriedDateTime(slots);
+      if (!place) return answerDateQuery(context, dateTime, query);
       const now = dateTime.time ? context.now : getZonedDate(context.now, place.timeZone).getTime();
-      const result = answerDateQuery({ ...context, now }, { timeZone: place.timeZone, ...dateTime }, query ?? 'date');
+      const result = answerDateQuery({ ...context, now }, { timeZone: place.timeZone, ...dateTime }, query);
       return { ...result, title: getPlaceLabel(place, context.formatter.language) };
     }),
 };

@@ -64,7 +64,14 @@ export function listCandidateDays(day: DayParts, now: number): Date[] {
   return dates;
 }
 
+/** `Date` reads the years 0 to 99 as 1900 to 1999. */
+function isSupportedYear({ year }: DayParts): boolean {
+  return year === undefined || (year >= 100 && year <= 9999);
+}
+
 /** Returns whether `parts` names a day that the calendar does not have, such as February 30. */
 export function isImpossibleDate(parts: DateTimeParts, now: number): boolean {
-  return [parts.day, parts.end?.day].some(day => day && getCycleUnit(day) && listCandidateDays(day, now).length === 0);
+  return [parts.day, parts.end?.day].some(
+    day => day && (!isSupportedYear(day) || (getCycleUnit(day) && listCandidateDays(day, now).length === 0)),
+  );
 }

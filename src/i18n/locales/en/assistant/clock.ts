@@ -37,6 +37,7 @@ export const clock = {
   },
   oneDay: '1 day',
   days: '{{dayCount}} days',
+  weeks: '{{weekCount}} weeks',
   dayCount: 'From {{first}} to {{last}} is {{days}}.',
   countdownCaption: { until: 'Time left', since: 'Time elapsed' },
   timeCountdown: { until: 'It’s {{duration}} until {{moment}}.', since: 'It’s been {{duration}} since {{moment}}.' },

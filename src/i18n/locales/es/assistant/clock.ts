@@ -39,6 +39,7 @@ export const clock: typeof english = {
   },
   oneDay: '1 día',
   days: '{{dayCount}} días',
+  weeks: '{{weekCount}} semanas',
   dayCount: 'Del {{first}} al {{last}} hay {{days}}.',
   countdownCaption: { until: 'Tiempo restante', since: 'Tiempo transcurrido' },
   timeCountdown: { until: 'Será dentro de {{duration}} ({{moment}}).', since: 'Fue hace {{duration}} ({{moment}}).' },
