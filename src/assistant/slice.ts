@@ -109,6 +109,8 @@ export const assistantSlice = createSlice({
     selectPhase: state => state.phase,
     selectTranscript: state => state.transcript,
     selectPrompt: state => state.prompt,
+    selectMessagePrompt: ({ prompt }, messageId: string | undefined) =>
+      prompt?.messageId === messageId ? prompt : null,
     selectNotice: state => state.notice,
     selectBlockedCommand: state => state.blockedCommand,
     selectCloudQuestion: state => state.cloudQuestion,
@@ -124,5 +126,12 @@ export const {
   blockedCommandChanged,
   cloudQuestionChanged,
 } = assistantSlice.actions;
-export const { selectPhase, selectTranscript, selectPrompt, selectNotice, selectBlockedCommand, selectCloudQuestion } =
-  assistantSlice.selectors;
+export const {
+  selectPhase,
+  selectTranscript,
+  selectPrompt,
+  selectMessagePrompt,
+  selectNotice,
+  selectBlockedCommand,
+  selectCloudQuestion,
+} = assistantSlice.selectors;

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
 export interface Toast {
   text: string;
@@ -15,7 +15,9 @@ export const toastsSlice = createSlice({
   initialState,
   reducers: {
     toastShown: (_state, { payload }: PayloadAction<Toast>) => ({ toast: payload }),
-    toastDismissed: () => initialState,
+    /** Has no effect when another toast has replaced the payload. */
+    toastDismissed: (state, { payload }: PayloadAction<Toast>) =>
+      original(state)?.toast === payload ? initialState : state,
   },
   selectors: { selectToast: state => state.toast },
 });

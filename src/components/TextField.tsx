@@ -1,0 +1,73 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ComponentRef, ReactElement, Ref } from 'react';
+import { TextInput as NativeTextInput, View, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { IconButton } from './Button';
+import { useTranslator } from './hooks/useLocalization';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme/theme';
+
+export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
+
+interface TextInputProps extends NativeTextInputProps {
+  label: string;
+  ref?: Ref<TextInputHandle>;
+}
+
+/** An undecorated input in the theme's colors. `label` is its accessibility label; `className` sets the font. */
+export function TextInput({ label, className = '', ...inputProps }: TextInputProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeTextInput
+      aria-label={label}
+      cursorColor={colors.link}
+      placeholderTextColor={colors.muted}
+      {...inputProps}
+      className={`min-w-0 text-foreground ${className}`}
+    />
+  );
+}
+
+/** An input with a visible label and its error below it. */
+export function TextField({ error, ...inputProps }: TextInputProps & { error?: string | null }): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <Text variant="footnote" tone="muted" weight="medium" aria-hidden>
+        {inputProps.label}
+      </Text>
+      <TextInput
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        {...inputProps}
+        className={`min-h-12 rounded-xl border bg-control px-3.5 py-3 font-body text-[15px] ${error ? 'border-critical' : 'border-transparent'} ${inputProps.className ?? ''}`}
+      />
+      {error ? (
+        <Text role="alert" variant="footnote" tone="critical">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function SearchField(
+  props: TextInputProps & { value: string; onChangeText: (text: string) => void },
+): ReactElement {
+  const t = useTranslator('common');
+  return (
+    <View className="min-h-12 flex-row items-center gap-2 rounded-3xl bg-field pl-4">
+      <Icon icon={Search} color="muted" size={18} />
+      <TextInput
+        placeholder={props.label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        {...props}
+        className="min-h-12 flex-1 font-body text-[15px]"
+      />
+      {props.value !== '' && (
+        <IconButton icon={X} color="muted" size={18} label={t('clearSearch')} onPress={() => props.onChangeText('')} />
+      )}
+    </View>
+  );
+}

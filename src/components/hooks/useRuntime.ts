@@ -1,0 +1,15 @@
+import { createContext, useContext } from 'react';
+import type { Services } from '../../services';
+import type { Runtime } from '../../store/runtime';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime requires a RuntimeContext provider');
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}
