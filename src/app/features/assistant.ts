@@ -7,4 +7,14 @@ import type { Feature } from './types';
 
 export const assistantFeature: Feature = {
   storeModules: [assistantModule, conversationsModule, sessionModule, quotaModule, { slice: speechSlice }],
+  screens: {
+    Voice: {
+      getComponent: () => require('../../screens/voice/VoiceScreen').VoiceScreen,
+      options: { presentation: 'transparentModal', animation: 'fade' },
+    },
+    Chat: { getComponent: () => require('../../screens/chat/ChatScreen').ChatScreen },
+    Conversations: {
+      getComponent: () => require('../../screens/conversations/ConversationsScreen').ConversationsScreen,
+    },
+  },
 };
