@@ -17,6 +17,7 @@ export function readDeviceFile(path: string): DeviceData {
 }
 
 /** Replaces the sample data of `phone` for each key that `deviceData` has. */
-export function applyDeviceData(phone: FakePhone, { apps }: DeviceData): void {
+export function applyDeviceData(phone: FakePhone, { apps, files }: DeviceData): void {
+  if (files) phone.fileSystem.replaceFiles(files);
   if (apps) phone.apps.installedApps.set(apps.map(({ packageName, label }) => createInstalledApp(packageName, label)));
 }

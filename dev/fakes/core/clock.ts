@@ -7,6 +7,8 @@ export interface FakeClock extends ClockService {
   /** Moves the clock and fires the timeouts that have become due, in order. */
   setNow: (timestamp: number) => void;
   advanceBy: (durationMs: number) => void;
+  /** Drops every pending timeout, as the end of the process does. */
+  cancelTimeouts: () => void;
 }
 
 interface Timeout {
@@ -59,5 +61,6 @@ export function createFakeClock(device: FakeDevice, frozenAt?: number): FakeCloc
     onChange: changes.subscribe,
     setNow: timestamp => advanceBy(timestamp - getNow()),
     advanceBy,
+    cancelTimeouts: () => timeouts.clear(),
   };
 }

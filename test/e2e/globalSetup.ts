@@ -1,0 +1,5 @@
+import { buildWebApp } from '../../dev/web/build';
+
+export default function buildApp() {
+  return buildWebApp('development');
+}
