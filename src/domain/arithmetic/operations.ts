@@ -128,7 +128,7 @@ function computeTangent(angle: Decimal): Decimal {
 }
 
 function computeLogarithm(value: Decimal, base?: Decimal): Decimal {
-  if (value.lessThanOrEqualTo(0)) throw new CalculationError('undefinedResult');
+  if (value.lessThanOrEqualTo(0) || base?.equals(1)) throw new CalculationError('undefinedResult');
   return evaluateSeries(value, operand => (base ? operand.logarithm(base) : operand.naturalLogarithm()));
 }
 

@@ -132,6 +132,10 @@ const BUILDER_DEFINITIONS = {
   statedSum: requireOperator('add', 'subtract', 'increase', 'addTax', 'addTip'),
   statedDifference: requireOperator('subtract', 'decrease'),
   split: defineOperation('split'),
+  share: quotient =>
+    quotient.type === 'operation' && /^(?:divide|split)$/.test(quotient.operator)
+      ? { ...quotient, operator: 'split' }
+      : null,
   remainder: defineOperation('remainder'),
   remainderOf: expression => {
     const quotient = expandFraction(expression);

@@ -3,7 +3,7 @@ import { getTokenText, tokenizeText } from '../../tokenizer';
 import type { MatchContext, ParseContext, SlotMatch, SlotParser, Token } from '../../types';
 import { parseUnit } from '../conversion/unit';
 import { parseNumeral } from '../number';
-import { getNumberLexicon } from '../number/lexicon';
+import { getNumberLexicon, type NumberWord } from '../number/lexicon';
 import { expandFraction } from './builders';
 import { ExpressionParser, ParseLimitError, type ExpressionMatch } from './expressionParser';
 import { PRECEDENCES } from './syntax';
@@ -12,7 +12,12 @@ export type CalculationContext = ParseContext & Partial<Pick<MatchContext, 'prev
 
 const TOO_LONG: Calculation = { type: 'invalid', errorCode: 'tooLong' };
 const MAX_PREAMBLE_LENGTH = 16;
+const CONSTANT_NAMES = new Set(['pi', 'π', 'e']);
 const DETERMINER_PATTERN = /^(?:one|un|una)$/;
+
+function hasNumericValue(word: NumberWord | undefined): boolean {
+  return (word?.cardinal ?? word?.scale ?? word?.denominator) !== undefined;
+}
 
 function isOperation(expression: Expression): boolean {
   return expression.type === 'operation' && (expression.operator !== 'negate' || expression.operands.some(isOperation));
@@ -88,11 +93,7 @@ function isSignificantToken(parser: ExpressionParser, index: number, isAdjacent:
   if (token.kind === 'number' || parser.matchClass('operator', index) !== null) return true;
   if (!isAdjacent) return !DETERMINER_PATTERN.test(token.text) && parseNumeral(tokens, index, context) !== null;
   const word = getNumberLexicon(context.language).get(token.text);
-  return (
-    (word?.cardinal ?? word?.scale ?? word?.denominator) !== undefined ||
-    word?.role === 'point' ||
-    word?.role === 'sign'
-  );
+  return hasNumericValue(word) || word?.role === 'point' || word?.role === 'sign';
 }
 
 function isComplete(parser: ExpressionParser, startIndex: number, endIndex: number): boolean {
@@ -102,6 +103,19 @@ function isComplete(parser: ExpressionParser, startIndex: number, endIndex: numb
     !tokens.some((_, index) => isOutside(index) && isSignificantToken(parser, index, index === endIndex)) &&
     !(tokens[endIndex]?.kind === 'word' && parseUnit(tokens, endIndex, context))
   );
+}
+
+/** Whether a number follows closely, so that a request without one is rejected before the syntax is compiled. */
+function hasOperand(tokens: readonly Token[], startIndex: number, context: CalculationContext): boolean {
+  if (context.previousValue) return true;
+  const lexicon = getNumberLexicon(context.language);
+  for (let index = startIndex; index < startIndex + MAX_PREAMBLE_LENGTH; index += 1) {
+    const token = tokens[index];
+    if (!token) break;
+    if (token.kind === 'number' || hasNumericValue(lexicon.get(token.text)) || CONSTANT_NAMES.has(token.text))
+      return true;
+  }
+  return false;
 }
 
 function createParser(tokens: readonly Token[], context: CalculationContext): ExpressionParser {
@@ -117,6 +131,7 @@ function createParser(tokens: readonly Token[], context: CalculationContext): Ex
  * remains anywhere outside the phrase. Follow-ups are accepted only if `context` has a `previousValue`.
  */
 export const parseCalculation: SlotParser<Calculation> = (tokens, startIndex, context) => {
+  if (!hasOperand(tokens, startIndex, context)) return null;
   const parser = createParser(tokens, context);
   if (isSignificantToken(parser, startIndex - 1, true)) return null;
   try {

@@ -19,6 +19,12 @@ function splitDigits(text: string, region: string, isAlone: boolean): Expression
   return values.every(item => item !== null) ? values.map(createNumber) : null;
 }
 
+function findCommaIndex(tokens: readonly Token[], startIndex: number): number {
+  let index = startIndex + 1;
+  while (index < tokens.length && getTokenText(tokens, index) !== ',') index += 1;
+  return index;
+}
+
 function readItems(
   tokens: readonly Token[],
   startIndex: number,
@@ -32,7 +38,7 @@ function readItems(
     const digitItems = isDigits ? splitDigits(getTokenText(tokens, index), region, false) : null;
     // In a list, the space of "100 200" separates items instead of grouping thousands.
     const isBeforeItem = isDigits && /^[1-9]\d\d/.test(getTokenText(tokens, index + 1));
-    const item = digitItems ? null : parseItem(index, isBeforeItem ? index + 1 : tokens.length);
+    const item = digitItems ? null : parseItem(index, isBeforeItem ? index + 1 : findCommaIndex(tokens, index));
     if (!digitItems && !item) break;
     items.push(...(item ? [item.value] : (digitItems ?? [])));
     index = endIndex = item?.endIndex ?? index + 1;
@@ -49,14 +55,14 @@ export function parseList(
   context: ParseContext,
   parseItem: ItemParser,
 ): SlotMatch<Expression[]> | null {
-  const list = readItems(tokens, startIndex, context, parseItem);
-  const { value, endIndex } = list;
-  if (value.length > 1) return list;
   if (getTokenText(tokens, startIndex) === '(') {
     const inner = readItems(tokens, startIndex + 1, context, parseItem);
     const isClosed = getTokenText(tokens, inner.endIndex) === ')';
-    return isClosed && inner.value.length > 1 ? { value: inner.value, endIndex: inner.endIndex + 1 } : null;
+    if (isClosed && inner.value.length > 1) return { value: inner.value, endIndex: inner.endIndex + 1 };
   }
+  const list = readItems(tokens, startIndex, context, parseItem);
+  const { value, endIndex } = list;
+  if (value.length > 1) return list;
   // The only item can be two: "10,20", or "veinte y cinco".
   const digitItems =
     endIndex === startIndex + 1 ? splitDigits(getTokenText(tokens, startIndex), context.region, true) : null;

@@ -23,6 +23,9 @@ export function listSymbols(tokens: readonly Token[], index: number, context: Pa
   if (token.text === 'x' && isAttachedToken(tokens, index) && getTokenText(tokens, index + 1) === '-') return [];
   // A colon between spaces divides, whereas "3:30" is a time.
   if (token.text === ':' && !isAttachedToken(tokens, index)) return ['/'];
+  const isInfix =
+    tokens[index + 1]?.kind === 'number' && isAttachedToken(tokens, index) === isAttachedToken(tokens, index + 1);
+  if (token.text === '%' && isInfix) return ['mod'];
   if (token.kind === 'symbol') return [SYMBOL_NAMES.get(token.text) ?? token.text];
   const symbols = [token.text];
   if (token.kind === 'word') {

@@ -9,7 +9,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     sign: '- | minus | negative',
     plus: '+ | plus | add | added (to | with) | (increased | raised | marked up | up) by',
     minus:
-      '- | minus | less | subtract | take away | takeaway | (decreased | reduced | subtracted | lowered | discounted | marked down | down) by',
+      '- | minus | less | subtract | take away | takeaway | (decreased | reduced | subtracted | lowered | discounted | marked down | down) by | discounted',
     times: '× | x | times [by] | time | (multiplied | multiply | multiplies | timesed) [by | with]',
     dividedBy:
       '/ | over | (divided | divide | divides | devided) [by | between | among] | (divided | divide) (in | into) | div | out of [every]',
@@ -44,7 +44,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     equals: '= | ~equal [to] | is [equal to | the same as] | ~make',
     divisible: '[is] ([evenly] divisible by | a multiple of)',
     carrier:
-      '? | . | , | : | = | what | whats | how (much | many) | is | are | does | do | you | get | if | when | can | tell | me | the | ~equal | to | make | calculate | compute | solve | find | work out | (result | value | answer) [of] | please | and | now | then',
+      '? | . | , | : | = | what [about | number] | whats | how (much | many) | is | are | does | do | you | get | if | when | can | tell | me | the | ~equal | to | make | calculate | compute | solve | find | work out | (result | value | answer) [of] | please | and | now | then',
     operator:
       '<symbol> | plus | minus | negative | times | over | ~multiply | multiplied | ~divide | divided | ~add | added | ~subtract | subtracted | ' +
       '~square | squared | ~cube | cubed | root | power | <percent> | remainder | average | double | doubled | twice | triple | third | ' +
@@ -63,8 +63,12 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ['add', '(~increase | ~raise | mark up | grow | bump [up]) ({a:sum} | {a:subject}) [up] by {b:addend}'],
     ['statedSum', '(~add | sum | addition) [up] [of] {a:sum}'],
     ['total', 'total [cost | price | bill | amount] [of | for | on | with | including] {a:sum}'],
-    ['identity', '[my | our] <bill> (of | is | was | for | comes to) {a:atom}'],
-    ['subtract', '(~subtract | ~deduct | ~remove | ~take [away] | minus) {b:sum} [away] from {a:sum}'],
+    [
+      'identity',
+      '[my | our | sale | final | discounted] <bill> (of | is | was | for | comes to | after | with) {a:atom}',
+    ],
+    ['identity', '[if] (something | it | [a | an | the] (<bill> | <product>)) ~cost {a:atom}'],
+    ['subtract', '(~subtract | ~deduct | ~remove | ~take [away | off] | minus) {b:sum} [away] from {a:sum}'],
     ['subtract', '(~subtract | ~decrease | ~reduce | ~lower | cut | mark down) ({a:sum} | {a:subject}) by {b:addend}'],
     ['statedDifference', '(~subtract | subtraction [of] | difference [of]) {a:sum}'],
     ['discount', '(~take | knock | ~subtract) {b:sum} off ([of | from] {a:sum} | {a:subject})'],
@@ -76,7 +80,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       '[if] i (have | had) {a:sum} [{_:noun}] and [i] (spend | spent | lose | lost | eat | ate | pay | paid | use | (give | gave) away) {b:sum} [{_:noun}] ' +
         '[,] how (many | much) [{_:noun}] ((do | will | would) i have [left] | (is | are) left)',
     ],
-    ['identity', '(~take | start with) {a:sum}'],
+    ['identity', '(~take | start with | [if] i (got | scored | win | won | have)) {a:sum}'],
     ['difference', 'difference (between | of) {a:sum} and {b:sum}'],
     ['multiply', '(~multiply | product | multiplication) [of] [<numbers>] {a:list} [together]'],
     ['multiply', '(~multiply | times | (product | multiplication) of) {a:sum} (by | with | <times>) {b:factor}'],
@@ -130,7 +134,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ['vatRate', 'vat ([of | at] {a:atom} | {a:regionalVat})'],
     ['discountRate', '<discount> [of] {a:atom}'],
     ['increaseRate', '<increase> of {a:atom}'],
-    ['tip', '<tip> (on | for) {a:sum} (at | with) {b:atom}'],
+    ['tip', '[how much (should | do) (i | we)] <tip> (on | for) {a:sum} (at | with) {b:atom}'],
     ['tax', '(<tax> | vat) (on | for) {a:sum} (at | with) {b:atom}'],
     ['saving', '(how much | what) (do | will | would) (i | you | we) save [with | on | at | if i get] {a:sum}'],
     [
@@ -150,6 +154,8 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       'percentChange',
       '[<growth>] from {a:sum} to {b:sum} [,] ([is] <whatPercent> | (as | in) [a] <percent>) [<growth>] [is that]',
     ],
+    ['percentChange', '[by] <whatPercent> (did | does) it (go up | increase | rise | grow | change) <range>'],
+    ['percentDecrease', '[by] <whatPercent> (did | does) it (go down | decrease | drop | fall) <range>'],
     ['percentDecrease', '(<whatPercent> | <percent>) [of] <decline> <range>'],
     ['percentDecrease', 'from {a:sum} to {b:sum} [,] [is] <whatPercent> <decline> [is that]'],
   ],
@@ -164,7 +170,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       ['decimal', '(as | in | to | into) [a] ~decimal'],
       [
         'asPercent',
-        '[expressed] (as | in | to | into) [a] <percent> | [,] [<is>] <whatPercent> [is (that | it)] | percentage',
+        '[expressed] (as | in | to | into) [a] <percent> | [,] [<is>] <whatPercent> [is (that | it)] | [,] [<whatIs> (my | the)] percentage',
       ],
       ['ratio', '([<is>] <whatPercent> | as [a] <percent>) (of | out of) {b:sum}'],
       ['ratio', 'of {b:sum} ((as | in) [a] <percent> | is <whatPercent>)'],
@@ -180,10 +186,14 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       ['percentChange', 'to {b:sum} [,] [is | as a | in] (<whatPercent> | <percent>) <growth>'],
       ['percentDecrease', 'to {b:sum} [,] [is | as a | in] (<whatPercent> | <percent>) <decline>'],
       ['original', '[, | .] <whatIs> (the (original | full | regular) (price | amount) | it (before | originally))'],
-      ['total', '[, | .] (<whatIs> the total | in total)'],
+      ['total', '[, | .] (<whatIs> the (total | final price) | in total | how much (is it | (do | will) i pay))'],
+      ['share', '[, | .] [how much [is it | is that | does]] (each [person] [~pay] | per (person | head))'],
     ],
     sum: [
-      ['includeRate', '(with | after | including | and | at | ,) {b:atom} [added | applied]'],
+      [
+        'includeRate',
+        '(with | after | including | and [is | its | it is | has] | that is | thats | at | ,) {b:atom} [added | applied]',
+      ],
       ['excludeRate', '(before | without | excluding | ex | net of) {b:atom}'],
       ['addTo', '(more | greater | higher | bigger) than {b:product} | on top of {b:product}'],
       ['subtractFrom', '(less | fewer | lower | smaller) than {b:product}'],

@@ -48,7 +48,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     equals: '= | [es | son] igual [a] | es | son | da | dan',
     divisible: '[es] (divisible (por | entre) | multiplo de)',
     carrier:
-      '¿ | ? | ¡ | . | , | : | = | ~cuanto | cual | que | es | son | da | dan | sale | queda | seria | el | la | igual | a | si | dime | ~calcular | ~resolver | ~sacar | (resultado | valor) [de] | por favor | y | ahora | luego',
+      '¿ | ? | ¡ | . | , | : | = | ~cuanto | cual | que | es | son | da | dan | sale | queda | seria | el | la | igual | a | si | dime | haz | equivale | en | se | ~calcular | ~resolver | ~sacar | (resultado | valor) [de] | por favor | y | ahora | luego',
     operator:
       '<symbol> | mas | menos | por !(favor | fa | fis | curiosidad) | entre | veces | ~multiplicar | multiplicado | ~dividir | dividido | ' +
       '<add> | <subtract> | cuadrado | cubo | raiz | elevado | potencia | porciento | porcentaje | resto | promedio | mitad | doble | triple | ' +
@@ -63,7 +63,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['rate', '(el | un) {a:numeral} por (cien | 100) !{_:integer}'],
     ['identity', '(el [numero] | la | los | las | un | una | otro | otros) !<sign> {a:atom}'],
     ['identity', '(~tomar | ~coger) {a:sum}'],
-    ['add', '(<add> | <raise>) [en] {b:addend} {a:subject}'],
+    ['add', '[le] (<add> | <raise>) [en] {b:addend} {a:subject}'],
     ['add', '(<add> | suman | total | sumatoria | adicion) [de | entre] [<numbers>] {a:list}'],
     ['add', '(<add> | <raise> | ~poner) {b:sum} <to> {a:sum}'],
     ['add', '<add> {a:sum} con {b:sum}'],
@@ -73,6 +73,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['statedSum', '(<add> | suman) [de] {a:sum}'],
     ['total', '(total | precio final) [a pagar] [de | con] {a:sum}'],
     ['identity', '[mi] <bill> (de | es [de] | son | fue de) {a:atom}'],
+    ['identity', '[si] [algo | (un | una | el | la) (<bill> | producto)] (cuesta | vale) {a:atom}'],
     ['subtract', '(<subtract> | <reduce>) {b:sum} <to> {a:sum}'],
     ['subtract', '(restaselo | restalo | quitaselo) {b:subject} (<to> | de) {a:sum}'],
     ['subtract', '(~restarle | ~quitarle) {b:addend} {a:subject}'],
@@ -88,7 +89,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ],
     ['discount', '[si] <to> {a:sum} [le] (~descontar | ~rebajar | descuento) {b:addend}'],
     ['includeRate', '(~aplicar | ~hacer) {b:atom} ((<to> | sobre) {a:sum} | {a:subject})'],
-    ['subtract', '(<subtract> | <reduce>) [en] {b:addend} {a:subject}'],
+    ['subtract', '[le] (<subtract> | <reduce>) [en] {b:addend} {a:subject}'],
     [
       'subtract',
       '[si] (tengo | tenia) {a:sum} [{_:noun}] y [me] (gasto | gaste | pierdo | como | pago | doy | regalo | quitan) {b:sum} [{_:noun}] ' +
@@ -103,7 +104,8 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['multiply', '(doble | ~duplicar | ~doblar) {b=2} ([<of>] {a:factor} | {a:subject})'],
     ['multiply', '(triple | ~triplicar) {b=3} ([<of>] {a:factor} | {a:subject})'],
     ['multiply', '((cuadruple | ~cuadruplicar) {b=4} | quintuple {b=5}) ([<of>] {a:factor} | {a:subject})'],
-    ['split', '~repartir ({a:sum} | {a:subject}) [<evenly>] <among> {b:atom} [<people>] [<evenly>]'],
+    ['share', 'a cuanto (tocamos | toca) [si son | con] {a:sum}'],
+    ['split', '(~repartir | repartelo) ({a:sum} | {a:subject}) [<evenly>] <among> {b:atom} [<people>] [<evenly>]'],
     ['split', '(~dividir | ~partir) ({a:sum} | {a:subject}) [<evenly>] <among> {b:atom} <people> [<evenly>]'],
     [
       'divide',
@@ -145,7 +147,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['vatRate', '<vat> ([<of> | al] {a:atom} | {a:regionalVat})'],
     ['discountRate', '<discount> [<of>] {a:atom}'],
     ['increaseRate', '<increase> <of> {a:atom}'],
-    ['tip', '<tip> (de | para | sobre) {a:sum} al {b:atom}'],
+    ['tip', '[cuanto (dejo | dejar | doy) de] <tip> (de | para | sobre) {a:sum} al {b:atom}'],
     ['tax', '(<tax> | <vat>) (de | sobre) {a:sum} al {b:atom}'],
     ['partOf', '~sacar {a:atom} <to> {b:factor}'],
     ['saving', 'cuanto [me | se] (ahorro | ahorra | ahorraria | descuentan) [con | en] {a:sum}'],
@@ -164,7 +166,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ],
     [
       'percentChange',
-      '[<growth>] de {a:sum} a {b:sum} [,] (en <percentage> | <whatPercent> [es | sube | subio | aumenta | de <growth> [es | hay]])',
+      '[<growth> | cuanto (sube | subio | aumenta | ha (subido | aumentado))] de {a:sum} a {b:sum} [,] (en <percentage> | <whatPercent> [es | sube | subio | aumenta | de <growth> [es | hay]])',
     ],
     [
       'percentDecrease',
@@ -197,10 +199,17 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
         'original',
         '[incluido] [, | .] (<whatIs> (el precio (original | inicial) | sin <vat>) | [¿] cuanto (costaba | valia) [antes])',
       ],
-      ['total', '[, | .] (<whatIs> el total | en total)'],
+      [
+        'total',
+        '[, | .] (<whatIs> el (total | precio final) | en total | [¿] (cuanto (pago | cuesta) | en cuanto [se] queda))',
+      ],
+      [
+        'share',
+        '[, | .] [¿] (a cuanto (tocamos | toca) | [cuanto (paga | es)] (cada (uno | una) | por (persona | cabeza)))',
+      ],
     ],
     sum: [
-      ['includeRate', '(con | tras | despues de | incluyendo | y | al | ,) {b:atom}'],
+      ['includeRate', '(con | tras | despues de | incluyendo | y [tiene | lleva | me hacen] | al | ,) {b:atom}'],
       ['excludeRate', '(sin | antes <of>) {b:atom}'],
       ['addTo', 'mas que {b:product}'],
       ['subtractFrom', 'menos que {b:product}'],
@@ -219,7 +228,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
         '(elevado | elevada | elevados) [a | al] {b:factor} | <raised> a la [potencia [de]] {b:factor} [potencia]',
       ],
       ['labeledRateOf', '(<of> | sobre | para) {b:factor}'],
-      ['discountOrTipOn', 'en {b:factor}'],
+      ['discountOrTipOn', '(en | a) {b:factor}'],
     ],
     atom: [
       ['power', '<raised> al (cuadrado {b=2} | cubo {b=3})'],

@@ -83,7 +83,7 @@ export const COMMON_SYNTAX: CalculationSyntax = {
       ['remainder', '(mod | modulo | modulus) {b:factor}'],
     ],
     factor: [
-      ['power', '(↑ | × ×) {b:factor}'],
+      ['power', '(↑ | × ×) [+] {b:factor}'],
       ['partOf', '<of> {b:factor}'],
     ],
     atom: [

@@ -1,5 +1,5 @@
 import { Decimal } from '../../../domain/arithmetic/decimal';
-import { getTokenText, isAttachedToken } from '../../tokenizer';
+import { getTokenText } from '../../tokenizer';
 import type { SlotMatch } from '../../types';
 import { readDigits, readGroupedDigits } from './digits';
 import { getNumberWord, type NumberSource } from './source';
@@ -48,18 +48,14 @@ export function readWordGroup(source: NumberSource, index: number, isInsideNumbe
   const value = getNumberWord(source, index).cardinal ?? readHomophone(source, index, isInsideNumber);
   if (value === undefined) return null;
   if (value >= 100) {
-    const nextValue = getNumberWord(source, index + 1).cardinal ?? 0;
-    const rest = nextValue > 0 && nextValue < 100 ? readWordGroup(source, index + 1, true) : null;
+    const restIndex = getTokenText(source.tokens, index) === 'ciento' ? skipConnector(source, index + 1) : index + 1;
+    const nextValue = getNumberWord(source, restIndex).cardinal ?? 0;
+    const rest = nextValue > 0 && nextValue < 100 ? readWordGroup(source, restIndex, true) : null;
     if (rest) return { value: value + rest.value, endIndex: rest.endIndex };
   } else if (value >= 20 && value % 10 === 0) {
     const unitIndex = (source.context.language === 'es' ? skipConnector : skipHyphen)(source, index + 1);
     const unit = getNumberWord(source, unitIndex).cardinal ?? readHomophone(source, unitIndex, true) ?? 0;
-    // "treinta y un cuarto" is 30¼, whereas "treinta y un cuartos" is 31/4.
-    const isNumerator =
-      unit === 1 &&
-      getNumberWord(source, unitIndex + 1).denominator !== undefined &&
-      !getTokenText(source.tokens, unitIndex + 1).endsWith('s');
-    if (unit > 0 && unit < 10 && !isNumerator) return { value: value + unit, endIndex: unitIndex + 1 };
+    if (unit > 0 && unit < 10) return { value: value + unit, endIndex: unitIndex + 1 };
   }
   return { value, endIndex: index + 1 };
 }
@@ -68,7 +64,10 @@ export function readWordGroup(source: NumberSource, index: number, isInsideNumbe
 export function getScale(source: NumberSource, index: number): number | undefined {
   const { tokens } = source;
   const token = tokens[index];
-  if (token?.text !== 'm' && token?.text !== 'b') return getNumberWord(source, index).scale;
+  if (token?.text !== 'm' && token?.text !== 'b') {
+    const { scale, regions } = getNumberWord(source, index);
+    return regions && !regions.includes(source.context.region) ? undefined : scale;
+  }
   if (tokens[index - 1]?.kind !== 'number') return undefined;
   if (token.text === 'b') return source.context.language === 'en' ? 1e9 : undefined;
   return token.isCapitalLetter || /^[$€£]$/.test(getTokenText(tokens, index - 2)) ? 1e6 : undefined;
@@ -125,9 +124,11 @@ export function readCardinal(source: NumberSource, startIndex: number): Cardinal
     if ((getNumberWord(source, endIndex).scale ?? 0) > scale) {
       group = { value: '0', endIndex };
     } else {
-      if (getNumberWord(source, endIndex).role === 'conjunction') matchBeforeConjunction = match;
+      const hasComma =
+        scale >= 1000 && getTokenText(source.tokens, endIndex) === ',' && source.tokens[endIndex + 1]?.kind === 'word';
+      if (hasComma || getNumberWord(source, endIndex).role === 'conjunction') matchBeforeConjunction = match;
       const isTerminal = scale < 100 || getTokenText(source.tokens, scaleIndex).length === 1;
-      group = isTerminal ? null : readGroup(source, skipConnector(source, endIndex), true);
+      group = isTerminal ? null : readGroup(source, skipConnector(source, hasComma ? endIndex + 1 : endIndex), true);
     }
   }
   return match;

@@ -16,7 +16,11 @@ export function readDigits({ tokens, context }: NumberSource, index: number): Sl
   return value === null ? null : { value, endIndex: index + 1 };
 }
 
-/** Reads digits that can span tokens: "1 234 567,5", the millions mark of "1'250,000" and the decimal mark of "2'5". */
+function isCommaGroup({ tokens }: NumberSource, index: number): boolean {
+  return getTokenText(tokens, index) === ',' && /^\d{3}$/.test(getTokenText(tokens, index + 1));
+}
+
+/** Reads digits that can span tokens: "1 234,5", "1, 234, 567", "1'250,000" (millions) and "2'5" (a decimal). */
 export function readGroupedDigits(source: NumberSource, startIndex: number): SlotMatch<string> | null {
   const { tokens, context } = source;
   const match = readDigits(source, startIndex);
@@ -28,6 +32,9 @@ export function readGroupedDigits(source: NumberSource, startIndex: number): Slo
     if (SPACED_GROUP_PATTERN.test(token.text) && tokens[endIndex - 1]?.endOffset === token.startOffset - 1) {
       value += token.text.replace(',', '.');
       endIndex += 1;
+    } else if (isCommaGroup(source, endIndex) && (endIndex > startIndex + 1 || isCommaGroup(source, endIndex + 2))) {
+      value += getTokenText(tokens, endIndex + 1);
+      endIndex += 2;
     } else if (
       APOSTROPHE_PATTERN.test(token.text) &&
       isAttachedToken(tokens, endIndex) &&

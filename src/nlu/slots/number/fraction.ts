@@ -25,8 +25,12 @@ export function readDenominator(source: NumberSource, index: number): SlotMatch<
   if (denominator && !numerator) {
     return { value: denominator, endIndex: index + (/^partes?$/.test(getTokenText(tokens, index + 1)) ? 2 : 1) };
   }
-  if (context.language !== 'en' || !cardinal || cardinal < 20) return null;
+  if (context.language !== 'en' || !cardinal) return null;
   const unitIndex = skipHyphen(source, index + 1);
+  if (cardinal < 20) {
+    const scale = getNumberWord(source, unitIndex).denominator ?? 0;
+    return cardinal === 1 && scale >= 100 ? { value: scale, endIndex: unitIndex + 1 } : null;
+  }
   const unitText = getTokenText(tokens, unitIndex).replace(/s$/, '');
   // "one thirty seconds" is a duration.
   const unit = unitText === 'second' ? undefined : source.lexicon.get(unitText)?.ordinal;
@@ -45,7 +49,10 @@ function readSlashFraction({ tokens }: NumberSource, index: number): SlotMatch<F
       /(?:[/^√∛]|\*\*|[/^]-)$/.test(getTokenText(tokens, index - 2) + getTokenText(tokens, index - 1))) ||
     /^(?:[\^!²³]|\*\*)/.test(getTokenText(tokens, index + 3) + getTokenText(tokens, index + 4));
   return INTEGER_PATTERN.test(numerator) && INTEGER_PATTERN.test(denominator) && !isBound
-    ? { value: { numerator, denominator }, endIndex: index + 3 }
+    ? {
+        value: { numerator, denominator },
+        endIndex: index + (/^(?:rd|th)s?$/.test(getTokenText(tokens, index + 3)) ? 4 : 3),
+      }
     : null;
 }
 

@@ -8,6 +8,8 @@ export interface NumberWord {
   scale?: number;
   /** Whether the word is a number only after another number: "millones", "grand", "fifths". */
   requiresCount?: boolean;
+  /** The regions in which a slang word has its `scale`. */
+  regions?: readonly string[];
   ordinal?: number;
   denominator?: number;
   /** The numerator of a fraction character such as ¾. */
@@ -64,6 +66,7 @@ function defineEnglishWords(define: WordDefiner): void {
   define('half quarter', index => ({ denominator: 2 + index * 2 }));
   define('halves quarters', index => ({ denominator: 2 + index * 2, requiresCount: true }));
   define('won to|too for|fore ate', index => ({ homophone: 2 ** index }));
+  define('oh', () => ({}));
   define('a|an', () => ({ role: 'article' }));
   define('point|dot|decimal', () => ({ role: 'point' }));
   define('minus|negative', () => ({ role: 'sign' }));
@@ -81,8 +84,8 @@ function defineSpanishWords(define: WordDefiner): void {
   define(`cero ${units} diez ${teens}`, cardinal => ({ cardinal }));
   define(tens, index => ({ cardinal: 20 + index * 10 }));
   tens.split(' ').forEach((ten, tenIndex) => {
-    const prefix = tenIndex === 0 ? 'veinti' : `${ten}i`;
-    define(units.replace(/[a-z]+/g, `${prefix}$&`), index => ({ cardinal: 21 + tenIndex * 10 + index }));
+    const compound = tenIndex === 0 ? 'veinti$&|venti$&' : `${ten}i$&`;
+    define(units.replace(/[a-z]+/g, compound), index => ({ cardinal: 21 + tenIndex * 10 + index }));
   });
   define('cien|ciento', () => ({ cardinal: 100 }));
   define(
@@ -102,6 +105,11 @@ function defineSpanishWords(define: WordDefiner): void {
   define('mil millon millardo billon', index => ({ scale: 1000 ** (index + 1) }));
   define('millones millardos billones', index => ({ scale: 1000 ** (index + 2), requiresCount: true }));
   define('trillon|trillones', () => ({ scale: 1e18, requiresCount: true }));
+  define('luca|lucas palo|palos', index => ({
+    scale: 1000 ** (index + 1),
+    requiresCount: true,
+    regions: ['AR', 'CL', 'CO', 'UY'],
+  }));
   define('primer tercer', index => ({ ordinal: 1 + index * 2 }));
   defineOrdinals('primer segund tercer', index => index + 1);
   defineOrdinals(

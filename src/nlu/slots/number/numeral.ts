@@ -107,8 +107,9 @@ function readBareDecimal(source: NumberSource, index: number): NumeralMatch | nu
   const { tokens } = source;
   const text = getTokenText(tokens, index);
   if (text !== '.' && text !== ',') {
-    return getNumberWord(source, index).role === 'point'
-      ? readDecimalPart(source, { value: '0', endIndex: index })
+    const pointIndex = text === 'oh' ? index + 1 : index;
+    return getNumberWord(source, pointIndex).role === 'point'
+      ? readDecimalPart(source, { value: '0', endIndex: pointIndex })
       : null;
   }
   const digits = getTokenText(tokens, index + 1);
@@ -119,11 +120,32 @@ function readBareDecimal(source: NumberSource, index: number): NumeralMatch | nu
   return applyScales(source, { value: new Decimal(`0.${digits}`).toFixed(), endIndex: index + 2 });
 }
 
+/** Rereads "one hundred and three quarters" or "veinte y tres cuartos", whose conjunction the numerator consumed. */
+function splitNumerator(source: NumberSource, startIndex: number, fraction: SlotMatch<Fraction>): NumeralMatch | null {
+  // Every Spanish number from 31 to 99 has a conjunction, so "treinta y dos quintos" stays 32/5.
+  if (source.context.language === 'es' && Number(fraction.value.denominator) > 4) return null;
+  for (let index = fraction.endIndex - 1; index > startIndex; index -= 1) {
+    if (getNumberWord(source, index).role !== 'conjunction') continue;
+    const whole = readCardinal({ ...source, tokens: source.tokens.slice(0, index) }, startIndex);
+    return whole && readMixedNumber(source, whole);
+  }
+  return null;
+}
+
+/** Reads the former spelling of 16 to 19, "diez y seis". It is no cardinal, because it is also a time of day. */
+function readSplitTeen(source: NumberSource, index: number): NumeralMatch | null {
+  if (getTokenText(source.tokens, index) !== 'diez' || getTokenText(source.tokens, index + 1) !== 'y') return null;
+  const unit = getNumberWord(source, index + 2).cardinal ?? 0;
+  return unit >= 6 && unit <= 9 ? applyScales(source, { value: String(10 + unit), endIndex: index + 3 }) : null;
+}
+
 /** Reads any unsigned number. */
 export function readNumeral(source: NumberSource, startIndex: number): NumeralMatch | null {
   const cardinal = readCardinal(source, startIndex);
   const fraction = readFraction(source, startIndex, cardinal);
   if (fraction) {
+    const mixedNumber = splitNumerator(source, startIndex, fraction);
+    if (mixedNumber) return mixedNumber;
     let scaleIndex = fraction.endIndex;
     if (/^(?:of|de)$/.test(getTokenText(source.tokens, scaleIndex))) scaleIndex += 1;
     if (getNumberWord(source, scaleIndex).role === 'article') scaleIndex += 1;
@@ -140,5 +162,10 @@ export function readNumeral(source: NumberSource, startIndex: number): NumeralMa
   const exponent = readExponent(source, cardinal.endIndex);
   if (exponent)
     return { value: new Decimal(`${cardinal.value}e${exponent.value}`).toFixed(), endIndex: exponent.endIndex };
-  return readMixedNumber(source, cardinal) ?? readDecimalPart(source, cardinal) ?? cardinal;
+  return (
+    readMixedNumber(source, cardinal) ??
+    readDecimalPart(source, cardinal) ??
+    readSplitTeen(source, startIndex) ??
+    cardinal
+  );
 }

@@ -3,8 +3,6 @@ export const math = {
   notUnderstood: 'I couldn’t read that calculation. Try something like “15% of 80” or “12 times 7”.',
   resultSpeech: 'That’s {{result}}',
   scientificSpeech: '{{mantissa}} times ten to the power of {{exponent}}',
-  copy: 'Copy the result',
-  copied: 'Result copied',
   verdict: {
     equal: { true: 'That’s right', false: 'Not quite' },
     divisible: { true: 'Yes, it’s divisible', false: 'No, it isn’t divisible' },

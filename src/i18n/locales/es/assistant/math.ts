@@ -5,8 +5,6 @@ export const math: typeof english = {
   notUnderstood: 'No he entendido la operación. Prueba con algo como «el 15 % de 80» o «12 por 7».',
   resultSpeech: 'Da {{result}}',
   scientificSpeech: '{{mantissa}} por diez elevado a {{exponent}}',
-  copy: 'Copiar el resultado',
-  copied: 'Resultado copiado',
   verdict: {
     equal: { true: 'Es correcto', false: 'No es correcto' },
     divisible: { true: 'Sí, es divisible', false: 'No es divisible' },
