@@ -1,3 +1,9 @@
 import type { Feature } from './types';
 
-export const calculationFeature: Feature = {};
+export const calculationFeature: Feature = {
+  cardBodies: {
+    calculation: () => require('../../components/cards/bodies/CalculationBody').CalculationBody,
+    coin: () => require('../../components/cards/bodies/CoinBody').CoinBody,
+    dice: () => require('../../components/cards/bodies/DiceBody').DiceBody,
+  },
+};
