@@ -1,6 +1,6 @@
 import type { SagaGenerator } from 'typed-redux-saga';
 import type { CalculationCardProps, CoinCardProps, CoinSide, DiceCardProps } from '../../domain/calculationCards';
-import { getFormatter, getTranslator } from '../../store/settings/localization';
+import { getFormatter, getParseContext, getTranslator } from '../../store/settings/localization';
 import type { CommandHandlers, CommandResult } from '../types';
 
 type RandomSlots = {
@@ -15,6 +15,16 @@ const MAX_COUNT = 20;
 const MAX_SIDE_COUNT = 1000;
 const MAX_MAGNITUDE = 1e12;
 const DEFAULT_MAXIMUM = 100;
+const COIN_SIDES = ['heads', 'tails'] as const;
+const COIN_DIALECTS: Partial<Record<string, 'mexican' | 'andean' | 'argentine'>> = {
+  MX: 'mexican',
+  AR: 'argentine',
+  CL: 'andean',
+  CO: 'andean',
+  EC: 'andean',
+  PE: 'andean',
+  VE: 'andean',
+};
 
 /** Returns `count` independent integers from `minimum` to `maximum`, both inclusive. */
 function generateIntegers(count: number, minimum: number, maximum: number): number[] {
@@ -24,11 +34,12 @@ function generateIntegers(count: number, minimum: number, maximum: number): numb
 function* flipCoins(count: number): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('random');
   const sides = generateIntegers(count, 0, 1).map((bit): CoinSide => (bit === 0 ? 'heads' : 'tails'));
-  const headsCount = sides.filter(side => side === 'heads').length;
+  const { region } = yield* getParseContext();
+  const getSideName = (side: CoinSide): string => t(`side.${COIN_DIALECTS[region] ?? 'standard'}.${side}`);
   const label =
     count === 1
-      ? t(headsCount === 1 ? 'side.heads' : 'side.tails')
-      : t('coinTally', { headsCount, tailsCount: count - headsCount });
+      ? sides.map(getSideName).join()
+      : COIN_SIDES.map(side => `${getSideName(side)}: ${sides.filter(other => other === side).length}`).join(', ');
   const props: CoinCardProps = { sides, label };
   return { kind: 'answer', text: `${label}.`, body: { type: 'coin', props, replacesText: true } };
 }

@@ -57,7 +57,10 @@ function createQuestion(text: string, slots: Partial<Conversion>): CommandResult
   return { kind: 'question', text, command: { intent: 'unit.convert', slots }, slotName: 'answerText' };
 }
 
-function* answerConversion({ amount, from, to }: Conversion): SagaGenerator<CommandResult> {
+function* answerConversion(
+  { amount, from, to }: Conversion,
+  parts: Quantity[] = [{ amount, unit: from }],
+): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('units');
   const context = yield* getParseContext();
   const { language } = context;
@@ -65,7 +68,9 @@ function* answerConversion({ amount, from, to }: Conversion): SagaGenerator<Comm
   if (value === null) return { kind: 'error', text: t('undefinedResult') };
 
   const result = formatNumber(value, context, CONVERTED_AMOUNT_FORMAT);
-  const source = `${formatNumber(amount, context)} ${getUnitName(from, language, amount)}`;
+  const source = parts
+    .map(part => `${formatNumber(part.amount, context)} ${getUnitName(part.unit, language, part.amount)}`)
+    .join(' ');
   const target = `${result} ${getUnitName(to, language, value)}`;
   const chips = [
     formatMixedUnits(value, to, context),
@@ -110,7 +115,7 @@ function* handleConversion({ quantity, answerText, ...slots }: ConversionSlots):
   if (conversion.amount === undefined && !areUnitsProportional(from, to)) {
     return createQuestion(t('whichAmount', { unit: getUnitName(from, language) }), { from, to });
   }
-  return yield* answerConversion({ amount: conversion.amount ?? '1', from, to });
+  return yield* answerConversion({ amount: conversion.amount ?? '1', from, to }, quantity?.parts);
 }
 
 export const handlers: CommandHandlers = { 'unit.convert': handleConversion };

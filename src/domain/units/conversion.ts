@@ -50,6 +50,7 @@ function resolveUnit(unitId: UnitId, counterpartId: UnitId): UnitId {
   if (unitId === 'degree' && UNITS[counterpartId].dimension === 'temperature') {
     return counterpartId === 'celsius' ? 'fahrenheit' : 'celsius';
   }
+  if (unitId === 'leapYear' && counterpartId === 'month') return 'year';
   if (unitId === 'ounce' && counterpartId.startsWith('imperial')) return 'imperialFluidOunce';
   return ALTERNATIVE_MEANINGS[unitId]?.find(meaning => areUnitsCompatible(meaning, counterpartId)) ?? unitId;
 }

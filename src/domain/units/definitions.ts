@@ -92,6 +92,7 @@ const FACTORS_BY_DIMENSION = {
     week: '604800',
     month: '2628000',
     year: '31536000',
+    leapYear: '31622400',
     decade: '315360000',
     century: '3153600000',
   },

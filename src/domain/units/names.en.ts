@@ -86,6 +86,7 @@ export const ENGLISH_UNIT_NAMES: Record<UnitId, string> = {
   week: 'wk,week,weeks',
   month: 'mo,month,months',
   year: 'yr,year,years,yrs',
+  leapYear: 'leap yr,leap year,leap years',
   decade: 'decade,decade,decades',
   century: 'century,century,centuries',
   gigabyte: 'GB,gigabyte,gigabytes,gig,gigs',

@@ -88,6 +88,7 @@ export const SPANISH_UNIT_NAMES: Record<UnitId, string> = {
   week: 'sem,semana,semanas',
   month: 'mes,mes,meses',
   year: 'año,año,años',
+  leapYear: 'año bisiesto,año bisiesto,años bisiestos',
   decade: 'década,década,décadas',
   century: 'siglo,siglo,siglos',
   gigabyte: 'GB,gigabyte,gigabytes,giga,gigas',

@@ -112,6 +112,8 @@ const discount: Builder = (amount, reduction) => discountByRate(amount, reductio
 
 const BUILDER_DEFINITIONS = {
   identity: expression => expression,
+  // "A 4x4" is a noun, whereas "a 10% tip" and "a $50 bill" are operands.
+  indefinite: expression => (expression.type === 'number' && !expression.currency ? null : expression),
   pi: () => ({ type: 'constant', name: 'π' }),
   euler: () => ({ type: 'constant', name: 'e' }),
   cents: amount =>

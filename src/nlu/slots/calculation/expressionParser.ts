@@ -194,6 +194,8 @@ export class ExpressionParser {
         return this.matchNode(node.child, state, matchRest).concat(matchRest(state));
       case 'exclusion':
         return this.matchNode(node.child, state).length > 0 ? [] : matchRest(state);
+      case 'inclusion':
+        return this.matchNode(node.child, state).length > 0 ? matchRest(state) : [];
       case 'constant':
         return matchRest(
           captureOperands(state, node.slotName, { value: createNumber(String(node.value)), endIndex: state.endIndex }),

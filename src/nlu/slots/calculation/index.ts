@@ -1,19 +1,21 @@
 import { listNodes, MAX_NODE_COUNT, type Calculation, type Expression } from '../../../domain/arithmetic/calculation';
-import { getTokenText, tokenizeText } from '../../tokenizer';
+import { getTokenText, isAttachedToken, tokenizeText } from '../../tokenizer';
 import type { MatchContext, ParseContext, SlotMatch, SlotParser, Token } from '../../types';
-import { parseUnit } from '../conversion/unit';
+import { DETERMINER_PATTERN } from '../conversion/soleAmount';
+import { readUnit } from '../conversion/unit';
 import { parseNumeral } from '../number';
 import { getNumberLexicon, type NumberWord } from '../number/lexicon';
 import { expandFraction } from './builders';
 import { ExpressionParser, ParseLimitError, type ExpressionMatch } from './expressionParser';
 import { PRECEDENCES } from './syntax';
 
-export type CalculationContext = ParseContext & Partial<Pick<MatchContext, 'previousValue'>>;
+export type CalculationContext = ParseContext & Partial<Pick<MatchContext, 'previousValue' | 'previousIntent'>>;
 
 const TOO_LONG: Calculation = { type: 'invalid', errorCode: 'tooLong' };
 const MAX_PREAMBLE_LENGTH = 16;
 const CONSTANT_NAMES = new Set(['pi', 'π', 'e']);
-const DETERMINER_PATTERN = /^(?:one|un|una)$/;
+const DATE_PATTERN = /^[0-3]?\d([/-])[0-3]?\d\1(?:19|20)\d\d$/;
+const VALUE_INTENT_PATTERN = /^(?:math|unit|currency|random|dialog)\./;
 
 function hasNumericValue(word: NumberWord | undefined): boolean {
   return (word?.cardinal ?? word?.scale ?? word?.denominator) !== undefined;
@@ -32,7 +34,11 @@ function parseFollowUp(parser: ExpressionParser, startIndex: number): Expression
   // A leading percent sign continues nothing.
   if (parser.matchClass('percent', startIndex) !== null) return null;
   const continuation = parser.continueExpression({ value: subject, endIndex: startIndex }, PRECEDENCES.clause);
-  return continuation.value === subject ? null : continuation;
+  // Prepositions alone, as in "a la una" or "by 5", are not a follow-up.
+  for (let index = startIndex; index < continuation.endIndex; index += 1) {
+    if ((parser.matchClass('operator', index) ?? parser.matchClass('minus', index)) !== null) return continuation;
+  }
+  return null;
 }
 
 function parseFirstClause(parser: ExpressionParser, startIndex: number): ExpressionMatch | null {
@@ -98,10 +104,13 @@ function isSignificantToken(parser: ExpressionParser, index: number, isAdjacent:
 
 function isComplete(parser: ExpressionParser, startIndex: number, endIndex: number): boolean {
   const { tokens, context } = parser;
+  const span = tokens.slice(startIndex, endIndex);
+  const isUnspaced = span.every((_, index) => index === 0 || isAttachedToken(span, index));
+  if (isUnspaced && DATE_PATTERN.test(span.map(token => token.text).join(''))) return false;
   const isOutside = (index: number): boolean => index < startIndex || index >= endIndex;
   return (
     !tokens.some((_, index) => isOutside(index) && isSignificantToken(parser, index, index === endIndex)) &&
-    !(tokens[endIndex]?.kind === 'word' && parseUnit(tokens, endIndex, context))
+    !(tokens[endIndex]?.kind === 'word' && readUnit(tokens, endIndex, context))
   );
 }
 
@@ -119,11 +128,11 @@ function hasOperand(tokens: readonly Token[], startIndex: number, context: Calcu
 }
 
 function createParser(tokens: readonly Token[], context: CalculationContext): ExpressionParser {
-  return new ExpressionParser(
-    tokens,
-    context,
-    context.previousValue ? { type: 'number', value: context.previousValue } : null,
-  );
+  const { previousValue, previousIntent } = context;
+  const parser = new ExpressionParser(tokens, context, previousValue ? { type: 'number', value: previousValue } : null);
+  if (!previousValue || !previousIntent || VALUE_INTENT_PATTERN.test(previousIntent)) return parser;
+  // After another kind of request, "increase it by 10%" refers to that request. Only "the result" is unambiguous.
+  return tokens.some((_, index) => parser.matchClass('result', index) !== null) ? parser : parser.withSubject(null);
 }
 
 /**

@@ -2,7 +2,7 @@ import { createNumber, type Expression } from '../../../domain/arithmetic/calcul
 import { getVatRate } from '../../../domain/arithmetic/vatRates';
 import { getTokenText, isAttachedToken } from '../../tokenizer';
 import type { SlotParser } from '../../types';
-import { parseMoney } from '../conversion/money';
+import { readMoney } from '../conversion/money';
 import { parseDenominator, parseInteger, parseNumeral, parseOrdinal } from '../number';
 import { MAX_DIGIT_COUNT } from '../number/digits';
 
@@ -31,7 +31,7 @@ export const parseLiteral: SlotParser<Expression> = (tokens, startIndex, context
     ? tokens.slice(startIndex, numeral.endIndex).findIndex(({ text }) => text === 'of' || text === 'de')
     : -1;
   if (prepositionOffset > 0) return parseLiteral(tokens.slice(0, startIndex + prepositionOffset), startIndex, context);
-  const money = numeral || tokens[startIndex + 1]?.kind !== 'word' ? parseMoney(tokens, startIndex, context) : null;
+  const money = numeral || tokens[startIndex + 1]?.kind !== 'word' ? readMoney(tokens, startIndex, context) : null;
   if (money)
     return {
       value: { type: 'number', value: money.value.amount, currency: money.value.currency },

@@ -41,10 +41,11 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     range:
       '[is it | is that | is | if it (goes | went) | going] (from {a:sum} [up | down] to {b:sum} | between {a:sum} and {b:sum} | [of] {a:sum} to {b:sum})',
     then: '[, | . | ;] (then | and [then | now] | all | now) [,] | ,',
+    result: 'result | answer | ans',
     equals: '= | ~equal [to] | is [equal to | the same as] | ~make',
     divisible: '[is] ([evenly] divisible by | a multiple of)',
     carrier:
-      '? | . | , | : | = | what [about | number] | whats | how (much | many) | is | are | does | do | you | get | if | when | can | tell | me | the | ~equal | to | make | calculate | compute | solve | find | work out | (result | value | answer) [of] | please | and | now | then',
+      '¿ | . | , | : | = | what [about | number] | whats | how (much | many) | is | are | does | do | you | get | if | when | can | tell | me | the | ~equal | to | make | calculate | compute | solve | find | work out | (result | value | answer) [of] | please | and | now | then',
     operator:
       '<symbol> | plus | minus | negative | times | over | ~multiply | multiplied | ~divide | divided | ~add | added | ~subtract | subtracted | ' +
       '~square | squared | ~cube | cubed | root | power | <percent> | remainder | average | double | doubled | twice | triple | third | ' +
@@ -56,7 +57,9 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       'identity',
       '(that | this | it | ans | (the | that | this) [last | previous] (result | answer | total | number | amount)) {a:subject}',
     ],
-    ['identity', '(the [number] | a | an | another | an (extra | additional)) !<sign> {a:atom}'],
+    ['identity', '(the [number] | if | another | an (extra | additional)) !<sign> {a:atom}'],
+    ['indefinite', '(a | an) !<sign> {a:atom}'],
+    ['identity', '(a | an) {a:numeral} <bill>'],
     ['add', '(~add | plus) [on] {b:addend} [more] {a:subject}'],
     ['add', '(~add | sum | total | addition) [up | together] [of] [<numbers>] {a:list} [together | up]'],
     ['add', '~add {b:sum} (to | onto | on to | on top of | with) {a:sum}'],
@@ -84,9 +87,9 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ['difference', 'difference (between | of) {a:sum} and {b:sum}'],
     ['multiply', '(~multiply | product | multiplication) [of] [<numbers>] {a:list} [together]'],
     ['multiply', '(~multiply | times | (product | multiplication) of) {a:sum} (by | with | <times>) {b:factor}'],
-    ['multiply', 'area of {a:atom} (by | <times>) {b:atom} [room | rectangle | square | floor | wall]'],
-    ['multiply', '(double | twice) {b=2} ([of] {a:factor} | {a:subject})'],
-    ['multiply', '(triple | treble | thrice) {b=3} ([of] {a:factor} | {a:subject})'],
+    ['multiply', 'area of [a | an] {a:atom} (by | <times>) {b:atom} [room | rectangle | square | floor | wall]'],
+    ['multiply', '(double | twice) {b=2} [of] {a:factor}'],
+    ['multiply', '(triple | treble | thrice) {b=3} [of] {a:factor}'],
     ['multiply', 'quadruple {b=4} [of] {a:factor}'],
     ['divide', '(~divide | ~split | cut) {a:sum} (in | by) half {b=2}'],
     [

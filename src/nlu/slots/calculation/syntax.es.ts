@@ -11,7 +11,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     times: '× | x | por | veces | (~multiplicado | multiplicada) [por | x | ×]',
     dividedBy:
       '/ | entre | sobre | de cada | (~dividido | dividida | partido) [por | entre | en | para | x] | se divide (por | entre)',
-    percent: '% | porciento | porcien | (por | x) (ciento !{_:integer} | (cien | 100) !(!<of>))',
+    percent: '% | porciento | porcien | (por | x) (ciento !{_:integer} | (cien | 100) ?<of>)',
     degrees: '~grado | ° | º',
     sine: 'sen | seno | sin',
     cosine: 'cos | coseno',
@@ -45,10 +45,11 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
       '[hay | es | supone] [si (pasa | paso) | al pasar | pasar] ((de | desde) {a:sum} (a | hasta) {b:sum} | entre {a:sum} y {b:sum})',
     raised: '[elevado | elevada | elevados]',
     then: '[, | . | ;] ([y] (luego | despues | ahora | todo [eso | ello]) | y) [,] | ,',
+    result: 'resultado',
     equals: '= | [es | son] igual [a] | es | son | da | dan',
     divisible: '[es] (divisible (por | entre) | multiplo de)',
     carrier:
-      '¿ | ? | ¡ | . | , | : | = | ~cuanto | cual | que | es | son | da | dan | sale | queda | seria | el | la | igual | a | si | dime | haz | equivale | en | se | ~calcular | ~resolver | ~sacar | (resultado | valor) [de] | por favor | y | ahora | luego',
+      '¿ | ¡ | . | , | : | = | ~cuanto | cual | que | es | son | da | dan | sale | queda | seria | el | la | igual | a | si | dime | haz | equivale | en | se | ~calcular | ~resolver | ~sacar | (resultado | valor) [de] | por favor | y | ahora | luego',
     operator:
       '<symbol> | mas | menos | por !(favor | fa | fis | curiosidad) | entre | veces | ~multiplicar | multiplicado | ~dividir | dividido | ' +
       '<add> | <subtract> | cuadrado | cubo | raiz | elevado | potencia | porciento | porcentaje | resto | promedio | mitad | doble | triple | ' +
@@ -61,7 +62,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
       '(eso | esto | ello | [ese | este | esa] [ultimo] (resultado | total | cantidad) [anterior] | (ese | este) numero | lo anterior) {a:subject}',
     ],
     ['rate', '(el | un) {a:numeral} por (cien | 100) !{_:integer}'],
-    ['identity', '(el [numero] | la | los | las | un | una | otro | otros) !<sign> {a:atom}'],
+    ['identity', '(el [numero] | la | los | las | un | una | si | otro | otros) !<sign> {a:atom}'],
     ['identity', '(~tomar | ~coger) {a:sum}'],
     ['add', '[le] (<add> | <raise>) [en] {b:addend} {a:subject}'],
     ['add', '(<add> | suman | total | sumatoria | adicion) [de | entre] [<numbers>] {a:list}'],

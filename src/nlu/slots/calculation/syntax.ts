@@ -13,7 +13,7 @@ export type PrecedenceName = keyof typeof PRECEDENCES;
 /** Of the rules that match at one position the longest wins, and then the first. */
 export interface CalculationSyntax {
   /**
-   * The parser itself reads `carrier`, `then`, `equals`, `divisible`, `adjacentFactor` and `operator`. The last lists the words
+   * The parser itself reads `carrier`, `result`, `then`, `equals`, `divisible`, `adjacentFactor` and `operator`. The last lists the words
    * that must not remain outside a calculation.
    */
   classes: WordClasses;
@@ -46,6 +46,7 @@ export const SYMBOL_NAMES = new Map(
     '➕': '+',
     '^': '↑',
     '!': '‼',
+    '?': '¿',
     '|': '∣',
   }),
 );

@@ -78,7 +78,7 @@ function isCurrencyPosition(tokens: readonly Token[], index: number): boolean {
 }
 
 /** Parses a currency to its ISO code. A shared noun or symbol ("peso", "$") prefers the currency of `context.region`. */
-export const parseCurrency: SlotParser<string> = (tokens, startIndex, context) => {
+export const readCurrency: SlotParser<string> = (tokens, startIndex, context) => {
   const match = matchPhrase(getCurrencyTable(context.language), tokens, startIndex);
   if (!match) return null;
   const isAmbiguous =

@@ -2,7 +2,7 @@ import { Decimal } from '../../../domain/arithmetic/decimal';
 import { getTokenText } from '../../tokenizer';
 import type { SlotParser } from '../../types';
 import { parseInteger, parseNumeral } from '../number';
-import { parseCurrency } from './currency';
+import { readCurrency } from './currency';
 
 export interface Money {
   /** Decimal string. */
@@ -29,17 +29,17 @@ const parseCents: SlotParser<number> = (tokens, startIndex, context) => {
 };
 
 /** Parses an unsigned amount with its currency: "$20", "20 €", "$20 USD", "doce euros con cincuenta". */
-export const parseMoney: SlotParser<Money> = (tokens, startIndex, context) => {
+export const readMoney: SlotParser<Money> = (tokens, startIndex, context) => {
   let amount = parseNumeral(tokens, startIndex, context);
-  const prefix = amount ? null : parseCurrency(tokens, startIndex, context);
+  const prefix = amount ? null : readCurrency(tokens, startIndex, context);
   if (prefix && tokens[prefix.endIndex]?.kind !== 'word') amount = parseNumeral(tokens, prefix.endIndex, context);
   if (!amount) return null;
   // In "$5 $6" the second symbol belongs to the next amount.
   const suffix =
-    prefix && tokens[amount.endIndex]?.kind === 'symbol' ? null : parseCurrency(tokens, amount.endIndex, context);
+    prefix && tokens[amount.endIndex]?.kind === 'symbol' ? null : readCurrency(tokens, amount.endIndex, context);
   const partitive =
     !suffix && getTokenText(tokens, amount.endIndex) === 'de'
-      ? parseCurrency(tokens, amount.endIndex + 1, context)
+      ? readCurrency(tokens, amount.endIndex + 1, context)
       : null;
   const currency = suffix ?? partitive ?? prefix;
   if (!currency) return null;

@@ -3,12 +3,14 @@ import { convertUnit, type UnitId } from '../../../domain/units';
 import { getTokenText, isAttachedToken } from '../../tokenizer';
 import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
 import { parseNumber, parseNumeral } from '../number';
-import { parseUnit } from './unit';
+import { readUnit } from './unit';
 
 export interface Quantity {
   /** Decimal string. */
   amount: string;
   unit: UnitId;
+  /** The stated parts of a compound quantity. */
+  parts?: Quantity[];
 }
 
 /** The unit of a trailing bare number: "5 feet 11", "11 stone 4", "un metro ochenta". */
@@ -44,25 +46,29 @@ const parseTrailingUnit: SlotParser<UnitId> = (tokens, startIndex, context) => {
   const unitIndex = skipWord(tokens, startIndex, /^(?:of|de|-)$/);
   // The Spanish "a" introduces the target unit.
   const canHaveArticle = context.language === 'en' || unitIndex > startIndex;
-  return parseUnit(tokens, canHaveArticle ? skipWord(tokens, unitIndex, ARTICLE_PATTERN) : unitIndex, context);
+  return readUnit(tokens, canHaveArticle ? skipWord(tokens, unitIndex, ARTICLE_PATTERN) : unitIndex, context);
 };
 
 const parseSimpleQuantity: SlotParser<Quantity> = (tokens, startIndex, context) => {
   const isArticle = context.language === 'en' && ARTICLE_PATTERN.test(getTokenText(tokens, startIndex));
+  const isPair =
+    ARTICLE_PATTERN.test(getTokenText(tokens, startIndex)) &&
+    /^(?:couple|par)$/.test(getTokenText(tokens, startIndex + 1));
   const amount =
-    parseNumber(tokens, startIndex, context) ?? (isArticle ? { value: '1', endIndex: startIndex + 1 } : null);
+    (isPair ? { value: '2', endIndex: startIndex + 2 } : parseNumber(tokens, startIndex, context)) ??
+    (isArticle ? { value: '1', endIndex: startIndex + 1 } : null);
   if (!amount) {
     const hasHalf =
       getTokenText(tokens, startIndex + 1) === 'y' &&
       /^(?:medi[oa]|cuarto)$/.test(getTokenText(tokens, startIndex + 2));
-    const unit = hasHalf ? parseUnit(tokens, startIndex, context) : null;
+    const unit = hasHalf ? readUnit(tokens, startIndex, context) : null;
     return unit && { value: { amount: '1', unit: unit.value }, endIndex: unit.endIndex };
   }
   const unit = parseTrailingUnit(tokens, amount.endIndex, context);
   if (unit) return { value: { amount: amount.value, unit: unit.value }, endIndex: unit.endIndex };
   // The letter of "300 K" or "5M" is the unit, not a multiplier, if no other unit follows.
   const letterIndex = amount.endIndex - 1;
-  const letterUnit = getTokenText(tokens, letterIndex).length === 1 ? parseUnit(tokens, letterIndex, context) : null;
+  const letterUnit = getTokenText(tokens, letterIndex).length === 1 ? readUnit(tokens, letterIndex, context) : null;
   const digits = letterUnit && parseNumber(tokens.slice(startIndex, letterIndex), 0, context);
   return digits && { value: { amount: digits.value, unit: letterUnit.value }, endIndex: letterUnit.endIndex };
 };
@@ -84,7 +90,7 @@ function parseRemainder(
 }
 
 /** Parses an amount with its unit. A compound quantity is returned in its smallest unit: "5 feet 11" is 71 inches. */
-export const parseQuantity: SlotParser<Quantity> = (tokens, startIndex, context) => {
+export const readQuantity: SlotParser<Quantity> = (tokens, startIndex, context) => {
   let match = parseSimpleQuantity(tokens, startIndex, context);
   for (let partCount = 1; match && partCount < 4; partCount += 1) {
     const remainder = parseRemainder(tokens, match.endIndex, context, match.value.unit);
@@ -92,7 +98,9 @@ export const parseQuantity: SlotParser<Quantity> = (tokens, startIndex, context)
     const { amount, unit } = remainder.value;
     const leadingAmount = new Decimal(convertUnit(match.value.amount, match.value.unit, unit) ?? 0);
     const total = leadingAmount.isNegative() ? leadingAmount.minus(amount) : leadingAmount.plus(amount);
-    match = { value: { amount: toDecimalString(total), unit }, endIndex: remainder.endIndex };
+    const parts: Quantity[] | undefined =
+      unit === match.value.unit ? undefined : [...(match.value.parts ?? [match.value]), remainder.value];
+    match = { value: { amount: toDecimalString(total), unit, parts }, endIndex: remainder.endIndex };
   }
   if (!match) return null;
   const { value, endIndex } = match;

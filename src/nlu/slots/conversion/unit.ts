@@ -64,7 +64,7 @@ function isUnitPosition(tokens: readonly Token[], index: number, context: ParseC
 }
 
 /** Parses a unit's name or symbol. An unqualified "gallon", "cup" or "ton" is the one of `context.region`. */
-export const parseUnit: SlotParser<UnitId> = (tokens, startIndex, context) => {
+export const readUnit: SlotParser<UnitId> = (tokens, startIndex, context) => {
   const table = getUnitTable(context.language);
   const match = matchPhrase(table, tokens, startIndex);
   if (!match) return null;

@@ -1,6 +1,12 @@
+const SIDE_NAMES = { heads: 'Heads', tails: 'Tails' };
+
 export const random = {
-  side: { heads: 'Heads', tails: 'Tails' },
-  coinTally: 'Heads: {{headsCount}}, tails: {{tailsCount}}',
+  side: {
+    standard: SIDE_NAMES,
+    mexican: SIDE_NAMES,
+    andean: SIDE_NAMES,
+    argentine: SIDE_NAMES,
+  },
   dieResult: 'I rolled {{total}}.',
   diceResult: 'I rolled {{rolls}}. That’s {{total}} in total.',
   total: 'Total',

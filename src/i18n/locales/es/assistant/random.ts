@@ -1,8 +1,12 @@
 import type { random as english } from '../../en/assistant/random';
 
 export const random: typeof english = {
-  side: { heads: 'Cara', tails: 'Cruz' },
-  coinTally: 'Caras: {{headsCount}}, cruces: {{tailsCount}}',
+  side: {
+    standard: { heads: 'Cara', tails: 'Cruz' },
+    mexican: { heads: 'Sol', tails: 'Águila' },
+    andean: { heads: 'Cara', tails: 'Sello' },
+    argentine: { heads: 'Cara', tails: 'Ceca' },
+  },
   dieResult: 'Ha salido un {{total}}.',
   diceResult: 'Han salido {{rolls}}. En total, {{total}}.',
   total: 'Total',
