@@ -52,7 +52,6 @@ export function createBackupHandlers({
       await enforceRateLimit('backup', user.id);
       const { records, hasNextPage } = await backups.listRecords(user.id, cursor ? decodeCursor(cursor) : undefined);
       return {
-        userId: user.id,
         generation: user.backupGeneration,
         records,
         nextCursor: hasNextPage ? encodeCursor(records.at(-1)!) : null,
