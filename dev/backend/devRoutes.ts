@@ -21,6 +21,9 @@ export function createDevRouter(inbox: MailInbox, play: FakePlay): Router {
     response.json({ mode });
   });
   router.get('/dev/mail', (_request, response) => response.json(inbox.listMail()));
+  router.get('/dev/purchases/:token', (request, response) =>
+    response.json(play.purchases.get(request.params.token) ?? null),
+  );
   router.put('/dev/purchases/:token', (request, response) => {
     const purchase = parseInput(fakePurchaseSchema, request.body);
     play.purchases.set(request.params.token, purchase);

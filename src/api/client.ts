@@ -64,6 +64,9 @@ function createBackendClient({ network, tokenStore }: CoreServices): BackendClie
           { method: 'POST', path: '/auth/device', body: {}, responseSchema: sessionResponseSchema, signal },
           null,
         );
+        // A sign-in can store its token during the registration.
+        const currentToken = await tokenStore.getToken();
+        if (currentToken !== null && currentToken !== storedToken) return currentToken;
         await tokenStore.setToken(token);
         return token;
       },
@@ -79,7 +82,7 @@ function createBackendClient({ network, tokenStore }: CoreServices): BackendClie
     try {
       const token = await obtainToken(null, controller.signal);
       return await fetchJson(timedRequest, token).catch(async (error: unknown) => {
-        if (!(error instanceof BackendError) || error.status !== 401) throw error;
+        if (!(error instanceof BackendError) || error.code !== 'unauthorized') throw error;
         return fetchJson(timedRequest, await obtainToken(token, controller.signal));
       });
     } finally {

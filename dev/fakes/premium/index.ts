@@ -1,7 +1,10 @@
 import type { BaseFakes } from '../base';
+import { createFakePurchases, type FakePurchases } from './purchases';
 
-export type PremiumFakes = object;
+export interface PremiumFakes {
+  purchases: FakePurchases;
+}
 
-export function createPremiumFakes(_base: BaseFakes): PremiumFakes {
-  return {};
+export function createPremiumFakes(base: BaseFakes): PremiumFakes {
+  return { purchases: createFakePurchases(base) };
 }

@@ -1,6 +1,14 @@
-import { accountBinding, accountSlice } from '../../store/account/slice';
+import { accountModule } from '../../store/account';
+import { appListBinding, appListSlice } from '../../store/backup/appList';
+import { backupSettingsBinding, backupSlice } from '../../store/backup/slice';
+import { purchasesSlice } from '../../store/purchases/slice';
 import type { Feature } from './types';
 
 export const premiumFeature: Feature = {
-  storeModules: [{ slice: accountSlice, persistence: [accountBinding] }],
+  storeModules: [
+    accountModule,
+    { slice: backupSlice, persistence: [backupSettingsBinding] },
+    { slice: appListSlice, persistence: [appListBinding] },
+    { slice: purchasesSlice },
+  ],
 };

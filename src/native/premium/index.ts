@@ -1,5 +1,5 @@
 import type { PremiumServices } from '../../services/premium';
 
 export function createPremiumServices(): PremiumServices {
-  return {};
+  return { purchases: null };
 }

@@ -1,1 +1,6 @@
-export type PremiumServices = object;
+import type { PurchaseService } from './purchases';
+
+export interface PremiumServices {
+  /** `null` in a build without a billing client. */
+  purchases: PurchaseService | null;
+}

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { accountSchema, type Account } from '../../../contracts/account';
 import { persistValue } from '../persistence/bindings';
 
@@ -10,17 +10,24 @@ export const accountSlice = createSlice({
   reducers: {
     /** The server returned the account. */
     accountReceived: (_state, { payload }: PayloadAction<Account>) => ({ account: payload }),
+    lastBackupTimeChanged({ account }, { payload }: PayloadAction<number | null>) {
+      if (account) account.lastBackupAt = payload;
+    },
     accountRestored: (_state, { payload }: PayloadAction<Account | null>) => ({ account: payload }),
   },
   selectors: {
     selectAccount: state => state.account,
+    selectIsSignedIn: ({ account }) => account !== null && account.email !== null,
     selectIsPremium: ({ account }, now: number) =>
       account !== null && account.plan !== 'free' && (account.planExpiresAt ?? Infinity) > now,
   },
 });
 
-export const { accountReceived, accountRestored } = accountSlice.actions;
-export const { selectAccount, selectIsPremium } = accountSlice.selectors;
+export const { accountReceived, lastBackupTimeChanged, accountRestored } = accountSlice.actions;
+export const { selectAccount, selectIsSignedIn, selectIsPremium } = accountSlice.selectors;
+
+/** The stored account has a different `userId` than before. */
+export const sessionChanged = createAction('account/sessionChanged');
 
 export const accountBinding = persistValue({
   name: 'account',

@@ -20,7 +20,7 @@ import {
   sessionSlice,
   type PrivateResult,
 } from './sessionSlice';
-import { conversationsBinding } from './slice';
+import { conversationsBinding, conversationTouched } from './slice';
 
 const SAVE_RETRY_DELAY_MS = 5_000;
 
@@ -78,6 +78,12 @@ function* saveChangedMessages(): SagaGenerator<void> {
   }
 }
 
+function* touchOpenConversation(): SagaGenerator<void> {
+  const id = yield* select(selectOpenConversationId);
+  yield* loadPersisted(conversationsBinding);
+  if (id !== null) yield* put(conversationTouched({ id }));
+}
+
 function* expirePrivateResults(): SagaGenerator<void> {
   const { clock } = yield* getServices();
   yield* put(privateResultsExpired(clock.getNow()));
@@ -96,6 +102,7 @@ export const sessionModule: StoreModule = {
   persistence: [sessionBinding],
   *saga() {
     yield* takeEvery(messageAdded, scheduleExpiry);
+    yield* takeEvery(messageResolved, touchOpenConversation);
     yield* takeEvery([appResumed, clockChanged], expirePrivateResults);
     yield* saveChangedMessages();
   },

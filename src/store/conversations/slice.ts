@@ -32,6 +32,10 @@ export const conversationsSlice = createSlice({
     conversationPinned(state, action: PayloadAction<{ id: string; pinned: boolean }>) {
       updateConversation(state, action, { pinned: action.payload.pinned });
     },
+    /** One of its messages changed. Backup examines the messages of a conversation only when `updatedAt` has changed. */
+    conversationTouched(state, action: PayloadAction<{ id: string }>) {
+      updateConversation(state, action, {});
+    },
     conversationDeleted(state, action: PayloadAction<{ id: string }>) {
       updateConversation(state, action, { deletedAt: getActionTimestamp(action) });
     },
@@ -67,6 +71,7 @@ export const conversationsSlice = createSlice({
 export const {
   conversationRenamed,
   conversationPinned,
+  conversationTouched,
   conversationDeleted,
   conversationDeletionUndone,
   conversationPurged,

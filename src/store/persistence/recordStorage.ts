@@ -12,14 +12,18 @@ export interface RecordFormat<Data = unknown> {
 type StorageServices = Pick<CoreServices, 'clock' | 'logger' | 'storage'>;
 
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
-export type RecordEnvelope = z.infer<typeof envelopeSchema>;
 
-export function getFormatVersion({ migrations = [] }: RecordFormat): number {
+function getFormatVersion({ migrations = [] }: RecordFormat): number {
   return migrations.length + 1;
 }
 
+export function encodeRecord<Data>(format: RecordFormat<Data>, data: Data): string {
+  return JSON.stringify({ version: getFormatVersion(format), data });
+}
+
 /** Migrates and validates a stored record. Throws when it is invalid or newer than `format`. */
-export function decodeRecord<Data>(format: RecordFormat<Data>, { version, data }: RecordEnvelope): Data {
+export function decodeRecord<Data>(format: RecordFormat<Data>, json: string): Data {
+  const { version, data } = envelopeSchema.parse(JSON.parse(json));
   if (version > getFormatVersion(format)) {
     throw new RangeError(`record version ${version} is newer than the supported ${getFormatVersion(format)}`);
   }
@@ -38,7 +42,7 @@ export async function readRecords<Data>(
   for (const [key, json] of Object.entries(await storage.getItems(partition, keys))) {
     if (json === null) continue;
     try {
-      records.set(key, decodeRecord(format, envelopeSchema.parse(JSON.parse(json))));
+      records.set(key, decodeRecord(format, json));
     } catch (error) {
       logger.logError(`decode a record of partition ${partition}`, error);
       await storage.setItems(QUARANTINE_PARTITION, { [`${partition}/${key}/${clock.getNow()}`]: json });
@@ -55,9 +59,8 @@ export function writeRecords<Data>(
   records: [key: string, data: Data][],
   format: RecordFormat<Data>,
 ): Promise<void> {
-  const version = getFormatVersion(format);
   return storage.setItems(
     partition,
-    Object.fromEntries(records.map(([key, data]) => [key, JSON.stringify({ version, data })])),
+    Object.fromEntries(records.map(([key, data]) => [key, encodeRecord(format, data)])),
   );
 }

@@ -1,0 +1,27 @@
+import { call, race, select, take, type SagaGenerator } from 'typed-redux-saga';
+import { waitForTimeout } from '../effects';
+import { loadPersisted } from '../persistence/sagas';
+import type { StoreModule } from '../types';
+import { accountBinding, accountReceived, accountSlice, selectIsSignedIn, sessionChanged } from './slice';
+
+/** Keeps the account's storage read and requests out of Home's start-up. */
+export const ACCOUNT_STARTUP_DELAY_MS = 3_000;
+
+function* runSession(): SagaGenerator<void> {
+  if (yield* select(selectIsSignedIn)) {
+    const { synchronizeAccount } = yield* call(() => import('./synchronization'));
+    yield* synchronizeAccount();
+  }
+  yield* take(sessionChanged);
+}
+
+/** A phone that is not signed in runs no background request. */
+export const accountModule: StoreModule = {
+  slice: accountSlice,
+  persistence: [accountBinding],
+  *saga() {
+    yield* race([call(waitForTimeout, ACCOUNT_STARTUP_DELAY_MS), take(accountReceived)]);
+    yield* loadPersisted(accountBinding);
+    while (true) yield* race([take(sessionChanged), call(runSession)]);
+  },
+};
