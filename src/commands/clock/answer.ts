@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { ClockCardProps } from '../../domain/time/clockCard';
 import type { Formatter } from '../../i18n/formatter';
 import type { CommandResult } from '../types';
 
@@ -9,14 +10,6 @@ export interface AnswerContext {
   /** IANA identifier of the phone's zone. */
   timeZone: string;
 }
-
-export type ClockCardProps = {
-  caption: string;
-  value: string;
-  details: string[];
-  /** The other time zones of a region. */
-  rows?: { label: string; value: string }[];
-};
 
 export function createAnswer(text: string, props: ClockCardProps): CommandResult {
   // A sentence can end in "p. m." or "D.C.".

@@ -1,9 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { capitalizeText } from '../../domain/text';
+import type { ClockCardProps } from '../../domain/time/clockCard';
 import { getPlaceLabel, type Place } from '../../domain/time/places';
 import { getUtcOffsetMinutes, getZonedDate } from '../../domain/time/zonedTime';
 import type { CommandResult } from '../types';
-import { createAnswer, type AnswerContext, type ClockCardProps } from './answer';
+import { createAnswer, type AnswerContext } from './answer';
 
 /** Spanish says "es la 1:05" but "son las 2:05". */
 function describeTime(
