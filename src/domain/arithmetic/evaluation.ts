@@ -8,7 +8,7 @@ import {
   type Expression,
   type Operator,
 } from './calculation';
-import { Decimal, toDecimalString } from './decimal';
+import { Decimal, fromDecimalString, toDecimalString } from './decimal';
 import {
   CalculationError,
   checkRange,
@@ -59,7 +59,7 @@ const DISTANCE_KINDS: Partial<Record<Operator, ByProductKind>> = {
 function evaluateExpression(expression: Expression): Decimal {
   switch (expression.type) {
     case 'number':
-      return checkRange(new Decimal(expression.value));
+      return checkRange(fromDecimalString(expression.value));
     case 'fraction':
       return OPERATIONS.divide(new Decimal(expression.numerator), new Decimal(expression.denominator)).plus(
         expression.whole ?? 0,

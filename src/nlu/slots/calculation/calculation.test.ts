@@ -124,11 +124,15 @@ test.each([
   ['missingRate', '50 plus tax'],
   ['mixedCurrencies', '$5 + €5'],
   ['tooLong', `1${'+1'.repeat(1999)}`],
-  ['tooLong', `${'('.repeat(3000)}1+1`],
+  ['tooLong', `${'(1+'.repeat(1000)}1`],
   ['tooLong', `${'9'.repeat(500)} + 1`],
   ['tooLong', `2${' then that times that'.repeat(100)}`],
 ])('reports %s (case %#)', (errorCode, text) => {
   expect(evaluateText(text)).toEqual({ errorCode });
+});
+
+test('a follow-up continues from the exact value of a repeating decimal', () => {
+  expect(evaluateText('times 3 minus 10', 'en-US', evaluateText('10/3').value).value).toBe('0');
 });
 
 test.each([

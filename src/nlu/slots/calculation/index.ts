@@ -155,6 +155,7 @@ export const parseCalculation: SlotParser<Calculation> = (tokens, startIndex, co
 /** Parses `text` as one calculation, optionally inside a question such as "what is …?". Otherwise returns `null`. */
 export function parseCalculationText(text: string, context: CalculationContext): Calculation | null {
   const tokens = tokenizeText(text);
+  if (!hasOperand(tokens, 0, context)) return null;
   const parser = createParser(tokens, context);
   for (
     let startIndex: number | null = 0;

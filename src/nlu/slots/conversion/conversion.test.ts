@@ -29,6 +29,7 @@ test.each([
   ['es-CO', 'dólares', 'USD'],
   ['en-CA', 'bucks', 'CAD'],
   ['en-US', 'quid', 'GBP'],
+  ['en-US', 'm. x. n.', 'MXN'],
   ['es-PE', 'soles', 'PEN'],
   ['en-US', 'try again', undefined],
   ['en-US', 'cup', undefined],

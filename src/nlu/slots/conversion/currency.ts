@@ -2,7 +2,7 @@ import type { Language } from '../../../../contracts/language';
 import { CURRENCIES, type Currency } from '../../../domain/currencies';
 import { foldText } from '../../../domain/text';
 import { getTokenText } from '../../tokenizer';
-import type { SlotParser, Token } from '../../types';
+import type { SlotMatch, SlotParser, Token } from '../../types';
 import { memoizeByLanguage } from '../number/lexicon';
 import { insertPhrase, matchPhrase, type PhraseTable } from '../phraseTable';
 
@@ -72,6 +72,22 @@ const getCurrencyTable = memoizeByLanguage(language => {
   return table;
 });
 
+/** Matches a code that a speech recognizer spelled out: "u. s. d." or "g b p". */
+function matchSpelledCode(
+  table: PhraseTable<Currency[]>,
+  tokens: readonly Token[],
+  startIndex: number,
+): SlotMatch<Currency[]> | null {
+  let code = '';
+  let endIndex = startIndex;
+  while (code.length < 3 && tokens[endIndex]?.kind === 'word' && getTokenText(tokens, endIndex).length === 1) {
+    code += getTokenText(tokens, endIndex);
+    endIndex += getTokenText(tokens, endIndex + 1) === '.' ? 2 : 1;
+  }
+  const value = code.length === 3 && table.children?.get(code)?.value;
+  return value ? { value, endIndex } : null;
+}
+
 function isCurrencyPosition(tokens: readonly Token[], index: number): boolean {
   if (tokens.length === 1 || tokens[index - 1]?.kind === 'number') return true;
   return CURRENCY_PREFIX_PATTERN.test(getTokenText(tokens, index - 1));
@@ -79,7 +95,8 @@ function isCurrencyPosition(tokens: readonly Token[], index: number): boolean {
 
 /** Parses a currency to its ISO code. A shared noun or symbol ("peso", "$") prefers the currency of `context.region`. */
 export const readCurrency: SlotParser<string> = (tokens, startIndex, context) => {
-  const match = matchPhrase(getCurrencyTable(context.language), tokens, startIndex);
+  const table = getCurrencyTable(context.language);
+  const match = matchPhrase(table, tokens, startIndex) ?? matchSpelledCode(table, tokens, startIndex);
   if (!match) return null;
   const isAmbiguous =
     match.endIndex === startIndex + 1 && AMBIGUOUS_WORD_PATTERN.test(getTokenText(tokens, startIndex));

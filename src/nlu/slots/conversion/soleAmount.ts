@@ -1,6 +1,7 @@
 import { getTokenText } from '../../tokenizer';
 import type { ParseContext, SlotParser, Token } from '../../types';
 import { parseNumeral } from '../number';
+import { PREPOSITION_PATTERN } from './unit';
 
 type AmountParser = SlotParser<{ amount: string }>;
 
@@ -18,14 +19,16 @@ function hasSoleAmount(
   for (let index = 0; index < tokens.length;) {
     const amount = parseAmount(tokens, index, context);
     if (amount) amounts.push(amount.value.amount);
-    const match = amount ?? parseName(tokens, index, context);
+    let match = amount ?? parseName(tokens, index, context);
     if (!match) {
       const text = getTokenText(tokens, index);
-      if (
-        OPERATOR_PATTERN.test(text) ||
-        parseNumeral(tokens, DETERMINER_PATTERN.test(text) ? index + 1 : index, context)
-      )
-        return false;
+      if (OPERATOR_PATTERN.test(text)) return false;
+      const isDeterminer = DETERMINER_PATTERN.test(text) && !parseNumeral(tokens, index + 1, context);
+      const number = isDeterminer ? null : parseNumeral(tokens, index, context);
+      // The amount of "convert 50 to euros" has no unit of its own.
+      if (number && !PREPOSITION_PATTERN.test(getTokenText(tokens, number.endIndex))) return false;
+      if (number) amounts.push(number.value);
+      match = number;
     }
     index = match?.endIndex ?? index + 1;
   }

@@ -26,7 +26,7 @@ const US_QUALIFIER_PATTERN = /^(?:us|short|estadounidenses?|cortas?|ee)$/;
 
 /** Symbols that are also words or single letters. */
 const AMBIGUOUS_SYMBOL_PATTERN = /^(?:[a-z]|in|mi|ha|hm|st|pa|mo|ac|ps|dm|dam|fur|rev)$/;
-const PREPOSITION_PATTERN = /^(?:to|in|into|as|a|en|=)$/;
+export const PREPOSITION_PATTERN = /^(?:to|in|into|as|a|en|=)$/;
 
 const getUnitTable = memoizeByLanguage(language => {
   const table: PhraseTable<UnitId> = {};
@@ -46,6 +46,10 @@ const getUnitTable = memoizeByLanguage(language => {
 /** An ambiguous symbol is a unit after digits, or as the target that ends the request: "5 in to cm", "3 km in mi". */
 function isUnitPosition(tokens: readonly Token[], index: number, context: ParseContext): boolean {
   if (tokens.length === 1) return true;
+  const isInitial =
+    getTokenText(tokens, index - 1) === '.' ||
+    (getTokenText(tokens, index + 1) === '.' && getTokenText(tokens, index + 3) === '.');
+  if (isInitial) return false;
   if (tokens[index - 1]?.kind !== 'word') {
     if (getTokenText(tokens, index) !== 'in') return index > 0 || PREPOSITION_PATTERN.test(getTokenText(tokens, 1));
     return (
