@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { select, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 import { useRuntime } from '../components/hooks/useRuntime';
 import type { WindowController } from '../components/hooks/useWindow';
-import { homePressed, selectActiveWindowId, selectForegroundWindowId } from '../store/device/slice';
+import { HOME_WINDOW_ID, homePressed, selectActiveWindowId, selectForegroundWindowId } from '../store/device/slice';
 import { navigationRequested, type Route } from '../store/navigation/routes';
 
 type Navigator = NavigationContainerRef<ParamListBase>;
@@ -20,6 +20,7 @@ function* followNavigationActions(navigator: Navigator, windowId: string): SagaG
   yield* takeEvery(navigationRequested, function* ({ payload: route }) {
     if (navigator.isReady() && (yield* select(selectForegroundWindowId)) === windowId) openRoute(navigator, route);
   });
+  if (windowId !== HOME_WINDOW_ID) return;
   yield* takeEvery(homePressed, () => {
     if (navigator.isReady() && navigator.canGoBack()) navigator.dispatch(StackActions.popToTop());
   });

@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { put, select, takeEvery, takeLatest, type SagaGenerator } from 'typed-redux-saga';
+import type { Task } from 'redux-saga';
+import { cancel, fork, put, select, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 import { conversationOpened, selectSession } from '../store/conversations/sessionSlice';
 import { activeWindowChanged, homePressed } from '../store/device/slice';
 import { getServices, waitForTimeout } from '../store/effects';
@@ -16,6 +17,7 @@ import {
   listeningRequested,
   orbPressed,
   promptAnswered,
+  selectMessagePrompt,
   selectPhase,
   textSubmitted,
   turnCancelled,
@@ -43,6 +45,17 @@ const isTurnAction = isAnyOf(
 
 function isTurnTrigger(action: unknown): boolean {
   return !isLinkRequest(action) && isTurnAction(action);
+}
+
+/** Runs the latest turn. An answer to a prompt that is no longer open, as from a double tap, cancels nothing. */
+function* watchTurns(): SagaGenerator<void> {
+  let turnTask: Task | undefined;
+  while (true) {
+    const action = yield* take(isTurnTrigger);
+    if (promptAnswered.match(action) && !(yield* select(selectMessagePrompt, action.payload.messageId))) continue;
+    if (turnTask) yield* cancel(turnTask);
+    turnTask = yield* fork(runTurn, action);
+  }
 }
 
 function* handleOrbPress(): SagaGenerator<void> {
@@ -73,7 +86,7 @@ export function* stopAudio(): SagaGenerator<void> {
 export const assistantModule: StoreModule = {
   slice: assistantSlice,
   *saga() {
-    yield* takeLatest(isTurnTrigger, runTurn);
+    yield* fork(watchTurns);
     yield* takeEvery(isLinkRequest, ({ payload }) => executeCommand(payload));
     yield* takeEvery(orbPressed, handleOrbPress);
     yield* takeEvery(assistantOpened, closeIdleConversation);

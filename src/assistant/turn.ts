@@ -75,7 +75,7 @@ function* runCardCommand(command: Command): SagaGenerator<TurnStep[]> {
 
 function* answerPromptByTap({ payload }: ReturnType<typeof promptAnswered>): SagaGenerator<TurnStep[]> {
   const prompt = yield* select(selectPrompt);
-  if (prompt?.messageId !== payload.messageId) return [];
+  if (!prompt) return [];
   yield* put(phaseChanged('processing'));
   return yield* payload.isConfirmed && prompt.result.kind === 'confirmation'
     ? confirmPrompt(prompt, prompt.result)

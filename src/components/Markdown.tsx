@@ -1,4 +1,4 @@
-import { Children, useMemo, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Text, View, type ImageStyle, type TextStyle } from 'react-native';
 import { Renderer, useMarkdown, type MarkedStyles } from 'react-native-marked';
 import { useServices } from './hooks/useRuntime';
@@ -84,5 +84,11 @@ export function Markdown({ text }: { text: string }): ReactElement {
       void system.openUrl(url).catch(error => logger.logError('open a link', error));
     return { styles, renderer: new UntrustedRenderer(openUrl, styles.em) };
   }, [logger, system, theme]);
-  return <View>{Children.toArray(useMarkdown(text, options))}</View>;
+  return (
+    <View>
+      {useMarkdown(text, options).map((block, index) => (
+        <Fragment key={index}>{block}</Fragment>
+      ))}
+    </View>
+  );
 }

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { selectPhase, type AssistantPhase } from '../../assistant/slice';
 import { useIsAnimationEnabled } from '../hooks/useIsAnimationEnabled';
 import { useTranslator } from '../hooks/useLocalization';
-import { CANVAS_SCALE, orbShader, TIME_PERIOD } from './shader';
+import { CANVAS_SCALE, orbShader, STILL_FRAME_TIME, TIME_PERIOD } from './shader';
 import { useVoiceLevel } from './useVoiceLevel';
 
 const FLOW_SPEEDS: Record<AssistantPhase, number> = {
@@ -34,7 +34,7 @@ export function Orb({ size, isPaused = false }: OrbProps): ReactElement {
   const swell = useVoiceLevel(phase, isAnimated);
   const swirl = useSharedValue(0);
   const alert = useSharedValue(0);
-  const time = useSharedValue(0);
+  const time = useSharedValue(STILL_FRAME_TIME);
   const undrawnMs = useSharedValue(0);
   const flowSpeed = FLOW_SPEEDS[phase];
 

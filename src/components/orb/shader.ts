@@ -4,6 +4,8 @@ import { Skia, type SkRuntimeEffect } from '@shopify/react-native-skia';
 export const CANVAS_SCALE = 1.6;
 /** Every frequency in the shader is a multiple of 0.1, so `time` wraps at this period without a jump. */
 export const TIME_PERIOD = 20 * Math.PI;
+/** The first frame, and the only one while animation is off. It shows all three colors. */
+export const STILL_FRAME_TIME = 9.3;
 
 const SOURCE = `
 uniform float canvasSize;
@@ -20,22 +22,21 @@ half4 main(float2 position) {
   float radius = length(disc);
   float depth = sqrt(max(0.0, 1.0 - radius * radius));
 
-  float twist = time * 0.1 + swirl * 3.2 * depth * depth;
+  float twist = time * 0.1 + (0.7 + swirl * 3.2) * depth * depth;
   float2 twisted = float2x2(cos(twist), -sin(twist), sin(twist), cos(twist)) * disc;
-  float3 flow = float3(twisted, depth) * 1.2;
-  flow += 0.62 * sin(flow.yzx * 1.7 + time * float3(0.5, 0.4, 0.6) + float3(0.4, 2.1, 4.0));
-  flow += 0.30 * sin(flow.zxy * 2.3 - time * float3(0.4, 0.7, 0.3) + float3(3.1, 0.9, 1.6));
-  float violetField = sin(flow.x * 2.0 + flow.y * 1.1 + 0.6);
-  float cyanField = sin(flow.y * 2.3 - flow.z * 1.5 + flow.x * 0.7 + 2.6);
+  float3 flow = float3(twisted, depth) * 1.45;
+  flow += 0.58 * sin(flow.yzx * 1.6 + time * float3(0.5, 0.4, 0.6) + float3(0.4, 2.1, 4.0));
+  flow += 0.34 * sin(flow.zxy * 2.1 - time * float3(0.4, 0.7, 0.3) + float3(3.1, 0.9, 1.6));
+  float violetField = sin(flow.x * 1.9 + flow.y * 1.0 + 0.6);
+  float cyanField = 0.75 * sin(flow.y * 2.2 - flow.z * 1.4 + flow.x * 0.7 + 2.6) - 0.30 * (disc.x + disc.y * 0.6);
 
-  float3 color = mix(float3(0.05, 0.33, 1.0), float3(0.58, 0.31, 1.0), smoothstep(-0.55, 0.75, violetField));
-  color = mix(color, float3(0.33, 0.88, 1.0), smoothstep(0.05, 1.0, cyanField));
-  float ribbon = (cyanField - 0.2) * 4.5;
-  color += float3(0.42, 0.20, 0.22) * exp(-ribbon * ribbon) * smoothstep(-0.3, 0.8, violetField) * 0.8;
-  float3 normal = float3(disc, depth);
-  float light = max(0.0, dot(normal, normalize(float3(-0.45, -0.6, 0.66))));
-  color = color * (0.86 + 0.18 * light) + 0.24 * pow(min(light, 1.0), 22.0);
-  color = mix(color, float3(0.45, 0.72, 1.0), pow(1.0 - depth, 3.0) * 0.75);
+  float3 color = mix(float3(0.06, 0.36, 1.0), float3(0.60, 0.33, 1.0), smoothstep(-0.9, 0.9, violetField));
+  color = mix(color, float3(0.34, 0.90, 1.0), smoothstep(-0.25, 1.05, cyanField));
+  float ribbon = (cyanField - 0.12) * 4.2;
+  color = mix(color, float3(0.92, 0.66, 1.0), exp(-ribbon * ribbon) * smoothstep(-0.5, 1.0, violetField) * 0.7);
+  float light = clamp(dot(float3(disc, depth), normalize(float3(-0.45, -0.6, 0.66))), 0.0, 1.0);
+  color = color * (0.92 + 0.14 * light) + 0.30 * pow(light, 16.0);
+  color = mix(color, float3(0.48, 0.76, 1.0), pow(1.0 - depth, 2.6) * 0.85);
   float3 amber = mix(float3(1.0, 0.42, 0.04), float3(1.0, 0.85, 0.40), smoothstep(0.25, 0.9, color.g));
   color = clamp(mix(color, amber, alert), 0.0, 1.0);
 
