@@ -1,6 +1,11 @@
 export const ENGLISH_CALCULATIONS = {
   locale: 'en-US',
   values: {
+    'a third off 90': 60,
+    'increase 80 by half': 120,
+    '90 minus a half': 89.5,
+    'the discount on 80 at 25%': 20,
+    'one hundred and three quarters times 4': 403,
     "what's 18 plus 47": 65,
     'ninety nine minus thirty three': 66,
     '6*7': 42,
@@ -140,6 +145,8 @@ export const ENGLISH_CALCULATIONS = {
   },
   /** Expected values when the previous result is 42. */
   followUps: {
+    'calculate this : 8 + 2': 10,
+    'this minus 2': 40,
     'minus 2': 40,
     'and times 2': 84,
     'now add 10%': 46.2,

@@ -1,6 +1,10 @@
 export const SPANISH_CALCULATIONS = {
   locale: 'es-ES',
   values: {
+    'quítale un tercio a 90': 60,
+    'el descuento del 20% de 50': 10,
+    'aplica el descuento del 20% a 50': 40,
+    'veinte y tres cuartos por 4': 83,
     'cuánto es 18 más 47': 65,
     '¿Cuánto son noventa y nueve menos treinta y tres?': 66,
     '6 x 7': 42,
@@ -117,6 +121,10 @@ export const SPANISH_CALCULATIONS = {
   },
   /** Expected values when the previous result is 42. */
   followUps: {
+    '100 menos la mitad': 50,
+    'el doble': 84,
+    'quítale la mitad': 21,
+    'súmale el 10% de IVA a 200': 220,
     'menos 2': 40,
     'y por 2': 84,
     'súmale 8': 50,

@@ -4,7 +4,7 @@ test.each([
   ['en', '6 feet 2 in cm', { expression: '6 feet 2 inches', result: '187.96', unit: 'cm', chips: ['1 in = 2.54 cm'] }],
   ['en', '175 cm in feet', { result: '5.7415', chips: ['5 ft 8.9 in', '1 cm = 0.032808 ft'] }],
   ['en', '425 degrees in celsius', { expression: '425 degrees Fahrenheit', result: '218.33', chips: [] }],
-  ['en', 'how many hours in 2 years', { result: '17,520', chips: ['1 yr = 8,760 h', '365-day year'] }],
+  ['en', 'how many hours in 2 years', { result: '17,520', chips: ['1 year = 8,760 h', '365-day year'] }],
   [
     'es',
     'cuántos gramos son dos kilos y medio',

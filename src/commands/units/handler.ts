@@ -9,7 +9,7 @@ import {
   formatConversionRate,
   formatMixedUnits,
   getUnitName,
-  getUnitSymbol,
+  getUnitLabel,
   resolveUnitPair,
   UNITS,
   type UnitId,
@@ -80,7 +80,7 @@ function* answerConversion(
   const props: CalculationCardProps = {
     expression: source,
     result,
-    unit: getUnitSymbol(to, language),
+    unit: getUnitLabel(to, language, value),
     chips: chips.filter(chip => chip !== null),
     clipboardText: formatPlainNumber(value, context, CONVERTED_AMOUNT_FORMAT),
   };

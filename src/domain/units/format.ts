@@ -2,14 +2,14 @@ import { Decimal } from '../arithmetic/decimal';
 import { formatNumber, type NumberFormatOptions, type NumberLocale } from '../arithmetic/numberFormat';
 import { areUnitsProportional, convertUnit } from './conversion';
 import type { UnitId } from './definitions';
-import { getUnitSymbol } from './names';
+import { getUnitLabel } from './names';
 
 export const CONVERTED_AMOUNT_FORMAT: NumberFormatOptions = { significantDigitCount: 5 };
 
 const SUBUNITS: Partial<Record<UnitId, UnitId>> = { foot: 'inch', stone: 'pound', pound: 'ounce', hour: 'minute' };
 
 function formatQuantity(amount: string, unitId: UnitId, locale: NumberLocale): string {
-  return `${formatNumber(amount, locale, CONVERTED_AMOUNT_FORMAT)} ${getUnitSymbol(unitId, locale.language)}`;
+  return `${formatNumber(amount, locale, CONVERTED_AMOUNT_FORMAT)} ${getUnitLabel(unitId, locale.language, amount)}`;
 }
 
 /** Returns "1 mi = 1.6093 km", or `null` for units that are not proportional. */

@@ -2,4 +2,4 @@ export { areUnitsCompatible, areUnitsProportional, convertUnit, resolveUnitPair 
 export { UNIT_CATEGORIES, UNIT_IDS, UNITS } from './definitions';
 export type { Dimension, UnitCategory, UnitCategoryId, UnitId } from './definitions';
 export { CONVERTED_AMOUNT_FORMAT, formatConversionRate, formatMixedUnits } from './format';
-export { getUnitName, getUnitSpellings, getUnitSymbol } from './names';
+export { getUnitLabel, getUnitName, getUnitSpellings, getUnitSymbol } from './names';

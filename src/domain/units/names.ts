@@ -17,3 +17,10 @@ export function getUnitSymbol(unitId: UnitId, language: Language): string {
 export function getUnitName(unitId: UnitId, language: Language, amount?: string): string {
   return getUnitSpellings(unitId, language)[Math.abs(Number(amount)) === 1 ? 1 : 2];
 }
+
+const SPELLED_UNIT_PATTERN = /(?:cup|spoon|day|week|month|year|decade|century)$/i;
+
+/** Returns the symbol, or for a unit that has no customary symbol, the name that agrees with `amount`. */
+export function getUnitLabel(unitId: UnitId, language: Language, amount: string): string {
+  return SPELLED_UNIT_PATTERN.test(unitId) ? getUnitName(unitId, language, amount) : getUnitSymbol(unitId, language);
+}

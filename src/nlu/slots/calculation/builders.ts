@@ -74,6 +74,20 @@ export function expandFraction(expression: Expression): Expression {
   return expression.whole ? createOperation('add', createNumber(expression.whole), quotient) : quotient;
 }
 
+/** Reads a proper fraction as a share of the amount: "a third off 90" is 60, whereas "90 minus a third" is not. */
+function defineRelativeChange(build: Builder): Builder {
+  return (amount, change) => {
+    if (change.type !== 'fraction' || change.whole || amount.type === 'fraction') return build(amount, change);
+    const numerator = new Decimal(change.numerator).times(100);
+    const whole = numerator.dividedToIntegerBy(change.denominator).toFixed();
+    const remainder = numerator.modulo(change.denominator).toFixed();
+    return build(amount, {
+      type: 'rate',
+      operands: [remainder === '0' ? createNumber(whole) : { ...change, whole, numerator: remainder }],
+    });
+  };
+}
+
 const addLabeledRate = defineRateOperation({
   increase: 'increase',
   tip: 'addTip',
@@ -108,7 +122,9 @@ const subtract: Builder = (left, right) =>
   removeVat(left, right) ?? decreaseByRate(left, right) ?? defineOperation('subtract')(left, right);
 const multiply: Builder = (left, right) =>
   takeRate(left, right) ?? takeRate(right, left) ?? defineOperation('multiply')(left, right);
-const discount: Builder = (amount, reduction) => discountByRate(amount, reduction) ?? subtract(amount, reduction);
+const discount = defineRelativeChange(
+  (amount, reduction) => discountByRate(amount, reduction) ?? subtract(amount, reduction),
+);
 
 const BUILDER_DEFINITIONS = {
   identity: expression => expression,
@@ -123,6 +139,8 @@ const BUILDER_DEFINITIONS = {
   add: foldOperands(add),
   addTo: swapOperands(add),
   subtract,
+  increase: defineRelativeChange(add),
+  decrease: defineRelativeChange(subtract),
   subtractFrom: swapOperands(subtract),
   multiply: foldOperands(multiply),
   divide,
@@ -190,6 +208,7 @@ const BUILDER_DEFINITIONS = {
     const isRateMissing = rate.type === 'rate' && rate.operands[0].type === 'invalid';
     return isRateMissing && !(amount.type === 'number' && amount.currency) ? null : takeLabeledRate(amount, rate);
   },
+  savingAt: defineRateOperation({ unlabeled: 'saving', discount: 'saving' }),
   tip: defineRateOperation({ unlabeled: 'tip' }),
   tax: defineRateOperation({ unlabeled: 'tax' }),
   includeRate,

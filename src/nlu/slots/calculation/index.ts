@@ -44,8 +44,7 @@ function parseFollowUp(parser: ExpressionParser, startIndex: number): Expression
 function parseFirstClause(parser: ExpressionParser, startIndex: number): ExpressionMatch | null {
   const match = parser.parseExpression(startIndex, PRECEDENCES.clause);
   // "Minus 8" is a follow-up, whereas "minus 8 plus 3" is complete.
-  if (!match || (match.value.type === 'operation' && !isOperation(match.value)))
-    return parseFollowUp(parser, startIndex) ?? match;
+  if (!match || !isOperation(match.value)) return parseFollowUp(parser, startIndex) ?? match;
   return match;
 }
 

@@ -22,7 +22,7 @@ export function listSymbols(tokens: readonly Token[], index: number, context: Pa
   // The x of "2x-3" is a variable.
   if (token.text === 'x' && isAttachedToken(tokens, index) && getTokenText(tokens, index + 1) === '-') return [];
   // A colon between spaces divides, whereas "3:30" is a time.
-  if (token.text === ':' && !isAttachedToken(tokens, index)) return ['/'];
+  if (token.text === ':' && !isAttachedToken(tokens, index) && tokens[index - 1]?.kind !== 'word') return ['/'];
   const isInfix =
     tokens[index + 1]?.kind === 'number' && isAttachedToken(tokens, index) === isAttachedToken(tokens, index + 1);
   if (token.text === '%' && isInfix) return ['mod'];

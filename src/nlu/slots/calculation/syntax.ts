@@ -59,6 +59,7 @@ export const COMMON_SYNTAX: CalculationSyntax = {
   },
   prefixRules: [
     ['identity', '<open> {a:clause} (<close> | {_:end})'],
+    ['identity', ', !<sign> {a:atom}'],
     ['negate', '<sign> {a:factor}'],
     ['pi', 'π | pi'],
     ['euler', 'e !{_:numeral}'],
