@@ -141,6 +141,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       'tip',
       '[how much (should | do) (i | we)] <tip> (on | for) {a:sum} (at | with | if (i | we) (tip | leave)) {b:atom}',
     ],
+    ['tax', 'how much (<tax> | vat) is {b:atom} (on | of) {a:sum}'],
     ['savingAt', '<discount> (on | for | if) {a:sum} (at | with | is) {b:atom}'],
     [
       'excludeRate',

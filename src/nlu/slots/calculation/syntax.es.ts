@@ -62,6 +62,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
       'identity',
       '(eso | esto | ello | [ese | este | esa] [ultimo] (resultado | total | cantidad) [anterior] | (ese | este) numero | lo anterior) {a:subject}',
     ],
+    ['saving', 'el ?<discount> {a:factor}'],
     ['rate', '(el | un) {a:numeral} por (cien | 100) !{_:integer}'],
     ['identity', '(el [numero] | la | los | las | un | una | si | otro | otros) !<sign> {a:atom}'],
     ['identity', '(~tomar | ~coger | me) {a:sum} | esto [:] !menos {a:clause}'],
