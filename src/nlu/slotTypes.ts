@@ -21,6 +21,10 @@ const parseDay: SlotType['parse'] = (tokens, startIndex, context) => {
   return match?.value.day && !match.value.time && !match.value.period ? match : null;
 };
 
+/** Without an amount before it, a single letter is more often part of an abbreviation than a unit. */
+const parseUnitName: SlotType['parse'] = (tokens, startIndex, context) =>
+  tokens[startIndex]?.text.length === 1 ? null : parseUnit(tokens, startIndex, context);
+
 function combineDateTimeParts(first: DateTimeParts, second: DateTimeParts): DateTimeParts | null {
   return canCombineDateTimeParts(first, second) ? mergeDateTimeParts(first, second) : null;
 }
@@ -42,5 +46,6 @@ export const SLOT_TYPES: SlotTypes = {
   quantity: { parse: parseQuantity },
   timeAnswer: { parse: parseDateTimeAnswer, merge: combineDateTimeParts },
   unit: { parse: parseUnit },
+  unitName: { parse: parseUnitName },
   word: { parse: parseWord },
 };

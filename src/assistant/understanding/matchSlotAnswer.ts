@@ -65,8 +65,13 @@ const readName: AnswerReader = (text, command, slotName, context) =>
     ? null
     : createPatternReader('^ [<answerLeadIn>] {value:name} [<answerLeadOut> $] +2')(text, command, slotName, context);
 
+/** The handlers of calculations, conversions and random numbers parse their answers themselves. */
+const readAnswerText: AnswerReader = (text, command, slotName, context) =>
+  matchCommands(text, context).length > 0 ? null : readDictation(text, command, slotName, context);
+
 const READERS_BY_SLOT = new Map<string, AnswerReader>([
   ['amount', createPatternReader('{value:number}')],
+  ['answerText', readAnswerText],
   ['body', readDictation],
   ['calculation', createPatternReader('^ {value:calculation} $')],
   ['dateTime', readDateTime],

@@ -4,7 +4,10 @@ export const grammar: Grammar = {
   classes: {
     openTopic: `news | ~headline | ~recipe | lyrics | ~stock | ~share price | ~calorie | definition | meaning | synonym | wikipedia
       | ~joke | ~poem | essay | ~story | history | population | season | ~movie | ~film | invented | discovered | ~idea | ~tip | advice
-      | ~fact | cook | bake | oven | fridge | ever | planet | mars | moon | in the world | on earth`,
+      | ~fact | cook | bake | oven | fridge | ever | planet | mars | moon | in the world | on earth | in space | of the sun | ~email | ip address | is it true
+ | (average|typical|what (kind|type) of) climate | climate change | (body|boiling|melting|internal|room) temperature`,
+    fixture:
+      'door | doors | ~window | garage | trunk | gate | ~blind | ~curtain | car | engine | [bank|new] account !app | bottle | jar',
   },
   rules: [
     {
@@ -17,6 +20,8 @@ export const grammar: Grammar = {
         "^ ((what is|what's) (a|an)) * +2",
         '^ (what (does|do)) * (mean|stand for|do) $ +3',
         '^ (write|compose|draft|make up) * (about|on how) * +2.5',
+        '^ (<open>|start) ... <fixture> $ +3',
+        '^ (what temperature (should|do|does)) * +1',
         '* (difference between) * +2',
         '(<delete>|<stop>) * (except|but|other than|apart from|besides) * +6',
       ],

@@ -4,7 +4,10 @@ export const grammar: Grammar = {
   classes: {
     openTopic: `~noticia | titular | titulares | ~receta | letra | acciones | bolsa | ~caloría | definición | significado | significa | sinónimo
       | wikipedia | ~chiste | ~poema | redacción | ~historia | cuento | población | ~temporada | ~película | inventó | descubrió | ~idea | ~consejo
-      | cocinar | hornear | planeta | marte | luna | (del|en el) mundo | de la tierra`,
+      | cocinar | hornear | planeta | marte | la luna | (del|en el) mundo | de la tierra | en el espacio | del sol | correo electrónico
+ | tipo de clima | temperatura (corporal|interna|ambiente|de (ebullición|fusión|cocción))`,
+    fixture:
+      '~puerta | ~ventana | garaje | maletero | portón | ~persiana | ~cortina | coche | carro | motor | una cuenta | botella',
   },
   rules: [
     {
@@ -16,6 +19,8 @@ export const grammar: Grammar = {
         '^ (cuándo (fue|se|salió|sale|nació|murió) | de dónde | qué (causa|pasó|pasa si|tipo de|clase de)) * +2',
         '^ (qué (es|son) [un|una]) * +1.5',
         '^ (~escribir|~redactar|~inventar) * (sobre|acerca de) * +2.5',
+        '^ <open> ([el|la|las|mi] <fixture>) * +3',
+        '^ (a qué temperatura !(estamos|está)) * +1',
         '* (diferencia entre) * +2',
         '(<delete>|<stop>) * (excepto|salvo|menos (el|la|los|las)|pero no) * +6',
       ],

@@ -5,7 +5,7 @@ export const grammar: Grammar = {
     clockWord: `current | currently | exact | exactly | local | correct | present | right | here | over | full | actual
   | at the moment | today's | and [the] (date|time|day|month|year) | this time zone`,
     dateNoun: 'date | day [of [the] (week|month)] | weekday',
-    willBe: `is it [going to be|gonna be] | it is | (will|would) it be | it (will|would) be | was it | it was | are we [in|on] | do we have`,
+    willBe: `is it [going to be|gonna be] | it is | (will|would) it be | it (will|would) be | (was it|it was) {isPast=true} | are we [in|on] | do we have`,
   },
   rules: [
     {
@@ -15,17 +15,19 @@ export const grammar: Grammar = {
       patterns: [
         '((what|which) (time|hour) (<willBe>|do you have|have you got|is now)) [(in|at) {place:name}] +2',
         '(in {place:name}) (what time <willBe>) +2',
-        `^ [<whatIs>|what|how is|how's|<show>|do you have|have you got|got|say] ([the] (time|clock time)) [is] $ +1`,
-        '^ [<whatIs>|what|<show>] ([the] time [is] (in|at)) {place:name}',
-        '^ [<whatIs>|<show>] (time (for|of) {place} | {place} [current|local] time) $ +1',
+        `^ [<whatIs>|what|how is|how's|<show>|do you have|have you got|got|say] [the] (time|hour) [is] $ +1`,
+        '^ [<whatIs>|what|<show>] [the] (time [is]) _ (in|at) {place:name}',
+        '^ [<whatIs>|<show>] [the] (time [for|of] _ {place} | {place} _ time) $ +1',
         '^ (what does the clock say) $',
+        '^ (how late is it) $',
+        '^ (is it {dateTime} (yet|already)) $',
       ],
     },
     {
       intent: 'clock.time',
       modifiers: '<clockWord> | <whatIs> | what time [<willBe>] | convert | time',
       patterns: [
-        `^ [(if|when) (it's|it is)] ^ ({dateTime} [[in] {sourcePlace:place}]) (in|to|into) _ {place} $ +2`,
+        `^ [(if|when) (it's|it is)] ^ ({dateTime} [[in] {sourcePlace:place}] (in|to|into) {place}) $ +2`,
         `(in {place}) ((if|when) (it's|it is) {dateTime} [[in] {sourcePlace:place}]) $ +2`,
         '((time|hour|hours) difference) [(between|from) {sourcePlace:name}] (and|to|with|in) {place:name} {query=difference} +2',
         '(how many hours (ahead|behind)) [is] {place} [(of|from|than) {sourcePlace:place}] {query=difference}',
@@ -39,12 +41,13 @@ export const grammar: Grammar = {
       modifiers: '<clockWord> | {dateTime} | another',
       patterns: [
         '^ ((what|which) <dateNoun> <willBe>) [in {place}] +2',
-        '^ ((what|which) <dateNoun>) (is|was|will|does|did) {dateTime} [be|fall|land] [on] $ +1',
+        '^ ((what|which) <dateNoun>) (is|will|does|(was|did) {isPast=true}) {dateTime} [be|fall|land] [on] $ +1',
         '^ ((what|which) <dateNoun>) {dateTime} (is|falls|will be) [on] $ +1',
-        '^ [<whatIs>|what [will|would]|<show>|share|remind me of|do you have|say] ([the] <dateNoun>) [is|be|will be] [what] $ +1',
+        '^ [<whatIs>|what [will|would]|<show>|share|remind me of +5|<want> +1|do you have|say] [the] <dateNoun> [is|be|will be] [what] $ +1',
         '^ [<whatIs>|what [will|would]|<show>] {dateTime} _ date [is|be|will be] $ +1',
-        `^ (when is|when's|when was|<whatIs>|is (it|today|tomorrow)) _ {dateTime:day} $`,
+        `^ (when is|when's|when was {isPast=true}|<whatIs>|is (it|today|tomorrow)) _ {dateTime:day} $`,
         '^ (is|does|will) {dateTime:day} (a|fall on [a]|be [on] a) {weekday:day} $',
+        '^ {dateTime} (is|will be|falls on) ((what|which) <dateNoun>) $',
       ],
     },
     {
@@ -52,7 +55,7 @@ export const grammar: Grammar = {
       examples: ['How many days until Christmas?'],
       modifiers: '<clockWord>',
       patterns: [
-        '^ (how (many (days|weeks|months|sleeps)|long)) [left|remain|remaining|to go|passed] (until|till|til|to|before|since) _ {dateTime:day} {query=countdown} $ +2.5',
+        '^ (how (many (days|weeks|months|sleeps)|long)) [left|remain|remaining|to go|passed] (until|till|til|to|before|since {isPast=true}) _ {dateTime:day} {query=countdown} $ +2.5',
         '^ (how many days) (left|remain|remaining) {dateTime:day} {query=countdown} $ +2',
         '^ (how many days) {dateTime:day} [have] {query=dayCount} $ +2',
         '^ ((what|which) (year {query=year}|month {query=month}|week [number|of the year] {query=weekNumber}) (<willBe>|is this)) $',

@@ -5,7 +5,7 @@ export const grammar: Grammar = {
     clockWord:
       'actual | actualmente | exacta | exactamente | local | oficial | aquí | completa | en este momento | y [la|el] (fecha|hora|día|mes|año) | esta (zona horaria|ciudad)',
     dateNoun: 'fecha | día [de la semana|del mes]',
-    willBe: 'es | son | será | sería | fue | era | va a ser | tenemos | tienes | estamos',
+    willBe: 'es | son | será | sería | (fue|era) {isPast=true} | va a ser | tenemos | tienes | estamos',
   },
   rules: [
     {
@@ -16,7 +16,7 @@ export const grammar: Grammar = {
         '^ (qué ~hora <willBe>) [en {place:name}] +2',
         '^ en {place:name} (qué ~hora <willBe>) +2',
         '^ [<whatIs>|<show>|tienes|recibir|qué] ([la] hora [que es]) $ +1',
-        '^ [<whatIs>|<show>|qué] ([la] hora) ((en|para) {place:name} | (de|del) {place} ...)',
+        '^ [<whatIs>|<show>|qué] _ ([la] hora) ((en|para) {place:name} | (de|del) {place} ...)',
         '^ (qué [hora] (dice|marca) el reloj) $',
       ],
     },
@@ -36,8 +36,8 @@ export const grammar: Grammar = {
       examples: ['¿Qué día es hoy?', '¿Qué día será dentro de 45 días?'],
       modifiers: '<clockWord> | {dateTime}',
       patterns: [
-        '^ ([en|a] qué <dateNoun> (<willBe>|cae|caerá|cayó) | a (cuánto|cuántos) estamos) [en {place}] $ +2',
-        '^ [<whatIs>|<show>|recuérdame] ([la|el] <dateNoun>) $ +1',
+        '^ ([en|a] qué <dateNoun> (<willBe>|cae|caerá|cayó {isPast=true}) | a (qué|cuánto|cuántos) estamos) [en {place}] $ +2',
+        '^ [<whatIs>|<show>|recuérdame +8] ([la|el] <dateNoun>) $ +1',
         '^ (cuándo (es|será|fue|cae) | (hoy|mañana) es | es (hoy|mañana) | estamos a) _ {dateTime:day} $',
         '^ (qué es (hoy|mañana) | hoy es) $',
         '^ (es|cae|caerá) {dateTime:day} [{weekday:day}] $',
@@ -48,7 +48,7 @@ export const grammar: Grammar = {
       examples: ['¿Cuántos días faltan para Navidad?'],
       modifiers: '<clockWord>',
       patterns: [
-        '^ (cuántos (días|meses)|cuántas semanas|cuánto [tiempo]) (falta|faltan|queda|quedan|hasta|desde|han pasado|ha pasado) [hasta|desde] {dateTime:day} {query=countdown} $ +2.5',
+        '^ (cuántos (días|meses)|cuántas semanas|cuánto [tiempo]) (falta|faltan|queda|quedan|hasta|(desde|han pasado|ha pasado|hace) {isPast=true}) [hasta|desde] {dateTime:day} {query=countdown} $ +2.5',
         '^ (cuántos días (tiene|hay|tendrá|trae)) {dateTime:day} {query=dayCount} $ +2',
         '^ ([en] qué (año {query=year}|mes {query=month}|[número de] semana [del año] {query=weekNumber}) (es|estamos)) $',
         '^ [<whatIs>] ([el|la] (año {query=year}|mes {query=month}|semana {query=weekNumber}) actual) $',

@@ -14,4 +14,6 @@ export interface ClockDateSlots {
   place?: string;
   dateTime?: DateTimeParts;
   query?: 'countdown' | 'dayCount' | 'year' | 'month' | 'weekNumber' | 'leapYear';
+  /** "Since Christmas": the last occurrence of `dateTime` is meant instead of the next. */
+  isPast?: boolean;
 }

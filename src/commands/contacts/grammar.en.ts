@@ -17,13 +17,16 @@ export const grammar: Grammar = {
       modifiers:
         '<numberType> | <viaApp> | {phoneNumber} | (on|by|with|via|over) video {isVideo=true} | on speaker [phone] | [phone] number | [from|in] my [whatsapp] ~contact | use my phone to | back | phone',
       patterns: [
-        `^ (<callVerb> !(me|it|of|off|is|was|center|centre|history|log|lenses|tone|size|case|bill|battery|settings)) {recipient:name} +1.5`,
+        `^ (<callVerb> !(me|it|of|off|is|was|center|centre|number (for|of)|history|log|lenses|tone|size|case|bill|battery|settings)) {recipient:name} +2`,
         '(<create>|<want>|open|get|do|have|connect|launch|try) <callNoun> [(to|with|for) {recipient:name}] +1.5',
         '^ (give !me) {recipient:name} (a [quick] (<callNoun>|ring|buzz)) +1.5',
         '^ get {recipient:name} (on (the (phone|line)|a <callNoun>)) +1.5',
         '^ (connect [me] with | (connect me|put me through) to | (get in touch|touch base) with | get (ahold|a hold|hold) of | (try|start) calling) {recipient:name} +1',
         '^ ((talk|speak) (to|with) !(me|you)) {recipient:name}',
         '^ (redial | (call|ring|dial) ([him|her|them] (back|again) | the last (number|person|caller)) | return (the|that) call) {isRedial=true} $ +3',
+        '^ ((get|put) me in (touch|contact) with | (hop|jump|get) on a <callNoun> with | reach [out to]) {recipient:name}',
+        '^ {recipient:name} (needs (to be called|a call)) $',
+        '^ (<want>|get) {recipient:name} (called|dialed|phoned) $',
       ],
     },
   ],

@@ -15,8 +15,8 @@ export const grammar: Grammar = {
       modifiers:
         '<numberType> | <viaApp> | {phoneNumber} | (por|con|en) video {isVideo=true} | (en|con|por) [el] (altavoz|manos libres) | [el|al] número [de teléfono] | [de|en] (mi|mis) ~contacto | por teléfono | <again>',
       patterns: [
-        '^ ([me|le] !llámame <callVerb> (a|al|con)) {recipient:name} +2',
-        '^ ([me|le] !(llámame|marca) <callVerb>) {recipient:name} +0.3',
+        '^ ([me|le] !llámame <callVerb> (a|al|con)) {recipient:name} +2.5',
+        '^ ([me|le] !(llámame|marca) <callVerb> !(de|del|la|el|en)) {recipient:name} +0.3',
         '^ marca [el] _ ({phoneNumber}|número) {recipient:name}',
         '(<create>|<want>|~realizar|~abrir|~conectar|~dar|~enviar|~lanzar|~efectuar) <callNoun> [(a|al|con|para) {recipient:name}] +1.5',
         '^ <callNoun> (a|al|con) {recipient:name}',

@@ -7,7 +7,7 @@ export const grammar: Grammar = {
       '((exchange|conversion|currency|forex|fx) ~rate | ~rate of exchange | (currency|foreign|money) (exchange|conversion)) +2',
     sourceCurrency: '{money} | {from:currency}',
     currencyWord: `<conversionWord> | ~exchange | ~rate | worth | value | price | cost | today | today's | current | currently | going
-  | get | buy | trade | trading | currency | difference | doing | latest`,
+  | get | buy | trade | trading | currency | difference | doing | latest | strong | weak | ~compare | exchanged | valued | money`,
     comparedWith:
       '(compared|compare|compares|relative) (to|with) | against | versus | vs | (stronger|weaker|higher|lower|more|less|better) than',
   },
@@ -24,8 +24,9 @@ export const grammar: Grammar = {
         '(<convert>|~exchange|~rate|value|<whatIs>) <sourceCurrency> {to:currency}',
         '... <exchangeRate> [... <sourceCurrency> [... {to:currency}]] ...',
         '... <sourceCurrency> [{to:currency}] <exchangeRate> ...',
-        '(<whatIs>|how much|how|convert) <sourceCurrency> [(worth|<convertTo>) ...] -1.5',
-        '(value|price|rate|worth) & {from:currency} -0.5',
+        '(<whatIs>|how much|how [is]|hows|convert) <sourceCurrency> [(worth|<convertTo>) ...] -1.5',
+        '[<ask>] (value|price|rate|worth|exchange) {from:currency} [and ...] -0.5',
+        '[<ask>] {from:currency} (value|price|rate|worth|doing|trading|[gone] (up|down)|risen|fallen|rising|falling|stronger|weaker) ... -0.5',
         '^ (<whatIs>|how much|convert) ({amount:number} <convertTo> {to:currency})',
       ],
     },

@@ -4,11 +4,11 @@ export const grammar: Grammar = {
   classes: {
     volume: '(volume [level] | loudness) +2',
     sound:
-      '~sound | audio | ~speaker | music | media | voice | song | it | this | that | yourself | phone | everything | noise',
+      '~sound | audio | ~speaker | music | media | voice | vocals | song | it | this | that | yourself | phone | everything | noise',
     raise:
       '(~increase | increased | ~raise | raised | boost | amplify | (turn|crank|pump|bump|bring|put|kick) up | turned up) {action=up}',
     lower:
-      '(~decrease | decreased | ~lower | lowered | ~reduce | reduced | soften | drop | (turn|bring|put|tone|quiet|slow) down | turned down) {action=down}',
+      '(~decrease | decreased | ~lower | lowered | ~reduce | reduced | soften | drop | (turn|bring|put|tone|quiet|slow|pipe|dial) down | turned down) {action=down}',
     louder: '(up | louder | higher | high | loud | greater) {action=up}',
     quieter: '(down | quieter | softer | lower | low | soft | softly | quietly | less loud) {action=down}',
     volumeLevel: `({level:integer} [%|percent] | (max|maximum|full|highest|loudest|the top) {level=100} | (min|minimum|lowest) {level=5}
@@ -34,6 +34,9 @@ export const grammar: Grammar = {
         '... (<raise>|<lower>) ... <volume> ...',
         '... <volume> ... (<raise>|<lower>|<louder>|<quieter>) ...',
         '^ (<raise>|<lower>) $ +0.5',
+        '^ (<raise>|<lower>) <sound>',
+        '^ (not so loud) {action=down} $',
+        "^ ((stop|no|no more|quit) (talking|speaking) | (don't|do not) (talk|speak|make [a|any] (sound|noise))) {action=mute} [(for|until|till) *]",
         '^ (turn|make|bring|crank|pump|put|keep|play|<want>) <sound> (<louder>|<quieter>) +0.5',
         '^ [speak|talk|be|go|get] (<louder>|<quieter>) $',
         '^ (speak|talk) ... (<louder>|<quieter>) ...',
@@ -55,7 +58,7 @@ export const grammar: Grammar = {
       examples: ['Next song', 'Pause the music'],
       modifiers: '<trackWord>',
       patterns: [
-        '... ((next|following|another|different) <track> | <track> (after this|[coming [on|up]] next|forward)) {action=next} [play] +1',
+        '[(play|go|move|skip|jump|hear|listen|give|put|start|begin|proceed|switch|change|advance|get|forward|queue|continue) ...] ((next|following|another|different) <track> | <track> (after this|[coming [on|up]] next|forward)) {action=next} [play] +1',
         '^ [play|go [on] to|move [on] to|skip to|jump to] [the] next {action=next} $',
         '^ (~skip|pass [on]|go past|change|switch|forward|advance) {action=next} ... <track> ... +1',
         '^ skip [it|this|that|forward] {action=next} $',
@@ -70,6 +73,10 @@ export const grammar: Grammar = {
         '^ <stop> <playback> {action=stop} +0.5',
         '^ (resume|unpause|play|continue|keep|start) <playback> [again] {action=play} $ +0.5',
         '^ (resume|unpause|play) [it] {action=play} $',
+        "^ [i (don't like|hate) this (<track>|one)] ^ (play (something (else|different)|another) | skip [it] | change it) {action=next} $",
+        "^ (i (don't like|hate|am tired of) this <track>) {action=next} $",
+        '^ (play (that|it|this) again) {action=previous} $',
+        '^ (<want>|play|get|give me) (a new <track>) {action=next} $',
       ],
     },
     {
@@ -78,6 +85,7 @@ export const grammar: Grammar = {
       patterns: [
         '((<enable>|<want>|open|light) {isOn=true} | (<disable>|close) {isOn=false}) <flashlight>',
         '[turn|switch|put|shut|toggle] <flashlight> [on {isOn=true}|off {isOn=false}] $ -1',
+        '^ ((<want>|give me) [some] light) {isOn=true} $',
       ],
     },
     {

@@ -4,7 +4,8 @@ import { buildListSlots } from './buildListSlots';
 export const grammar: Grammar = {
   classes: {
     list: '(~lista | listado -1) +2',
-    bareList: '(compra|compras) {listKind=shopping} | (tareas|pendientes|quehaceres) {listKind=todo}',
+    bareList:
+      '(compra|compras|comestibles|súper|supermercado) {listKind=shopping} | (tareas|pendientes|quehaceres) {listKind=todo}',
     addItem:
       '~añadir | ~agregar | ~poner | ~incluir | ~meter | ~apuntar | ~anotar | ~insertar | ~guardar | ~escribir | ~sumar | ~colocar | ~incorporar',
     removeItem: '(<delete> | ~sacar | ~excluir) {scope=items}',
@@ -24,7 +25,7 @@ export const grammar: Grammar = {
         '^ (<addItem> (a|en)) <list> _ ([de] [la] <bareList>) {items:phrase} +3',
         '^ (~actualizar|~editar) <list> {listName:name}',
         '^ <addItem> ([nuevo] (elemento|artículo|ítem)) $',
-        '^ (se (ha|han) acabado | se [nos|me] (acabó|acabaron) | nos hemos quedado sin | me quedé sin | hay que comprar) {items:name} {listKind=shopping} -0.5',
+        '^ (se (ha|han) acabado | se [nos|me] (acabó|acabaron) | nos hemos quedado sin | me quedé sin | (hay que|necesito|necesitamos) comprar -1) {items:name} {listKind=shopping}',
       ],
     },
     {
@@ -35,16 +36,18 @@ export const grammar: Grammar = {
       buildSlots: buildListSlots,
       patterns: [
         '^ (<ask>|<show>|lo que|~abrir|<want>) * ((mi|mis|nuestra|tu) <list>) {listName:name}',
-        '^ (<ask>|<show>|lo que) * ((en|de) (la|las|esta|esa|alguna) <list>) {listName:name} -1',
+        '^ (<ask>|<show>|lo que) * ((en|de|contiene|tiene|incluye|dice) (la|las|esta|esa|alguna) <list>) {listName:name} -1',
         '(<show>|~abrir|<whatIs>|~sacar) ([la|esta|esa] <list>) $',
         '(<show>|~abrir|<whatIs>|~sacar) ([la] <list>) {listName:name} -2',
-        '(<ask>|<show>|~sacar) ... listas ... +2',
+        '(<ask>|<show>|~sacar) ... listas * +3',
         '^ (está|están|tengo|hay|puse|añadí) {items:phrase} (en <listOwner> <list>) {listName:name} +2',
         '^ [mi|mis|la|las] <list> $',
         '^ (mi <list>) {listName:name}',
         '^ [<show>] [la] <list> {listName:name} ?<bareList>',
         '^ (qué [más] (tengo que|necesito|hay que|debo|me falta|falta) (hacer {listKind=todo}|comprar {listKind=shopping})) $ +1',
         '^ (<whatIs>|<show>|qué|tengo) ((~tarea|quehaceres|pendientes|recados) {listKind=todo}) $',
+        '* ((mi|mis|nuestra) <list>) {listName:name} -2',
+        '^ (tengo (una|alguna) <list>) {listName:name}',
       ],
     },
     {
@@ -53,22 +56,26 @@ export const grammar: Grammar = {
       modifiers: 'nueva | vacía | en blanco | para mí !{word}',
       buildSlots: buildListSlots,
       patterns: [
-        '(<create> [a crear]|~escribir|~elaborar|~redactar|(<want>|~abrir|<show>) una nueva) <list> [_ <named>] {listName:name}',
+        '(<create> [a crear]|~escribir|~elaborar|~redactar|(<want>|~abrir|<show>) una nueva) <list> [_ <named>] {listName:name} +1.5',
+        '... (~crear [una] [nueva] <list>) {listName:phrase}',
+        '^ (lista nueva) {listName:name} +2',
       ],
     },
     {
       intent: 'list.remove',
       examples: ['Quita la leche de la lista de la compra'],
-      modifiers: '<existing> | entera | completa | toda | por completo',
+      modifiers: '<existing> | <position> | entera | completa | toda | por completo',
       buildSlots: buildListSlots,
       patterns: [
-        '(<removeItem>|<checkItem>) {items:phrase} ((de|en) [<listOwner>] <list>) {listName:name} +1.5',
-        '((~vaciar|~limpiar|~despejar|~reiniciar) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list}) ... <list> [_ <named>] {listName:name} +0.5',
+        '(<removeItem>|<checkItem>) {items:phrase} ((de|en) [<listOwner>] <list>) {listName:name} +2',
+        '((~vaciar|~limpiar|~despejar|~reiniciar) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list}) <list> [_ <named>] {listName:phrase} +1',
         '(~deshacer de) {scope=list} <list> {listName:name} +2.5',
         '<unwanted> {items:name} (<removeItem> de [<listOwner>] <list>) {listName:name} +2',
         '[<show>] <list> {listName:name} ([y] <delete> [la]) {scope=list} $',
         '^ ~tachar {items:name} {scope=check}',
         '^ ~marcar {items:name} (como (~hecho|~hecha|~comprado|~comprada|completado|completada)) {scope=check} $ +1',
+        '{items:phrase} ((eliminarse|borrarse|quitarse|fuera|~eliminado|~borrado) de <listOwner> <list>) {scope=items} {listName:name}',
+        '<removeItem> {items:phrase} (de <listOwner>) {listName:name} ?<bareList> $',
       ],
     },
   ],

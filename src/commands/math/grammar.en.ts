@@ -3,7 +3,7 @@ import type { Grammar } from '../../nlu/grammar/types';
 export const grammar: Grammar = {
   classes: {
     mathLeadIn: `<whatIs> | what [does|do|would] | how (much|many) [is|are|does|do|would be] | calculate | compute | solve | evaluate
-  | (work|figure) out | find [out] | give me | do | answer | [the] (result|value|answer|solution|total) [of|to|for] | the [equation|math|calculation]
+  | (work|figure) out | find [out] | give me | do | with | what number is | tell | answer | [the] (result|value|answer|solution|total) [of|to|for] | the [equation|math|calculation]
   | what do (you|i) get [if|when] [you|i] | (remains|is left|is remaining|remaining|left) [after|if|when] [you|i] | and | then`,
     mathLeadOut: 'is | are | be | ~equal [to] | ~make | ~come [out] to | what | how much | =',
   },

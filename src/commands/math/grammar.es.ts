@@ -3,7 +3,7 @@ import type { Grammar } from '../../nlu/grammar/types';
 export const grammar: Grammar = {
   classes: {
     mathLeadIn: `<whatIs> [igual a] | [a] (cuánto|cuántos) [me] [es|son|da|dan|sería|serían|hace|hacen|suman|vale|sale|equivale|queda|quedan] [si|al|después de]
-  | qué da | lo que (es|son|da) | ~calcular | ~resolver | ~hallar | ~sacar | ~averiguar | ~encontrar | dame | haz
+  | qué da | lo que (es|son|da) | ~calcular | ~resolver | ~hallar | ~sacar | ~averiguar | ~encontrar | dame | haz | con | qué número es | cómo
   | [el|la] (resultado|valor|respuesta|solución|total) [de|a|para] | el | la [cuenta|operación|ecuación] | y | luego`,
     mathLeadOut: 'es | son | da | igual [a] | cuánto | cuántos | qué | =',
   },

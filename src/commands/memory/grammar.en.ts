@@ -15,7 +15,7 @@ export const grammar: Grammar = {
       patterns: [
         '^ (<memorize> (my|our|the)) {key:name} (is|are) [_ (called|named)] {value:text} +5',
         '^ <memorize> {value:name} ((is|are) (my|our)) {key:name} +5',
-        '^ (<memorize> !(to|when|the time|me|what|where)) {value:text} +2',
+        '^ (<memorize> !(to|when|the|me|what|where) | <memorize> that) {value:text} +2',
         '^ my {key:name} ?<factNoun> _ is {value:name} +1',
         '^ my {key:name} ((is|are) (called|named)) {value:name} +1',
         '^ my {key:name} ?<relation> _ is {value:name} {isPerson=true} +1',
@@ -29,13 +29,14 @@ export const grammar: Grammar = {
       examples: ["What's my locker code?", 'What do you know about me?'],
       patterns: [
         `^ ((<whatIs>|when is|when's|do you remember|remind me [of|what]|what) (my|our)) {key:name} ?(<factNoun>|favorite|favourite) [is $] +1`,
-        `^ ((who is|who's) my) {key:name} +1`,
+        `^ ((who is|who's) my) {key:name} +4`,
         '^ (do you remember [what|who|when|where] my) {key:name} [is $] +1',
         '^ (what (do|did|have) you (know|remember|remembered|saved|learned|stored) [about me] | what (did|have) i (tell|told) you [about (me|myself)]) {all=true} $ +2',
         '^ (what (do you (know|remember)|did i tell you) about my) {key:name} +2',
         '^ (<show> [me] (my|your) [saved] (memories|facts)) {all=true} $',
-        '^ (who am i) {key=name} $',
-        `^ (where (did i park|i parked) [the car|my car] | (where is|where's) my car [parked]) {key=parking} $`,
+        '^ (who am i) {key=name} $ +3',
+        `^ (where (did i park|i parked) [the car|my car] | (where is|where's) my car [parked]) {key=parking} $ +2`,
+        '^ (what am i) {key:name} ?allergic +1',
       ],
     },
     {

@@ -11,7 +11,7 @@ export const grammar: Grammar = {
       examples: ['Take a note: the gate code is 4417'],
       modifiers: '<noteWord>',
       patterns: [
-        '(<create>|write [down]|take [down]|jot [down]|leave|compose|draft|save|record|type|dictate|<want> (a|an)) {title:name} (!(notes|memos) <note>) [<named> {title:name}] [(saying|(that|which) (says|reads)|that|:|to say) {text:text} +3]',
+        '(<create>|write [down]|take [down]|jot [down]|leave|compose|draft|save|record|type|dictate|<want> (a|an)) {title:name} (!(notes|memos) <note>) [<named> {title:name}] [(saying|(that|which) (says|reads)|that|:|to say) {text:text} +5]',
         '(<create>|write [down]|take [down]|jot [down]|leave|compose|draft|save|record|type|dictate|<want> (a|an)) {title:name} (!(notes|memos) <note>) {text:phrase}',
         '^ ((note|write|jot) [this|it] down [that] | note (that|to self|:)) {text:text} +2.5',
         '^ (add|put|save|write) {text:text} ((to|in|into|as) [my|a|the] [new] (~note|memo)) $ +3',

@@ -12,8 +12,8 @@ export const grammar: Grammar = {
       examples: ['Anota que el código del portal es 4417'],
       modifiers: '<noteWord>',
       patterns: [
-        '(<create>|~escribir|~tomar|~dejar|~redactar|~guardar|~grabar|~apuntar|~anotar|~dictar|<want> (un|una)) (!(notas|memos) <note>) [<named> {title:name}] [(diciendo|que (diga|ponga|dice)|[de] que|:|con el texto) {text:text} +3]',
-        '... (<create>|~escribir|~tomar|~dejar|~redactar|~guardar|~grabar|~apuntar|~anotar|~dictar|<want> (un|una)) (!(notas|memos) <note>) {text:phrase}',
+        '(<create>|~escribir|~tomar|~dejar|~redactar|~guardar|~grabar|~apuntar|~anotar|~dictar|<want> (un|una)) (!(notas|memos) <note>) [<named> {title:name}] [(diciendo|que (diga|ponga|dice)|[de] que|:|con el texto) {text:text} +5]',
+        '... (<create>|make|create|write|~mandar|~escribir|~tomar|~dejar|~redactar|~guardar|~grabar|~apuntar|~anotar|~dictar|<want> (un|una)) (!(notas|memos) <note>) {text:phrase} +1',
         '^ ((~anotar|~apuntar) (que|esto|lo siguiente|:)) {text:text} +3',
         '^ (~anotar|~apuntar) {text:text}',
         '^ (~añadir|~agregar|~poner|~guardar|~escribir|~apuntar|~anotar) {text:text} ((a|en|como) [mis|una|las] [nueva] ~nota) $ +3',

@@ -1,8 +1,12 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { POPULAR_APPS } from './popularApps';
+import { buildOpenSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    open: '~open [up] | launch | go (to|into) | take me to | (pull|bring|fire|start|boot|load) up | switch to | access | load',
+    open: '~open [up] | launch | (pull|bring|fire|start|boot|load) up | access | load',
+    goTo: 'go (to|into|on) | take me to | (switch|navigate|get|head) to | get (into|on) | visit',
+    popularApp: POPULAR_APPS,
     appNoun: '(app | application) +2',
     documentNoun: `~file | ~document | ~doc | ~pdf | docx | spreadsheet | excel | xlsx | csv | presentation | slides | slideshow | deck | powerpoint | pptx
   | ebook | epub | txt | zip | odt | ods | ~invoice | ~receipt | contract | agreement | lease | budget | cv | resume | manual | boarding pass
@@ -18,31 +22,39 @@ export const grammar: Grammar = {
   rules: [
     {
       intent: 'file.open',
+      buildSlots: buildOpenSlots,
       examples: ['Open the rental agreement', 'Show me the latest invoice'],
       patterns: [
-        '^ <open> {query:phrase} ?(<documentNoun>|<mediaNoun>) +2.5',
-        "^ ((show|display|find|view|see|read|get|look (at|for)|search for|locate|where is|where's) [me] !(a|an|how)) {query:name} ?<documentNoun> +1.5",
-        '^ ((show|display|find|view|see|read|play|watch|listen to) [me] !(a|an|how|some|pictures|photos|images)) {query:name} ?<mediaNoun> +1',
+        '^ <open> {query:phrase} ?<documentNoun> +3.5',
+        "^ ((show|display|find|view|see|read|get|look (at|for)|search for|locate|<want>|where is|where's) [me] !(me|a|an|how)) {query:name} ?<documentNoun> +1.5",
+        '^ ((show|display|find|view|see|read|play|watch|listen to) [me] !(me|a|an|how|some|pictures|photos|images)) {query:name} ?<mediaNoun> +1',
         '^ (<open>|<show> [me]|play) {query:name} ?((file|document|pdf|spreadsheet) [<named>] {word}|voice (memo|note)) {query:phrase} +4',
-        '^ (<open> (the|my|our|that)) {query:name} +1.5',
+        '^ (<open> (the|my|our|that)) {query:name} {isCapitalized=false} +2.8',
+        '^ (<open> (the|my|our|that)) {query:name} ?<mediaNoun> +3',
+        '^ (<open>|(show|view|display|find) [me]) {query:phrase} ?(file|document|pdf|spreadsheet|presentation|docx|xlsx|txt) $ +6',
       ],
     },
     {
       intent: 'app.open',
+      buildSlots: buildOpenSlots,
       examples: ['Open Maps'],
-      modifiers: '(on|in|from|with) [my|the] (phone|iphone|ipad|tablet|laptop|computer|tv|watch|device)',
+      modifiers:
+        '(on|in|from|with) [my|the] (phone|iphone|ipad|tablet|laptop|computer|pc|mac|chromebook|android|[smart] tv|watch|device)',
       patterns: [
         '^ <open> {query:name} +1.5',
-        '^ (<open>|start|run|use|<show> [me]|<want>|play|enter) {query:name} <appNoun> [[<named>|for] {query:name} | opened] +1',
-        '^ (start|run) {query:name}',
-        '^ [<open>|start|run|use|show [me]|view] [the|my] {query:appLabel} $ +1',
+        '^ (<open>|<goTo>|start|run|use|begin|activate|turn on|<show> [me]|<want>|play|enter) {query:name} ?<appNoun> [opened] +2',
+        '^ (start|run|<goTo> -1) {query:name} {isCapitalized=true}',
+        '^ (<open>|<goTo>|start|run|use|begin|activate|turn on|<show> [me]|watch|<want> +1) {query:strict} ?([my|the] <popularApp>) +2.5',
+        '^ [<open>|<goTo>|start|run|use|show [me]|view] [the|my] {query:appLabel} $ +1',
+        '... <open> {query:name} ?(<popularApp>|<appNoun>)',
+        '^ {query:strict} ?<popularApp> [app] $',
       ],
     },
     {
       intent: 'tool.open',
       examples: ['Open the file manager', 'Scan a document'],
       patterns: [
-        '^ (<open>|start|run|use) {query:strict} ?([the|my] <tool>) $ +3',
+        '^ (<open>|<goTo>|start|run|use) {query:strict} ?([the|my] <tool>) $ +3',
         '^ ((take|snap|shoot) (a|my) (photo|picture|pic|selfie) | (record|shoot|take) a video) {tool=camera} $ +3',
         '^ (scan [a|this|the|my] (document|page|receipt|paper|this)) {tool=scanner} $ +3',
         '^ ((clean [up]|free up|clear) [my|the|some] (phone|storage|space|junk [files]|cache)) {tool=cleaner} $ +3',

@@ -1,8 +1,12 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { POPULAR_APPS } from './popularApps';
+import { buildOpenSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    open: '[me] (~abrir | ~lanzar | ~ejecutar | ~arrancar | ~cargar | (~ir|~acceder|~llevarme) (a|al) | ~entrar (en|a|al) | métete en | open)',
+    open: '[me] (~abrir | ~lanzar | ~ejecutar | ~arrancar | ~cargar | ~acceder (a|al) | ~entrar (en|a|al) | métete en | open)',
+    goTo: '(~ir|~llevarme|~cambiar|~pasar) (a|al)',
+    popularApp: POPULAR_APPS,
     appNoun: '(app | aplicación) +2',
     documentNoun: `~archivo | ~fichero | ~documento | pdf | doc | docx | hoja de cálculo | planilla | excel | xlsx | csv | presentación | diapositivas | powerpoint | pptx
   | ebook | epub | txt | zip | odt | ods | ~factura | ~recibo | contrato | presupuesto | cv | currículum | manual | tarjeta de embarque | ~nómina
@@ -18,32 +22,39 @@ export const grammar: Grammar = {
   rules: [
     {
       intent: 'file.open',
+      buildSlots: buildOpenSlots,
       examples: ['Abre el contrato de alquiler', 'Enséñame la última factura'],
       patterns: [
-        '^ <open> {query:phrase} ?(<documentNoun>|<mediaNoun>) +2.5',
-        '^ ([me] (~mostrar|~enseñar|~buscar|~encontrar|~ver|~leer|~sacar|~poner|dónde está) !(un|una|cómo)) {query:name} ?<documentNoun> +1.5',
+        '^ <open> {query:phrase} ?<documentNoun> +3.5',
+        '^ ([me] (~mostrar|~enseñar|~buscar|~encontrar|~ver|~leer|~sacar|~poner|dónde está|<want> (el|la|mi)) !(un|una|cómo)) {query:name} ?<documentNoun> +1.5',
         '^ ([me] (~mostrar|~enseñar|~buscar|~encontrar|~ver|~leer|~poner|~reproducir|~escuchar) !(un|una|cómo|fotos)) {query:name} ?<mediaNoun> +1',
         '^ (<open>|!~leerme <show>|~poner|~reproducir) {query:name} ?((archivo|fichero|documento|pdf) [<named>] {word}|nota de voz) {query:phrase} +4',
-        '^ (<open> (el|la|los|las|mi|mis)) {query:name} +1.5',
+        '^ (<open> (el|la|los|las|mi|mis)) {query:name} {isCapitalized=false} +2.8',
+        '^ (<open> (el|la|los|las|mi|mis)) {query:name} ?<mediaNoun> +3.5',
+        '^ (<open>|~mostrar|~enseñar|~ver|~buscar) {query:phrase} ?(archivo|fichero|documento|pdf|excel|docx|xlsx|txt) +5',
       ],
     },
     {
       intent: 'app.open',
+      buildSlots: buildOpenSlots,
       examples: ['Abre Mapas'],
       modifiers:
-        '(en|desde|con) [mi|el|la] (móvil|teléfono|celular|iphone|ipad|tablet|portátil|ordenador|tele|televisión)',
+        '(en|desde|con) [mi|el|la] (móvil|teléfono|celular|iphone|ipad|tablet|portátil|ordenador|computadora|pc|mac|android|reloj|tele|televisión|televisor|[smart] tv)',
       patterns: [
-        '^ (!vamos <open>) {query:name} +1.5',
-        '^ (<open>|~iniciar|~usar|~utilizar|<show>|<want>|~poner|~activar|~empezar) {query:name} <appNoun> [_ <named>] {query:name} +1',
-        '^ ~iniciar {query:name}',
-        '^ [<open>|~iniciar|~usar|~mostrar|~enseñar|~ver] [el|la|mi] {query:appLabel} $ +1',
+        '^ <open> {query:name} +1.5',
+        '^ (<open>|<goTo>|~iniciar|~usar|~utilizar|<show>|<want>|~poner|~activar|~empezar) {query:name} ?<appNoun> +2',
+        '^ (~iniciar|!vamos <goTo>) {query:name} {isCapitalized=true}',
+        '^ (<open>|<goTo>|~iniciar|~usar|~utilizar|~poner|~activar|~encender|<show>|<want> +1) {query:strict} ?([mi|el] <popularApp>) +2.5',
+        '^ [<open>|<goTo>|~iniciar|~usar|~mostrar|~enseñar|~ver] [el|la|mi] {query:appLabel} $ +1',
+        '... <open> {query:name} ?(<popularApp>|<appNoun>)',
+        '^ {query:strict} ?<popularApp> $',
       ],
     },
     {
       intent: 'tool.open',
       examples: ['Abre el gestor de archivos', 'Escanea un documento'],
       patterns: [
-        '^ (<open>|~iniciar|~usar) {query:strict} ?([el|la|las|los|mi|mis] <tool>) $ +3',
+        '^ (<open>|<goTo>|~iniciar|~usar) {query:strict} ?([el|la|las|los|mi|mis] <tool>) $ +3',
         '^ ((~hacer|~tomar|~sacar) (un|una) (foto|fotografía|selfie|selfi) | ~grabar un vídeo) {tool=camera} $ +3',
         '^ (~escanear [un|una|este|esta|el|la] (documento|página|recibo|factura|papel|esto)) {tool=scanner} $ +3',
         '^ ((~limpiar|~liberar) [el|mi|la] (móvil|teléfono|celular|almacenamiento|espacio|basura|caché)) {tool=cleaner} $ +3',

@@ -6,7 +6,8 @@ const SELECTION = '<all> | <position> | <existing> | {dateTime}';
 export const grammar: Grammar = {
   classes: {
     reminder: '(reminder | (reminders|remainders|reminder list|list of reminder) {all=true}) +2.5',
-    remindMe: `remind (me|us|myself) | be (reminded|notified|alerted) | (don't|do not) [let me] forget | help me [to] remember | (make sure|so) i (don't forget|remember)`,
+    remindMe: `remind (me|us|myself) | be (reminded|notified|alerted) | (don't|do not) [let me] forget | help me [to] remember | (make sure|so) i (don't forget|remember)
+ | i (don't want to|must not|can't) forget`,
     notifyMe:
       '(alert|notify|ping|nudge|warn|prompt|buzz) me | (send|give) me (a|an) (reminder|notification|alert|notice|heads up)',
     reminderLink:
@@ -19,12 +20,14 @@ export const grammar: Grammar = {
       modifiers: '{dateTime}',
       buildSlots: addDueAt,
       patterns: [
+        '^ <remindMe> _ (to|that) {text:phrase} +10',
+        '^ (<create> [me] [a|another] [new] reminder) _ (to|that) {text:phrase} +10',
         '^ (<remindMe>|<notifyMe>) [_ <reminderLink>] {text:phrase} +5',
         '... <remindMe> [_ <reminderLink>] {text:phrase} +3',
-        '{text:phrase} (remind me [(of|about) (it|this|that)]) $ +3.5',
+        '{text:phrase} (remind me [(of|about) (it|this|that)]) $ +5',
         '^ (remind !(me|us)) [_ <reminderLink>] {text:phrase} +3',
-        '(<create>|<want>|give me|send|leave|write|save) {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5',
-        '(<create>) {text:name} (notification|alert) [_ <reminderLink>] {text:phrase} +0.5',
+        '(<create>|<want> +1|give me|send|leave|write|save) {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5',
+        '<create> {text:name} (notification|alert) [_ <reminderLink>] {text:phrase} +0.5',
         '^ [a] reminder _ (<reminderLink>|{dateTime}|:) {text:phrase} +3.5',
         '(add|put) {text:phrase} ((to|on|in) [my|the] [list of] <reminder>) +1',
         '^ (remember to|tell me to) {text:phrase} +1.5',
@@ -35,11 +38,14 @@ export const grammar: Grammar = {
       examples: ['What are my reminders for tomorrow?'],
       modifiers: SELECTION,
       patterns: [
-        '... <reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
+        '<reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
         '((<show>|open|what are) [me]) {query:name} <reminder> [_ <reminderLink> {query:phrase} | ...] +1.5',
-        '^ (<ask>|[at] what time|go through) * <reminder> [_ <reminderLink> {query:phrase} | *] +3.5',
+        '^ (<ask>|[at] what time|go through|<show> what) * <reminder> [_ <reminderLink> {query:phrase} | *] +3.5',
         '(what|<show>) * ((i|you) [had|was|were|am] (want|wanted|trying|supposed|ask you|asked you|need|needed|tell you|told you|have) to (remember|recall|remind me|be reminded)) * +3',
         '^ (remind me (what|of any|of my reminders|which)) * +6',
+        '^ (<ask>|<show>) * (remind me (of|about|to do)|to (remember|recall)|(keep|bear) in mind|(forget|forgot|forgotten) [anything|something]) [again|earlier] $ +4',
+        '^ ((i (wanted|was supposed|need)) to remember what) ...',
+        '^ (what (was|am) i (supposed|meant) to do) $',
       ],
     },
     {
@@ -49,6 +55,8 @@ export const grammar: Grammar = {
       patterns: [
         '(<delete>|<stop>|<unwanted>) {query:name} <reminder> [_ <reminderLink>] {query:phrase} +3',
         `... ((don't|do not|no longer|no) [need to|want to] (remind me|be reminded) | stop reminding me) [_ <reminderLink>] {query:phrase} +4`,
+        '^ (<delete>|take) {query:phrase} ((from|off [of]) [my|the] [list of] (reminders|reminder list)) +4',
+        '^ (turn|switch) {query:name} <reminder> off +3',
       ],
     },
   ],

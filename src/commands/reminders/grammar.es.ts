@@ -18,8 +18,10 @@ export const grammar: Grammar = {
       modifiers: '{dateTime}',
       buildSlots: addDueAt,
       patterns: [
+        '^ ([me] ~recordarme !(qué|mis|las)) [_ <reminderLink>] {text:phrase} +8',
+        '^ (<create> [un|otro] [nuevo] recordatorio) _ <reminderLink> {text:phrase} +10',
         '^ ([me] (<remindMe>|~avisarme|~notificarme|~alertarme)) [_ <reminderLink>] {text:phrase} +5.5',
-        '... <remindMe> [_ <reminderLink>] {text:phrase} +3.5',
+        '... <remindMe> [_ <reminderLink>] {text:phrase} +5',
         '{text:phrase} (recuérdamelo|recordármelo|recuérdame) $ +4',
         '^ ~recordar [_ <reminderLink>] {text:phrase} +1',
         '^ ~recordar [_ <reminderLink>] {text:phrase} {dateTime} {text:phrase} +1.5',
@@ -34,10 +36,12 @@ export const grammar: Grammar = {
       examples: ['¿Qué recordatorios tengo mañana?'],
       modifiers: SELECTION,
       patterns: [
-        '... <reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
-        '(<show>|~abrir|<want> [todos] (mis|los)) ... <reminder> [_ <reminderLink> {query:phrase} | ...] +2.6',
+        '[lista de] <reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
+        '(<show>|~abrir|<want> [todos] (mis|los)) ... ([lista de] <reminder>) [_ <reminderLink> {query:phrase} | ...] +2.6',
         '^ ([a|para|yo] <ask>) * <reminder> [_ <reminderLink> {query:phrase} | *] +3',
         '^ (qué|<show> lo que) * ((quería|tenía que|tengo que|debía|debo|te pedí que) (recordar|me recordaras|me recuerdes)) * +3',
+        '^ ([de] qué me (tienes|tenías|tengo|tenía) que (recordar|acordar)) $ +6',
+        '^ (<ask>|<show> mis) (avisos|alertas) $',
       ],
     },
     {
@@ -45,8 +49,9 @@ export const grammar: Grammar = {
       examples: ['Borra el recordatorio del dentista'],
       modifiers: SELECTION,
       patterns: [
-        '(<delete>|<stop>|<unwanted>|~suspender) (<reminder>|<notice> -1) [_ <reminderLink>] {query:phrase} +3',
+        '(<delete>|<stop>|<unwanted>|~suspender|~sacar !me) (<reminder>|<notice> -1) [_ <reminderLink>] {query:phrase} +3',
         '... ([ya] no (me recuerdes|(necesito|quiero|hace falta) que me recuerdes) | deja de recordarme) [_ <reminderLink>] {query:phrase} +4',
+        '* (<delete> (ese|este|el) recordatorio) $ +3',
       ],
     },
   ],

@@ -20,7 +20,7 @@ export const grammar: Grammar = {
       intent: 'settings.open',
       examples: ['Open settings', 'Open Wi-Fi settings'],
       patterns: [
-        '^ [<open>|<show>|change] ([<systemPage>|nimbo|launcher|app] <settings>) $ +3',
+        '^ [<open>|<goTo>|<show>|change] ([<systemPage>|nimbo|launcher|app] <settings>) $ +3',
         '^ (<open>|(<enable>|connect to) {isOn=true}|(<disable>|disconnect) {isOn=false}) <systemSwitch> $ +3',
         '^ [turn|switch] <systemSwitch> (on {isOn=true}|off {isOn=false}) $ +3',
         '^ (change|set|adjust|increase|decrease|lower|raise|dim|turn) [screen] brightness {systemPage=display} ... +2',

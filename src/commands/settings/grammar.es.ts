@@ -20,7 +20,7 @@ export const grammar: Grammar = {
       intent: 'settings.open',
       examples: ['Abre los ajustes', 'Abre los ajustes de wifi'],
       patterns: [
-        '^ [<open>|<show>|~cambiar] ([los|la] <settings> [(de|del|de la) (<systemPage>|nimbo)]) $ +3',
+        '^ [<open>|<goTo>|<show>|~cambiar] ([los|la] <settings> [(de|del|de la) (<systemPage>|nimbo)]) $ +3',
         '^ (<open>|<enable> {isOn=true}|<disable> {isOn=false}) <systemSwitch> $ +3',
         '^ (~cambiar|~poner|~ajustar|~subir|~bajar|~aumentar|~reducir) brillo {systemPage=display} ... +2',
         '^ (~cambiar|~elegir|<open>) (~fondo [de pantalla]) {route=Backgrounds} $ +3',

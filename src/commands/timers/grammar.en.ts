@@ -14,6 +14,9 @@ export const grammar: Grammar = {
     shorten:
       '(~subtract | ~remove | ~reduce | ~decrease | shorten | take [away|off] | ~cut | deduct | delete | minus | knock | shave | lower | drop) {sign=-1}',
     timerDelta: '[another|an (additional|extra)] {deltaSeconds:duration} [more]',
+    // Matches no token. It requires that the duration after it is worded like "5 more minutes".
+    beforeMore: '!(!({integer} (more|extra|additional)))',
+    moreTime: '<beforeMore> {deltaSeconds:duration}',
     timeLeft: 'left | remaining | remains | remain | to go | elapsed | passed',
     howLong: 'how (long|much [more] time|much [longer|more]|many [more] (minutes|seconds|hours))',
   },
@@ -24,7 +27,7 @@ export const grammar: Grammar = {
       modifiers:
         '[for|to|of|in|at] {durationSeconds:duration} [from now|long] | <named> | [to|that [will]] (<ring>|~last|~run|~end) | new | another | going | set',
       patterns: [
-        '(<create>|<want>|<enable>|run|get|give me|do|introduce|launch) {name:name} (timer|countdown [timer]|count down|stopwatch|stop watch) {name:name} +2.5',
+        '(<create>|<want>|<enable>|run|get [me] a|give me|do|introduce|launch) {name:name} (timer|countdown [timer]|count down|stopwatch|stop watch) {name:name} +2.5',
         '^ [a] ({durationSeconds:duration}) {name:name} <timer> {name:name}',
         '^ {name:name} <timer> ([for|of|to|in] {durationSeconds:duration}) {name:name} -1',
         '^ <timer> (start|on|set) $',
@@ -32,6 +35,9 @@ export const grammar: Grammar = {
         '^ ((start|begin) (timing|counting) | time (me|my|this|us)) {name:name} +1',
         '^ [set [the|a]] time {durationSeconds:duration} $',
         `(tell me|let me know|alert me|notify me) (when|after|once) [it's been|it has been] {durationSeconds:duration} [passed|up|over|elapsed|gone by] +2`,
+        '^ put {durationSeconds:duration} (on the clock) +1',
+        '^ (<create>|<want>) {name:name} timers {name:name} +2.5',
+        '^ (set a time) $',
       ],
     },
     {
@@ -39,11 +45,14 @@ export const grammar: Grammar = {
       examples: ['How much time is left on my timer?'],
       modifiers: `${SELECTION} | <timeLeft> | <ring> | <howLong> | time | until | till | before | status`,
       patterns: [
-        '[<ask>|<show>|open] ... [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | ...] -0.6',
+        '[(<ask>|<show>|open|put up) ...] [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | ...] -0.8',
         '^ (<ask>|<howLong>) * [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | *] +0.5',
         '^ [<show>] (<howLong>|[the] time) <timeLeft> [((on|for) (my|the)) {name:name} -1]',
         '^ (<howLong> do i have) $',
         '^ (how much longer | remaining time) $',
+        '^ (how much (longer|[more] time) (on|for) (the|my)) {name:name} -2',
+        '^ (<howLong> (until|till|before) (the|my)) {name:name} ((is|are) (done|ready|up|finished)) $',
+        '^ (<howLong> (has it been|have i been ~run)) $',
       ],
     },
     {
@@ -65,7 +74,7 @@ export const grammar: Grammar = {
         '(<resume>|(restart|reset) {restarts=true}) {name:name} (<timer>|timing|counting) {name:name}',
         '(start|begin|turn|run|get) {name:name} <timer> (again|back [on|up]|over {restarts=true})',
         '(start|begin) (paused|stopped) <timer>',
-        '^ <timer> <resume>',
+        '^ [let] <timer> (<resume>|run)',
       ],
     },
     {
@@ -77,11 +86,14 @@ export const grammar: Grammar = {
         '(<lengthen>|<shorten>) <timerDelta> (to|on|onto|from|off [of]|of|for) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}] {name:name} +1',
         '(<lengthen>|<shorten>) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}] {name:name} ((by|with) <timerDelta>) +1',
         '(add (to|time|more time) {sign=1} | !add <lengthen> | !(<delete>|take|cut) <shorten> | <shorten> [some] time) {name:name} <timer> {name:name} [<timerDelta>] +0.5',
-        '(put|give [me]|<want>) ((another|an (extra|additional)) {deltaSeconds:duration} | {deltaSeconds:duration} more) {name:name} <timer> +1',
+        '(put|give [me]|<want>) ((another|an (extra|additional)) {deltaSeconds:duration} | {deltaSeconds:duration} more | <moreTime>) {name:name} <timer> +1.5',
         '[make|change|modify|update|adjust|edit] {name:name} <timer> ((longer|shorter {sign=-1}|[by] (<lengthen>|<shorten>)) [by] <timerDelta> | <timerDelta> (longer|shorter {sign=-1}))',
         '(change|modify|update|adjust|edit|reset|reduce|increase|extend|shorten) {name:name} <timer> (to [<ring> in] {remainingSeconds:duration}) +1',
         '(change|modify|update|adjust|edit) {name:name} <timer>',
         '^ (<lengthen>|<shorten>) [it] [by] <timerDelta> [to it|off] $',
+        '^ give {name:name} <timer> <timerDelta> +1',
+        '^ <moreTime> {name:name} <timer> +2',
+        '^ <timer> (<lengthen>|<shorten>) <timerDelta>',
       ],
     },
     {

@@ -9,7 +9,7 @@ export const grammar: Grammar = {
   | (temporizadores|cronómetros|timers|cuentas (atrás|regresivas)) {all=true}) +2.5`,
     ring: '~sonar | suenen | sonará | se (active|apague)',
     pause:
-      '~pausar | ~suspender | ~congelar | ~interrumpir | ~posponer | ~silenciar | ~poner [en] (pausa|espera) | parada',
+      '~pausar | ~suspender | ~congelar | ~interrumpir | ~posponer | ~silenciar | ~poner [en] (pausa|espera) | parada | ~frenar | ~retener | ~aguantar | espera',
     resume:
       '~reanudar | ~continuar | ~seguir [adelante] | ~retomar | ~reactivar | ~proseguir | ~despausar | ~volver | ~quitar la pausa | (~dejar|~mantener) [correr]',
     lengthen: '(~añadir|~agregar|~sumar|~aumentar|~alargar|~extender|~ampliar|~prolongar|~incrementar|~subir) {sign=1}',
@@ -39,7 +39,7 @@ export const grammar: Grammar = {
       examples: ['¿Cuánto le queda al temporizador?'],
       modifiers: `${SELECTION} | <timeLeft> | <ring> | <howLong> | tiempo | estado`,
       patterns: [
-        '[<ask>|<show>|~abrir] ... <timer> [(de|del|para|<named>) {name:name} | ...] -0.6',
+        '[(<ask>|<show>|~abrir|cómo|~calcular) ...] <timer> [(de|del|para|<named>) {name:name} | ...] -0.8',
         '^ ([a|para|por|en] (<ask>|<howLong>)) * <timer> [(de|del|para|<named>) {name:name} | *] +0.5',
         '^ (<howLong>|[<show>] [el] tiempo) <timeLeft> [((para|a) mi) {name:name} -1]',
         '^ (<howLong> [me] tengo) $',
@@ -75,7 +75,7 @@ export const grammar: Grammar = {
         '(<lengthen>|<shorten>) <timerDelta> <timer> [(de|para) {durationSeconds:duration}] {name:name} +1.5',
         '(<lengthen>|<shorten>) <timer> [(de|para) {durationSeconds:duration}] {name:name} ((en|por|con) <timerDelta>) +0.3',
         '((<lengthen>|<shorten>) [más] tiempo | (<lengthen> al) | !(~añadir|~agregar) <lengthen> | !(<delete>|~sacar) <shorten>) <timer> {name:name} [<timerDelta>] +0.5',
-        '(~poner|~dar|~colocar|<want>) ((otros|otro|otra) {deltaSeconds:duration} | {deltaSeconds:duration} (más|menos {sign=-1})) <timer> {name:name} +1',
+        '[~poner|~dar|~colocar|<want>] ((otros|otro|otra) {deltaSeconds:duration} | {deltaSeconds:duration} (más|extra|~adicional|menos {sign=-1})) <timer> {name:name} +1',
         '[~hacer|~cambiar|~modificar] <timer> {name:name} ((añadiendo|agregando|sumando|(quitando|restando) {sign=-1}) <timerDelta> | {deltaSeconds:duration} más [largo|corto {sign=-1}])',
         '(~cambiar|~modificar|~actualizar|~editar|~reducir|~aumentar) <timer> {name:name} [(a|para [que] <ring> en) {remainingSeconds:duration} +1]',
         '^ (<lengthen>|<shorten>) <timerDelta> $',

@@ -7,7 +7,7 @@ export const grammar: Grammar = {
     howMany: 'how (many|much) | what (amount|number) of | the (amount|number) of',
     conversionWord: `<whatIs> | what [would|does] | how (much|many|long|far|heavy|tall|big|hot|cold|fast) | how (do|does|can|would|are|is|to) [i|you|one|we]
   | <convert> | ~equal | equivalent | equivalence | same | ~make [up] | fit | go | between | per | need | had | understand | formula | ratio | exactly | measure`,
-    sourceUnit: '{quantity} | {from:unit}',
+    sourceUnit: '{quantity} | {from:unitName}',
   },
   rules: [
     {
@@ -16,8 +16,8 @@ export const grammar: Grammar = {
       modifiers: '<conversionWord>',
       patterns: [
         '<sourceUnit> <convertTo> {to:unit} +1',
-        '<howMany> {to:unit} <sourceUnit> +1',
-        '<sourceUnit> <howMany> {to:unit} +1',
+        '<howMany> {to:unitName} <sourceUnit> +1',
+        '<sourceUnit> <howMany> {to:unitName} +1',
         '^ ({to:unit} (in|per) {quantity}) $ +1',
         '<convert> <sourceUnit> and {to:unit}',
         '^ convert <sourceUnit> $',

@@ -7,7 +7,7 @@ export const grammar: Grammar = {
     howMany: 'cuánto | cuánta | cuántos | cuántas | qué cantidad de',
     conversionWord: `<whatIs> | <howMany> | cómo [se|puedo] | <convert> | equivale | equivalen | equivalente | equivalencia | igual | hay | son | es
   | caben | hacen | serían | sería | mide | pesa | entre | cada | ~calcular | necesito`,
-    sourceUnit: '{quantity} | {from:unit}',
+    sourceUnit: '{quantity} | {from:unitName}',
   },
   rules: [
     {
@@ -16,8 +16,8 @@ export const grammar: Grammar = {
       modifiers: '<conversionWord>',
       patterns: [
         '<sourceUnit> <convertTo> {to:unit} +1',
-        '<howMany> {to:unit} <sourceUnit> +1',
-        '<sourceUnit> <howMany> {to:unit} +1',
+        '<howMany> {to:unitName} <sourceUnit> +1',
+        '<sourceUnit> <howMany> {to:unitName} +1',
         '<convert> <sourceUnit> y {to:unit}',
         '^ ~convertir <sourceUnit> $',
       ],

@@ -10,7 +10,7 @@ export const grammar: Grammar = {
   | granizando | helar | helará | lloviznar | lloviznando | refrescar | refrescará | escampar`,
     precipitation: `~lluvia | nieve | ~nevada | ~tormenta | granizo | llovizna | ~chubasco | aguanieve | niebla | neblina | ~helada | hielo | ~trueno
   | ~viento | ~tornado | ~huracán | ~inundación | sol | ~nube | calor | frío | fresco | bochorno | ventisca`,
-    weatherState: `soleado | nublado | nuboso | lluvioso | ventoso | despejado | húmedo | caluroso | cálido | caliente | templado | helado | fría | seco | (buen|mal) (tiempo|día) | bueno`,
+    weatherState: `soleado | nublado | nuboso | lluvioso | ventoso | despejado | húmedo | caluroso | cálido | caliente | templado | helado | fría | seco | (buen|mal) (tiempo|día) | bueno | lindo | agradable | feo`,
     weatherGear: `paraguas | sombrilla | impermeable | chubasquero | chaqueta | abrigo | chamarra | campera | suéter | jersey | (protector|crema|bloqueador) solar
   | (gafas|lentes) de sol | botas | guantes | bufanda | gorro | pantalones cortos | sandalias | manga (larga|corta)`,
     weatherWord: `{dateTime} | fuera | afuera | exterior | aquí | ahí | en la calle | actual | actualmente | local | ~previsto | ~prevista | se espera | luego | más tarde
@@ -25,11 +25,11 @@ export const grammar: Grammar = {
       buildSlots: ({ dateTime }: WeatherQuerySlots) => ({ dateTime }),
       patterns: [
         '* <weather> *',
-        '... (qué tiempo (hace|hará|hizo|va a hacer|habrá|tendremos|tenemos|hay) | (cómo|qué tal) [está|estará|es|será|va|va a (estar|ser)|viene] el tiempo) ... +1',
-        '^ [<whatIs>|<show>|~abrir|cómo|información] ([el] tiempo) [(en|para) ... | de {place}] $ +0.3',
+        '... (qué tiempo (hace|hará|hizo|va a hacer|habrá|tendremos|tenemos|hay) | (cómo|qué tal) [se (supone|espera) que] [está|estará|es|será|va|va a (estar|ser)|viene] el tiempo) ... +1',
+        '^ [<whatIs>|<show>|cómo|información] ([el] tiempo) [(en|para|durante) ... | de {place}] $ +0.5',
         '... (el tiempo) ... {dateTime} -1.5',
-        '[<ask>|a qué hora] ... <precipitationVerb> ... +1',
-        '[<ask>] (hace|hará|hizo|hay|habrá|está|estará|será|es un día|va a (hacer|haber|estar|ser)|tendremos|se espera|se esperan|esperar|viene|saldrá) ... (<precipitation>|<weatherState>) ...',
+        '[!dónde <ask>|a qué hora] ... <precipitationVerb> ... +1',
+        '[<ask>] (hace|hará|hizo|hay|habrá|está|estará|será|es un día|va a (hacer|haber|estar|ser)|tendremos|se espera|se esperan|esperar|viene|saldrá) (<precipitation>|<weatherState>) ...',
         '^ (qué tan|qué tanto|cuánto|cuánta|cómo de) (<precipitation>|<weatherState>) ...',
         '[<ask>|<show>|cómo|a cuántos] <weatherMeasure> [(en|para) ... | de {place}] +0.3',
         '... (~probabilidad|~posibilidad|riesgo|~alerta|~aviso|~advertencia|pulgadas|centímetros) (de <precipitation>) ... +1.5',
@@ -37,6 +37,13 @@ export const grammar: Grammar = {
         '^ (necesito|necesitaré|debo|debería|tengo que|hace falta|llevo|me llevo|me pongo|cojo|voy a necesitar|es necesario) ... <weatherGear> ...',
         '^ (qué [tipo de] [ropa] (me pongo|(debo|debería) (ponerme|usar|llevar|vestir))) $',
         '^ (a qué hora|cuándo) (amanece|anochece|atardece|oscurece|(sale|se pone) el sol|amanecer|atardecer|puesta de sol) [en ...] $',
+        '^ ((qué [tal]|cómo) día (hace|hará|va a hacer) | cómo (está|estará|va a estar) (afuera|fuera|el (día|cielo)) | cómo amanecerá) [en ...] +1',
+        '^ (puedo|podré|voy a poder) ... <weatherGear> ... {dateTime}',
+        '^ {dateTime} ... <weatherGear> -1',
+        '^ (cuándo|a qué hora|cuánto [tiempo]|qué tan|hasta cuándo) ... (la (lluvia|tormenta|nieve|nevada|niebla)|el viento) $ -0.5',
+        '^ (<ask>|<show>) (condiciones) ({dateTime}|actuales|afuera|(de|en) (la|las) ~carretera|en {place}) ...',
+        '^ <precipitation> (en {place})',
+        '^ (<ask>|[en] qué día) (día más (<weatherState>|frío)) {dateTime}',
       ],
     },
   ],

@@ -2,16 +2,16 @@ import type { Chart } from './chart';
 import type { Element, Step } from './compileGrammar';
 import type { Alignment, Capture, Gap, GapKind, Span, WordRole } from './types';
 
-const FORBIDDEN = 100;
+const NEVER = 100;
 
 /** Cost of one token in a gap. A negative cost is a reward. */
 // prettier-ignore
 const TOKEN_COSTS: Record<Exclude<GapKind, 'text'>, Record<WordRole, number>> = {
-  strict:  { filler: 0, frame: 0, modifier: -0.3, aside: 0.1,  function: FORBIDDEN, clause: FORBIDDEN, content: FORBIDDEN, question: FORBIDDEN, negation: FORBIDDEN },
-  default: { filler: 0, frame: 0, modifier: -0.3, aside: 0.1,  function: 0.1,  clause: 0.25, content: 1,    question: 2,    negation: FORBIDDEN },
-  name:    { filler: 0, frame: 0.3, modifier: -0.3, aside: 0.1, function: 0.1, clause: 0.6,  content: 0.2,  question: 2,    negation: FORBIDDEN },
-  loose:   { filler: 0, frame: 0, modifier: -0.3, aside: 0.05, function: 0.05, clause: 0.1,  content: 0.25, question: 1,    negation: FORBIDDEN },
-  phrase:  { filler: 0, frame: 0, modifier: -0.3, aside: 0.05, function: 0.05, clause: 0.05, content: 0.05, question: 0.05, negation: 0.05 },
+  strict:  { filler: 0, frame: 0,   modifier: -0.3, aside: 0.1,  function: NEVER, clause: NEVER, content: NEVER, topic: NEVER, question: NEVER, negation: NEVER },
+  default: { filler: 0, frame: 0,   modifier: -0.3, aside: 0.1,  function: 0.1,   clause: 0.25,  content: 1,     topic: 3,     question: 2.5,   negation: NEVER },
+  name:    { filler: 0, frame: 0.3, modifier: -0.3, aside: 0.1,  function: 0.1,   clause: 0.6,   content: 0.2,   topic: 2,     question: 2,     negation: NEVER },
+  loose:   { filler: 0, frame: 0,   modifier: -0.3, aside: 0.05, function: 0.05,  clause: 0.1,   content: 0.25,  topic: 1.5,   question: 1.5,   negation: NEVER },
+  phrase:  { filler: 0, frame: 0,   modifier: -0.3, aside: 0.05, function: 0.05,  clause: 0.05,  content: 0.05,  topic: 0.05,  question: 0.05,  negation: 0.05 },
 };
 
 const DEFAULT_GAP: Gap = { type: 'gap', kind: 'default' };
@@ -21,7 +21,7 @@ const NO_CAPTURES: readonly Capture[] = [];
 interface Hypothesis extends Span {
   /** The gap that begins at `endIndex`. */
   gap: Gap;
-  /** Whether the span stays inside the gap before it. */
+  /** Whether the span also belongs to a free-text slot: the next one if that is another slot, else the previous. */
   isIncluded: boolean;
   previous: Hypothesis | null;
 }
@@ -67,8 +67,10 @@ export class Aligner {
     let endIndex = tokenCount;
     for (let part: Hypothesis | null = best; part; part = part.previous) {
       alignment.captures.unshift(...part.captures);
-      if (part.isIncluded) continue;
-      if (part.endIndex < endIndex) alignment.gapRanges.unshift({ gap: part.gap, startIndex: part.endIndex, endIndex });
+      const { gap, isIncluded } = part;
+      if (isIncluded && (!gap.slotName || gap.slotName === part.previous?.gap.slotName)) continue;
+      const startIndex = isIncluded ? part.startIndex : part.endIndex;
+      if (startIndex < endIndex) alignment.gapRanges.unshift({ gap, startIndex, endIndex });
       endIndex = part.startIndex;
     }
     return alignment;
@@ -107,7 +109,10 @@ export class Aligner {
       endIndex,
       score: step.type === 'weight' ? score + step.score : score,
       captures: step.type === 'constant' ? [...captures, step] : captures,
-      gap: step.type === 'gap' ? step : gap,
+      gap:
+        step.type === 'gap' && (isIncluded || step.kind !== 'strict' || step.slotName || gap === DEFAULT_GAP)
+          ? step
+          : gap,
       isIncluded,
       previous,
     }));
@@ -117,7 +122,7 @@ export class Aligner {
     const advanced: Hypothesis[] = [];
     for (const startIndex of this.chart.getStartIndexes(element)) {
       let previous: Hypothesis | null = null;
-      let bestScore = -FORBIDDEN / 2;
+      let bestScore = -NEVER / 2;
       for (const hypothesis of hypotheses) {
         if (hypothesis.endIndex > startIndex) continue;
         const score = hypothesis.score - this.getGapCost(hypothesis, startIndex);

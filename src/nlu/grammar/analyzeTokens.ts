@@ -55,7 +55,7 @@ function markRepetitions({ grammar, tokens, roles }: Chart): void {
 }
 
 function countContentWords(roles: readonly WordRole[], startIndex: number, endIndex: number): number {
-  return roles.slice(startIndex, endIndex).filter(role => role === 'content').length;
+  return roles.slice(startIndex, endIndex).filter(role => role === 'content' || role === 'topic').length;
 }
 
 /** Marks an explanation before the request ("the meeting is off, so…") or after it ("…because I am done"). */

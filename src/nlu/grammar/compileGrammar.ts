@@ -211,10 +211,12 @@ export function compileGrammar(lexicon: Lexicon, grammars: readonly Grammar[], s
     }
   }
 
+  for (const word of splitWords(lexicon.distinctWords)) compiler.vocabulary.add(word);
   const roles = new Map<string, WordRole>();
   for (const word of splitWords(lexicon.functionWords)) roles.set(word, 'function');
   for (const word of splitWords(lexicon.clauseWords)) roles.set(word, 'clause');
   for (const word of splitWords(lexicon.questionWords)) roles.set(word, 'question');
+  for (const word of splitWords(lexicon.topicWords)) roles.set(word, 'topic');
   for (const word of splitWords(lexicon.negations)) roles.set(word, 'negation');
 
   return {

@@ -37,12 +37,13 @@ function matchCorrected(chart: Chart, literalMatch: Match | null): Match | null 
 function matchJoined(chart: Chart, singleMatch: Match | null): Command[] | null {
   for (const { startIndex, endIndex } of chart.findClassSpans('conjunction').slice(0, MAX_CONJUNCTION_COUNT)) {
     const gapKind = getGapKind(singleMatch, startIndex);
-    if (gapKind === 'text' || gapKind === null) continue;
+    if (gapKind === 'text' || gapKind === null || chart.roles[endIndex - 1] === 'frame') continue;
     const second = matchTokens(chart, chart.tokens.slice(endIndex));
     if (!second || second.alignment.score < (gapKind === 'phrase' ? MIN_SCORE_AFTER_PHRASE : MIN_JOINED_SCORE))
       continue;
     const first = matchTokens(chart, chart.tokens.slice(0, startIndex));
-    if (!first || first.alignment.score + second.alignment.score <= (singleMatch?.alignment.score ?? 0)) continue;
+    if (!first || first.alignment.score < MIN_JOINED_SCORE) continue;
+    if (first.alignment.score + second.alignment.score <= (singleMatch?.alignment.score ?? 0)) continue;
     const isRestatement = JSON.stringify(first.command) === JSON.stringify(second.command);
     return isRestatement ? [first.command] : [first.command, second.command];
   }

@@ -15,6 +15,11 @@ function isPause(token: Token | undefined): boolean {
   return token?.kind === 'symbol' && ',.;…'.includes(token.text);
 }
 
+function isCapitalized({ source, tokens }: Chart, index: number): boolean {
+  const initial = source.charAt(tokens[index]!.startOffset);
+  return initial !== initial.toLowerCase();
+}
+
 function isNumber({ grammar, tokens, context }: Chart, index: number): boolean {
   return !grammar.roles.has(tokens[index]!.text) && Boolean(grammar.slotTypes.number?.parse(tokens, index, context));
 }
@@ -46,7 +51,8 @@ function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
   const parallelIndex = findParallelIndex(chart, endIndex, repairIndex);
   const isParallel = parallelIndex >= 0 && endIndex - parallelIndex <= MAX_REPLACED_TOKEN_COUNT;
   const isSetOff = endIndex < marker.startIndex && repairIndex > marker.endIndex;
-  if (isWeak && !isParallel && !isSetOff) return [];
+  const isBetweenNames = endIndex > 1 && isCapitalized(chart, endIndex - 1) && isCapitalized(chart, repairIndex);
+  if (isWeak && (chart.roles[marker.startIndex] === 'aside' || !(isParallel || isSetOff || isBetweenNames))) return [];
 
   const repair = tokens.slice(repairIndex);
   const readings: Token[][] = [];
@@ -58,7 +64,7 @@ function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
     readings.push([...tokens.slice(0, parallelIndex), ...repair, ...(isOnlyNumber ? replaced.slice(unitIndex) : [])]);
   }
   const wordCount = repair.filter(token => token.kind !== 'symbol').length;
-  if (wordCount > 1) readings.push(repair);
+  if (wordCount > 1 && chart.roles[repairIndex] !== 'function') readings.push(repair);
   for (let count = 1; count <= Math.min(endIndex, MAX_REPLACED_TOKEN_COUNT); count++) {
     readings.push([...tokens.slice(0, endIndex - count), ...repair]);
   }
@@ -67,7 +73,7 @@ function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
 
 /**
  * Finds the last self-correction. A weak marker, which is also an ordinary word ("no", "sorry"), counts only
- * between pauses or before words that parallel the preceding ones.
+ * between pauses, between names or before words that parallel the preceding ones.
  */
 export function findSelfCorrection(chart: Chart): SelfCorrection | null {
   for (const className of ['correction', 'weakCorrection'] as const) {

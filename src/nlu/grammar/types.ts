@@ -26,7 +26,7 @@ export interface Grammar {
 
 /** Selects what a token costs when no part of a pattern matches it. */
 export type WordRole =
-  'filler' | 'frame' | 'function' | 'clause' | 'question' | 'negation' | 'aside' | 'modifier' | 'content';
+  'filler' | 'frame' | 'function' | 'clause' | 'question' | 'negation' | 'aside' | 'topic' | 'modifier' | 'content';
 
 /** Word lists are separated by white space. */
 export interface Lexicon {
@@ -40,8 +40,12 @@ export interface Lexicon {
   /** Words that indicate a question only at the start of an utterance. */
   questionOpeners: string;
   negations: string;
+  /** Nouns that name a domain. A match that leaves one unexplained has probably misread the request. */
+  topicWords: string;
   /** Words that are also recognized when misspelled. */
   keywords: string;
+  /** Words that resemble a keyword and are not a misspelling of it. */
+  distinctWords: string;
   /** Must define the classes in `EngineClassName`. */
   classes: WordClasses;
   /** Returns a function that maps a token to those of `lemmas` that it is a form of. Patterns write them `~lemma`. */

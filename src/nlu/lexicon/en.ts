@@ -10,8 +10,10 @@ export const lexicon: Lexicon = {
   questionWords: "who who's whom whose what what's which why how how's where where's when when's",
   questionOpeners: 'is are am was were does did has should',
   negations: "not don't never doesn't didn't won't shouldn't mustn't except",
+  topicWords: 'alarm alarms timer timers reminder reminders note notes memo list lists calendar volume weather',
   keywords: `alarm alarms reminder reminders calendar schedule tomorrow message messages volume weather forecast
     temperature snooze appointment flashlight screenshot celsius fahrenheit whatsapp cancel delete`,
+  distinctWords: 'remainder massage massages cancer deplete',
   createLemmatizer: createEnglishLemmatizer,
   classes: {
     courtesy: `please | pls | plz | kindly | thanks | thank you | for (me|us) | [right|just|for] now | right away
@@ -25,30 +27,30 @@ export const lexicon: Lexicon = {
       | (help|assist) me [to|by] | do me a favor [and] | (be|make) sure [to|you] | try (to|and) | why don't you
       | (tell|inform) me | do you (know|mind) | it's time to | just | so | okay | ok | alright | hi | hello | yo
       | nimbo | alexa | siri | google | olly | assistant`,
-    requestRestart: '(can|could|would|will) you | please | , so | so please | ; | . !(m|.)',
+    requestRestart: '(can|could|would|will) you | please | , so | so (please|just|<delete>) | ; | . !(m|.)',
     asideStart: `because | cause | since i | so (that|i|we) | as i | (,|.) (i|i'm|we|it's) !(mean|meant)
       | (until|till) i | i (don't|do not|no longer) (like|need|want) (it|them)`,
     correction: `[no [,]] (i (mean|meant) [to say] | wait [,] no | make that | scratch that | or rather | correction ,)
       | no [,] (wait|sorry|actually) [[,] make (it|that)] | (wait no|actually|no|on second thought) [,] make (it|that)
-      | on second thought | , actually`,
+      | on second thought | , (actually | no !(thanks|need|longer|more|one))`,
     weakCorrection: 'no | sorry | actually | wait | oops | rather',
     conjunction: '[,] (and [then|also] | then | after that) | ;',
 
     create: `~set [up] | setup | ~create | ~make | ~add | ~start | begin | ~schedule | put [on|in] | new | initiate
       | program | establish | arrange | prepare | generate | fix | configure | place`,
-    want: "(i|we) (need|want|would like|gotta have|could use|require) | i'd like | (can|could|may) i (get|have) | need",
+    want: `((i|we) [really] (need|want|would like|gotta have|could use|require) | i'd like | (can|could|may) i (get|have) -0.5 | need) !(to|you) -1`,
     delete: `~cancel | ~delete | ~remove | ~erase | ~clear [out] | get rid of | drop | discard | trash | scrap | kill
       | eliminate | wipe [out] | destroy | nuke | ditch | abort | forget [about] | take (away|off|out|down) | unset
       | throw (away|out) | do away with | undo | purge | abolish | scratch`,
     unwanted: "[i|we] (don't|do not|no longer|won't|will not) (need|want) !(you|to)",
-    stop: `~stop | end | quit | dismiss | disable | deactivate | terminate | close [out] | finish | silence
+    stop: `~stop | end | quit | dismiss | disable | deactivate | disarm | terminate | close [out] | finish | silence
       | (turn|shut|switch|cut) (off|down) | shut | halt | cease`,
     enable: '(turn|switch|put|power) on | enable | activate | start | use',
     disable: '(turn|switch|shut|power) off | disable | deactivate | stop | kill | exit | leave',
     show: `~show | ~display | list | ~read [out|back] | ~check [on] | see | view | get | ~find | hear | review | fetch
       | (pull|bring|look|call) up | look (at|for) | search [for] | go (through|over) | tell | give | retrieve | grab
       | locate | recite | confirm | verify | describe | provide | access | browse | mention | inform | know | state`,
-    ask: `what | what's | which | when | when's | where | where's | how (many|much|long|soon) | is | are | was | were | do
+    ask: `what | what's | which | when | when's | where | where's | how (many|much|long|soon) | is | are | was | were | do !not
       | does | did | have | has | am | will | any | if | whether`,
     whatIs: "what's | what (is|are|was|were|will be|would be)",
     named:

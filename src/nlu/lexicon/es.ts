@@ -10,22 +10,26 @@ export const lexicon: Lexicon = {
   questionWords: 'quién quiénes cuál cuáles cuánto cuánta cuántos cuántas dónde adónde',
   questionOpeners: 'qué cómo cuándo es son hay fue era están',
   negations: 'no nunca jamás tampoco ni excepto salvo',
+  topicWords: `alarma alarmas temporizador temporizadores cronómetro recordatorio recordatorios nota notas memo
+    memorándum lista listas calendario volumen`,
   keywords: `alarma alarmas recordatorio recordatorios recuérdame temporizador cronómetro calendario mensaje mensajes
-    volumen pronóstico temperatura linterna whatsapp establecer configurar cancelar eliminar desactiva muéstrame`,
+    volumen pronóstico temperatura linterna whatsapp establecer configurar cancelar eliminar desactiva muéstrame
+    programar despiértame posponer enséñame próximo siguiente canción`,
+  distinctWords: 'cáncer mensajero mensajería',
   createLemmatizer: createSpanishLemmatizer,
   classes: {
     courtesy: `por (favor|fa) | porfa | porfavor | [muchas] gracias | ahora [mismo] | ahorita | ya mismo | enseguida
       | inmediatamente | de inmediato | si (puedes|es posible|eres tan amable|no te importa) | cuando puedas
-      | (no|sí|bueno|perdona|mira|vale|adelante) , | oye | oiga | hey | oh | please | anda !a`,
+      | no no | (no|sí|bueno|perdona|mira|vale|adelante) , | oye | oiga | hey | oh | please | anda !a`,
     requestFrame: `[me|te|nos|le] (puedes|puede|podrías|podría|podés|podemos|podríamos|puedo|quieres|sabes|sabrías) [decir|decirme|saber]
       | [yo] (quiero|quisiera|querría|quería|necesito|necesitamos|necesitaría|deseo|ocupo) [que [tú]|saber]
       | (me|nos) (gustaría|encantaría|apetece) [que|saber] | (voy|vamos) a [necesitar que] | (tienes|hay) que | debes
       | (sería|es) posible [que] | te importaría | ayúdame a | (haz|hazme|haga) el favor de | (procede|vuelve) a
-      | asegúrate de | intenta | intentar | trata de | dime | dígame | decime | me dices | (hazme|déjame) saber | déjame
+      | asegúrate de | intenta | intentar | trata de | dime | dígame | decime | me (dices|das) | (hazme|déjame) saber | déjame
       | a ver | hola | ok | okay | vale | bueno | pues | venga | solo | nimbo | alexa | siri | google | olly | asistente`,
     requestRestart: '[me] (puedes|podrías) | por favor | así que | ; | . !(m|.)',
     asideStart:
-      'porque | ya que | puesto que | para que (yo|pueda) | hasta que (yo|te) | , (que|ya no|no me|no la|no lo|estoy|tengo)',
+      'porque | ya que | puesto que | para que (yo|pueda) | hasta que (yo|te) | , (que|ya no|no !(,|mejor|perdón|perdona|espera|digo|quiero decir)|estoy|tengo)',
     correction: `[no [,]] ([perdón|perdona] [,] (quiero|quise|quería) decir | digo | me refiero a | mejor dicho | o sea | es decir | más bien)
       | no [,] (perdón|perdona|espera|mejor) | (bueno|o) [,] mejor | , (mejor|perdón)`,
     weakCorrection: 'no | perdón | perdona | espera | mejor | oh | esto',
@@ -34,7 +38,7 @@ export const lexicon: Lexicon = {
     create: `~poner [en marcha] | ~crear | ~hacer | ~programar | ~configurar | ~establecer | ~fijar | ~añadir | ~agregar
       | ~colocar | ~iniciar | ~empezar | ~comenzar | ~preparar | ~generar | ~ajustar | ~agendar | ~organizar | ~armar
       | ~definir | ~meter | ~registrar | ~setear | nuevo | nueva`,
-    want: 'quiero | quisiera | necesito | necesitamos | me gustaría | me hace falta | ocupo',
+    want: '(quiero | quisiera | necesito | necesitamos | me gustaría | me hace falta -1 | ocupo) !que -0.6',
     delete: `~cancelar | ~eliminar | ~borrar | ~quitar | ~anular | ~remover | ~suprimir | ~descartar | ~retirar | ~limpiar
       | ~deshacer | ~olvidar | ~desechar | ~tirar | ~destruir | ~desprogramar`,
     unwanted: '[ya] no (necesito|quiero|necesitamos|me hace falta|hace falta) !que',
