@@ -1,4 +1,5 @@
 import { createSpan, WEEKEND_WEEKDAYS, WORKING_WEEKDAYS } from './fields';
+import { ENGLISH_HOLIDAY_PATTERNS } from './holidayPatterns';
 import type { LanguageRules, RuleTable } from './ruleMatcher';
 import {
   createInterval,
@@ -117,38 +118,7 @@ function createDayRules(): RuleTable {
   return {
     weekday: defineWeekdays(WEEKDAYS, weekday => ({ weekday })),
     month: defineMonths(MONTHS),
-    holiday: defineHolidays({
-      newYear: 'new year|years day?',
-      epiphany: 'epiphany|three_kings_day',
-      martinLutherKing: 'mlk|martin_luther_king jr? day',
-      valentine: 'saint|st|st_.? valentines|valentine day?',
-      presidents: 'presidents day',
-      saintPatrick: 'saint|st|st_. patricks|patrick|paddys day?',
-      ashWednesday: 'ash wednesday',
-      palmSunday: 'palm sunday',
-      maundyThursday: 'maundy|holy thursday',
-      goodFriday: 'good friday',
-      easter: 'easter sunday|day?',
-      easterMonday: 'easter monday',
-      aprilFools: 'april fools day?',
-      labor: 'labor|labour day',
-      mothers: 'mothers_day|mothering_sunday',
-      memorial: 'memorial day',
-      fathers: 'fathers day',
-      juneteenth: 'juneteenth',
-      usIndependence: 'independence day',
-      hispanicDay: 'hispanic day',
-      halloween: 'halloween',
-      allSaints: 'all saints day?',
-      dayOfTheDead: 'day_of_the_dead|the_day_of_the_dead|all_souls_day',
-      bonfireNight: 'bonfire|guy_fawkes night|day',
-      veterans: 'veterans|remembrance|armistice day',
-      thanksgiving: 'thanksgiving day?',
-      christmasEve: 'christmas|xmas eve',
-      christmas: 'christmas|xmas day?',
-      boxingDay: 'boxing day',
-      newYearsEve: 'new year|years eve',
-    }),
+    holiday: defineHolidays(ENGLISH_HOLIDAY_PATTERNS),
     unit: [
       ['week|weeks', { unit: 'week' }],
       ['weekend|weekends|week_end', { unit: 'weekend' }],

@@ -1,4 +1,5 @@
 import { createSpan, WEEKEND_WEEKDAYS, WORKING_WEEKDAYS } from './fields';
+import { SPANISH_HOLIDAY_PATTERNS } from './holidayPatterns';
 import type { LanguageRules, RuleTable } from './ruleMatcher';
 import {
   createInterval,
@@ -120,38 +121,7 @@ function createDayRules(): RuleTable {
   return {
     weekday: defineWeekdays(WEEKDAYS, weekday => ({ weekday })),
     month: defineMonths(MONTHS),
-    holiday: defineHolidays({
-      newYear: 'ano nuevo',
-      epiphany: 'los? reyes magos?',
-      martinLutherKing: 'dia de martin luther king',
-      valentine: 'san_valentin|dia_de_los_enamorados',
-      presidents: 'dia de los presidentes',
-      saintPatrick: 'san patricio',
-      ashWednesday: 'miercoles de ceniza',
-      palmSunday: 'domingo_de_ramos|semana_santa',
-      maundyThursday: 'jueves santo',
-      goodFriday: 'viernes santo',
-      easter: 'pascua|pascuas|domingo_de_pascua|domingo_de_resurreccion',
-      easterMonday: 'lunes de pascua',
-      aprilFools: 'dia de las bromas',
-      labor: 'dia del_trabajo|del_trabajador|de_los_trabajadores',
-      mothers: 'dia de la_madre|las_madres',
-      memorial: 'dia de los caidos',
-      fathers: 'dia del_padre|de_los_padres',
-      juneteenth: 'juneteenth',
-      usIndependence: 'dia de la independencia de estados unidos',
-      hispanicDay: 'dia de_la_hispanidad|de_la_raza|del_pilar',
-      halloween: 'halloween|noche_de_brujas',
-      allSaints: 'todos los santos',
-      dayOfTheDead: 'dia de los? muertos|difuntos',
-      bonfireNight: 'noche de guy fawkes',
-      veterans: 'dia de los veteranos',
-      thanksgiving: 'accion de gracias',
-      christmasEve: 'nochebuena|noche_buena|vispera_de_navidad',
-      christmas: 'navidad|navidades',
-      boxingDay: 'san esteban',
-      newYearsEve: 'nochevieja|noche_vieja|fin_de_ano|vispera_de_ano_nuevo',
-    }),
+    holiday: defineHolidays(SPANISH_HOLIDAY_PATTERNS),
     unit: [
       ['semana', { unit: 'week' }],
       ['fin_de_semana|finde', { unit: 'weekend' }],
