@@ -4,6 +4,15 @@ import { backupSettingsBinding, backupSlice } from '../../store/backup/slice';
 import { purchasesSlice } from '../../store/purchases/slice';
 import type { Feature } from './types';
 
+declare module '../../store/navigation/routes' {
+  interface RouteParams {
+    Plans: undefined;
+    Account: undefined;
+    SignIn: undefined;
+    MissingApps: undefined;
+  }
+}
+
 export const premiumFeature: Feature = {
   storeModules: [
     accountModule,
@@ -11,4 +20,11 @@ export const premiumFeature: Feature = {
     { slice: appListSlice, persistence: [appListBinding] },
     { slice: purchasesSlice },
   ],
+  screens: {
+    Premium: { getComponent: () => require('../../screens/premium/PremiumScreen').PremiumScreen },
+    Plans: { getComponent: () => require('../../screens/premium/PlansScreen').PlansScreen },
+    Account: { getComponent: () => require('../../screens/account/AccountScreen').AccountScreen },
+    SignIn: { getComponent: () => require('../../screens/signIn/SignInScreen').SignInScreen },
+    MissingApps: { getComponent: () => require('../../screens/missingApps/MissingAppsScreen').MissingAppsScreen },
+  },
 };

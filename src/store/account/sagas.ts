@@ -8,7 +8,7 @@ import { getServices } from '../effects';
 import { loadPersisted } from '../persistence/sagas';
 import { selectLanguage } from '../settings/slice';
 import { hasErrorCode, requestEndpoint } from './requests';
-import { accountBinding, accountReceived, selectAccount, sessionChanged } from './slice';
+import { accountBinding, accountReceived, codeSent, selectAccount, sessionChanged } from './slice';
 
 export function* storeAccount(account: Account): SagaGenerator<void> {
   yield* loadPersisted(accountBinding, quotaBinding, backupSettingsBinding);
@@ -34,6 +34,7 @@ function* replaceSession({ token, account }: SessionChange): SagaGenerator<void>
 
 export function* requestSignInCode(email: string): SagaGenerator<void> {
   yield* requestEndpoint('requestCode', { email, language: yield* select(selectLanguage) });
+  yield* put(codeSent(email));
 }
 
 export function* signIn(email: string, code: string): SagaGenerator<void> {

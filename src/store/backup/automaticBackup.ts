@@ -1,6 +1,6 @@
 import { call, race, select, take, type SagaGenerator } from 'typed-redux-saga';
 import { waitForRetry, waitUntilOnline } from '../account/requests';
-import { selectAccount } from '../account/slice';
+import { selectAccount, selectPlan } from '../account/slice';
 import { selectApps } from '../apps/slice';
 import { waitForTimeout } from '../effects';
 import { loadPersisted } from '../persistence/sagas';
@@ -17,9 +17,8 @@ function* waitUntil(checkCondition: () => SagaGenerator<boolean>): SagaGenerator
   while (!(yield* checkCondition())) yield* take('*');
 }
 
-/** Uses the plan that the server last reported: the phone's clock does not decide whether it has expired. */
 function* checkEnabled(): SagaGenerator<boolean> {
-  return (yield* select(selectAccount))?.plan !== 'free' && (yield* select(selectIsAutomaticBackupOn));
+  return (yield* select(selectPlan)) !== 'free' && (yield* select(selectIsAutomaticBackupOn));
 }
 
 function* checkRetryNeeded(): SagaGenerator<boolean> {

@@ -32,8 +32,8 @@ import {
 import { commitRestore, stageBackup, UnreadableBackupError, type RestoreManifest } from './staging';
 import { uploadChanges } from './upload';
 
-/** `skipped`: cancelled, not agreed to, or nothing to do. The reason for `failed` is in the store. */
-export type OperationOutcome = 'completed' | 'skipped' | 'failed';
+/** `skipped`: cancelled, or nothing to do. The reason for `conflict` and `failed` is in the store. */
+export type OperationOutcome = 'completed' | 'skipped' | 'conflict' | 'failed';
 
 /** Runs `operation` once no other backup, restore or deletion is running. */
 function* runExclusively<Result>(
@@ -92,7 +92,7 @@ function* uploadIfAllowed(trigger: BackupTrigger): SagaGenerator<OperationOutcom
   yield* put(operationProgressed({ phase: 'upload', progress: 0 }));
   const status = yield* fetchBackupStatus();
   if (trigger === 'agreed') yield* put(uploadAgreed(status.userId));
-  else if (yield* select(selectBackupConflict)) return 'skipped';
+  else if (yield* select(selectBackupConflict)) return 'conflict';
   if (trigger === 'automatic' && !(yield* select(selectIsAutomaticBackupOn))) return 'skipped';
 
   yield* linkBackup(status);

@@ -1,0 +1,50 @@
+import type { plans as english } from '../../en/premium/plans';
+
+export const plans: typeof english = {
+  title: 'Nimbo Premium',
+  headline: 'Pregunta más. No pierdas nada.',
+  benefits: {
+    ai: 'Respuestas y resúmenes de IA sin límite',
+    backup: 'Copia de tus conversaciones, memoria, pantalla de inicio y ajustes',
+    apps: 'La lista de las apps que te faltan en un teléfono nuevo',
+  },
+  choosePlan: 'Elige un plan',
+  names: { monthly: 'Mensual', yearly: 'Anual', lifetime: 'De por vida' },
+  periods: { monthly: 'al mes', yearly: 'al año', lifetime: 'pago único' },
+  saving: 'Ahorra {{percentage}}',
+  current: 'Tu plan',
+  buy: {
+    monthly: 'Suscribirme por {{price}} al mes',
+    yearly: 'Suscribirme por {{price}} al año',
+    lifetime: 'Comprar por {{price}}',
+  },
+  signInFirst: 'Inicia sesión para continuar',
+  renewalNote: 'Se renueva automáticamente. Cancela cuando quieras en Google Play.',
+  lifetimeNote: 'Un solo pago con Google Play. No se renueva.',
+  subscriptionRemainsNote: 'Esto no termina tu suscripción: cancélala en Google Play.',
+  freeNote:
+    'Sin Premium tienes {{count}} respuestas de IA al día. Las órdenes que funcionan en tu teléfono siempre son gratis.',
+  lapsedTitle: 'Premium terminó el {{date}}',
+  lapsedBackup: 'Tu copia se conserva hasta el {{date}}. Todo lo de este teléfono sigue igual.',
+  lapsedWithoutBackup: 'Todo lo de este teléfono sigue igual.',
+  unavailableTitle: 'Las compras no están disponibles en esta versión',
+  unavailableMessage: 'Si tu cuenta tiene Premium, funcionará aquí al iniciar sesión.',
+  loadFailedTitle: 'No se pudieron cargar los planes',
+  loadFailedMessage: 'Comprueba tu conexión y que has iniciado sesión en Google Play.',
+  alreadyPremium: '¿Ya tienes Premium?',
+  restorePurchases: 'Restaurar compras',
+  restoringPurchases: 'Consultando a Google Play…',
+  purchaseFailed: 'La compra no se completó. Revisa tu conexión y tu forma de pago.',
+  restoreFailed: 'No se pudo conectar con Google Play. Revisa tu conexión.',
+  outcomes: {
+    active: 'Premium está activo. ¡Gracias!',
+    pending: 'Tu pago está pendiente',
+    unverified: 'Confirmando tu compra',
+    otherAccount: 'Esa compra es de otra cuenta de Nimbo. Inicia sesión con su correo.',
+    inactive: 'No se encontró ninguna compra activa.',
+  },
+  unfinished: {
+    pending: 'Premium empezará en cuanto Google Play lo reciba.',
+    unverified: 'Nimbo lo sigue intentando. No hace falta que pagues otra vez.',
+  },
+};
