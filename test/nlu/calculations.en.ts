@@ -1,6 +1,10 @@
 export const ENGLISH_CALCULATIONS = {
   locale: 'en-US',
   values: {
+    'the sum of 4 and 6 divided by 2': 5,
+    'the sum of 2 times 3 and 4 times 5': 26,
+    'total of 12, 8 and 30 plus 10%': 55,
+    '3 plus 4 in brackets times 2': 14,
     'a third off 90': 60,
     'increase 80 by half': 120,
     '90 minus a half': 89.5,

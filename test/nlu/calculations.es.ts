@@ -1,6 +1,7 @@
 export const SPANISH_CALCULATIONS = {
   locale: 'es-ES',
   values: {
+    'el producto de 3 y 4 más 5': 17,
     'quítale un tercio a 90': 60,
     'el descuento del 20% de 50': 10,
     'aplica el descuento del 20% a 50': 40,

@@ -257,11 +257,11 @@ export class ExpressionParser {
         return isNoun ? { value: [], endIndex: startIndex + 1 } : null;
       }
       case 'list':
-        return parseList(tokens, startIndex, context, (index, limitIndex) =>
+        return parseList(tokens, startIndex, context, (index, limitIndex, minPrecedence = PRECEDENCES.sum) =>
           // In "add 2 and 3 and double it" the pronoun starts a new clause, not a third item.
           (index === startIndex ? this : this.withSubject(null))
             .truncateAt(limitIndex)
-            .parseExpression(index, PRECEDENCES.sum),
+            .parseExpression(index, minPrecedence),
         );
       case 'argument':
         // The exponent of "log(100)^2" applies to the function's result.

@@ -2,9 +2,10 @@ import { createNumber, type Expression } from '../../../domain/arithmetic/calcul
 import { getNumberSeparators, normalizeDigits } from '../../../domain/arithmetic/separators';
 import { getTokenText } from '../../tokenizer';
 import type { ParseContext, SlotMatch, Token } from '../../types';
+import { PRECEDENCES } from './syntax';
 
 /** Parses the item at `startIndex` from the tokens before `limitIndex`. */
-type ItemParser = (startIndex: number, limitIndex: number) => SlotMatch<Expression> | null;
+type ItemParser = (startIndex: number, limitIndex: number, minPrecedence?: number) => SlotMatch<Expression> | null;
 
 const CONJUNCTION_PATTERN = /^(?:and|y|e|&)$/;
 
@@ -33,6 +34,7 @@ function readItems(
 ): SlotMatch<Expression[]> {
   const items: Expression[] = [];
   let endIndex = startIndex;
+  let lastItemIndex = startIndex;
   for (let index = startIndex; ;) {
     const isDigits = tokens[index]?.kind === 'number';
     const digitItems = isDigits ? splitDigits(getTokenText(tokens, index), region, false) : null;
@@ -41,11 +43,18 @@ function readItems(
     const item = digitItems ? null : parseItem(index, isBeforeItem ? index + 1 : findCommaIndex(tokens, index));
     if (!digitItems && !item) break;
     items.push(...(item ? [item.value] : (digitItems ?? [])));
+    lastItemIndex = index;
     index = endIndex = item?.endIndex ?? index + 1;
     if (/^[,;]$/.test(getTokenText(tokens, index))) index += 1;
     if (CONJUNCTION_PATTERN.test(getTokenText(tokens, index))) index += 1;
   }
-  return { value: items, endIndex };
+  // After plain items, a spoken operator applies to the whole list: "the sum of 4 and 6 divided by 2" is 5.
+  const leadingItems = items.slice(0, -1);
+  const isPlain = leadingItems.length > 0 && leadingItems.every(item => item.type !== 'operation');
+  const factor = isPlain ? parseItem(lastItemIndex, tokens.length, PRECEDENCES.factor) : null;
+  return factor && factor.endIndex < endIndex && tokens[factor.endIndex]?.kind === 'word'
+    ? { value: [...leadingItems, factor.value], endIndex: factor.endIndex }
+    : { value: items, endIndex };
 }
 
 /** Parses two or more items, separated by commas, conjunctions or spaces, and optionally in parentheses. */

@@ -39,7 +39,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     decline: 'decrease | drop | reduction | decline | loss | discount | off',
     range:
       '[is it | is that | is | if it (goes | went) | going] (from {a:sum} [up | down] to {b:sum} | between {a:sum} and {b:sum} | [of] {a:sum} to {b:sum})',
-    then: '[, | . | ;] (then | and [then | now] | all | now) [,] | ,',
+    then: '[, | . | ;] (then | and [then | now] | all | now | in <bracket>) [,] | ,',
     result: 'result | answer | ans',
     equals: '= | ~equal [to] | is [equal to | the same as] | ~make',
     divisible: '[is] ([evenly] divisible by | a multiple of)',
@@ -84,7 +84,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
         '[,] how (many | much) [{_:noun}] ((do | will | would) i have [left] | (is | are) left)',
     ],
     ['identity', '(~take | start with | [if] i (got | scored | win | won | have)) {a:sum}'],
-    ['difference', 'difference (between | of) {a:sum} and {b:sum}'],
+    ['difference', 'difference (between | of) {a:sum} and {b:factor}'],
     ['multiply', '(~multiply | product | multiplication) [of] [<numbers>] {a:list} [together]'],
     ['multiply', '(~multiply | times | (product | multiplication) of) {a:sum} (by | with | <times>) {b:factor}'],
     ['multiply', 'area of [a | an] {a:atom} (by | <times>) {b:atom} [room | rectangle | square | floor | wall]'],

@@ -45,7 +45,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     range:
       '[hay | es | supone] [si (pasa | paso) | al pasar | pasar] ((de | desde) {a:sum} (a | hasta) {b:sum} | entre {a:sum} y {b:sum})',
     raised: '[elevado | elevada | elevados]',
-    then: '[, | . | ;] ([y] (luego | despues | ahora | todo [eso | ello]) | y) [,] | ,',
+    then: '[, | . | ;] ([y] (luego | despues | ahora | todo [eso | ello]) | y | entre parentesis) [,] | ,',
     result: 'resultado',
     equals: '= | [es | son] igual [a] | es | son | da | dan',
     divisible: '[es] (divisible (por | entre) | multiplo de)',
@@ -103,7 +103,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
       '[si] (tengo | tenia) {a:sum} [{_:noun}] y [me] (gasto | gaste | pierdo | como | pago | doy | regalo | quitan) {b:sum} [{_:noun}] ' +
         '[,] [¿] (~cuanto | cuantas) [{_:noun}] [me] (queda | quedan | quedara | quedaran | sobra | sobran)',
     ],
-    ['difference', 'diferencia [hay] (entre | de) {a:sum} y {b:sum}'],
+    ['difference', 'diferencia [hay] (entre | de) {a:sum} y {b:factor}'],
     ['multiply', '(~multiplicar | multiplico | producto | multiplicacion) [de] [<numbers>] {a:list}'],
     [
       'multiply',
