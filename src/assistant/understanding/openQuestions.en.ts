@@ -23,7 +23,7 @@ export const grammar: Grammar = {
         '^ (<open>|start) ... <fixture> $ +3',
         '^ (what temperature (should|do|does)) * +1',
         '* (difference between) * +2',
-        '(<delete>|<stop>) * (except|but|other than|apart from|besides) * +6',
+        '(<delete>|<stop>) * (except|but|other than|apart from|besides) * +14',
       ],
     },
   ],

@@ -22,7 +22,7 @@ export const grammar: Grammar = {
         '^ <open> ([el|la|las|mi] <fixture>) * +3',
         '^ (a qué temperatura !(estamos|está)) * +1',
         '* (diferencia entre) * +2',
-        '(<delete>|<stop>) * (excepto|salvo|menos (el|la|los|las)|pero no) * +6',
+        '(<delete>|<stop>) * (excepto|salvo|menos (el|la|los|las)|pero no) * +14',
       ],
     },
   ],

@@ -1,12 +1,15 @@
 import type { Grammar } from '../../nlu/grammar/types';
 import { buildAlarmSetSlots } from './slots';
 
-const SELECTION = '<all> | <position> | <existing> | <named> | {dateTime} | repeating | recurring';
+const SELECTION = '<all> | <position> | <existing> | <named> | {dateTime} | repeating | recurring | <alarmTime>';
 
 export const grammar: Grammar = {
   classes: {
     alarm: '(alarm [clock] | alarms {all=true} | wake up (call|alarm|time) | wakeup (call|alarm)) +2.5',
-    wakeMe: '(wake (me|us) [up] | (get|help) me [get|wake] up | awaken me | be (woken [up]|awakened)) {isWakeUp=true}',
+    wakeMe:
+      '(wake (me|us) [up] | (get|help) me [get|wake] up | awaken me | be (woken [up]|awakened) | need waking [up]) {isWakeUp=true}',
+    alarmTime:
+      '!!(morning|afternoon|evening|night|weekend|weekday) {dateTime:timeAnswer} | !one {dateTime:timeAnswer} !!alarm',
     snooze: '(~snooze | snoozed | doze) +3',
   },
   rules: [
@@ -14,7 +17,7 @@ export const grammar: Grammar = {
       intent: 'alarm.set',
       examples: ['Wake me up at 6:30', 'Set an alarm for 7 am on weekdays'],
       modifiers:
-        '{dateTime} | [for] {seconds:duration} | <named> | [to|that [will]] (<ring>|~repeat|~start) | [to|and] <wakeMe> | new | another | set [up] | recurring | repeating',
+        '{dateTime} | [for] {seconds:duration} | <named> | [to|that [will]] (<ring>|~repeat|~start) | [to|and] <wakeMe> | new | another | (one|second) !!alarm | set [up] | recurring | repeating',
       buildSlots: buildAlarmSetSlots,
       patterns: [
         '(<create>|<want>|<enable>|give me|get me|sound|play|ring|change|move|reschedule|update|repeat) {name:name} <alarm> [[to|for] {dateTime:timeAnswer}] {name:phrase} +0.3',
@@ -27,6 +30,8 @@ export const grammar: Grammar = {
         "^ (wake up|get up|be up|be awake|wake|make sure (i'm|i am) (up|awake)|make sure i (wake|get) up) {isWakeUp=true} _ {dateTime} ...",
         '^ {dateTime} _ (wake up|get up|be up) {isWakeUp=true} $',
         '<create> {name:name} (alert|clock|buzzer) _ {dateTime} $',
+        '... (with an <alarm>) $ +1',
+        '^ <alarm> ((needs to|should|must) be set)',
       ],
     },
     {

@@ -32,7 +32,7 @@ export const grammar: Grammar = {
       patterns: [
         '[(<ask>|<show>|~abrir|lista) ...] <alarm> [<named> {name:name} | (para|de|del|que) ...] -0.8',
         '^ ([a|para|en|de] (<ask>|<howLong>)|~confirmar|~comprobar|~verificar) * <alarm> [<named> {name:name} | *] +1.5',
-        '^ ~recordarme (mis|las|qué) alarmas {all=true} ... +8',
+        '^ ~recordarme (mis|las|qué) alarmas {all=true} ... +9',
         '^ ((a qué hora|cuándo) (me (despierto|levanto|(vas a|tengo que) (despertar|levantar))|tengo que <wakeMe>)) ... +3',
       ],
     },
@@ -43,7 +43,8 @@ export const grammar: Grammar = {
       patterns: [
         '... (<snooze>|~pausar|~suspender|~extender|repetición|~adormecer|~diferir) ... <alarm> ... +1.5',
         '[<create>] <alarm> (en (pausa|espera|repetición)|para <snooze>) +1',
-        '^ <snooze> $ +1',
+        '^ <snooze> [un (rato|poco)] $ +1',
+        '^ (~repetir|siesta) ([en|de|por] {durationSeconds:duration}) $',
         '^ <create> (repetición|<snooze>) {durationSeconds:duration}',
         '(<stop>|para|~repetir|~dormir) <alarm> ([por|durante|en] [otros] {durationSeconds:duration}) +1.5',
         '~repetir <alarm> $',

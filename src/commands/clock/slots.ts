@@ -16,4 +16,6 @@ export interface ClockDateSlots {
   query?: 'countdown' | 'dayCount' | 'year' | 'month' | 'weekNumber' | 'leapYear';
   /** "Since Christmas": the last occurrence of `dateTime` is meant instead of the next. */
   isPast?: boolean;
+  /** The year that a `leapYear` query names. */
+  year?: number;
 }

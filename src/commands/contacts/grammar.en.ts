@@ -2,7 +2,7 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    callVerb: `call [up] | phone | dial | ring [up] | telephone | phonecall | (phone|voice) call | contact
+    callVerb: `call [up] | phone | dial | ring [up] | telephone | phonecall | (phone|voice|group) call | conference in | make contact with | contact
   | (video (call|chat|conference) | videocall | videochat | facetime | face time) [with] {isVideo=true} | whatsapp call {app=whatsapp}`,
     callNoun: `[new] [group|conference] [whatsapp {app=whatsapp}] ([phone|voice|audio|telephone] call | phonecall
   | (video (call|chat|conference) | videocall) {isVideo=true})`,
@@ -15,10 +15,10 @@ export const grammar: Grammar = {
       intent: 'contact.call',
       examples: ['Call Mom', 'Call Laura on her mobile'],
       modifiers:
-        '<numberType> | <viaApp> | {phoneNumber} | (on|by|with|via|over) video {isVideo=true} | on speaker [phone] | [phone] number | [from|in] my [whatsapp] ~contact | use my phone to | back | phone',
+        '<numberType> | <viaApp> | {phoneNumber} | (on|by|with|via|over) video {isVideo=true} | on speaker [phone] | [phone] number | [from|in] my [whatsapp] ~contact | use (my phone|<messagingApp>) to | back | phone',
       patterns: [
         `^ (<callVerb> !(me|it|of|off|is|was|center|centre|number (for|of)|history|log|lenses|tone|size|case|bill|battery|settings)) {recipient:name} +2`,
-        '(<create>|<want>|open|get|do|have|connect|launch|try) <callNoun> [(to|with|for) {recipient:name}] +1.5',
+        '(<create>|<want>|open|get|do|have|connect|launch|try) <callNoun> [(to|with|for) {recipient:name}] +2.5',
         '^ (give !me) {recipient:name} (a [quick] (<callNoun>|ring|buzz)) +1.5',
         '^ get {recipient:name} (on (the (phone|line)|a <callNoun>)) +1.5',
         '^ (connect [me] with | (connect me|put me through) to | (get in touch|touch base) with | get (ahold|a hold|hold) of | (try|start) calling) {recipient:name} +1',

@@ -13,14 +13,14 @@ export const grammar: Grammar = {
       intent: 'contact.call',
       examples: ['Llama a mamá', 'Llama a Laura al móvil'],
       modifiers:
-        '<numberType> | <viaApp> | {phoneNumber} | (por|con|en) video {isVideo=true} | (en|con|por) [el] (altavoz|manos libres) | [el|al] número [de teléfono] | [de|en] (mi|mis) ~contacto | por teléfono | <again>',
+        '<numberType> | <viaApp> | {phoneNumber} | (por|con|en) video {isVideo=true} | (en|con|por) [el] (altavoz|manos libres) | [el|al] número [de teléfono] | [de|en] (mi|mis) ~contacto | por teléfono | ~usar <messagingApp> para | <again>',
       patterns: [
         '^ ([me|le] !llámame <callVerb> (a|al|con)) {recipient:name} +2.5',
         '^ ([me|le] !(llámame|marca) <callVerb> !(de|del|la|el|en)) {recipient:name} +0.3',
         '^ marca [el] _ ({phoneNumber}|número) {recipient:name}',
-        '(<create>|<want>|~realizar|~abrir|~conectar|~dar|~enviar|~lanzar|~efectuar) <callNoun> [(a|al|con|para) {recipient:name}] +1.5',
+        '(<create>|<want>|~realizar|~abrir|~conectar|~dar|~enviar|~lanzar|~efectuar) <callNoun> [(a|al|con|para) {recipient:name}] +2.5',
         '^ <callNoun> (a|al|con) {recipient:name}',
-        '^ ((~conectar|~comunicar|~ponerme [en contacto]|ponte en contacto|~pasarme) con) {recipient:name} +1',
+        '^ ((~conectar|~comunicar|~ponerme [en contacto]|ponte en contacto|~establecer contacto|~pasarme) con) {recipient:name} +1',
         '^ (hablar con) {recipient:name}',
         '^ (~rellamar | ~remarcar | ~volver a (~llamar|marcar) | ~devolver la llamada | ~llamar (<again>|al último número)) {isRedial=true} $ +3',
         '^ (~devolver la llamada (a|al|de)) {recipient:name}',

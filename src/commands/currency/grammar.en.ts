@@ -4,10 +4,10 @@ import { buildCurrencySlots } from './slots';
 export const grammar: Grammar = {
   classes: {
     exchangeRate:
-      '((exchange|conversion|currency|forex|fx) ~rate | ~rate of exchange | (currency|foreign|money) (exchange|conversion)) +2',
+      '((exchange|conversion|currency|forex|fx) ~rate | ~rate of exchange | (currency|foreign|money) (exchange|conversion) | forex) +2',
     sourceCurrency: '{money} | {from:currency}',
     currencyWord: `<conversionWord> | ~exchange | ~rate | worth | value | price | cost | today | today's | current | currently | going
-  | get | buy | trade | trading | currency | difference | doing | latest | strong | weak | ~compare | exchanged | valued | money`,
+  | get | buy | trade | trading | currency | difference | doing | latest | strong | weak | ~compare | exchanged | valued | money | <ask> | <show> | right | these days | take | foreign | market`,
     comparedWith:
       '(compared|compare|compares|relative) (to|with) | against | versus | vs | (stronger|weaker|higher|lower|more|less|better) than',
   },
@@ -28,6 +28,10 @@ export const grammar: Grammar = {
         '[<ask>] (value|price|rate|worth|exchange) {from:currency} [and ...] -0.5',
         '[<ask>] {from:currency} (value|price|rate|worth|doing|trading|[gone] (up|down)|risen|fallen|rising|falling|stronger|weaker) ... -0.5',
         '^ (<whatIs>|how much|convert) ({amount:number} <convertTo> {to:currency})',
+        '<sourceCurrency> (and|with|or|<comparedWith>|against|over) ... {to:currency} -0.5',
+        '(value|price|rate|worth|cost) {money} [in ...]',
+        '^ <whatIs> {from:currency} at $',
+        '(<howMany>|<convert>|~exchange) ... <sourceCurrency> ... (currency|~exchange|~convert) ...',
       ],
     },
   ],

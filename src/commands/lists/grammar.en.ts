@@ -6,9 +6,9 @@ export const grammar: Grammar = {
     list: '(~list | checklist | wishlist) +2',
     bareList: 'groceries | shopping | to dos | todos | tasks | chores | errands',
     addItem:
-      '~add | ~put | include | insert | append | place | write [down] | throw | stick | enter | save | jot down | note | pop',
-    removeItem: '(<delete> | take | strike | knock | cut | pull | get | move) {scope=items}',
-    checkItem: '(cross|check|tick|mark|scratch) [off|out] {scope=check}',
+      '~add | ~put | include | insert | append | place | write [down] | throw | stick | enter | save | jot down | note | pop | toss | tack | type',
+    removeItem: '(<delete> | take | strike | knock | cut | pull | get !rid | move) {scope=items}',
+    checkItem: '(cross|check|tick|mark|scratch) !(if|whether|to|my|the list|what|for|on) [off|out] {scope=check}',
     listOwner: `my | the | our | this | that | today's | tomorrow's`,
   },
   rules: [
@@ -29,13 +29,16 @@ export const grammar: Grammar = {
         '... <list> * (<addItem> (it|them|that)) ... +3',
         '^ <addItem> ([new] (item|entry)) $',
         '^ (can !(i|you)) {items:name} ((go|be (put|added)) (on|to) <listOwner>) {listName:name} <list> +1',
+        '^ ((<want>|get|list) !(my|the|a|all|everything|what|me)) {items:name} ((on|onto) <listOwner>) {listName:name} <list> $ +2',
+        '^ {items:name} ((needs to|has to|should|must) (go|be) [put|added] (on|to) <listOwner>) {listName:name} <list> +1',
+        '^ my {listName:name} <list> needs {items:name} [added|on it] $',
       ],
     },
     {
       intent: 'list.query',
       examples: ["What's on my shopping list?"],
       modifiers:
-        '<aloud> | <existing> | {dateTime} | all | ~item | ~thing !(to|i) | everything | anything | ~name | contents | available | back | ~look like',
+        '<aloud> | <existing> | {dateTime} | all | ~item | ~thing !(to|i) | everything | anything | ~name | contents | available | back | ~look like | left | else | next | first | say | ~contain | listed | written',
       buildSlots: buildListSlots,
       patterns: [
         '^ (<ask>|<show>|remind me (of|what)|open|<want>) * (my|our) {listName:name} <list> [(of|for) {listName:name} | *]',
@@ -46,9 +49,13 @@ export const grammar: Grammar = {
         '^ {listName:name} (<list> !of) [contains|has] [what] -1.5',
         '^ (remind me (of|what)) * ((on|in) my) {listName:name} <list> +4',
         '^ (what [else] [do] (i|we) (need|have) to (do {listKind=todo}|get done {listKind=todo}|(buy|get|shop for) {listKind=shopping})) [at the store|from the store] $ +1.5',
-        '^ (<whatIs>|<show>|what) [my] ((tasks|chores|errands|to dos|todos|jobs) {listKind=todo}) [to (do|be done)] $',
+        '^ (<whatIs>|<show>|what) [my] ((tasks|chores|errands|to dos|todos|jobs) {listKind=todo}) [to (do|be done)|left] $',
         '* (my|our) {listName:name} <list> ... -2',
         '^ (what do (i|we) need (from|at) the (store|shop|supermarket|grocery store)) {listKind=shopping} $',
+        '^ ((did|have) i (make|made|create|created|start|started) a) {listName:name} <list> +2',
+        '[<ask>|<show>] (the|this|that) {listName:name} (<list> !of) -1.5',
+        '^ (<ask>|<show>) * (my (to do|todo|to dos|tasks|chores)) {listKind=todo} $',
+        '^ (what (must i do {listKind=todo}|groceries do (i|we) need {listKind=shopping})) $',
       ],
     },
     {
@@ -57,7 +64,7 @@ export const grammar: Grammar = {
       modifiers: 'new | blank | empty | fresh',
       buildSlots: buildListSlots,
       patterns: [
-        '(!(add|put|place) <create> [me]|add [a] [new]|build|write|compile|put together|(<want>|open|<show>) a new) {listName:name} <list> [(of|for|<named>) {listName:phrase} | ...] +1',
+        '(!(add|put|place|make sure) <create> [me]|add [a] [new]|build|write|compile|put together|(<want>|open|<show>) a (new|fresh|blank)) {listName:name} <list> [(of|for|<named>) {listName:phrase} | ...] +1',
       ],
     },
     {
@@ -75,6 +82,7 @@ export const grammar: Grammar = {
         '[<want>] {items:phrase} ([should|can|needs to|to] [be] (removed|deleted|erased|taken|crossed) [away|off|out] [from|of] <listOwner>) {scope=items} {listName:name} <list> ... +1',
         '^ (move|send) {listName:name} <list> (to [the] trash) {scope=list}',
         '<removeItem> {items:phrase} ((from|off) [<listOwner>]) {listName:name} ?<bareList> $',
+        '^ <removeItem> ([this|that|the|an] (item|entry)) -0.5',
       ],
     },
   ],

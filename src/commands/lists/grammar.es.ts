@@ -7,7 +7,7 @@ export const grammar: Grammar = {
     bareList:
       '(compra|compras|comestibles|súper|supermercado) {listKind=shopping} | (tareas|pendientes|quehaceres) {listKind=todo}',
     addItem:
-      '~añadir | ~agregar | ~poner | ~incluir | ~meter | ~apuntar | ~anotar | ~insertar | ~guardar | ~escribir | ~sumar | ~colocar | ~incorporar',
+      '~añadir | ~agregar | ~poner | ~incluir | ~meter | ~apuntar | ~anotar | ~insertar | ~guardar | ~escribir | ~sumar | ~colocar | ~incorporar | ~echar | ~introducir',
     removeItem: '(<delete> | ~sacar | ~excluir) {scope=items}',
     checkItem: '(~tachar|~marcar) {scope=check}',
     listOwner: 'mi | mis | la | las | el | nuestra | esta | esa | tu | una | alguna',
@@ -26,19 +26,22 @@ export const grammar: Grammar = {
         '^ (~actualizar|~editar) <list> {listName:name}',
         '^ <addItem> ([nuevo] (elemento|artículo|ítem)) $',
         '^ (se (ha|han) acabado | se [nos|me] (acabó|acabaron) | nos hemos quedado sin | me quedé sin | (hay que|necesito|necesitamos) comprar -1) {items:name} {listKind=shopping}',
+        '^ (<want> !(mi|la|una|ver|saber|todo|lo)) {items:name} (en <listOwner> <list>) {listName:name} +2',
+        '^ {items:name} ((tiene que|debe) (ir|estar) en <listOwner> <list>) {listName:name} +1',
+        '^ (no (queda|quedan|hay|tengo|tenemos)|falta|faltan) {items:name} (<addItem> (a|en) <listOwner> <list>) {listName:name} +3',
       ],
     },
     {
       intent: 'list.query',
       examples: ['¿Qué hay en la lista de la compra?'],
       modifiers:
-        '<aloud> | <existing> | {dateTime} | todas | todo | ~elemento | ~artículo | algo | ~nombre | contenido | ~disponible',
+        '<aloud> | <existing> | {dateTime} | todas | todo | ~elemento | ~artículo | algo | ~nombre | contenido | más | siguiente | primero | ~disponible',
       buildSlots: buildListSlots,
       patterns: [
         '^ (<ask>|<show>|lo que|~abrir|<want>) * ((mi|mis|nuestra|tu) <list>) {listName:name}',
         '^ (<ask>|<show>|lo que) * ((en|de|contiene|tiene|incluye|dice) (la|las|esta|esa|alguna) <list>) {listName:name} -1',
         '(<show>|~abrir|<whatIs>|~sacar) ([la|esta|esa] <list>) $',
-        '(<show>|~abrir|<whatIs>|~sacar) ([la] <list>) {listName:name} -2',
+        '(<show>|~abrir|<whatIs>|~sacar) _ ([la] <list>) {listName:name} -2',
         '(<ask>|<show>|~sacar) ... listas * +3',
         '^ (está|están|tengo|hay|puse|añadí) {items:phrase} (en <listOwner> <list>) {listName:name} +2',
         '^ [mi|mis|la|las] <list> $',
@@ -48,6 +51,9 @@ export const grammar: Grammar = {
         '^ (<whatIs>|<show>|qué|tengo) ((~tarea|quehaceres|pendientes|recados) {listKind=todo}) $',
         '* ((mi|mis|nuestra) <list>) {listName:name} -2',
         '^ (tengo (una|alguna) <list>) {listName:name}',
+        '^ ((hice|creé|he (hecho|creado)) (una|alguna) <list>) {listName:name} +1',
+        '[<ask>|<show>] ((la|esta|esa) <list>) $ -1.5',
+        '^ (<ask>|<show>) * (mis (tareas|pendientes|quehaceres)) {listKind=todo} $',
       ],
     },
     {
@@ -56,7 +62,7 @@ export const grammar: Grammar = {
       modifiers: 'nueva | vacía | en blanco | para mí !{word}',
       buildSlots: buildListSlots,
       patterns: [
-        '(<create> [a crear]|~escribir|~elaborar|~redactar|(<want>|~abrir|<show>) una nueva) <list> [_ <named>] {listName:name} +1.5',
+        '(<create> [a crear]|~escribir|~elaborar|~redactar|(<want>|~abrir|<show>) una (nueva|!!(lista nueva))) <list> [_ <named>] {listName:name} +1.5',
         '... (~crear [una] [nueva] <list>) {listName:phrase}',
         '^ (lista nueva) {listName:name} +2',
       ],
@@ -76,6 +82,8 @@ export const grammar: Grammar = {
         '^ ~marcar {items:name} (como (~hecho|~hecha|~comprado|~comprada|completado|completada)) {scope=check} $ +1',
         '{items:phrase} ((eliminarse|borrarse|quitarse|fuera|~eliminado|~borrado) de <listOwner> <list>) {scope=items} {listName:name}',
         '<removeItem> {items:phrase} (de <listOwner>) {listName:name} ?<bareList> $',
+        '^ <removeItem> ([este|ese|el|un] (elemento|artículo)) -0.5',
+        '^ [esta|la|mi] <list> {listName:name} (debe (ser (eliminada|borrada)|eliminarse|borrarse)) {scope=list} $',
       ],
     },
   ],

@@ -6,6 +6,13 @@ import type { MessageSendSlots } from './slots';
 
 type RecipientSplit = Pick<MessageSendSlots, 'recipient' | 'body'>;
 
+interface MessageCaptures extends MessageSendSlots {
+  /** `body` is an indirect question. */
+  isQuestion?: boolean;
+  /** The verb has other uses ("tell", "send"), so the recipient must be written as a name. */
+  isCapitalized?: boolean;
+}
+
 const MAX_NAME_WORD_COUNT = 4;
 const POSSESSIVE_PATTERN = /^(?:my|our|the|mis?|la|el)\s+/i;
 const LINK_PATTERNS = { en: /^(?:that|to)\s+/i, es: /^que\s+/i };
@@ -50,14 +57,17 @@ function guessNameWordCount(words: readonly string[], language: Language): numbe
     (word, index) => index > 0 && (isBodyStart(word, language) || /[,:]$/.test(words[index - 1]!)),
   );
   if (count > 0 && count < MAX_NAME_WORD_COUNT) return count;
-  const lowercaseIndex = words.findIndex((word, index) => index > 0 && word === word.toLowerCase());
+  const lowercaseIndex = words.findIndex(
+    (word, index) => index > 0 && word === word.toLowerCase() && !/^(?:and|y|de)$/.test(word),
+  );
   return lowercaseIndex < 0 ? Math.min(words.length, MAX_NAME_WORD_COUNT) : lowercaseIndex;
 }
 
 export function buildMessageSlots(
-  { isQuestion, recipientAndBody, ...slots }: MessageSendSlots & { isQuestion?: boolean },
+  { isQuestion, isCapitalized, recipientAndBody, ...slots }: MessageCaptures,
   { language }: ParseContext,
 ): MessageSendSlots | null {
+  if (isCapitalized && !/^\p{Lu}\p{Ll}/u.test(recipientAndBody ?? '')) return null;
   if (recipientAndBody) {
     const words = listWords(recipientAndBody);
     const guess = splitWords(words, guessNameWordCount(words, language), language);

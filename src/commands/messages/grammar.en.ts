@@ -9,9 +9,9 @@ export const grammar: Grammar = {
     viaApp: '(on|in|via|by|through|over|using|with) <messagingApp>',
     message:
       '[<messagingApp>] ([text|video|voice|instant|group] ~message | ~text | ~msg) | ~whatsapp !(call|video) {app=whatsapp} | sms {app=sms}',
-    send: '~send [out] | write | compose | draft | shoot | drop | leave | record | forward | text | create | start | set up | make | new',
+    send: '~send [out] | write | compose | draft | shoot | drop | leave | record | forward | get a | text | create | start | set up | make | new',
     textVerb:
-      '(text [message] | write to | message | msg | txt | dm | sms {app=sms} | whatsapp {app=whatsapp} | telegram {app=telegram}) !(from|~message|of|me|to speech|call|video call)',
+      '(text [message] | write to | [video|<messagingApp>] message | msg | txt | dm | sms {app=sms} | whatsapp {app=whatsapp} | telegram {app=telegram}) !(from|~message|of|me|to speech|call|video call)',
     clauseStart: `i | i'm | i'll | i've | we | we're | we'll | it's | he's | she's | they're | you're | let's | don't | not to | hi | hello
  | happy | good (morning|night|luck) | thanks | thank you | sorry | yes | no | see you | (the {word}|dinner|lunch) (is|was)`,
     addressee: 'him | her | them | everyone',
@@ -50,6 +50,7 @@ export const grammar: Grammar = {
         '... <send> ... <message> (to|for) {recipient:name} [<bodyLink> {body:text}] +2',
         '^ (send !(me|us)) {recipient:name} ((a|an|this|that) (video|photo|picture))',
         '^ (tell [my]) _ ?<relation> {recipientAndBody:text} +2',
+        '^ ((tell|inform|notify|send|thank|congratulate) !(me|us|a|an|the|<addressee>)) {recipientAndBody:text} {isCapitalized=true} +3.5',
       ],
     },
     {
@@ -59,7 +60,7 @@ export const grammar: Grammar = {
         '<viaApp> | <aloud> | new | unread | recent | incoming | all | (last|latest|newest|most recent) {isLatest=true} | {dateTime} | again | back | received',
       buildSlots: ({ sender, app, isLatest }: MessageReadSlots) => ({ sender, app, isLatest }),
       patterns: [
-        '(<show>|play|<whatIs>|any|(do i have|did i (get|receive|miss)|have i (got|gotten|received)|(are|is) there)|how many|listen to) <message> [do i have] [(from|by|sent (by|to)|with|of) {sender:name}] +2',
+        '(<show>|play|open [my] (new|unread)|<whatIs>|what|any|(do i have|did i (get|receive|miss)|have i (got|gotten|received)|(are|is) there)|how many|listen to) <message> [do i have] [(from|by|sent (by|to)|with|of) {sender:name}] +2',
         '((read|show|check|play) [me]) {sender:name} <message> $ +1',
         '^ [open] <message> from {sender:name} +2',
         '^ ((new|unread|my) (messages|texts)) $',
@@ -70,6 +71,9 @@ export const grammar: Grammar = {
         '^ (read|check) [me] (my notifications|my inbox) $',
         '^ (what did [my]) {sender:name} ?<relation> _ [just] say $ +1',
         '^ (<ask>|<show>) * (messaged|texted) * +1',
+        '^ (any word | (did i (get|hear)|have i (got|heard)|is there) anything) _ from {sender:name}',
+        '^ (<open>|<show>) (my (conversation|chat|thread) with) {sender:name} +2',
+        '^ what {sender:name} (<message> says) $',
       ],
     },
     {

@@ -31,7 +31,7 @@ export const grammar: Grammar = {
         '^ <send> <message> _ <bodyLink> {body:text} +5',
         '^ (<send> (a|al)) {recipient:name} ((un|una|este) <message>) [_ <bodyLink>] {body:text} +5',
         '<send> <message> $ +1',
-        '^ ([le|les] !dime (~decir|~avisar|~contarle|~informar|~comentar|~hacerle saber|~pedirle) (a|al)) {recipient:name} ([de] que) {body:text} +9',
+        '^ ([le|les] !dime (~decir|~avisar|~contarle|~informar|~comentar|~comunicarle|~hacerle saber|~pedirle) (a|al)) {recipient:name} ([de] que) {body:text} +9',
         '^ ([le|les] (~decirle|~avisar) (a|al) !(las|qué)) {recipientAndBody:text} +2.5',
         '^ ([le|les] ~preguntar (a|al)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +8',
         '^ (~desearle|~enviarle|~mandarle|~darle|~decirle|dar|~enviar|~mandar|~decir|~desear) _ ?([las|los|un] (hola|gracias|feliz|buenos|buenas|felicidades|~saludo|~beso|abrazo)) {body:text} (a|al) {recipient:name}',
@@ -50,7 +50,7 @@ export const grammar: Grammar = {
         '<viaApp> | <aloud> | ~nuevo | sin leer | no leídos | ~reciente | ~pendiente | todos | último {isLatest=true} | últimos | {dateTime} | <again> | ~recibido | cualquier',
       buildSlots: ({ sender, app, isLatest }: MessageReadSlots) => ({ sender, app, isLatest }),
       patterns: [
-        '(<show>|~reproducir|~escuchar|<whatIs>|qué|algún|tengo|hay|recibí|he recibido|me (ha llegado|han llegado|llegó|llegaron)|cuántos) <message> [(de|del|enviados (a|por)|con|que me (envió|mandó|ha (enviado|mandado))) {sender:name}] +2',
+        '(<show>|~reproducir|~tomar|~sacar|~escuchar|<whatIs>|qué|algún|tengo|hay|recibí|he recibido|me (ha llegado|han llegado|llegó|llegaron)|cuántos) <message> [(de|del|enviados (a|por)|con|que me (envió|mandó|ha (enviado|mandado))) {sender:name}] +2',
         '^ [~abrir] (mensajes|textos) (de|del) {sender:name} +1',
         '^ (mis mensajes|mensajes (nuevos|sin leer)) $',
         '^ {sender:name} (me (ha|han) (escrito|enviado|mandado|respondido|contestado)|me (escribió|escribieron|envió|enviaron|mandó|mandaron|respondió|contestó)) [algo|<message>] {sender:name} +0.5',
@@ -60,6 +60,9 @@ export const grammar: Grammar = {
         '^ (qué (dijo|ha dicho) [mi]) {sender:name} ?<relation> $',
         '^ (<ask>|<show>) * (<message> que) ... (me (envió|mandó|ha (enviado|mandado))) {sender:name}',
         '^ (recibí|he recibido|me (ha llegado|llegó)) (algo de) {sender:name}',
+        '^ (~abrir|<show>) ((mi|la|el) (conversación|chat) con) {sender:name} +2',
+        '^ ~abrir (mensajes (nuevos|sin leer)) $ +3',
+        '^ (qué fue lo último que me (escribió|dijo|envió|mandó)) {sender:name}',
       ],
     },
     {

@@ -11,11 +11,12 @@ export const grammar: Grammar = {
       examples: ['Take a note: the gate code is 4417'],
       modifiers: '<noteWord>',
       patterns: [
-        '(<create>|write [down]|take [down]|jot [down]|leave|compose|draft|save|record|type|dictate|<want> (a|an)) {title:name} (!(notes|memos) <note>) [<named> {title:name}] [(saying|(that|which) (says|reads)|that|:|to say) {text:text} +5]',
-        '(<create>|write [down]|take [down]|jot [down]|leave|compose|draft|save|record|type|dictate|<want> (a|an)) {title:name} (!(notes|memos) <note>) {text:phrase}',
+        '(<create>|write [down]|take [down]|jot [down]|leave|compose|draft|save|record|type|dictate|post|<want> (a|an)) {title:name} (!(notes|memos) <note>) [<named> {title:name}] [(saying|(that|which) (says|reads)|that|:|to say) {text:text} +5]',
+        '(<create>|write [down]|take [down]|jot [down]|leave|compose|draft|save|record|type|dictate|post|<want> (a|an)) {title:name} (!(notes|memos) <note>) ($ +0.5 | [_ to] {text:phrase}) +2',
         '^ ((note|write|jot) [this|it] down [that] | note (that|to self|:)) {text:text} +2.5',
         '^ (add|put|save|write) {text:text} ((to|in|into|as) [my|a|the] [new] (~note|memo)) $ +3',
         '^ (take notes) $ +2',
+        '^ (<open>|use) ... (and|to) <create> <note> {text:phrase} +3',
       ],
     },
     {
@@ -24,7 +25,7 @@ export const grammar: Grammar = {
       modifiers:
         '<noteWord> | <all> | <position> | <existing> | <aloud> | {dateTime} | [i] (wrote|took) | written | stored',
       patterns: [
-        '((<show>|<whatIs> [in|on]|what does|do i have|are there|how many|which|what|<want> (the|my)|play) [me]) {query:name} <note> [say] [(<about>|<named>|for|on|with|from|that says) {query:name}]',
+        '((<show>|<whatIs> [in|on]|what does|do i have|are there|how many|which|what|<want> (the|my)|play|go to) [me]) {query:name} <note> [say] [(<about>|<named>|for|on|with|from|that says) {query:name} | ...] +0.5',
         '^ [my] <note> [(<about>|<named>|for|from) {query:name}] $ -1',
         '^ open (!notes <note>) [(<about>|<named>|for|with) {query:name}] +1',
         '^ open <note> (<about>|<named>) {query:name} +1',

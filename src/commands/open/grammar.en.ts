@@ -22,6 +22,7 @@ export const grammar: Grammar = {
   rules: [
     {
       intent: 'file.open',
+      endsAtConjunction: true,
       buildSlots: buildOpenSlots,
       examples: ['Open the rental agreement', 'Show me the latest invoice'],
       patterns: [

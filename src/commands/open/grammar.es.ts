@@ -22,6 +22,7 @@ export const grammar: Grammar = {
   rules: [
     {
       intent: 'file.open',
+      endsAtConjunction: true,
       buildSlots: buildOpenSlots,
       examples: ['Abre el contrato de alquiler', 'Enséñame la última factura'],
       patterns: [

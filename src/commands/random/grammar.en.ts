@@ -15,8 +15,9 @@ export const grammar: Grammar = {
       patterns: [
         '... <toss> ([{count:integer}] <coin>) ... +2',
         '... <coin> <toss> ... +2',
-        '(heads or tails) {kind=coin} +2',
-        '^ (flip [it|one|again]) {kind=coin} $',
+        '... (heads or tails) {kind=coin} ... +2',
+        '^ (flip [it|one|again|for it]) {kind=coin} $',
+        '^ (use|simulate|<want>) <coin> [to (decide|choose)] $',
       ],
     },
     {
@@ -29,6 +30,10 @@ export const grammar: Grammar = {
         '... (dice {kind=dice}) <roll> ... +2',
         '<roll> ([{count:integer}] d {sideCount:integer}) {kind=dice} +2',
         '^ (roll [it|again]) {kind=dice} $',
+        '^ [use|simulate|<want>] ([a] (dice|die)) {kind=dice} $',
+        '... (die (roll|rolled)) {kind=dice} ... +1',
+        '(d {sideCount:integer} roll) {kind=dice} +1',
+        '^ <roll> ({sideCount:integer} sided) {kind=dice} $',
       ],
     },
     {

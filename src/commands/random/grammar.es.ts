@@ -31,6 +31,7 @@ export const grammar: Grammar = {
       patterns: [
         '^ (~elegir|~escoger|~generar|~darme|~decir|~sacar|piensa [en]) número {kind=number} $ +2',
         '(número (aleatorio|al azar)) {kind=number} $ +1',
+        '^ (un número !!(entre|del)) {kind=number} $',
       ],
     },
   ],

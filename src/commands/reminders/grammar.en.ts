@@ -9,7 +9,7 @@ export const grammar: Grammar = {
     remindMe: `remind (me|us|myself) | be (reminded|notified|alerted) | (don't|do not) [let me] forget | help me [to] remember | (make sure|so) i (don't forget|remember)
  | i (don't want to|must not|can't) forget`,
     notifyMe:
-      '(alert|notify|ping|nudge|warn|prompt|buzz) me | (send|give) me (a|an) (reminder|notification|alert|notice|heads up)',
+      '(alert|notify|ping|nudge|warn|prompt|buzz) me | (let me know|tell me) !!({duration} before|when (its|it is) {dateTime}) | (send|give) me (a|an) (reminder|notification|alert|notice|heads up)',
     reminderLink:
       'to | that | of | for | <about> | saying | that says | <named> | (to remind|reminding) me [to|that|of|about]',
   },
@@ -26,11 +26,12 @@ export const grammar: Grammar = {
         '... <remindMe> [_ <reminderLink>] {text:phrase} +3',
         '{text:phrase} (remind me [(of|about) (it|this|that)]) $ +5',
         '^ (remind !(me|us)) [_ <reminderLink>] {text:phrase} +3',
-        '(<create>|<want> +1|give me|send|leave|write|save) {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5',
+        '(<create>|<want> +1|give me|send|leave|write|save|keep) {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5',
         '<create> {text:name} (notification|alert) [_ <reminderLink>] {text:phrase} +0.5',
         '^ [a] reminder _ (<reminderLink>|{dateTime}|:) {text:phrase} +3.5',
         '(add|put) {text:phrase} ((to|on|in) [my|the] [list of] <reminder>) +1',
         '^ (remember to|tell me to) {text:phrase} +1.5',
+        '^ (a reminder (needs to|should|must) be (set|made|created)) [_ <reminderLink>] {text:phrase} +1',
       ],
     },
     {

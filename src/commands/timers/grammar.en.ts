@@ -15,7 +15,7 @@ export const grammar: Grammar = {
       '(~subtract | ~remove | ~reduce | ~decrease | shorten | take [away|off] | ~cut | deduct | delete | minus | knock | shave | lower | drop) {sign=-1}',
     timerDelta: '[another|an (additional|extra)] {deltaSeconds:duration} [more]',
     // Matches no token. It requires that the duration after it is worded like "5 more minutes".
-    beforeMore: '!(!({integer} (more|extra|additional)))',
+    beforeMore: '!!({integer} (more|extra|additional))',
     moreTime: '<beforeMore> {deltaSeconds:duration}',
     timeLeft: 'left | remaining | remains | remain | to go | elapsed | passed',
     howLong: 'how (long|much [more] time|much [longer|more]|many [more] (minutes|seconds|hours))',
@@ -25,7 +25,7 @@ export const grammar: Grammar = {
       intent: 'timer.set',
       examples: ['Set a 10 minute timer', 'Start a pasta timer for 8 minutes'],
       modifiers:
-        '[for|to|of|in|at] {durationSeconds:duration} [from now|long] | <named> | [to|that [will]] (<ring>|~last|~run|~end) | new | another | going | set',
+        '[for|to|of|in|at] {durationSeconds:duration} [from now|long] | <named> | (to|that [will]) (<ring>|~last|~run|~end) | new | another | going | set',
       patterns: [
         '(<create>|<want>|<enable>|run|get [me] a|give me|do|introduce|launch) {name:name} (timer|countdown [timer]|count down|stopwatch|stop watch) {name:name} +2.5',
         '^ [a] ({durationSeconds:duration}) {name:name} <timer> {name:name}',
@@ -38,6 +38,12 @@ export const grammar: Grammar = {
         '^ put {durationSeconds:duration} (on the clock) +1',
         '^ (<create>|<want>) {name:name} timers {name:name} +2.5',
         '^ (set a time) $',
+        '^ [a] timer $ +3',
+        '^ ([a] timer for) {name:name} +2',
+        '^ (have|let) <timer> (run|<ring>|set) +2',
+        '^ <timer> ((needs to|should|must) be (set|started))',
+        '^ (set|count|start [the|a] (clock|count)) {durationSeconds:duration} $',
+        '^ ((let me know|tell me) in {durationSeconds:duration}) $',
       ],
     },
     {
@@ -46,10 +52,10 @@ export const grammar: Grammar = {
       modifiers: `${SELECTION} | <timeLeft> | <ring> | <howLong> | time | until | till | before | status`,
       patterns: [
         '[(<ask>|<show>|open|put up) ...] [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | ...] -0.8',
-        '^ (<ask>|<howLong>) * [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | *] +0.5',
+        '^ (<ask>|<howLong>|how|hows|update me) * [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | *] +0.5',
         '^ [<show>] (<howLong>|[the] time) <timeLeft> [((on|for) (my|the)) {name:name} -1]',
         '^ (<howLong> do i have) $',
-        '^ (how much longer | remaining time) $',
+        '^ [<whatIs>|<show>] (how much longer | [the] remaining time | (minutes|seconds) <timeLeft> | how long have i got | is there [still|any] time left) [(on|for) {name:name}] $ +1',
         '^ (how much (longer|[more] time) (on|for) (the|my)) {name:name} -2',
         '^ (<howLong> (until|till|before) (the|my)) {name:name} ((is|are) (done|ready|up|finished)) $',
         '^ (<howLong> (has it been|have i been ~run)) $',

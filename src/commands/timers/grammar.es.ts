@@ -32,6 +32,10 @@ export const grammar: Grammar = {
         '^ (~contar|~cronometrar|~temporizar) {durationSeconds:duration} +1',
         '^ ([(~empezar|~comenzar) a] (~cronometrar|(~tomar|~medir|~contar) el tiempo)) {name:phrase} +1',
         '(~avisarme cuando (pasen|pase|hayan pasado)) {durationSeconds:duration} +7',
+        '^ [un] temporizador para {name:name} +2',
+        '^ <create> {name:name} temporizadores {name:name} +2.5',
+        '^ ~poner {durationSeconds:duration} $',
+        '^ ((~empezar|~comenzar) a contar) $',
       ],
     },
     {
@@ -43,6 +47,9 @@ export const grammar: Grammar = {
         '^ ([a|para|por|en] (<ask>|<howLong>)) * <timer> [(de|del|para|<named>) {name:name} | *] +0.5',
         '^ (<howLong>|[<show>] [el] tiempo) <timeLeft> [((para|a) mi) {name:name} -1]',
         '^ (<howLong> [me] tengo) $',
+        '^ ((minutos|segundos) restantes | [me] queda [algo de|mucho] tiempo) $',
+        '^ (<howLong> <timeLeft> para que (esté|estén|termine|terminen|acabe)) {name:name} -2',
+        '^ (<howLong> (he cronometrado|le (falta|queda) (a|al))) {name:name} -2',
       ],
     },
     {
@@ -61,7 +68,7 @@ export const grammar: Grammar = {
       examples: ['Reanuda el temporizador'],
       modifiers: `${SELECTION} | pausado | corriendo | funcionando`,
       patterns: [
-        '(<resume> !(a (poner|programar))|(~reiniciar|~restablecer|~resetear) {restarts=true}) (<timer>|contando [el tiempo]|cronometrando|conteo) {name:name}',
+        '([que] <resume> !(a (poner|programar)|corriendo el)|(~reiniciar|~restablecer|~resetear) {restarts=true}) (<timer>|contando [el tiempo]|cronometrando|conteo) {name:name}',
         '(~iniciar|~empezar|~comenzar|~activar|~arrancar) (<timer> {name:name} <again> | <again> <timer> {name:name})',
         '(~volver a (iniciar|activar|arrancar|empezar|poner en marcha)) <timer> {name:name}',
       ],

@@ -20,6 +20,7 @@ export const grammar: Grammar = {
         '<sourceUnit> <howMany> {to:unitName} +1',
         '<convert> <sourceUnit> y {to:unit}',
         '^ ~convertir <sourceUnit> $',
+        '^ (~convertir [eso] (a|en) {to:unit}) $ +1',
       ],
     },
   ],

@@ -5,16 +5,18 @@ export const grammar: Grammar = {
   classes: {
     weather: '(weather | weathers | ~forecast | forecasted) +2',
     weatherMeasure: `~temperature | ~temp | humidity | wind (speed|chill) | (uv|heat) index | air quality | pollen [count] | dew point
-  | (barometric|air) pressure | visibility | conditions | climate | precipitation | rainfall | snowfall | radar`,
+  | (barometric|air) pressure | visibility | conditions | climate | precipitation | rainfall | snowfall | radar | doppler | uv`,
     precipitation: `~rain | ~snow | ~storm | ~thunderstorm | ~snowstorm | ~shower | ~hail | sleet | ~drizzle | fog | frost | ice | thunder | lightning
   | ~wind | ~tornado | tornadoes | ~hurricane | ~blizzard | ~flood | sunshine | ~cloud | heat [wave] | ~freeze | flurries | ~pour`,
     weatherState: `sunny | cloudy | rainy | snowy | windy | foggy | stormy | humid | muggy | overcast | icy | breezy | chilly | hot | cold
-  | warm | cool | freezing | dry | wet | clear | nice | hotter | colder | warmer | cooler | sunniest | hottest | coldest | warmest`,
+  | warm | cool | freezing | dry | wet | clear | nice | hotter | colder | warmer | cooler | sunniest | hottest | coldest | warmest | below zero | scorcher`,
     weatherGear: `umbrella | raincoat | rainjacket | jacket | coat | sweater | sunscreen | sunblock | sunglasses | boots | gloves | mittens
-  | scarf | shorts | sandals | hat | sleeves | hoodie | shovel`,
+  | scarf | shorts | sandals | hat | sleeves | hoodie | shovel | coats | jackets | snow tires | rain gear | layers`,
     weatherWord: `{dateTime} | outside | outdoors | out | here | current | currently | local | like | going | expected | predicted | supposed
   | likely | overnight | later | soon | next | all day | average | high | low | highest | lowest | (my|this|the) area | near me
-  | [degrees] (celsius|fahrenheit) | {degrees:integer} ~degree | get | getting | ~start | ~stop | coming | very | still`,
+  | [degrees] (celsius|fahrenheit) | {degrees:integer} ~degree | get | getting | ~start | ~stop | coming | very | still
+ | <ask> | <show> | how | doing | ~look | ~feel | ~blow | fast | strong | bad | heavy | severe | above | below | on the way | possible
+ | ~day | sky | skies | ~chance | ~wear | need | bring | highs | lows | end | last | arrive | hit | due | much | many`,
   },
   rules: [
     {
@@ -31,7 +33,7 @@ export const grammar: Grammar = {
         '... <precipitation> (~warning|~alert|advisory|advisories|~watch|report|expected|totals) ... +1',
         '[<ask>] ... <precipitation> ... ({dateTime}|outside|soon|later|coming|start|stop) ... -1',
         '^ ((do|will|should|would|shall|must) (i|we) | am i) [need|bring|take|wear|pack|carry|grab|put on] ... <weatherGear> ...',
-        '^ (what should i wear | how should i dress) $',
+        '^ (what should i wear | how should i dress) [in {place}] $',
         '^ [<whatIs>|what will] (the (high|low|highs|lows)) [(in|for) ...]',
         '^ (is|will) (the sun) (shining|shine|out|come out)',
         '^ (when|what time) (sunrise|sunset|the sun (rise|set|come up|go down)) [in ...] $',
@@ -48,6 +50,10 @@ export const grammar: Grammar = {
         '^ (is|will) {place} (<weatherState>|<precipitation>)',
         '^ <precipitation> (in {place})',
         '^ ((is|will) it [be|going to be|get|reach|hit]) [around|about|over|under|above|below] {degrees:integer} ... ~degree ...',
+        '(<precipitation>|<weatherState>|<weatherMeasure>) & ({dateTime}|outside|on the way|doing|blowing|next|above|below|~chance) -1',
+        '(~wear|need|bring|take|pack) <weatherGear> -1',
+        "^ ((what's|what is|what will|how's|how is) it [going to] be [like]) _ {dateTime} $",
+        '* (will it <precipitation>) $',
       ],
     },
   ],

@@ -11,6 +11,7 @@ const TOKEN_COSTS: Record<Exclude<GapKind, 'text'>, Record<WordRole, number>> = 
   default: { filler: 0, frame: 0,   modifier: -0.3, aside: 0.1,  function: 0.1,   clause: 0.25,  content: 1,     topic: 3,     question: 2.5,   negation: NEVER },
   name:    { filler: 0, frame: 0.3, modifier: -0.3, aside: 0.1,  function: 0.1,   clause: 0.6,   content: 0.2,   topic: 2,     question: 2,     negation: NEVER },
   loose:   { filler: 0, frame: 0,   modifier: -0.3, aside: 0.05, function: 0.05,  clause: 0.1,   content: 0.25,  topic: 1.5,   question: 1.5,   negation: NEVER },
+  any:     { filler: 0, frame: 0,   modifier: 0,    aside: 0,    function: 0,     clause: 0,     content: 0,     topic: 2.5,   question: 0,     negation: 0 },
   phrase:  { filler: 0, frame: 0,   modifier: -0.3, aside: 0.05, function: 0.05,  clause: 0.05,  content: 0.05,  topic: 0.05,  question: 0.05,  negation: 0.05 },
 };
 

@@ -150,13 +150,13 @@ export class Chart {
       case 'slot': {
         const match = this.parseSlot(node.typeName, endIndex);
         if (!match) return;
-        const { merge, capturesText } = this.grammar.slotTypes[node.typeName]!;
-        const value = capturesText ? this.getSourceText(endIndex, match.endIndex) : match.value;
+        const slotType = this.grammar.slotTypes[node.typeName]!;
+        const value = slotType.capturesText ? this.getSourceText(endIndex, match.endIndex) : match.value;
         output.push({
           startIndex,
           endIndex: match.endIndex,
           score: score + SLOT_TOKEN_SCORE * (1 + match.endIndex - endIndex),
-          captures: [...captures, { slotName: node.slotName, value, merge }],
+          captures: [...captures, { slotName: node.slotName, value, slotType }],
         });
         return;
       }

@@ -9,9 +9,10 @@ const TRIMMED_SYMBOL_PATTERN = /^[,.:;!?¡¿"'“”‘’«»…-]$/;
 /** Adds all of `captures` to `slots`, or none if one conflicts with an earlier value. */
 function addCaptures(slots: Slots, captures: readonly Capture[]): boolean {
   const added: Slots = {};
-  for (const { slotName, value, merge } of captures) {
+  for (const { slotName, value, slotType } of captures) {
     const earlier = slots[slotName];
-    const merged = earlier === undefined || earlier === value ? value : merge?.(earlier as never, value as never);
+    const merged =
+      earlier === undefined || earlier === value ? value : slotType?.merge?.(earlier as never, value as never);
     if (merged === undefined || merged === null) return false;
     added[slotName] = merged;
   }
@@ -19,9 +20,12 @@ function addCaptures(slots: Slots, captures: readonly Capture[]): boolean {
   return true;
 }
 
-/** A typed value applies even if the pattern matched its preposition, as "for" in "a reminder for tomorrow". */
-function isTypedValue({ captures }: Span): boolean {
-  return captures.some(capture => 'merge' in capture);
+/** A date or duration applies even if the pattern matched its preposition, as "for" in "a reminder for tomorrow". */
+function isModifierApplied(span: Span, { gap: { kind }, startIndex, endIndex }: GapRange): boolean {
+  if (kind === 'text' || span.endIndex <= startIndex || span.endIndex > endIndex) return false;
+  return (
+    span.captures.some(capture => capture.slotType?.isExtracted) || (kind !== 'phrase' && span.startIndex >= startIndex)
+  );
 }
 
 function readVerbatimText(chart: Chart, { startIndex, endIndex }: GapRange): string {
@@ -60,14 +64,7 @@ export function collectCaptures(chart: Chart, alignment: Alignment, modifierSpan
   for (const capture of alignment.captures) addCaptures(slots, [capture]);
 
   const appliedSpans = modifierSpans.filter(
-    span =>
-      alignment.gapRanges.some(
-        ({ gap, startIndex, endIndex }) =>
-          gap.kind !== 'text' &&
-          startIndex < span.endIndex &&
-          span.endIndex <= endIndex &&
-          (startIndex <= span.startIndex || isTypedValue(span)),
-      ) && addCaptures(slots, span.captures),
+    span => alignment.gapRanges.some(range => isModifierApplied(span, range)) && addCaptures(slots, span.captures),
   );
 
   for (const range of alignment.gapRanges) {

@@ -37,7 +37,7 @@ export function findBestMatch(chart: Chart): Match | null {
     const slots = buildSlots ? buildSlots(captures as never, chart.context) : captures;
     if (!slots) continue;
     const definedEntries = Object.entries(slots).filter(([, value]) => value !== undefined);
-    return { command: { intent, slots: Object.fromEntries(definedEntries) }, alignment };
+    return { rule: pattern.rule, command: { intent, slots: Object.fromEntries(definedEntries) }, alignment };
   }
   return null;
 }

@@ -34,18 +34,25 @@ function matchCorrected(chart: Chart, literalMatch: Match | null): Match | null 
   return null;
 }
 
+/** "Set an alarm and wake me at six" is one request. */
+function isRestatement(first: Command, second: Command): boolean {
+  return (
+    first.intent === second.intent &&
+    Object.entries(first.slots).every(([name, value]) => JSON.stringify(value) === JSON.stringify(second.slots[name]))
+  );
+}
+
 function matchJoined(chart: Chart, singleMatch: Match | null): Command[] | null {
   for (const { startIndex, endIndex } of chart.findClassSpans('conjunction').slice(0, MAX_CONJUNCTION_COUNT)) {
     const gapKind = getGapKind(singleMatch, startIndex);
     if (gapKind === 'text' || gapKind === null || chart.roles[endIndex - 1] === 'frame') continue;
+    const isInPhrase = gapKind === 'phrase' && !singleMatch?.rule.endsAtConjunction;
     const second = matchTokens(chart, chart.tokens.slice(endIndex));
-    if (!second || second.alignment.score < (gapKind === 'phrase' ? MIN_SCORE_AFTER_PHRASE : MIN_JOINED_SCORE))
-      continue;
+    if (!second || second.alignment.score < (isInPhrase ? MIN_SCORE_AFTER_PHRASE : MIN_JOINED_SCORE)) continue;
     const first = matchTokens(chart, chart.tokens.slice(0, startIndex));
     if (!first || first.alignment.score < MIN_JOINED_SCORE) continue;
     if (first.alignment.score + second.alignment.score <= (singleMatch?.alignment.score ?? 0)) continue;
-    const isRestatement = JSON.stringify(first.command) === JSON.stringify(second.command);
-    return isRestatement ? [first.command] : [first.command, second.command];
+    return isRestatement(first.command, second.command) ? [second.command] : [first.command, second.command];
   }
   return null;
 }

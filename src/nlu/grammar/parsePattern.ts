@@ -9,7 +9,7 @@ const GAP_KINDS = new Map<string, GapKind>([
   ['$', 'strict'],
   ['_', 'strict'],
   ['...', 'loose'],
-  ['*', 'text'],
+  ['*', 'any'],
 ]);
 
 interface Cursor {

@@ -28,7 +28,12 @@ function isNumber({ grammar, tokens, context }: Chart, index: number): boolean {
 function findParallelIndex(chart: Chart, endIndex: number, repairIndex: number): number {
   const { tokens } = chart;
   const original = tokens.slice(0, endIndex);
-  if (!isNumber(chart, repairIndex)) return original.findLastIndex(token => token.text === tokens[repairIndex]!.text);
+  if (!isNumber(chart, repairIndex)) {
+    const wordIndex = original.findLastIndex(token => token.text === tokens[repairIndex]!.text);
+    if (wordIndex >= 0 || !isCapitalized(chart, repairIndex)) return wordIndex;
+    const nameIndex = original.findLastIndex((_, index) => index === 0 || !isCapitalized(chart, index)) + 1;
+    return nameIndex < endIndex ? nameIndex : -1;
+  }
 
   const restartIndex = original.findLastIndex(
     (token, index) =>
@@ -51,8 +56,7 @@ function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
   const parallelIndex = findParallelIndex(chart, endIndex, repairIndex);
   const isParallel = parallelIndex >= 0 && endIndex - parallelIndex <= MAX_REPLACED_TOKEN_COUNT;
   const isSetOff = endIndex < marker.startIndex && repairIndex > marker.endIndex;
-  const isBetweenNames = endIndex > 1 && isCapitalized(chart, endIndex - 1) && isCapitalized(chart, repairIndex);
-  if (isWeak && (chart.roles[marker.startIndex] === 'aside' || !(isParallel || isSetOff || isBetweenNames))) return [];
+  if (isWeak && (chart.roles[marker.startIndex] === 'aside' || !(isParallel || isSetOff))) return [];
 
   const repair = tokens.slice(repairIndex);
   const readings: Token[][] = [];

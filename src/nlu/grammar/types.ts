@@ -15,6 +15,8 @@ export interface Rule {
   patterns: readonly string[];
   /** A pattern that may match any number of times, anywhere outside the other parts and verbatim text. */
   modifiers?: string;
+  /** Whether a conjunction followed by any command ends a `phrase` slot. */
+  endsAtConjunction?: boolean;
   /** Converts the captured values to the intent's slots. `null` rejects the match. */
   buildSlots?: (captures: never, context: MatchContext) => object | null;
 }
@@ -61,6 +63,8 @@ export interface SlotType {
   parse: (tokens: readonly Token[], startIndex: number, context: MatchContext) => SlotMatch<unknown> | null;
   /** Whether the slot's value is the text in the user's spelling instead of the parsed value. */
   capturesText?: boolean;
+  /** Whether a modifier with such a value is removed from inside a `phrase` slot. */
+  isExtracted?: boolean;
   /** Combines two values of one slot. `null` means that they conflict. */
   merge?: (first: never, second: never) => unknown;
 }
@@ -68,7 +72,7 @@ export interface SlotType {
 export type SlotTypes = Readonly<Record<string, SlotType>>;
 
 /** Selects the costs of the tokens between two parts of a pattern. */
-export type GapKind = 'default' | 'strict' | 'loose' | 'name' | 'phrase' | 'text';
+export type GapKind = 'default' | 'strict' | 'loose' | 'any' | 'name' | 'phrase' | 'text';
 
 export interface Gap {
   type: 'gap';
@@ -89,7 +93,8 @@ export type PatternNode =
 export interface Capture {
   slotName: string;
   value: unknown;
-  merge?: SlotType['merge'];
+  /** Absent for a constant. */
+  slotType?: SlotType;
 }
 
 /** A range of tokens that one part of a pattern covers. */
@@ -114,6 +119,7 @@ export interface Alignment {
 }
 
 export interface Match {
+  rule: Rule;
   command: Command;
   alignment: Alignment;
 }

@@ -25,7 +25,7 @@ export const lexicon: Lexicon = {
       | (i'm|i am|we're|we are) (going to|gonna|looking to|trying to|ready to) | you (need to|can|should|must|have to)
       | let's | let me [know] | let us | go ahead [and] | go (and|on and) | are you able to | is it possible to
       | (help|assist) me [to|by] | do me a favor [and] | (be|make) sure [to|you] | try (to|and) | why don't you
-      | (tell|inform) me | do you (know|mind) | it's time to | just | so | okay | ok | alright | hi | hello | yo
+      | (tell|inform) me | do you [happen to] (know|mind) | find out | i forgot | it's time to | just | so | okay | ok | alright | hi | hello | yo
       | nimbo | alexa | siri | google | olly | assistant`,
     requestRestart: '(can|could|would|will) you | please | , so | so (please|just|<delete>) | ; | . !(m|.)',
     asideStart: `because | cause | since i | so (that|i|we) | as i | (,|.) (i|i'm|we|it's) !(mean|meant)
@@ -49,9 +49,9 @@ export const lexicon: Lexicon = {
     disable: '(turn|switch|shut|power) off | disable | deactivate | stop | kill | exit | leave',
     show: `~show | ~display | list | ~read [out|back] | ~check [on] | see | view | get | ~find | hear | review | fetch
       | (pull|bring|look|call) up | look (at|for) | search [for] | go (through|over) | tell | give | retrieve | grab
-      | locate | recite | confirm | verify | describe | provide | access | browse | mention | inform | know | state`,
+      | locate | recite | confirm | verify | describe | provide | access | browse | mention | inform | know | state | recall | pull | say | run through`,
     ask: `what | what's | which | when | when's | where | where's | how (many|much|long|soon) | is | are | was | were | do !not
-      | does | did | have | has | am | will | any | if | whether`,
+      | does | did | have | has | am i | will | any | if | whether`,
     whatIs: "what's | what (is|are|was|were|will be|would be)",
     named:
       "[that is|that's] (called|named|labeled|labelled|titled|entitled) | [and] (call|name|label|title) it | with the (name|title|label)",

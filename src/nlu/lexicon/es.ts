@@ -26,10 +26,10 @@ export const lexicon: Lexicon = {
       | (me|nos) (gustaría|encantaría|apetece) [que|saber] | (voy|vamos) a [necesitar que] | (tienes|hay) que | debes
       | (sería|es) posible [que] | te importaría | ayúdame a | (haz|hazme|haga) el favor de | (procede|vuelve) a
       | asegúrate de | intenta | intentar | trata de | dime | dígame | decime | me (dices|das) | (hazme|déjame) saber | déjame
-      | a ver | hola | ok | okay | vale | bueno | pues | venga | solo | nimbo | alexa | siri | google | olly | asistente`,
-    requestRestart: '[me] (puedes|podrías) | por favor | así que | ; | . !(m|.)',
+      | a ver | me pregunto | (empieza|comienza) a | hola | ok | okay | vale | bueno | pues | venga | solo | nimbo | alexa | siri | google | olly | asistente`,
+    requestRestart: '[me] (puedes|podrías) | por favor | así que [, por favor] | ; | . !(m|.)',
     asideStart:
-      'porque | ya que | puesto que | para que (yo|pueda) | hasta que (yo|te) | , (que|ya no|no !(,|mejor|perdón|perdona|espera|digo|quiero decir)|estoy|tengo)',
+      'porque | ya que | puesto que | para que (yo|pueda) | hasta que (yo|te) | que no se oye | , (que|ya no|no !(,|mejor|perdón|perdona|espera|digo|quiero decir)|estoy|tengo)',
     correction: `[no [,]] ([perdón|perdona] [,] (quiero|quise|quería) decir | digo | me refiero a | mejor dicho | o sea | es decir | más bien)
       | no [,] (perdón|perdona|espera|mejor) | (bueno|o) [,] mejor | , (mejor|perdón)`,
     weakCorrection: 'no | perdón | perdona | espera | mejor | oh | esto',
@@ -37,11 +37,11 @@ export const lexicon: Lexicon = {
 
     create: `~poner [en marcha] | ~crear | ~hacer | ~programar | ~configurar | ~establecer | ~fijar | ~añadir | ~agregar
       | ~colocar | ~iniciar | ~empezar | ~comenzar | ~preparar | ~generar | ~ajustar | ~agendar | ~organizar | ~armar
-      | ~definir | ~meter | ~registrar | ~setear | nuevo | nueva`,
+      | ~definir | ~meter | ~registrar | ~setear | ~realizar | ~elaborar | nuevo | nueva`,
     want: '(quiero | quisiera | necesito | necesitamos | me gustaría | me hace falta -1 | ocupo) !que -0.6',
     delete: `~cancelar | ~eliminar | ~borrar | ~quitar | ~anular | ~remover | ~suprimir | ~descartar | ~retirar | ~limpiar
       | ~deshacer | ~olvidar | ~desechar | ~tirar | ~destruir | ~desprogramar`,
-    unwanted: '[ya] no (necesito|quiero|necesitamos|me hace falta|hace falta) !que',
+    unwanted: '[ya] no (necesito|voy a necesitar|quiero|necesitamos|me hace falta|hace falta) !que',
     stop: `para !(el|la) !(las|los) | ~parar | ~detener | ~apagar | ~desactivar | ~finalizar | ~terminar | ~cerrar | ~cortar
       | ~silenciar | ~desconectar | ~deshabilitar | ~acabar`,
     enable: '~activar | ~encender | ~prender | ~poner | ~habilitar | ~conectar | ~usar',
@@ -49,8 +49,8 @@ export const lexicon: Lexicon = {
     show: `~mostrar | ~enseñar | ~ver | ~leer | ~decir | ~dar !(de|des) | ~buscar | ~encontrar | ~revisar | ~comprobar | ~mirar
       | ~verificar | ~consultar | listar | lístame | ~enumerar | ~visualizar | ~obtener | ~conseguir | ~traer | ~recuperar
       | ~confirmar | ~informar | ~contarme | ~proporcionar | ~chequear | ~checar | ~repasar | ~indicar | ~mencionar
-      | ~nombrar | ~desplegar | ~localizar | ~recitar | ~describir | ~sacarme | saber | conocer`,
-    ask: `qué | cuál | cuáles | cuándo | cuánto | cuánta | cuántos | cuántas | dónde | hay | tengo | tenemos | tienes | está
+      | ~nombrar | ~desplegar | ~localizar | ~recitar | ~describir | ~sacarme | oír | ~escuchar | saber | conocer`,
+    ask: `qué | cuál | cuáles | cuándo | cuánto | cuánta | cuántos | cuántas | dónde | hay !que | tengo !que | tenemos | tienes | está
       | están | es | son | queda | quedan | existe | existen | algún | alguna | he | puse | si`,
     whatIs: '(cuál|cuáles|qué) (es|son|era|fue|será|sería)',
     named: `~llamado | ~llamada | ~titulado | ~titulada | ~etiquetado | ~etiquetada | que se (llame|llama|llamen|titule)

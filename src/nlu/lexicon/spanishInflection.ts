@@ -13,6 +13,7 @@ const STEM_CHANGES = Object.entries({
   mover: 'muev',
   cerrar: 'cierr',
   despertar: 'despiert',
+  certar: 'ciert',
   empezar: 'empiez',
   comenzar: 'comienz',
   cender: 'ciend',
@@ -89,6 +90,7 @@ export function listRequestForms(infinitive: string): string[] {
     subjunctive,
     `${subjunctive}s`,
     `${subjunctive}mos`,
+    `${subjunctive}n`,
     `${conditionalStem}ias`,
   ];
 }
