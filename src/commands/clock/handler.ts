@@ -49,7 +49,7 @@ function* answerForPlaces(
   return answer({ t, formatter: yield* getFormatter(), now: clock.getNow(), timeZone: clock.getTimeZone() }, places);
 }
 
-function getQueriedDateTime({ dateTime = {}, query, isPast, year }: ClockDateSlots & { year?: number }): DateTimeParts {
+function getQueriedDateTime({ dateTime = {}, query, isPast, year }: ClockDateSlots): DateTimeParts {
   const { day } = dateTime;
   if (year !== undefined) return { day: { year } };
   if (!day) return dateTime;
