@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { settingsChanged } from '../../src/store/settings/slice';
-import { toastDismissed } from '../../src/store/toasts/slice';
+import { TOAST_DURATION_MS } from '../../src/store/toasts/slice';
 import type { PhoneDriver } from '../web/phoneDriver';
 import {
   enterCode,
@@ -24,7 +24,7 @@ async function createPremiumAccount(driver: PhoneDriver, email = generateEmail()
   await signIn(driver, email);
   await subscribe(driver);
   await waitForBackup(driver);
-  await driver.dispatchAction(toastDismissed());
+  await driver.page.evaluate(durationMs => window.phone.clock.advanceBy(durationMs), TOAST_DURATION_MS);
 }
 
 async function signInOnNewPhone(driver: PhoneDriver): Promise<void> {

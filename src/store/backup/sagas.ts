@@ -123,7 +123,7 @@ function* prepareRestore(): SagaGenerator<RestoreManifest | undefined> {
   // On a new phone, one small change makes its layout or settings newer than the whole of the backup's.
   const comparisons = yield* compareStagedRecords(chunkKeys.recordChunkKeys, clockOffsetMs);
   if (comparisons.every(({ isSetup, isRemoteNewer }) => !isSetup || isRemoteNewer)) return manifest;
-  yield* put(operationProgressed({ phase: 'setupChoice', progress: 0 }));
+  yield* put(operationProgressed({ phase: 'setupChoice', progress: 1 }));
   return { ...manifest, replacesSetup: (yield* take(setupChosen)).payload === 'backup' };
 }
 

@@ -38,16 +38,18 @@ export function* buyPlan(store: PurchaseService, plan: PaidPlan): SagaGenerator<
   if (account.email === null) return 'cancelled';
   if (account.plan === plan || account.plan === 'lifetime') return 'active';
 
-  const ownedPurchases = plan === 'lifetime' ? [] : yield* call(store.restorePurchases);
-  const subscription = ownedPurchases.find(({ productId }) => productId !== PRODUCT_IDS.lifetime);
   const productId = PRODUCT_IDS[plan];
-  const purchase =
-    subscription?.productId === productId
-      ? subscription
-      : yield* call(store.buyProduct, productId, {
-          accountId: account.userId,
-          replacedToken: subscription?.purchaseToken,
-        });
+  const ownedPurchase = (yield* call(store.restorePurchases)).find(
+    purchase => (purchase.productId === PRODUCT_IDS.lifetime) === (plan === 'lifetime'),
+  );
+  if (ownedPurchase) {
+    // Only a subscription of this account may be replaced.
+    const outcome = yield* verifyPurchases([ownedPurchase]);
+    const canProceed = outcome === 'inactive' || (outcome === 'active' && ownedPurchase.productId !== productId);
+    if (!canProceed) return outcome;
+  }
+  const replacedToken = ownedPurchase?.productId === productId ? undefined : ownedPurchase?.purchaseToken;
+  const purchase = yield* call(store.buyProduct, productId, { accountId: account.userId, replacedToken });
   return purchase ? yield* verifyPurchases([purchase]) : 'cancelled';
 }
 

@@ -1,0 +1,161 @@
+import { createInstalledApp } from '../../dev/fakes/apps';
+import { ACCOUNT_STARTUP_DELAY_MS } from '../../src/store/account';
+import { selectMissingApps } from '../../src/store/backup/appList';
+import { runBackup, runRestore } from '../../src/store/backup/sagas';
+import {
+  operationCancelled,
+  selectBackupFailure,
+  selectBackupOperation,
+  setupChosen,
+} from '../../src/store/backup/slice';
+import { selectMessages } from '../../src/store/conversations/sessionSlice';
+import { conversationRenamed } from '../../src/store/conversations/slice';
+import { selectSettings, settingsChanged } from '../../src/store/settings/slice';
+import { ApiClient, buildRecord } from '../server/apiClient';
+import { waitUntil } from '../support/testApp';
+import {
+  addMessages,
+  createLongTexts,
+  failRequests,
+  interceptRequests,
+  listUploads,
+  readHistory,
+  setUpCloud,
+} from './harness';
+
+const cloud = setUpCloud();
+let oldPhone, newPhone;
+
+beforeEach(async () => {
+  const email = await cloud.createPremiumEmail();
+  [oldPhone, newPhone] = [await cloud.startManualPhone(email), await cloud.startManualPhone(email)];
+  await oldPhone.dispatch(settingsChanged({ theme: 'dark' }));
+});
+
+async function backUp(phone) {
+  expect(await phone.runSaga(runBackup, 'manual')).toBe('completed');
+  await cloud.advanceTime();
+}
+
+function failWrites(phone, failingPartition) {
+  const { setItems } = phone.phone.storage;
+  jest
+    .spyOn(phone.phone.storage, 'setItems')
+    .mockImplementation((partition, items) =>
+      partition === failingPartition ? Promise.reject(new Error('disk full')) : setItems(partition, items),
+    );
+}
+
+const listMissingLabels = phone => phone.select(selectMissingApps).map(app => app.label);
+
+test('restores any text and the settings, with progress, and uploads none of it again', async () => {
+  await addMessages(oldPhone, null, 'Hola 👩‍👩‍👧', 'a\0b', 'cut \ud83d', '__proto__', ...createLongTexts());
+  await backUp(oldPhone);
+  const operations = new Set();
+  newPhone.runtime.store.subscribe(() => operations.add(newPhone.select(selectBackupOperation)));
+  expect(await newPhone.runSaga(runRestore)).toBe('completed');
+  const partialPhases = [...operations].filter(item => item?.progress > 0 && item.progress < 1).map(item => item.phase);
+  expect(new Set(partialPhases)).toEqual(new Set(['download', 'apply']));
+
+  newPhone = await cloud.restartPhone(newPhone);
+  expect(await readHistory(newPhone)).toEqual(await readHistory(oldPhone));
+  expect(newPhone.select(selectSettings)).toEqual(oldPhone.select(selectSettings));
+  await backUp(newPhone);
+  expect(listUploads(newPhone)).toEqual([[]]);
+});
+
+test('keeps newer local records, and combines the messages that two phones added', async () => {
+  const id = await addMessages(oldPhone, null, 'One');
+  await backUp(oldPhone);
+  await newPhone.runSaga(runRestore);
+  await newPhone.dispatch(settingsChanged({ theme: 'light' }));
+  await addMessages(newPhone, id, 'Two');
+  await cloud.advanceTime();
+  await addMessages(oldPhone, id, 'Three');
+  await oldPhone.dispatch(conversationRenamed({ id, title: 'Numbers' }));
+  await backUp(oldPhone);
+
+  await newPhone.runSaga(runRestore);
+  expect(newPhone.select(selectSettings).theme).toBe('light');
+  expect(newPhone.select(selectMessages).map(message => message.text)).toEqual(['One', 'Two', 'Three']);
+  await backUp(newPhone);
+  await oldPhone.runSaga(runRestore);
+  expect(await readHistory(oldPhone)).toEqual({ Numbers: ['One', 'Two', 'Three'] });
+});
+
+test.each([
+  ['backup', 'dark'],
+  ['phone', 'light'],
+])('asks when a new phone has newer settings: choosing the %s gives theme %s', async (choice, expectedTheme) => {
+  await backUp(oldPhone);
+  await newPhone.dispatch(settingsChanged({ theme: 'light' }));
+  const restore = newPhone.runSaga(runRestore);
+  await waitUntil(() => newPhone.select(selectBackupOperation)?.phase === 'setupChoice');
+  await newPhone.dispatch(setupChosen(choice));
+  expect(await restore).toBe('completed');
+  expect(newPhone.select(selectSettings).theme).toBe(expectedTheme);
+});
+
+test('lists missing apps until they are installed, and not those that were uninstalled', async () => {
+  await backUp(oldPhone);
+  oldPhone.phone.apps.uninstallPackage('org.example.news');
+  await cloud.advanceTime();
+  expect(listMissingLabels(oldPhone)).toEqual([]);
+  await backUp(oldPhone);
+  ['news', 'chess', 'bank'].forEach(name => newPhone.phone.apps.uninstallPackage(`org.example.${name}`));
+  await newPhone.runSaga(runRestore);
+  await backUp(newPhone);
+  expect(listMissingLabels(newPhone)).toEqual(['Bank', 'Chess']);
+
+  const { installedApps } = newPhone.phone.apps;
+  installedApps.set([...installedApps.get(), createInstalledApp('org.example.chess', 'Chess')]);
+  await cloud.advanceTime();
+  expect(listMissingLabels(newPhone)).toEqual(['Bank']);
+});
+
+describe('is all or nothing', () => {
+  beforeEach(async () => {
+    await addMessages(oldPhone, null, ...createLongTexts());
+    await backUp(oldPhone);
+  });
+
+  async function uploadRecord(content, collection) {
+    const client = new ApiClient(cloud.url, await oldPhone.phone.tokenStore.getToken());
+    await client.uploadRecords([buildRecord('a', 1, content, collection)]);
+  }
+
+  test.each([
+    ['the connection is lost', () => failRequests(newPhone, /cursor=/), 'restoreFailed'],
+    [
+      'the user cancels',
+      () => interceptRequests(newPhone, /cursor=/, () => newPhone.dispatch(operationCancelled())),
+      null,
+    ],
+    ['storage is full', () => failWrites(newPhone, 'restoreStaging'), 'restoreFailed'],
+    ['a record is invalid', () => uploadRecord('{"version":1,"data":[{}]}', 'messages/z'), 'restoreUnreadable'],
+    ['a record is too new', () => uploadRecord('{"version":99,"data":[]}', 'messages/z'), 'restoreUnreadable'],
+  ])('nothing changes when %s', async (_description, injectFault, expectedFailure) => {
+    await injectFault();
+    await newPhone.runSaga(runRestore);
+    expect(newPhone.select(selectBackupFailure)).toBe(expectedFailure);
+    expect(await readHistory(newPhone)).toEqual({});
+    expect(newPhone.select(selectSettings).theme).toBe('system');
+    expect(await newPhone.phone.storage.listKeys('restoreStaging')).toEqual([]);
+    expect(await newPhone.runSaga(runBackup, 'manual')).toBe('conflict');
+  });
+
+  test('a restore that is interrupted while it is applied completes at the next start, offline', async () => {
+    failWrites(newPhone, 'messages');
+    await newPhone.runSaga(runRestore);
+    expect(newPhone.select(selectBackupFailure)).toBe('restoreUnfinished');
+    newPhone.phone.network.isOnline.set(false);
+    newPhone = await cloud.restartPhone(newPhone);
+    await cloud.advanceTime(ACCOUNT_STARTUP_DELAY_MS);
+    expect(await readHistory(newPhone)).toEqual(await readHistory(oldPhone));
+  });
+
+  test('a collection from a later version of the app is ignored', async () => {
+    await uploadRecord('unknown format', 'laterFeature');
+    expect(await newPhone.runSaga(runRestore)).toBe('completed');
+  });
+});
