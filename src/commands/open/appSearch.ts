@@ -41,6 +41,8 @@ const APP_ROLES = [
 // Labels omit the vendor that people say: "Google Maps" is labelled "Maps".
 const VENDOR_PATTERN = /^com\.(google|microsoft|samsung|amazon|adobe|facebook)\./;
 
+const BRAND_PATTERN = /^\p{Lu}\p{Ll}\S*(?: \p{Lu}\S*)?$/u;
+
 const indexesByAppList = new WeakMap<readonly InstalledApp[], NameIndex<InstalledApp>>();
 
 function getAppIndex(apps: readonly InstalledApp[]): NameIndex<InstalledApp> {
@@ -51,6 +53,12 @@ function getAppIndex(apps: readonly InstalledApp[]): NameIndex<InstalledApp> {
 
 export function isExactMatch({ isWholeName, score }: AppMatch): boolean {
   return isWholeName && score >= EXACT_NAME_SCORE;
+}
+
+/** Returns whether `phrase` is a kind of app or a capitalized name, which is how recognizers write brands. */
+export function resemblesAppName({ key, name, mentionsApp, mentionsFile }: TargetPhrase): boolean {
+  const isKnownName = APP_ROLES.some(({ names, labels }) => names.includes(key) || labels.includes(key));
+  return mentionsApp || (!mentionsFile && key !== '' && (isKnownName || BRAND_PATTERN.test(name)));
 }
 
 function getVendor({ packageName }: InstalledApp): string | undefined {

@@ -28,8 +28,8 @@ const APPS = [
 ].map(fields => createInstalledApp(...fields));
 
 const FILES = [
-  { path: 'Documents/Forecast_2027.xlsx', modifiedAt: TEST_NOW - DAY_MS, size: 48_200 },
-  { path: 'Forecast_2026.xlsx', modifiedAt: TEST_NOW - 35 * DAY_MS, size: 41_000 },
+  { path: 'Documents/Payroll_2027.xlsx', modifiedAt: TEST_NOW - DAY_MS, size: 48_200 },
+  { path: 'Payroll_2026.xlsx', modifiedAt: TEST_NOW - 35 * DAY_MS, size: 41_000 },
   { path: 'Documents/Camera warranty.pdf' },
   { path: 'Documents/Trip to Rome.pdf' },
   { path: 'Download/Hulu receipt.pdf' },
@@ -120,10 +120,18 @@ describe('apps and tools', () => {
     expect((await app.runCommand(options[1].command)).text).toBe('Amazon Music isn’t available right now.');
   });
 
-  it.each(['the Hulu app', 'Telegram'])('opens no file or directory for "%s", which is not installed', async query => {
-    const app = await startApp();
-    expect((await openApp(app, query)).kind).toBe('error');
-    expect(app.routes).toEqual([]);
+  it.each(['the Hulu app', 'Telegram', 'Excel'])(
+    'opens no file or directory for "%s", which is not installed',
+    async query => {
+      const app = await startApp();
+      expect((await openApp(app, query)).kind).toBe('error');
+      expect(app.routes).toEqual([]);
+    },
+  );
+
+  it.each(['my Pinterest', 'el banco'])('reports "%s" as a missing app although a file was requested', async query => {
+    const result = await (await startApp()).runCommand({ intent: 'file.open', slots: { query } });
+    expect(result).toMatchObject({ resolvedIntent: 'app.open', actions: [{ label: 'Find in the store' }] });
   });
 
   it('offers the store and, without the permission, a file search', async () => {
@@ -155,18 +163,18 @@ describe('files', () => {
 
   it('offers close matches and opens the chosen one', async () => {
     const app = await startApp();
-    const result = await openFile(app, 'the forecast');
+    const result = await openFile(app, 'the payroll');
     expect(result).toMatchObject({
       text: 'I found two. Which one?',
       options: [
-        { label: 'Forecast_2027.xlsx', detail: 'Documents · Yesterday · 48 KB', highlightRanges: [[0, 8]] },
-        { label: 'Forecast_2026.xlsx', detail: 'Storage · Feb 3 · 41 KB' },
+        { label: 'Payroll_2027.xlsx', detail: 'Documents · Yesterday · 48 KB', highlightRanges: [[0, 7]] },
+        { label: 'Payroll_2026.xlsx', detail: 'Storage · Feb 3 · 41 KB' },
       ],
-      resolvedSlots: { path: null, candidates: ['Documents/Forecast_2027.xlsx', 'Forecast_2026.xlsx'] },
+      resolvedSlots: { path: null, candidates: ['Documents/Payroll_2027.xlsx', 'Payroll_2026.xlsx'] },
     });
     expect(app.routes).toEqual([]);
     await app.runCommand(result.options[1].command);
-    expect(app.routes).toEqual([{ name: 'Viewer', params: { path: `${ROOT}/Forecast_2026.xlsx` } }]);
+    expect(app.routes).toEqual([{ name: 'Viewer', params: { path: `${ROOT}/Payroll_2026.xlsx` } }]);
   });
 
   it('suggests a near miss instead of opening it, and says when nothing fits', async () => {
@@ -178,9 +186,9 @@ describe('files', () => {
 
   it('reports a file that was deleted after it was offered', async () => {
     const app = await startApp();
-    const { options } = await openFile(app, 'the forecast');
-    await app.phone.fileSystem.removePath(`${ROOT}/Forecast_2026.xlsx`);
-    expect((await app.runCommand(options[1].command)).text).toMatch(/^Forecast_2026.xlsx is no longer there/);
+    const { options } = await openFile(app, 'the payroll');
+    await app.phone.fileSystem.removePath(`${ROOT}/Payroll_2026.xlsx`);
+    expect((await app.runCommand(options[1].command)).text).toMatch(/^Payroll_2026.xlsx is no longer there/);
     expect(app.routes).toEqual([]);
   });
 
@@ -199,11 +207,23 @@ describe('files', () => {
     expect((await openFile(app, 'the warranty')).kind).toBe('done');
   });
 
+  it.each([
+    ['en', ['open the payroll', 'the second one']],
+    ['en', ['open the payroll', 'the 2026 one']],
+    ['es', ['abre el payroll', 'el de 2026']],
+    ['en', ['open a file', 'payroll 2026']],
+    ['en', ['open the 2026 payroll pdf', 'yes']],
+  ])('opens a file in a dialog (%s): %j', async (language, utterances) => {
+    const app = await startApp({ language });
+    for (const utterance of utterances) await app.submitText(utterance);
+    expect(app.routes).toEqual([{ name: 'Viewer', params: { path: `${ROOT}/Payroll_2026.xlsx` } }]);
+  });
+
   it('resolves a file for another intent', async () => {
     const app = await startApp();
-    const { reply } = await app.runSaga(resolveFile, 'document.summarize', { query: 'the forecast' });
+    const { reply } = await app.runSaga(resolveFile, 'document.summarize', { query: 'the payroll' });
     const { intent, slots } = reply.options[0].command;
     expect(intent).toBe('document.summarize');
-    expect(await app.runSaga(resolveFile, intent, slots)).toEqual({ path: `${ROOT}/Documents/Forecast_2027.xlsx` });
+    expect(await app.runSaga(resolveFile, intent, slots)).toEqual({ path: `${ROOT}/Documents/Payroll_2027.xlsx` });
   });
 });

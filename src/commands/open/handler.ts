@@ -5,10 +5,10 @@ import { checkPermission } from '../../store/permissions/sagas';
 import { getTranslator } from '../../store/settings/localization';
 import { createNavigationAction } from '../cardActions';
 import type { CommandHandlers, CommandResult } from '../types';
-import { findApps, isExactMatch, type AppMatch } from './appSearch';
-import { openApp, openMatchingApp } from './openApp';
+import { findApps, isExactMatch, resemblesAppName, type AppMatch } from './appSearch';
+import { createMissingAppResult, openApp, openMatchingApp } from './openApp';
 import { openFile, openStoredItem } from './openFile';
-import { quoteQuery, resolveFile, type FileSlots } from './resolveFile';
+import { resolveFile, type FileSlots } from './resolveFile';
 import { parseTargetPhrase, type TargetPhrase } from './targetPhrase';
 import { findTool, getTool, openTool, type ToolName } from './tools';
 
@@ -38,6 +38,7 @@ function* handleFileRequest(slots: FileSlots): SagaGenerator<CommandResult> {
     const storedResult = searchesFiles && (yield* openStoredItem(query, mayBeApp));
     if (storedResult) return storedResult;
     if (mayBeApp) return yield* openMatchingApp(appMatches);
+    if (resemblesAppName(phrase)) return yield* createMissingAppResult(phrase, true);
   }
   return yield* openFile(yield* resolveFile('file.open', slots));
 }
@@ -57,12 +58,7 @@ function* handleAppRequest({ query = '', appId }: { query?: string; appId?: stri
   const searchesFiles = !phrase.mentionsApp && (yield* checkPermission('files'));
   const storedResult = searchesFiles && (yield* openStoredItem(query, true));
   if (storedResult) return storedResult;
-  const actions = [{ label: t('searchStore'), command: { intent: 'app.search', slots: { query: phrase.name } } }];
-  if (!searchesFiles && !phrase.mentionsApp) {
-    actions.push({ label: t('searchFiles'), command: { intent: 'file.open', slots: { query } } });
-  }
-  const text = t(searchesFiles ? 'nothingFound' : 'appNotFound', { query: quoteQuery(phrase.name) });
-  return { kind: 'error', text, actions };
+  return yield* createMissingAppResult(phrase, searchesFiles);
 }
 
 function* handleToolRequest({

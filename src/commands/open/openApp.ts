@@ -4,7 +4,8 @@ import { launchApp } from '../../store/apps/sagas';
 import { getTranslator } from '../../store/settings/localization';
 import type { CommandResult } from '../types';
 import type { AppMatch } from './appSearch';
-import { createChoiceText, MAX_OPTION_COUNT } from './choiceText';
+import { createChoiceText, MAX_OPTION_COUNT, quoteQuery } from './replyText';
+import type { TargetPhrase } from './targetPhrase';
 
 export function* openApp(appId: string, label: string, actions?: CardAction[]): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('open');
@@ -37,4 +38,14 @@ export function* openMatchingApp(matches: AppMatch[], actions?: CardAction[]): S
     actions,
     resolvedIntent: 'app.open',
   };
+}
+
+export function* createMissingAppResult(phrase: TargetPhrase, hasSearchedFiles: boolean): SagaGenerator<CommandResult> {
+  const t = yield* getTranslator('open');
+  const actions = [{ label: t('searchStore'), command: { intent: 'app.search', slots: { query: phrase.name } } }];
+  if (!hasSearchedFiles && !phrase.mentionsApp) {
+    actions.push({ label: t('searchFiles'), command: { intent: 'file.open', slots: { query: phrase.text } } });
+  }
+  const text = t(hasSearchedFiles ? 'nothingFound' : 'appNotFound', { query: quoteQuery(phrase.name) });
+  return { kind: 'error', text, actions, resolvedIntent: 'app.open' };
 }

@@ -6,7 +6,7 @@ import { getFileSearchIndex } from '../../store/files/sagas';
 import { navigationRequested } from '../../store/navigation/routes';
 import { getParseContext, getTranslator } from '../../store/settings/localization';
 import type { CommandResult } from '../types';
-import { MAX_OPTION_COUNT } from './choiceText';
+import { MAX_OPTION_COUNT } from './replyText';
 import { getSpokenFileName, selectFile, type FileOutcome } from './resolveFile';
 import { openTool } from './tools';
 
@@ -28,7 +28,7 @@ export function* openFile({ path, reply }: FileOutcome): SagaGenerator<CommandRe
 
 /**
  * Opens the directory or file that `text` names, or offers several files. Returns `null` if nothing fits.
- * With `mayBeApp`, near misses do not count, nor does a directory that is named after an app.
+ * With `mayBeApp`, near misses do not count, nor does a type or directory that is named after an app ("Excel").
  */
 export function* openStoredItem(text: string, mayBeApp: boolean): SagaGenerator<CommandResult | null> {
   const index = yield* getFileSearchIndex();
@@ -42,6 +42,7 @@ export function* openStoredItem(text: string, mayBeApp: boolean): SagaGenerator<
     if (mayBeApp && !mentionsDirectory && !STANDARD_DIRECTORY_PATTERN.test(directoryPath)) return null;
     return yield* openTool('files', { name: 'Files', params: { directoryPath } }, getFileName(directoryPath));
   }
-  if (!resolution || (mayBeApp && resolution.quality === 'suggestion')) return null;
+  const isBareType = resolution?.quality === 'attributes' && query.words.length === 1;
+  if (!resolution || (mayBeApp && (isBareType || resolution.quality === 'suggestion'))) return null;
   return yield* openFile(yield* selectFile('file.open', text, resolution));
 }

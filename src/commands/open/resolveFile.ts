@@ -3,7 +3,7 @@ import type { ResultOption } from '../../domain/assistantResult';
 import type { FileMatch, FileResolution } from '../../domain/files/fileSearchIndex';
 import { getFileName, getFileStem, getParentPath, getRelativePath } from '../../domain/files/paths';
 import { countBits } from '../../domain/names/nameWords';
-import { capitalizeText, truncateText } from '../../domain/text';
+import { capitalizeText } from '../../domain/text';
 import { parseFileQuery } from '../../nlu/slots/fileQuery';
 import { getServices } from '../../store/effects';
 import { getFileSearchIndex } from '../../store/files/sagas';
@@ -11,7 +11,7 @@ import { requirePermission } from '../../store/permissions/sagas';
 import { getFormatter, getParseContext, getTranslator } from '../../store/settings/localization';
 import { createNavigationAction } from '../cardActions';
 import type { CommandResult } from '../types';
-import { createChoiceText, MAX_OPTION_COUNT } from './choiceText';
+import { createChoiceText, MAX_OPTION_COUNT, quoteQuery } from './replyText';
 
 export interface FileSlots {
   query?: string;
@@ -21,13 +21,6 @@ export interface FileSlots {
 
 /** An existing file, or else the reply that asks for it, offers a choice or says why there is none. */
 export type FileOutcome = { path: string; reply?: undefined } | { path?: undefined; reply: CommandResult };
-
-const MAX_QUOTED_LENGTH = 80;
-
-/** Returns `query` as a reply quotes it. */
-export function quoteQuery(query: string): string {
-  return query.length > MAX_QUOTED_LENGTH ? `${truncateText(query, MAX_QUOTED_LENGTH)}…` : query;
-}
 
 export function getSpokenFileName(path: string): string {
   return getFileStem(path).replace(/[_-]+/g, ' ');

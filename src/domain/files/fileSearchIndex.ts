@@ -21,6 +21,8 @@ export interface FileResolution {
    * or not well enough to open, as a `suggestion`.
    */
   quality: 'wholeName' | 'partialName' | 'attributes' | 'suggestion';
+  /** Whether the best match needs nothing looser than one plural, abbreviation or sound-alike. */
+  isLiteral: boolean;
   /** The best matches, which fit equally. */
   matches: FileMatch[];
   /** The number of such matches before the limit was applied. */
@@ -32,6 +34,7 @@ export interface CategoryUsage {
   totalBytes: number;
 }
 
+const MAX_LITERAL_COST = 0.11;
 const MIN_DIRECTORY_SIMILARITY = 0.88;
 
 function toFileMatch({ file, nameMask }: FileCandidate, prefixes?: readonly string[]): FileMatch {
@@ -114,6 +117,7 @@ export class FileSearchIndex {
     const confidentQuality = best.isWholeName ? 'wholeName' : best.nameMask === 0 ? 'attributes' : 'partialName';
     return {
       quality: best.isConfident ? confidentQuality : 'suggestion',
+      isLiteral: best.cost <= MAX_LITERAL_COST,
       matches: topCandidates.map(candidate => toFileMatch(candidate)),
       matchCount: candidates.length,
     };
