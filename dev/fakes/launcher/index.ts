@@ -1,7 +1,77 @@
+import type { InstalledApp } from '../../../src/services/apps/apps';
+import type {
+  AppManagerService,
+  IconPackService,
+  LauncherServices,
+  WorkProfileService,
+} from '../../../src/services/launcher';
+import { SAMPLE_APPS } from '../../samples/apps';
+import { SAMPLE_DEFAULT_PACKAGES, SAMPLE_ICON_PACKS } from '../../samples/launcher';
 import type { BaseFakes } from '../base';
+import { convertToAsync, type FakeState } from '../device';
+import { createFakeHomeRole, type FakeHomeRole } from './homeRole';
+import { createFakeShortcuts, type FakeShortcuts } from './shortcuts';
 
-export type LauncherFakes = object;
+export interface LauncherFakes extends LauncherServices {
+  homeRole: FakeHomeRole;
+  shortcuts: FakeShortcuts;
+}
 
-export function createLauncherFakes(_base: BaseFakes): LauncherFakes {
-  return {};
+function createFakeAppManager({ apps, device, windows }: BaseFakes): AppManagerService {
+  function getApp(appId: string): InstalledApp {
+    const app = apps.installedApps.get().find(({ id }) => id === appId);
+    if (!app) throw new Error(`app ${appId} is not installed`);
+    return app;
+  }
+  return {
+    openAppInfo: convertToAsync(appId => {
+      const { label, iconUri } = getApp(appId);
+      device.logCall('appManager.openAppInfo', appId);
+      windows.openExternalScreen({ title: 'App info', text: label, iconUri });
+    }),
+    requestUninstall: convertToAsync(appId => {
+      const { packageName, profile } = getApp(appId);
+      device.logCall('appManager.requestUninstall', appId);
+      apps.uninstallPackage(packageName, profile);
+    }),
+    listDefaultPackages: convertToAsync(() => SAMPLE_DEFAULT_PACKAGES),
+  };
+}
+
+function createFakeWorkProfile({ apps, device }: BaseFakes, isHomeRoleHeld: FakeState<boolean>): WorkProfileService {
+  const pausedState = device.createDurableState('isWorkProfilePaused', false);
+  return {
+    checkPaused: convertToAsync(pausedState.get),
+    setPaused: convertToAsync(isPaused => {
+      if (!isHomeRoleHeld.get()) throw new Error('setPaused requires the home role');
+      device.logCall('workProfile.setPaused', isPaused);
+      pausedState.set(isPaused);
+      apps.installedApps.set([...apps.installedApps.get()]);
+    }),
+  };
+}
+
+function createFakeIconPacks({ apps }: BaseFakes): IconPackService {
+  const getIconUri = (packName: string, packageName: string): string => `/icon-packs/${packName}/${packageName}.svg`;
+  return {
+    listIconPacks: convertToAsync(() =>
+      SAMPLE_ICON_PACKS.map(pack => ({ ...pack, iconUri: getIconUri(pack.packageName, 'org.example.music') })),
+    ),
+    loadPackIcons: convertToAsync(packName =>
+      (SAMPLE_ICON_PACKS.some(pack => pack.packageName === packName) ? apps.installedApps.get() : [])
+        .filter(app => SAMPLE_APPS.some(({ packageName }) => packageName === app.packageName))
+        .map(app => ({ appId: app.id, iconUri: getIconUri(packName, app.packageName) })),
+    ),
+  };
+}
+
+export function createLauncherFakes(base: BaseFakes): LauncherFakes {
+  const homeRole = createFakeHomeRole(base);
+  return {
+    homeRole,
+    appManager: createFakeAppManager(base),
+    shortcuts: createFakeShortcuts(base, homeRole.isHeld),
+    workProfile: createFakeWorkProfile(base, homeRole.isHeld),
+    iconPacks: createFakeIconPacks(base),
+  };
 }

@@ -1,1 +1,3 @@
-export const launcherNamespaces = {};
+import { home } from './home';
+
+export const launcherNamespaces = { home };

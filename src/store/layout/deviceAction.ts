@@ -1,0 +1,22 @@
+import { call, put, type SagaGenerator } from 'typed-redux-saga';
+import type { Services } from '../../services';
+import { getServices } from '../effects';
+import { getTranslator } from '../settings/localization';
+import { toastShown } from '../toasts/slice';
+
+/** Returns whether `action` succeeded. A failure is logged as `operation` and shown as a toast. */
+export function* runDeviceAction(
+  operation: string,
+  action: (services: Services) => Promise<unknown>,
+): SagaGenerator<boolean> {
+  const services = yield* getServices();
+  try {
+    yield* call(action, services);
+    return true;
+  } catch (error) {
+    services.logger.logError(operation, error);
+    const t = yield* getTranslator('home');
+    yield* put(toastShown({ text: t('actionFailed') }));
+    return false;
+  }
+}
