@@ -5,6 +5,7 @@ import { getTranslator } from '../settings/localization';
 import { toastShown } from '../toasts/slice';
 import type { StoreModule } from '../types';
 import {
+  appCacheBinding,
   appLaunched,
   appLaunchRequested,
   appsListed,
@@ -50,6 +51,7 @@ function* handleAppsChange({ removedPackage }: AppsChange): SagaGenerator<void> 
 
 export const appsModule: StoreModule = {
   slice: appsSlice,
+  persistence: [appCacheBinding],
   *saga() {
     const { apps } = yield* getServices();
     yield* takeEvery(appLaunchRequested, handleLaunchRequest);

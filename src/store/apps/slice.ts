@@ -1,5 +1,16 @@
 import { createAction, createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 import type { AppsChange, InstalledApp } from '../../services/apps/apps';
+import { persistValue } from '../persistence/bindings';
+
+const installedAppSchema = z.object({
+  id: z.string(),
+  packageName: z.string(),
+  label: z.string(),
+  profile: z.enum(['personal', 'work']),
+  iconUri: z.string(),
+  isSystemApp: z.boolean(),
+});
 
 const initialState: { apps: InstalledApp[]; isLoaded: boolean } = { apps: [], isLoaded: false };
 
@@ -8,6 +19,9 @@ export const appsSlice = createSlice({
   initialState,
   reducers: {
     appsListed: (_state, { payload }: PayloadAction<InstalledApp[]>) => ({ apps: payload, isLoaded: true }),
+    /** Lets Home draw its icons before Android has listed the apps. */
+    cachedAppsRestored: (state, { payload }: PayloadAction<InstalledApp[]>) =>
+      state.isLoaded ? state : { apps: payload, isLoaded: false },
   },
   selectors: { selectApps: state => state.apps, selectAreAppsLoaded: state => state.isLoaded },
 });
@@ -22,3 +36,11 @@ export const selectAppLabels = createSelector([selectApps], apps => apps.map(app
 export const appLaunchRequested = createAction<string>('apps/appLaunchRequested');
 export const appLaunched = createAction<string>('apps/appLaunched');
 export const packageUninstalled = createAction<NonNullable<AppsChange['removedPackage']>>('apps/packageUninstalled');
+
+export const appCacheBinding = persistValue({
+  name: 'appCache',
+  schema: z.array(installedAppSchema),
+  select: selectApps,
+  restore: appsSlice.actions.cachedAppsRestored,
+  loadsAtStartup: true,
+});
