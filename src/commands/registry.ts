@@ -23,7 +23,7 @@ import type { CommandHandler } from './types';
 import { units } from './units';
 import { weather } from './weather';
 
-/** In the order of the help screen. Of two matches with equal scores, the earlier domain's wins. */
+/** Of two matches with equal scores, the earlier domain's wins. */
 export const COMMAND_DOMAINS = {
   dialog,
   math,

@@ -21,7 +21,6 @@ export const grammar: Grammar = {
   rules: [
     {
       intent: 'weather.query',
-      examples: ["What's the weather today?"],
       modifiers: '<weatherWord>',
       buildSlots: ({ dateTime }: WeatherQuerySlots) => ({ dateTime }),
       patterns: [

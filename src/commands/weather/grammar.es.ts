@@ -21,7 +21,6 @@ export const grammar: Grammar = {
   rules: [
     {
       intent: 'weather.query',
-      examples: ['¿Qué tiempo hace hoy?'],
       modifiers: '<weatherWord>',
       buildSlots: ({ dateTime }: WeatherQuerySlots) => ({ dateTime }),
       patterns: [

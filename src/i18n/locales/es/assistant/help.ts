@@ -1,3 +1,33 @@
 import type { help as english } from '../../en/assistant/help';
 
-export const help: typeof english = {};
+export const help: typeof english = {
+  title: '¿Qué puedo decir?',
+  searchLabel: 'Buscar comandos',
+  introduction: 'Toca un ejemplo para probarlo o dilo a tu manera. Nimbo los entiende en tu teléfono.',
+  noResultsTitle: 'No hay ejemplos',
+  noResultsMessage: 'Nimbo entiende mucho más que esta lista. Prueba a preguntar.',
+  askAnyway: 'Preguntar a Nimbo',
+  domains: {
+    math: { title: 'Cálculos', description: 'Operaciones, porcentajes, descuentos y propinas' },
+    open: { title: 'Apps y archivos', description: 'Abre una app, un archivo o una herramienta' },
+    timers: { title: 'Temporizadores', description: 'Varios a la vez, cada uno con su nombre' },
+    alarms: { title: 'Alarmas', description: 'Una vez, a diario o los días que elijas' },
+    reminders: { title: 'Recordatorios', description: 'A una hora o dentro de un rato' },
+    contacts: { title: 'Llamadas', description: 'A un contacto o a un número de teléfono' },
+    messages: { title: 'Mensajes', description: 'SMS, WhatsApp, Telegram y Signal' },
+    calendar: { title: 'Calendario', description: 'Tus eventos y citas' },
+    lists: { title: 'Listas', description: 'La compra, tus tareas y las que quieras' },
+    notes: { title: 'Notas', description: 'Dicta una o encuéntrala después' },
+    memory: { title: 'Memoria', description: 'Datos sobre ti y los tuyos' },
+    units: { title: 'Unidades', description: 'Longitud, peso, volumen, temperatura y más' },
+    currency: { title: 'Divisas', description: 'Con los últimos tipos de cambio guardados' },
+    clock: { title: 'Fecha y hora', description: 'Aquí o en cualquier lugar del mundo' },
+    device: { title: 'Tu teléfono', description: 'Volumen, música, linterna y batería' },
+    documents: { title: 'Documentos', description: 'Los resúmenes necesitan internet' },
+    screen: { title: 'Pantalla', description: 'Necesita el servicio de accesibilidad de Nimbo' },
+    steps: { title: 'Pasos', description: 'Cuánto has caminado' },
+    random: { title: 'Moneda y dados', description: 'Déjalo al azar' },
+    settings: { title: 'Ajustes', description: 'Los de Nimbo y los de tu teléfono' },
+    dialog: { title: 'Conversación', description: 'Repite una respuesta o deshaz una acción' },
+  },
+};
