@@ -93,7 +93,8 @@ export function* routeUtterance(text: string): SagaGenerator<TurnStep[]> {
   yield* appendMessage({ role: 'user', text, source: 'offline' });
   const { matchCommands } = yield* loadUnderstanding();
   const context = yield* getMatchContext();
-  const commands = matchCommands(text, context);
+  const { preferStoredFile } = yield* call(() => import('./storedFileRequest'));
+  const commands = yield* preferStoredFile(text, matchCommands(text, context), context);
   const intent = commands[0]?.intent;
   const prompt = yield* select(selectPrompt);
   return (

@@ -12,6 +12,7 @@ export const assistantFeature: Feature = {
       getComponent: () => require('../../screens/voice/VoiceScreen').VoiceScreen,
       options: { presentation: 'transparentModal', animation: 'fade' },
     },
+    Help: { getComponent: () => require('../../screens/help/HelpScreen').HelpScreen },
     Chat: { getComponent: () => require('../../screens/chat/ChatScreen').ChatScreen },
     Conversations: {
       getComponent: () => require('../../screens/conversations/ConversationsScreen').ConversationsScreen,

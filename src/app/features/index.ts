@@ -3,7 +3,6 @@ import { calculationFeature } from './calculation';
 import { clockFeature } from './clock';
 import { communicationFeature } from './communication';
 import { coreFeature } from './core';
-import { filesFeature } from './files';
 import { launcherFeature } from './launcher';
 import { premiumFeature } from './premium';
 import { scenesFeature } from './scenes';
@@ -19,7 +18,6 @@ export const FEATURES: Feature[] = [
   assistantFeature,
   calculationFeature,
   clockFeature,
-  filesFeature,
   communicationFeature,
   scheduleFeature,
   launcherFeature,

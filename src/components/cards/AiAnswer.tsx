@@ -6,6 +6,7 @@ import { CopyButton } from '../CopyButton';
 import { useTranslator } from '../hooks/useLocalization';
 import { Markdown } from '../Markdown';
 import { Text } from '../Text';
+import { ReportButton } from './ReportButton';
 
 /** Text from the cloud AI, with the inaccuracy note and its actions. */
 export function AiAnswer({ text, onRetry }: { text: string; onRetry?: () => void }): ReactElement {
@@ -20,6 +21,7 @@ export function AiAnswer({ text, onRetry }: { text: string; onRetry?: () => void
         </Text>
         {onRetry && <IconButton icon={RotateCw} color="muted" size={18} label={tCommon('retry')} onPress={onRetry} />}
         <CopyButton text={text} />
+        <ReportButton answer={text} />
       </View>
     </View>
   );

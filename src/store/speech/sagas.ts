@@ -1,4 +1,5 @@
 import { call, cancel, cancelled, fork, select, type SagaGenerator } from 'typed-redux-saga';
+import type { Language } from '../../../contracts/language';
 import type { RecognitionOutcome } from '../../services/assistant/speech';
 import { selectAppLabels } from '../apps/slice';
 import { getServices, watchEvents } from '../effects';
@@ -37,10 +38,16 @@ export function* recognizeUtterance(
   }
 }
 
-/** Speaks `text` in the selected voice. Cancelling the saga stops the speech. */
-export function* speakText(text: string, rate = 1): SagaGenerator<'finished' | 'interrupted' | 'failed'> {
+/** Speaks `text` in the selected voice, or in the best voice of another `textLanguage`. Cancelling the saga stops the speech. */
+export function* speakText(
+  text: string,
+  rate = 1,
+  textLanguage?: Language,
+): SagaGenerator<'finished' | 'interrupted' | 'failed'> {
   const { logger, speechSynthesizer } = yield* getServices();
-  const { language, voiceId } = yield* select(selectSettings);
+  const settings = yield* select(selectSettings);
+  const language = textLanguage ?? settings.language;
+  const voiceId = language === settings.language ? settings.voiceId : null;
   try {
     return yield* call(speechSynthesizer.speakText, { text, language, voiceId, rate });
   } catch (error) {

@@ -69,6 +69,9 @@
     <package android:name="com.whatsapp.w4b" />
     <package android:name="org.telegram.messenger" />
     <package android:name="org.thoughtcrime.securesms" />
+    <intent>
+      <action android:name="android.media.action.STILL_IMAGE_CAMERA" />
+    </intent>
   </queries>
 
   <application
@@ -122,5 +125,16 @@
         android:name="android.support.FILE_PROVIDER_PATHS"
         android:resource="@xml/shared_file_paths" />
     </provider>
+
+    <activity
+      android:name=".shortcuts.PinShortcutActivity"
+      android:excludeFromRecents="true"
+      android:exported="true"
+      android:taskAffinity=""
+      android:theme="@android:style/Theme.Translucent.NoTitleBar">
+      <intent-filter>
+        <action android:name="android.content.pm.action.CONFIRM_PIN_SHORTCUT" />
+      </intent-filter>
+    </activity>
   </application>
 </manifest>

@@ -1,3 +1,0 @@
-import type { Feature } from './types';
-
-export const filesFeature: Feature = {};
