@@ -2,7 +2,10 @@ import { AppRegistry } from 'react-native';
 import { name as componentName } from './app.json';
 import './global.css';
 import { App } from './src/app/App';
+import { getRuntime } from './src/app/runtime';
 import { createNativeServices } from './src/native';
+import { registerAlertTasks } from './src/native/schedule/alerts';
+import { handleAlertEvent } from './src/store/schedule/sagas';
 
 const services = createNativeServices();
 
@@ -11,3 +14,9 @@ function Window(windowProps) {
 }
 
 AppRegistry.registerComponent(componentName, () => Window);
+
+registerAlertTasks(async event => {
+  const { runSaga, startup } = getRuntime(services);
+  await startup;
+  await runSaga(handleAlertEvent, event).toPromise();
+});

@@ -1,7 +1,18 @@
 import type { BaseFakes } from '../base';
+import { createFakeAlerts, type FakeAlerts } from './alerts';
+import { createFakeCalendar, type FakeCalendar } from './calendar';
+import { createFakeDeviceControls, type FakeDeviceControls } from './deviceControls';
 
-export type ScheduleFakes = object;
+export interface ScheduleFakes {
+  alerts: FakeAlerts;
+  calendar: FakeCalendar;
+  deviceControls: FakeDeviceControls;
+}
 
-export function createScheduleFakes(_base: BaseFakes): ScheduleFakes {
-  return {};
+export function createScheduleFakes(base: BaseFakes): ScheduleFakes {
+  return {
+    alerts: createFakeAlerts(base),
+    calendar: createFakeCalendar(base),
+    deviceControls: createFakeDeviceControls(base),
+  };
 }

@@ -1,3 +1,4 @@
+import { scheduleModule } from '../../store/schedule';
 import type { Feature } from './types';
 
-export const scheduleFeature: Feature = {};
+export const scheduleFeature: Feature = { storeModules: [scheduleModule] };

@@ -1,1 +1,3 @@
-export const scheduleNamespaces = {};
+import { schedule } from './schedule';
+
+export const scheduleNamespaces = { schedule };

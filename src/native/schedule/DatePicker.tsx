@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import type { DatePickerProps } from '../../services/schedule';
+
+export function DatePicker({ mode, value, minimumAt, onConfirm, onClose }: DatePickerProps): ReactElement {
+  return (
+    <DateTimePickerModal
+      isVisible
+      mode={mode}
+      date={new Date(value)}
+      minimumDate={minimumAt === undefined ? undefined : new Date(minimumAt)}
+      onCancel={onClose}
+      onConfirm={date => {
+        onClose();
+        onConfirm(new Date(date).setSeconds(0, 0));
+      }}
+    />
+  );
+}
