@@ -1,0 +1,61 @@
+import type { StepCounterService, StepSample } from '../../../src/services/tools/stepCounter';
+import type { BaseFakes } from '../base';
+import { convertToAsync, createEmitter, type FakeState } from '../device';
+
+export const SENSOR_STATES = ['working', 'missing', 'failing'] as const;
+type SensorState = (typeof SENSOR_STATES)[number];
+
+export interface FakeStepCounter extends StepCounterService {
+  sensorState: FakeState<SensorState>;
+  addSteps: (stepCount: number) => void;
+  /** Resets the counter, as a reboot does. */
+  rebootSensor: () => void;
+  /** Records a sample, as the periodic background job does. */
+  recordSample: () => void;
+}
+
+export function createFakeStepCounter({ device, clock }: BaseFakes): FakeStepCounter {
+  const sensorState = device.createDurableState<SensorState>('stepSensorState', 'working');
+  const backgroundSamples = device.createDurableState<StepSample[]>('stepSamples', []);
+  const createBootSample = (bootCount: number): StepSample => ({
+    totalSteps: 0,
+    bootCount,
+    timestamp: clock.getNow(),
+    uptimeMs: 0,
+    lastStepUptimeMs: 0,
+  });
+  const latestSample = device.createDurableState('stepCounter', createBootSample(1));
+  const samples = createEmitter<StepSample>();
+
+  function takeSample(addedStepCount = 0): StepSample {
+    const previous = latestSample.get();
+    const timestamp = clock.getNow();
+    // Uptime advances even when the clock is frozen or set back.
+    const uptimeMs = previous.uptimeMs + Math.max(1, timestamp - previous.timestamp);
+    latestSample.set({
+      totalSteps: previous.totalSteps + addedStepCount,
+      bootCount: previous.bootCount,
+      timestamp,
+      uptimeMs,
+      lastStepUptimeMs: addedStepCount > 0 ? uptimeMs : previous.lastStepUptimeMs,
+    });
+    return latestSample.get();
+  }
+
+  return {
+    sensorState,
+    addSteps(stepCount) {
+      // A real sensor reports the first step of a walk on its own.
+      samples.emit(takeSample());
+      samples.emit(takeSample(stepCount));
+    },
+    rebootSensor: () => latestSample.set(createBootSample(latestSample.get().bootCount + 1)),
+    recordSample: () => backgroundSamples.set([...backgroundSamples.get(), takeSample()]),
+    checkSensor: convertToAsync(() => sensorState.get() !== 'missing'),
+    startCounting: convertToAsync(() => {
+      if (sensorState.get() !== 'working') throw new Error(`step sensor is ${sensorState.get()}`);
+    }),
+    readSamples: convertToAsync(() => [...backgroundSamples.get(), takeSample()]),
+    onSample: samples.subscribe,
+  };
+}
