@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { settingsChanged } from '../../src/store/settings/slice';
 import { TOAST_DURATION_MS } from '../../src/store/toasts/slice';
 import type { PhoneDriver } from '../web/phoneDriver';
@@ -15,9 +14,11 @@ import type { Scenario } from './scenario';
 
 const MISSING_PACKAGE_NAMES = ['bank', 'cafe', 'chess', 'music', 'transit'].map(name => `org.example.${name}`);
 
+let accountCount = 0;
+
 /** Scenarios share one server, so each needs its own account. */
 function generateEmail(): string {
-  return `ana.ruiz${randomInt(1_000_000)}@example.com`;
+  return `ana.ruiz${++accountCount}@example.com`;
 }
 
 async function createPremiumAccount(driver: PhoneDriver, email = generateEmail()): Promise<void> {
@@ -47,6 +48,14 @@ export const premiumScenarios: Scenario[] = [
       await driver.page.evaluate(() => window.phone.network.isOnline.set(false));
       await driver.openRoute({ name: 'Premium' });
       await driver.page.getByText(driver.getTranslator('plans')('loadFailedTitle')).waitFor();
+    },
+  },
+  {
+    name: 'premium-without-billing',
+    async prepareScreen(driver) {
+      await driver.page.evaluate(() => (window.runtime.services.purchases = null));
+      await driver.openRoute({ name: 'Premium' });
+      await driver.page.getByText(driver.getTranslator('plans')('unavailableTitle')).waitFor();
     },
   },
   { name: 'premium-sign-in', prepareScreen: openSignIn },

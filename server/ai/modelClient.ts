@@ -78,7 +78,8 @@ export function createModelClient({ baseUrl, apiKey, model, timeoutMs = AI_TIMEO
         });
         if (!response.ok) {
           await response.body?.cancel();
-          throw new UpstreamError(`The model server answered with status ${response.status}.`);
+          const hint = response.status === 400 ? ' Check AI_MODEL and the context size of each slot.' : '';
+          throw new UpstreamError(`The model server answered with status ${response.status}.${hint}`);
         }
         return extractAnswer(await response.json());
       } finally {

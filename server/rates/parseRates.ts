@@ -38,13 +38,20 @@ const xmlParser = new XMLParser({
   isArray: name => name === 'Cube',
 });
 
+function decodeDocument(document: string): z.ZodSafeParseResult<PublishedRates> {
+  try {
+    // Without validation, the second argument, truncated XML yields a partial list.
+    return document.startsWith('<')
+      ? ecbSchema.safeParse(xmlParser.parse(document, true))
+      : jsonSchema.safeParse(JSON.parse(document));
+  } catch (cause) {
+    throw new UpstreamError('Invalid rates. The document is not well-formed XML or JSON in UTF-8.', { cause });
+  }
+}
+
 /** Parses the ECB's XML feed or JSON of the form `{base, date, rates}`. One invalid rate rejects the document. */
 export function parseRates(text: string): PublishedRates {
-  const document = text.trim();
-  // Without validation, the second argument, truncated XML yields a partial list.
-  const result = document.startsWith('<')
-    ? ecbSchema.safeParse(xmlParser.parse(document, true))
-    : jsonSchema.safeParse(JSON.parse(document));
+  const result = decodeDocument(text.trim());
   if (!result.success) {
     throw new UpstreamError(`Invalid rates. ${z.prettifyError(result.error)}`);
   }

@@ -33,7 +33,9 @@ export function AccountScreen(): ReactElement {
       <View className="flex-row items-center gap-4 rounded-card bg-card p-4">
         <Avatar name={email.slice(0, email.indexOf('@'))} size={56} />
         <View className="flex-1 gap-0.5">
-          <Text weight="semibold">{email}</Text>
+          <Text weight="semibold" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </Text>
           <Text variant="footnote" weight="semibold" tone={plan === 'free' ? 'muted' : 'link'}>
             {t(`plans.${plan}`)}
           </Text>

@@ -19,10 +19,10 @@ export function Benefits(): ReactElement {
   const t = useTranslator('plans');
   return (
     <ThemeScope name="wallpaper" className="overflow-hidden rounded-widget">
-      <View className="gap-3 bg-background p-5">
-        <View className="items-center gap-3 py-1">
-          <Orb size={64} />
-          <Text role="heading" variant="headline" className="text-center">
+      <View className="gap-2.5 bg-background p-5">
+        <View className="flex-row items-center gap-4 pb-1.5">
+          <Orb size={56} />
+          <Text role="heading" variant="headline" className="flex-1">
             {t('headline')}
           </Text>
         </View>

@@ -1,10 +1,10 @@
 export const plans = {
   title: 'Nimbo Premium',
-  headline: 'Ask more. Lose nothing.',
+  headline: 'Ask more.\nLose nothing.',
   benefits: {
-    ai: 'Unlimited AI answers and summaries',
-    backup: 'Backup of your conversations, memory, home screen and settings',
-    apps: 'A list of your missing apps on a new phone',
+    ai: 'Unlimited AI answers',
+    backup: 'Backup of conversations, memory, home screen and settings',
+    apps: 'Your app list on a new phone',
   },
   choosePlan: 'Choose a plan',
   names: { monthly: 'Monthly', yearly: 'Yearly', lifetime: 'Lifetime' },

@@ -2,11 +2,11 @@ import type { plans as english } from '../../en/premium/plans';
 
 export const plans: typeof english = {
   title: 'Nimbo Premium',
-  headline: 'Pregunta más. No pierdas nada.',
+  headline: 'Pregunta más.\nNo pierdas nada.',
   benefits: {
-    ai: 'Respuestas y resúmenes de IA sin límite',
-    backup: 'Copia de tus conversaciones, memoria, pantalla de inicio y ajustes',
-    apps: 'La lista de las apps que te faltan en un teléfono nuevo',
+    ai: 'Respuestas de IA sin límite',
+    backup: 'Copia de conversaciones, memoria, inicio y ajustes',
+    apps: 'Tu lista de apps en otro teléfono',
   },
   choosePlan: 'Elige un plan',
   names: { monthly: 'Mensual', yearly: 'Anual', lifetime: 'De por vida' },
