@@ -1,8 +1,8 @@
 import type { Slots } from '../../domain/assistantResult';
-import { compileGrammar, type CompiledGrammar } from '../../nlu/grammar/compileGrammar';
+import { CompiledGrammar } from '../../nlu/grammar/compiledGrammar';
 import { matchText } from '../../nlu/grammar/matchText';
 import { LEXICONS } from '../../nlu/lexicon';
-import { SLOT_TYPES } from '../../nlu/slotTypes';
+import { SLOT_TYPES } from '../../nlu/slots/registry';
 import type { MatchContext } from '../../nlu/types';
 
 const answerGrammars = new Map<string, CompiledGrammar>();
@@ -13,7 +13,7 @@ export function matchAnswer(text: string, pattern: string, context: MatchContext
   let grammar = answerGrammars.get(key);
   if (!grammar) {
     const rules = [{ intent: 'answer', patterns: [pattern] }];
-    answerGrammars.set(key, (grammar = compileGrammar(LEXICONS[context.language], [{ rules }], SLOT_TYPES)));
+    answerGrammars.set(key, (grammar = new CompiledGrammar(LEXICONS[context.language], [{ rules }], SLOT_TYPES)));
   }
   return matchText(grammar, text, context)[0]?.slots ?? null;
 }

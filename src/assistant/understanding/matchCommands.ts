@@ -1,11 +1,11 @@
 import type { Language } from '../../../contracts/language';
 import { COMMAND_DOMAINS } from '../../commands/registry';
 import type { Command } from '../../domain/assistantResult';
-import { compileGrammar, type CompiledGrammar } from '../../nlu/grammar/compileGrammar';
+import { CompiledGrammar } from '../../nlu/grammar/compiledGrammar';
 import { matchText } from '../../nlu/grammar/matchText';
 import type { Grammar } from '../../nlu/grammar/types';
 import { LEXICONS } from '../../nlu/lexicon';
-import { SLOT_TYPES } from '../../nlu/slotTypes';
+import { SLOT_TYPES } from '../../nlu/slots/registry';
 import type { MatchContext } from '../../nlu/types';
 import { grammar as en } from './openQuestions.en';
 import { grammar as es } from './openQuestions.es';
@@ -21,6 +21,6 @@ export function loadGrammars(language: Language): Grammar[] {
 /** Returns one command, two joined commands, or none if `text` is a request for the cloud AI. */
 export function matchCommands(text: string, context: MatchContext): Command[] {
   const { language } = context;
-  compiledGrammars[language] ??= compileGrammar(LEXICONS[language], loadGrammars(language), SLOT_TYPES);
+  compiledGrammars[language] ??= new CompiledGrammar(LEXICONS[language], loadGrammars(language), SLOT_TYPES);
   return matchText(compiledGrammars[language], text, context);
 }

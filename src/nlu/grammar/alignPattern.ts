@@ -1,8 +1,11 @@
 import type { Chart } from './chart';
-import type { Element, Step } from './compileGrammar';
+import type { Step } from './compiledGrammar';
+import type { TrieNode } from './phraseTrie';
 import type { Alignment, Capture, Gap, GapKind, Span, WordRole } from './types';
 
 const NEVER = 100;
+/** An alignment that falls to this score is abandoned. */
+const MIN_PARTIAL_SCORE = -7;
 
 /** Cost of one token in a gap. A negative cost is a reward. */
 // prettier-ignore
@@ -27,7 +30,7 @@ interface Hypothesis extends Span {
   previous: Hypothesis | null;
 }
 
-/** Finds the best alignment of the patterns that share one `modifiers` element. */
+/** Finds the best alignment of the patterns that share one `modifiers` pattern. */
 export class Aligner {
   readonly modifierSpans: Span[];
   private readonly roles: WordRole[];
@@ -35,7 +38,7 @@ export class Aligner {
 
   constructor(
     private readonly chart: Chart,
-    modifiers: Element | null,
+    modifiers: TrieNode | null,
   ) {
     this.modifierSpans = modifiers ? chart.findLongestSpans(modifiers) : [];
     this.roles = chart.roles.slice();
@@ -98,8 +101,7 @@ export class Aligner {
   }
 
   private advanceStep(hypotheses: Hypothesis[], step: Step): Hypothesis[] {
-    if (step.type === 'element') return this.advanceElement(hypotheses, step, false);
-    if (step.type === 'inclusion') return this.advanceElement(hypotheses, step.element, true);
+    if (step.type === 'part') return this.advancePart(hypotheses, step.root, step.isIncluded);
     if (step.type === 'branch') {
       const advanced: Hypothesis[] = [];
       for (const steps of step.alternatives) advanced.push(...this.advanceSteps(hypotheses, steps));
@@ -119,23 +121,38 @@ export class Aligner {
     }));
   }
 
-  private advanceElement(hypotheses: readonly Hypothesis[], element: Element, isIncluded: boolean): Hypothesis[] {
+  /** Parses the typed slot at the start of `root` only where one of `hypotheses` can continue. */
+  private findSpans(hypotheses: readonly Hypothesis[], root: TrieNode): readonly Span[] {
+    if (root.getTransitions().slots.length === 0) return this.chart.getSpans(root);
+    const spans: Span[] = [];
+    for (const startIndex of this.chart.startIndexes) {
+      if (this.findPredecessor(hypotheses, startIndex)) this.chart.collectSpans(root, startIndex, spans);
+    }
+    return spans;
+  }
+
+  private findPredecessor(hypotheses: readonly Hypothesis[], startIndex: number): Hypothesis | null {
+    let predecessor: Hypothesis | null = null;
+    let bestScore = MIN_PARTIAL_SCORE;
+    for (const hypothesis of hypotheses) {
+      if (hypothesis.endIndex > startIndex) continue;
+      const score = hypothesis.score - this.getGapCost(hypothesis, startIndex);
+      if (score <= bestScore) continue;
+      predecessor = hypothesis;
+      bestScore = score;
+    }
+    return predecessor;
+  }
+
+  private advancePart(hypotheses: readonly Hypothesis[], root: TrieNode, isIncluded: boolean): Hypothesis[] {
     const advanced: Hypothesis[] = [];
-    for (const startIndex of this.chart.getStartIndexes(element)) {
-      let previous: Hypothesis | null = null;
-      let bestScore = -NEVER / 2;
-      for (const hypothesis of hypotheses) {
-        if (hypothesis.endIndex > startIndex) continue;
-        const score = hypothesis.score - this.getGapCost(hypothesis, startIndex);
-        if (score <= bestScore) continue;
-        previous = hypothesis;
-        bestScore = score;
-      }
+    for (const span of this.findSpans(hypotheses, root)) {
+      const { startIndex, endIndex, captures } = span;
+      const previous = this.findPredecessor(hypotheses, startIndex);
       if (!previous) continue;
+      const score = previous.score - this.getGapCost(previous, startIndex) + span.score;
       const gap = isIncluded ? previous.gap : DEFAULT_GAP;
-      for (const { endIndex, score, captures } of this.chart.getSpans(element, startIndex)) {
-        advanced.push({ startIndex, endIndex, score: bestScore + score, captures, gap, isIncluded, previous });
-      }
+      advanced.push({ startIndex, endIndex, score, captures, gap, isIncluded, previous });
     }
     return advanced;
   }

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { tokenizeText } from '../tokenizer';
 import type { MatchContext, Token } from '../types';
 import { Chart } from './chart';
-import type { CompiledGrammar } from './compileGrammar';
+import type { CompiledGrammar } from './compiledGrammar';
 import type { WordRole } from './types';
 
 const MIN_MISSPELLED_LENGTH = 5;
@@ -22,8 +22,7 @@ function isMisspelling(word: string, keyword: string): boolean {
 }
 
 function isKnownWord(grammar: CompiledGrammar, tokens: readonly Token[], index: number): boolean {
-  const { text } = tokens[index]!;
-  return grammar.vocabulary.has(text) || grammar.roles.has(text) || grammar.findLemmas(tokens, index).length > 0;
+  return grammar.findLemmas(tokens, index).length > 0 || grammar.hasWord(tokens[index]!.text);
 }
 
 /** Tokenizes `text`, drops hesitations and corrects misspelled keywords. */
@@ -31,9 +30,9 @@ export function readTokens(grammar: CompiledGrammar, text: string): Token[] {
   return tokenizeText(text)
     .filter(token => !grammar.hesitations.has(token.text))
     .map((token, index, tokens) => {
-      if (token.text.length < MIN_MISSPELLED_LENGTH || isKnownWord(grammar, tokens, index)) return token;
+      if (token.text.length < MIN_MISSPELLED_LENGTH || grammar.keywords.includes(token.text)) return token;
       const keyword = grammar.keywords.find(candidate => isMisspelling(token.text, candidate));
-      return keyword ? { ...token, text: keyword } : token;
+      return keyword && !isKnownWord(grammar, tokens, index) ? { ...token, text: keyword } : token;
     });
 }
 
@@ -62,7 +61,7 @@ function countContentWords(roles: readonly WordRole[], startIndex: number, endIn
 function markAsides(chart: Chart): void {
   const { roles } = chart;
   const restart = chart
-    .findClassSpans('requestRestart')
+    .findClassSpans('<requestRestart>')
     .find(
       ({ startIndex, endIndex }) =>
         startIndex > MIN_CLAUSE_LENGTH &&
@@ -72,7 +71,7 @@ function markAsides(chart: Chart): void {
   if (restart && !roles.slice(0, restart.startIndex).includes('question')) {
     roles.fill('aside', 0, restart.startIndex).fill('frame', restart.startIndex, restart.endIndex);
   }
-  const aside = chart.findClassSpans('asideStart').find(span => countContentWords(roles, 0, span.startIndex) > 0);
+  const aside = chart.findClassSpans('<asideStart>').find(span => countContentWords(roles, 0, span.startIndex) > 0);
   if (aside) roles.fill('aside', aside.startIndex);
 }
 
@@ -85,8 +84,8 @@ export function analyzeTokens(
 ): Chart {
   const chart = new Chart(grammar, source, tokens, context);
   const { roles } = chart;
-  for (const span of chart.findClassSpans('requestFrame')) roles.fill('frame', span.startIndex, span.endIndex);
-  for (const span of chart.findClassSpans('courtesy')) roles.fill('filler', span.startIndex, span.endIndex);
+  for (const span of chart.findClassSpans('<requestFrame>')) roles.fill('frame', span.startIndex, span.endIndex);
+  for (const span of chart.findClassSpans('<courtesy>')) roles.fill('filler', span.startIndex, span.endIndex);
   markRepetitions(chart);
   const firstIndex = roles.findIndex(role => !isIgnorable(role) && role !== 'function');
   if (grammar.questionOpeners.has(tokens[firstIndex]?.text ?? '')) roles[firstIndex] = 'question';

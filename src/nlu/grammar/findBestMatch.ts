@@ -1,43 +1,61 @@
 import { Aligner } from './alignPattern';
 import type { Chart } from './chart';
 import { collectCaptures } from './collectCaptures';
-import type { CompiledPattern, Element } from './compileGrammar';
+import type { Pattern } from './compiledGrammar';
+import type { TrieNode } from './phraseTrie';
 import { NO_INTENT, type Alignment, type Match } from './types';
 
 const MIN_SCORE = 0.55;
+/** A match with this score is not compared with the patterns that require no word, whose slots are costly to parse. */
+const CONCLUSIVE_SCORE = 6;
 
-/** Returns the patterns for which the first word of every required element occurs in the chart. */
-function findCandidatePatterns({ grammar, startIndexesByElement }: Chart): CompiledPattern[] {
-  const candidates = grammar.unindexedPatterns.slice();
-  const elementCounts = new Uint8Array(grammar.patterns.length);
-  for (const element of startIndexesByElement.keys()) {
-    for (const pattern of element.dependentPatterns) {
-      if (++elementCounts[pattern.id]! === pattern.requiredElementCount) candidates.push(pattern);
-    }
+interface Candidate {
+  pattern: Pattern;
+  alignment: Alignment;
+  aligner: Aligner;
+}
+
+function findAnchoredPatterns({ grammar, symbols, startIndexes }: Chart): Set<Pattern> {
+  const patterns = new Set<Pattern>();
+  for (const index of startIndexes) {
+    for (const symbol of symbols[index]!) grammar.index.entriesBySymbol.get(symbol)?.forEach(pattern => patterns.add(pattern));
   }
-  return candidates;
+  return patterns;
+}
+
+/** Returns whether a part has no span. One that begins with a costly slot is left to the aligner. */
+function lacksAnyPart(chart: Chart, parts: readonly TrieNode[]): boolean {
+  return parts.some(root => root.getTransitions().slots.every(slot => slot.slotType.isLookup) && chart.getSpans(root).length === 0);
+}
+
+function listCandidates(chart: Chart): Candidate[] {
+  const aligners = new Map<TrieNode | null, Aligner>();
+  const candidates: Candidate[] = [];
+  const addCandidate = (pattern: Pattern): void => {
+    const { steps, requiredParts, modifiers } = chart.grammar.getProgram(pattern);
+    if (lacksAnyPart(chart, requiredParts)) return;
+    let aligner = aligners.get(modifiers);
+    if (!aligner) aligners.set(modifiers, (aligner = new Aligner(chart, modifiers)));
+    const alignment = aligner.alignPattern(steps, MIN_SCORE);
+    if (alignment) candidates.push({ pattern, alignment, aligner });
+  };
+  findAnchoredPatterns(chart).forEach(addCandidate);
+  if (candidates.every(({ alignment }) => alignment.score < CONCLUSIVE_SCORE)) {
+    chart.grammar.index.unanchoredEntries.forEach(addCandidate);
+  }
+  return candidates.sort((left, right) => right.alignment.score - left.alignment.score || left.pattern.id - right.pattern.id);
 }
 
 /** Returns the highest-scoring match that its rule accepts. Of equal scores, the earlier pattern wins. */
 export function findBestMatch(chart: Chart): Match | null {
-  const aligners = new Map<Element | null, Aligner>();
-  const results: { pattern: CompiledPattern; alignment: Alignment; aligner: Aligner }[] = [];
-  for (const pattern of findCandidatePatterns(chart)) {
-    let aligner = aligners.get(pattern.modifiers);
-    if (!aligner) aligners.set(pattern.modifiers, (aligner = new Aligner(chart, pattern.modifiers)));
-    const alignment = aligner.alignPattern(pattern.steps, MIN_SCORE);
-    if (alignment) results.push({ pattern, alignment, aligner });
-  }
-  results.sort((left, right) => right.alignment.score - left.alignment.score || left.pattern.id - right.pattern.id);
-
-  for (const { pattern, alignment, aligner } of results) {
-    const { intent, buildSlots } = pattern.rule;
-    if (intent === NO_INTENT) return null;
+  for (const { pattern, alignment, aligner } of listCandidates(chart)) {
+    const { rule } = pattern;
+    if (rule.intent === NO_INTENT) return null;
     const captures = collectCaptures(chart, alignment, aligner.modifierSpans);
-    const slots = buildSlots ? buildSlots(captures as never, chart.context) : captures;
+    const slots = rule.buildSlots ? rule.buildSlots(captures as never, chart.context) : captures;
     if (!slots) continue;
     const definedEntries = Object.entries(slots).filter(([, value]) => value !== undefined);
-    return { rule: pattern.rule, command: { intent, slots: Object.fromEntries(definedEntries) }, alignment };
+    return { rule, command: { intent: rule.intent, slots: Object.fromEntries(definedEntries) }, alignment };
   }
   return null;
 }

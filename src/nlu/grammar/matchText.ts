@@ -2,7 +2,7 @@ import type { Command } from '../../domain/assistantResult';
 import type { MatchContext, Token } from '../types';
 import { analyzeTokens, readTokens } from './analyzeTokens';
 import type { Chart } from './chart';
-import type { CompiledGrammar } from './compileGrammar';
+import type { CompiledGrammar } from './compiledGrammar';
 import { findBestMatch } from './findBestMatch';
 import { findSelfCorrection } from './selfCorrection';
 import type { GapKind, Match } from './types';
@@ -43,7 +43,7 @@ function isRestatement(first: Command, second: Command): boolean {
 }
 
 function matchJoined(chart: Chart, singleMatch: Match | null): Command[] | null {
-  for (const { startIndex, endIndex } of chart.findClassSpans('conjunction').slice(0, MAX_CONJUNCTION_COUNT)) {
+  for (const { startIndex, endIndex } of chart.findClassSpans('<conjunction>').slice(0, MAX_CONJUNCTION_COUNT)) {
     const gapKind = getGapKind(singleMatch, startIndex);
     if (gapKind === 'text' || gapKind === null || chart.roles[endIndex - 1] === 'frame') continue;
     const isInPhrase = gapKind === 'phrase' && !singleMatch?.rule.endsAtConjunction;

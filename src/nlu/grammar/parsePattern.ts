@@ -12,6 +12,9 @@ const GAP_KINDS = new Map<string, GapKind>([
   ['*', 'any'],
 ]);
 
+/** Equal leaves are one object, so that patterns share their tries and spans. */
+const leavesByLexeme = new Map<string, PatternNode>();
+
 interface Cursor {
   source: string;
   lexemes: string[];
@@ -60,34 +63,38 @@ function parseAlternative(cursor: Cursor): PatternNode {
   };
 }
 
+function endsSequence(lexeme: string | undefined): boolean {
+  return lexeme === '|' || lexeme === ')' || lexeme === ']' || lexeme === '&' || lexeme === undefined;
+}
+
 function parseSequence(cursor: Cursor): PatternNode {
-  const children: PatternNode[] = [];
-  while (!'|&)]'.includes(cursor.lexemes[cursor.index] ?? '')) children.push(parsePart(cursor));
-  if (children.length === 0) throw new SyntaxError(`Empty alternative in pattern "${cursor.source}"`);
-  return children.length === 1 ? children[0]! : { type: 'sequence', children };
+  if (endsSequence(cursor.lexemes[cursor.index])) throw new SyntaxError(`Empty alternative in pattern "${cursor.source}"`);
+  const first = parsePart(cursor);
+  if (endsSequence(cursor.lexemes[cursor.index])) return first;
+  const children = [first];
+  while (!endsSequence(cursor.lexemes[cursor.index])) children.push(parsePart(cursor));
+  return { type: 'sequence', children };
+}
+
+function parseLeaf(lexeme: string): PatternNode {
+  const initial = lexeme[0];
+  if (initial === '<') return { type: 'class', name: lexeme.slice(1, -1) };
+  if (initial === '{') return parseSlot(lexeme.slice(1, -1));
+  if ((initial === '+' || initial === '-') && NUMBER_PATTERN.test(lexeme)) return { type: 'weight', score: Number(lexeme) };
+  const kind = GAP_KINDS.get(lexeme);
+  return kind ? { type: 'gap', kind } : { type: 'word', symbol: foldWord(lexeme) };
 }
 
 function parsePart(cursor: Cursor): PatternNode {
   const lexeme = cursor.lexemes[cursor.index++] ?? '';
-  switch (lexeme[0]) {
-    case '(':
-      return { type: 'group', child: parseGroup(cursor, ')') };
-    case '[':
-      return { type: 'optional', child: parseGroup(cursor, ']') };
-    case '!':
-      return { type: 'exclusion', child: parsePart(cursor) };
-    case '?':
-      return { type: 'inclusion', child: parsePart(cursor) };
-    case '<':
-      return { type: 'class', name: lexeme.slice(1, -1) };
-    case '{':
-      return parseSlot(lexeme.slice(1, -1));
-    case '+':
-    case '-':
-      if (NUMBER_PATTERN.test(lexeme)) return { type: 'weight', score: Number(lexeme) };
-  }
-  const kind = GAP_KINDS.get(lexeme);
-  return kind ? { type: 'gap', kind } : { type: 'word', symbol: foldWord(lexeme) };
+  let leaf = leavesByLexeme.get(lexeme);
+  if (leaf) return leaf;
+  if (lexeme === '(') return { type: 'group', child: parseGroup(cursor, ')') };
+  if (lexeme === '[') return { type: 'optional', child: parseGroup(cursor, ']') };
+  if (lexeme === '!') return { type: 'exclusion', child: parsePart(cursor) };
+  if (lexeme === '?') return { type: 'inclusion', child: parsePart(cursor) };
+  leavesByLexeme.set(lexeme, (leaf = parseLeaf(lexeme)));
+  return leaf;
 }
 
 /** Parses the pattern syntax of docs/grammar.md. Throws `SyntaxError` for a malformed `source`. */

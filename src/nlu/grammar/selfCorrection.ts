@@ -20,8 +20,9 @@ function isCapitalized({ source, tokens }: Chart, index: number): boolean {
   return initial !== initial.toLowerCase();
 }
 
-function isNumber({ grammar, tokens, context }: Chart, index: number): boolean {
-  return !grammar.roles.has(tokens[index]!.text) && Boolean(grammar.slotTypes.number?.parse(tokens, index, context));
+function isNumber(chart: Chart, index: number): boolean {
+  const { grammar, tokens } = chart;
+  return !grammar.roles.has(tokens[index]!.text) && chart.parseSlot(grammar.getSlotType('number'), index) !== null;
 }
 
 /** Returns the index before `endIndex` at which the replaced words begin like the repair at `repairIndex`, or -1. */
@@ -80,9 +81,9 @@ function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
  * between pauses, between names or before words that parallel the preceding ones.
  */
 export function findSelfCorrection(chart: Chart): SelfCorrection | null {
-  for (const className of ['correction', 'weakCorrection'] as const) {
+  for (const className of ['<correction>', '<weakCorrection>'] as const) {
     const marker = chart.findClassSpans(className).at(-1);
-    const readings = marker ? listReadings(chart, marker, className === 'weakCorrection') : [];
+    const readings = marker ? listReadings(chart, marker, className === '<weakCorrection>') : [];
     if (marker && readings.length > 0) return { markerIndex: marker.startIndex, readings };
   }
   return null;

@@ -65,6 +65,8 @@ export interface SlotType {
   capturesText?: boolean;
   /** Whether a modifier with such a value is removed from inside a `phrase` slot. */
   isExtracted?: boolean;
+  /** Whether parsing is a table lookup, and so cheap enough to rule a pattern out before it is aligned. */
+  isLookup?: boolean;
   /** Combines two values of one slot. `null` means that they conflict. */
   merge?: (first: never, second: never) => unknown;
 }

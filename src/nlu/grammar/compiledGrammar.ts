@@ -1,0 +1,162 @@
+import { AnchorIndex } from './anchorIndex';
+import { foldWord, parsePattern } from './parsePattern';
+import { TrieNode, type Definitions } from './phraseTrie';
+import type { Gap, Grammar, Lemmatizer, Lexicon, PatternNode, Rule, SlotType, SlotTypes, WordRole } from './types';
+
+const CONTENT_WORD_SCORE = 1;
+const MINOR_WORD_SCORE = 0.4;
+/** Relative frequency of a function word, pronoun, auxiliary or question word. */
+const COMMON_WORD_FREQUENCY = 25;
+const LEMMA_PATTERN = /~[^\s|)\]]+/g;
+
+export type Step =
+  | Gap
+  | Extract<PatternNode, { type: 'constant' | 'weight' }>
+  /** A word, class, typed slot or group without gaps. It covers adjacent tokens. */
+  | { type: 'part'; root: TrieNode; isIncluded: boolean }
+  | { type: 'branch'; alternatives: Step[][] };
+
+export interface Pattern {
+  id: number;
+  rule: Rule;
+  root: PatternNode;
+  program: Program | null;
+}
+
+export interface Program {
+  steps: Step[];
+  /** The parts without which the pattern cannot match. */
+  requiredParts: TrieNode[];
+  modifiers: TrieNode | null;
+}
+
+function splitWords(list: string): string[] {
+  return foldWord(list).trim().split(/\s+/);
+}
+
+function containsGap(node: PatternNode): boolean {
+  if ('children' in node) return node.children.some(containsGap);
+  return 'child' in node ? containsGap(node.child) : node.type === 'gap';
+}
+
+function findRequiredParts(steps: readonly Step[]): TrieNode[] {
+  return steps.flatMap(step => {
+    if (step.type !== 'branch') return step.type === 'part' ? [step.root] : [];
+    return step.alternatives.map(findRequiredParts).reduce((common, parts) => common.filter(part => parts.includes(part)));
+  });
+}
+
+/** The grammars of one language, indexed by word. A pattern is compiled when an utterance first contains its anchor. */
+export class CompiledGrammar implements Definitions {
+  readonly index: AnchorIndex<Pattern>;
+  readonly roles = new Map<string, WordRole>();
+  readonly hesitations: ReadonlySet<string>;
+  readonly questionOpeners: ReadonlySet<string>;
+  readonly keywords: readonly string[];
+  readonly findLemmas: Lemmatizer;
+  private readonly classSources = new Map<string, string>();
+  private readonly classes = new Map<string, PatternNode>();
+  private readonly tries = new Map<string | PatternNode, TrieNode>();
+  private readonly sourceText: string;
+  private vocabulary: ReadonlySet<string> | null = null;
+
+  /** Class names share one namespace. */
+  constructor(
+    lexicon: Lexicon,
+    grammars: readonly Grammar[],
+    private readonly slotTypes: SlotTypes,
+  ) {
+    for (const [name, source] of [lexicon, ...grammars].flatMap(({ classes = {} }) => Object.entries(classes))) {
+      if (this.classSources.has(name)) throw new SyntaxError(`Class <${name}> is defined twice`);
+      this.classSources.set(name, source);
+    }
+    for (const word of splitWords(lexicon.functionWords)) this.roles.set(word, 'function');
+    for (const word of splitWords(lexicon.clauseWords)) this.roles.set(word, 'clause');
+    for (const word of splitWords(lexicon.questionWords)) this.roles.set(word, 'question');
+    for (const word of splitWords(lexicon.topicWords)) this.roles.set(word, 'topic');
+    for (const word of splitWords(lexicon.negations)) this.roles.set(word, 'negation');
+    this.hesitations = new Set(splitWords(lexicon.hesitations));
+    this.questionOpeners = new Set(splitWords(lexicon.questionOpeners));
+    this.keywords = splitWords(lexicon.keywords);
+
+    const rules = grammars.flatMap(grammar => grammar.rules);
+    const ruleSources = rules.flatMap(({ patterns, modifiers = '' }) => [...patterns, modifiers]);
+    this.sourceText = [lexicon.distinctWords, ...this.classSources.values(), ...ruleSources].join(' ');
+    const lemmas = [...new Set(this.sourceText.match(LEMMA_PATTERN))];
+    this.findLemmas = lexicon.createLemmatizer(new Set(foldWord(lemmas.join('')).split('~').slice(1)));
+
+    this.index = new AnchorIndex(
+      name => this.getClass(name),
+      symbol => ((this.roles.get(symbol) ?? 'topic') === 'topic' ? 1 : COMMON_WORD_FREQUENCY),
+    );
+    let id = 0;
+    for (const rule of rules) {
+      for (const root of rule.patterns.map(parsePattern)) this.index.addEntry(root, { id: id++, rule, root, program: null });
+    }
+  }
+
+  getClass(name: string): PatternNode {
+    let node = this.classes.get(name);
+    if (!node) {
+      const source = this.classSources.get(name);
+      if (source === undefined) throw new ReferenceError(`Class <${name}> is not defined`);
+      this.classes.set(name, (node = parsePattern(source)));
+    }
+    return node;
+  }
+
+  getSlotType(name: string): SlotType {
+    const slotType = this.slotTypes[name];
+    if (!slotType) throw new ReferenceError(`Slot type "${name}" is not defined`);
+    return slotType;
+  }
+
+  getWordScore(symbol: string): number {
+    const role = this.roles.get(symbol);
+    return role === 'function' || role === 'clause' ? MINOR_WORD_SCORE : CONTENT_WORD_SCORE;
+  }
+
+  hasWord(word: string): boolean {
+    this.vocabulary ??= new Set(foldWord(this.sourceText).split(/[^a-z]+/));
+    return this.vocabulary.has(word) || this.roles.has(word);
+  }
+
+  /** `pattern` is a pattern without gaps, as source text or parsed. */
+  getTrie(pattern: string | PatternNode): TrieNode {
+    let root = this.tries.get(pattern);
+    if (!root) {
+      root = TrieNode.createRoot(this, typeof pattern === 'string' ? parsePattern(pattern) : pattern);
+      this.tries.set(pattern, root);
+    }
+    return root;
+  }
+
+  getProgram(pattern: Pattern): Program {
+    if (pattern.program) return pattern.program;
+    const steps = this.compileSteps(pattern.root);
+    const modifiers = pattern.rule.modifiers ? this.getTrie(pattern.rule.modifiers) : null;
+    return (pattern.program = { steps, requiredParts: findRequiredParts(steps), modifiers });
+  }
+
+  /** Compiles the top level of a pattern, or of a group that contains a gap. */
+  private compileSteps(node: PatternNode): Step[] {
+    switch (node.type) {
+      case 'gap':
+      case 'constant':
+      case 'weight':
+        return [node];
+      case 'sequence':
+        return node.children.flatMap(child => this.compileSteps(child));
+      case 'choice':
+        return [{ type: 'branch', alternatives: node.children.map(child => this.compileSteps(child)) }];
+      case 'optional':
+        return [{ type: 'branch', alternatives: [this.compileSteps({ type: 'group', child: node.child }), []] }];
+      case 'group':
+      case 'inclusion':
+        if (containsGap(node.child)) return this.compileSteps(node.child);
+        return [{ type: 'part', root: this.getTrie(node.child), isIncluded: node.type === 'inclusion' }];
+      default:
+        return [{ type: 'part', root: this.getTrie(node), isIncluded: false }];
+    }
+  }
+}

@@ -1,0 +1,55 @@
+import { canCombineDateTimeParts, mergeDateTimeParts } from '../../domain/time/mergeDateTimeParts';
+import type { DateTimeParts } from '../../domain/time/types';
+import type { SlotType, SlotTypes } from '../grammar/types';
+
+type Parser = SlotType['parse'];
+
+/** Defers the evaluation of a parser's module, with its word tables, until a pattern needs the parser. */
+function deferParser(loadParser: () => Parser): Parser {
+  let parser: Parser | undefined;
+  return (tokens, startIndex, context) => (parser ??= loadParser())(tokens, startIndex, context);
+}
+
+const parseDateTime = deferParser(() => require('./dateTime').parseDateTime);
+const parseUnit = deferParser(() => require('./conversion').parseUnit);
+
+/** Parses a date without a time of day. */
+const parseDay: Parser = (tokens, startIndex, context) => {
+  const match = parseDateTime(tokens, startIndex, context);
+  const parts = match?.value as DateTimeParts | undefined;
+  return parts?.day && !parts.time && !parts.period ? match : null;
+};
+
+/** Without an amount before it, a single letter is more often part of an abbreviation than a unit. */
+const parseUnitName: Parser = (tokens, startIndex, context) =>
+  tokens[startIndex]?.text.length === 1 ? null : parseUnit(tokens, startIndex, context);
+
+const parseWord: Parser = (tokens, startIndex) => {
+  const token = tokens[startIndex];
+  return token && token.kind !== 'symbol' ? { value: token.text, endIndex: startIndex + 1 } : null;
+};
+
+function combineDateTimeParts(first: DateTimeParts, second: DateTimeParts): DateTimeParts | null {
+  return canCombineDateTimeParts(first, second) ? mergeDateTimeParts(first, second) : null;
+}
+
+/** The types that a pattern can name in `{slot:type}`. */
+export const SLOT_TYPES: SlotTypes = {
+  appLabel: { parse: deferParser(() => require('./appLabel').parseAppLabel), isLookup: true },
+  calculation: { parse: deferParser(() => require('./calculation').parseCalculation) },
+  currency: { parse: deferParser(() => require('./conversion').parseCurrency), isLookup: true },
+  dateTime: { parse: parseDateTime, isExtracted: true, merge: combineDateTimeParts },
+  day: { parse: parseDay },
+  duration: { parse: deferParser(() => require('./duration').parseDuration), isExtracted: true },
+  integer: { parse: deferParser(() => require('./number').parseInteger) },
+  money: { parse: deferParser(() => require('./conversion').parseMoney) },
+  number: { parse: deferParser(() => require('./number').parseNumber) },
+  ordinal: { parse: deferParser(() => require('./number').parseOrdinal) },
+  phoneNumber: { parse: deferParser(() => require('./phoneNumber').parsePhoneNumber) },
+  place: { parse: deferParser(() => require('./timeZone').parseTimeZone), capturesText: true },
+  quantity: { parse: deferParser(() => require('./conversion').parseQuantity) },
+  timeAnswer: { parse: deferParser(() => require('./dateTime').parseDateTimeAnswer), merge: combineDateTimeParts },
+  unit: { parse: parseUnit, isLookup: true },
+  unitName: { parse: parseUnitName, isLookup: true },
+  word: { parse: parseWord },
+};
