@@ -1,4 +1,5 @@
 import { createNameIndex } from '../../domain/names/nameIndex';
+import { parseFileQuery } from '../../nlu/slots/fileQuery';
 import type { MatchContext } from '../../nlu/types';
 import { matchAnswer } from './matchAnswer';
 
@@ -20,6 +21,12 @@ export function matchOption(text: string, optionLabels: readonly string[], conte
   if (typeof ordinal === 'number' && ordinal !== 0 && Math.abs(ordinal) <= optionLabels.length) {
     return ordinal > 0 ? ordinal - 1 : optionLabels.length + ordinal;
   }
+  // A number that is no position belongs to a label: "twenty twenty six" selects "Budget 2026".
   const label = matchAnswer(text, LABEL_PATTERN, context)?.label;
-  return typeof label === 'string' ? findLabelIndex(label, optionLabels) : null;
+  if (typeof label !== 'string') return null;
+  const { words, variants = [] } = parseFileQuery(label, context);
+  const spellings = variants.filter(variant => variant.wordMask === 2 ** words.length - 1).map(variant => variant.text);
+  return (
+    [label, ...spellings].map(spelling => findLabelIndex(spelling, optionLabels)).find(index => index !== null) ?? null
+  );
 }

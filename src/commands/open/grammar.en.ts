@@ -33,6 +33,7 @@ export const grammar: Grammar = {
         '^ (<open> (the|my|our|that)) {query:name} {isCapitalized=false} +2.8',
         '^ (<open> (the|my|our|that)) {query:name} ?<mediaNoun> +3',
         '^ (<open>|(show|view|display|find) [me]) {query:phrase} ?(file|document|pdf|spreadsheet|presentation|docx|xlsx|txt) $ +6',
+        '^ <open> {query:name} ?(!(my|the|all|sticky|google) {word} (notes|calendar|schedule|timetable)) $ +2',
       ],
     },
     {
@@ -46,9 +47,10 @@ export const grammar: Grammar = {
         '^ (<open>|<goTo>|start|run|use|begin|activate|turn on|<show> [me]|<want>|play|enter) {query:name} ?<appNoun> [opened] +2',
         '^ (start|run|<goTo> -1) {query:name} {isCapitalized=true}',
         '^ (<open>|<goTo>|start|run|use|begin|activate|turn on|<show> [me]|watch|<want> +1) {query:strict} ?([my|the] <popularApp>) +2.5',
-        '^ [<open>|<goTo>|start|run|use|show [me]|view] [the|my] {query:appLabel} $ +1',
+        '^ [<open>|<goTo>|start|run|use|show [me]|view] _ ([the|my] {query:appLabel}) $ +1',
         '... <open> {query:name} ?(<popularApp>|<appNoun>)',
         '^ {query:strict} ?<popularApp> [app] $',
+        '^ (<goTo> my) {query:name}',
       ],
     },
     {

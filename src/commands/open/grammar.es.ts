@@ -46,7 +46,7 @@ export const grammar: Grammar = {
         '^ (<open>|<goTo>|~iniciar|~usar|~utilizar|<show>|<want>|~poner|~activar|~empezar) {query:name} ?<appNoun> +2',
         '^ (~iniciar|!vamos <goTo>) {query:name} {isCapitalized=true}',
         '^ (<open>|<goTo>|~iniciar|~usar|~utilizar|~poner|~activar|~encender|<show>|<want> +1) {query:strict} ?([mi|el] <popularApp>) +2.5',
-        '^ [<open>|<goTo>|~iniciar|~usar|~mostrar|~enseñar|~ver] [el|la|mi] {query:appLabel} $ +1',
+        '^ [<open>|<goTo>|~iniciar|~usar|~mostrar|~enseñar|~ver] _ ([el|la|mi] {query:appLabel}) $ +1',
         '... <open> {query:name} ?(<popularApp>|<appNoun>)',
         '^ {query:strict} ?<popularApp> $',
       ],

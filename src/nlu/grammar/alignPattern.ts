@@ -1,23 +1,11 @@
 import type { Chart } from './chart';
 import type { Step } from './compiledGrammar';
+import { GapCosts } from './gapCosts';
 import type { TrieNode } from './phraseTrie';
-import type { Alignment, Capture, Gap, GapKind, Span, WordRole } from './types';
+import type { Alignment, Capture, Gap, Span } from './types';
 
-const NEVER = 100;
 /** An alignment that falls to this score is abandoned. */
-const MIN_PARTIAL_SCORE = -7;
-
-/** Cost of one token in a gap. A negative cost is a reward. */
-// prettier-ignore
-const TOKEN_COSTS: Record<Exclude<GapKind, 'text'>, Record<WordRole, number>> = {
-  strict:  { filler: 0, frame: 0,   modifier: -0.3, aside: 0.1,  function: NEVER, clause: NEVER, content: NEVER, topic: NEVER, question: NEVER, negation: NEVER },
-  default: { filler: 0, frame: 0,   modifier: -0.3, aside: 0.1,  function: 0.1,   clause: 0.25,  content: 1,     topic: 3,     question: 2.5,   negation: NEVER },
-  name:    { filler: 0, frame: 0.3, modifier: -0.3, aside: 0.1,  function: 0.1,   clause: 0.6,   content: 0.2,   topic: 2,     question: 2,     negation: NEVER },
-  loose:   { filler: 0, frame: 0,   modifier: -0.3, aside: 0.05, function: 0.05,  clause: 0.1,   content: 0.25,  topic: 1.5,   question: 1.5,   negation: NEVER },
-  any:     { filler: 0, frame: 0,   modifier: 0,    aside: 0,    function: 0,     clause: 0,     content: 0,     topic: 2.5,   question: 0,     negation: 0 },
-  phrase:  { filler: 0, frame: 0,   modifier: -0.3, aside: 0.05, function: 0.05,  clause: 0.05,  content: 0.05,  topic: 0.05,  question: 0.05,  negation: 0.05 },
-};
-
+const MIN_PARTIAL_SCORE = -5;
 const DEFAULT_GAP: Gap = { type: 'gap', kind: 'default' };
 const NO_CAPTURES: readonly Capture[] = [];
 
@@ -32,22 +20,18 @@ interface Hypothesis extends Span {
 
 /** Finds the best alignment of the patterns that share one `modifiers` pattern. */
 export class Aligner {
-  readonly modifierSpans: Span[];
-  private readonly roles: WordRole[];
-  private readonly cumulativeCosts: Partial<Record<GapKind, number[]>> = {};
+  readonly gapCosts: GapCosts;
 
   constructor(
     private readonly chart: Chart,
     modifiers: TrieNode | null,
   ) {
-    this.modifierSpans = modifiers ? chart.findLongestSpans(modifiers) : [];
-    this.roles = chart.roles.slice();
-    for (const span of this.modifierSpans) this.roles.fill('modifier', span.startIndex, span.endIndex);
+    this.gapCosts = new GapCosts(chart, modifiers);
   }
 
   /** Returns the best alignment of `steps` with all tokens, or `null` if it scores below `minScore`. */
   alignPattern(steps: readonly Step[], minScore: number): Alignment | null {
-    const tokenCount = this.roles.length;
+    const tokenCount = this.chart.tokens.length;
     const start = {
       startIndex: 0,
       endIndex: 0,
@@ -80,15 +64,8 @@ export class Aligner {
     return alignment;
   }
 
-  private getGapCost({ gap: { kind }, endIndex }: Hypothesis, nextIndex: number): number {
-    if (kind === 'text' || nextIndex === endIndex) return 0;
-    let sums = this.cumulativeCosts[kind];
-    if (!sums) {
-      let sum = 0;
-      sums = this.cumulativeCosts[kind] = [0];
-      for (const role of this.roles) sums.push((sum += TOKEN_COSTS[kind][role]));
-    }
-    return sums[nextIndex]! - sums[endIndex]!;
+  private getGapCost({ gap, endIndex, score }: Hypothesis, nextIndex: number): number {
+    return nextIndex === endIndex ? 0 : this.gapCosts.getCost(gap.kind, endIndex, nextIndex, score - MIN_PARTIAL_SCORE);
   }
 
   private advanceSteps(initial: Hypothesis[], steps: readonly Step[]): Hypothesis[] {
@@ -125,8 +102,10 @@ export class Aligner {
   private findSpans(hypotheses: readonly Hypothesis[], root: TrieNode): readonly Span[] {
     if (root.getTransitions().slots.length === 0) return this.chart.getSpans(root);
     const spans: Span[] = [];
+    const lastEndIndex = Math.max(...hypotheses.map(hypothesis => hypothesis.endIndex));
     for (const startIndex of this.chart.startIndexes) {
       if (this.findPredecessor(hypotheses, startIndex)) this.chart.collectSpans(root, startIndex, spans);
+      else if (startIndex > lastEndIndex) break;
     }
     return spans;
   }

@@ -15,7 +15,7 @@ function sortLetters(word: string): string {
 }
 
 function isMisspelling(word: string, keyword: string): boolean {
-  if (word[0] !== keyword[0] || Math.abs(word.length - keyword.length) > 1) return false;
+  if (Math.abs(word.length - keyword.length) > 1) return false;
   const editCount = distance(word, keyword);
   if (editCount !== 2) return editCount < 2;
   return keyword.length >= MIN_LENGTH_FOR_TWO_EDITS || sortLetters(word) === sortLetters(keyword);
@@ -30,8 +30,9 @@ export function readTokens(grammar: CompiledGrammar, text: string): Token[] {
   return tokenizeText(text)
     .filter(token => !grammar.hesitations.has(token.text))
     .map((token, index, tokens) => {
-      if (token.text.length < MIN_MISSPELLED_LENGTH || grammar.keywords.includes(token.text)) return token;
-      const keyword = grammar.keywords.find(candidate => isMisspelling(token.text, candidate));
+      const keywords = token.text.length >= MIN_MISSPELLED_LENGTH && grammar.keywordsByInitial.get(token.text[0]!);
+      if (!keywords || keywords.includes(token.text)) return token;
+      const keyword = keywords.find(candidate => isMisspelling(token.text, candidate));
       return keyword && !isKnownWord(grammar, tokens, index) ? { ...token, text: keyword } : token;
     });
 }

@@ -1,5 +1,7 @@
 import type { PatternNode } from './types';
 
+const RARE_FREQUENCY = 12;
+
 /** Indexes patterns by their anchor: the rarest set of words of which every match contains one. */
 export class AnchorIndex<Entry> {
   readonly entriesBySymbol = new Map<string, Entry[]>();
@@ -23,23 +25,43 @@ export class AnchorIndex<Entry> {
     }
   }
 
-  /** Returns the summed frequency of the anchor of `node`, or `Infinity` if it has none. */
-  private getFrequency(node: PatternNode): number {
+  /** Searches from the end, where the noun of a request is, and stops at an anchor that is rare enough. */
+  private findRarestChild(children: readonly PatternNode[], limit: number): { child: PatternNode; frequency: number } {
+    let child = children[0]!;
+    let frequency = limit;
+    for (let index = children.length - 1; index >= 0; index--) {
+      const candidateFrequency = this.getFrequency(children[index]!, frequency);
+      if (candidateFrequency >= frequency) continue;
+      child = children[index]!;
+      frequency = candidateFrequency;
+      if (frequency <= RARE_FREQUENCY) break;
+    }
+    return { child, frequency };
+  }
+
+  /** Returns the summed frequency of the anchor of `node`, or a number of at least `limit`. */
+  private getFrequency(node: PatternNode, limit: number): number {
     switch (node.type) {
       case 'word':
         return this.getWordFrequency(node.symbol);
       case 'class': {
-        const frequency = this.classFrequencies.get(node.name) ?? this.getFrequency(this.getClass(node.name));
+        const frequency = this.classFrequencies.get(node.name) ?? this.getFrequency(this.getClass(node.name), Infinity);
         this.classFrequencies.set(node.name, frequency);
         return frequency;
       }
-      case 'choice':
-        return node.children.reduce((sum, child) => sum + this.getFrequency(child), 0);
+      case 'choice': {
+        let sum = 0;
+        for (let index = 0; index < node.children.length && sum < limit; index++)
+          sum += this.getFrequency(node.children[index]!, limit - sum);
+        return sum;
+      }
       case 'sequence':
-        return node.children.reduce((minimum, child) => Math.min(minimum, this.getFrequency(child)), Infinity);
+        return this.findRarestChild(node.children, limit).frequency;
       case 'group':
       case 'inclusion':
-        return this.getFrequency(node.child);
+        return this.getFrequency(node.child, limit);
+      case 'exclusion':
+        return node.child.type === 'exclusion' ? this.getFrequency(node.child.child, limit) : Infinity;
       default:
         return Infinity;
     }
@@ -60,13 +82,13 @@ export class AnchorIndex<Entry> {
       }
       case 'choice':
         return node.children.every(child => this.collectAnchor(child, symbols));
-      case 'sequence': {
-        const frequencies = node.children.map(child => this.getFrequency(child));
-        return this.collectAnchor(node.children[frequencies.lastIndexOf(Math.min(...frequencies))]!, symbols);
-      }
+      case 'sequence':
+        return this.collectAnchor(this.findRarestChild(node.children, Infinity).child, symbols);
       case 'group':
       case 'inclusion':
         return this.collectAnchor(node.child, symbols);
+      case 'exclusion':
+        return node.child.type === 'exclusion' && this.collectAnchor(node.child.child, symbols);
       default:
         return false;
     }

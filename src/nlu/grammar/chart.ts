@@ -20,6 +20,8 @@ export class Chart {
   readonly symbols: string[][] = [];
   /** The indexes at which a part can begin. */
   readonly startIndexes: number[] = [];
+  readonly headEndIndex = HEAD_TOKEN_COUNT;
+  readonly tailStartIndex: number;
   private readonly spanCache = new Map<TrieNode, Span[]>();
   private readonly slotCache = new Map<SlotType, (SlotMatch<unknown> | null)[]>();
 
@@ -29,12 +31,13 @@ export class Chart {
     readonly tokens: readonly Token[],
     readonly context: MatchContext,
   ) {
+    this.tailStartIndex = tokens.length - TAIL_TOKEN_COUNT;
     tokens.forEach(({ kind, text }, index) => {
       const symbols = [text];
-      for (const lemma of grammar.findLemmas(tokens, index)) symbols.push(`~${lemma}`);
+      for (const lemma of grammar.findLemmas(tokens, index)) symbols.push(grammar.getLemmaSymbol(lemma));
       this.symbols.push(symbols);
       this.roles.push(kind === 'symbol' ? 'filler' : (grammar.roles.get(text) ?? 'content'));
-      if (index < HEAD_TOKEN_COUNT || index >= tokens.length - TAIL_TOKEN_COUNT) this.startIndexes.push(index);
+      if (index < this.headEndIndex || index >= this.tailStartIndex) this.startIndexes.push(index);
     });
   }
 
@@ -47,12 +50,14 @@ export class Chart {
     let spans = this.spanCache.get(root);
     if (spans) return spans;
     this.spanCache.set(root, (spans = []));
-    const { words, slots, guards } = root.getTransitions();
-    const startsWithWord = slots.length === 0 && guards.length === 0;
-    for (const startIndex of this.startIndexes) {
+    const firstSymbols = root.getFirstSymbols();
+    const { startIndexes } = this;
+    for (let position = 0; position < startIndexes.length; position++) {
+      const startIndex = startIndexes[position]!;
       const symbols = this.symbols[startIndex]!;
-      if (startsWithWord && symbols.length === 1 && !words.has(symbols[0]!)) continue;
-      this.collectSpans(root, startIndex, spans);
+      let canStart = firstSymbols === null;
+      for (let index = 0; index < symbols.length && !canStart; index++) canStart = firstSymbols!.has(symbols[index]!);
+      if (canStart) this.collectSpans(root, startIndex, spans);
     }
     return spans;
   }
@@ -62,24 +67,22 @@ export class Chart {
     this.followTrie(root, startIndex, { startIndex, score: 0, captures: NO_CAPTURES }, spans, startIndex + 1);
   }
 
-  /** Returns the leftmost longest spans of `root`, without overlaps. */
-  findLongestSpans(root: TrieNode): Span[] {
-    const longestSpans: Span[] = [];
-    let spans: Span[] = [];
-    let nextIndex = 0;
-    for (const startIndex of this.startIndexes) {
-      if (startIndex >= nextIndex) this.collectSpans(root, startIndex, spans);
-      if (spans.length === 0) continue;
-      const longest = spans.reduce((best, span) => (span.endIndex > best.endIndex ? span : best));
-      longestSpans.push(longest);
-      nextIndex = longest.endIndex;
-      spans = [];
-    }
-    return longestSpans;
+  findLongestSpan(root: TrieNode, startIndex: number): Span | null {
+    if (startIndex >= this.headEndIndex && startIndex < this.tailStartIndex) return null;
+    const spans: Span[] = [];
+    this.collectSpans(root, startIndex, spans);
+    return spans.length === 0 ? null : spans.reduce((best, span) => (span.endIndex > best.endIndex ? span : best));
   }
 
+  /** Returns the leftmost longest spans of a class, without overlaps. */
   findClassSpans(reference: `<${EngineClassName}>`): Span[] {
-    return this.findLongestSpans(this.grammar.getTrie(reference));
+    const spans: Span[] = [];
+    for (const span of this.getSpans(this.grammar.getTrie(reference))) {
+      const last = spans.at(-1);
+      if (!last || span.startIndex >= last.endIndex) spans.push(span);
+      else if (span.startIndex === last.startIndex && span.endIndex > last.endIndex) spans[spans.length - 1] = span;
+    }
+    return spans;
   }
 
   parseSlot(slotType: SlotType, index: number): SlotMatch<unknown> | null {

@@ -25,7 +25,7 @@ export interface Pattern {
 
 export interface Program {
   steps: Step[];
-  /** The parts without which the pattern cannot match. */
+  /** Parts without which the pattern cannot match. They are looked for before it is aligned. */
   requiredParts: TrieNode[];
   modifiers: TrieNode | null;
 }
@@ -42,8 +42,19 @@ function containsGap(node: PatternNode): boolean {
 function findRequiredParts(steps: readonly Step[]): TrieNode[] {
   return steps.flatMap(step => {
     if (step.type !== 'branch') return step.type === 'part' ? [step.root] : [];
-    return step.alternatives.map(findRequiredParts).reduce((common, parts) => common.filter(part => parts.includes(part)));
+    return step.alternatives
+      .map(findRequiredParts)
+      .reduce((common, parts) => common.filter(part => parts.includes(part)));
   });
+}
+
+/** Leaves out the parts that begin with a costly slot, and puts those that begin only with words first. */
+function selectCheapParts(parts: readonly TrieNode[]): TrieNode[] {
+  const getCost = (root: TrieNode): number =>
+    2 * root.getTransitions().slots.length + root.getTransitions().guards.length;
+  return parts
+    .filter(root => root.getTransitions().slots.every(slot => slot.slotType.isLookup))
+    .sort((left, right) => getCost(left) - getCost(right));
 }
 
 /** The grammars of one language, indexed by word. A pattern is compiled when an utterance first contains its anchor. */
@@ -52,11 +63,12 @@ export class CompiledGrammar implements Definitions {
   readonly roles = new Map<string, WordRole>();
   readonly hesitations: ReadonlySet<string>;
   readonly questionOpeners: ReadonlySet<string>;
-  readonly keywords: readonly string[];
+  readonly keywordsByInitial = new Map<string, string[]>();
   readonly findLemmas: Lemmatizer;
   private readonly classSources = new Map<string, string>();
   private readonly classes = new Map<string, PatternNode>();
   private readonly tries = new Map<string | PatternNode, TrieNode>();
+  private readonly lemmaSymbols = new Map<string, string>();
   private readonly sourceText: string;
   private vocabulary: ReadonlySet<string> | null = null;
 
@@ -77,7 +89,9 @@ export class CompiledGrammar implements Definitions {
     for (const word of splitWords(lexicon.negations)) this.roles.set(word, 'negation');
     this.hesitations = new Set(splitWords(lexicon.hesitations));
     this.questionOpeners = new Set(splitWords(lexicon.questionOpeners));
-    this.keywords = splitWords(lexicon.keywords);
+    for (const word of splitWords(lexicon.keywords)) {
+      this.keywordsByInitial.set(word[0]!, [...(this.keywordsByInitial.get(word[0]!) ?? []), word]);
+    }
 
     const rules = grammars.flatMap(grammar => grammar.rules);
     const ruleSources = rules.flatMap(({ patterns, modifiers = '' }) => [...patterns, modifiers]);
@@ -91,7 +105,8 @@ export class CompiledGrammar implements Definitions {
     );
     let id = 0;
     for (const rule of rules) {
-      for (const root of rule.patterns.map(parsePattern)) this.index.addEntry(root, { id: id++, rule, root, program: null });
+      for (const root of rule.patterns.map(parsePattern))
+        this.index.addEntry(root, { id: id++, rule, root, program: null });
     }
   }
 
@@ -116,6 +131,13 @@ export class CompiledGrammar implements Definitions {
     return role === 'function' || role === 'clause' ? MINOR_WORD_SCORE : CONTENT_WORD_SCORE;
   }
 
+  /** Reuses one string per lemma, so that its hash is computed once. */
+  getLemmaSymbol(lemma: string): string {
+    let symbol = this.lemmaSymbols.get(lemma);
+    if (!symbol) this.lemmaSymbols.set(lemma, (symbol = `~${lemma}`));
+    return symbol;
+  }
+
   hasWord(word: string): boolean {
     this.vocabulary ??= new Set(foldWord(this.sourceText).split(/[^a-z]+/));
     return this.vocabulary.has(word) || this.roles.has(word);
@@ -135,7 +157,7 @@ export class CompiledGrammar implements Definitions {
     if (pattern.program) return pattern.program;
     const steps = this.compileSteps(pattern.root);
     const modifiers = pattern.rule.modifiers ? this.getTrie(pattern.rule.modifiers) : null;
-    return (pattern.program = { steps, requiredParts: findRequiredParts(steps), modifiers });
+    return (pattern.program = { steps, requiredParts: selectCheapParts(findRequiredParts(steps)), modifiers });
   }
 
   /** Compiles the top level of a pattern, or of a group that contains a gap. */

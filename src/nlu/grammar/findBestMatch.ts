@@ -7,7 +7,7 @@ import { NO_INTENT, type Alignment, type Match } from './types';
 
 const MIN_SCORE = 0.55;
 /** A match with this score is not compared with the patterns that require no word, whose slots are costly to parse. */
-const CONCLUSIVE_SCORE = 6;
+const CONCLUSIVE_SCORE = 4.6;
 
 interface Candidate {
   pattern: Pattern;
@@ -18,22 +18,19 @@ interface Candidate {
 function findAnchoredPatterns({ grammar, symbols, startIndexes }: Chart): Set<Pattern> {
   const patterns = new Set<Pattern>();
   for (const index of startIndexes) {
-    for (const symbol of symbols[index]!) grammar.index.entriesBySymbol.get(symbol)?.forEach(pattern => patterns.add(pattern));
+    for (const symbol of symbols[index]!)
+      grammar.index.entriesBySymbol.get(symbol)?.forEach(pattern => patterns.add(pattern));
   }
   return patterns;
-}
-
-/** Returns whether a part has no span. One that begins with a costly slot is left to the aligner. */
-function lacksAnyPart(chart: Chart, parts: readonly TrieNode[]): boolean {
-  return parts.some(root => root.getTransitions().slots.every(slot => slot.slotType.isLookup) && chart.getSpans(root).length === 0);
 }
 
 function listCandidates(chart: Chart): Candidate[] {
   const aligners = new Map<TrieNode | null, Aligner>();
   const candidates: Candidate[] = [];
+  const isAbsent = (root: TrieNode): boolean => chart.getSpans(root).length === 0;
   const addCandidate = (pattern: Pattern): void => {
     const { steps, requiredParts, modifiers } = chart.grammar.getProgram(pattern);
-    if (lacksAnyPart(chart, requiredParts)) return;
+    if (requiredParts.some(isAbsent)) return;
     let aligner = aligners.get(modifiers);
     if (!aligner) aligners.set(modifiers, (aligner = new Aligner(chart, modifiers)));
     const alignment = aligner.alignPattern(steps, MIN_SCORE);
@@ -43,7 +40,9 @@ function listCandidates(chart: Chart): Candidate[] {
   if (candidates.every(({ alignment }) => alignment.score < CONCLUSIVE_SCORE)) {
     chart.grammar.index.unanchoredEntries.forEach(addCandidate);
   }
-  return candidates.sort((left, right) => right.alignment.score - left.alignment.score || left.pattern.id - right.pattern.id);
+  return candidates.sort(
+    (left, right) => right.alignment.score - left.alignment.score || left.pattern.id - right.pattern.id,
+  );
 }
 
 /** Returns the highest-scoring match that its rule accepts. Of equal scores, the earlier pattern wins. */
@@ -51,7 +50,7 @@ export function findBestMatch(chart: Chart): Match | null {
   for (const { pattern, alignment, aligner } of listCandidates(chart)) {
     const { rule } = pattern;
     if (rule.intent === NO_INTENT) return null;
-    const captures = collectCaptures(chart, alignment, aligner.modifierSpans);
+    const captures = collectCaptures(chart, alignment, aligner.gapCosts.listModifierSpans());
     const slots = rule.buildSlots ? rule.buildSlots(captures as never, chart.context) : captures;
     if (!slots) continue;
     const definedEntries = Object.entries(slots).filter(([, value]) => value !== undefined);

@@ -68,7 +68,8 @@ function endsSequence(lexeme: string | undefined): boolean {
 }
 
 function parseSequence(cursor: Cursor): PatternNode {
-  if (endsSequence(cursor.lexemes[cursor.index])) throw new SyntaxError(`Empty alternative in pattern "${cursor.source}"`);
+  if (endsSequence(cursor.lexemes[cursor.index]))
+    throw new SyntaxError(`Empty alternative in pattern "${cursor.source}"`);
   const first = parsePart(cursor);
   if (endsSequence(cursor.lexemes[cursor.index])) return first;
   const children = [first];
@@ -80,7 +81,8 @@ function parseLeaf(lexeme: string): PatternNode {
   const initial = lexeme[0];
   if (initial === '<') return { type: 'class', name: lexeme.slice(1, -1) };
   if (initial === '{') return parseSlot(lexeme.slice(1, -1));
-  if ((initial === '+' || initial === '-') && NUMBER_PATTERN.test(lexeme)) return { type: 'weight', score: Number(lexeme) };
+  if ((initial === '+' || initial === '-') && NUMBER_PATTERN.test(lexeme))
+    return { type: 'weight', score: Number(lexeme) };
   const kind = GAP_KINDS.get(lexeme);
   return kind ? { type: 'gap', kind } : { type: 'word', symbol: foldWord(lexeme) };
 }

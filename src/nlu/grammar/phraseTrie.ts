@@ -31,6 +31,7 @@ export interface Transitions {
 /** A trie of the phrases that a pattern without gaps describes. Each node is built when a match first reaches it. */
 export class TrieNode {
   private transitions: Transitions | null = null;
+  private firstSymbols: ReadonlyMap<string, unknown> | null | undefined;
 
   private constructor(
     private readonly definitions: Definitions,
@@ -46,6 +47,16 @@ export class TrieNode {
     const transitions: Transitions = { words: new Map(), slots: [], guards: [], accepted: null };
     for (const item of this.items) this.continueItem(item, transitions);
     return (this.transitions = transitions);
+  }
+
+  /** Returns the symbols with which a match can begin, or `null` if it can begin with a typed slot. */
+  getFirstSymbols(): ReadonlyMap<string, unknown> | null {
+    if (this.firstSymbols !== undefined) return this.firstSymbols;
+    const { words, slots, guards } = this.getTransitions();
+    const guarded = guards.map(guard => guard.target.getFirstSymbols());
+    if (slots.length > 0 || guarded.includes(null)) return (this.firstSymbols = null);
+    return (this.firstSymbols =
+      guards.length === 0 ? words : new Map([words, ...guarded].flatMap(symbols => [...symbols!])));
   }
 
   private continueItem(item: Item, transitions: Transitions): void {
@@ -72,7 +83,10 @@ export class TrieNode {
         for (const child of node.children) this.addTransitions(child, item, transitions);
         return;
       case 'sequence': {
-        const first = node.children.reduceRight<Continuation | null>((rest, child) => ({ node: child, next: rest }), next);
+        const first = node.children.reduceRight<Continuation | null>(
+          (rest, child) => ({ node: child, next: rest }),
+          next,
+        );
         return this.continueItem({ score, constants, next: first }, transitions);
       }
       case 'group':
@@ -89,7 +103,10 @@ export class TrieNode {
         return;
       }
       case 'exclusion':
-        transitions.guards.push({ excluded: TrieNode.createRoot(definitions, node.child), target: new TrieNode(definitions, [item]) });
+        transitions.guards.push({
+          excluded: TrieNode.createRoot(definitions, node.child),
+          target: new TrieNode(definitions, [item]),
+        });
         return;
       case 'constant':
         return this.continueItem({ score, constants: [...constants, node], next }, transitions);
