@@ -12,6 +12,7 @@ import {
   MAX_TIMER_SECONDS,
   ScheduleError,
   type ClockReading,
+  type ItemKind,
   type ScheduledItem,
 } from './item';
 import { DAY_MS, getNextWallClock, getWallClock, listOccurrences, toWallClock } from './occurrences';
@@ -19,34 +20,42 @@ import { DAY_MS, getNextWallClock, getWallClock, listOccurrences, toWallClock } 
 /** Returns the changed item, or throws a `ScheduleError`. */
 export type Transition = (item: ScheduledItem, reading: ClockReading) => ScheduledItem;
 
-/** A timer needs `durationSeconds`. Another item needs `wallClock`, or `dueAt` for a fixed instant. */
-export type ItemDraft = Pick<ScheduledItem, 'kind'> &
-  Partial<Pick<ScheduledItem, 'id' | 'text' | 'dueAt' | 'wallClock' | 'weekdays' | 'durationSeconds'>>;
+/** Has `wallClock`, or `dueAt` for a fixed instant. */
+export type Timing = Partial<Pick<ScheduledItem, 'dueAt' | 'wallClock' | 'weekdays'>>;
 
-export function validateTimerLength(seconds: number): void {
+/** A timer has `durationSeconds` instead of a timing. */
+export type ItemDraft = Timing & { kind: ItemKind; id?: string; text?: string; durationSeconds?: number };
+
+function validateTimerLength(seconds: number): void {
   if (!(seconds >= 1 && seconds <= MAX_TIMER_SECONDS)) throw new ScheduleError('timerLength');
 }
 
-export function renameItem(item: ScheduledItem, input: string): ScheduledItem {
+/** Returns the trimmed text. */
+export function validateText(kind: ItemKind, input: string): string {
   const text = input.trim();
   if (text.length > MAX_TEXT_LENGTH) throw new ScheduleError('textLength');
-  if (text === '' && item.kind === 'reminder') throw new ScheduleError('textMissing');
-  return { ...item, text };
+  if (text === '' && kind === 'reminder') throw new ScheduleError('textMissing');
+  return text;
 }
 
-export function buildItem(draft: ItemDraft, { now, timeZone }: ClockReading): ScheduledItem {
-  const { id = createId(), kind, text = '', wallClock, weekdays = [], durationSeconds } = draft;
-  if (kind === 'timer') validateTimerLength(durationSeconds ?? 0);
-  const [dueAt = draft.dueAt ?? now + Math.round((durationSeconds ?? 0) * 1000)] = listOccurrences(
-    { wallClock, weekdays },
-    now,
-    timeZone,
-  );
-  if (dueAt <= now) throw new ScheduleError('pastTime');
-  return renameItem(
-    { id, kind, text, state: 'scheduled', dueAt, createdAt: now, wallClock, timeZone, weekdays, durationSeconds },
-    text,
-  );
+/** Throws unless the result is in the future. */
+export function resolveFirstDueAt(
+  { dueAt, wallClock, weekdays = [] }: Timing,
+  { now, timeZone }: ClockReading,
+): number {
+  const [firstDueAt = dueAt ?? now] = listOccurrences({ wallClock, weekdays }, now, timeZone);
+  if (firstDueAt <= now) throw new ScheduleError('pastTime');
+  return firstDueAt;
+}
+
+export function buildItem(draft: ItemDraft, reading: ClockReading): ScheduledItem {
+  const { id = createId(), kind, wallClock, weekdays = [], durationSeconds = 0 } = draft;
+  const { now, timeZone } = reading;
+  const text = validateText(kind, draft.text ?? '');
+  const item: ScheduledItem = { id, kind, text, state: 'scheduled', dueAt: now, createdAt: now, timeZone, weekdays };
+  return kind === 'timer'
+    ? restartTimer(item, reading, durationSeconds)
+    : { ...item, wallClock, dueAt: resolveFirstDueAt(draft, reading) };
 }
 
 function scheduleAt(item: ScheduledItem, dueAt: number): ScheduledItem {

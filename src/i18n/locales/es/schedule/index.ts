@@ -1,3 +1,6 @@
+import { calendar } from './calendar';
+import { deviceControls } from './deviceControls';
 import { schedule } from './schedule';
+import { scheduleReplies } from './scheduleReplies';
 
-export const scheduleNamespaces = { schedule };
+export const scheduleNamespaces = { calendar, deviceControls, schedule, scheduleReplies };

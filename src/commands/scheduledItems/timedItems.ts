@@ -1,0 +1,98 @@
+import type { SagaGenerator } from 'typed-redux-saga';
+import { isPending, isRepeating, type ScheduledItem } from '../../domain/schedule/item';
+import { findOccurrence, matchItems, resolveNamedDays } from '../../domain/schedule/matching';
+import { moveTiming, resolveTiming } from '../../domain/schedule/spokenTiming';
+import type { Timing } from '../../domain/schedule/transitions';
+import { listCandidateDays } from '../../domain/time/resolveDay';
+import type { DateTimeParts } from '../../domain/time/types';
+import { readClock } from '../../store/schedule/currentItems';
+import { createItem, requireAlertPermissions } from '../../store/schedule/sagas';
+import { getScheduleWording } from '../../store/schedule/wording';
+import { getTranslator } from '../../store/settings/localization';
+import { createNavigationAction } from '../cardActions';
+import type { DueSlots } from '../dueSlots';
+import type { CommandResult } from '../types';
+import { createItemChoice, createNotFoundResult, findItems, type ItemSlots } from './lookup';
+import { createItemsBody, createSetResult } from './results';
+
+const MAX_SPOKEN_ITEM_COUNT = 5;
+
+type TimedKind = 'alarm' | 'reminder';
+
+export interface ChangeSlots extends DueSlots {
+  isChange?: boolean;
+  previousDateTime?: DateTimeParts;
+  itemId?: string;
+}
+
+/** Returns the timing that `slots` give, or else the question or explanation for the user. */
+export function* obtainTiming(kind: TimedKind, slots: DueSlots): SagaGenerator<Timing | CommandResult> {
+  const t = yield* getTranslator('scheduleReplies');
+  const reading = yield* readClock();
+  const timing = resolveTiming(slots, reading);
+  if (typeof timing !== 'string') return timing;
+  if (timing !== 'missingTime') return { kind: 'error', text: t(timing) };
+  const day = slots.dateTime?.day;
+  const partialKey = day && listCandidateDays(day, reading.now).length === 0 ? 'askDay' : 'askTime';
+  const text = t(slots.dateTime ? partialKey : `${kind}.askWhen`);
+  return { kind: 'question', text, command: { intent: `${kind}.set`, slots: { ...slots } }, slotName: 'dueAt' };
+}
+
+/** Schedules a new item, or the new version of `previousItem`, and reports it. */
+export function* setTimedItem(
+  kind: TimedKind,
+  text: string,
+  timing: Timing,
+  previousItem?: ScheduledItem,
+): SagaGenerator<CommandResult> {
+  const t = yield* getTranslator('scheduleReplies');
+  const { describeSchedule } = yield* getScheduleWording();
+  const item = yield* createItem({ id: previousItem?.id, kind, text, ...timing });
+  const values = { text: item.text, when: describeSchedule(item, item.createdAt) };
+  const reply = { title: t(`${kind}.setTitle`), text: t(item.text ? `${kind}.setNamed` : 'alarm.set', values) };
+  return createSetResult(item, reply, previousItem);
+}
+
+/** Moves the item that `name` or `slots` select. Returns `null` when there is none. */
+export function* moveTimedItem(
+  kind: TimedKind,
+  slots: ChangeSlots,
+  name?: string,
+): SagaGenerator<CommandResult | null> {
+  const items = yield* findItems(kind, { itemId: slots.itemId, name, dateTime: slots.previousDateTime });
+  const [item] = items;
+  if (!item) return null;
+  if (items.length > 1) return yield* createItemChoice(kind, items, { intent: `${kind}.set`, slots: { ...slots } });
+  const timing = moveTiming(item, slots.dateTime, yield* readClock()) ?? (yield* obtainTiming(kind, slots));
+  return 'kind' in timing ? timing : yield* setTimedItem(kind, item.text, timing, item);
+}
+
+export function* queryTimedItems(kind: TimedKind, slots: ItemSlots): SagaGenerator<CommandResult> {
+  const t = yield* getTranslator('scheduleReplies');
+  const wording = yield* getScheduleWording();
+  const matches = yield* findItems(kind, { ...slots, ordinal: undefined });
+  const reading = yield* readClock();
+  const candidates = slots.ordinal || kind === 'alarm' ? matches.filter(isPending) : matches;
+  const items = matchItems(candidates, { ordinal: slots.ordinal }, reading);
+  if (items.length === 0) return yield* createNotFoundResult(kind);
+  yield* requireAlertPermissions(kind);
+
+  const range = resolveNamedDays(slots.dateTime, reading.now);
+  const descriptions = items.slice(0, MAX_SPOKEN_ITEM_COUNT).map(item => {
+    const dueAt = (range && findOccurrence(item, range, reading.timeZone)) ?? item.dueAt;
+    const showsRepeat = isRepeating(item) && !range && !slots.ordinal;
+    const when = showsRepeat
+      ? wording.describeSchedule(item, reading.now)
+      : wording.describeDayAndTime(dueAt, reading.now);
+    return item.text ? t('textAndTime', { text: item.text, when }) : when;
+  });
+  const target = t(`${kind}.count`, { count: items.length });
+  const list = descriptions.join('; ');
+  return {
+    kind: 'answer',
+    text: items.length > 1 ? t('total', { target }) : t(`${kind}.only`, { list }),
+    speech: items.length > 1 ? t('totalAndList', { target, list }) : undefined,
+    body: createItemsBody(items),
+    actions: [createNavigationAction(wording.t('showAll'), { name: 'Schedule' })],
+  };
+}

@@ -1,0 +1,35 @@
+export const deviceControls = {
+  weatherUnavailable: 'Weather is unavailable in this version of Nimbo.',
+  openApp: 'Open {{name}}',
+  battery: { label: 'Battery', level: 'The battery is at {{level}}%.' },
+  charging: { label: 'Battery, charging', level: 'The battery is at {{level}}% and charging.' },
+  flashlight: {
+    busy: 'The flashlight isn’t available while the camera is in use.',
+    missing: 'This phone has no flashlight.',
+    off: 'Flashlight off.',
+    on: 'Flashlight on.',
+    turnOff: 'Turn off',
+    turnOn: 'Turn on',
+  },
+  media: {
+    key: { next: 'Next track', pause: 'Pause', play: 'Play', previous: 'Previous track' },
+    sent: {
+      next: 'I asked your player for the next track.',
+      pause: 'I asked your player to pause.',
+      play: 'I asked your player to play.',
+      previous: 'I asked your player for the previous track.',
+      stop: 'I asked your player to stop.',
+    },
+  },
+  volume: {
+    alarm: 'Alarm volume',
+    askLevel: 'What volume, from 0 to 100?',
+    level: '{{label}} is at {{level}}%.',
+    media: 'Media volume',
+    muted: '{{label}} is muted.',
+    openSettings: 'Sound settings',
+    outOfRange: 'The volume goes from 0 to 100.',
+    refused: 'Your phone didn’t allow that change. Check whether Do Not Disturb is on.',
+    ring: 'Ring volume',
+  },
+};
