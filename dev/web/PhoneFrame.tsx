@@ -7,6 +7,7 @@ import { App } from '../../src/app/App';
 import type { Services } from '../../src/services';
 import type { FakePhone } from '../fakes';
 import type { ExternalScreen } from '../fakes/core/windows';
+import { AlertBanners } from '../views/schedule';
 import { useFakeState } from './useFakeState';
 
 function SystemBars({ phone }: { phone: FakePhone }): ReactElement {
@@ -75,6 +76,7 @@ export function PhoneFrame({ phone }: { phone: FakePhone & Services }): ReactEle
           <ExternalActivity key={index} phone={phone} screen={activity} />
         ),
       )}
+      <AlertBanners phone={phone} />
       <SystemBars phone={phone} />
     </>
   );

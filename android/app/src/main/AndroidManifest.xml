@@ -136,5 +136,53 @@
         <action android:name="android.content.pm.action.CONFIRM_PIN_SHORTCUT" />
       </intent-filter>
     </activity>
+
+    <activity
+      android:name=".alerts.RingingActivity"
+      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:excludeFromRecents="true"
+      android:exported="false"
+      android:launchMode="singleTask"
+      android:screenOrientation="nosensor"
+      android:showWhenLocked="true"
+      android:taskAffinity="${applicationId}.ringing"
+      android:theme="@style/Theme.Nimbo.Home"
+      android:turnScreenOn="true" />
+
+    <activity
+      android:name=".alerts.ScheduleActivity"
+      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:excludeFromRecents="true"
+      android:exported="false"
+      android:launchMode="singleTask"
+      android:taskAffinity="${applicationId}.schedule"
+      android:windowSoftInputMode="adjustResize" />
+
+    <receiver
+      android:name=".alerts.RescheduleReceiver"
+      android:exported="false">
+      <intent-filter>
+        <action android:name="android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED" />
+        <action android:name="android.intent.action.BOOT_COMPLETED" />
+        <action android:name="android.intent.action.MY_PACKAGE_REPLACED" />
+        <action android:name="android.intent.action.TIMEZONE_CHANGED" />
+        <action android:name="android.intent.action.TIME_SET" />
+      </intent-filter>
+    </receiver>
+
+    <receiver
+      android:name=".alerts.LockedBootReceiver"
+      android:directBootAware="true"
+      android:exported="false"
+      android:process=":lockedboot">
+      <intent-filter>
+        <action android:name="android.intent.action.LOCKED_BOOT_COMPLETED" />
+      </intent-filter>
+    </receiver>
+
+    <service
+      android:name=".steps.StepSamplingService"
+      android:exported="false"
+      android:permission="android.permission.BIND_JOB_SERVICE" />
   </application>
 </manifest>
