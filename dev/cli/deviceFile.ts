@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import type { FakePhone } from '../fakes';
 import { createInstalledApp } from '../fakes/apps';
+import { createContact } from '../samples/contacts';
 
 const deviceDataSchema = z
   .object({
@@ -17,7 +18,9 @@ export function readDeviceFile(path: string): DeviceData {
 }
 
 /** Replaces the sample data of `phone` for each key that `deviceData` has. */
-export function applyDeviceData(phone: FakePhone, { apps, files }: DeviceData): void {
+export function applyDeviceData(phone: FakePhone, { apps, contacts, files }: DeviceData): void {
+  if (contacts)
+    phone.contacts.addressBook.set(contacts.map(({ name, phoneNumbers }) => createContact(name, phoneNumbers)));
   if (files) phone.fileSystem.replaceFiles(files);
   if (apps) phone.apps.installedApps.set(apps.map(({ packageName, label }) => createInstalledApp(packageName, label)));
 }

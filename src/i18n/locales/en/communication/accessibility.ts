@@ -1,0 +1,28 @@
+export const accessibility = {
+  title: 'Accessibility service',
+  headingOff: 'Let Nimbo press buttons for you',
+  headingOn: 'The service is on',
+  introOff: 'Nimbo uses Android’s accessibility service for the three things below. Everything else works without it.',
+  introOn: 'In any app, press the accessibility button to talk to Nimbo.',
+  usesHeading: 'What it’s used for',
+  lockTitle: 'Lock the screen',
+  lockDetail: 'Double-tap an empty spot on Home.',
+  navigateTitle: 'Navigate by voice',
+  navigateDetail: 'Go back, show recent apps or take a screenshot.',
+  readTitle: 'Read the screen',
+  readDetail: 'Read aloud or summarize the app you’re in.',
+  dataHeading: 'What happens to screen text',
+  captureTitle: 'Read only when you call Nimbo',
+  captureDetail:
+    'With “Read the screen” on, Nimbo collects the visible text of the app you call it from. Never password fields.',
+  expiryTitle: 'Forgotten after 10 minutes',
+  expiryDetail: 'It’s never saved or backed up.',
+  sharingTitle: 'Sent only for a summary',
+  sharingDetail: 'When you ask for one, the text goes to Nimbo’s AI server, which doesn’t store it.',
+  stepsHeading: 'How to turn it on',
+  steps:
+    'In the settings that open, choose Nimbo and turn on the service and its shortcut. If the switch is blocked, open App info › ⋮ › Allow restricted settings.',
+  agree: 'Agree and open settings',
+  decline: 'No thanks',
+  manage: 'Manage in system settings',
+};

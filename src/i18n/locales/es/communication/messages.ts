@@ -1,0 +1,50 @@
+import type { messages as english } from '../../en/communication/messages';
+
+export const messages: typeof english = {
+  askRecipient: '¿Para quién es el mensaje?',
+  askBody: '¿Qué quieres decirle a {{name}}?',
+  sendTitle: '¿Enviar este mensaje?',
+  send: 'Enviar',
+  bodyLabel: 'Texto del mensaje',
+  sendQuestion: '¿Se lo envío a {{name}} por {{app}}?',
+  quotedQuestion: '«{{body}}». {{question}}',
+  appUnsupported: 'Puedo escribir por SMS, WhatsApp, Telegram y Signal. Este iría por SMS.',
+  appNotInstalled: '{{app}} no está instalado. Este iría por SMS.',
+  draftTitle: 'Borrador listo',
+  draftOpened: 'Tu mensaje de {{app}} para {{name}} está abierto como borrador. Pulsa enviar allí.',
+  draftCopied: 'He abierto tu chat de {{app}} con {{name}} y he copiado el mensaje. Pégalo y pulsa enviar.',
+  draftFailed: 'No he podido abrir {{app}}. No se ha enviado nada.',
+  numberInvalid: '{{app}} necesita un número completo con prefijo de país, y {{number}} no lo es.',
+  notSentTitle: 'No enviado',
+  sendBySms: 'Enviar por SMS',
+
+  unreadCount_one: 'Tienes un mensaje sin leer.',
+  unreadCount: 'Tienes {{count}} mensajes sin leer.',
+  latestOnly: 'Estos son los {{shownCount}} últimos.',
+  latestMessage: 'Este es el último mensaje.',
+  spokenThread: '{{name}}, por {{app}}: {{text}}',
+  senderInGroup: '{{sender}} en {{group}}',
+  noMessages: 'No tienes mensajes sin leer.',
+  noMessagesFrom: 'No tienes mensajes sin leer de «{{name}}».',
+  noMessagesInApp: 'No tienes mensajes sin leer en esa app.',
+  listenerStopped:
+    'Android ha dejado de mostrarme tus notificaciones. Desactiva y vuelve a activar el acceso de Nimbo a las notificaciones.',
+
+  reply: 'Responder',
+  replyTitle: '¿Enviar esta respuesta?',
+  whichConversation: '¿En qué conversación?',
+  nothingToReplyTo: 'No hay ningún mensaje que responder. ¿A quién quieres escribir?',
+  replySentTitle: 'Enviado',
+  replySent: 'He enviado tu respuesta a {{name}} por {{app}}.',
+  replyFailed: 'La notificación de {{name}} ya no está, así que no he podido responder desde ella.',
+  writeNewMessage: 'Escribir un mensaje nuevo',
+
+  stored: {
+    bodyRequest: 'Te pedí el texto de un mensaje.',
+    sendRequest: 'Te pedí confirmar un mensaje.',
+    draft: 'Abrí tu mensaje como borrador.',
+    read: 'Leí tus mensajes. Su texto no se guarda.',
+    reply: 'Envié tu respuesta.',
+    failure: 'El mensaje no se envió.',
+  },
+};
