@@ -15,7 +15,7 @@ export const screenLockRequested = createAction('screenAccess/screenLockRequeste
 function* lockScreen(): SagaGenerator<void> {
   const { screenAccess } = yield* getServices();
   const isEnabled = yield* checkPermission('accessibility');
-  if (isEnabled && (yield* call(screenAccess.performGlobalAction, 'lock'))) return;
+  if (isEnabled && (yield* call(() => screenAccess.performGlobalAction('lock')))) return;
   const t = yield* getTranslator('screen');
   const tPermissions = yield* getTranslator('permissions');
   const button = { label: tPermissions('showHow'), action: navigationRequested({ name: 'AccessibilityDisclosure' }) };
