@@ -1,9 +1,10 @@
-import { Router } from 'express';
+import express, { Router } from 'express';
+import { readContentSecurityPolicy, VIEWER_OUTPUT_DIRECTORY } from '../../scripts/viewerAssets';
 
+export { buildViewerAssets } from '../../scripts/viewerAssets';
+
+/** Serves the viewer page with the headers that Android sends. */
 export function createViewerRouter(): Router {
-  return Router();
-}
-
-export function buildViewerAssets(): Promise<void> {
-  return Promise.resolve();
+  const headers = { 'Content-Security-Policy': readContentSecurityPolicy(), 'X-Content-Type-Options': 'nosniff' };
+  return Router().use('/viewer', express.static(VIEWER_OUTPUT_DIRECTORY, { setHeaders: response => response.set(headers) }));
 }

@@ -1,0 +1,82 @@
+import JSZip from 'jszip';
+import type { ArchiveEntry } from '../../contracts/viewer';
+import { MAX_EXPANDED_BYTES } from '../../contracts/viewerLimits';
+import { DocumentError } from '../errors';
+
+export interface Archive {
+  entries: ArchiveEntry[];
+  hasEntry: (path: string) => boolean;
+  /** The declared uncompressed size, or 0 for a missing entry. */
+  getSize: (path: string) => number;
+  /** Inflates at most `maxByteCount` bytes of an entry. */
+  readBytes: (path: string, maxByteCount?: number) => Promise<Uint8Array<ArrayBuffer>>;
+  readText: (path: string, maxByteCount?: number) => Promise<string>;
+}
+
+/** Members that the typings of JSZip omit. An empty entry has no `uncompressedSize`. */
+interface ZipEntry extends JSZip.JSZipObject {
+  _data: { uncompressedSize?: number };
+  internalStream: (type: 'uint8array') => JSZip.JSZipStreamHelper<Uint8Array>;
+}
+
+/** Characters 0x80 to 0xAF of the DOS code page in which Windows writes entry names. */
+const DOS_CHARACTERS = 'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜø£Ø×ƒáíóúñÑªº¿®¬½¼¡«»';
+
+function decodeFileName(nameBytes: Uint8Array): string {
+  const name = new TextDecoder().decode(nameBytes);
+  if (!name.includes('\ufffd')) return name;
+  return Array.from(nameBytes, byte => DOS_CHARACTERS[byte - 0x80] ?? String.fromCharCode(byte)).join('');
+}
+
+/** JSZip reads sizes as signed 32-bit integers. */
+function getDeclaredSize(entry?: ZipEntry): number {
+  return (entry?._data.uncompressedSize ?? 0) >>> 0;
+}
+
+/** Stops at the declared size, so that a false header cannot exhaust memory. */
+function inflateEntry(entry: ZipEntry, maxByteCount: number): Promise<Uint8Array<ArrayBuffer>> {
+  const declaredSize = getDeclaredSize(entry);
+  const bytes = new Uint8Array(Math.min(declaredSize, maxByteCount));
+  let byteCount = 0;
+  return new Promise((resolve, reject) => {
+    const stream = entry.internalStream('uint8array');
+    stream.on('data', chunk => {
+      if (byteCount < bytes.length) bytes.set(chunk.subarray(0, bytes.length - byteCount), byteCount);
+      byteCount += chunk.length;
+      if (byteCount <= bytes.length) return;
+      stream.pause();
+      if (byteCount <= declaredSize) resolve(bytes);
+      else reject(new DocumentError('corrupt', `entry exceeds its declared size of ${declaredSize} bytes`));
+    });
+    stream.on('error', reject).on('end', () => resolve(bytes));
+    stream.resume();
+  });
+}
+
+/** Reads the directory of a ZIP file and inflates nothing. */
+export async function openArchive(bytes: Uint8Array): Promise<Archive> {
+  const zip = await JSZip.loadAsync(bytes, { decodeFileName: name => decodeFileName(name as Uint8Array) }).catch(
+    (error: Error) => {
+      throw new DocumentError(error.message.startsWith('Encrypted') ? 'encrypted' : 'corrupt', error.message);
+    },
+  );
+  const files = Object.values(zip.files).filter(entry => !entry.dir) as ZipEntry[];
+  const entriesByPath = new Map(files.map(entry => [entry.name.replaceAll('\\', '/'), entry]));
+  const entries = Array.from(entriesByPath, ([path, entry]) => ({ path, size: getDeclaredSize(entry) }));
+  const expandedSize = entries.reduce((total, { size }) => total + size, 0);
+  if (expandedSize > MAX_EXPANDED_BYTES)
+    throw new DocumentError('expandsTooLarge', `expanded size ${expandedSize} exceeds ${MAX_EXPANDED_BYTES} bytes`);
+
+  const readBytes: Archive['readBytes'] = async (path, maxByteCount = Infinity) => {
+    const entry = entriesByPath.get(path);
+    if (!entry) throw new Error(`archive has no entry ${path}`);
+    return inflateEntry(entry, maxByteCount);
+  };
+  return {
+    entries: entries.filter(({ path }) => !path.startsWith('__MACOSX/')),
+    hasEntry: path => entriesByPath.has(path),
+    getSize: path => getDeclaredSize(entriesByPath.get(path)),
+    readBytes,
+    readText: async (path, maxByteCount) => new TextDecoder().decode(await readBytes(path, maxByteCount)),
+  };
+}

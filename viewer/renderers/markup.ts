@@ -1,0 +1,33 @@
+import { createChapter, getChapterParagraphs } from '../html/chapter';
+import { decodeText } from '../text/decodeText';
+import type { DocumentModel, DocumentSource } from '../types';
+import { createFlowModel } from '../views/flowView';
+
+function createHtmlModel(html: string): DocumentModel {
+  const page = new DOMParser().parseFromString(html, 'text/html');
+  const outline = Array.from(page.querySelectorAll('h1, h2, h3'), (heading, index) => ({
+    title: heading.textContent.trim(),
+    level: Number(heading.localName[1]) - 1,
+    position: { sectionIndex: 0, fraction: 0, anchor: (heading.id ||= `heading-${index}`) },
+  }));
+  return createFlowModel({
+    sectionWeights: [1],
+    getOutline: () => outline,
+    getParagraphs: () => getChapterParagraphs(page),
+    createSection: () =>
+      createChapter(page, {
+        resolveImage: () => Promise.resolve(null),
+        resolveLink: reference =>
+          reference.startsWith('#') ? { sectionIndex: 0, fraction: 0, anchor: reference.slice(1) } : null,
+      }),
+  });
+}
+
+export function renderHtml({ bytes }: DocumentSource): DocumentModel {
+  return createHtmlModel(decodeText(bytes));
+}
+
+export async function renderMarkdown({ bytes }: DocumentSource): Promise<DocumentModel> {
+  const { marked } = await import('marked');
+  return createHtmlModel(await marked(decodeText(bytes)));
+}

@@ -1,0 +1,165 @@
+import type { Position } from '../../contracts/viewer';
+import { createElement } from '../dom';
+import { TextNodeIndex } from '../text/domText';
+import type { DocumentView, HighlightKind, TextPoint, TextRange, ViewNavigation } from '../types';
+import { clamp, findFirstIndex } from '../utilities';
+import { highlightStyleSheet } from './highlightStyles';
+
+/** Keeps a revealed range clear of the position indicator, which the app draws over the page. */
+const BOTTOM_MARGIN = 64;
+
+interface SectionListOptions {
+  className: string;
+  sectionCount: number;
+  /** Sizes the element of a section that has no content. */
+  sizePlaceholder: (element: HTMLElement, sectionIndex: number) => void;
+  /** Fills `element` and returns the node that contains the text. `signal` aborts when the section is unmounted. */
+  mountSection: (element: HTMLElement, sectionIndex: number, signal: AbortSignal) => Promise<ParentNode>;
+  onMove: () => void;
+}
+
+interface MountedSection {
+  controller: AbortController;
+  completion: Promise<void>;
+  root?: ParentNode;
+  textIndex?: TextNodeIndex;
+}
+
+/** A scrolling column of sections. Only those near the viewport have content. */
+export class SectionList {
+  readonly scroller: HTMLElement;
+  private readonly elements: HTMLElement[];
+  private readonly options: SectionListOptions;
+  private readonly observer: IntersectionObserver;
+  private readonly mountedSections = new Map<number, MountedSection>();
+  private readonly highlights = new Map<HighlightKind, TextRange[]>();
+
+  constructor(container: HTMLElement, options: SectionListOptions) {
+    this.options = options;
+    this.scroller = createElement('div', `scroller ${options.className}`);
+    this.scroller.tabIndex = 0;
+    this.scroller.addEventListener('scroll', options.onMove);
+    this.observer = new IntersectionObserver(entries => this.handleIntersections(entries), {
+      root: this.scroller,
+      rootMargin: '60% 0px',
+    });
+    this.elements = Array.from({ length: options.sectionCount }, (_, sectionIndex) => {
+      const element = this.scroller.appendChild(createElement('div', 'section'));
+      element.dataset.index = String(sectionIndex);
+      options.sizePlaceholder(element, sectionIndex);
+      return element;
+    });
+    document.adoptedStyleSheets = [highlightStyleSheet];
+    container.append(this.scroller);
+  }
+
+  /** Returns the position at `viewportY` pixels below the top of the viewport. */
+  getPosition(viewportY = 0): Position {
+    const getBounds = (index: number): DOMRect => this.elements[index]!.getBoundingClientRect();
+    const sectionIndex = findFirstIndex(this.elements.length, index => getBounds(index).bottom > viewportY + 1);
+    const { top, height } = getBounds(sectionIndex);
+    return { sectionIndex, fraction: clamp((viewportY - top) / height || 0, 0, 1) };
+  }
+
+  async setPosition({ sectionIndex, fraction, anchor }: Position): Promise<void> {
+    const element = this.elements[sectionIndex];
+    if (!element) return;
+    const scrollToFraction = (): void => {
+      this.scroller.scrollTop = sectionIndex + fraction === 0 ? 0 : element.offsetTop + fraction * element.offsetHeight;
+    };
+    scrollToFraction();
+    const section = this.mountSection(sectionIndex);
+    await section.completion;
+    const anchorElement = anchor ? section.root?.querySelector(`#${CSS.escape(anchor)}`) : null;
+    if (anchorElement) this.scroller.scrollTop += anchorElement.getBoundingClientRect().top;
+    else if (!section.controller.signal.aborted) scrollToFraction();
+    // Observation starts only now, so that the neighbors do not delay the first section.
+    for (const sectionElement of this.elements) this.observer.observe(sectionElement);
+  }
+
+  /** From 0 at the top of the list to 1 at its end. */
+  getScrollProgress(): number {
+    const { scrollTop, scrollHeight, clientHeight } = this.scroller;
+    return clamp(scrollTop / (scrollHeight - clientHeight - 1) || 0, 0, 1);
+  }
+
+  createView(navigation: Pick<ViewNavigation, 'getIndicator' | 'goToNumber'>): DocumentView {
+    return {
+      getPosition: () => this.getPosition(),
+      setPosition: position => this.setPosition(position),
+      destroy: () => {
+        this.observer.disconnect();
+        for (const { controller } of this.mountedSections.values()) controller.abort();
+      },
+      navigation: {
+        ...navigation,
+        getFirstVisiblePoint: () => this.getFirstVisiblePoint(),
+        revealRange: range => this.revealRange(range),
+        setHighlights: (kind, ranges) => {
+          this.highlights.set(kind, ranges);
+          this.paintHighlights();
+        },
+      },
+    };
+  }
+
+  private getFirstVisiblePoint(): TextPoint {
+    const { sectionIndex } = this.getPosition();
+    return { sectionIndex, start: this.getTextIndex(sectionIndex)?.findFirstVisibleOffset() ?? 0 };
+  }
+
+  private async revealRange(range: TextRange): Promise<void> {
+    const { sectionIndex } = range;
+    if (!this.getTextIndex(sectionIndex)) await this.setPosition({ sectionIndex, fraction: 0 });
+    const target = this.getTextIndex(sectionIndex)?.createRange(range) ?? this.elements[sectionIndex]!;
+    const { top, bottom, left, right } = target.getBoundingClientRect();
+    const { clientWidth, clientHeight } = this.scroller;
+    if (top < 0 || bottom > clientHeight - BOTTOM_MARGIN) this.scroller.scrollTop += top - clientHeight / 4;
+    if (left < 0 || right > clientWidth) this.scroller.scrollLeft += left - clientWidth / 8;
+  }
+
+  private handleIntersections(entries: IntersectionObserverEntry[]): void {
+    for (const { target, isIntersecting } of entries) {
+      const sectionIndex = Number((target as HTMLElement).dataset.index);
+      if (isIntersecting) this.mountSection(sectionIndex);
+      else this.unmountSection(sectionIndex);
+    }
+  }
+
+  private mountSection(sectionIndex: number): MountedSection {
+    const existingSection = this.mountedSections.get(sectionIndex);
+    if (existingSection) return existingSection;
+    const controller = new AbortController();
+    const section: MountedSection = {
+      controller,
+      completion: this.options.mountSection(this.elements[sectionIndex]!, sectionIndex, controller.signal).then(
+        root => {
+          if (controller.signal.aborted) return;
+          section.root = root;
+          this.paintHighlights();
+        },
+        // A damaged section stays blank, and the others remain readable.
+        (error: unknown) => void (controller.signal.aborted || console.warn(`section ${sectionIndex} failed`, error)),
+      ),
+    };
+    this.mountedSections.set(sectionIndex, section);
+    return section;
+  }
+
+  private unmountSection(sectionIndex: number): void {
+    this.mountedSections.get(sectionIndex)?.controller.abort();
+    if (this.mountedSections.delete(sectionIndex)) this.elements[sectionIndex]!.replaceChildren();
+  }
+
+  private getTextIndex(sectionIndex: number): TextNodeIndex | undefined {
+    const section = this.mountedSections.get(sectionIndex);
+    return section?.root && (section.textIndex ??= new TextNodeIndex(section.root));
+  }
+
+  private paintHighlights(): void {
+    for (const [kind, ranges] of this.highlights) {
+      const domRanges = ranges.flatMap(range => this.getTextIndex(range.sectionIndex)?.createRange(range) ?? []);
+      CSS.highlights.set(kind, new Highlight(...domRanges));
+    }
+  }
+}
