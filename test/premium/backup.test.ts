@@ -31,18 +31,13 @@ import {
 } from './harness';
 
 const cloud = setUpCloud();
+const { backUpPhone } = cloud;
 let email, app;
 
 beforeEach(async () => {
   email = await cloud.createPremiumEmail();
   app = await cloud.startManualPhone(email);
 });
-
-async function backUp(phone) {
-  const outcome = await phone.runSaga(runBackup, 'manual');
-  await cloud.advanceTime();
-  return outcome;
-}
 
 async function restoreOnNewPhone() {
   const phone = await cloud.startManualPhone(email);
@@ -57,13 +52,13 @@ function waitForUploadCount(phone, uploadCount) {
 test('uploads only what changed, also after a restart', async () => {
   const id = await addMessages(app, null, 'One', 'Two');
   await addMessages(app, null, 'Other');
-  await backUp(app);
+  await backUpPhone(app);
   app = await cloud.restartPhone(app);
-  await backUp(app);
+  await backUpPhone(app);
   await addMessages(app, id, 'Three');
-  await backUp(app);
+  await backUpPhone(app);
   await app.dispatch(messageResolved({ id: app.select(selectMessages)[0].id, resolution: 'undone' }));
-  await backUp(app);
+  await backUpPhone(app);
   expect(listUploads(app)).toMatchObject([
     [],
     [{ collection: 'conversations', id }, { content: expect.stringContaining('Three') }],
@@ -74,21 +69,21 @@ test('uploads only what changed, also after a restart', async () => {
 test('a change made during an upload is in the next backup', async () => {
   const id = await addMessages(app, null, 'One');
   interceptRequests(app, /^PUT/, count => count === 1 && addMessages(app, id, 'Two'));
-  await backUp(app);
-  await backUp(app);
+  await backUpPhone(app);
+  await backUpPhone(app);
   expect(await readHistory(await restoreOnNewPhone())).toEqual({ One: ['One', 'Two'] });
 });
 
 test('an interrupted backup keeps lastBackupAt, and the next one completes it', async () => {
-  await backUp(app);
+  await backUpPhone(app);
   const { lastBackupAt } = app.select(selectAccount);
   await addMessages(app, null, ...createLongTexts());
   failRequests(app, /^PUT/, count => count === 2);
-  expect(await backUp(app)).toBe('failed');
+  expect(await backUpPhone(app)).toBe('failed');
   await app.runSaga(refreshAccount);
   expect(app.select(selectAccount).lastBackupAt).toBe(lastBackupAt);
 
-  expect(await backUp(app)).toBe('completed');
+  expect(await backUpPhone(app)).toBe('completed');
   expect(app.select(selectAccount).lastBackupAt).toBeGreaterThan(lastBackupAt);
   expect(await readHistory(await restoreOnNewPhone())).toEqual(await readHistory(app));
 });
@@ -96,7 +91,7 @@ test('an interrupted backup keeps lastBackupAt, and the next one completes it', 
 test('a deleted conversation leaves no text in the cloud and stays deleted on every phone', async () => {
   const id = await addMessages(app, null, 'Secret');
   await addMessages(app, null, 'Kept');
-  await backUp(app);
+  await backUpPhone(app);
   const tablet = await restoreOnNewPhone();
   await addMessages(tablet, id, 'Secret from the tablet');
   await cloud.advanceTime();
@@ -104,8 +99,8 @@ test('a deleted conversation leaves no text in the cloud and stays deleted on ev
   await app.dispatch(conversationDeleted({ id }));
   await app.dispatch(toastDismissed(app.select(selectToast)));
   await app.runSaga(runRestore);
-  await backUp(app);
-  await backUp(tablet);
+  await backUpPhone(app);
+  await backUpPhone(tablet);
   await tablet.runSaga(runRestore);
 
   expect(JSON.stringify(await cloud.downloadRecords(app))).not.toContain('Secret');
@@ -117,22 +112,22 @@ test('a deleted conversation leaves no text in the cloud and stays deleted on ev
 
 test('a deletion that is undone after a backup loses no message', async () => {
   const id = await addMessages(app, null, 'One');
-  await backUp(app);
+  await backUpPhone(app);
   for (const action of [conversationDeleted({ id }), conversationDeletionUndone({ id })]) {
     await app.dispatch(action);
-    await backUp(app);
+    await backUpPhone(app);
   }
   expect(await readHistory(await restoreOnNewPhone())).toEqual({ One: ['One'] });
 });
 
 test.each([10, -10])('a clock that is wrong by %d years freezes no record', async yearCount => {
   const id = await addMessages(app, null, 'One');
-  await backUp(app);
+  await backUpPhone(app);
   const tablet = await restoreOnNewPhone();
 
   async function expectRenameToWin(editor, title) {
     await editor.dispatch(conversationRenamed({ id, title }));
-    await backUp(editor);
+    await backUpPhone(editor);
     for (const phone of [app, tablet]) {
       await phone.runSaga(runRestore);
       expect(Object.keys(await readHistory(phone))).toEqual([title]);
@@ -149,11 +144,11 @@ test.each([10, -10])('a clock that is wrong by %d years freezes no record', asyn
 
 test("a new phone's defaults never overwrite the backup", async () => {
   await app.dispatch(settingsChanged({ theme: 'dark' }));
-  await backUp(app);
+  await backUpPhone(app);
   const newPhone = await cloud.startPhone();
   newPhone.phone.apps.uninstallPackage('org.example.chess');
   await cloud.signIn(newPhone, email);
-  expect(await backUp(newPhone)).toBe('conflict');
+  expect(await backUpPhone(newPhone)).toBe('conflict');
   expect(newPhone.select(selectBackupConflict)).toBe('existingBackup');
   expect(listUploads(newPhone)).toEqual([]);
 
@@ -171,12 +166,12 @@ test("a new phone's defaults never overwrite the backup", async () => {
 
 test("one account's data is uploaded to another only with agreement", async () => {
   await addMessages(app, null, 'First account');
-  await backUp(app);
+  await backUpPhone(app);
   await app.runSaga(endSession, 'signOut');
   await app.dispatch(automaticBackupToggled(true));
   email = await cloud.createPremiumEmail();
   await cloud.signIn(app, email);
-  expect(await backUp(app)).toBe('conflict');
+  expect(await backUpPhone(app)).toBe('conflict');
   expect(app.select(selectBackupConflict)).toBe('otherAccount');
   expect(await cloud.downloadRecords(app)).toEqual([]);
 
@@ -220,7 +215,7 @@ test('after deleting cloud data, automatic backup stays off on every phone until
   await waitForUploadCount(app, 1);
   const tablet = await restoreOnNewPhone();
   await tablet.dispatch(automaticBackupToggled(true));
-  await backUp(tablet);
+  await backUpPhone(tablet);
 
   await app.runSaga(deleteCloudData);
   const phones = [app, tablet, await cloud.signIn(await cloud.startPhone(), email)];

@@ -2,6 +2,7 @@ import { startBackend } from '../../dev/backend/startBackend';
 import { createLogger } from '../../server/logger';
 import { grantPlan } from '../../server/purchases/grants';
 import { requestSignInCode, signIn } from '../../src/store/account/sagas';
+import { runBackup } from '../../src/store/backup/sagas';
 import { automaticBackupToggled, backupSettingsBinding } from '../../src/store/backup/slice';
 import { getMessageRepository } from '../../src/store/conversations/messageRepository';
 import { appendMessage } from '../../src/store/conversations/sessionSagas';
@@ -48,6 +49,12 @@ export function setUpCloud() {
       await app.runSaga(loadPersisted, backupSettingsBinding);
       await app.dispatch(automaticBackupToggled(false));
       return cloud.signIn(app, email);
+    },
+    /** Runs a manual backup, lets a second pass and returns the outcome. */
+    async backUpPhone(app) {
+      const outcome = await app.runSaga(runBackup, 'manual');
+      await cloud.advanceTime();
+      return outcome;
     },
     downloadRecords: async app => new ApiClient(cloud.url, await app.phone.tokenStore.getToken()).downloadRecords(),
   };

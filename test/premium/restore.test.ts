@@ -24,6 +24,7 @@ import {
 } from './harness';
 
 const cloud = setUpCloud();
+const { backUpPhone } = cloud;
 let oldPhone, newPhone;
 
 beforeEach(async () => {
@@ -31,11 +32,6 @@ beforeEach(async () => {
   [oldPhone, newPhone] = [await cloud.startManualPhone(email), await cloud.startManualPhone(email)];
   await oldPhone.dispatch(settingsChanged({ theme: 'dark' }));
 });
-
-async function backUp(phone) {
-  expect(await phone.runSaga(runBackup, 'manual')).toBe('completed');
-  await cloud.advanceTime();
-}
 
 function failWrites(phone, failingPartition) {
   const { setItems } = phone.phone.storage;
@@ -50,7 +46,7 @@ const listMissingLabels = phone => phone.select(selectMissingApps).map(app => ap
 
 test('restores any text and the settings, with progress, and uploads none of it again', async () => {
   await addMessages(oldPhone, null, 'Hola 👩‍👩‍👧', 'a\0b', 'cut \ud83d', '__proto__', ...createLongTexts());
-  await backUp(oldPhone);
+  await backUpPhone(oldPhone);
   const operations = new Set();
   newPhone.runtime.store.subscribe(() => operations.add(newPhone.select(selectBackupOperation)));
   expect(await newPhone.runSaga(runRestore)).toBe('completed');
@@ -60,25 +56,25 @@ test('restores any text and the settings, with progress, and uploads none of it 
   newPhone = await cloud.restartPhone(newPhone);
   expect(await readHistory(newPhone)).toEqual(await readHistory(oldPhone));
   expect(newPhone.select(selectSettings)).toEqual(oldPhone.select(selectSettings));
-  await backUp(newPhone);
+  await backUpPhone(newPhone);
   expect(listUploads(newPhone)).toEqual([[]]);
 });
 
 test('keeps newer local records, and combines the messages that two phones added', async () => {
   const id = await addMessages(oldPhone, null, 'One');
-  await backUp(oldPhone);
+  await backUpPhone(oldPhone);
   await newPhone.runSaga(runRestore);
   await newPhone.dispatch(settingsChanged({ theme: 'light' }));
   await addMessages(newPhone, id, 'Two');
   await cloud.advanceTime();
   await addMessages(oldPhone, id, 'Three');
   await oldPhone.dispatch(conversationRenamed({ id, title: 'Numbers' }));
-  await backUp(oldPhone);
+  await backUpPhone(oldPhone);
 
   await newPhone.runSaga(runRestore);
   expect(newPhone.select(selectSettings).theme).toBe('light');
   expect(newPhone.select(selectMessages).map(message => message.text)).toEqual(['One', 'Two', 'Three']);
-  await backUp(newPhone);
+  await backUpPhone(newPhone);
   await oldPhone.runSaga(runRestore);
   expect(await readHistory(oldPhone)).toEqual({ Numbers: ['One', 'Two', 'Three'] });
 });
@@ -87,7 +83,7 @@ test.each([
   ['backup', 'dark'],
   ['phone', 'light'],
 ])('asks when a new phone has newer settings: choosing the %s gives theme %s', async (choice, expectedTheme) => {
-  await backUp(oldPhone);
+  await backUpPhone(oldPhone);
   await newPhone.dispatch(settingsChanged({ theme: 'light' }));
   const restore = newPhone.runSaga(runRestore);
   await waitUntil(() => newPhone.select(selectBackupOperation)?.phase === 'setupChoice');
@@ -97,14 +93,14 @@ test.each([
 });
 
 test('lists missing apps until they are installed, and not those that were uninstalled', async () => {
-  await backUp(oldPhone);
+  await backUpPhone(oldPhone);
   oldPhone.phone.apps.uninstallPackage('org.example.news');
   await cloud.advanceTime();
   expect(listMissingLabels(oldPhone)).toEqual([]);
-  await backUp(oldPhone);
+  await backUpPhone(oldPhone);
   ['news', 'chess', 'bank'].forEach(name => newPhone.phone.apps.uninstallPackage(`org.example.${name}`));
   await newPhone.runSaga(runRestore);
-  await backUp(newPhone);
+  await backUpPhone(newPhone);
   expect(listMissingLabels(newPhone)).toEqual(['Bank', 'Chess']);
 
   const { installedApps } = newPhone.phone.apps;
@@ -116,7 +112,7 @@ test('lists missing apps until they are installed, and not those that were unins
 describe('is all or nothing', () => {
   beforeEach(async () => {
     await addMessages(oldPhone, null, ...createLongTexts());
-    await backUp(oldPhone);
+    await backUpPhone(oldPhone);
   });
 
   async function uploadRecord(content, collection) {
