@@ -37,3 +37,16 @@ export function listNewMessages(
     .filter(message => now - message.sentAt <= MAX_NEW_MESSAGE_AGE_MS && !previousKeys.has(getMessageKey(message)))
     .reverse();
 }
+
+/** Groups `messages`, which are most recent first, by thread and then into chronological runs of one sender. */
+export function groupMessages(messages: readonly ThreadMessage[]): [ThreadMessage, ...ThreadMessage[]][] {
+  const groups: [ThreadMessage, ...ThreadMessage[]][] = [];
+  for (const thread of new Set(messages.map(message => message.thread))) {
+    for (const message of messages.filter(candidate => candidate.thread === thread).reverse()) {
+      const group = groups.at(-1);
+      if (group?.[0].thread === thread && group[0].sender === message.sender) group.push(message);
+      else groups.push([message]);
+    }
+  }
+  return groups;
+}

@@ -31,8 +31,8 @@ export const contactsSlice = createSlice({
     contactsCleared(state) {
       state.contacts = null;
     },
-    personMentioned(state, action: PayloadAction<RecentPerson>) {
-      state.recentPerson = { ...action.payload, mentionedAt: getActionTimestamp(action) };
+    personMentioned(state, action: PayloadAction<RecentPerson | null>) {
+      state.recentPerson = action.payload && { ...action.payload, mentionedAt: getActionTimestamp(action) };
     },
   },
   selectors: { selectContacts: state => state.contacts, selectRecentPerson: state => state.recentPerson },

@@ -19,7 +19,6 @@ export const accessibility = {
   expiryDetail: 'It’s never saved or backed up.',
   sharingTitle: 'Sent only for a summary',
   sharingDetail: 'When you ask for one, the text goes to Nimbo’s AI server, which doesn’t store it.',
-  stepsHeading: 'How to turn it on',
   steps:
     'In the settings that open, choose Nimbo and turn on the service and its shortcut. If the switch is blocked, open App info › ⋮ › Allow restricted settings.',
   agree: 'Agree and open settings',

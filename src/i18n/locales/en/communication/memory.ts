@@ -7,8 +7,8 @@ export const memory = {
     'That’s too long to remember. Keep the topic within {{keyLimit}} characters and the fact within {{valueLimit}}, or save it as a note.',
   factSentence: 'Your {{key}} is {{value}}',
   statementSentence: 'You told me: “{{value}}”',
-  factCount_one: 'I remember 1 thing.',
-  factCount: 'I remember {{count}} things.',
+  factCount_one: 'I remember 1 thing',
+  factCount: 'I remember {{count}} things',
   unknown: 'You haven’t told me about “{{key}}” yet.',
   nothingSaved: 'I don’t remember anything about you yet. Try “My sister is Laura”.',
   forgotten: 'I’ve forgotten that.',
@@ -16,6 +16,7 @@ export const memory = {
   whichFact: 'Which one should I forget?',
   forget: 'Forget',
   restored: 'It’s back as it was.',
+  changedSince: 'That has changed since, so I left it as it is.',
   openMemory: 'Open Memory',
 
   title: 'Memory',

@@ -17,7 +17,6 @@ export const screen = {
   noText: 'That screen has no text that I can read.',
   summarize: 'Summarize with AI',
   unknownApp: 'Screen',
-  capturedAt: 'Captured at {{time}}',
   expiryNote: 'Not saved. Forgotten at {{time}}',
   showAll: 'Show all',
   showLess: 'Show less',

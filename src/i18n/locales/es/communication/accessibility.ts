@@ -21,7 +21,6 @@ export const accessibility: typeof english = {
   expiryDetail: 'No se guarda ni entra en la copia de seguridad.',
   sharingTitle: 'Solo se envía para resumirlo',
   sharingDetail: 'Si pides un resumen, el texto va al servidor de IA de Nimbo, que no lo almacena.',
-  stepsHeading: 'Cómo activarlo',
   steps:
     'En los ajustes que se abren, elige Nimbo y activa el servicio y su acceso directo. Si el interruptor está bloqueado, abre Información de la app › ⋮ › Permitir ajustes restringidos.',
   agree: 'Aceptar y abrir ajustes',

@@ -9,8 +9,8 @@ export const memory: typeof english = {
     'Es demasiado largo para recordarlo. El tema admite {{keyLimit}} caracteres y el dato, {{valueLimit}}. También puedes guardarlo como nota.',
   factSentence: 'Tu {{key}} es {{value}}',
   statementSentence: 'Me dijiste: «{{value}}»',
-  factCount_one: 'Recuerdo un dato.',
-  factCount: 'Recuerdo {{count}} datos.',
+  factCount_one: 'Recuerdo un dato',
+  factCount: 'Recuerdo {{count}} datos',
   unknown: 'Aún no me has contado nada sobre «{{key}}».',
   nothingSaved: 'Aún no recuerdo nada sobre ti. Prueba con «Mi hermana es Laura».',
   forgotten: 'Lo he olvidado.',
@@ -18,6 +18,7 @@ export const memory: typeof english = {
   whichFact: '¿Cuál quieres que olvide?',
   forget: 'Olvidar',
   restored: 'Vuelve a estar como antes.',
+  changedSince: 'Ha cambiado desde entonces, así que lo dejo como está.',
   openMemory: 'Abrir Memoria',
 
   title: 'Memoria',

@@ -18,7 +18,6 @@ export const screen: typeof english = {
   noText: 'Esa pantalla no tiene texto que pueda leer.',
   summarize: 'Resumir con IA',
   unknownApp: 'Pantalla',
-  capturedAt: 'Capturada: {{time}}',
   expiryNote: 'No se guarda. Caduca: {{time}}',
   showAll: 'Ver todo',
   showLess: 'Ver menos',

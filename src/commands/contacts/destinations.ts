@@ -1,0 +1,121 @@
+import type { SagaGenerator } from 'typed-redux-saga';
+import type { Command } from '../../domain/assistantResult';
+import { getPersonIndex } from '../../domain/contacts/personIndex';
+import { isPhoneNumber, rankPhoneNumbers } from '../../domain/contacts/phoneNumbers';
+import { RecipientResolver, type RecipientResolution } from '../../domain/contacts/recipients';
+import type { Contact, PhoneNumber } from '../../services/communication/contacts';
+import { loadContacts } from '../../store/contacts/sagas';
+import { loadFacts, saveFact } from '../../store/memory/sagas';
+import { requirePermission } from '../../store/permissions/sagas';
+import { getTranslator } from '../../store/settings/localization';
+import type { CommandResult } from '../types';
+
+export interface RecipientSlots {
+  recipient?: string;
+  /** Together with `recipient`, it is that person's number. */
+  phoneNumber?: string;
+  /** Set by a button that stands for one contact. */
+  contactId?: string;
+  /** The answer to "Who is your sister?". */
+  relativeName?: string;
+}
+
+/** A number that can be called or written to. */
+export interface Destination {
+  name: string;
+  phoneNumber: string;
+  numberType?: PhoneNumber['type'];
+  contactId?: string;
+}
+
+export interface DestinationList {
+  /** Best first. */
+  destinations: [Destination, ...Destination[]];
+  /** The question above several destinations. */
+  pickerText: string;
+}
+
+const MAX_DESTINATION_COUNT = 6;
+
+export function* createContactResolver(): SagaGenerator<RecipientResolver<Contact>> {
+  yield* requirePermission('contacts');
+  return new RecipientResolver(getPersonIndex(yield* loadContacts()), yield* loadFacts());
+}
+
+export function getContactName({ destinations: [{ contactId, name }] }: DestinationList): string | null {
+  return contactId === undefined ? null : name;
+}
+
+function listNumber(phoneNumber: string, name = phoneNumber): DestinationList {
+  return { destinations: [{ name, phoneNumber }], pickerText: '' };
+}
+
+function* listContactNumbers(
+  contacts: readonly Contact[],
+  preferredType: PhoneNumber['type'] | undefined,
+  isGroup = false,
+): SagaGenerator<DestinationList | CommandResult> {
+  const t = yield* getTranslator('contacts');
+  const reachableContacts = contacts.filter(contact => contact.phoneNumbers.length > 0);
+  const contactCount = reachableContacts.length;
+  // Each contact keeps one option, and the best contacts' further numbers take the rest.
+  let spareOptionCount = contactCount > 1 ? Math.max(0, MAX_DESTINATION_COUNT - contactCount) : Infinity;
+  const [best, ...others] = reachableContacts.slice(0, MAX_DESTINATION_COUNT).flatMap(contact => {
+    const allNumbers = rankPhoneNumbers(contact, preferredType);
+    const numbers = allNumbers
+      .filter(({ type }) => type === preferredType || allNumbers[0]?.type !== preferredType)
+      .slice(0, 1 + spareOptionCount);
+    spareOptionCount -= numbers.length - 1;
+    const { id: contactId, name } = contact;
+    return numbers.map(({ number, type }) => ({ contactId, name, phoneNumber: number, numberType: type }));
+  });
+  if (!best) {
+    const text = t('noNumber', { name: contacts[0]?.name });
+    return { kind: 'error', title: t('noNumberTitle'), text, storedText: t('stored.failure') };
+  }
+  const destinations: DestinationList['destinations'] = [best, ...others];
+  if (isGroup) return { destinations, pickerText: t('onePersonOnly') };
+  if (contactCount > MAX_DESTINATION_COUNT) return { destinations, pickerText: t('manyContacts', { contactCount }) };
+  return { destinations, pickerText: t(contactCount > 1 ? 'whichContact' : 'whichNumber') };
+}
+
+function* explainMissingContact(
+  name: string,
+  { isRelation, rememberedValue }: RecipientResolution<Contact>,
+  command: Command,
+): SagaGenerator<CommandResult> {
+  const t = yield* getTranslator('contacts');
+  if (isRelation && rememberedValue === undefined) {
+    const text = t(/[^is]s$/i.test(name) ? 'askPluralRelation' : 'askRelation', { relation: name.toLowerCase() });
+    return { kind: 'question', text, command, slotName: 'relativeName', storedText: text };
+  }
+  const text =
+    rememberedValue === undefined
+      ? t('notFound', { name })
+      : t('relativeNotFound', { relation: name, name: rememberedValue });
+  return { kind: 'error', title: t('notFoundTitle'), text, storedText: t('stored.failure') };
+}
+
+/** Returns the numbers that the recipient slots of `command` stand for, or the reply when there are none. */
+export function* findDestinations(
+  command: Command,
+  preferredType?: PhoneNumber['type'],
+): SagaGenerator<DestinationList | CommandResult> {
+  const { recipient = '', phoneNumber, contactId, relativeName }: RecipientSlots = command.slots;
+  if (phoneNumber) return listNumber(phoneNumber, recipient || undefined);
+  if (isPhoneNumber(recipient)) return listNumber(recipient);
+
+  const resolver = yield* createContactResolver();
+  const selectedContact = (yield* loadContacts()).find(({ id }) => id === contactId);
+  if (selectedContact) return yield* listContactNumbers([selectedContact], preferredType);
+
+  const name = relativeName ?? recipient;
+  const resolution = resolver.resolveRecipient(name);
+  const contacts = [...new Set(resolution.matches.map(match => match.person))];
+  const knownNumber = [name, resolution.rememberedValue ?? ''].find(isPhoneNumber);
+  if (contacts.length === 0 && !knownNumber) return yield* explainMissingContact(name, resolution, command);
+  if (relativeName) yield* saveFact({ key: recipient, value: contacts.length === 1 ? contacts[0]!.name : name });
+  return contacts.length === 0 && knownNumber
+    ? listNumber(knownNumber, recipient)
+    : yield* listContactNumbers(contacts, preferredType, resolution.isGroup);
+}
