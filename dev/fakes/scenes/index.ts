@@ -1,7 +1,17 @@
 import type { BaseFakes } from '../base';
+import { createFakePhotoPicker, type FakePhotoPicker } from './photoPicker';
+import { createFakeWallpaper, type FakeWallpaper } from './wallpaper';
 
-export type SceneFakes = object;
+export interface SceneFakes {
+  photoPicker: FakePhotoPicker;
+  wallpaper: FakeWallpaper;
+  sceneStillsUri: string;
+}
 
-export function createSceneFakes(_base: BaseFakes): SceneFakes {
-  return {};
+export function createSceneFakes({ device }: BaseFakes): SceneFakes {
+  return {
+    photoPicker: createFakePhotoPicker(device),
+    wallpaper: createFakeWallpaper(device),
+    sceneStillsUri: '/scenes',
+  };
 }

@@ -1,1 +1,3 @@
-export const sceneNamespaces = {};
+import { backgrounds } from './backgrounds';
+
+export const sceneNamespaces = { backgrounds };
