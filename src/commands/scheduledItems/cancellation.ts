@@ -1,3 +1,4 @@
+import { endOfDay } from 'date-fns/endOfDay';
 import type { SagaGenerator } from 'typed-redux-saga';
 import { z } from 'zod';
 import {
@@ -28,6 +29,7 @@ import { stopRingingItems } from './ringing';
 
 interface CancelSlots extends ItemSlots {
   isStop?: boolean;
+  isSkip?: boolean;
 }
 
 interface Cancellation {
@@ -39,12 +41,25 @@ interface Cancellation {
   isUndo?: boolean;
 }
 
+function* describeTarget(kind: ItemKind, items: ScheduledItem[]): SagaGenerator<string> {
+  const t = yield* getTranslator('scheduleReplies');
+  return items.length > 1 ? t(`${kind}.count`, { count: items.length }) : items.map(yield* getItemDescriber()).join();
+}
+
+/** "Tomorrow's alarm", "my next alarm" and "skip the alarm" name occurrences and not the whole series. */
+function resolveSkippedRange(slots: CancelSlots, items: ScheduledItem[], now: number): DateRange | null {
+  const dueAt = items[0]?.dueAt;
+  const meansNext = dueAt !== undefined && (slots.isSkip || slots.ordinal === 1);
+  return (
+    resolveNamedDays(slots.dateTime, now) ?? (meansNext ? { startAt: dueAt, endAt: endOfDay(dueAt).getTime() } : null)
+  );
+}
+
 function* applyCancellation(kind: ItemKind, cancellation: Cancellation): SagaGenerator<CommandResult> {
   const { itemIds, skippedRange, isStop, isUndo } = cancellation;
   const t = yield* getTranslator('scheduleReplies');
   const items = (yield* getActiveItems(kind)).filter(item => itemIds.includes(item.id));
-  const [firstItem] = items;
-  if (!firstItem) return { kind: 'answer', text: t('alreadyEnded') };
+  if (items.length === 0) return { kind: 'answer', text: t('alreadyEnded') };
 
   const changedItems = yield* changeItems(
     items.map(item => item.id),
@@ -55,12 +70,11 @@ function* applyCancellation(kind: ItemKind, cancellation: Cancellation): SagaGen
   );
   const { describeDayAndTime } = yield* getScheduleWording();
   const { now } = yield* readClock();
-  const target =
-    items.length > 1 ? t(`${kind}.count`, { count: items.length }) : (yield* getItemDescriber())(firstItem);
+  const target = yield* describeTarget(kind, items);
   const nextDueAt = Math.min(...changedItems.filter(item => item.state !== 'cancelled').map(item => item.dueAt));
   const text =
     nextDueAt < Infinity
-      ? t('skipped', { target, when: describeDayAndTime(nextDueAt, now) })
+      ? t('skipped', { target, when: describeDayAndTime(nextDueAt, now), count: items.length })
       : t(isStop ? 'switchedOff' : 'cancelled', { target });
   return { kind: 'done', text, undoCommand: isUndo ? undefined : createRestoreCommand(kind, items) };
 }
@@ -71,8 +85,7 @@ function* askToCancel(
   cancellation: Cancellation,
 ): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('scheduleReplies');
-  const describeItem = yield* getItemDescriber();
-  const target = items.length > 1 ? t(`${kind}.count`, { count: items.length }) : items.map(describeItem).join();
+  const target = yield* describeTarget(kind, items);
   return {
     kind: 'confirmation',
     text: t(cancellation.isStop ? 'confirmSwitchOff' : 'confirmCancel', { target }),
@@ -100,7 +113,7 @@ function* cancelItems(kind: ItemKind, slots: CancelSlots): SagaGenerator<Command
 
   const items = yield* findItems(kind, slots);
   const { now } = yield* readClock();
-  const skippedRange = resolveNamedDays(slots.dateTime, now);
+  const skippedRange = resolveSkippedRange(slots, items, now);
   const meansRinging = slots.isStop && !skippedRange && items.some(item => isRinging(item, now));
   const stopResult = meansRinging ? yield* stopRingingItems() : null;
   if (stopResult) return stopResult;
@@ -110,7 +123,7 @@ function* cancelItems(kind: ItemKind, slots: CancelSlots): SagaGenerator<Command
 
   const cancellation = { itemIds: items.map(item => item.id), skippedRange, isStop: slots.isStop };
   // "Stop the alarm", said just after it has stopped, must not end the next days' alarms unasked.
-  const needsConfirmation = items.length > 1 || (isVague && items.some(isRepeating));
+  const needsConfirmation = items.length > 1 || (isVague && !skippedRange && items.some(isRepeating));
   return yield* needsConfirmation ? askToCancel(kind, items, cancellation) : applyCancellation(kind, cancellation);
 }
 

@@ -72,25 +72,28 @@ export function* queryTimedItems(kind: TimedKind, slots: ItemSlots): SagaGenerat
   const wording = yield* getScheduleWording();
   const matches = yield* findItems(kind, { ...slots, ordinal: undefined });
   const reading = yield* readClock();
-  const candidates = slots.ordinal || kind === 'alarm' ? matches.filter(isPending) : matches;
+  const range = resolveNamedDays(slots.dateTime, reading.now);
+  const getDueAt = (item: ScheduledItem): number =>
+    (range && findOccurrence(item, range, reading.timeZone)) ?? item.dueAt;
+  const candidates = matches
+    .filter(item => isPending(item) || (kind === 'reminder' && !slots.ordinal))
+    .sort((first, second) => getDueAt(first) - getDueAt(second));
   const items = matchItems(candidates, { ordinal: slots.ordinal }, reading);
   if (items.length === 0) return yield* createNotFoundResult(kind);
   yield* requireAlertPermissions(kind);
 
-  const range = resolveNamedDays(slots.dateTime, reading.now);
   const descriptions = items.slice(0, MAX_SPOKEN_ITEM_COUNT).map(item => {
-    const dueAt = (range && findOccurrence(item, range, reading.timeZone)) ?? item.dueAt;
     const showsRepeat = isRepeating(item) && !range && !slots.ordinal;
     const when = showsRepeat
       ? wording.describeSchedule(item, reading.now)
-      : wording.describeDayAndTime(dueAt, reading.now);
+      : wording.describeDayAndTime(getDueAt(item), reading.now);
     return item.text ? t('textAndTime', { text: item.text, when }) : when;
   });
   const target = t(`${kind}.count`, { count: items.length });
   const list = descriptions.join('; ');
   return {
     kind: 'answer',
-    text: items.length > 1 ? t('total', { target }) : t(`${kind}.only`, { list }),
+    text: items.length > 1 ? t('total', { target }) : t(`${kind}.${slots.ordinal === 1 ? 'next' : 'only'}`, { list }),
     speech: items.length > 1 ? t('totalAndList', { target, list }) : undefined,
     body: createItemsBody(items),
     actions: [createNavigationAction(wording.t('showAll'), { name: 'Schedule' })],

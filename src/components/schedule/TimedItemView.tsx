@@ -45,7 +45,7 @@ export function TimedItemView({ item, isInCard, onAction, onEdit }: TimedItemVie
   const now = useNow();
   const time = formatter.formatTime(getWallClock(item, useSelector(selectTimeZone)), 'UTC');
   const days = capitalizeText(
-    isRepeating(item) ? wording.describeRepeat(item.weekdays, 'short') : formatter.formatDay(item.dueAt, now),
+    isRepeating(item) ? wording.describeRepeat(item.weekdays, 'short') : wording.formatShortDay(item.dueAt, now),
   );
   const title = wording.getTitle(item);
   const status = describeStatus(item, now, wording, formatter);

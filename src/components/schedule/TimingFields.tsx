@@ -71,8 +71,8 @@ export function TimingFields({
   onChange: (changes: Partial<TimingValues>) => void;
 }): ReactElement {
   const { DatePicker } = useServices();
-  const { t } = useSelector(selectScheduleWording);
-  const { formatDay, formatTime } = useFormatter();
+  const { t, formatShortDay } = useSelector(selectScheduleWording);
+  const { formatTime } = useFormatter();
   const timeZone = useSelector(selectTimeZone);
   const now = useNow();
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
@@ -100,7 +100,7 @@ export function TimingFields({
             icon={Calendar}
             iconColor="pink"
             title={t(values.weekdays.length === 0 ? 'editor.date' : 'editor.startDate')}
-            value={capitalizeText(formatDay(dueAt, now))}
+            value={capitalizeText(formatShortDay(dueAt, now))}
             onPress={() => setPickerMode('date')}
           />
         )}

@@ -56,6 +56,8 @@ export function RingingScreen(): ReactElement {
               <Text
                 variant="custom"
                 weight="thin"
+                adjustsFontSizeToFit
+                numberOfLines={1}
                 maxFontSizeMultiplier={1}
                 style={{ fontSize: 64, lineHeight: 76, fontVariant: ['tabular-nums'] }}
               >

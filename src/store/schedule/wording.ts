@@ -35,6 +35,8 @@ export interface ScheduleWording {
   formatWeekday: (weekday: number, width: 'long' | 'short' | 'narrow') => string;
   /** "every day", "on weekdays" or "every Monday and Friday". */
   describeRepeat: (weekdays: number[], width?: 'long' | 'short') => string;
+  /** "tomorrow" or "Fri, Mar 12". */
+  formatShortDay: (timestamp: number, now: number) => string;
   /** "tomorrow" or "on Friday, March 12". */
   describeDay: (timestamp: number, now: number) => string;
   /** "at 9:00 AM". */
@@ -61,6 +63,16 @@ function createScheduleWording(formatter: Formatter, timeZone: string): Schedule
     return t(parseInt(time, 10) === 1 ? 'atOneOClock' : 'atTime', { time });
   }
 
+  function formatDay(timestamp: number, now: number, width: 'long' | 'short'): string {
+    if (Math.abs(differenceInCalendarDays(timestamp, now)) <= 1) return formatter.formatDay(timestamp, now);
+    const options = { weekday: width, month: width, day: 'numeric' } as const;
+    const date = formatter.formatDate(
+      timestamp,
+      isSameYear(timestamp, now) ? options : { ...options, year: 'numeric' },
+    );
+    return width === 'long' ? t('onDate', { date }) : date;
+  }
+
   const wording: ScheduleWording = {
     t,
     getTitle: ({ kind, text }) => capitalizeText(text) || t(`${kind}.name`),
@@ -75,15 +87,8 @@ function createScheduleWording(formatter: Formatter, timeZone: string): Schedule
       // Spanish takes the plural, which only "sábado" and "domingo" mark.
       return t('repeat.days', { days: formatter.formatList(names.map(name => name.replace(/o$/, 'os'))) });
     },
-    describeDay(timestamp, now) {
-      if (Math.abs(differenceInCalendarDays(timestamp, now)) <= 1) return formatter.formatDay(timestamp, now);
-      const options = { weekday: 'long', month: 'long', day: 'numeric' } as const;
-      const date = formatter.formatDate(
-        timestamp,
-        isSameYear(timestamp, now) ? options : { ...options, year: 'numeric' },
-      );
-      return t('onDate', { date });
-    },
+    formatShortDay: (timestamp, now) => formatDay(timestamp, now, 'short'),
+    describeDay: (timestamp, now) => formatDay(timestamp, now, 'long'),
     describeTime: timestamp => describeWallClock(toWallClock(timestamp, timeZone)),
     describeDayAndTime: (timestamp, now) => `${wording.describeDay(timestamp, now)} ${wording.describeTime(timestamp)}`,
     describeSchedule: (item, now) =>

@@ -1,9 +1,10 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { capitalizeText } from '../../../domain/text';
 import type { CalendarEvent } from '../../../services/schedule/calendar';
+import { selectScheduleWording } from '../../../store/schedule/wording';
 import { toastShown } from '../../../store/toasts/slice';
 import { useFormatter, useTranslator } from '../../hooks/useLocalization';
 import { useNow } from '../../hooks/useNow';
@@ -21,15 +22,16 @@ export function CalendarEventsBody({
   const tCommon = useTranslator('common');
   const dispatch = useDispatch();
   const { calendar } = useServices();
-  const { formatDay, formatDayAndTime, formatTime } = useFormatter();
+  const { formatDayAndTime, formatTime } = useFormatter();
+  const { formatShortDay } = useSelector(selectScheduleWording);
   const now = useNow();
 
   function describeTimes({ startAt, endAt, isAllDay }: CalendarEvent): string {
     const isSingleDay = isSameDay(startAt, Math.max(endAt - 1, startAt));
     if (!isAllDay)
-      return `${formatDayAndTime(startAt, now)} – ${isSingleDay ? formatTime(endAt) : formatDayAndTime(endAt, now)}`;
-    const days = (isSingleDay ? [startAt] : [startAt, endAt - 1]).map(timestamp => formatDay(timestamp, now));
-    return `${days.join(' – ')}, ${t('allDay')}`;
+      return `${formatShortDay(startAt, now)} · ${formatTime(startAt)} – ${isSingleDay ? formatTime(endAt) : formatDayAndTime(endAt, now)}`;
+    const days = (isSingleDay ? [startAt] : [startAt, endAt - 1]).map(timestamp => formatShortDay(timestamp, now));
+    return `${days.join(' – ')} · ${t('allDay')}`;
   }
 
   function openEvent(event: CalendarEvent): void {

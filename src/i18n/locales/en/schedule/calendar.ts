@@ -18,7 +18,8 @@ export const calendar = {
   removed: 'I removed the event from your calendar.',
   storedCreation: 'Added an event to your calendar.',
   storedQuery: 'Showed events from your calendar.',
-  unsupportedRepeat: 'I can’t add repeating events. Use your calendar app, or ask me for a repeating reminder.',
+  unsupportedRepeat:
+    'I can’t add repeating events. Use your calendar app for those. For one event over several days, tell me its dates.',
   untitled: 'Untitled event',
   upcoming: {
     none: 'You have nothing coming up on your calendar.',

@@ -22,7 +22,7 @@ export const calendar: typeof english = {
   storedCreation: 'He añadido un evento a tu calendario.',
   storedQuery: 'He mostrado eventos de tu calendario.',
   unsupportedRepeat:
-    'No puedo añadir eventos que se repiten. Usa tu app de calendario o pídeme un recordatorio periódico.',
+    'No puedo añadir eventos que se repiten. Usa para eso tu app de calendario. Si es un solo evento de varios días, dime las fechas.',
   untitled: 'Evento sin título',
   upcoming: {
     none: 'No tienes nada próximamente en el calendario.',

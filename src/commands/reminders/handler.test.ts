@@ -1,0 +1,51 @@
+import { createMarchTime, startScheduleApp } from '../../../test/support/scheduleApp';
+
+let app;
+beforeEach(async () => {
+  app = await startScheduleApp();
+});
+
+test.each([
+  [['remind me at 09:05 to stretch'], createMarchTime(11, 9, 5)],
+  [['remind me to stretch', 'in an hour'], createMarchTime(10, 15, 20)],
+  [['remind me at 5', 'stretch'], createMarchTime(10, 17)],
+  [['remind me next week to stretch', 'Tuesday', '10 am'], createMarchTime(16, 10)],
+])('%j sets a reminder', async (texts, dueAt) => {
+  await app.submitTexts(...texts);
+  expect(app.listItems()).toMatchObject([{ kind: 'reminder', text: 'stretch', state: 'scheduled', dueAt }]);
+});
+
+test('refuses a past time before it asks for the text, and a text that is too long', async () => {
+  expect(await app.submitText('remind me yesterday at 5')).toMatchObject({ kind: 'error' });
+  expect((await app.submitTexts('remind me at 5', 'word '.repeat(70))).text).toContain('too long');
+  expect(app.listItems()).toEqual([]);
+});
+
+describe('with three reminders', () => {
+  beforeEach(() =>
+    app.submitTexts(
+      'remind me every day at 7 pm to feed Ñoño',
+      'remind me at 5 pm to call the plumber',
+      'remind me tomorrow at 9 to call the vet',
+    ),
+  );
+  const listCancelledTexts = () => app.listItems().flatMap(item => (item.state === 'cancelled' ? item.text : []));
+
+  test('lists the occurrences of a day in order', async () => {
+    expect((await app.submitText('what are my reminders for tomorrow')).speech).toMatch(
+      /^You have 2 reminders: “call the vet”, tomorrow at 9:00\sAM; “feed Ñoño”, tomorrow at 7:00\sPM\.$/,
+    );
+  });
+
+  test.each([
+    [['delete the reminder about nono'], ['feed Ñoño']],
+    [['delete the reminder to call the vet'], ['call the vet']],
+    [['delete the reminder to call the bank'], []],
+    [['delete a reminder', 'the plumber'], ['call the plumber']],
+    [['delete all my reminders', 'no'], []],
+    [['cancel my reminders for today', 'yes'], ['call the plumber']],
+  ])('%j cancels %j', async (texts, expectedTexts) => {
+    await app.submitTexts(...texts);
+    expect(listCancelledTexts()).toEqual(expectedTexts);
+  });
+});
