@@ -24,8 +24,8 @@ export function createFakeAlerts({ clock, device, permissions, windows }: BaseFa
   const events = createEmitter<AlertEvent>();
   let cancelTimeout: Unsubscribe | undefined;
 
-  const emitEvent = ({ itemId, type }: Alert, action: AlertEvent['action']): void =>
-    events.emit({ itemId, type, action });
+  const emitEvent = ({ itemId, type, dueAt }: Alert, action: AlertEvent['action']): void =>
+    events.emit({ itemId, type, dueAt, action });
 
   function removeAlerts(state: FakeState<Alert[]>, isRemoved: (alert: Alert) => boolean): Alert[] {
     const removedAlerts = state.get().filter(isRemoved);

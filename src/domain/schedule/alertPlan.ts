@@ -15,10 +15,7 @@ const SPARE_OCCURRENCE_COUNT = 2;
 /** Another app's notification, or opening the shade, ends a looping sound. A new alert starts it again. */
 const RING_RENEWAL_INTERVAL_MS = 60_000;
 
-export interface PlannedAlert extends Omit<Alert, 'title' | 'body' | 'buttons'> {
-  /** The occurrence that the alert announces. */
-  dueAt: number;
-}
+export type PlannedAlert = Omit<Alert, 'title' | 'body' | 'buttons'>;
 
 function createAlert(item: ScheduledItem, type: AlertType, dueAt: number, displayAt = dueAt): PlannedAlert {
   const endsAt = { ring: dueAt + RING_DURATION_MS, countdown: dueAt, notice: undefined }[type];

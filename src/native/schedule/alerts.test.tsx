@@ -22,6 +22,7 @@ const ALERT = {
   id: 'first',
   itemId: 'item',
   type: 'ring',
+  dueAt: NOW + 60_000,
   displayAt: NOW + 60_000,
   endsAt: NOW + 660_000,
   title: 'Alarm',
@@ -85,14 +86,14 @@ test('button presses arrive in the foreground and in the background', async () =
   const handleEvent = jest.fn();
   service.onEvent(handleEvent);
   registerAlertTasks(handleEvent);
-  const notification = { id: 'alert/first', data: { itemId: 'item', type: 'ring' } };
+  const notification = { id: 'alert/first', data: { itemId: 'item', type: 'ring', dueAt: NOW } };
   const createPress = id => ({ type: EventType.ACTION_PRESS, detail: { notification, pressAction: { id } } });
 
   DeviceEventEmitter.emit(EVENT_NAME, { type: EventType.TRIGGER_NOTIFICATION_CREATED, detail: { notification } });
   DeviceEventEmitter.emit(EVENT_NAME, createPress('snooze'));
   await headlessTasks.get(EVENT_NAME)()(createPress('dismiss'));
   expect(handleEvent.mock.calls.flat()).toEqual([
-    { itemId: 'item', type: 'ring', action: 'snooze' },
-    { itemId: 'item', type: 'ring', action: 'dismiss' },
+    { itemId: 'item', type: 'ring', dueAt: NOW, action: 'snooze' },
+    { itemId: 'item', type: 'ring', dueAt: NOW, action: 'dismiss' },
   ]);
 });

@@ -59,14 +59,14 @@ export function toAlertIds(notificationIds: (string | undefined)[]): string[] {
 }
 
 export function toNotification(alert: Alert, now: number): Notification {
-  const { itemId, type, displayAt, endsAt } = alert;
+  const { itemId, type, dueAt, displayAt, endsAt } = alert;
   const title = escapeHtml(alert.title);
   const body = escapeHtml(alert.body);
   return {
     id: toNotificationId(alert.id),
     title,
     body,
-    data: { itemId, type },
+    data: { itemId, type, dueAt },
     android: {
       ...OPTIONS_BY_TYPE[type],
       actions: alert.buttons.map(({ action, label }) => ({ title: label, pressAction: { id: action } })),
@@ -97,5 +97,5 @@ const ACTIONS_BY_EVENT_TYPE: Partial<Record<EventType, AlertEvent['action']>> = 
 export function toAlertEvent({ type, detail: { notification, pressAction } }: Event): AlertEvent | null {
   const action = type === EventType.ACTION_PRESS ? (pressAction?.id as AlertAction) : ACTIONS_BY_EVENT_TYPE[type];
   if (!action || !notification?.id?.startsWith(ID_PREFIX)) return null;
-  return { ...(notification.data as Pick<Alert, 'itemId' | 'type'>), action };
+  return { ...(notification.data as Omit<AlertEvent, 'action'>), action };
 }

@@ -10,6 +10,8 @@ export interface Alert {
   id: string;
   itemId: string;
   type: AlertType;
+  /** The occurrence of the item that the alert is about. */
+  dueAt: number;
   displayAt: number;
   /** When Android removes the notification, which ends its sound. */
   endsAt?: number;
@@ -18,7 +20,7 @@ export interface Alert {
   buttons: { action: AlertAction; label: string }[];
 }
 
-export interface AlertEvent extends Pick<Alert, 'itemId' | 'type'> {
+export interface AlertEvent extends Pick<Alert, 'itemId' | 'type' | 'dueAt'> {
   /** `remove` is a swipe or the arrival of `endsAt`: Android does not tell them apart. */
   action: AlertAction | 'display' | 'press' | 'remove';
 }

@@ -107,11 +107,12 @@ export function* stopRinging(): SagaGenerator<void> {
   yield* dismissItems((yield* getRingingItems()).map(item => item.id));
 }
 
-function getEventAction({ type, action }: AlertEvent, item: ScheduledItem, now: number): ItemAction | null {
+function getEventAction({ type, dueAt, action }: AlertEvent, item: ScheduledItem, now: number): ItemAction | null {
   if (action === 'display') return null;
   if (action !== 'press' && action !== 'remove') return action;
+  if (item.state !== 'fired' || item.firedAt !== dueAt) return null;
   const isRingSwiped = action === 'remove' && type === 'ring' && isRinging(item, now);
-  return item.state === 'fired' && (type === 'notice' || isRingSwiped) ? 'dismiss' : null;
+  return type === 'notice' || isRingSwiped ? 'dismiss' : null;
 }
 
 /** Brings items, alerts and storage up to date after `event`, or after a reboot or clock change if there is none. */
