@@ -9,6 +9,13 @@ export interface DueSlots {
   dueAt?: number;
 }
 
+export interface ChangeSlots {
+  /** "Move my alarm to 8": an existing item gets the new time. */
+  isChange?: boolean;
+  /** Selects that item: "7 am" in "change my 7 am alarm to 8". */
+  previousDateTime?: DateTimeParts;
+}
+
 export function addDueAt<IntentSlots extends DueSlots>(slots: IntentSlots, { now }: ParseContext): IntentSlots {
   return { ...slots, dueAt: (slots.dateTime && resolveDueAt(slots.dateTime, now)) ?? undefined };
 }

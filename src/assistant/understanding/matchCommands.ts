@@ -1,4 +1,5 @@
 import type { Language } from '../../../contracts/language';
+import { splitAlarmCommand } from '../../commands/alarms/slots';
 import { COMMAND_DOMAINS } from '../../commands/registry';
 import type { Command } from '../../domain/assistantResult';
 import { CompiledGrammar } from '../../nlu/grammar/compiledGrammar';
@@ -22,5 +23,5 @@ export function loadGrammars(language: Language): Grammar[] {
 export function matchCommands(text: string, context: MatchContext): Command[] {
   const { language } = context;
   compiledGrammars[language] ??= new CompiledGrammar(LEXICONS[language], loadGrammars(language), SLOT_TYPES);
-  return matchText(compiledGrammars[language], text, context);
+  return matchText(compiledGrammars[language], text, context).flatMap(command => splitAlarmCommand(command, context));
 }

@@ -1,9 +1,11 @@
+import type { Command } from '../../domain/assistantResult';
 import { resolveDueAt } from '../../domain/time/resolveDueAt';
 import type { DateTimeParts } from '../../domain/time/types';
 import type { ParseContext } from '../../nlu/types';
+import type { ChangeSlots } from '../dueSlots';
 import type { ItemSelection } from '../selection';
 
-export interface AlarmSetSlots {
+export interface AlarmSetSlots extends ChangeSlots {
   /** As it was said. It holds the recurrence. */
   dateTime?: DateTimeParts;
   /** Epoch milliseconds of the first ring. Absent until `dateTime` names a time: ask for the slot `dueAt`. */
@@ -36,4 +38,15 @@ export function buildAlarmSetSlots(
   const dateTime = captures.dateTime ?? (seconds ? { offset: { months: 0, days: 0, seconds } } : undefined);
   const options = { prefersMorning: captures.isWakeUp, prefersMorningOnLaterDay: true };
   return { ...captures, dateTime, dueAt: (dateTime && resolveDueAt(dateTime, now, options)) ?? undefined };
+}
+
+/** "Alarms for 7 and 7:30 tomorrow" gives two commands, which share the day. Any other command is returned as it is. */
+export function splitAlarmCommand(command: Command, context: ParseContext): Command[] {
+  const { nextDateTime, ...slots }: AlarmSetSlots & { nextDateTime?: DateTimeParts } = command.slots;
+  if (!nextDateTime) return [command];
+  const { day, time, recurrence } = { ...nextDateTime, ...slots.dateTime };
+  return (slots.dateTime ? [slots.dateTime, nextDateTime] : [nextDateTime]).map(parts => ({
+    intent: command.intent,
+    slots: { ...buildAlarmSetSlots({ ...slots, dateTime: { day, time, recurrence, ...parts } }, context) },
+  }));
 }

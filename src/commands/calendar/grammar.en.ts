@@ -41,6 +41,9 @@ export const grammar: Grammar = {
         '^ (is my (day|morning|afternoon|evening|weekend|week) (clear|free|open|busy|booked)) $',
         '^ (<ask>|<show>) ... <event> ... (i|my|me|we) ... +1',
         '^ (<ask>|<show>) ... (i|my|we) ... <event> [(with|for) {query:name}]',
+        '... (how many <event>) ... (i|my) ...',
+        '^ (i have what) [to do] $',
+        '^ (do (i|we) have (a|an|any|to)) {query:name} {dateTime} $ -1.5',
       ],
     },
     {

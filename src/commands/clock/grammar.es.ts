@@ -13,7 +13,7 @@ export const grammar: Grammar = {
       examples: ['¿Qué hora es?', '¿Qué hora es en Tokio?'],
       modifiers: '<clockWord> | hoy',
       patterns: [
-        '^ (qué ~hora <willBe>) [en {place:phrase} -0.3] +2',
+        '^ (qué ~hora <willBe> !(mejor|buena|la|el)) [en {place:phrase} -0.3] +2',
         '^ (qué ~hora <willBe>) [en {place}] (!!(en|dentro|hace) {dateTime}) [en {place}] $ +2',
         '^ en {place:name} (qué ~hora <willBe>) +2',
         '^ [<whatIs>|<show>|tienes|recibir|qué] ([la] hora [que es]) $ +1',

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildContactCallSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
@@ -13,6 +14,7 @@ export const grammar: Grammar = {
   rules: [
     {
       intent: 'contact.call',
+      buildSlots: buildContactCallSlots,
       examples: ['Call Mom', 'Call Laura on her mobile'],
       modifiers:
         '<numberType> | <viaApp> | {phoneNumber} | (on|by|with|via|over) video {isVideo=true} | on speaker [phone] | [phone] number | [from|in] my [whatsapp] ~contact | use (my phone|<messagingApp>) to | back | phone',

@@ -2,7 +2,7 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    callVerb: `~llamar | ~marcar | ~telefonear | ~contactar [con] | (~videollamar|~videochatear) [con] {isVideo=true}`,
+    callVerb: `~llamar | ~marcar | ~telefonear | ~contactar [con] | (~videollamar|~videochatear|~chatear por video) [con] {isVideo=true}`,
     callNoun: `[nueva] (llamada [telefónica|de voz] | conferencia | toque | telefonazo
   | (videollamada|video llamada|videoconferencia|video conferencia|videochat|video chat|(llamada|chat) (de|por|con) video|facetime) {isVideo=true}) [grupal|(de|en) grupo]`,
     numberType: `(al|a su|en su|en el|a la|a) [teléfono|número] [de|del|de la] ((móvil|celular) {numberType=mobile} | (fijo|casa) {numberType=home}
@@ -17,10 +17,10 @@ export const grammar: Grammar = {
       patterns: [
         '^ ([me|le] !llámame <callVerb> (a|al|con)) {recipient:name} +2.5',
         '^ ([me|le] !(llámame|marca) <callVerb> !(de|del|la|el|en)) {recipient:name} +0.3',
-        '^ marca [el] _ ({phoneNumber}|número) {recipient:name}',
-        '(<create>|<want>|~realizar|~abrir|~conectar|~dar|~enviar|~lanzar|~efectuar) <callNoun> [(a|al|con|para) {recipient:name}] +2.5',
+        '^ (~marcar [el|al] ({phoneNumber}|número|teléfono)) {recipient:name} +1',
+        '(<create>|<want>|~realizar|~abrir|~conectar|~dar|~enviar|~lanzar|~efectuar|~unir) <callNoun> [(a|al|con|para) {recipient:name}] +2.5',
         '^ <callNoun> (a|al|con) {recipient:name}',
-        '^ ((~conectar|~comunicar|~ponerme [en contacto]|ponte en contacto|~establecer contacto|~pasarme) con) {recipient:name} +1',
+        '^ ([me] (~conectar|~comunicar|~ponerme [en contacto]|ponte en contacto|~establecer contacto|~pasarme) con) {recipient:name} +1',
         '^ (hablar con) {recipient:name}',
         '^ (~rellamar | ~remarcar | ~volver a (~llamar|marcar) | ~devolver la llamada | ~llamar (<again>|al último número)) {isRedial=true} $ +3',
         '^ (~devolver la llamada (a|al|de)) {recipient:name}',

@@ -1,4 +1,4 @@
-import type { MessagingApp } from '../messages/slots';
+import { removePossessive, type MessagingApp } from '../messages/slots';
 
 export interface ContactCallSlots {
   /** A name or relation word in the user's spelling, without a leading possessive: "Ana Ruiz", "sister". */
@@ -10,4 +10,8 @@ export interface ContactCallSlots {
   isVideo?: boolean;
   /** "Redial", "call her back": the last person of the conversation or call. */
   isRedial?: boolean;
+}
+
+export function buildContactCallSlots(slots: ContactCallSlots): ContactCallSlots {
+  return { ...slots, recipient: removePossessive(slots.recipient) };
 }

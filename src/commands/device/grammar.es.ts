@@ -36,7 +36,7 @@ export const grammar: Grammar = {
         '^ [está|estás|suena|hablas] ((demasiado|muy) ((alto|alta|fuerte) {action=down}|(bajo|baja|bajito) {action=up})) $',
         '<volume> ((demasiado|muy) ((alto|fuerte) {action=down}|bajo {action=up})) ... +1',
         '^ (no [te|se|lo] (oigo|oye|escucho|escucha|puedo (oír|oírte|escuchar|escucharte))) [nada|bien] {action=up} ...',
-        '^ (~silenciar|silencio|~mutear|mute|~enmudecer|~callar|chitón|shh|(~dejar|para) de (hablar|hacer (ruido|~sonido))|no (hables|hablar|hagas [ningún] (ruido|~sonido)|molestar)) {action=mute} [todo|modo] [(por|durante|hasta|mientras|cuando|en|para) *] +0.5',
+        '^ (~silenciar|silencio|silenciado|~mutear|mute|~enmudecer|~callar|chitón|shh|(~dejar|para) de (hablar|hacer (ruido|~sonido))|no (hables|hablar|hagas [ningún] (ruido|~sonido)|molestar)) {action=mute} [todo|modo] [(por|durante|hasta|mientras|cuando|en|para) *] +0.5',
         '(~silenciar|~mutear|<disable>|~cortar|~eliminar|sin) {action=mute} (<volume>|~sonido|audio|altavoz|altavoces|ruido|la voz) +1',
         '(~desilenciar | ~desmutear | (<disable>|~anular|~cancelar) [el] [modo] (silencio|mute) | (~activar|~reactivar|~restaurar|~devolver|~encender) [el] (sonido|audio|volumen)) {action=unmute} ... +2.5',
         '[<enable>|~guardar|~quedar|~mantener|estate] (modo (no molestar|silencio|silencioso|mudo) | [en] silencio | silencioso | callado | callada | mudo) {action=mute} [activado] [(por|durante|hasta|en|{duration}) *]',
@@ -47,6 +47,7 @@ export const grammar: Grammar = {
         '* ((~hablar|~repetir) [eso] (<louder>|<quieter>)) $',
         '^ (<raise>|<lower>) <sound> ...',
         '^ [~hacer] (más {action=up}|menos {action=down}) _ (sonido|ruido) $',
+        '^ ((para|párate|~detener|espera|no (hablas|respondas|respondes|suenes)|sin (sonido|sonidos|notificaciones)) [por|durante|en] (un (rato|momento)|{duration})) {action=mute} $',
       ],
     },
     {

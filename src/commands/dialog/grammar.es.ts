@@ -29,7 +29,7 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.yes',
       patterns: [
-        '^ (sí|claro [que sí]|vale|ok|okay|de acuerdo|correcto|exacto|eso es|así es|por supuesto|está bien|perfecto|venga|bueno) $',
+        '^ (sí|claro [que sí]|vale|ok|okay|de acuerdo|correcto|exacto|eso es|así es|por supuesto|está bien|perfecto|venga|bueno) $ +1',
         '^ [sí|claro] ^ (~confirmar|confirmo|confirmado|adelante|dale|hazlo|envíalo|mándalo|envía|enviar) $ +2',
         '^ sí _ ((~llamar|~borrar|~eliminar|~cancelar|~olvidar) [todo|todos|todas]) $ +3',
       ],

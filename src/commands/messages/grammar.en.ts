@@ -1,6 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
 import { buildMessageSlots } from './buildMessageSlots';
-import type { MessageReadSlots } from './slots';
+import { buildMessageReadSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
@@ -51,16 +51,20 @@ export const grammar: Grammar = {
         '^ (send !(me|us)) {recipient:name} ((a|an|this|that) (video|photo|picture))',
         '^ (tell [my]) _ ?<relation> {recipientAndBody:text} +2',
         '^ ((tell|inform|notify|send|thank|congratulate) !(me|us|a|an|the|<addressee>)) {recipientAndBody:text} {isCapitalized=true} +3.5',
-      ],
+        '^ (<textVerb>|<send> [a|an] <message> to) _ {phoneNumber} [_ <bodyLink>] {body:text} +8',
+'^ (contact|reach|ping|notify) {recipient:name} ((by|via|with a|through) <message>) [<bodyLink> {body:text}] +2',
+'^ (write !(me|a|an|down|the|this|that|it)) {recipient:name} _ <bodyLink> {body:text} +1',
+'^ send _ ?("|“) {body:text} to {recipient:name} +1',
+],
     },
     {
       intent: 'message.read',
       examples: ['Read my messages', 'Any messages from Laura?'],
       modifiers:
-        '<viaApp> | <aloud> | new | unread | recent | incoming | all | (last|latest|newest|most recent) {isLatest=true} | {dateTime} | again | back | received',
-      buildSlots: ({ sender, app, isLatest }: MessageReadSlots) => ({ sender, app, isLatest }),
+        '<viaApp> | <aloud> | new | unread | recent | incoming | all | (last|latest|newest|most recent) {isLatest=true} | {dateTime} | again | back | received | anyone | anybody | someone',
+      buildSlots: buildMessageReadSlots,
       patterns: [
-        '(<show>|play|open [my] (new|unread)|<whatIs>|what|any|(do i have|did i (get|receive|miss)|have i (got|gotten|received)|(are|is) there)|how many|listen to) <message> [do i have] [(from|by|sent (by|to)|with|of) {sender:name}] +2',
+        '(<show>|play|open [my] (new|unread)|<whatIs> (my|the (last|latest|new)|!!messages)|what !(is|are)|any|(do i have|did i (get|receive|miss)|have i (got|gotten|received)|(are|is) there)|how many|listen to) <message> [do i have] [(from|by|sent (by|to)|with|of) {sender:name}] +2',
         '((read|show|check|play) [me]) {sender:name} <message> $ +1',
         '^ [open] <message> from {sender:name} +2',
         '^ ((new|unread|my) (messages|texts)) $',

@@ -1,6 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
 import { buildMessageSlots } from './buildMessageSlots';
-import type { MessageReadSlots } from './slots';
+import { buildMessageReadSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
@@ -41,16 +41,19 @@ export const grammar: Grammar = {
         '^ (<textVerb>|<send> [un] <message>) _ (a|al) {recipient:name} +4.8',
         '... <send> ... <message> (a|al|para) {recipient:name} [<bodyLink> {body:text}] +2',
         '^ [haz] que {recipient:name} (sepa que) {body:text}',
-      ],
+        '^ (<textVerb>|<send> [un] <message>) _ ((a|al) {phoneNumber}) [_ <bodyLink>] {body:text} +8',
+'^ (~enviar|~mandar) _ ?("|“|«) {body:text} (a|al) {recipient:name} +1',
+'^ <send> <message> (en el) {recipient:name} ?(grupo|chat|hilo) +1',
+],
     },
     {
       intent: 'message.read',
       examples: ['Lee mis mensajes', '¿Tengo mensajes de Laura?'],
       modifiers:
-        '<viaApp> | <aloud> | ~nuevo | sin leer | no leídos | ~reciente | ~pendiente | todos | último {isLatest=true} | últimos | {dateTime} | <again> | ~recibido | cualquier',
-      buildSlots: ({ sender, app, isLatest }: MessageReadSlots) => ({ sender, app, isLatest }),
+        '<viaApp> | <aloud> | ~nuevo | sin leer | no leídos | ~reciente | ~pendiente | todos | último {isLatest=true} | últimos | {dateTime} | <again> | ~recibido | cualquier | alguien',
+      buildSlots: buildMessageReadSlots,
       patterns: [
-        '(<show>|~reproducir|~tomar|~sacar|~escuchar|<whatIs>|qué|algún|tengo|hay|recibí|he recibido|me (ha llegado|han llegado|llegó|llegaron)|cuántos) <message> [(de|del|enviados (a|por)|con|que me (envió|mandó|ha (enviado|mandado))) {sender:name}] +2',
+        '(<show>|~reproducir|~tomar|~sacar|~escuchar|<whatIs> (mis|los|el último)|qué !es|algún|tengo|hay|recibí|he recibido|me (ha llegado|han llegado|llegó|llegaron)|cuántos) <message> [(de|del|enviados (a|por)|con|que me (envió|mandó|ha (enviado|mandado))) {sender:name}] +2',
         '^ [~abrir] (mensajes|textos) (de|del) {sender:name} +1',
         '^ (mis mensajes|mensajes (nuevos|sin leer)) $',
         '^ {sender:name} (me (ha|han) (escrito|enviado|mandado|respondido|contestado)|me (escribió|escribieron|envió|enviaron|mandó|mandaron|respondió|contestó)) [algo|<message>] {sender:name} +0.5',

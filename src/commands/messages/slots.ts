@@ -23,3 +23,12 @@ export interface MessageReadSlots {
   /** Only the most recent message is asked for. */
   isLatest?: boolean;
 }
+
+/** Returns "Sam" for the name in "Sam's mobile" or "Sam's message". */
+export function removePossessive(name: string | undefined): string | undefined {
+  return name?.replace(/['’]s$/, '');
+}
+
+export function buildMessageReadSlots({ sender, app, isLatest }: MessageReadSlots): MessageReadSlots {
+  return { sender: removePossessive(sender), app, isLatest };
+}

@@ -25,10 +25,11 @@ export const grammar: Grammar = {
       modifiers:
         '<noteWord> | <all> | <position> | <existing> | <aloud> | {dateTime} | [i] (wrote|took) | written | stored',
       patterns: [
-        '((<show>|<whatIs> [in|on]|what does|do i have|are there|how many|which|what|<want> (the|my)|play|go to) [me]) {query:name} <note> [say] [(<about>|<named>|for|on|with|from|that says) {query:name} | ...] +0.5',
+        '((<show>|<whatIs> (in|on|my|the <position>|the !!notes)|what does|what do|do i have|are there|<want> (the|my)|play|go to) [me]) {query:name} <note> [say] [(<about>|<named>|for|on|with|from|that says) {query:name} | ...] +0.5',
         '^ [my] <note> [(<about>|<named>|for|from) {query:name}] $ -1',
         '^ open (!notes <note>) [(<about>|<named>|for|with) {query:name}] +1',
         '^ open <note> (<about>|<named>) {query:name} +1',
+        '^ ((what|which|how many) <note> (do i|did i|have i|i|are there !in)) ...',
       ],
     },
   ],

@@ -19,6 +19,7 @@ export const grammar: Grammar = {
         '^ (~añadir|~agregar|~poner|~guardar|~escribir|~apuntar|~anotar) {text:text} ((a|en|como) [mis|una|las] [nueva] ~nota) $ +3',
         '^ (nota (nueva|para|:)) {text:phrase} +1.5',
         '^ (<open>|~usar) ... (y|para) (<create>|~escribir) <note> {text:phrase} +3',
+        '^ (una [nueva] <note>) {text:phrase}',
       ],
     },
     {
@@ -27,10 +28,13 @@ export const grammar: Grammar = {
       modifiers:
         '<noteWord> | <all> | <position> | <existing> | <aloud> | {dateTime} | que (escribí|tomé|guardé) | ~creada | en [la] pantalla',
       patterns: [
-        '(<show>|<whatIs>|qué [pone|dice|hay|dicen]|lo que (pone|dice)|tengo|hay|cuántas|(<want>|~poner|~sacar) (la|las|mi|mis)|~reproducir|~acceder|~ir a|~visionar) ... <note> [(<about>|<named>|de|del|para|con|que (diga|dice|ponga|pone)) {query:phrase} | ...] +2',
+        '(<show>|<whatIs> (mi|mis|las|la <position>)|qué (pone|dice|hay|dicen)|lo que (pone|dice)|tengo|hay|show|read|get|display|(<want>|~poner|~sacar) (la|las|mi|mis)|~reproducir|~acceder|~ir a|~visionar) ... <note> [(<about>|<named>|de|del|para|con|que (diga|dice|ponga|pone)) {query:phrase} | ...] +2',
         '^ [mis] <note> [(<about>|<named>) {query:name}] $ -1',
         '^ ([me] ~abrir) (!notas <note>) [(<about>|<named>|de|del|para) {query:name} | ...] +1',
         '^ ~abrir <note> (<about>|<named>) {query:name} +1',
+        '^ ((qué|cuántas) <note> (tengo|he|escribí|hice|creé|guardé|hay !(en (un|una|la)))) ...',
+        '^ (qué (apunté|anoté)) [<about>|de] {query:name}',
+        '^ [mis|las] (notas) {all=true} _ (para|de|del) {query:name} -0.5',
       ],
     },
   ],

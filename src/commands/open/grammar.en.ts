@@ -45,12 +45,13 @@ export const grammar: Grammar = {
       patterns: [
         '^ <open> {query:name} +1.5',
         '^ (<open>|<goTo>|start|run|use|begin|activate|turn on|<show> [me]|<want>|play|enter) {query:name} ?<appNoun> [opened] +2',
-        '^ (start|run|<goTo> -1) {query:name} {isCapitalized=true}',
-        '^ (<open>|<goTo>|start|run|use|begin|activate|turn on|<show> [me]|watch|<want> +1) {query:strict} ?([my|the] <popularApp>) +2.5',
+        '^ (start|run|begin|use|<goTo> -1) {query:name} {isCapitalized=true}',
+        '^ (<open>|<goTo>|start|run|use|begin|activate|turn on|<show> [me]|watch|put [on]|bring|<want> +1) {query:strict} ?([my|the] <popularApp>) +2.5',
         '^ [<open>|<goTo>|start|run|use|show [me]|view] _ ([the|my] {query:appLabel}) $ +1',
         '... <open> {query:name} ?(<popularApp>|<appNoun>)',
         '^ {query:strict} ?<popularApp> [app] $',
         '^ (<goTo> my) {query:name}',
+'^ (<open>|<goTo>) {query:strict} ?([my|the] (email|mail|inbox|browser|gallery|messages|contacts|music|photos|maps|bank)) $ +4',
       ],
     },
     {

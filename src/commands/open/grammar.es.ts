@@ -28,7 +28,7 @@ export const grammar: Grammar = {
       patterns: [
         '^ <open> {query:phrase} ?<documentNoun> +3.5',
         '^ ([me] (~mostrar|~enseñar|~buscar|~encontrar|~ver|~leer|~sacar|~poner|dónde está|<want> (el|la|mi)) !(un|una|cómo)) {query:name} ?<documentNoun> +1.5',
-        '^ ([me] (~mostrar|~enseñar|~buscar|~encontrar|~ver|~leer|~poner|~reproducir|~escuchar) !(un|una|cómo|fotos)) {query:name} ?<mediaNoun> +1',
+        '^ ([me] (~mostrar|~enseñar|(~buscar|~encontrar) (mi|mis)|~ver|~leer|~poner|~reproducir|~escuchar) !(un|una|cómo|fotos)) {query:name} ?<mediaNoun> +1',
         '^ (<open>|!~leerme <show>|~poner|~reproducir) {query:name} ?((archivo|fichero|documento|pdf) [<named>] {word}|nota de voz) {query:phrase} +4',
         '^ (<open> (el|la|los|las|mi|mis)) {query:name} {isCapitalized=false} +2.8',
         '^ (<open> (el|la|los|las|mi|mis)) {query:name} ?<mediaNoun> +3.5',
@@ -44,12 +44,13 @@ export const grammar: Grammar = {
       patterns: [
         '^ <open> {query:name} +1.5',
         '^ (<open>|<goTo>|~iniciar|~usar|~utilizar|<show>|<want>|~poner|~activar|~empezar) {query:name} ?<appNoun> +2',
-        '^ (~iniciar|!vamos <goTo>) {query:name} {isCapitalized=true}',
+        '^ (~iniciar|~usar|~utilizar|!vamos <goTo>) {query:name} {isCapitalized=true}',
         '^ (<open>|<goTo>|~iniciar|~usar|~utilizar|~poner|~activar|~encender|<show>|<want> +1) {query:strict} ?([mi|el] <popularApp>) +2.5',
         '^ [<open>|<goTo>|~iniciar|~usar|~mostrar|~enseñar|~ver] _ ([el|la|mi] {query:appLabel}) $ +1',
         '... <open> {query:name} ?(<popularApp>|<appNoun>)',
         '^ {query:strict} ?<popularApp> $',
-      ],
+'^ (<open>|<goTo>) {query:strict} ?([mi|mis|el|la|los|las] (correo|email|navegador|galería|mensajes|contactos|música|fotos|mapas|banco)) $ +4',
+],
     },
     {
       intent: 'tool.open',

@@ -6,7 +6,8 @@ const SELECTION = '<all> | <position> | <existing> | {dateTime}';
 export const grammar: Grammar = {
   classes: {
     reminder: '(reminder | (reminders|remainders|reminder list|list of reminder) {all=true}) +2.5',
-    remindMe: `remind (me|us|myself) | be (reminded|notified|alerted) | (don't|do not) [let me] forget | help me [to] remember | (make sure|so) i (don't forget|remember)
+    remindMe: `remind (me|us|myself) | be (reminded|notified|alerted) | (don't|do not) [let me] forget | help me [to] remember !what | i need reminding
+ | (keep|stop) me from forgetting | make a note to remind me +3 | (make sure|so) i (don't forget|remember)
  | i (don't want to|must not|can't) forget`,
     notifyMe:
       '(alert|notify|ping|nudge|warn|prompt|buzz) me | (let me know|tell me) !!({duration} before|when (its|it is) {dateTime}) | (send|give) me (a|an) (reminder|notification|alert|notice|heads up)',
@@ -17,7 +18,8 @@ export const grammar: Grammar = {
     {
       intent: 'reminder.set',
       examples: ['Remind me tomorrow at 9 about the dentist', 'Remind me to water the plants every Sunday at 10'],
-      modifiers: '{dateTime}',
+      // The "on" of "turn the oven on at 5" belongs to the text.
+      modifiers: '!((on|in) (at|on|in|tomorrow|today|tonight)) {dateTime}',
       buildSlots: addDueAt,
       patterns: [
         '^ <remindMe> _ (to|that) {text:phrase} +10',
@@ -26,12 +28,21 @@ export const grammar: Grammar = {
         '... <remindMe> [_ <reminderLink>] {text:phrase} +3',
         '{text:phrase} (remind me [(of|about) (it|this|that)]) $ +5',
         '^ (remind !(me|us)) [_ <reminderLink>] {text:phrase} +3',
-        '(<create>|<want> +1|give me|send|leave|write|save|keep) {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5',
+        '(<create>|<want> !(my|all|the) +1|(id like|i want) to have|how about|give me|send|leave|write|save|keep) {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5',
         '<create> {text:name} (notification|alert) [_ <reminderLink>] {text:phrase} +0.5',
         '^ [a] reminder _ (<reminderLink>|{dateTime}|:) {text:phrase} +3.5',
         '(add|put) {text:phrase} ((to|on|in) [my|the] [list of] <reminder>) +1',
         '^ (remember to|tell me to) {text:phrase} +1.5',
         '^ (a reminder (needs to|should|must) be (set|made|created)) [_ <reminderLink>] {text:phrase} +1',
+'^ ((i|we) have (a|an|to)) {text:phrase} (<create> [me] a reminder) $ +6',
+'^ reminder {text:name} {dateTime} +3',
+],
+    },
+    {
+      intent: 'reminder.set',
+      buildSlots: addDueAt,
+      patterns: [
+        '(<change>|(postpone|push [back]) {isChange=true}) {text:name} reminder [_ <reminderLink> {text:phrase}] ((to|for|until) {dateTime:timeAnswer}) $ +6',
       ],
     },
     {
@@ -42,7 +53,7 @@ export const grammar: Grammar = {
         '<reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
         '((<show>|open|what are) [me]) {query:name} <reminder> [_ <reminderLink> {query:phrase} | ...] +1.5',
         '^ (<ask>|[at] what time|go through|<show> what) * <reminder> [_ <reminderLink> {query:phrase} | *] +3.5',
-        '(what|<show>) * ((i|you) [had|was|were|am] (want|wanted|trying|supposed|ask you|asked you|need|needed|tell you|told you|have) to (remember|recall|remind me|be reminded)) * +3',
+        '(what|<show>|remember what) * ((i|you) [had|was|were|am] (want|wanted|trying|supposed|ask [you]|asked [you]|need|needed|tell you|told you|have) to (remember|recall|remind me|be reminded)) * +4',
         '^ (remind me (what|of any|of my reminders|which)) * +6',
         '^ (<ask>|<show>) * (remind me (of|about|to do)|to (remember|recall)|(keep|bear) in mind|(forget|forgot|forgotten) [anything|something]) [again|earlier] $ +4',
         '^ ((i (wanted|was supposed|need)) to remember what) ...',

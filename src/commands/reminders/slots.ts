@@ -1,8 +1,8 @@
 import type { DateTimeParts } from '../../domain/time/types';
-import type { DueSlots } from '../dueSlots';
+import type { ChangeSlots, DueSlots } from '../dueSlots';
 import type { ItemSelection } from '../selection';
 
-export interface ReminderSetSlots extends DueSlots {
+export interface ReminderSetSlots extends DueSlots, ChangeSlots {
   /** "call the bank" or "the dentist", without the date and time. */
   text?: string;
 }

@@ -69,7 +69,7 @@ export const grammar: Grammar = {
         '<pause> {name:name} <timer> {name:name}',
         '[put|set] {name:name} <timer> ([on|to] <pause>)',
         '<stop> {name:name} <timer> (for (now|a (moment|bit|while|second|sec|minute)) | temporarily)',
-        '^ (<pause>|stop) ([the] (time|timing|counting|clock)) $',
+        '^ (<pause>|stop|quit) ([the] (time|timing|counting|clock)) $',
       ],
     },
     {
@@ -107,7 +107,7 @@ export const grammar: Grammar = {
       examples: ['Cancel all timers'],
       modifiers: SELECTION,
       patterns: [
-        '(<delete>|<stop>|<unwanted>) {name:name} <timer> {name:name} +0.2',
+        '(<delete>|<stop>|<unwanted>|exit|never mind|(done|finished) with) {name:name} <timer> {name:name} +0.2',
         '[turn|shut|switch] {name:name} <timer> _ (off|<delete>|stop|end) $',
       ],
     },

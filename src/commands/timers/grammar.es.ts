@@ -9,9 +9,9 @@ export const grammar: Grammar = {
   | (temporizadores|cronómetros|timers|cuentas (atrás|regresivas)) {all=true}) +2.5`,
     ring: '~sonar | suenen | sonará | se (active|apague)',
     pause:
-      '~pausar | ~suspender | ~congelar | ~interrumpir | ~posponer | ~silenciar | ~poner [en] (pausa|espera) | parada | ~frenar | ~retener | ~aguantar | espera',
+      '~pausar | ~suspender | ~congelar | ~interrumpir | ~posponer | ~silenciar | ~poner [en] (pausa|espera) | ~hacer una pausa | parada | ~frenar | ~retener | ~aguantar | espera',
     resume:
-      '~reanudar | ~continuar | ~seguir [adelante] | ~retomar | ~reactivar | ~proseguir | ~despausar | ~volver | ~quitar la pausa | (~dejar|~mantener) [correr]',
+      '~reanudar | ~continuar | ~seguir [adelante] | ~retomar | ~reactivar | ~proseguir | ~despausar | ~volver | ~quitar la pausa | ~dejar (correr|que siga) | ~mantener',
     lengthen: '(~añadir|~agregar|~sumar|~aumentar|~alargar|~extender|~ampliar|~prolongar|~incrementar|~subir) {sign=1}',
     shorten:
       '(~quitar|~restar|~reducir|~descontar|~acortar|~disminuir|~bajar|~recortar|~sacar|~eliminar|~borrar|~sustraer|~decrementar) {sign=-1}',
@@ -50,6 +50,7 @@ export const grammar: Grammar = {
         '^ ((minutos|segundos) restantes | [me] queda [algo de|mucho] tiempo) $',
         '^ (<howLong> <timeLeft> para que (esté|estén|termine|terminen|acabe)) {name:name} -2',
         '^ (<howLong> (he cronometrado|le (falta|queda) (a|al))) {name:name} -2',
+        '^ ([ya] [se] (terminó|terminará|acabó|acabará|sonó|sonará|va a (sonar|terminar|acabar)|ha (terminado|acabado|sonado)|sigue (corriendo|activo|en marcha))) ... <timer> ...',
       ],
     },
     {
@@ -58,9 +59,9 @@ export const grammar: Grammar = {
       modifiers: SELECTION,
       patterns: [
         '<pause> <timer> {name:name} +0.3',
-        '[~poner|~dejar] <timer> {name:name} ([en] (pausa|espera|silencio))',
+        '[~poner|~dejar|~mantener] <timer> {name:name} ([en] (pausa|espera|silencio))',
         '<stop> <timer> {name:name} (un (momento|rato|segundo) | por ahora | temporalmente)',
-        '^ (<pause>|~detener|para) (el (tiempo|conteo|reloj)) $',
+        '^ (<pause>|~detener|para|~dejar) (el (tiempo|conteo|reloj)|de (cronometrar|contar)) $',
       ],
     },
     {
@@ -71,7 +72,8 @@ export const grammar: Grammar = {
         '([que] <resume> !(a (poner|programar)|corriendo el)|(~reiniciar|~restablecer|~resetear) {restarts=true}) (<timer>|contando [el tiempo]|cronometrando|conteo) {name:name}',
         '(~iniciar|~empezar|~comenzar|~activar|~arrancar) (<timer> {name:name} <again> | <again> <timer> {name:name})',
         '(~volver a (iniciar|activar|arrancar|empezar|poner en marcha)) <timer> {name:name}',
-      ],
+'~dejar <timer> (correr|corriendo|funcionando|en marcha)',
+],
     },
     {
       intent: 'timer.adjust',
@@ -86,13 +88,14 @@ export const grammar: Grammar = {
         '[~hacer|~cambiar|~modificar] <timer> {name:name} ((añadiendo|agregando|sumando|(quitando|restando) {sign=-1}) <timerDelta> | {deltaSeconds:duration} más [largo|corto {sign=-1}])',
         '(~cambiar|~modificar|~actualizar|~editar|~reducir|~aumentar) <timer> {name:name} [(a|para [que] <ring> en) {remainingSeconds:duration} +1]',
         '^ (<lengthen>|<shorten>) <timerDelta> $',
-      ],
+'((<lengthen>|<shorten>) (al|del|a mi|de mi)) <timer> {name:name} <timerDelta> +1',
+],
     },
     {
       intent: 'timer.cancel',
       examples: ['Cancela todos los temporizadores'],
       modifiers: SELECTION,
-      patterns: ['(<delete>|<stop>|<unwanted>|~sacar) <timer> {name:name} +0.2', '^ para <timer> {name:name} +0.8'],
+      patterns: ['(<delete>|<stop>|<unwanted>|~sacar|~abandonar|~salir) <timer> {name:name} +0.2', '^ para <timer> {name:name} +0.8'],
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildUnitSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
@@ -14,6 +15,7 @@ export const grammar: Grammar = {
       intent: 'unit.convert',
       examples: ['Convert 5 miles to kilometers', 'How many ounces are in 2 pounds?', '70 Fahrenheit in Celsius'],
       modifiers: '<conversionWord>',
+      buildSlots: buildUnitSlots,
       patterns: [
         '<sourceUnit> <convertTo> {to:unit} +1',
         '<howMany> {to:unitName} <sourceUnit> +1',

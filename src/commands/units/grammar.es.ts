@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildUnitSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
@@ -14,6 +15,7 @@ export const grammar: Grammar = {
       intent: 'unit.convert',
       examples: ['Convierte 5 millas a kilómetros', '¿Cuántos gramos son 12 onzas?', '70 grados Fahrenheit en Celsius'],
       modifiers: '<conversionWord>',
+      buildSlots: buildUnitSlots,
       patterns: [
         '<sourceUnit> <convertTo> {to:unit} +1',
         '<howMany> {to:unitName} <sourceUnit> +1',

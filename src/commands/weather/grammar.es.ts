@@ -5,7 +5,7 @@ export const grammar: Grammar = {
   classes: {
     weather: `(clima | ~pronóstico | previsión | meteorología | ~meteorológico | ~meteorológica | climáticas | (estado|predicción|informe|parte|reporte) del tiempo) +2`,
     weatherMeasure: `~temperatura | humedad | velocidad del viento | índice (uv|ultravioleta|de calor) | calidad del aire | polen | sensación térmica
-  | presión (atmosférica|barométrica) | visibilidad | ~precipitación | (la|las) (~máxima|~mínima) !!(y|{dateTime}) | cuántos grados (hace|hará|hay|estamos)`,
+  | presión (atmosférica|barométrica) | visibilidad | ~precipitación | (la|las) (~máxima|~mínima|alta|baja) !!(y|{dateTime}) | cuántos grados (hace|hará|hay|estamos)`,
     precipitationVerb: `llover | llueve | lloverá | llueva | lloviendo | llovió | nevar | nieva | nevará | nevando | nevó | granizar | graniza | granizará
   | granizando | helar | helará | lloviznar | lloviznando | refrescar | refrescará | escampar`,
     precipitation: `~lluvia | nieve | ~nevada | ~tormenta | granizo | llovizna | ~chubasco | aguanieve | niebla | neblina | ~helada | hielo | ~trueno
@@ -16,7 +16,7 @@ export const grammar: Grammar = {
     weatherWord: `{dateTime} | fuera | afuera | exterior | aquí | ahí | en la calle | actual | actualmente | local | ~previsto | ~prevista | se espera | luego | más tarde
   | pronto | todo el día | promedio | media | alta | baja | máxima | mínima | (mi|esta|la) (zona|área) | mucho | mucha | muy | más | todavía
   | [grados] (celsius|centígrados|fahrenheit) | {degrees:integer} grados | (comenzará|empezará|dejará|parará) | hace | hará | hacer | habrá | estará | será
- | <ask> | <show> | cómo | sopla | brilla | velocidad | ~fuerte | ~día | cielo | ~posible | porcentaje | próximo | cae | caer | viene | actuales`,
+ | !(cuánto tiempo) <ask> | <show> | cómo | sopla | brilla | velocidad | ~fuerte | ~día | cielo | ~posible | porcentaje | próximo | cae | caer | ~bajar | ~subir | subirá | bajará | viene | actuales`,
   },
   rules: [
     {
@@ -26,10 +26,10 @@ export const grammar: Grammar = {
       patterns: [
         '* <weather> *',
         '... (qué tiempo (hace|hará|hizo|va a hacer|habrá|tendremos|tenemos|hay) | (cómo|qué tal) [se (supone|espera) que] [está|estará|es|será|va|va a (estar|ser)|viene|se (ve|presenta)|pinta] el tiempo) ... +1',
-        '^ [<whatIs>|<show>|cómo|información] ([el] tiempo) [(en|para|durante) ... | de {place}] $ +0.5',
+        '^ [<whatIs>|<show>|cómo|información] ([el] tiempo !(que queda|queda|restante|libre)) [(en|para|durante) ... | de {place}] $ +0.5',
         '... (el tiempo) ... {dateTime} -1.5',
         '[!dónde <ask>|a qué hora] ... <precipitationVerb> ... +1',
-        '[<ask>] (hace|hará|hizo|hay|habrá|está|estará|será|es un día|va a (hacer|haber|estar|ser)|tendremos|se espera|se esperan|esperar|viene|saldrá) (<precipitation>|<weatherState>) ...',
+        '[<ask>] (hace|hará|hizo|hay|habrá|está|estará|será|es un día|va a (hacer|haber|estar|ser)|tendremos|se espera|se esperan|esperar|viene|saldrá) (<precipitation>|<weatherState>) [(en|para|o|y|cerca|por|durante) *]',
         '^ (qué tan|qué tanto|cuánto|cuánta|cómo de) (<precipitation>|<weatherState>) ...',
         '[<ask>|<show>|cómo|a cuántos] <weatherMeasure> [(en|para) ... | de {place}] +0.3',
         '... (~probabilidad|~posibilidad|riesgo|~alerta|~aviso|~advertencia|pulgadas|centímetros) ((de|por) <precipitation>) ... +1.5',
@@ -46,7 +46,7 @@ export const grammar: Grammar = {
         '^ (<ask>|[en] qué día) (día más (<weatherState>|frío)) {dateTime}',
         '(<precipitation>|<weatherState>|<weatherMeasure>) & ({dateTime}|afuera|sopla|brilla|próximo|porcentaje|estamos|cómo está) -1',
         '(necesitan|llevar|usar|traer|ponerme|coger) <weatherGear> -1',
-        '^ (cómo (va a estar|estará)) _ {dateTime} $',
+        '^ (cómo (va a estar|estará)) _ {dateTime} [en {place}] $',
         '^ (me (mojaré|voy a mojar)) *',
       ],
     },

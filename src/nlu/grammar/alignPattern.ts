@@ -128,7 +128,7 @@ export class Aligner {
     for (const span of this.findSpans(hypotheses, root)) {
       const { startIndex, endIndex, captures } = span;
       const previous = this.findPredecessor(hypotheses, startIndex);
-      if (!previous) continue;
+      if (!previous || (!previous.previous && this.chart.isNegated(startIndex))) continue;
       const score = previous.score - this.getGapCost(previous, startIndex) + span.score;
       const gap = isIncluded ? previous.gap : DEFAULT_GAP;
       advanced.push({ startIndex, endIndex, score, captures, gap, isIncluded, previous });

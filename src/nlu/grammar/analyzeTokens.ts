@@ -9,6 +9,8 @@ const MIN_MISSPELLED_LENGTH = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 10;
 const MAX_REPETITION_LENGTH = 3;
 const MIN_CLAUSE_LENGTH = 2;
+/** In a pattern, matches any token of a courtesy, request frame or aside. */
+const IGNORABLE_SYMBOL = '@ignorable';
 
 function sortLetters(word: string): string {
   return [...word].sort().join('');
@@ -37,7 +39,7 @@ export function readTokens(grammar: CompiledGrammar, text: string): Token[] {
     });
 }
 
-export function isIgnorable(role: WordRole | undefined): boolean {
+function isIgnorable(role: WordRole | undefined): boolean {
   return role === 'filler' || role === 'frame';
 }
 
@@ -91,5 +93,8 @@ export function analyzeTokens(
   const firstIndex = roles.findIndex(role => !isIgnorable(role) && role !== 'function');
   if (grammar.questionOpeners.has(tokens[firstIndex]?.text ?? '')) roles[firstIndex] = 'question';
   markAsides(chart);
+  roles.forEach((role, index) => {
+    if (isIgnorable(role) || role === 'aside') chart.symbols[index]!.push(IGNORABLE_SYMBOL);
+  });
   return chart;
 }

@@ -7,6 +7,7 @@ import type { Capture, EngineClassName, SlotType, Span, WordRole } from './types
 const HEAD_TOKEN_COUNT = 36;
 const TAIL_TOKEN_COUNT = 14;
 
+const NEGATION_SCOPE = 4;
 const SLOT_TOKEN_SCORE = 0.5;
 const NO_CAPTURES: readonly Capture[] = [];
 
@@ -83,6 +84,20 @@ export class Chart {
       else if (span.startIndex === last.startIndex && span.endIndex > last.endIndex) spans[spans.length - 1] = span;
     }
     return spans;
+  }
+
+  /** Returns whether a negation governs the token at `index`, as in "I don't want to delete". */
+  isNegated(index: number): boolean {
+    for (let previous = index - 1; previous >= Math.max(index - NEGATION_SCOPE, 0); previous--) {
+      if (
+        this.roles[previous] === 'filler' ||
+        this.roles[previous] === 'frame' ||
+        this.tokens[previous]!.kind === 'symbol'
+      )
+        break;
+      if (this.grammar.roles.get(this.tokens[previous]!.text) === 'negation') return true;
+    }
+    return false;
   }
 
   parseSlot(slotType: SlotType, index: number): SlotMatch<unknown> | null {

@@ -48,7 +48,9 @@ export class GapCosts {
   private assignRoles(lastIndex: number): WordRole {
     const { chart, modifiers, roles } = this;
     while (roles.length <= lastIndex) {
-      const span = modifiers && chart.findLongestSpan(modifiers, roles.length);
+      let span = modifiers && chart.findLongestSpan(modifiers, roles.length);
+      // The "now" of "cancel the alarm now" is a courtesy, not a time.
+      if (span && chart.roles.slice(span.startIndex, span.endIndex).every(role => role === 'filler')) span = null;
       if (span) this.modifierSpans.push(span);
       else roles.push(chart.roles[roles.length]!);
       while (span && roles.length < span.endIndex) roles.push('modifier');

@@ -63,10 +63,17 @@ function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
   const readings: Token[][] = [];
   if (parallelIndex >= 0) {
     // A repair that is only a number keeps the words after the replaced number: "5 minutes, no, 10".
-    const isOnlyNumber = repair.every((token, offset) => isPause(token) || isNumber(chart, repairIndex + offset));
+    const isOnlyNumber = repair.every(
+      (token, offset) =>
+        isPause(token) || chart.roles[repairIndex + offset] === 'function' || isNumber(chart, repairIndex + offset),
+    );
     const replaced = tokens.slice(parallelIndex, endIndex);
     const unitIndex = replaced.findLastIndex((_, offset) => isNumber(chart, parallelIndex + offset)) + 1;
-    readings.push([...tokens.slice(0, parallelIndex), ...repair, ...(isOnlyNumber ? replaced.slice(unitIndex) : [])]);
+    readings.push([
+      ...tokens.slice(0, parallelIndex),
+      ...repair,
+      ...(isOnlyNumber && unitIndex > 0 ? replaced.slice(unitIndex) : []),
+    ]);
   }
   const wordCount = repair.filter(token => token.kind !== 'symbol').length;
   if (wordCount > 1 && chart.roles[repairIndex] !== 'function') readings.push(repair);

@@ -12,7 +12,8 @@ export const lexicon: Lexicon = {
   negations: "not don't never doesn't didn't won't shouldn't mustn't except",
   topicWords: 'alarm alarms timer timers reminder reminders note notes memo list lists calendar volume weather',
   keywords: `alarm alarms reminder reminders calendar schedule tomorrow message messages volume weather forecast
-    temperature snooze appointment flashlight screenshot celsius fahrenheit whatsapp cancel delete`,
+    temperature snooze appointment flashlight screenshot celsius fahrenheit whatsapp cancel delete
+    exchange shopping`,
   distinctWords: 'remainder massage massages cancer deplete',
   createLemmatizer: createEnglishLemmatizer,
   classes: {
@@ -23,13 +24,14 @@ export const lexicon: Lexicon = {
       | (i|we) [really|just|also] (want|need|wanna|wish|would like|would love|expect) [you|u] [to] [know]
       | i'd (like|love) [you] [to] [know] | (i|we) (gotta|must|have to|got to) [know] | i wonder | i was wondering
       | (i'm|i am|we're|we are) (going to|gonna|looking to|trying to|ready to) | you (need to|can|should|must|have to)
-      | let's | let me [know] | let us | go ahead [and] | go (and|on and) | are you able to | is it possible to
+      | let's | let me [know] | let us | go ahead [and] | go (and|on and) | are you able to | (is it|would it be) possible to | do you think you (can|could)
       | (help|assist) me [to|by] | do me a favor [and] | (be|make) sure [to|you] | try (to|and) | why don't you
       | (tell|inform) me | do you [happen to] (know|mind) | find out | i forgot | it's time to | just | so | okay | ok | alright | hi | hello | yo
       | nimbo | alexa | siri | google | olly | assistant`,
-    requestRestart: '(can|could|would|will) you | please | , so | so (please|just|<delete>) | ; | . !(m|.)',
+    requestRestart:
+      '(can|could|would|will) you | please | , so | so (please|just|<delete>) | ; | . !(m|.) | , !!(<create>|<delete>|<stop>)',
     asideStart: `because | cause | since i | so (that|i|we) | as i | (,|.) (i|i'm|we|it's) !(mean|meant)
-      | (until|till) i | i (don't|do not|no longer) (like|need|want) (it|them)`,
+      | (until|till) i | i (don't|do not|no longer) (like|need|want) (it|them) | or not !{word}`,
     correction: `[no [,]] (i (mean|meant) [to say] | wait [,] no | make that | scratch that | or rather | correction ,)
       | no [,] (wait|sorry|actually) [[,] make (it|that)] | (wait no|actually|no|on second thought) [,] make (it|that)
       | on second thought | , (actually | no !(thanks|need|longer|more|one))`,
@@ -50,8 +52,8 @@ export const lexicon: Lexicon = {
     show: `~show | ~display | list | ~read [out|back] | ~check [on] | see | view | get | ~find | hear | review | fetch
       | (pull|bring|look|call) up | look (at|for) | search [for] | go (through|over) | tell | give | retrieve | grab
       | locate | recite | confirm | verify | describe | provide | access | browse | mention | inform | know | state | recall | pull | say | run through`,
-    ask: `what | what's | which | when | when's | where | where's | how (many|much|long|soon) | is | are | was | were | do !not
-      | does | did | have | has | am i | will | any | if | whether`,
+    ask: `!@ignorable (what | what's | which | when | when's | where | where's | how (many|much|long|soon) | is | are | was | were | do (i|you|we|any|my|the)
+      | does | did | have | has | am i | will | any | if | whether)`,
     whatIs: "what's | what (is|are|was|were|will be|would be)",
     named:
       "[that is|that's] (called|named|labeled|labelled|titled|entitled) | [and] (call|name|label|title) it | with the (name|title|label)",

@@ -27,9 +27,10 @@ export const lexicon: Lexicon = {
       | (sería|es) posible [que] | te importaría | ayúdame a | (haz|hazme|haga) el favor de | (procede|vuelve) a
       | asegúrate de | intenta | intentar | trata de | dime | dígame | decime | me (dices|das) | (hazme|déjame) saber | déjame
       | a ver | me pregunto | (empieza|comienza) a | hola | ok | okay | vale | bueno | pues | venga | solo | nimbo | alexa | siri | google | olly | asistente`,
-    requestRestart: '[me] (puedes|podrías) | por favor | así que [, por favor] | ; | . !(m|.)',
+    requestRestart:
+      '[me] (puedes|podrías) | por favor | así que [, por favor] | ; | . !(m|.) | , !!(<create>|<delete>|<stop>)',
     asideStart:
-      'porque | ya que | puesto que | para que (yo|pueda) | hasta que (yo|te) | que no se oye | , (que|ya no|no !(,|mejor|perdón|perdona|espera|digo|quiero decir)|estoy|tengo)',
+      'porque | ya que | puesto que | para que (yo|pueda) | hasta que (yo|te) | que no se oye | [sí] o no !{word} | , (que|ya no|no !(,|mejor|perdón|perdona|espera|digo|quiero decir)|estoy|tengo)',
     correction: `[no [,]] ([perdón|perdona] [,] (quiero|quise|quería) decir | digo | me refiero a | mejor dicho | o sea | es decir | más bien)
       | no [,] (perdón|perdona|espera|mejor) | (bueno|o) [,] mejor | , (mejor|perdón)`,
     weakCorrection: 'no | perdón | perdona | espera | mejor | oh | esto',
@@ -50,8 +51,8 @@ export const lexicon: Lexicon = {
       | ~verificar | ~consultar | listar | lístame | ~enumerar | ~visualizar | ~obtener | ~conseguir | ~traer | ~recuperar
       | ~confirmar | ~informar | ~contarme | ~proporcionar | ~chequear | ~checar | ~repasar | ~indicar | ~mencionar
       | ~nombrar | ~desplegar | ~localizar | ~recitar | ~describir | ~sacarme | oír | ~escuchar | saber | conocer`,
-    ask: `qué | cuál | cuáles | cuándo | cuánto | cuánta | cuántos | cuántas | dónde | hay !que | tengo !que | tenemos | tienes | está
-      | están | es | son | queda | quedan | existe | existen | algún | alguna | he | puse | si`,
+    ask: `!@ignorable (qué | cuál | cuáles | cuándo | cuánto | cuánta | cuántos | cuántas | dónde | hay !que | tengo !que | tenemos | tienes | está
+      | están | es | son | queda | quedan | existe | existen | algún | alguna | he | puse | si)`,
     whatIs: '(cuál|cuáles|qué) (es|son|era|fue|será|sería)',
     named: `~llamado | ~llamada | ~titulado | ~titulada | ~etiquetado | ~etiquetada | que se (llame|llama|llamen|titule)
       | con [el] (nombre|título) [de] | de nombre | y (llámalo|llámala)`,

@@ -28,13 +28,13 @@ const STEM_CHANGES = Object.entries({
   minuir: 'minuy',
 });
 
-/** Imperative, subjunctive stem and conditional stem, by the ending of the infinitive. */
+/** Imperative, subjunctive, conditional and past subjunctive stems, by the ending of the infinitive. */
 const IRREGULAR_VERBS = Object.entries({
-  poner: ['pon', 'pong', 'pondr'],
-  tener: ['ten', 'teng', 'tendr'],
-  hacer: ['haz', 'hag', 'har'],
-  traer: ['trae', 'traig', 'traer'],
-  salir: ['sal', 'salg', 'saldr'],
+  poner: ['pon', 'pong', 'pondr', 'pusier'],
+  tener: ['ten', 'teng', 'tendr', 'tuvier'],
+  hacer: ['haz', 'hag', 'har', 'hicier'],
+  traer: ['trae', 'traig', 'traer', 'trajer'],
+  salir: ['sal', 'salg', 'saldr', 'salier'],
 });
 
 /** Verbs whose request forms follow no rule. */
@@ -42,7 +42,7 @@ const SUPPLETIVE_FORMS = new Map([
   ['ir', 'ir ve vete vaya vayas vamos anda'],
   ['ver', 'ver vea veas veamos'],
   ['dar', 'dar da das de des darias'],
-  ['decir', 'decir di deci dices diga digas dirias'],
+  ['decir', 'decir di deci dices diga digas dirias dijeras'],
   ['oir', 'oir oiga'],
 ]);
 
@@ -75,7 +75,7 @@ export function listRequestForms(infinitive: string): string[] {
   const stem = change ? infinitive.slice(0, -change[0].length) + change[1] : infinitive.slice(0, -2);
   const present = stem + (isFirstConjugation ? 'a' : 'e');
   const irregular = IRREGULAR_VERBS.find(entry => infinitive.endsWith(entry[0]));
-  const [imperative = present, subjunctiveStem, conditionalStem = infinitive] =
+  const [imperative = present, subjunctiveStem, conditionalStem = infinitive, pastStem] =
     irregular?.[1].map(ending => infinitive.slice(0, -irregular[0].length) + ending) ?? [];
   const subjunctive = subjunctiveStem ? `${subjunctiveStem}a` : getSubjunctive(stem, isFirstConjugation);
   const vosImperative = infinitive.slice(0, -1);
@@ -92,6 +92,7 @@ export function listRequestForms(infinitive: string): string[] {
     `${subjunctive}mos`,
     `${subjunctive}n`,
     `${conditionalStem}ias`,
+    `${pastStem ?? (isFirstConjugation ? infinitive : `${infinitive.slice(0, -2)}ier`)}as`,
   ];
 }
 

@@ -4,6 +4,8 @@ import type { SlotType, SlotTypes } from '../grammar/types';
 
 type Parser = SlotType['parse'];
 
+const RANGE_WORDS = new Set(['to', 'until', 'a', 'para']);
+
 /** Defers the evaluation of a parser's module, with its word tables, until a pattern needs the parser. */
 function deferParser(loadParser: () => Parser): Parser {
   let parser: Parser | undefined;
@@ -11,6 +13,7 @@ function deferParser(loadParser: () => Parser): Parser {
 }
 
 const parseDateTime = deferParser(() => require('./dateTime').parseDateTime);
+const parseTimeAnswer = deferParser(() => require('./dateTime').parseDateTimeAnswer);
 const parseUnit = deferParser(() => require('./conversion').parseUnit);
 
 /** Parses a date without a time of day. */
@@ -18,6 +21,14 @@ const parseDay: Parser = (tokens, startIndex, context) => {
   const match = parseDateTime(tokens, startIndex, context);
   const parts = match?.value as DateTimeParts | undefined;
   return parts?.day && !parts.time && !parts.period ? match : null;
+};
+
+/** Parses the first time of "7 to 8", which the date-time parser reads as one range. */
+const parseHour: Parser = (tokens, startIndex, context) => {
+  const endIndex = tokens.findIndex(
+    (token, index) => index > startIndex && RANGE_WORDS.has(token.text) && tokens[index + 1]?.text !== '.',
+  );
+  return endIndex < 0 ? null : parseTimeAnswer(tokens.slice(0, endIndex), startIndex, context);
 };
 
 /** Without an amount before it, a single letter is more often part of an abbreviation than a unit. */
@@ -41,6 +52,7 @@ export const SLOT_TYPES: SlotTypes = {
   dateTime: { parse: parseDateTime, isExtracted: true, merge: combineDateTimeParts },
   day: { parse: parseDay },
   duration: { parse: deferParser(() => require('./duration').parseDuration), isExtracted: true },
+  hour: { parse: parseHour },
   integer: { parse: deferParser(() => require('./number').parseInteger) },
   money: { parse: deferParser(() => require('./conversion').parseMoney) },
   number: { parse: deferParser(() => require('./number').parseNumber) },
@@ -48,8 +60,8 @@ export const SLOT_TYPES: SlotTypes = {
   phoneNumber: { parse: deferParser(() => require('./phoneNumber').parsePhoneNumber) },
   place: { parse: deferParser(() => require('./timeZone').parseTimeZone), capturesText: true },
   quantity: { parse: deferParser(() => require('./conversion').parseQuantity) },
-  timeAnswer: { parse: deferParser(() => require('./dateTime').parseDateTimeAnswer), merge: combineDateTimeParts },
+  timeAnswer: { parse: parseTimeAnswer, isExtracted: true, merge: combineDateTimeParts },
   unit: { parse: parseUnit, isLookup: true },
   unitName: { parse: parseUnitName, isLookup: true },
-  word: { parse: parseWord },
+  word: { parse: parseWord, capturesText: true },
 };
