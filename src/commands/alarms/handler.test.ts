@@ -40,7 +40,7 @@ test.each([
   expect(app.listPendingTimes()).toEqual(expectedDays.map(day => createMarchTime(day, 7)));
 });
 
-test.each(['stop the alarm', 'cancel the alarm', 'turn off my 7 am alarm', 'stop the music'])(
+test.each(['stop', 'stop the alarm', 'cancel the alarm', 'turn off my 7 am alarm', 'stop the music'])(
   '"%s" silences a ringing alarm and keeps the series',
   async text => {
     await app.submitText(DAILY_ALARM);

@@ -1,6 +1,7 @@
 import type { SagaGenerator } from 'typed-redux-saga';
 import { getTranslator } from '../../store/settings/localization';
 import { createNavigationAction } from '../cardActions';
+import { stopRingingItems } from '../scheduledItems/ringing';
 import type { CommandHandlers, CommandResult } from '../types';
 
 type ReplyKey = 'acknowledged' | 'greeting' | 'nothingToConfirm' | 'nothingToRepeat' | 'nothingToUndo' | 'thanks';
@@ -14,7 +15,9 @@ function* createReply(key: ReplyKey): SagaGenerator<CommandResult> {
 export const handlers: CommandHandlers = {
   'dialog.yes': () => createReply('nothingToConfirm'),
   'dialog.no': () => createReply('acknowledged'),
-  'dialog.cancel': () => createReply('acknowledged'),
+  *'dialog.cancel'() {
+    return (yield* stopRingingItems()) ?? (yield* createReply('acknowledged'));
+  },
   'dialog.repeat': () => createReply('nothingToRepeat'),
   'dialog.undo': () => createReply('nothingToUndo'),
   'dialog.greet': () => createReply('greeting'),

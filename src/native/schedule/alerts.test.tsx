@@ -13,8 +13,8 @@ const nativeNotifee = {
 NativeModules.NotifeeApiModule = nativeNotifee;
 const headlessTasks = new Map();
 jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation((key, getTask) => headlessTasks.set(key, getTask));
-const { AlarmType, EventType } = require('@notifee/react-native');
-const { createAlertService, registerAlertTasks } = require('./alerts');
+const { AlarmType, EventType } = jest.requireActual('@notifee/react-native');
+const { createAlertService, registerAlertTasks } = jest.requireActual('./alerts');
 
 const EVENT_NAME = 'app.notifee.notification-event';
 const NOW = 1_800_000_000_000;
