@@ -30,13 +30,42 @@ export function getCompletedItems({ items }: List): ListItem[] {
   return items.filter(item => item.done);
 }
 
-/** Returns `items` with their indexes in `list`, in ascending order. */
-export function indexListItems(list: List, items: readonly ListItem[]): IndexedListItem[] {
-  const itemIds = new Set(items.map(item => item.id));
-  return list.items.flatMap((item, index) => (itemIds.has(item.id) ? [{ index, item }] : []));
+/** Returns the items of `list` that have one of `itemIds`, with their indexes, in ascending order. */
+export function indexListItems(list: List, itemIds: readonly string[]): IndexedListItem[] {
+  const idSet = new Set(itemIds);
+  return list.items.flatMap((item, index) => (idSet.has(item.id) ? [{ index, item }] : []));
 }
 
 export function formatListAsText(list: List): string {
   const items = [...getOpenItems(list), ...getCompletedItems(list)];
   return [list.name, ...items.map(({ text, done }) => `${done ? '☑' : '☐'} ${text}`)].join('\n');
+}
+
+export function getItemIds(items: readonly ListItem[]): string[] {
+  return items.map(item => item.id);
+}
+
+/** Texts with equal keys are the same item or list name. Accents count, since "papa" is not "papá". */
+export function getComparisonKey(text: string): string {
+  return text.normalize('NFC').toLowerCase().replace(/\s+/g, ' ').trim();
+}
+
+/** Splits pasted text into one item per line, without bullets. */
+export function splitItemLines(text: string): string[] {
+  return text
+    .split('\n')
+    .map(line => line.trim().replace(/^[-*•☐☑]\s+/, ''))
+    .filter(Boolean);
+}
+
+/** Returns the index for a row dragged by `translationY`. It passes a row once it covers half of that row. */
+export function findDropIndex(rowHeights: readonly number[], sourceIndex: number, translationY: number): number {
+  const direction = translationY < 0 ? -1 : 1;
+  let index = sourceIndex;
+  let remainingDistance = Math.abs(translationY);
+  while (remainingDistance > (rowHeights[index + direction] ?? Infinity) / 2) {
+    index += direction;
+    remainingDistance -= rowHeights[index]!;
+  }
+  return index;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { truncateText } from './text';
+import { capitalizeText, truncateText } from './text';
 
 /** UTF-16 code units. JSON takes at most 6 bytes for each, so a note stays below the 2 MB limit of a record. */
 export const MAX_NOTE_BODY_LENGTH = 100_000;
@@ -33,4 +33,12 @@ export function getNoteHeading({ title, body }: NoteContent): string {
 
 export function formatNoteAsText({ title, body }: NoteContent): string {
   return [title.trim(), body.trimEnd()].filter(Boolean).join('\n\n');
+}
+
+/** Inserts dictated text at `offset`, separated by spaces, and capitalized if it starts a sentence. */
+export function insertTranscript(body: string, offset: number, transcript: string): string {
+  const [head, tail] = [body.slice(0, offset), body.slice(offset)];
+  const startsSentence = head.endsWith('\n') || '.?!'.includes(head.trimEnd().slice(-1));
+  const text = startsSentence ? capitalizeText(transcript) : transcript;
+  return `${head}${/\S/.test(head.slice(-1)) ? ' ' : ''}${text}${/^[^\s.,;:?!]/.test(tail) ? ' ' : ''}${tail}`;
 }

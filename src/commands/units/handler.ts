@@ -19,11 +19,13 @@ import { parseNumber } from '../../nlu/slots/number';
 import { tokenizeText } from '../../nlu/tokenizer';
 import type { ParseContext } from '../../nlu/types';
 import { getParseContext, getTranslator } from '../../store/settings/localization';
+import { getPreviousConversion } from '../previousCard';
 import type { CommandHandlers, CommandResult } from '../types';
+import type { FollowUpSlots } from './followUpRules';
 
 type Conversion = { amount: string; from: UnitId; to: UnitId };
 
-interface ConversionSlots extends Partial<Conversion> {
+interface ConversionSlots extends Partial<Conversion>, FollowUpSlots {
   /** An alternative to `amount` and `from`. */
   quantity?: Quantity;
   /** The user's answer to the question for a missing slot. */
@@ -83,6 +85,7 @@ function* answerConversion(
     unit: getUnitLabel(to, language, value),
     chips: chips.filter(chip => chip !== null),
     clipboardText: formatPlainNumber(value, context, CONVERTED_AMOUNT_FORMAT),
+    conversion: { amount, from, to },
   };
   return {
     kind: 'answer',
@@ -94,11 +97,17 @@ function* answerConversion(
   };
 }
 
-function* handleConversion({ quantity, answerText, ...slots }: ConversionSlots): SagaGenerator<CommandResult> {
+function* handleConversion({
+  quantity,
+  answerText,
+  isFollowUp,
+  ...slots
+}: ConversionSlots): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('units');
   const context = yield* getParseContext();
   const { language } = context;
-  const statedSlots = quantity ? { ...slots, amount: quantity.amount, from: quantity.unit } : slots;
+  const previousSlots = isFollowUp ? ((yield* getPreviousConversion()) as Conversion | undefined) : undefined;
+  const statedSlots = { ...previousSlots, ...slots, ...(quantity && { amount: quantity.amount, from: quantity.unit }) };
   const answer = answerText === undefined ? {} : parseAnswer(answerText, statedSlots, context);
   if (!answer) return { kind: 'error', text: t('unknownUnit') };
   const conversion = { ...statedSlots, ...answer };

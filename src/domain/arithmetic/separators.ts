@@ -37,3 +37,12 @@ export function normalizeDigits(text: string, region: string): string | null {
   const isValidHead = isLoneSeparator || (GROUPED_INTEGER_PATTERN.test(head) && !head.includes(separator));
   return isValidHead ? joinDigits(head, text.slice(separatorIndex + 1)) : null;
 }
+
+/** Converts the content of a number field, such as "-1 234,5", ".5" or "12.", to a decimal string or `null`. */
+export function parseTypedNumber(text: string, region: string): string | null {
+  const [, sign, digits = ''] =
+    /^(?:\+|([-−]))?([\d.,]+)$/.exec(text.trim().replace(/(?<=\d)[\s'’](?=\d{3}(?!\d))/g, '')) ?? [];
+  if (!/\d/.test(digits)) return null;
+  const value = normalizeDigits(digits.replace(/^[.,]/, '0$&').replace(/(?<=\d)[.,]$/, ''), region);
+  return value && sign && value !== '0' ? `-${value}` : value;
+}

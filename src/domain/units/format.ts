@@ -8,7 +8,7 @@ export const CONVERTED_AMOUNT_FORMAT: NumberFormatOptions = { significantDigitCo
 
 const SUBUNITS: Partial<Record<UnitId, UnitId>> = { foot: 'inch', stone: 'pound', pound: 'ounce', hour: 'minute' };
 
-function formatQuantity(amount: string, unitId: UnitId, locale: NumberLocale): string {
+export function formatQuantity(amount: string, unitId: UnitId, locale: NumberLocale): string {
   return `${formatNumber(amount, locale, CONVERTED_AMOUNT_FORMAT)} ${getUnitLabel(unitId, locale.language, amount)}`;
 }
 

@@ -28,12 +28,13 @@ export const notesSlice = createSlice({
   },
   selectors: {
     selectNotesById: state => state,
+    selectNoteCount: state => Object.keys(state).length,
     selectNote: (state, noteId: string): Note | undefined => state[noteId],
   },
 });
 
 export const { noteSaved, notePinned, noteDeleted, notesRestored } = notesSlice.actions;
-export const { selectNotesById, selectNote } = notesSlice.selectors;
+export const { selectNotesById, selectNoteCount, selectNote } = notesSlice.selectors;
 
 /** Most recently edited first. */
 export const selectNotes = createSelector([selectNotesById], notesById =>

@@ -18,6 +18,7 @@ export function CalculationBody({
   unit,
   chips,
   clipboardText,
+  footnote,
 }: CalculationCardProps): ReactElement {
   const value = (
     <Text selectable testID="calculation-result" variant={selectResultVariant(result.length)} weight="semibold">
@@ -44,6 +45,11 @@ export function CalculationBody({
         )}
         <CopyButton text={clipboardText} className="-my-2 -mr-3 ml-auto" />
       </View>
+      {footnote !== undefined && (
+        <Text variant="caption" tone="muted" className="mt-1">
+          {footnote}
+        </Text>
+      )}
     </View>
   );
 }

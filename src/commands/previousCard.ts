@@ -1,0 +1,13 @@
+import { select, type SagaGenerator } from 'typed-redux-saga';
+import type { CalculationCardProps, ConversionRequest } from '../domain/calculationCards';
+import { selectMessages } from '../store/conversations/sessionSlice';
+
+/** Returns the body props of the conversation's last reply if its body has `bodyType`, for a follow-up request. */
+export function* getPreviousCardProps<Props>(bodyType: string): SagaGenerator<Props | undefined> {
+  const body = (yield* select(selectMessages)).findLast(({ role }) => role === 'assistant')?.result?.body;
+  return body?.type === bodyType ? (body.props as Props) : undefined;
+}
+
+export function* getPreviousConversion(): SagaGenerator<ConversionRequest | undefined> {
+  return (yield* getPreviousCardProps<CalculationCardProps>('calculation'))?.conversion;
+}

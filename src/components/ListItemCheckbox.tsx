@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { useDispatch } from 'react-redux';
+import type { ListItem } from '../domain/lists';
+import { listItemsChecked } from '../store/lists/slice';
+import { useServices } from './hooks/useRuntime';
+import { CheckIndicator } from './Indicators';
+import { Text } from './Text';
+
+interface ListItemCheckboxProps {
+  listId: string;
+  item: ListItem;
+  isDisabled?: boolean;
+  onLongPress?: () => void;
+}
+
+export function ListItemCheckbox({
+  listId,
+  item: { id, text, done },
+  isDisabled,
+  onLongPress,
+}: ListItemCheckboxProps): ReactElement {
+  const { system } = useServices();
+  const dispatch = useDispatch();
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={done}
+      disabled={isDisabled}
+      onLongPress={onLongPress}
+      onPress={() => {
+        system.playHaptic('tick');
+        dispatch(listItemsChecked({ listId, itemIds: [id], done: !done }));
+      }}
+      className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
+    >
+      <CheckIndicator isChecked={done} />
+      <Text
+        tone={done || isDisabled ? 'muted' : 'foreground'}
+        className={`flex-1 ${done ? 'line-through' : 'no-underline'}`}
+      >
+        {text}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,4 @@
+export const dictation = {
+  stop: 'Stop listening',
+  listening: 'Listening…',
+};

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useFormatter, useTranslator } from '../../../components/hooks/useLocalization';
+import { useRuntime } from '../../../components/hooks/useRuntime';
+import { computeOverallScore } from '../../../domain/benchmark';
+import { benchmarkBinding, selectBenchmarkRuns } from '../../../store/benchmark/slice';
+import { listsBinding, selectOpenItemCount } from '../../../store/lists/slice';
+import { notesBinding, selectNoteCount } from '../../../store/notes/slice';
+import { loadPersisted } from '../../../store/persistence/sagas';
+
+/** Returns the live captions by tool id. A tool that has no figure to show has none. */
+export function useToolFigures(isVisible: boolean): Record<string, string | undefined> {
+  const t = useTranslator('tools');
+  const tLists = useTranslator('lists');
+  const { formatFileSize, formatNumber } = useFormatter();
+  const { runSaga, services } = useRuntime();
+  const [freeBytes, setFreeBytes] = useState<number>();
+  const noteCount = useSelector(selectNoteCount);
+  const openItemCount = useSelector(selectOpenItemCount);
+  const [latestRun] = useSelector(selectBenchmarkRuns);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    runSaga(loadPersisted, notesBinding, listsBinding, benchmarkBinding);
+    services.fileSystem.listVolumes().then(
+      volumes => setFreeBytes(volumes.find(volume => volume.isPrimary)?.freeBytes),
+      (error: unknown) => services.logger.logError('list the storage volumes', error),
+    );
+  }, [isVisible, runSaga, services]);
+
+  return {
+    ...(freeBytes !== undefined && { files: t('freeSpace', { size: formatFileSize(freeBytes) }) }),
+    ...(noteCount > 0 && { notes: t('noteCount', { count: noteCount }) }),
+    ...(openItemCount > 0 && { lists: tLists('openCount', { count: openItemCount }) }),
+    ...(latestRun && { benchmark: t('lastScore', { score: formatNumber(computeOverallScore(latestRun.rates)) }) }),
+  };
+}
