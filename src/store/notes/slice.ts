@@ -19,8 +19,8 @@ export const notesSlice = createSlice({
       const note = state[payload.id];
       if (note) note.pinned = payload.pinned;
     },
-    noteDeleted(state, { payload: noteId }: PayloadAction<string>) {
-      delete state[noteId];
+    notesDeleted(state, { payload: noteIds }: PayloadAction<string[]>) {
+      for (const noteId of noteIds) delete state[noteId];
     },
     notesRestored(state, { payload }: PayloadAction<Note[]>) {
       for (const note of payload) state[note.id] = note;
@@ -33,7 +33,7 @@ export const notesSlice = createSlice({
   },
 });
 
-export const { noteSaved, notePinned, noteDeleted, notesRestored } = notesSlice.actions;
+export const { noteSaved, notePinned, notesDeleted, notesRestored } = notesSlice.actions;
 export const { selectNotesById, selectNoteCount, selectNote } = notesSlice.selectors;
 
 /** Most recently edited first. */

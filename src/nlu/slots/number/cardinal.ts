@@ -12,6 +12,8 @@ export interface CardinalMatch extends SlotMatch<string> {
 const OPERATOR_PATTERN = /^(?:plus|minus|times|divided|multiplied|percent|squared|cubed|[x+*/×÷%])$/;
 const OPERAND_PREFIX_PATTERN = /^(?:|is|whats|calculate|convert|of|by|for|to)$/;
 const COUNTED_NOUN_PATTERN = /^(?:seconds|minutes|hours|days)$/;
+const DURATION_PREFIX_PATTERN = /^(?:for|in|after|another|add)$/;
+const TIME_UNIT_PATTERN = /(?:second|minute|hour|day|week|month|year)s?$/;
 
 /** Reads "to" or "for" as a digit where the neighboring tokens rule out the preposition. */
 function readHomophone(source: NumberSource, index: number, isInsideNumber: boolean): number | undefined {
@@ -26,6 +28,10 @@ function readHomophone(source: NumberSource, index: number, isInsideNumber: bool
     (nextWord.scale !== undefined && !nextWord.requiresCount);
   if (isInsideNumber)
     return isContinued || nextText === '' || COUNTED_NOUN_PATTERN.test(nextText) ? homophone : undefined;
+  if (COUNTED_NOUN_PATTERN.test(nextText) && DURATION_PREFIX_PATTERN.test(previousText)) {
+    // After a unit of time, "in to" is "into".
+    return TIME_UNIT_PATTERN.test(getTokenText(source.tokens, index - 2)) ? undefined : homophone;
+  }
   if (OPERATOR_PATTERN.test(previousText) || previousText === 'by') {
     return isContinued || nextText === '' || nextText === '?' ? homophone : undefined;
   }

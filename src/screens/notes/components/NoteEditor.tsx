@@ -10,7 +10,7 @@ import { useUndoableDispatch } from '../../../components/hooks/useUndoableDispat
 import { Text, type TextTone } from '../../../components/Text';
 import { TextInput, type TextInputHandle } from '../../../components/TextField';
 import { insertTranscript, isNoteBlank, MAX_NOTE_BODY_LENGTH, MAX_NOTE_TITLE_LENGTH } from '../../../domain/notes';
-import { noteDeleted, noteSaved, notesRestored, selectNote } from '../../../store/notes/slice';
+import { notesDeleted, noteSaved, notesRestored, selectNote } from '../../../store/notes/slice';
 
 const MIN_DISPLAYED_LENGTH = 0.9 * MAX_NOTE_BODY_LENGTH;
 
@@ -42,8 +42,8 @@ export function NoteEditor({ noteId }: { noteId: string }): ReactElement {
 
   const deleteBlankNote = useEffectEvent(() => {
     if (!note || !isNoteBlank(note)) return;
-    if (initialNote) dispatchUndoable(noteDeleted(noteId), notesRestored([initialNote]), t('deleted'));
-    else dispatch(noteDeleted(noteId));
+    if (initialNote) dispatchUndoable(notesDeleted([noteId]), notesRestored([initialNote]), t('deleted'));
+    else dispatch(notesDeleted([noteId]));
   });
   useEffect(() => () => deleteBlankNote(), []);
 

@@ -9,7 +9,7 @@ import { useTextSharing } from '../../../components/hooks/useTextSharing';
 import { useUndoableDispatch } from '../../../components/hooks/useUndoableDispatch';
 import { ActionSheet } from '../../../components/overlays/Sheet';
 import { formatNoteAsText, getNoteHeading, type Note } from '../../../domain/notes';
-import { noteDeleted, notePinned, notesRestored } from '../../../store/notes/slice';
+import { notesDeleted, notePinned, notesRestored } from '../../../store/notes/slice';
 
 interface NoteOptionsProps {
   note: Note;
@@ -26,7 +26,7 @@ export function NoteOptions({ note, onDeleted, onClose }: NoteOptionsProps): Rea
   const { id, pinned } = note;
 
   function deleteNote(): void {
-    dispatchUndoable(noteDeleted(id), notesRestored([note]), t('deleted'));
+    dispatchUndoable(notesDeleted([id]), notesRestored([note]), t('deleted'));
     onDeleted?.();
   }
 

@@ -27,7 +27,7 @@ export const steps = {
   failedMessage: 'Nimbo couldn’t read your steps. Try again, or restart your phone.',
   reply: {
     today: 'You’ve taken {{steps}} today, about {{distance}}.',
-    day: '{{period}}: {{steps}}, about {{distance}}.',
+    day: '{{period}}: {{steps}}, about {{distance}}. Your goal is {{goal}}.',
     range: '{{period}}: {{steps}}, about {{distance}}. That’s {{average}} a day.',
     remaining: 'You’re {{steps}} from your goal of {{goal}}.',
     goalReached: 'You’ve reached your goal of {{goal}}.',

@@ -29,7 +29,7 @@ export const steps: typeof english = {
   failedMessage: 'Nimbo no pudo leer tus pasos. Vuelve a intentarlo o reinicia el teléfono.',
   reply: {
     today: 'Hoy llevas {{steps}}, unos {{distance}}.',
-    day: '{{period}}: {{steps}}, unos {{distance}}.',
+    day: '{{period}}: {{steps}}, unos {{distance}}. Tu objetivo es de {{goal}}.',
     range: '{{period}}: {{steps}}, unos {{distance}}. Son {{average}} al día.',
     remaining: 'Estás a {{steps}} de tu objetivo de {{goal}}.',
     goalReached: 'Ya cumpliste tu objetivo de {{goal}}.',
