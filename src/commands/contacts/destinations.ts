@@ -3,8 +3,10 @@ import type { Command } from '../../domain/assistantResult';
 import { getPersonIndex } from '../../domain/contacts/personIndex';
 import { isPhoneNumber, rankPhoneNumbers } from '../../domain/contacts/phoneNumbers';
 import { RecipientResolver, type RecipientResolution } from '../../domain/contacts/recipients';
+import { capitalizeText } from '../../domain/text';
 import type { Contact, PhoneNumber } from '../../services/communication/contacts';
 import { loadContacts } from '../../store/contacts/sagas';
+import type { RecentPerson } from '../../store/contacts/slice';
 import { loadFacts, saveFact } from '../../store/memory/sagas';
 import { requirePermission } from '../../store/permissions/sagas';
 import { getTranslator } from '../../store/settings/localization';
@@ -12,8 +14,9 @@ import type { CommandResult } from '../types';
 
 export interface RecipientSlots {
   recipient?: string;
-  /** Together with `recipient`, it is that person's number. */
   phoneNumber?: string;
+  /** The name to show for `phoneNumber`. */
+  displayName?: string;
   /** Set by a button that stands for one contact. */
   contactId?: string;
   /** The answer to "Who is your sister?". */
@@ -40,6 +43,10 @@ const MAX_DESTINATION_COUNT = 6;
 export function* createContactResolver(): SagaGenerator<RecipientResolver<Contact>> {
   yield* requirePermission('contacts');
   return new RecipientResolver(getPersonIndex(yield* loadContacts()), yield* loadFacts());
+}
+
+export function createRecipientSlots({ name, phoneNumber }: RecentPerson): RecipientSlots {
+  return phoneNumber ? { recipient: undefined, phoneNumber, displayName: name } : { recipient: name };
 }
 
 export function getContactName({ destinations: [{ contactId, name }] }: DestinationList): string | null {
@@ -101,8 +108,8 @@ export function* findDestinations(
   command: Command,
   preferredType?: PhoneNumber['type'],
 ): SagaGenerator<DestinationList | CommandResult> {
-  const { recipient = '', phoneNumber, contactId, relativeName }: RecipientSlots = command.slots;
-  if (phoneNumber) return listNumber(phoneNumber, recipient || undefined);
+  const { recipient = '', phoneNumber, displayName, contactId, relativeName }: RecipientSlots = command.slots;
+  if (phoneNumber) return listNumber(phoneNumber, displayName);
   if (isPhoneNumber(recipient)) return listNumber(recipient);
 
   const resolver = yield* createContactResolver();
@@ -116,6 +123,6 @@ export function* findDestinations(
   if (contacts.length === 0 && !knownNumber) return yield* explainMissingContact(name, resolution, command);
   if (relativeName) yield* saveFact({ key: recipient, value: contacts.length === 1 ? contacts[0]!.name : name });
   return contacts.length === 0 && knownNumber
-    ? listNumber(knownNumber, recipient)
+    ? listNumber(knownNumber, capitalizeText(recipient))
     : yield* listContactNumbers(contacts, preferredType, resolution.isGroup);
 }

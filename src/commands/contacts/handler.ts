@@ -8,6 +8,7 @@ import { getTranslator } from '../../store/settings/localization';
 import type { CommandHandlers, CommandResult } from '../types';
 import { createPersonOption, createRecipientConfirmation } from './confirmation';
 import {
+  createRecipientSlots,
   findDestinations,
   getContactName,
   type Destination,
@@ -21,6 +22,8 @@ interface DialSlots extends Destination {
   packageName?: string;
   isVideo?: boolean;
 }
+
+const PRONOUN_PATTERN = /^(?:him|her|them)$/;
 
 function* confirmCall(
   { destinations, pickerText }: DestinationList,
@@ -42,7 +45,12 @@ function* confirmCall(
         return createPersonOption(name, [t(isVideo ? 'videoCall' : 'appCall', { app: app.label })], question, command);
       }
       const details = [numberType && t(`numberType.${numberType}`), phoneNumber !== name && phoneNumber];
-      return createPersonOption(name, details, t('callQuestion', { name }), command);
+      return createPersonOption(
+        name,
+        details,
+        t(phoneNumber === name ? 'numberCallQuestion' : 'callQuestion', { name }),
+        command,
+      );
     });
   return yield* createRecipientConfirmation({
     title: t('callTitle'),
@@ -58,9 +66,10 @@ function* confirmCall(
 function* requestCall(slots: ContactCallSlots & RecipientSlots): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('contacts');
   const command = { intent: 'contact.call', slots: { ...slots } };
-  if (!slots.recipient && !slots.phoneNumber && !slots.contactId) {
-    const person = slots.isRedial ? yield* select(selectRecentPerson) : null;
-    if (person) return yield* requestCall({ ...slots, recipient: person.name, phoneNumber: person.phoneNumber });
+  const hasPronoun = PRONOUN_PATTERN.test(slots.recipient ?? '');
+  if (hasPronoun || (!slots.recipient && !slots.phoneNumber && !slots.contactId)) {
+    const person = slots.isRedial || hasPronoun ? yield* select(selectRecentPerson) : null;
+    if (person) return yield* requestCall({ ...slots, ...createRecipientSlots(person) });
     const resolvedSlots = { contactName: null };
     return { kind: 'question', text: t('askCallRecipient'), command, slotName: 'recipient', resolvedSlots };
   }

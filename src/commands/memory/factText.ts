@@ -5,14 +5,19 @@ import { capitalizeText } from '../../domain/text';
 import { buildMemorySaveSlots } from './slots';
 
 const PREPOSITION_PATTERN = /(?:^| )(?:to|of|in|on|at|with|from|for|under|a|al|en|con|por|para|bajo|sobre) /;
+const TRAIT_PATTERN =
+  /^(?:(?:vegetarian|vegan|diab[eé]tic|cel[ií]ac|al+[eé]rgic|zurd|sord|solter)[oa]?|deaf|single|left.handed)$/;
 /** The head noun is last in English and first in Spanish. */
 const PLURAL_KEY_PATTERN = /^\p{L}+[aeo]s\b|[^isu]s$/iu;
 
 /** "My sister is allergic to nuts" becomes a plain statement, so that it does not replace the sister's name. */
 export function createFactContent(key: string, value: string): FactContent {
   const fact = { key: stripPossessive(key), value: value.trim() };
-  const isName = !PREPOSITION_PATTERN.test(value) && buildMemorySaveSlots({ value, isPerson: true }) !== null;
-  return isName || !isRelationFact(fact) ? fact : { key: '', value: `${capitalizeText(fact.key)}: ${fact.value}` };
+  const isDescription =
+    PREPOSITION_PATTERN.test(value) || TRAIT_PATTERN.test(value) || !buildMemorySaveSlots({ value, isPerson: true });
+  return isDescription && isRelationFact(fact)
+    ? { key: '', value: `${capitalizeText(fact.key)}: ${fact.value}` }
+    : fact;
 }
 
 export function formatFact({ key, value }: FactContent, t: TFunction<'memory'>): string {

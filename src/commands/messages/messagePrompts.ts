@@ -4,6 +4,7 @@ import type { Person } from '../../domain/contacts/personIndex';
 import type { RecipientResolver } from '../../domain/contacts/recipients';
 import type { RecipientNoteProps } from '../../domain/messaging/cards';
 import { capitalizeText } from '../../domain/text';
+import { selectMessages } from '../../store/conversations/sessionSlice';
 import { getTranslator } from '../../store/settings/localization';
 import { selectLanguage } from '../../store/settings/slice';
 import { createRecipientConfirmation } from '../contacts/confirmation';
@@ -13,16 +14,38 @@ import type { MessageSendSlots } from './slots';
 
 /** Excludes "iPhone", links and addresses, whose case matters. */
 const LOWERCASE_FIRST_WORD_PATTERN = /^[\p{Ll}'’]+(?:[,!?]?\s|$)/u;
+const SURNAME_PATTERN = /^(?:(?:and|y|of|del?) )?\p{Lu}\p{Ll}/u;
+
+/** Returns the request from `recipient` on, or `undefined` if the slots do not come from the latest request. */
+function* findRequestTail({ recipient = '', body = '' }: MessageSendSlots): SagaGenerator<string | undefined> {
+  const request = (yield* select(selectMessages)).findLast(({ role }) => role === 'user')?.text ?? '';
+  const offset = request.indexOf(` ${recipient}`);
+  const tail = request.slice(offset + 1);
+  return offset >= 0 && tail.includes(body) ? tail : undefined;
+}
 
 /** Replaces the grammar's guess at where the recipient ends with the split that names one of the resolver's people. */
 export function* splitRecipient<Slots extends MessageSendSlots, Item extends Person>(
   slots: Slots,
   resolver: RecipientResolver<Item>,
 ): SagaGenerator<Slots> {
-  const { recipientAndBody } = slots;
-  if (!recipientAndBody) return slots;
-  const split = resolver.selectSplit(listRecipientSplits(recipientAndBody, yield* select(selectLanguage)));
-  return { ...slots, ...split, recipientAndBody: undefined };
+  const { recipient, recipientAndBody, phoneNumber, body } = slots;
+  const language = yield* select(selectLanguage);
+  const selectSplit = (text: string): MessageSendSlots | undefined =>
+    resolver.selectSplit(listRecipientSplits(text, language));
+  if (recipientAndBody) return { ...slots, ...selectSplit(recipientAndBody), recipientAndBody: undefined };
+  if (!recipient || resolver.resolveRecipient(recipient).matches.length > 0) return slots;
+
+  // In "text Ana bring that book", the word or number that seemed to end the recipient lies inside the message.
+  const tail = yield* findRequestTail(slots);
+  if (!tail) return slots;
+  const followsNumber = phoneNumber !== undefined && !tail.replace(/\D/g, '').includes(phoneNumber.replace('+', ''));
+  if (followsNumber) return { ...slots, recipient: undefined, body: tail };
+  const split = selectSplit(tail);
+  const isSurnameDropped = SURNAME_PATTERN.test(split?.body ?? '');
+  return split?.body && !isSurnameDropped && (body ?? phoneNumber)
+    ? { ...slots, ...split, phoneNumber: undefined }
+    : slots;
 }
 
 export function* askForBody(name: string, command: Command): SagaGenerator<CommandResult> {

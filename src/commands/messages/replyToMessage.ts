@@ -7,13 +7,14 @@ import { personMentioned, selectRecentPerson } from '../../store/contacts/slice'
 import { getServices } from '../../store/effects';
 import { getTranslator } from '../../store/settings/localization';
 import { createPersonOption } from '../contacts/confirmation';
+import { createRecipientSlots, type RecipientSlots } from '../contacts/destinations';
 import type { CommandResult } from '../types';
 import { createSenderResolver, getThreadAppLabel, loadThreads } from './inbox';
 import { askForBody, confirmMessage, createSendFailure, splitRecipient } from './messagePrompts';
 import { requestMessage } from './sendMessage';
 import type { MessageSendSlots } from './slots';
 
-interface ReplySlots extends MessageSendSlots {
+interface ReplySlots extends MessageSendSlots, RecipientSlots {
   /** With `recipient` as the thread's title, identifies one conversation. */
   threadKey?: string;
 }
@@ -30,9 +31,9 @@ function* addImpliedRecipient(slots: ReplySlots, threads: readonly MessageThread
   const { clock } = yield* getServices();
   const person = yield* select(selectRecentPerson);
   if (!person || clock.getNow() - person.mentionedAt > RECENT_PERSON_TIMEOUT_MS) return slots;
-  const { name, threadKey, phoneNumber, mentionedAt } = person;
+  const { threadKey, mentionedAt } = person;
   const hasNewerThread = threads.some(thread => thread.key !== threadKey && getLatestMessageTime(thread) > mentionedAt);
-  return hasNewerThread ? slots : { ...slots, recipient: name, threadKey, phoneNumber };
+  return hasNewerThread ? slots : { ...slots, ...createRecipientSlots(person), threadKey };
 }
 
 function* findTargetThreads(request: ReplySlots): SagaGenerator<{ slots: ReplySlots; threads: MessageThread[] }> {
@@ -41,7 +42,7 @@ function* findTargetThreads(request: ReplySlots): SagaGenerator<{ slots: ReplySl
   const slots = yield* request.recipient || request.phoneNumber
     ? splitRecipient(request, resolver)
     : addImpliedRecipient(request, threads);
-  const name = slots.recipient ?? slots.phoneNumber;
+  const name = slots.recipient ?? slots.displayName ?? slots.phoneNumber;
   if (!name) return { slots, threads };
   if (slots.threadKey) return { slots, threads: threads.filter(thread => isTargetThread(thread, slots)) };
   const { matches } = resolver.resolveRecipient(name);

@@ -57,7 +57,7 @@ function* confirmDraft(
 
 export function* requestMessage(request: MessageSendSlots & RecipientSlots): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('messages');
-  const slots = request.recipientAndBody ? yield* splitRecipient(request, yield* createContactResolver()) : request;
+  const slots = request.recipient ? yield* splitRecipient(request, yield* createContactResolver()) : request;
   const { body } = slots;
   const command = { intent: 'message.send', slots: { ...slots } };
   const lookup: DestinationList | CommandResult =
@@ -79,7 +79,7 @@ export function* openDraft({ name, phoneNumber, packageName, body }: DraftSlots)
   const t = yield* getTranslator('messages');
   const app = getChatApp(packageName);
   const values = { name, number: phoneNumber, app: app?.label ?? SMS_LABEL };
-  const smsCommand = { intent: 'message.send', slots: { recipient: name, phoneNumber, body } };
+  const smsCommand = { intent: 'message.send', slots: { displayName: name, phoneNumber, body } };
   const internationalNumber = app && (yield* call(telephony.formatInternationalNumber, phoneNumber));
   if (internationalNumber === null)
     return yield* createSendFailure(t('numberInvalid', values), t('sendBySms'), smsCommand);

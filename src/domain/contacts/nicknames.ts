@@ -1,4 +1,4 @@
-/** A given name or title, then its short forms, without diacritics. */
+/** A given name or title, then its short forms and irregular spellings, without diacritics. */
 const NAME_FORMS = `
   abigail abby, albert al bert, alexander alex xander, alexandra alex lexi, amanda mandy, andrew andy drew,
   anthony tony, barbara barb, benjamin ben benny, catherine cathy cat kate, charles charlie chuck,
@@ -25,6 +25,7 @@ const NAME_FORMS = `
   sergio checo, sofia sofi, susana susi, teresa tere, veronica vero, vicente chente,
   jose_maria chema, juan_jose juanjo, juan_manuel juanma, juan_carlos juanca, luis_miguel luismi,
   maria_isabel maribel, maria_teresa maite, maria_jose majo, maria_luisa marisa, maria_carmen mamen maricarmen,
+  lee li leigh, zoe zoey zoie, hugh hue, ian ean, leah lia, maya maia, home casa, work trabajo, office oficina,
   doctor dr, doctora dra, mister mr, senor sr, senora sra, professor prof, profesor profe`;
 
 const alternativesByName = new Map<string, string[]>();

@@ -1,4 +1,5 @@
 import { NameIndex } from '../names/nameIndex';
+import { getPersonalNameKeys } from '../names/phoneticKeys';
 import { listNicknameSpellings } from './nicknames';
 import { listFoldedWords, type Relation } from './relations';
 
@@ -40,7 +41,7 @@ export function rankMatches<Item extends Person>(matches: readonly PersonMatch<I
 }
 
 export class PersonIndex<Item extends Person> {
-  private readonly names = new NameIndex<Item>();
+  private readonly names = new NameIndex<Item>(getPersonalNameKeys);
   private readonly people: readonly Item[];
   private indexedCount = 0;
 

@@ -1,7 +1,8 @@
 import { getHighlightRanges, type HighlightRange } from './highlightRanges';
 import { findTermMatches, type NameQuery } from './nameQuery';
 import { countBits, createWordMask, isNumeric, splitName } from './nameWords';
-import { Vocabulary, type Term } from './vocabulary';
+import { getPhoneticKeys } from './phoneticKeys';
+import { Vocabulary, type PhoneticEncoder, type Term } from './vocabulary';
 
 export interface NameMatch<Item> {
   item: Item;
@@ -65,8 +66,12 @@ function scoreAlignment(alignment: NameAlignment<unknown>, requiredMask: number)
 
 /** An incremental inverted index that matches spoken or typed text against names. */
 export class NameIndex<Item> {
-  private readonly vocabulary = new Vocabulary();
+  private readonly vocabulary: Vocabulary;
   private readonly entries: (Entry<Item> | undefined)[] = [];
+
+  constructor(phoneticEncoder: PhoneticEncoder = getPhoneticKeys) {
+    this.vocabulary = new Vocabulary(phoneticEncoder);
+  }
 
   /** Returns the entry id, for `remove`. An item may be added under several names. */
   add(name: string, item: Item): number {

@@ -1,5 +1,7 @@
 type RewriteRule = readonly [pattern: RegExp, replacement: string];
 
+const MIN_CONSONANT_KEY_LENGTH = 7;
+
 // An uppercase replacement is a phoneme that later rules do not rewrite.
 const COMMON_RULES: readonly RewriteRule[] = [
   [/ph/g, 'f'],
@@ -48,4 +50,11 @@ function applyRules(word: string, rules: readonly RewriteRule[]): string {
 /** Returns one key per language for a folded `word`. Words that share a key sound alike in that language. */
 export function getPhoneticKeys(word: string): string[] {
   return [`en:${applyRules(word, ENGLISH_RULES)}`, `es:${applyRules(word, SPANISH_RULES)}`];
+}
+
+/** Adds a key without inner vowels for a long name, whose spellings vary most in them: Katelyn and Kaitlin. */
+export function getPersonalNameKeys(word: string): string[] {
+  const keys = getPhoneticKeys(word);
+  if (word.length < MIN_CONSONANT_KEY_LENGTH) return keys;
+  return [...keys, `consonants:${keys[0]!.replace(/(?<!:)[aeiouAI](?!$)|e$/g, '')}`];
 }

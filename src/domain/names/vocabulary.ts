@@ -1,6 +1,5 @@
 import { distance } from 'fastest-levenshtein';
 import { isNumeric } from './nameWords';
-import { getPhoneticKeys } from './phoneticKeys';
 
 /** A distinct word of the indexed names. */
 export interface Term {
@@ -9,6 +8,9 @@ export interface Term {
   /** Flat pairs of an entry id and the mask of the words that the term covers in that entry's name. */
   postings: number[];
 }
+
+/** Returns the phonetic keys of a folded word. Words that share a key sound alike. */
+export type PhoneticEncoder = (word: string) => string[];
 
 const INFLECTION_SIMILARITY = 0.94;
 const PHONETIC_SIMILARITY = 0.9;
@@ -66,6 +68,11 @@ export class Vocabulary {
   private readonly termsByPhoneticKey = new Map<string, Term[]>();
   private readonly termsByLength = new Map<number, Term[]>();
   private readonly numericTermsByInitial = new Map<string, Term[]>();
+  private readonly getPhoneticKeys: PhoneticEncoder;
+
+  constructor(getPhoneticKeys: PhoneticEncoder) {
+    this.getPhoneticKeys = getPhoneticKeys;
+  }
 
   getTerm(text: string): Term | undefined {
     return this.termsByText.get(text);
@@ -86,7 +93,7 @@ export class Vocabulary {
     term.letterMask = getLetterMask(text);
     appendTerm(this.termsByLength, text.length, term);
     if (text.length >= MIN_PHONETIC_LENGTH) {
-      for (const key of getPhoneticKeys(text)) appendTerm(this.termsByPhoneticKey, key, term);
+      for (const key of this.getPhoneticKeys(text)) appendTerm(this.termsByPhoneticKey, key, term);
     }
     return term;
   }
@@ -107,7 +114,7 @@ export class Vocabulary {
 
     for (const form of listInflections(text)) addTerm(this.getTerm(form), INFLECTION_SIMILARITY);
     if (text.length >= MIN_PHONETIC_LENGTH) {
-      for (const key of getPhoneticKeys(text)) {
+      for (const key of this.getPhoneticKeys(text)) {
         this.termsByPhoneticKey.get(key)?.forEach(term => addTerm(term, PHONETIC_SIMILARITY));
       }
     }

@@ -65,8 +65,10 @@ export function AccessibilityDisclosureScreen(): ReactElement {
         <Button variant="secondary" label={t('manage')} onPress={openSettings} />
       ) : (
         <View className="gap-2">
-          <Button label={t('agree')} onPress={openSettings} />
-          <Button variant="secondary" label={t('decline')} onPress={goBack} />
+          <View className="flex-row flex-wrap-reverse gap-2">
+            <Button variant="secondary" label={t('decline')} onPress={goBack} className="min-w-[45%] grow" />
+            <Button label={t('agree')} onPress={openSettings} className="min-w-[45%] grow" />
+          </View>
           <Text variant="caption" tone="muted" className="px-1 pt-1">
             {t('steps')}
           </Text>

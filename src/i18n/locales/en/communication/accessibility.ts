@@ -1,6 +1,6 @@
 export const accessibility = {
   title: 'Accessibility service',
-  headingOff: 'Let Nimbo press buttons for you',
+  headingOff: 'Do more by voice',
   headingOn: 'The service is on',
   introOff: 'Nimbo uses Android’s accessibility service for the three things below. Everything else works without it.',
   introOn: 'In any app, press the accessibility button to talk to Nimbo.',
@@ -20,8 +20,8 @@ export const accessibility = {
   sharingTitle: 'Sent only for a summary',
   sharingDetail: 'When you ask for one, the text goes to Nimbo’s AI server, which doesn’t store it.',
   steps:
-    'In the settings that open, choose Nimbo and turn on the service and its shortcut. If the switch is blocked, open App info › ⋮ › Allow restricted settings.',
-  agree: 'Agree and open settings',
+    'Agreeing opens the system settings. Choose Nimbo and turn on the service and its shortcut. If the switch is blocked, open App info › ⋮ › Allow restricted settings.',
+  agree: 'Agree',
   decline: 'No thanks',
   manage: 'Manage in system settings',
 };

@@ -17,6 +17,7 @@ export const contacts = {
   callTitle: 'Make this call?',
   call: 'Call',
   callQuestion: 'Call {{name}}?',
+  numberCallQuestion: 'Call {{name}}?',
   appCallQuestion: 'Call {{name}} on {{app}}?',
   videoCallQuestion: 'Video call {{name}} on {{app}}?',
   appCall: '{{app}} call',

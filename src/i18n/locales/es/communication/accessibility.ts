@@ -2,7 +2,7 @@ import type { accessibility as english } from '../../en/communication/accessibil
 
 export const accessibility: typeof english = {
   title: 'Servicio de accesibilidad',
-  headingOff: 'Deja que Nimbo pulse por ti',
+  headingOff: 'Haz más con la voz',
   headingOn: 'El servicio está activado',
   introOff: 'Nimbo usa el servicio de accesibilidad de Android para estas tres cosas. Todo lo demás funciona sin él.',
   introOn: 'En cualquier app, pulsa el botón de accesibilidad para hablar con Nimbo.',
@@ -22,8 +22,8 @@ export const accessibility: typeof english = {
   sharingTitle: 'Solo se envía para resumirlo',
   sharingDetail: 'Si pides un resumen, el texto va al servidor de IA de Nimbo, que no lo almacena.',
   steps:
-    'En los ajustes que se abren, elige Nimbo y activa el servicio y su acceso directo. Si el interruptor está bloqueado, abre Información de la app › ⋮ › Permitir ajustes restringidos.',
-  agree: 'Aceptar y abrir ajustes',
+    'Al aceptar se abren los ajustes del sistema. Elige Nimbo y activa el servicio y su acceso directo. Si el interruptor está bloqueado, abre Información de la app › ⋮ › Permitir ajustes restringidos.',
+  agree: 'Aceptar',
   decline: 'No, gracias',
   manage: 'Gestionar en los ajustes del sistema',
 };

@@ -19,6 +19,7 @@ export const contacts: typeof english = {
   callTitle: '¿Hacer esta llamada?',
   call: 'Llamar',
   callQuestion: '¿Llamo a {{name}}?',
+  numberCallQuestion: '¿Llamo al {{name}}?',
   appCallQuestion: '¿Llamo a {{name}} por {{app}}?',
   videoCallQuestion: '¿Hago una videollamada a {{name}} por {{app}}?',
   appCall: 'Llamada de {{app}}',
