@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type InputModeOptions } from 'react-native';
 import { Button } from '../Button';
 import { useTranslator } from '../hooks/useLocalization';
 import { Text } from '../Text';
@@ -61,6 +61,7 @@ export function Dialog({
 interface TextDialogProps extends Pick<DialogProps, 'title' | 'onClose'> {
   fieldLabel: string;
   initialText?: string;
+  inputMode?: InputModeOptions;
   maxLength: number;
   /** Returns the message for an invalid text. */
   validateText?: (text: string) => string | null;
@@ -73,6 +74,7 @@ export function TextDialog({
   title,
   fieldLabel,
   initialText = '',
+  inputMode,
   maxLength,
   validateText,
   onSubmit,
@@ -104,6 +106,7 @@ export function TextDialog({
         label={fieldLabel}
         value={input}
         error={error}
+        inputMode={inputMode}
         maxLength={maxLength}
         onChangeText={setInput}
         onSubmitEditing={submitFromKeyboard}

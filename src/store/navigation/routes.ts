@@ -12,7 +12,14 @@ export interface RouteParams {
   Schedule: undefined;
   AccessibilityDisclosure: undefined;
   /** `path` is absolute. `name` replaces the file name of `path` for a copy that another app shared. */
-  Viewer: { path: string; name?: string; mimeType?: string; action?: 'readAloud' | 'summarize' };
+  Viewer: {
+    path: string;
+    name?: string;
+    mimeType?: string;
+    /** Selects an entry of the ZIP file at `path`. */
+    entryPaths?: string[];
+    action?: 'readAloud' | 'summarize';
+  };
   Tools: undefined;
   Files: { directoryPath?: string } | undefined;
   Cleaner: undefined;

@@ -184,5 +184,88 @@
       android:name=".steps.StepSamplingService"
       android:exported="false"
       android:permission="android.permission.BIND_JOB_SERVICE" />
+
+    <activity
+      android:name=".screenaccess.AssistActivity"
+      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:excludeFromRecents="true"
+      android:exported="false"
+      android:taskAffinity="${applicationId}.assist"
+      android:theme="@style/Theme.Nimbo.Translucent"
+      android:windowSoftInputMode="adjustResize" />
+
+    <activity
+      android:name=".screenaccess.AssistForwardingActivity"
+      android:excludeFromRecents="true"
+      android:exported="true"
+      android:taskAffinity=""
+      android:theme="@android:style/Theme.NoDisplay">
+      <intent-filter>
+        <action android:name="android.intent.action.ASSIST" />
+        <category android:name="android.intent.category.DEFAULT" />
+      </intent-filter>
+    </activity>
+
+    <service
+      android:name=".screenaccess.NimboAccessibilityService"
+      android:exported="true"
+      android:label="@string/app_name"
+      android:permission="android.permission.BIND_ACCESSIBILITY_SERVICE">
+      <intent-filter>
+        <action android:name="android.accessibilityservice.AccessibilityService" />
+      </intent-filter>
+      <meta-data
+        android:name="android.accessibilityservice"
+        android:resource="@xml/accessibility_service" />
+    </service>
+
+    <service
+      android:name=".notificationlistener.NimboNotificationListener"
+      android:exported="false"
+      android:label="@string/app_name"
+      android:permission="android.permission.BIND_NOTIFICATION_LISTENER_SERVICE">
+      <intent-filter>
+        <action android:name="android.service.notification.NotificationListenerService" />
+      </intent-filter>
+    </service>
+
+    <activity
+      android:name=".viewer.ViewerActivity"
+      android:autoRemoveFromRecents="true"
+      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:documentLaunchMode="always"
+      android:exported="true"
+      android:maxRecents="5"
+      android:taskAffinity="${applicationId}.viewer"
+      android:theme="@style/Theme.Nimbo"
+      android:windowSoftInputMode="adjustResize">
+      <intent-filter>
+        <action android:name="android.intent.action.VIEW" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <data android:scheme="content" />
+        <data android:mimeType="application/epub+zip" />
+        <data android:mimeType="application/json" />
+        <data android:mimeType="application/octet-stream" />
+        <data android:mimeType="application/pdf" />
+        <data android:mimeType="application/vnd.ms-excel" />
+        <data android:mimeType="application/vnd.oasis.opendocument.presentation" />
+        <data android:mimeType="application/vnd.oasis.opendocument.spreadsheet" />
+        <data android:mimeType="application/vnd.oasis.opendocument.text" />
+        <data android:mimeType="application/vnd.openxmlformats-officedocument.presentationml.presentation" />
+        <data android:mimeType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet" />
+        <data android:mimeType="application/vnd.openxmlformats-officedocument.wordprocessingml.document" />
+        <data android:mimeType="application/x-zip-compressed" />
+        <data android:mimeType="application/zip" />
+        <data android:mimeType="audio/*" />
+        <data android:mimeType="image/*" />
+        <data android:mimeType="text/*" />
+        <data android:mimeType="video/*" />
+      </intent-filter>
+      <intent-filter>
+        <action android:name="android.intent.action.SEND" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <data android:mimeType="*/*" />
+      </intent-filter>
+    </activity>
   </application>
 </manifest>
