@@ -3,6 +3,7 @@ import type {
   AppManagerService,
   IconPackService,
   LauncherServices,
+  LicenseNotices,
   WorkProfileService,
 } from '../../../src/services/launcher';
 import { SAMPLE_APPS } from '../../samples/apps';
@@ -69,6 +70,8 @@ export function createLauncherFakes(base: BaseFakes): LauncherFakes {
   const homeRole = createFakeHomeRole(base);
   return {
     homeRole,
+    // The development server serves the Android assets.
+    licenses: { readLicenses: async () => (await (await fetch('/licenses.json')).json()) as LicenseNotices },
     appManager: createFakeAppManager(base),
     shortcuts: createFakeShortcuts(base, homeRole.isHeld),
     workProfile: createFakeWorkProfile(base, homeRole.isHeld),

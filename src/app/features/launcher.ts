@@ -7,6 +7,15 @@ import { shortcutsModule } from '../../store/layout/shortcutSagas';
 import { workProfileModule } from '../../store/workProfile/slice';
 import type { Feature } from './types';
 
+declare module '../../store/navigation/routes' {
+  interface RouteParams {
+    Gestures: undefined;
+    HiddenApps: undefined;
+    Privacy: undefined;
+    Licenses: undefined;
+  }
+}
+
 export const launcherFeature: Feature = {
   storeModules: [
     layoutModule,
@@ -18,7 +27,12 @@ export const launcherFeature: Feature = {
     workProfileModule,
   ],
   screens: {
-    Home: { getComponent: () => require('../../screens/home/HomeScreen').HomeScreen },
-    Onboarding: { getComponent: () => require('../../screens/home/HomeScreen').HomeScreen },
+    Home: { getComponent: () => require('../../screens/home/HomeScreen').HomeScreen, options: { animation: 'fade' } },
+    Onboarding: { getComponent: () => require('../../screens/onboarding/OnboardingScreen').OnboardingScreen },
+    Settings: { getComponent: () => require('../../screens/settings/SettingsScreen').SettingsScreen },
+    Gestures: { getComponent: () => require('../../screens/settings/GesturesScreen').GesturesScreen },
+    HiddenApps: { getComponent: () => require('../../screens/settings/HiddenAppsScreen').HiddenAppsScreen },
+    Privacy: { getComponent: () => require('../../screens/settings/PrivacyScreen').PrivacyScreen },
+    Licenses: { getComponent: () => require('../../screens/settings/LicensesScreen').LicensesScreen },
   },
 };

@@ -1,4 +1,5 @@
 import type { LauncherServices } from '../../services/launcher';
+import { deferService } from '../deferService';
 import { NativeAppManager } from '../specs/NativeAppManager';
 import { NativeHomeRole } from '../specs/NativeHomeRole';
 import { NativeIconPacks } from '../specs/NativeIconPacks';
@@ -7,6 +8,7 @@ import { NativeWorkProfile } from '../specs/NativeWorkProfile';
 
 export function createLauncherServices(): LauncherServices {
   return {
+    licenses: deferService(() => require('./licenses').licenses),
     homeRole: {
       checkHomeRole: () => NativeHomeRole.checkHomeRole(),
       requestHomeRole: () => NativeHomeRole.requestHomeRole(),

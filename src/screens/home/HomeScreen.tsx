@@ -1,34 +1,81 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useAssistantEntry } from '../../components/hooks/useAssistantEntry';
-import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
-import { useNow } from '../../components/hooks/useNow';
-import { useStatusBarStyle } from '../../components/hooks/useWindow';
-import { OrbButton } from '../../components/orb/Orb';
-import { SafeArea } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
+import { useServices } from '../../components/hooks/useRuntime';
+import { useIsScreenVisible, useStatusBarStyle } from '../../components/hooks/useWindow';
+import { getHiddenProps } from '../../components/launcher/accessibility';
 import { ThemeScope } from '../../components/theme/theme';
+import { useAppThemeName } from '../../components/theme/useAppThemeName';
+import { HomeBackground } from '../../scenes/HomeBackground';
+import { selectHomeItems } from '../../store/layout/slice';
+import { EditControls } from './components/EditControls';
+import { ItemOverlay } from './components/ItemOverlay';
+import { Workspace } from './components/Workspace';
+import { useHomeGeometry } from './hooks/useHomeGeometry';
+import { TOOLS_PAGE, useHomeNavigation } from './hooks/useHomeNavigation';
+import { ItemOverlayContext, type ItemOverlayState } from './hooks/useItemOverlay';
+import { loadDrawer } from './registry';
+
+const SCRIM_COLOR = '#090B22';
+const DRAWER_SCRIM_OPACITY = 0.84;
+/** Minimal mode and edit mode subdue the background. */
+const SUBDUED_SCRIM_OPACITY = 0.5;
 
 export function HomeScreen(): ReactElement {
-  const t = useTranslator('assistant');
-  const { formatDate, formatTime } = useFormatter();
-  const { openVoice } = useAssistantEntry();
-  const now = useNow();
-  useStatusBarStyle(true);
+  const { windows } = useServices();
+  const geometry = useHomeGeometry();
+  const navigation = useHomeNavigation();
+  const { page, isDrawerOpen, isEditing, areHiddenLayersMounted, controls } = navigation;
+  const { drawerProgress } = controls;
+  const isVisible = useIsScreenVisible();
+  const isListening = useNavigationState(state => state.routes.at(-1)?.name === 'Voice');
+  const [overlay, setOverlay] = useState<ItemOverlayState | null>(null);
+  const overlayItem = useSelector(selectHomeItems).find(item => item.id === overlay?.itemId);
+  const Drawer = areHiddenLayersMounted && loadDrawer();
+  useStatusBarStyle(useAppThemeName() === 'dark' || page !== TOOLS_PAGE);
+
+  useEffect(() => {
+    if (isVisible) return windows.onHomePress(() => setOverlay(null));
+    setOverlay(null);
+  }, [isVisible, windows]);
+
+  const restingOpacity = isEditing || geometry.mode === 'minimal' ? SUBDUED_SCRIM_OPACITY : 0;
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(restingOpacity, drawerProgress.get() * DRAWER_SCRIM_OPACITY),
+  }));
+  const contentStyle = useAnimatedStyle(() => ({ opacity: withTiming(isListening ? 0 : 1, { duration: 180 }) }));
+  const workspaceStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(1 - 2.5 * drawerProgress.get(), 0),
+    transform: [{ scale: 1 - 0.06 * drawerProgress.get() }],
+  }));
+
   return (
-    <ThemeScope name="wallpaper" testID="home-screen" className="flex-1 bg-[#0B0D26]">
-      <SafeArea>
-        <View className="flex-1 items-center pt-10">
-          <Text variant="result" weight="thin">
-            {formatTime(now)}
-          </Text>
-          <Text>{formatDate(now, { weekday: 'long', month: 'long', day: 'numeric' })}</Text>
-        </View>
-        <View className="items-center gap-6 pb-28">
-          <OrbButton size={120} onPress={openVoice} />
-          <Text>{t('suggestions.percentage')}</Text>
-        </View>
-      </SafeArea>
+    <ThemeScope name="wallpaper" testID="home-screen" className="flex-1 overflow-hidden bg-[#0B0D26]">
+      <View className="absolute inset-0">
+        <HomeBackground isPaused={isDrawerOpen || page === TOOLS_PAGE} />
+      </View>
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: SCRIM_COLOR }, scrimStyle]} />
+      <ItemOverlayContext value={setOverlay}>
+        <Animated.View {...getHiddenProps(isListening)} style={[StyleSheet.absoluteFill, contentStyle]}>
+          <Animated.View style={[StyleSheet.absoluteFill, workspaceStyle]}>
+            <Workspace geometry={geometry} navigation={navigation} />
+          </Animated.View>
+          {isEditing && <EditControls geometry={geometry} navigation={navigation} />}
+          {Drawer && (
+            <Drawer
+              isOpen={isDrawerOpen}
+              progress={drawerProgress}
+              homePage={page}
+              onOpenChange={controls.setDrawerOpen}
+            />
+          )}
+          {overlay && overlayItem && (
+            <ItemOverlay kind={overlay.kind} item={overlayItem} geometry={geometry} onShowPage={controls.showPage} />
+          )}
+        </Animated.View>
+      </ItemOverlayContext>
     </ThemeScope>
   );
 }

@@ -53,7 +53,14 @@ export interface IconPackService {
   loadPackIcons: (packageName: string) => Promise<{ appId: string; iconUri: string }[]>;
 }
 
+/** The content of the `licenses.json` asset. */
+export interface LicenseNotices {
+  packages: { name: string; license: string; textIndex: number }[];
+  texts: string[];
+}
+
 export interface LauncherServices {
+  licenses: { readLicenses: () => Promise<LicenseNotices> };
   homeRole: HomeRoleService;
   appManager: AppManagerService;
   shortcuts: ShortcutService;

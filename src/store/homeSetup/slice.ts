@@ -3,34 +3,49 @@ import { z } from 'zod';
 import { persistValue } from '../persistence/bindings';
 import type { StoreModule } from '../types';
 
+export const ONBOARDING_STEPS = ['language', 'homeRole', 'permissions'] as const;
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
+
 interface HomeSetupState {
+  /** In the store because Android can start a new home activity when it grants the role. */
+  onboardingStep: OnboardingStep;
   /** `null` until the first check. */
   isHomeRoleHeld: boolean | null;
   /** Not part of the layout, whose `updatedAt` decides between this phone and a backup. */
   isDockSuggestionDismissed: boolean;
 }
 
-const initialState: HomeSetupState = { isHomeRoleHeld: null, isDockSuggestionDismissed: false };
+const initialState: HomeSetupState = {
+  onboardingStep: 'language',
+  isHomeRoleHeld: null,
+  isDockSuggestionDismissed: false,
+};
 
 const homeSetupSlice = createSlice({
   name: 'homeSetup',
   initialState,
   reducers: {
     homeRoleChecked(state, { payload }: PayloadAction<boolean>) {
+      const isGranted = payload && state.isHomeRoleHeld === false;
+      if (isGranted && state.onboardingStep === 'homeRole') state.onboardingStep = 'permissions';
       state.isHomeRoleHeld = payload;
+    },
+    onboardingStepOpened(state, { payload }: PayloadAction<OnboardingStep>) {
+      state.onboardingStep = payload;
     },
     dockSuggestionDismissed(state, { payload }: PayloadAction<boolean>) {
       state.isDockSuggestionDismissed = payload;
     },
   },
   selectors: {
+    selectOnboardingStep: state => state.onboardingStep,
     selectIsHomeRoleHeld: state => state.isHomeRoleHeld,
     selectIsDockSuggestionDismissed: state => state.isDockSuggestionDismissed,
   },
 });
 
-export const { homeRoleChecked, dockSuggestionDismissed } = homeSetupSlice.actions;
-export const { selectIsHomeRoleHeld, selectIsDockSuggestionDismissed } = homeSetupSlice.selectors;
+export const { homeRoleChecked, onboardingStepOpened, dockSuggestionDismissed } = homeSetupSlice.actions;
+export const { selectOnboardingStep, selectIsHomeRoleHeld, selectIsDockSuggestionDismissed } = homeSetupSlice.selectors;
 
 export const homeSetupModule: StoreModule = {
   slice: homeSetupSlice,

@@ -1,3 +1,6 @@
+import { drawer } from './drawer';
 import { home } from './home';
+import { onboarding } from './onboarding';
+import { settings } from './settings';
 
-export const launcherNamespaces = { home };
+export const launcherNamespaces = { drawer, home, onboarding, settings };

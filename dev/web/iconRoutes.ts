@@ -16,7 +16,11 @@ const PACK_STYLES: Record<PackName, (color: string) => [shape: string, glyphColo
   ],
 };
 
-export function drawIcon(iconName: string, shape: string, glyphColor: string): string {
+function drawDisc(color: string): string {
+  return `<circle cx="26" cy="26" r="26" fill="${color}"/>`;
+}
+
+function drawIcon(iconName: string, shape: string, glyphColor: string): string {
   const glyph = readFileSync(`node_modules/lucide-static/icons/${iconName}.svg`, 'utf8');
   return (
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 52 52" color="${glyphColor}">` +
@@ -24,14 +28,15 @@ export function drawIcon(iconName: string, shape: string, glyphColor: string): s
   );
 }
 
-/** Serves the icons of the sample icon packs and shortcuts. */
-export function createLauncherIconRouter(): Router {
+/** Serves the icons of the sample apps, icon packs and shortcuts. */
+export function createIconRouter(): Router {
   const router = Router();
   function serveIcon(path: string, ...icon: Parameters<typeof drawIcon>): void {
     router.get(path, (_request, response) => void response.type('svg').send(drawIcon(...icon)));
   }
-  for (const pack of SAMPLE_ICON_PACKS) {
-    for (const { packageName, iconName, color } of SAMPLE_APPS) {
+  for (const { packageName, iconName, color } of SAMPLE_APPS) {
+    serveIcon(`/app-icons/${packageName}.svg`, iconName, drawDisc(color), '#fff');
+    for (const pack of SAMPLE_ICON_PACKS) {
       serveIcon(
         `/icon-packs/${pack.packageName}/${packageName}.svg`,
         iconName,
@@ -40,12 +45,7 @@ export function createLauncherIconRouter(): Router {
     }
   }
   for (const [, iconName] of SAMPLE_SHORTCUTS) {
-    serveIcon(
-      `/shortcut-icons/${iconName}.svg`,
-      iconName,
-      '<circle cx="26" cy="26" r="26" fill="#E8EEFC"/>',
-      '#0A58D0',
-    );
+    serveIcon(`/shortcut-icons/${iconName}.svg`, iconName, drawDisc('#E8EEFC'), '#0A58D0');
   }
   return router;
 }

@@ -1,0 +1,35 @@
+import type { drawer as english } from '../../en/launcher/drawer';
+
+export const drawer: typeof english = {
+  search: 'Busca o pregunta',
+  close: 'Cerrar la lista de apps',
+  settings: 'Ajustes de Nimbo',
+  recent: 'Recientes',
+  index: 'Índice alfabético',
+  files: 'Archivos',
+  ask: 'Preguntar a Nimbo',
+  noMatches: 'Ninguna app se llama así.',
+  emptyTitle: 'No hay apps que mostrar',
+  emptyMessage: 'Las que has ocultado están en Ajustes › Apps ocultas.',
+  hidden: 'Se ocultó {{name}}',
+  addedTo: 'Se añadió {{name}} a {{destination}}',
+  tab: { all: 'Todas', personal: 'Personal', work: 'Trabajo' },
+  work: {
+    pause: 'Pausar apps de trabajo',
+    resume: 'Activar apps de trabajo',
+    pausedTitle: 'Apps de trabajo en pausa',
+    pausedMessage: 'No pueden enviarte notificaciones ni gastar batería.',
+    needsHomeRole: 'Solo tu app de inicio puede pausar o activar las apps de trabajo.',
+  },
+  group: {
+    create: 'Nuevo grupo',
+    name: 'Nombre del grupo',
+    duplicateName: 'Ya tienes un grupo con ese nombre.',
+    edit: 'Editar grupo',
+    chooseApps: 'Elegir apps',
+    delete: 'Eliminar grupo',
+    deleted: 'Grupo eliminado',
+    emptyTitle: 'Este grupo está vacío',
+    emptyMessage: 'Elige las apps que quieres en esta pestaña.',
+  },
+};
