@@ -42,7 +42,7 @@ function sampleWords(node: PatternNode, classes: ReadonlyMap<string, PatternNode
     case 'inclusion':
       return sampleChild(node.child);
     case 'slot':
-      return [`{${node.typeName}}`];
+      return [`{${node.slotName}:${node.typeName}}`];
     case 'gap':
       return node.slotName && node.kind !== 'strict' ? [`{${node.slotName}}`] : [];
     default:
@@ -70,13 +70,14 @@ export function expandGrammar(language: Language, sampleCount: number): Expansio
           Array.from({ length: sampleCount }, () => sampleWords(root, classes, random).join(' ')),
         );
         return [...templates].map(template => {
-          const text = template.replace(/\{(\w+)\}/g, (_, key: string) => getSampleValue(key, language));
+          const text = template.replace(/\{([\w:]+)\}/g, (_, key: string) => getSampleValue(key, language));
           return { intent, pattern, template, text, isReachable: matchCommands(text, context)[0]?.intent === intent };
         });
       }),
     );
 }
 
+/** Expansions that differ only in the names or types of their slots count once. */
 export function countTemplates(expansions: readonly Expansion[]): number {
-  return new Set(expansions.map(expansion => expansion.template)).size;
+  return new Set(expansions.map(expansion => expansion.template.replace(/\{.*?\}/g, '{}'))).size;
 }

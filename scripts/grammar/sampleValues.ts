@@ -1,7 +1,7 @@
 import type { Language } from '../../contracts/language';
 import type { MatchContext } from '../../src/nlu/types';
 
-/** English and Spanish text by slot type or, for a free-text slot, by slot name. */
+/** English and Spanish text by slot type, by `name:type` or, for a free-text slot, by slot name. */
 const SAMPLE_VALUES: Record<string, [english: string, spanish: string]> = {
   appLabel: ['Maps', 'Mapas'],
   body: ['running late', 'llego tarde'],
@@ -10,6 +10,7 @@ const SAMPLE_VALUES: Record<string, [english: string, spanish: string]> = {
   dateTime: ['tomorrow at 5 pm', 'mañana a las 5'],
   day: ['Friday', 'el viernes'],
   duration: ['7 minutes', '7 minutos'],
+  hour: ['6', '6'],
   integer: ['4', '4'],
   items: ['lemons', 'limones'],
   key: ['locker', 'taquilla'],
@@ -21,13 +22,15 @@ const SAMPLE_VALUES: Record<string, [english: string, spanish: string]> = {
   phoneNumber: ['5550142', '5550142'],
   place: ['Lisbon', 'Lisboa'],
   quantity: ['3 miles', '3 millas'],
-  query: ['Orion', 'Orion'],
+  query: ['orchard', 'huerto'],
   recipient: ['Nora', 'Nora'],
   recipientAndBody: ['Nora running late', 'Nora llego tarde'],
   sender: ['Nora', 'Nora'],
   sourcePlace: ['Lima', 'Lima'],
   text: ['water the ferns', 'regar los helechos'],
   timeAnswer: ['at 6:15', 'a las 6:15'],
+  'to:currency': ['yen', 'yenes'],
+  'to:unitName': ['meters', 'metros'],
   title: ['choir', 'coro'],
   unit: ['meters', 'metros'],
   unitName: ['yards', 'yardas'],
@@ -36,7 +39,7 @@ const SAMPLE_VALUES: Record<string, [english: string, spanish: string]> = {
 };
 
 export function getSampleValue(key: string, language: Language): string {
-  const values = SAMPLE_VALUES[key];
+  const values = SAMPLE_VALUES[key] ?? SAMPLE_VALUES[key.replace(/^\w+:/, '')];
   if (!values) throw new Error(`SAMPLE_VALUES has no entry for "${key}"`);
   return values[language === 'en' ? 0 : 1];
 }

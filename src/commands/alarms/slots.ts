@@ -25,10 +25,21 @@ export interface AlarmSelection extends ItemSelection {
 export interface AlarmCancelSlots extends AlarmSelection {
   /** "Stop" or "turn off" rather than "delete": a ringing alarm is meant, if there is one. */
   isStop?: boolean;
+  /** Only the next ring of a repeating alarm is meant. */
+  isSkip?: boolean;
 }
 
 export interface AlarmSnoozeSlots {
   durationSeconds?: number;
+}
+
+export function buildAlarmSelection({
+  isWeekdays,
+  ...slots
+}: AlarmSelection & { isWeekdays?: boolean }): AlarmSelection {
+  return isWeekdays
+    ? { ...slots, dateTime: { ...slots.dateTime, recurrence: { kind: 'weekly', weekdays: [1, 2, 3, 4, 5] } } }
+    : slots;
 }
 
 export function buildAlarmSetSlots(

@@ -5,30 +5,39 @@ export const grammar: Grammar = {
   classes: {
     calendar: '(~calendar | agenda | diary | planner | itinerary) +2',
     event: '(~meeting | ~appointment | ~appt | ~event | ~engagement | ~commitment | ~gathering) +1',
-    occasion: `lunch | dinner | breakfast | brunch | coffee | party | date | interview | conference | call | class | lesson | practice
-  | birthday | anniversary | wedding | visit | session | haircut | checkup | game | concert | trip | reservation`,
+    occasion: `lunch | dinner | breakfast | brunch | coffee | party | date | interview | conference | call | class
+      | lesson | practice | birthday | anniversary | wedding | visit | session | haircut | checkup | game | concert
+      | trip | reservation`,
     planned: 'scheduled | planned | booked | going on | coming up | lined up | happening | set up | showing',
     onCalendar: '(to|on|in|into|onto) [my|the|our] [google|work] (<calendar>|schedule +2)',
-    book: '<create> | book | plan | organize | organise | mark [down] | enter | save | insert | pencil in | block [off|out] | (note|write) down | note | record | calendar',
+    book: `<create> | book | plan | organize | organise | mark [down] | enter | save | insert | pencil in
+      | block [off|out] | (note|write) down | note | record | calendar`,
   },
   rules: [
     {
       intent: 'calendar.query',
       examples: ["What's on my calendar tomorrow?", 'When is my next meeting?'],
-      modifiers: `{dateTime} | <planned> | <existing> | next {isNext=true} | all | anything | ~look [like]
- | attend | kind of | entries | details | rundown | time | open | free | clear`,
+      modifiers: `{dateTime} | <planned> | <existing> | next {isNext=true} | all | anything | ~look [like] | attend
+        | kind of | entries | details | rundown | time | open | free | clear`,
       patterns: [
-        `[<ask>|<show>|how is|how's|how does +1] ... ((my|our|the|today's|tomorrow's) [daily|work|meeting] (<calendar>|schedule +1)) [(for|with) {query:name}]`,
+        `[<ask>|<show>|how is|how's|how does +1] ... ((my|our|the|today's|tomorrow's) [daily|work|meeting]
+          (<calendar>|schedule +1)) [(for|with) {query:name}]`,
         '^ [<show>] (<calendar>|schedule) _ {dateTime} $',
         '^ <ask> ([i] [have|put|add]) {query:name} <onCalendar> ... +1',
         '^ (<ask>|<show>) * <onCalendar> ... +1',
         '(check|search) (my <calendar>) * +1',
-        '((do|will) (i|we) have | have i [got] | [if|whether] i have | (are|is) there | are any | any | am i) ... <event> [(with|for|<about>|<named>) {query:name}]',
-        `(<whatIs>|when [is|are]|when's|where is|where's|[at] what time [is|does]|how long is|<show> [me]) (my|our|the|that|today's|tomorrow's) {query:name} <event> [is|start] [(with|for|<about>|<named>) {query:name}] -0.5`,
+        `((do|will) (i|we) have | have i [got] | [if|whether] i have | (are|is) there | are any | any
+          | am i) ... <event> [(with|for|<about>|<named>) {query:name}]`,
+        `(<whatIs>|when [is|are]|when's|where is|where's|[at] what time [is|does]|how long is|<show> [me])
+          (my|our|the|that|today's|tomorrow's) {query:name} <event> [is|start]
+          [(with|for|<about>|<named>) {query:name}] -0.5`,
         '^ [what|which|how many|<show>|my] <event> [are|do i have|i have|am i attending] [with {query:name}] -0.3',
-        `^ [<show>] (what (do|have|did) (i|we) (have|got) | what i have | (do (i|we) have|have i [got|scheduled]|is there) (anything|something|plans|any plans) | what (am i|are we) doing | <whatIs> my (plans|plan)) [on|to do|to] $ +1`,
+        `^ [<show>] (what (do|have|did) (i|we) (have|got) | what i have
+          | (do (i|we) have|have i [got|scheduled]|is there) (anything|something|plans|any plans)
+          | what (am i|are we) doing | <whatIs> my (plans|plan)) [on|to do|to] $ +1`,
         '^ (am i (free|busy|available|booked|doing anything) | do i have [any] (free|available) time) ...',
-        `^ ((what does|how does|how is|how's|<whatIs>) my (day|week|weekend|morning|afternoon|evening) [look|looking|like]) $`,
+        `^ ((what does|how does|how is|how's|<whatIs>) my (day|week|weekend|morning|afternoon|evening)
+          [look|looking|like]) $`,
         '^ ((when|what time|where|who) (am i|do i|will i|i am) [supposed to] (~meet|~see) [with]) {query:name} +1',
         '^ ((<whatIs>|[is [there]] anything) (<planned>|on|up next)) $',
         '^ (how (busy|full|packed) (am i|is my day)) $',
@@ -54,7 +63,7 @@ export const grammar: Grammar = {
       patterns: [
         '<book> {title:phrase} <onCalendar> {title:phrase} +1',
         '{title:phrase} (<book> (it|this|that) <onCalendar>) +1',
-        '(<book>|<want>) ([new] [calendar] (event|entry)) [_ (<named>|for)] {title:phrase} +2.5',
+        '(<book>|<want>) ([new] [calendar] (event|entry)) [_ (<named>|for)] {title:phrase} +4',
         '(<book> [a|an|my|the] [new]) {title:name} ?(!(meetings|events) <event>) {title:phrase} +2',
         '^ (<book> [a|an|my|the]) {title:name} ?<occasion> {title:phrase} {dateTime} {title:phrase}',
         '^ ((schedule|pencil in) [a|an|my|the] !(for|of)) {title:phrase} +1',
@@ -63,7 +72,8 @@ export const grammar: Grammar = {
         '^ (block [off|out]|reserve) _ {dateTime} [for {title:name}]',
         '^ (repeat (this|the) event) ...',
         '^ (set|update|mark) ([my|the] <calendar>) (with|for) {title:phrase} +1',
-        '^ [i have|i want to] {title:phrase} {dateTime} {title:phrase} ((add|schedule|book|save|put|pencil|mark) (it|that) [in|down]) $ -0.5',
+        `^ [i have|i want to] {title:phrase} {dateTime} {title:phrase} ((add|schedule|book|save|put|pencil|mark)
+          (it|that) [in|down]) $ -0.5`,
       ],
     },
   ],

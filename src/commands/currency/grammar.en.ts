@@ -3,13 +3,14 @@ import { buildCurrencySlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    exchangeRate:
-      '((exchange|conversion|currency|forex|fx) ~rate | ~rate of exchange | (currency|foreign|money) (exchange|conversion) | forex) +2',
+    exchangeRate: `((exchange|conversion|currency|forex|fx) ~rate | ~rate of exchange
+      | (currency|foreign|money) (exchange|conversion) | forex) +2`,
     sourceCurrency: '{money} | {from:currency}',
-    currencyWord: `<conversionWord> | ~exchange | ~rate | worth | value | price | cost | today | today's | current | currently | going
-  | get | buy | trade | trading | currency | difference | doing | latest | strong | weak | ~compare | exchanged | valued | money | <ask> | <show> | right | these days | take | foreign | market`,
-    comparedWith:
-      '(compared|compare|compares|relative) (to|with) | against | versus | vs | (stronger|weaker|higher|lower|more|less|better) than',
+    currencyWord: `<conversionWord> | ~exchange | ~rate | worth | value | price | cost | today | today's | current
+      | currently | going | get | buy | trade | trading | currency | difference | doing | latest | strong | weak
+      | ~compare | exchanged | valued | money | <ask> | <show> | right | these days | take | foreign | market`,
+    comparedWith: `(compared|compare|compares|relative) (to|with) | against | versus | vs
+      | (stronger|weaker|higher|lower|more|less|better) than`,
   },
   rules: [
     {
@@ -26,7 +27,8 @@ export const grammar: Grammar = {
         '... <sourceCurrency> [{to:currency}] <exchangeRate> ...',
         '(<whatIs>|how much|how [is]|hows|convert) <sourceCurrency> [(worth|<convertTo>) ...] -1.5',
         '[<ask>] (value|price|rate|worth|exchange) {from:currency} [and ...] -0.5',
-        '[<ask>] {from:currency} (value|price|rate|worth|doing|trading|[gone] (up|down)|risen|fallen|rising|falling|stronger|weaker) ... -0.5',
+        `[<ask>] {from:currency} (value|price|rate|worth|doing|trading|[gone]
+          (up|down)|risen|fallen|rising|falling|stronger|weaker) ... -0.5`,
         '^ (<whatIs>|how much|convert) ({amount:number} <convertTo> {to:currency})',
         '<sourceCurrency> (and|with|or|<comparedWith>|against|over) ... {to:currency} -0.5',
         '(value|price|rate|worth|cost) {money} [in ...]',

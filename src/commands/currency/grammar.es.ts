@@ -3,13 +3,15 @@ import { buildCurrencySlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    exchangeRate:
-      '((~tipo|~tasa) (de|del) (cambio|conversión|intercambio) | (cambio|conversión|~tasa|~cotización) de [las] (~moneda|~divisa)) +2',
+    exchangeRate: `((~tipo|~tasa) (de|del) (cambio|conversión|intercambio)
+      | (cambio|conversión|~tasa|~cotización) de [las] (~moneda|~divisa)) +2`,
     sourceCurrency: '{money} | {from:currency}',
-    currencyWord: `<conversionWord> | cambio | intercambio | tasa | cotización | cotiza | vale | valen | valor | precio | cuesta | cuestan | está | hoy
-  | actual | actualmente | obtener | conseguir | comprar | dan | moneda | dinero | diferencia | [se] compara | relación | mayor | <ask> | <show> | ~averiguar | se cambia | divisa | monedas | frente | índice | ratio`,
-    comparedWith:
-      '(frente|respecto|con respecto) (a|al) | (en comparación|comparado) con | contra | versus | vs | (más|menos) [fuerte|débil] que',
+    currencyWord: `<conversionWord> | cambio | intercambio | tasa | cotización | cotiza | vale | valen | valor
+      | precio | cuesta | cuestan | está | hoy | actual | actualmente | obtener | conseguir | comprar | dan | moneda
+      | dinero | diferencia | [se] compara | relación | mayor | <ask> | <show> | ~averiguar | se cambia | divisa
+      | monedas | frente | índice | ratio`,
+    comparedWith: `(frente|respecto|con respecto) (a|al) | (en comparación|comparado) con | contra | versus | vs
+      | (más|menos) [fuerte|débil] que`,
   },
   rules: [
     {
@@ -24,8 +26,10 @@ export const grammar: Grammar = {
         '(<convert>|cambio|intercambio|tasa|valor|compara|<whatIs>) <sourceCurrency> {to:currency}',
         '... <exchangeRate> [... <sourceCurrency> [... {to:currency}]] ...',
         '... <sourceCurrency> [{to:currency}] <exchangeRate> ...',
-        '(cuál es|[a] cuánto (es|son|vale|valen|cuesta|está)|[a] cómo (está|va)|a cuánto se cambia|~convertir) <sourceCurrency> [(<convertTo>|<comparedWith>) ...] -1.5',
-        '[<ask>|<show>] (valor|precio|tasa|cambio|intercambio|cotización|(ha|está) (subido|bajado|subiendo|bajando)|subió|bajó) {from:currency} [y ...] -0.5',
+        `(cuál es|[a] cuánto (es|son|vale|valen|cuesta|está)|[a] cómo (está|va)|a cuánto se cambia|~convertir)
+          <sourceCurrency> [(<convertTo>|<comparedWith>) ...] -1.5`,
+        `[<ask>|<show>] (valor|precio|tasa|cambio|intercambio|cotización|(ha|está)
+          (subido|bajado|subiendo|bajando)|subió|bajó) {from:currency} [y ...] -0.5`,
         '[<ask>] {from:currency} ((ha|está) (subido|bajado|subiendo|bajando)|sube|baja|más (fuerte|débil)) ...',
         '^ (((cómo|a cuánto) está|cuál es) el cambio) $',
         '<sourceCurrency> (y|con|o|<comparedWith>) ... {to:currency}',

@@ -3,18 +3,20 @@ import type { Grammar } from '../../nlu/grammar/types';
 export const grammar: Grammar = {
   classes: {
     volume: '([nivel (de|del)] volumen) +2',
-    sound:
-      '~sonido | audio | altavoz | altavoces | ~parlante | ~bocina | música | voz | canción | medios | multimedia | teléfono | móvil | celular | dispositivo | ruido | eso | tono de voz',
+    sound: `~sonido | audio | altavoz | altavoces | ~parlante | ~bocina | música | voz | canción | medios | multimedia
+      | teléfono | móvil | celular | dispositivo | ruido | eso | tono de voz`,
     raise: '(~subir | ~aumentar | ~incrementar | ~elevar | ~alzar | ~amplificar | ~levantar) {action=up}',
     lower: '(~bajar | ~disminuir | ~reducir | ~decrementar | ~atenuar | ~rebajar) {action=down}',
     louder: '(más (alto|alta|fuerte) | arriba) {action=up}',
     quieter: '(más (bajo|baja|bajito|suave|flojo) | menos (alto|fuerte) | abajo) {action=down}',
-    volumeLevel: `{level:integer} [%|por (ciento|cien)] | (máximo|tope|todo volumen|nivel más alto) {level=100} | mínimo {level=5} | (mitad|medio) {level=50}`,
-    volumeWord: `[en] [un] {level:integer} (%|por ciento) | [en] {stepCount:integer} (~nivel|~punto|~raya) | un (poco|poquito|pelín|rato|momento) | algo | mucho
-  | (timbre|tono|llamada) {stream=ring} | alarma {stream=alarm} | [el|la|los|las|mi|mis|tu] <sound> | reproductor`,
+    volumeLevel: `{level:integer} [%|por (ciento|cien)] | (máximo|tope|todo volumen|nivel más alto) {level=100}
+      | mínimo {level=5} | (mitad|medio) {level=50}`,
+    volumeWord: `[en] [un] {level:integer} (%|por ciento) | [en] {stepCount:integer} (~nivel|~punto|~raya)
+      | un (poco|poquito|pelín|rato|momento) | algo | mucho | (timbre|tono|llamada) {stream=ring}
+      | alarma {stream=alarm} | [el|la|los|las|mi|mis|tu] <sound> | reproductor`,
     track: '(~canción | ~pista | ~tema | rola | episodio | capítulo) +1',
-    playback:
-      '<track> | música | reproducción | audio | podcast | vídeo | reproductor | spotify | pandora | lista de reproducción +3 | radio | audiolibro | disco | álbum',
+    playback: `<track> | música | reproducción | audio | podcast | vídeo | reproductor | spotify | pandora
+      | lista de reproducción +3 | radio | audiolibro | disco | álbum`,
     trackWord: '(de|en) (esta|la|mi) (lista [de reproducción]|playlist) | actual | una | dos | <again>',
     skip: '~saltar | ~saltear | ~omitir | ~pasar | ~cambiar | ~avanzar | ~adelantar',
     flashlight: '(linterna | flash) +2',
@@ -29,17 +31,27 @@ export const grammar: Grammar = {
         '[~poner|~ajustar] {action=set} (<volume> <volumeLevel> | <volumeLevel> <volume>) $ +1',
         '^ {action=set} (~poner|<raise>|<lower>) [<sound>] _ ((a|al) <volumeLevel>) $',
         '... (<raise>|<lower>|más {action=up}|menos {action=down}) ... <volume> ...',
-        '... <volume> ... (<raise>|<lower>|<louder>|<quieter>|alto {action=up}|bajo {action=down}|(mudo|apagado|en silencio) {action=mute}|máximo {action=set} {level=100}) ...',
+        `... <volume> ... (<raise>|<lower>|<louder>|<quieter>|alto {action=up}|bajo
+          {action=down}|(mudo|apagado|en silencio) {action=mute}|máximo {action=set} {level=100}) ...`,
         '^ (<raise>|<lower>) [más] $ +0.5',
         '^ [~poner|~hacer|[lo] (quiero|necesito)|oírlo|escucharlo|~reproducir] [lo] (<louder>|<quieter>) [posible] $',
         '(~hablar|~repetir|dilo) ... (<louder>|<quieter>|alto {action=up}|(bajo|bajito) {action=down}) $',
-        '^ [está|estás|suena|hablas] ((demasiado|muy) ((alto|alta|fuerte) {action=down}|(bajo|baja|bajito) {action=up})) $',
+        `^ [está|estás|suena|hablas] ((demasiado|muy) ((alto|alta|fuerte) {action=down}|(bajo|baja|bajito)
+          {action=up})) $`,
         '<volume> ((demasiado|muy) ((alto|fuerte) {action=down}|bajo {action=up})) ... +1',
-        '^ (no [te|se|lo] (oigo|oye|escucho|escucha|puedo (oír|oírte|escuchar|escucharte))) [nada|bien] {action=up} ...',
-        '^ (~silenciar|silencio|silenciado|~mutear|mute|~enmudecer|~callar|chitón|shh|(~dejar|para) de (hablar|hacer (ruido|~sonido))|no (hables|hablar|hagas [ningún] (ruido|~sonido)|molestar)) {action=mute} [todo|modo] [(por|durante|hasta|mientras|cuando|en|para) *] +0.5',
-        '(~silenciar|~mutear|<disable>|~cortar|~eliminar|sin) {action=mute} (<volume>|~sonido|audio|altavoz|altavoces|ruido|la voz) +1',
-        '(~desilenciar | ~desmutear | (<disable>|~anular|~cancelar) [el] [modo] (silencio|mute) | (~activar|~reactivar|~restaurar|~devolver|~encender) [el] (sonido|audio|volumen)) {action=unmute} ... +2.5',
-        '[<enable>|~guardar|~quedar|~mantener|estate] (modo (no molestar|silencio|silencioso|mudo) | [en] silencio | silencioso | callado | callada | mudo) {action=mute} [activado] [(por|durante|hasta|en|{duration}) *]',
+        `^ (no [te|se|lo] (oigo|oye|escucho|escucha|puedo (oír|oírte|escuchar|escucharte))) [nada|bien]
+          {action=up} ...`,
+        `^ (~silenciar | silencio | silenciado | ~mutear | mute | ~enmudecer | ~callar | chitón | shh
+          | (~dejar | para) de (hablar|hacer (ruido|~sonido))|no
+          (hables|hablar|hagas [ningún] (ruido|~sonido)|molestar)) {action=mute} [todo|modo]
+          [(por|durante|hasta|mientras|cuando|en|para) *] +0.5`,
+        `(~silenciar|~mutear|<disable>|~cortar|~eliminar|sin) {action=mute}
+          (<volume>|~sonido|audio|altavoz|altavoces|ruido|la voz) +1`,
+        `(~desilenciar | ~desmutear | (<disable>|~anular|~cancelar) [el] [modo] (silencio|mute)
+          | (~activar|~reactivar|~restaurar|~devolver|~encender) [el] (sonido|audio|volumen))
+          {action=unmute} ... +2.5`,
+        `[<enable>|~guardar|~quedar|~mantener|estate] (modo (no molestar|silencio|silencioso|mudo) | [en] silencio
+          | silencioso | callado | callada | mudo) {action=mute} [activado] [(por|durante|hasta|en|{duration}) *]`,
         '(~cambiar|~poner|~ajustar|~configurar) <volume> {action=set}',
         '[<whatIs>|<show>|a (qué|cuánto) [está]] <volume> [está] $ -1',
         '^ (no [hables] tan (alto|fuerte) | menos ruido) {action=down} $',
@@ -47,7 +59,8 @@ export const grammar: Grammar = {
         '* ((~hablar|~repetir) [eso] (<louder>|<quieter>)) $',
         '^ (<raise>|<lower>) <sound> ...',
         '^ [~hacer] (más {action=up}|menos {action=down}) _ (sonido|ruido) $',
-        '^ ((para|párate|~detener|espera|no (hablas|respondas|respondes|suenes)|sin (sonido|sonidos|notificaciones)) [por|durante|en] (un (rato|momento)|{duration})) {action=mute} $',
+        `^ ((para|párate|~detener|espera|no (hablas|respondas|respondes|suenes)|sin (sonido|sonidos|notificaciones))
+          [por|durante|en] (un (rato|momento)|{duration})) {action=mute} $`,
       ],
     },
     {
@@ -55,21 +68,27 @@ export const grammar: Grammar = {
       examples: ['Siguiente canción', 'Pausa la música'],
       modifiers: '<trackWord>',
       patterns: [
-        '[(~poner|~reproducir|~ir|<skip>|~escuchar|oír|~tocar|~dar|~empezar|~iniciar|~seguir|~continuar|~mover) ...] ((siguiente|próxima|próximo|otra|otro) <track> | <track> (siguiente|que sigue)) {action=next} +1',
+        `[(~poner | ~reproducir | ~ir | <skip> | ~escuchar | oír | ~tocar | ~dar | ~empezar | ~iniciar | ~seguir
+          | ~continuar | ~mover) ...] ((siguiente|próxima|próximo|otra|otro) <track>
+          | <track> (siguiente|que sigue)) {action=next} +1`,
         '^ [~poner|~reproducir|(~ir|<skip>) (a|al)] [la|el] (siguiente|próxima) [artista|álbum] {action=next} $',
         '^ <skip> {action=next} ... <track> ... +1',
         '^ (~saltar|~saltear|~omitir) [esta|esto] {action=next} $',
         '^ (<skip>|para|~detener|~quitar) ... y ... (siguiente|próxima) {action=next} [<track>] +4',
-        '^ (~poner|~reproducir|~repetir|~volver|~regresar|~ir|~retroceder|~escuchar|oír|~tocar|<skip>) ... ((última|último|anterior) <track> | <track> (anterior|previa|de antes) | (la|el|al) (anterior|de antes|última !{word})) {action=previous} +1',
+        `^ (~poner | ~reproducir | ~repetir | ~volver | ~regresar | ~ir | ~retroceder | ~escuchar | oír | ~tocar
+          | <skip>) ... ((última|último|anterior) <track> | <track> (anterior|previa|de antes)
+          | (la|el|al) (anterior|de antes|última !{word})) {action=previous} +1`,
         '^ ([<track>] anterior | (anterior|última) <track>) {action=previous} $',
-        '^ (~retroceder|~repetir|~reiniciar|~rebobinar|~volver [atrás|a (poner|reproducir)]|~regresar) <track> {action=previous} +1.5',
+        `^ (~retroceder|~repetir|~reiniciar|~rebobinar|~volver [atrás|a (poner|reproducir)]|~regresar) <track>
+          {action=previous} +1.5`,
         '^ (~pausar|~suspender|~poner [en] pausa) {action=pause} <playback> +1',
         '^ (~pausar|~poner [en] pausa) {action=pause} $',
         '^ ~poner <playback> (en pausa) {action=pause}',
         '^ (!~silenciar <stop>|para|~quitar) <playback> {action=stop} +0.5',
         '^ (~reanudar|~reproducir|~continuar|~seguir|~poner|~retomar) <playback> {action=play} $ +0.5',
         '^ (~reanudar|~reproducir|[dale al] play|sigue reproduciendo) {action=play} $',
-        '^ (no (me gusta|quiero (escuchar|oír)) (esta|este) <track> | ~poner (otra [cosa]|algo (diferente|distinto))) {action=next} $',
+        `^ (no (me gusta|quiero (escuchar|oír)) (esta|este) <track> | ~poner (otra [cosa]|algo (diferente|distinto)))
+          {action=next} $`,
         '^ (~poner|~reproducir|~repetir|~escuchar) (<track> que) ... (antes|acaba de) ... {action=previous}',
         '^ (esta <track>) ... siguiente {action=next} $',
       ],
@@ -85,8 +104,8 @@ export const grammar: Grammar = {
     {
       intent: 'battery.query',
       examples: ['¿Cuánta batería me queda?'],
-      modifiers:
-        '[me|le] queda | restante | nivel | porcentaje | estado | carga | actual | tengo | tiene | hay | (al|del|el|mi|a mi) (móvil|teléfono|celular)',
+      modifiers: `[me|le] queda | restante | nivel | porcentaje | estado | carga | actual | tengo | tiene | hay
+        | (al|del|el|mi|a mi) (móvil|teléfono|celular)`,
       patterns: [
         '^ [<ask>|<show>|cómo (está|va|voy|ando)] [el] _ ([de] [la|mi] (batería|pila)) $ +1',
         '^ ([se] está cargando | cuánta carga) $',

@@ -12,6 +12,7 @@ export const grammar: Grammar = {
         '^ (read (aloud|out loud) | narrate) {query:name}',
         '^ (read (me|out)) {query:name} ?<documentNoun> +1.5',
         '^ read {query:name} ?<documentNoun> (to me) $ +2',
+        '^ (read [me]) {query:name} ?<documentNoun> (aloud|out loud) $ +4',
       ],
     },
     {

@@ -4,10 +4,10 @@ import { buildListSlots } from './buildListSlots';
 export const grammar: Grammar = {
   classes: {
     list: '(~lista | listado -1) +2',
-    bareList:
-      '(compra|compras|comestibles|súper|supermercado) {listKind=shopping} | (tareas|pendientes|quehaceres) {listKind=todo}',
-    addItem:
-      '~añadir | ~agregar | ~poner | ~incluir | ~meter | ~apuntar | ~anotar | ~insertar | ~guardar | ~escribir | ~sumar | ~colocar | ~incorporar | ~echar | ~introducir',
+    bareList: `(compra|compras|comestibles|súper|supermercado) {listKind=shopping}
+      | (tareas|pendientes|quehaceres) {listKind=todo}`,
+    addItem: `~añadir | ~agregar | ~poner | ~incluir | ~meter | ~apuntar | ~anotar | ~insertar | ~guardar | ~escribir
+      | ~sumar | ~colocar | ~incorporar | ~echar | ~introducir`,
     removeItem: '(<delete> | ~sacar | ~excluir) {scope=items}',
     checkItem: '(~tachar|~marcar) {scope=check}',
     listOwner: 'mi | mis | la | las | el | nuestra | esta | esa | tu | una | alguna',
@@ -25,21 +25,24 @@ export const grammar: Grammar = {
         '^ (<addItem> (a|en)) <list> _ ([de] [la] <bareList>) {items:phrase} +3',
         '^ (~actualizar|~editar) <list> {listName:name}',
         '^ <addItem> ([nuevo] (elemento|artículo|ítem)) $',
-        '^ (se (ha|han) acabado | se [nos|me] (acabó|acabaron) | nos hemos quedado sin | me quedé sin | (hay que|necesito|necesitamos) comprar -1) {items:name} {listKind=shopping}',
+        `^ (se (ha|han) acabado | se [nos|me] (acabó|acabaron) | nos hemos quedado sin | me quedé sin
+          | (hay que|necesito|necesitamos) comprar -1) {items:name} {listKind=shopping}`,
         '^ (<want> !(mi|la|una|ver|saber|todo|lo)) {items:name} (en <listOwner> <list>) {listName:name} +2',
         '^ {items:name} ((tiene que|debe) (ir|estar) en <listOwner> <list>) {listName:name} +1',
-        '^ (no (queda|quedan|hay|tengo|tenemos)|falta|faltan) {items:name} (<addItem> (a|en) <listOwner> <list>) {listName:name} +3',
+        `^ (no (queda|quedan|hay|tengo|tenemos)|falta|faltan) {items:name} (<addItem> (a|en) <listOwner> <list>)
+          {listName:name} +3`,
       ],
     },
     {
       intent: 'list.query',
       examples: ['¿Qué hay en la lista de la compra?'],
-      modifiers:
-        '<aloud> | <existing> | {dateTime} | todas | todo | ~elemento | ~artículo | algo | ~nombre | contenido | más | siguiente | primero | ~disponible',
+      modifiers: `<aloud> | <existing> | {dateTime} | todas | todo | ~elemento | ~artículo | algo | ~nombre
+        | contenido | más | siguiente | primero | ~disponible`,
       buildSlots: buildListSlots,
       patterns: [
         '^ (<ask>|<show>|lo que|~abrir|<want>) * ((mi|mis|nuestra|tu) <list>) {listName:name}',
-        '^ (<ask>|<show>|lo que) * ((en|de|contiene|tiene|incluye|dice) (la|las|esta|esa|alguna) <list>) {listName:name} -1',
+        `^ (<ask>|<show>|lo que) * ((en|de|contiene|tiene|incluye|dice) (la|las|esta|esa|alguna) <list>)
+          {listName:name} -1`,
         '(<show>|~abrir|<whatIs>|~sacar) ([la|esta|esa] <list>) $',
         '(~leer|~abrir|~revisar|~comprobar|~repasar) _ ([la] <list>) {listName:name} -1',
         '(<show>|<whatIs>|~sacar) _ ([la] <list> [de|del|de la] !ingredientes {listName:word}) $ -2',
@@ -48,7 +51,8 @@ export const grammar: Grammar = {
         '^ [mi|mis|la|las] <list> $',
         '^ (mi <list>) {listName:name}',
         '^ [<show>] [la] <list> {listName:name} ?<bareList>',
-        '^ (qué [más] (tengo que|necesito|hay que|debo|me falta|falta) (hacer {listKind=todo}|comprar {listKind=shopping})) $ +1',
+        `^ (qué [más] (tengo que|necesito|hay que|debo|me falta|falta)
+          (hacer {listKind=todo}|comprar {listKind=shopping})) $ +1`,
         '^ (<whatIs>|<show>|qué|tengo) ((~tarea|quehaceres|pendientes|recados) {listKind=todo}) $',
         '* ((mi|mis|nuestra) <list>) {listName:name} -2',
         '^ (tengo (una|alguna) <list>) {listName:name}',
@@ -63,7 +67,8 @@ export const grammar: Grammar = {
       modifiers: 'nueva | vacía | en blanco | para mí !{word}',
       buildSlots: buildListSlots,
       patterns: [
-        '(<create> [a crear]|~escribir|~elaborar|~redactar|(<want>|~abrir|<show>) una (nueva|!!(lista nueva))) <list> [_ <named>] {listName:name} +1.5',
+        `(<create> [a crear]|~escribir|~elaborar|~redactar|(<want>|~abrir|<show>) una (nueva|!!(lista nueva))) <list>
+          [_ <named>] {listName:name} +1.5`,
         '... (~crear [una] [nueva] <list>) {listName:phrase}',
         '^ (lista nueva) {listName:name} +2',
       ],
@@ -75,17 +80,20 @@ export const grammar: Grammar = {
       buildSlots: buildListSlots,
       patterns: [
         '(<removeItem>|<checkItem>) {items:phrase} ((de|en) [<listOwner>] <list>) {listName:name} +2',
-        '((~vaciar|~limpiar|~despejar|~reiniciar) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list}) <list> [_ <named>] {listName:phrase} +1',
+        `((~vaciar|~limpiar|~despejar|~reiniciar) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list}) <list>
+          [_ <named>] {listName:phrase} +1`,
         '(~deshacer de) {scope=list} <list> {listName:name} +2.5',
         '<unwanted> {items:name} (<removeItem> de [<listOwner>] <list>) {listName:name} +2',
         '[<show>] <list> {listName:name} ([y] <delete> [la]) {scope=list} $',
         '^ ~tachar {items:name} {scope=check}',
         '^ ~marcar {items:name} (como (~hecho|~hecha|~comprado|~comprada|completado|completada)) {scope=check} $ +1',
-        '{items:phrase} ((eliminarse|borrarse|quitarse|fuera|~eliminado|~borrado) de <listOwner> <list>) {scope=items} {listName:name}',
+        `{items:phrase} ((eliminarse|borrarse|quitarse|fuera|~eliminado|~borrado) de <listOwner> <list>) {scope=items}
+          {listName:name}`,
         '<removeItem> {items:phrase} (de <listOwner>) {listName:name} ?<bareList> $',
         '^ <removeItem> ([este|ese|el|un] (elemento|artículo)) -0.5',
         '^ [esta|la|mi] <list> {listName:name} (debe (ser (eliminada|borrada)|eliminarse|borrarse)) {scope=list} $',
-        '(~mover|~enviar|~mandar|~tirar) {items:phrase} (a la (basura|papelera)) (de [<listOwner>] <list>) {scope=items} {listName:name}',
+        `(~mover|~enviar|~mandar|~tirar) {items:phrase} (a la (basura|papelera)) (de [<listOwner>] <list>)
+          {scope=items} {listName:name}`,
       ],
     },
   ],

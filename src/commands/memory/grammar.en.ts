@@ -3,8 +3,9 @@ import { buildMemorySaveSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    factNoun: `name | birthday | anniversary | address | email | password | passcode | pin | code | number | plate | size | type | spot | age
-  | nickname | color | colour | food | team | movie | song | book | drink | restaurant | combination | id`,
+    factNoun: `name | birthday | anniversary | address | email | password | passcode | pin | code | number | plate
+      | size | type | spot | age | nickname | color | colour | food | team | movie | song | book | drink
+      | restaurant | combination | id`,
     memorize: '(remember|memorize|memorise|keep in mind|save the fact) [that]',
   },
   rules: [
@@ -28,15 +29,18 @@ export const grammar: Grammar = {
       intent: 'memory.query',
       examples: ["What's my locker code?", 'What do you know about me?'],
       patterns: [
-        `^ ((<whatIs>|when is|when's|do you remember|remind me [of|what]|what) (my|our)) {key:name} ?(<factNoun>|favorite|favourite) [is $] +1`,
-        `^ ((who is|who's) my) {key:name} +4`,
+        `^ ((<whatIs>|when is|when's|do you remember|remind me [of|what]|what) (my|our)) {key:name}
+          ?(<factNoun>|favorite|favourite) [is $] +1`,
+        "^ ((who is|who's) my) {key:name} +4",
         '^ (do you remember [what|who|when|where] my) {key:name} [is $] +1',
-        '^ (what (do|did|have) you (know|remember|remembered|saved|learned|stored) [about me] | what (did|have) i (tell|told) you [about (me|myself)]) {all=true} $ +2',
+        `^ (what (do|did|have) you (know|remember|remembered|saved|learned|stored) [about me]
+          | what (did|have) i (tell|told) you [about (me|myself)]) {all=true} $ +2`,
         '^ (what (do you (know|remember)|did i tell you) about my) {key:name} +2',
         '^ (<show> [me] (my|your) [saved] (memories|facts)) {all=true} $',
         '^ (who am i) {key=name} $ +3',
-        `^ (where (did i park|i parked) [the car|my car] | (where is|where's) my car [parked]) {key=parking} $ +2`,
+        "^ (where (did i park|i parked) [the car|my car] | (where is|where's) my car [parked]) {key=parking} $ +2",
         '^ (what am i) {key:name} ?allergic +1',
+        '^ (remind me what my) {key:name} is $ +7',
       ],
     },
     {
@@ -47,7 +51,9 @@ export const grammar: Grammar = {
         '^ (forget (that i|what i (said|told you) about [my])) {key:phrase} +1',
         '^ (forget where i parked) {key=parking} $',
         '^ <delete> {key:name} (from [your] memory) $ +2',
-        '^ (forget (everything|it all) [[you know] about me|i told you] | <delete> ([all] (your|my) (memory|memories|facts) | (everything|all|what) you (know|remember) about me)) {all=true} $ +2',
+        `^ (forget (everything|it all) [[you know] about me|i told you]
+          | <delete> ([all] (your|my) (memory|memories|facts) | (everything|all|what) you (know|remember) about me))
+          {all=true} $ +2`,
       ],
     },
   ],

@@ -3,8 +3,9 @@ import { buildMemorySaveSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    factNoun: `nombre | cumpleaños | aniversario | dirección | correo | email | contraseña | clave | pin | código | número | matrícula | placa | talla
-  | grupo sanguíneo | tipo de sangre | plaza | edad | apodo | favorito | favorita | preferido | preferida | combinación | dni`,
+    factNoun: `nombre | cumpleaños | aniversario | dirección | correo | email | contraseña | clave | pin | código
+      | número | matrícula | placa | talla | grupo sanguíneo | tipo de sangre | plaza | edad | apodo | favorito
+      | favorita | preferido | preferida | combinación | dni`,
     memorize: 'recuerda | recordá | recuerde | recuerdes | recordar | acuérdate [de] | ~memorizar | ten en cuenta',
   },
   rules: [
@@ -31,22 +32,26 @@ export const grammar: Grammar = {
         '^ ((<whatIs>|cuándo es|dime|recuerdas) (mi|nuestro|nuestra)) {key:name} ?<factNoun> +1',
         '^ ((quién es|cómo se llama) mi) {key:name} +4',
         '^ ((recuerdas|te acuerdas de) [(cuál|quién|cuándo) es] mi) {key:name} +2',
-        '^ (qué [cosas] ((sabes|recuerdas|has guardado|te he (dicho|contado)) (de|sobre) mí|recuerdas)) {all=true} $ +3',
+        `^ (qué [cosas] ((sabes|recuerdas|has guardado|te he (dicho|contado)) (de|sobre) mí|recuerdas))
+          {all=true} $ +3`,
         '^ (qué (sabes|recuerdas|te dije) (de|sobre) mi) {key:name} +2',
         '^ (<show> (mis|tus) (recuerdos|datos guardados)) {all=true} $',
         '^ (quién soy|cómo me llamo) {key=nombre} $ +3',
-        '^ (dónde ((aparqué|he aparcado|estacioné) [el (coche|carro|auto)] | (está|dejé) (mi|el) (coche|carro|auto))) {key=aparcamiento} $',
+        `^ (dónde ((aparqué|he aparcado|estacioné) [el (coche|carro|auto)] | (está|dejé) (mi|el) (coche|carro|auto)))
+          {key=aparcamiento} $`,
       ],
     },
     {
       intent: 'memory.delete',
       examples: ['Olvida mi código de la taquilla'],
       patterns: [
-        '^ (~olvidar [de|que|lo de|quién es|cuál es|lo que te dije (de|sobre)] (mi|mis)) {key:name} [(es|se llama) *] +1',
+        `^ (~olvidar [de|que|lo de|quién es|cuál es|lo que te dije (de|sobre)] (mi|mis)) {key:name}
+          [(es|se llama) *] +1`,
         '^ (~olvidar que) {key:phrase}',
         '^ (~olvidar dónde (aparqué|he aparcado|estacioné)) {key=aparcamiento} $',
         '^ <delete> {key:name} (de (tu|la) memoria) $ +2',
-        '^ (~olvidar todo [(sobre|de) mí] | <delete> ([toda] tu memoria | [todos] (tus|mis) recuerdos | [todo] lo que (sabes|recuerdas) (de|sobre) mí)) {all=true} $ +2',
+        `^ (~olvidar todo [(sobre|de) mí] | <delete> ([toda] tu memoria | [todos] (tus|mis) recuerdos
+          | [todo] lo que (sabes|recuerdas) (de|sobre) mí)) {all=true} $ +2`,
       ],
     },
   ],

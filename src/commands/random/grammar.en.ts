@@ -23,8 +23,8 @@ export const grammar: Grammar = {
     {
       intent: 'random.generate',
       examples: ['Roll two dice'],
-      modifiers:
-        '{sideCount:integer} (sided|sides|side|faces) | virtual | fair | {count:integer} times | pair of {count=2} | (what|how much) [do] you get [when|if]',
+      modifiers: `{sideCount:integer} (sided|sides|side|faces) | virtual | fair | {count:integer} times
+        | pair of {count=2} | (what|how much) [do] you get [when|if]`,
       patterns: [
         '... <roll> ([{count:integer} [{sideCount:integer} sided]] <dice>) ... +2',
         '... (dice {kind=dice}) <roll> ... +2',

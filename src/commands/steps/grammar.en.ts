@@ -9,7 +9,8 @@ export const grammar: Grammar = {
       patterns: [
         '^ (how many steps) [(have|did|do) i|i] [take|taken|took|walk|walked|do|done|have|get|got] $ +2',
         '^ [<whatIs>|<show>] ([my] (steps|step (count|total|goal|progress))) $ +1',
-        '^ (how (far|much) (have|did) i (walk|walked) | (did|have) i (reach|reached|hit|meet|met) my (step|steps) goal) $ +1',
+        `^ (how (far|much) (have|did) i (walk|walked)
+          | (did|have) i (reach|reached|hit|meet|met) my (step|steps) goal) $ +1`,
       ],
     },
     {

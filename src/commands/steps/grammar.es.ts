@@ -9,7 +9,8 @@ export const grammar: Grammar = {
       patterns: [
         '^ (cuántos pasos) [llevo [dados]|he (dado|hecho|caminado|andado)|di|hice|caminé|tengo|van] $ +2',
         '^ [<whatIs>|<show>] ([mis|mi|el|los] [(recuento|conteo|número|total|objetivo|meta) de] pasos) $ +1',
-        '^ (cuánto (he (caminado|andado)|caminé|anduve) | (he (alcanzado|cumplido)|alcancé|cumplí) mi (objetivo|meta) de pasos) $ +1',
+        `^ (cuánto (he (caminado|andado)|caminé|anduve) | (he (alcanzado|cumplido)|alcancé|cumplí) mi (objetivo|meta)
+          de pasos) $ +1`,
       ],
     },
     {

@@ -5,16 +5,17 @@ const SELECTION = '<all> | <position> | <existing> | <named> | <again> | {durati
 
 export const grammar: Grammar = {
   classes: {
-    timer: `(temporizador | cronómetro | timer | minutero | contador | cronometraje | [alarma de] cuenta (atrás|regresiva)
-  | (temporizadores|cronómetros|timers|cuentas (atrás|regresivas)) {all=true}) +2.5`,
+    timer: `(temporizador | cronómetro | timer | minutero | contador | cronometraje
+      | [alarma de] cuenta (atrás|regresiva) | (temporizadores|cronómetros|timers|cuentas (atrás|regresivas))
+      {all=true}) +2.5`,
     ring: '~sonar | suenen | sonará | se (active|apague)',
-    pause:
-      '~pausar | ~suspender | ~congelar | ~interrumpir | ~posponer | ~silenciar | ~poner [en] (pausa|espera) | ~hacer una pausa | parada | ~frenar | ~retener | ~aguantar | espera',
-    resume:
-      '~reanudar | ~continuar | ~seguir [adelante] | ~retomar | ~reactivar | ~proseguir | ~despausar | ~volver | ~quitar la pausa | ~dejar (correr|que siga) | ~mantener',
+    pause: `~pausar | ~suspender | ~congelar | ~interrumpir | ~posponer | ~silenciar | ~poner [en] (pausa|espera)
+      | ~hacer una pausa | parada | ~frenar | ~retener | ~aguantar | espera`,
+    resume: `~reanudar | ~continuar | ~seguir [adelante] | ~retomar | ~reactivar | ~proseguir | ~despausar | ~volver
+      | ~quitar la pausa | ~dejar (correr|que siga) | ~mantener`,
     lengthen: '(~añadir|~agregar|~sumar|~aumentar|~alargar|~extender|~ampliar|~prolongar|~incrementar|~subir) {sign=1}',
-    shorten:
-      '(~quitar|~restar|~reducir|~descontar|~acortar|~disminuir|~bajar|~recortar|~sacar|~eliminar|~borrar|~sustraer|~decrementar) {sign=-1}',
+    shorten: `(~quitar | ~restar | ~reducir | ~descontar | ~acortar | ~disminuir | ~bajar | ~recortar | ~sacar
+      | ~eliminar | ~borrar | ~sustraer | ~decrementar) {sign=-1}`,
     timerDelta: '[otros|otro|otra|otras] {deltaSeconds:duration} [más|extra|~adicional]',
     timeLeft: 'queda | quedan | falta | faltan | resta | restan | ~restante | lleva | llevo | ha pasado | transcurrido',
     howLong: 'cuánto [más] [tiempo] [más] | cuántos (minutos|segundos) [más] | cuántas horas',
@@ -23,8 +24,8 @@ export const grammar: Grammar = {
     {
       intent: 'timer.set',
       examples: ['Pon un temporizador de 12 minutos', 'Temporizador de 8 minutos para la pasta'],
-      modifiers:
-        '[de|por|para|en|durante|dentro de] {durationSeconds:duration} | <named> | [para] [que] (<ring>|dure|sea) | nuevo | otro | en marcha',
+      modifiers: `[de|por|para|en|durante|dentro de] {durationSeconds:duration} | <named>
+        | [para] [que] (<ring>|dure|sea) | nuevo | otro | en marcha`,
       patterns: [
         '(<create>|<want>|<enable>|~arrancar|~lanzar|~darme) {name:name} (!temporizadores <timer>) {name:name}',
         '^ [un|una] <timer> {name:name} ([de|por|para|en|dentro de] {durationSeconds:duration}) {name:name}',
@@ -50,7 +51,8 @@ export const grammar: Grammar = {
         '^ ((minutos|segundos) restantes | [me] queda [algo de|mucho] tiempo) $',
         '^ (<howLong> <timeLeft> para que (esté|estén|termine|terminen|acabe)) {name:name} -2',
         '^ (<howLong> (he cronometrado|le (falta|queda) (a|al))) {name:name} -2',
-        '^ ([ya] [se] (terminó|terminará|acabó|acabará|sonó|sonará|va a (sonar|terminar|acabar)|ha (terminado|acabado|sonado)|sigue (corriendo|activo|en marcha))) ... <timer> ...',
+        `^ ([ya] [se] (terminó|terminará|acabó|acabará|sonó|sonará|va a (sonar|terminar|acabar)|ha
+          (terminado|acabado|sonado)|sigue (corriendo|activo|en marcha))) ... <timer> ...`,
       ],
     },
     {
@@ -69,11 +71,12 @@ export const grammar: Grammar = {
       examples: ['Reanuda el temporizador'],
       modifiers: `${SELECTION} | pausado | corriendo | funcionando`,
       patterns: [
-        '([que] <resume> !(a (poner|programar)|corriendo el)|(~reiniciar|~restablecer|~resetear) {restarts=true}) (<timer>|contando [el tiempo]|cronometrando|conteo) {name:name}',
+        `([que] <resume> !(a (poner|programar)|corriendo el)|(~reiniciar|~restablecer|~resetear) {restarts=true})
+          (<timer>|contando [el tiempo]|cronometrando|conteo) {name:name}`,
         '(~iniciar|~empezar|~comenzar|~activar|~arrancar) (<timer> {name:name} <again> | <again> <timer> {name:name})',
         '(~volver a (iniciar|activar|arrancar|empezar|poner en marcha)) <timer> {name:name}',
-'~dejar <timer> (correr|corriendo|funcionando|en marcha)',
-],
+        '~dejar <timer> (correr|corriendo|funcionando|en marcha)',
+      ],
     },
     {
       intent: 'timer.adjust',
@@ -82,20 +85,28 @@ export const grammar: Grammar = {
       buildSlots: buildTimerAdjustSlots,
       patterns: [
         '(<lengthen>|<shorten>) <timerDelta> <timer> [(de|para) {durationSeconds:duration}] {name:name} +1.5',
-        '(<lengthen>|<shorten>) <timer> [(de|para) {durationSeconds:duration}] {name:name} ((en|por|con) <timerDelta>) +0.3',
-        '((<lengthen>|<shorten>) [más] tiempo | (<lengthen> al) | !(~añadir|~agregar) <lengthen> | !(<delete>|~sacar) <shorten>) <timer> {name:name} [<timerDelta>] +0.5',
-        '[~poner|~dar|~colocar|<want>] ((otros|otro|otra) {deltaSeconds:duration} | {deltaSeconds:duration} (más|extra|~adicional|menos {sign=-1})) <timer> {name:name} +1',
-        '[~hacer|~cambiar|~modificar] <timer> {name:name} ((añadiendo|agregando|sumando|(quitando|restando) {sign=-1}) <timerDelta> | {deltaSeconds:duration} más [largo|corto {sign=-1}])',
-        '(~cambiar|~modificar|~actualizar|~editar|~reducir|~aumentar) <timer> {name:name} [(a|para [que] <ring> en) {remainingSeconds:duration} +1]',
+        `(<lengthen>|<shorten>) <timer> [(de|para) {durationSeconds:duration}] {name:name}
+          ((en|por|con) <timerDelta>) +0.3`,
+        `((<lengthen>|<shorten>) [más] tiempo | (<lengthen> al) | !(~añadir|~agregar) <lengthen>
+          | !(<delete>|~sacar) <shorten>) <timer> {name:name} [<timerDelta>] +0.5`,
+        `[~poner|~dar|~colocar|<want>] ((otros|otro|otra) {deltaSeconds:duration}
+          | {deltaSeconds:duration} (más|extra|~adicional|menos {sign=-1})) <timer> {name:name} +1`,
+        `[~hacer|~cambiar|~modificar] <timer> {name:name} ((añadiendo|agregando|sumando|(quitando|restando) {sign=-1})
+          <timerDelta> | {deltaSeconds:duration} más [largo|corto {sign=-1}])`,
+        `(~cambiar|~modificar|~actualizar|~editar|~reducir|~aumentar) <timer> {name:name}
+          [(a|para [que] <ring> en) {remainingSeconds:duration} +1]`,
         '^ (<lengthen>|<shorten>) <timerDelta> $',
-'((<lengthen>|<shorten>) (al|del|a mi|de mi)) <timer> {name:name} <timerDelta> +1',
-],
+        '((<lengthen>|<shorten>) (al|del|a mi|de mi)) <timer> {name:name} <timerDelta> +1',
+      ],
     },
     {
       intent: 'timer.cancel',
       examples: ['Cancela todos los temporizadores'],
       modifiers: SELECTION,
-      patterns: ['(<delete>|<stop>|<unwanted>|~sacar|~abandonar|~salir) <timer> {name:name} +0.2', '^ para <timer> {name:name} +0.8'],
+      patterns: [
+        '(<delete>|<stop>|<unwanted>|~sacar|~abandonar|~salir) <timer> {name:name} +0.2',
+        '^ para <timer> {name:name} +0.8',
+      ],
     },
   ],
 };

@@ -6,8 +6,10 @@ export const grammar: Grammar = {
     convert: '~convert | converted | conversion | change | turn | switch | express | translate',
     convertTo: 'to | in | into | as | in terms of | equals | equal to | =',
     howMany: 'how (many|much) | what (amount|number) of | the (amount|number) of',
-    conversionWord: `<whatIs> | what [would|does] | how (much|many|long|far|heavy|tall|big|hot|cold|fast) | how (do|does|can|would|are|is|to) [i|you|one|we]
-  | <convert> | ~equal | equivalent | equivalence | same | ~make [up] | fit | go | between | per | need | had | understand | formula | ratio | exactly | measure | way | metric | multiply`,
+    conversionWord: `<whatIs> | what [would|does] | how (much|many|long|far|heavy|tall|big|hot|cold|fast)
+      | how (do|does|can|would|are|is|to) [i|you|one|we] | <convert> | ~equal | equivalent | equivalence | same
+      | ~make [up] | fit | go | between | per | need | had | understand | formula | ratio | exactly | measure | way
+      | metric | multiply`,
     sourceUnit: '{quantity} | {from:unitName}',
   },
   rules: [
@@ -24,7 +26,7 @@ export const grammar: Grammar = {
         '<convert> <sourceUnit> and {to:unit}',
         '^ convert <sourceUnit> $',
         '^ (convert [that|it|this] (to|into) {to:unit}) $ +1',
-        '(difference between) {from:unitName} and {to:unitName} $',
+        '(difference between) {from:unitName} and {to:unitName} $ +1',
         '(get|<convert>) ({to:unitName} from <sourceUnit>)',
         '(equivalent of) <sourceUnit> $',
       ],

@@ -72,7 +72,7 @@ function markAsides(chart: Chart): void {
         countContentWords(roles, endIndex, roles.length) >= MIN_CLAUSE_LENGTH,
     );
   if (restart && !roles.slice(0, restart.startIndex).includes('question')) {
-    roles.fill('aside', 0, restart.startIndex).fill('frame', restart.startIndex, restart.endIndex);
+    roles.fill('aside', 0, restart.startIndex).fill('filler', restart.startIndex, restart.endIndex);
   }
   const aside = chart.findClassSpans('<asideStart>').find(span => countContentWords(roles, 0, span.startIndex) > 0);
   if (aside) roles.fill('aside', aside.startIndex);

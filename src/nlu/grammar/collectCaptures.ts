@@ -37,6 +37,7 @@ function readVerbatimText(chart: Chart, { startIndex, endIndex }: GapRange): str
 function readTrimmedText(chart: Chart, range: GapRange, removedSpans: readonly Span[]): string {
   const { source, tokens, roles } = chart;
   const isName = range.gap.kind !== 'phrase';
+  const preambleLength = roles.findIndex(role => role !== 'aside');
   const indexes: number[] = [];
   for (let index = range.startIndex; index < range.endIndex; index++) {
     if (!removedSpans.some(span => span.startIndex <= index && index < span.endIndex)) indexes.push(index);
@@ -44,8 +45,10 @@ function readTrimmedText(chart: Chart, range: GapRange, removedSpans: readonly S
   const isKept = (index: number): boolean => {
     const { kind, text } = tokens[index]!;
     if (kind === 'symbol') return !TRIMMED_SYMBOL_PATTERN.test(text);
-    if (roles[index] === 'frame') return range.startIndex > 0;
-    return roles[index] !== 'filler' && !(isName && (roles[index] === 'function' || roles[index] === 'aside'));
+    // What seemed to be a preamble is the request itself if the pattern matches inside it.
+    const role = index < preambleLength && range.startIndex > 0 ? chart.grammar.roles.get(text) : roles[index];
+    if (role === 'frame') return range.startIndex > 0;
+    return role !== 'filler' && !(isName && (role === 'function' || role === 'aside'));
   };
 
   let text = '';

@@ -54,6 +54,7 @@ export const SLOT_TYPES: SlotTypes = {
   duration: { parse: deferParser(() => require('./duration').parseDuration), isExtracted: true },
   hour: { parse: parseHour },
   integer: { parse: deferParser(() => require('./number').parseInteger) },
+  mentionedTime: { parse: parseDateTime },
   money: { parse: deferParser(() => require('./conversion').parseMoney) },
   number: { parse: deferParser(() => require('./number').parseNumber) },
   ordinal: { parse: deferParser(() => require('./number').parseOrdinal) },
