@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Language } from '../../contracts/language';
 import { loadGrammars, matchCommands } from '../../src/assistant/understanding/matchCommands';
+import { capitalizeText } from '../../src/domain/text';
 import { parsePattern } from '../../src/nlu/grammar/parsePattern';
 import { NO_INTENT, type PatternNode } from '../../src/nlu/grammar/types';
 import { LEXICONS } from '../../src/nlu/lexicon';
@@ -65,12 +66,15 @@ export function expandGrammar(language: Language, sampleCount: number): Expansio
     .flatMap(({ intent, patterns }) =>
       patterns.flatMap(pattern => {
         const root = parsePattern(pattern);
+        const formatValue = pattern.includes('{isCapitalized=true}') ? capitalizeText : String;
         const random = createRandom(pattern);
         const templates = new Set(
           Array.from({ length: sampleCount }, () => sampleWords(root, classes, random).join(' ')),
         );
         return [...templates].map(template => {
-          const text = template.replace(/\{([\w:]+)\}/g, (_, key: string) => getSampleValue(key, language));
+          const text = template.replace(/\{([\w:]+)\}/g, (_, key: string) =>
+            formatValue(getSampleValue(key, language)),
+          );
           return { intent, pattern, template, text, isReachable: matchCommands(text, context)[0]?.intent === intent };
         });
       }),

@@ -14,28 +14,28 @@ export const grammar: Grammar = {
     {
       intent: 'alarm.set',
       examples: ['Despiértame a las 6:30', 'Pon una alarma a las 7 de lunes a viernes'],
-      modifiers: `{dateTime} | y [otra] {nextDateTime:dateTime} | [de|por|para] {seconds:duration} | <named>
-        | [para] [que] (<ring>|se repita) | [para|y] <wakeMe> | nueva | otra | más | recurrente | despertador`,
+      modifiers: `{dateTime} | y [otra] {nextDateTime:dateTime} | [de | por | para] {seconds:duration} | <named>
+        | [para] [que] (<ring> | se repita) | [para | y] <wakeMe> | nueva | otra | más | recurrente | despertador`,
       buildSlots: buildAlarmSetSlots,
       patterns: [
-        `(<create>|<want>|<enable>|<change>|~sonar|~instalar|~darme una) (<alarm> [{dateTime:timeAnswer}])
+        `(<create> | <want> | <enable> | <change> | ~sonar | ~instalar | ~darme una) (<alarm> [{dateTime:timeAnswer}])
           {name:phrase} +0.3`,
-        '^ ([una] (alarma|despertador)) {name:name} {dateTime:timeAnswer} {name:name} +2',
-        '~repetir <alarm> {dateTime}',
-        '... <wakeMe> ... +2',
-        `^ [tengo que|debo] (despertar|levantar|estar (despierto|despierta|levantado|levantada|en pie))
-          {isWakeUp=true} _ {dateTime} ...`,
-        '<create> alerta _ {dateTime} $',
-        '^ ([haz|has] que) <alarm> <ring> +1',
         '... (<create> (una|otra) [nueva] <alarm>) {name:phrase} +0.5',
+        '~repetir <alarm> {dateTime}',
+        '<create> alerta _ {dateTime} $',
+        `^ [tengo que | debo] (despertar | levantar | estar (despierto | despierta | levantado | levantada | en pie))
+          {isWakeUp=true} _ {dateTime} ...`,
+        '^ ([haz|has] que) <alarm> <ring> +1',
+        '^ ([una] (alarma|despertador)) {name:name} {dateTime:timeAnswer} {name:name} +2',
+        '... <wakeMe> ... +2',
       ],
     },
     {
       intent: 'alarm.set',
       buildSlots: buildAlarmSetSlots,
       patterns: [
-        `(<change>|(~retrasar|~atrasar|~pasar) {isChange=true}) <alarm>
-          ((de [la|las] {previousDateTime:hour})|{name:name}) (!!(a|al|para) {dateTime}) +3`,
+        `(<change> | (~retrasar | ~atrasar | ~pasar) {isChange=true}) <alarm> ((de [la | las] {previousDateTime:hour})
+          | {name:name}) (!!(a | al | para) {dateTime}) +3`,
       ],
     },
     {
@@ -44,11 +44,11 @@ export const grammar: Grammar = {
       modifiers: `${SELECTION} | <timeLeft> | <ring> | ~hora | tiempo | hasta | antes`,
       patterns: [
         '[(<ask>|<show>|~abrir|lista) ...] <alarm> [<named> {name:name} | (para|de|del|que) ...] -0.8',
-        `^ ([a|para|en|de] (<ask>|<howLong>)|~confirmar|~comprobar|~verificar) * <alarm>
+        `^ ([a | para | en | de] (<ask> | <howLong>) | ~confirmar | ~comprobar | ~verificar) * <alarm>
           [<named> {name:name} | *] +1.5`,
         '^ ~recordarme (mis|las|qué) alarmas {all=true} ... +9',
-        `^ ((a qué hora|cuándo) (me (despierto|levanto|(vas a|tengo que) (despertar|levantar))|tengo que
-          <wakeMe>)) ... +3`,
+        `^ ((a qué hora | cuándo) (me (despierto | levanto | (vas a | tengo que) (despertar | levantar))
+          | tengo que <wakeMe>)) ... +3`,
       ],
     },
     {
@@ -56,20 +56,20 @@ export const grammar: Grammar = {
       examples: ['Pospón la alarma 10 minutos'],
       modifiers: '[por|durante|para|en|cada] [otros] {durationSeconds:duration} | <all> | <existing> | más',
       patterns: [
-        `... (<snooze>|~pausar|~suspender|~extender|~alargar|a dormir|repetición|~adormecer|~diferir) ...
-          <alarm> ... +1.5`,
+        `... (<snooze> | ~pausar | ~suspender | ~extender | ~alargar | a dormir | repetición | ~adormecer
+          | ~diferir) ... <alarm> ... +1.5`,
         '[<create>] <alarm> (en (pausa|espera|repetición|snooze)|para <snooze>) +1',
-        '^ <snooze> [un (rato|poco)] $ +1',
-        '^ (~repetir|siesta) ([en|de|por] {durationSeconds:duration}) $',
         '^ <create> (repetición|<snooze>) {durationSeconds:duration}',
-        '(<stop>|para|~repetir|~dormir) <alarm> ([por|durante|en] [otros] {durationSeconds:duration}) +1.5',
-        '~repetir <alarm> $',
-        `^ (~dejarme (dormir|descansar) | dormir | [que] (~sonar|~despertarme) <again>
-          | vuelve a sonar) {durationSeconds:duration} +3`,
-        '^ [dame] ({durationSeconds:duration} más) $',
+        '^ <snooze> [un (rato|poco)] $ +1',
         '^ (dormir [un (poco|rato)] más) $',
-        '^ (~añadir|~agregar|~sumar) {durationSeconds:duration} <alarm> ...',
+        '^ [dame] ({durationSeconds:duration} más) $',
         '^ ((<change> [la|mi] <alarm>|<wakeMe>) [en] {durationSeconds:duration} más) $ +2',
+        '^ (~añadir|~agregar|~sumar) {durationSeconds:duration} <alarm> ...',
+        '(<stop>|para|~repetir|~dormir) <alarm> ([por|durante|en] [otros] {durationSeconds:duration}) +1.5',
+        '^ (~repetir|siesta) ([en|de|por] {durationSeconds:duration}) $',
+        '~repetir <alarm> $',
+        `^ (~dejarme (dormir | descansar) | dormir | [que] (~sonar | ~despertarme) <again>
+          | vuelve a sonar) {durationSeconds:duration} +3`,
       ],
     },
     {
@@ -77,14 +77,14 @@ export const grammar: Grammar = {
       examples: ['Cancela la alarma de las 7'],
       modifiers: SELECTION,
       patterns: [
-        `(<delete>|<stop> {isStop=true}|<unwanted>|~sacar|(~saltar|~omitir) {isSkip=true}|cancelación|(~ignorar|~dejar
-          de sonar) {isStop=true}) <alarm> {name:name} +0.6`,
+        `(<delete> | <stop> {isStop=true} | <unwanted> | ~sacar | (~saltar | ~omitir) {isSkip=true} | cancelación
+          | (~ignorar | ~dejar de sonar) {isStop=true}) <alarm> {name:name} +0.6`,
         '^ para {isStop=true} <alarm> {name:name} +0.8',
+        '<alarm> {name:name} (cancélala|bórrala|elimínala|quítala|apágala|cancélalas|bórralas|quítalas) $',
+        '^ (sin|que no suene|no más) <alarm> $ +1',
         `<alarm> ([debe ser] (cancelada | eliminada | borrada | apagada | apagadas | desactivada | desactivadas
           | silenciada | fuera)) $`,
         '^ (no me despiertes) $ +2',
-        '^ (sin|que no suene|no más) <alarm> $ +1',
-        '<alarm> {name:name} (cancélala|bórrala|elimínala|quítala|apágala|cancélalas|bórralas|quítalas) $',
       ],
     },
   ],

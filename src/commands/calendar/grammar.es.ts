@@ -18,50 +18,52 @@ export const grammar: Grammar = {
     {
       intent: 'calendar.query',
       examples: ['¿Qué tengo mañana en la agenda?', '¿Cuándo es mi próxima reunión?'],
-      modifiers: `{dateTime} | <planned> | <existing> | (próximo|próxima|siguiente) {isNext=true} | todos | todas
+      modifiers: `{dateTime} | <planned> | <existing> | (próximo | próxima | siguiente) {isNext=true} | todos | todas
         | algo | yo | detalles | información | luego | más tarde | importante | ~detallado | ~detallada
         | próximos | siguientes`,
       patterns: [
         '[<ask>|<show>|cómo (está|es|va|se ve)] ... (mi (<calendar>|horario +1|programa))',
         '^ [<ask>|<show>] ([el|la] (<calendar>|horario|programa|plan)) [de <event>] $ -0.5',
-        '^ (<ask>|<show>) * <onCalendar> +1',
+        '^ (<ask>|<show>) ... <event> ... (tengo|tenemos|tuve|tendré) ... +1',
         '^ ([yo] (tengo|tenemos|hay|tendré|si tengo|si hay|algún|alguna)) <event> [(con|de|para|<about>) {query:name}]',
-        `^ ([a|para|en] (<whatIs>|cuándo|dónde|qué (~hora|día)|cuánto dura|con quién)|<show>|háblame)
-          [es|tengo|empieza|comienza|termina|será] <event> [(con|de|del|para|<about>) {query:name}] -0.7`,
+        '^ ([yo] (tengo|tenemos) (un|una|algún|alguna)) {query:name} {dateTime} $ -1',
+        '^ (tengo {dateTime} libre) $',
+        '^ ((estoy|estaré) (libre|ocupado|ocupada|disponible) | tengo (tiempo [libre] !!{dateTime}|hueco|libre)) ...',
+        `^ ((cuándo | a qué hora | qué día | dónde) (es | será | empieza | comienza) | es {dateTime}
+          | tengo) {query:name} ?(<occasion> (con | de mi))`,
+        `^ ((cuándo | a qué hora | qué día | dónde) (es | será | empieza | comienza | termina | acaba) | es {dateTime}
+          | hay | tengo) {query:name} ?<occasion> _ {dateTime}`,
+        '^ ((cuándo|a qué hora|qué día|dónde) (es|será|empieza|comienza|sale) (mi|nuestro|nuestra)) {query:name}',
+        `^ ([a | para | en] (<whatIs> | cuándo | dónde | qué (~hora | día) | cuánto dura | con quién) | <show>
+          | háblame) [es | tengo | empieza | comienza | termina | será] <event> [(con | de | del | para
+          | <about>) {query:name}] -0.7`,
+        `^ (<ask> | <show> | quién | háblame | [a | en | de | para] (qué | cuándo)) * ((el | del | al | este | ese
+          | mi | próximo) evento | (la | mi | esta | próxima) (reunión | cita)
+          | (mis | próximos | próximas) <event>) [(con | de | del) {query:name}] +1.5`,
         '^ [qué|cuántas|cuántos|mis|mi|detalles (de|del) [la]] _ <event> [con {query:name}] $ -0.3',
-        `^ [<show>] (qué (tengo|tenemos|planes (tengo|hay|tenemos)|me toca)
-          | (tengo|tenemos) (algo [que hacer]|planes|algún plan) | <whatIs> mis planes) $ +1`,
+        `^ [<want> | <show>] ((más información | información | detalles) (de | del | sobre) [los | el] [próximo
+          | próximos] ~evento) [(con | de | del) {query:name}]`,
+        '^ (me reúno con) {query:name}',
+        `^ ((cuándo | a qué hora | dónde | con quién +3) (me reúno | he quedado | quedé | voy a (quedar | reunirme))
+          [con]) {query:name} +1`,
+        '^ ((cuándo|a qué hora|dónde) se supone que) {query:phrase} -1',
+        `^ (cuándo | a qué hora | qué día | dónde) ([se supone que] (tengo [que] | tenemos [que] | debo | me toca
+          | voy a)) {query:phrase} -1`,
+        `^ [<show>] (qué (tengo | tenemos | planes (tengo | hay | tenemos) | me toca)
+          | (tengo | tenemos) (algo [que hacer] | planes | algún plan) | <whatIs> mis planes) $ +1`,
+        `^ ((qué | hay) [algo] (pasa | está pasando | ocurre | sucede | toca | [se supone que] debo hacer | algo)
+          | pasa algo | tengo que hacer algo | tengo que (ir | estar) (a | en) algún (sitio | lado | lugar)) _
+          ({dateTime} | luego | más tarde) $`,
+        '^ (qué [está|hay|ha sido]|hay algo) <planned> $ +1',
         '^ (qué hay | hay algo) <planned> $',
         '^ (qué hay para|qué hago|qué voy a hacer) _ {dateTime} $',
-        '^ ((estoy|estaré) (libre|ocupado|ocupada|disponible) | tengo (tiempo [libre] !!{dateTime}|hueco|libre)) ...',
-        '^ (cómo (es|está|va|viene|pinta|tengo) (mi|la) (día|semana|mañana|tarde)) $',
-        `^ ((cuándo|a qué hora|dónde|con quién +3) (me reúno|he quedado|quedé|voy a (quedar|reunirme)) [con])
-          {query:name} +1`,
-        `^ (cuándo|a qué hora|qué día|dónde) ([se supone que] (tengo [que]|tenemos [que]|debo|me toca|voy a))
-          {query:phrase} -1`,
-        '^ ((cuándo|a qué hora|qué día|dónde) (es|será|empieza|comienza|sale) (mi|nuestro|nuestra)) {query:name}',
-        `^ ((cuándo|a qué hora|qué día|dónde) (es|será|empieza|comienza|termina|acaba) | es {dateTime} | hay
-          | tengo) {query:name} ?<occasion> _ {dateTime}`,
-        `^ ((cuándo|a qué hora|qué día|dónde) (es|será|empieza|comienza) | es {dateTime} | tengo) {query:name}
-          ?(<occasion> (con|de mi))`,
-        '^ (qué [está|hay|ha sido]|hay algo) <planned> $ +1',
-        `^ ((qué|hay) [algo] (pasa|está pasando|ocurre|sucede|toca|[se supone que] debo hacer|algo) | pasa algo
-          | tengo que hacer algo | tengo que (ir|estar) (a|en) algún (sitio|lado|lugar)) _
-          ({dateTime}|luego|más tarde) $`,
-        '^ (tengo {dateTime} libre) $',
-        '^ ((<show>|<summarize>) mi (día|semana)) $ +2',
-        `^ (<ask>|<show>|quién|háblame|[a|en|de|para] (qué|cuándo)) * ((el|del|al|este|ese|mi|próximo) evento
-          | (la|mi|esta|próxima) (reunión|cita) | (mis|próximos|próximas) <event>) [(con|de|del) {query:name}] +1.5`,
-        '^ (mi <event>) ... -1',
-        '^ (<ask>|<show>) ... <event> ... (tengo|tenemos|tuve|tendré) ... +1',
-        '^ (me reúno con) {query:name}',
         '^ (lista de|sigue en pie|<ask>) <event> [hay] {dateTime}',
-        '^ (cuándo tengo) {query:name} +1',
-        '^ ((cuándo|a qué hora|dónde) se supone que) {query:phrase} -1',
-        '^ ([yo] (tengo|tenemos) (un|una|algún|alguna)) {query:name} {dateTime} $ -1',
+        '^ (mi <event>) ... -1',
         '^ (qué tipo de) <event> ... +2',
-        `^ [<want>|<show>] ((más información|información|detalles) (de|del|sobre) [los|el] [próximo|próximos] ~evento)
-          [(con|de|del) {query:name}]`,
+        '^ (<ask>|<show>) * <onCalendar> +1',
+        '^ ((<show>|<summarize>) mi (día|semana)) $ +2',
+        '^ (cómo (es|está|va|viene|pinta|tengo) (mi|la) (día|semana|mañana|tarde)) $',
+        '^ (cuándo tengo) {query:name} +1',
       ],
     },
     {
@@ -72,22 +74,22 @@ export const grammar: Grammar = {
       patterns: [
         '(<book>|<want>) {title:phrase} <onCalendar> {title:phrase} +1',
         '{title:phrase} (<book> <onCalendar>) +1',
-        '(<book>|<want> un) ([nuevo] (evento|(entrada|nota) de calendario)) [_ (<named>|para|de)] {title:phrase} +4',
-        '((<book> [un|una|mi|el|la]|<want> (un|una)) [nueva]) {title:name} ?<event> {title:phrase} +2',
         '^ (<book> [un|una|mi|el|la]) {title:name} ?<occasion> {title:phrase} {dateTime} {title:phrase}',
-        '^ (~agendar !(de|del|para|{dateTime}) [un|una]) {title:phrase} ?{word}',
-        '^ (~añadir|~agregar|~apuntar|~anotar|~programar|~marcar) {title:name} {dateTime} {title:name} -0.5',
+        '((<book> [un|una|mi|el|la]|<want> (un|una)) [nueva]) {title:name} ?<event> {title:phrase} +2',
+        '... <book> ((un|una|el|este|ese) [nuevo|nueva] (evento|cita|reunión)) {title:phrase} -1',
+        '^ (~repetir (este|el|ese) evento) ...',
         '^ {title:strict} ?(reunión|cita|evento|<occasion> con) {title:name} {dateTime} {title:name} +1',
         '^ (~reservar|~bloquear) _ {dateTime} [para {title:name}]',
-        '^ (~repetir (este|el|ese) evento) ...',
+        '^ (~agendar !(de|del|para|{dateTime}) [un|una]) {title:phrase} ?{word}',
         '^ (~actualizar|~marcar|~configurar|~programar) ((mi|el|la) <calendar>) (con|para) {title:phrase} +1',
-        `^ (tengo [un|una]) {title:phrase} ?<event> (apúntala | apúntalo | anótala | anótalo | agéndala | agéndalo
-          | añádela | añádelo | ponla | ponlo) $ +3`,
+        '^ (~añadir|~agregar|~apuntar|~anotar|~programar|~marcar) {title:name} {dateTime} {title:name} -0.5',
         `^ (~marcar | ~poner | ~establecer | ~fijar | ~guardar | ~reservar | ~crear | ~configurar) {title:name}
           {dateTime:day} {title:name} -1`,
-        `^ (tengo|quiero) {title:phrase} {dateTime} {title:phrase}
-          (apúntalo|anótalo|agéndalo|añádelo|agrégalo|prográmalo|guárdalo) $`,
-        '... <book> ((un|una|el|este|ese) [nuevo|nueva] (evento|cita|reunión)) {title:phrase} -1',
+        '(<book>|<want> un) ([nuevo] (evento|(entrada|nota) de calendario)) [_ (<named>|para|de)] {title:phrase} +4',
+        `^ (tengo | quiero) {title:phrase} {dateTime} {title:phrase} (apúntalo | anótalo | agéndalo | añádelo
+          | agrégalo | prográmalo | guárdalo) $`,
+        `^ (tengo [un | una]) {title:phrase} ?<event> (apúntala | apúntalo | anótala | anótalo | agéndala | agéndalo
+          | añádela | añádelo | ponla | ponlo) $ +3`,
       ],
     },
   ],

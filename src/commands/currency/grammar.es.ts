@@ -3,15 +3,15 @@ import { buildCurrencySlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    exchangeRate: `((~tipo|~tasa) (de|del) (cambio|conversión|intercambio)
-      | (cambio|conversión|~tasa|~cotización) de [las] (~moneda|~divisa)) +2`,
+    exchangeRate: `((~tipo | ~tasa) (de | del) (cambio | conversión | intercambio) | (cambio | conversión | ~tasa
+      | ~cotización) de [las] (~moneda | ~divisa)) +2`,
     sourceCurrency: '{money} | {from:currency}',
     currencyWord: `<conversionWord> | cambio | intercambio | tasa | cotización | cotiza | vale | valen | valor
       | precio | cuesta | cuestan | está | hoy | actual | actualmente | obtener | conseguir | comprar | dan | moneda
       | dinero | diferencia | [se] compara | relación | mayor | <ask> | <show> | ~averiguar | se cambia | divisa
       | monedas | frente | índice | ratio`,
-    comparedWith: `(frente|respecto|con respecto) (a|al) | (en comparación|comparado) con | contra | versus | vs
-      | (más|menos) [fuerte|débil] que`,
+    comparedWith: `(frente | respecto | con respecto) (a | al) | (en comparación | comparado) con | contra | versus
+      | vs | (más | menos) [fuerte | débil] que`,
   },
   rules: [
     {
@@ -21,21 +21,21 @@ export const grammar: Grammar = {
       buildSlots: buildCurrencySlots,
       patterns: [
         '<sourceCurrency> (<convertTo>|por|<comparedWith>) [un|una] {to:currency} +0.9',
+        '... <comparedWith> [el|la|un|una] {to:currency} $ -0.5',
+        '<sourceCurrency> (y|con|o|<comparedWith>) ... {to:currency}',
         '<howMany> {to:currency} <sourceCurrency> +0.9',
         '<sourceCurrency> <howMany> {to:currency} +0.9',
-        '(<convert>|cambio|intercambio|tasa|valor|compara|<whatIs>) <sourceCurrency> {to:currency}',
         '... <exchangeRate> [... <sourceCurrency> [... {to:currency}]] ...',
         '... <sourceCurrency> [{to:currency}] <exchangeRate> ...',
-        `(cuál es|[a] cuánto (es|son|vale|valen|cuesta|está)|[a] cómo (está|va)|a cuánto se cambia|~convertir)
-          <sourceCurrency> [(<convertTo>|<comparedWith>) ...] -1.5`,
-        `[<ask>|<show>] (valor|precio|tasa|cambio|intercambio|cotización|(ha|está)
-          (subido|bajado|subiendo|bajando)|subió|bajó) {from:currency} [y ...] -0.5`,
+        '(<convert>|cambio|intercambio|tasa|valor|compara|<whatIs>) <sourceCurrency> {to:currency}',
+        `[<ask> | <show>] (valor | precio | tasa | cambio | intercambio | cotización
+          | (ha | está) (subido | bajado | subiendo | bajando) | subió | bajó) {from:currency} [y ...] -0.5`,
         '[<ask>] {from:currency} ((ha|está) (subido|bajado|subiendo|bajando)|sube|baja|más (fuerte|débil)) ...',
         '^ (((cómo|a cuánto) está|cuál es) el cambio) $',
-        '<sourceCurrency> (y|con|o|<comparedWith>) ... {to:currency}',
-        '(valor|precio|cambio) {money} [en ...]',
+        `(cuál es | [a] cuánto (es | son | vale | valen | cuesta | está) | [a] cómo (está | va) | a cuánto se cambia
+          | ~convertir) <sourceCurrency> [(<convertTo> | <comparedWith>) ...] -1.5`,
         '(cuántos|cuántas|cuánto dinero) ... ((hay en|por|son|tener|equivalen a) {money}) $ -1',
-        '... <comparedWith> [el|la|un|una] {to:currency} $ -0.5',
+        '(valor|precio|cambio) {money} [en ...]',
         '^ (calculadora|conversor|convertidor|~convertir|~cambiar) ... (monedas|~divisa) $',
       ],
     },

@@ -9,11 +9,11 @@ export const grammar: Grammar = {
     lower: '(~bajar | ~disminuir | ~reducir | ~decrementar | ~atenuar | ~rebajar) {action=down}',
     louder: '(más (alto|alta|fuerte) | arriba) {action=up}',
     quieter: '(más (bajo|baja|bajito|suave|flojo) | menos (alto|fuerte) | abajo) {action=down}',
-    volumeLevel: `{level:integer} [%|por (ciento|cien)] | (máximo|tope|todo volumen|nivel más alto) {level=100}
-      | mínimo {level=5} | (mitad|medio) {level=50}`,
-    volumeWord: `[en] [un] {level:integer} (%|por ciento) | [en] {stepCount:integer} (~nivel|~punto|~raya)
-      | un (poco|poquito|pelín|rato|momento) | algo | mucho | (timbre|tono|llamada) {stream=ring}
-      | alarma {stream=alarm} | [el|la|los|las|mi|mis|tu] <sound> | reproductor`,
+    volumeLevel: `{level:integer} [% | por (ciento | cien)] | (máximo | tope | todo volumen
+      | nivel más alto) {level=100} | mínimo {level=5} | (mitad | medio) {level=50}`,
+    volumeWord: `[en] [un] {level:integer} (% | por ciento) | [en] {stepCount:integer} (~nivel | ~punto | ~raya)
+      | un (poco | poquito | pelín | rato | momento) | algo | mucho | (timbre | tono | llamada) {stream=ring}
+      | alarma {stream=alarm} | [el | la | los | las | mi | mis | tu] <sound> | reproductor`,
     track: '(~canción | ~pista | ~tema | rola | episodio | capítulo) +1',
     playback: `<track> | música | reproducción | audio | podcast | vídeo | reproductor | spotify | pandora
       | lista de reproducción +3 | radio | audiolibro | disco | álbum`,
@@ -29,38 +29,40 @@ export const grammar: Grammar = {
       patterns: [
         '... {action=set} <volume> ... ((a|al|en|hasta) [el|la|un] [nivel] <volumeLevel>) ... +2',
         '[~poner|~ajustar] {action=set} (<volume> <volumeLevel> | <volumeLevel> <volume>) $ +1',
-        '^ {action=set} (~poner|<raise>|<lower>) [<sound>] _ ((a|al) <volumeLevel>) $',
-        '... (<raise>|<lower>|más {action=up}|menos {action=down}) ... <volume> ...',
-        `... <volume> ... (<raise>|<lower>|<louder>|<quieter>|alto {action=up}|bajo
-          {action=down}|(mudo|apagado|en silencio) {action=mute}|máximo {action=set} {level=100}) ...`,
-        '^ (<raise>|<lower>) [más] $ +0.5',
-        '^ [~poner|~hacer|[lo] (quiero|necesito)|oírlo|escucharlo|~reproducir] [lo] (<louder>|<quieter>) [posible] $',
-        '(~hablar|~repetir|dilo) ... (<louder>|<quieter>|alto {action=up}|(bajo|bajito) {action=down}) $',
-        `^ [está|estás|suena|hablas] ((demasiado|muy) ((alto|alta|fuerte) {action=down}|(bajo|baja|bajito)
-          {action=up})) $`,
-        '<volume> ((demasiado|muy) ((alto|fuerte) {action=down}|bajo {action=up})) ... +1',
-        `^ (no [te|se|lo] (oigo|oye|escucho|escucha|puedo (oír|oírte|escuchar|escucharte))) [nada|bien]
-          {action=up} ...`,
-        `^ (~silenciar | silencio | silenciado | ~mutear | mute | ~enmudecer | ~callar | chitón | shh
-          | (~dejar | para) de (hablar|hacer (ruido|~sonido))|no
-          (hables|hablar|hagas [ningún] (ruido|~sonido)|molestar)) {action=mute} [todo|modo]
-          [(por|durante|hasta|mientras|cuando|en|para) *] +0.5`,
-        `(~silenciar|~mutear|<disable>|~cortar|~eliminar|sin) {action=mute}
-          (<volume>|~sonido|audio|altavoz|altavoces|ruido|la voz) +1`,
-        `(~desilenciar | ~desmutear | (<disable>|~anular|~cancelar) [el] [modo] (silencio|mute)
-          | (~activar|~reactivar|~restaurar|~devolver|~encender) [el] (sonido|audio|volumen))
-          {action=unmute} ... +2.5`,
-        `[<enable>|~guardar|~quedar|~mantener|estate] (modo (no molestar|silencio|silencioso|mudo) | [en] silencio
-          | silencioso | callado | callada | mudo) {action=mute} [activado] [(por|durante|hasta|en|{duration}) *]`,
         '(~cambiar|~poner|~ajustar|~configurar) <volume> {action=set}',
-        '[<whatIs>|<show>|a (qué|cuánto) [está]] <volume> [está] $ -1',
-        '^ (no [hables] tan (alto|fuerte) | menos ruido) {action=down} $',
-        '<sound> (está [muy|demasiado] ((alto|alta|fuerte) {action=down}|(bajo|baja) {action=up})) ...',
-        '* ((~hablar|~repetir) [eso] (<louder>|<quieter>)) $',
+        '^ {action=set} (~poner|<raise>|<lower>) [<sound>] _ ((a|al) <volumeLevel>) $',
         '^ (<raise>|<lower>) <sound> ...',
+        '^ (<raise>|<lower>) [más] $ +0.5',
+        '... (<raise>|<lower>|más {action=up}|menos {action=down}) ... <volume> ...',
         '^ [~hacer] (más {action=up}|menos {action=down}) _ (sonido|ruido) $',
-        `^ ((para|párate|~detener|espera|no (hablas|respondas|respondes|suenes)|sin (sonido|sonidos|notificaciones))
-          [por|durante|en] (un (rato|momento)|{duration})) {action=mute} $`,
+        '^ (no [hables] tan (alto|fuerte) | menos ruido) {action=down} $',
+        '<volume> ((demasiado|muy) ((alto|fuerte) {action=down}|bajo {action=up})) ... +1',
+        '<sound> (está [muy|demasiado] ((alto|alta|fuerte) {action=down}|(bajo|baja) {action=up})) ...',
+        `^ [está | estás | suena | hablas] ((demasiado | muy) ((alto | alta | fuerte) {action=down}
+          | (bajo | baja | bajito) {action=up})) $`,
+        '(~hablar|~repetir|dilo) ... (<louder>|<quieter>|alto {action=up}|(bajo|bajito) {action=down}) $',
+        '* ((~hablar|~repetir) [eso] (<louder>|<quieter>)) $',
+        '^ [~poner|~hacer|[lo] (quiero|necesito)|oírlo|escucharlo|~reproducir] [lo] (<louder>|<quieter>) [posible] $',
+        `... <volume> ... (<raise> | <lower> | <louder> | <quieter> | alto {action=up} | bajo {action=down}
+          | (mudo | apagado | en silencio) {action=mute} | máximo {action=set} {level=100}) ...`,
+        `[<enable> | ~guardar | ~quedar | ~mantener | estate] (modo (no molestar | silencio | silencioso | mudo)
+          | [en] silencio | silencioso | callado | callada | mudo) {action=mute} [activado] [(por | durante | hasta
+          | en | {duration}) *]`,
+        `^ (~silenciar | silencio | silenciado | ~mutear | mute | ~enmudecer | ~callar | chitón | shh
+          | (~dejar | para) de (hablar | hacer (ruido | ~sonido))
+          | no (hables | hablar | hagas [ningún] (ruido | ~sonido) | molestar)) {action=mute} [todo
+          | modo] [(por | durante | hasta | mientras | cuando | en | para) *] +0.5`,
+        `(~silenciar | ~mutear | <disable> | ~cortar | ~eliminar | sin) {action=mute} (<volume> | ~sonido | audio
+          | altavoz | altavoces | ruido | la voz) +1`,
+        `(~desilenciar | ~desmutear | (<disable> | ~anular | ~cancelar) [el] [modo] (silencio | mute)
+          | (~activar | ~reactivar | ~restaurar | ~devolver | ~encender) [el] (sonido | audio | volumen))
+          {action=unmute} ... +2.5`,
+        `^ ((para | párate | ~detener | espera | no (hablas | respondas | respondes | suenes)
+          | sin (sonido | sonidos | notificaciones)) [por | durante | en] (un (rato | momento) | {duration}))
+          {action=mute} $`,
+        `^ (no [te | se | lo] (oigo | oye | escucho | escucha | puedo (oír | oírte | escuchar | escucharte))) [nada
+          | bien] {action=up} ...`,
+        '[<whatIs>|<show>|a (qué|cuánto) [está]] <volume> [está] $ -1',
       ],
     },
     {
@@ -69,28 +71,28 @@ export const grammar: Grammar = {
       modifiers: '<trackWord>',
       patterns: [
         `[(~poner | ~reproducir | ~ir | <skip> | ~escuchar | oír | ~tocar | ~dar | ~empezar | ~iniciar | ~seguir
-          | ~continuar | ~mover) ...] ((siguiente|próxima|próximo|otra|otro) <track>
-          | <track> (siguiente|que sigue)) {action=next} +1`,
+          | ~continuar | ~mover) ...] ((siguiente | próxima | próximo | otra | otro) <track>
+          | <track> (siguiente | que sigue)) {action=next} +1`,
         '^ [~poner|~reproducir|(~ir|<skip>) (a|al)] [la|el] (siguiente|próxima) [artista|álbum] {action=next} $',
-        '^ <skip> {action=next} ... <track> ... +1',
-        '^ (~saltar|~saltear|~omitir) [esta|esto] {action=next} $',
         '^ (<skip>|para|~detener|~quitar) ... y ... (siguiente|próxima) {action=next} [<track>] +4',
+        '^ <skip> {action=next} ... <track> ... +1',
+        '^ (esta <track>) ... siguiente {action=next} $',
+        '^ (~saltar|~saltear|~omitir) [esta|esto] {action=next} $',
+        `^ (no (me gusta | quiero (escuchar | oír)) (esta | este) <track>
+          | ~poner (otra [cosa] | algo (diferente | distinto))) {action=next} $`,
         `^ (~poner | ~reproducir | ~repetir | ~volver | ~regresar | ~ir | ~retroceder | ~escuchar | oír | ~tocar
-          | <skip>) ... ((última|último|anterior) <track> | <track> (anterior|previa|de antes)
-          | (la|el|al) (anterior|de antes|última !{word})) {action=previous} +1`,
+          | <skip>) ... ((última | último | anterior) <track> | <track> (anterior | previa | de antes)
+          | (la | el | al) (anterior | de antes | última !{word})) {action=previous} +1`,
+        '^ (~poner|~reproducir|~repetir|~escuchar) (<track> que) ... (antes|acaba de) ... {action=previous}',
         '^ ([<track>] anterior | (anterior|última) <track>) {action=previous} $',
-        `^ (~retroceder|~repetir|~reiniciar|~rebobinar|~volver [atrás|a (poner|reproducir)]|~regresar) <track>
-          {action=previous} +1.5`,
+        `^ (~retroceder | ~repetir | ~reiniciar | ~rebobinar | ~volver [atrás | a (poner | reproducir)]
+          | ~regresar) <track> {action=previous} +1.5`,
         '^ (~pausar|~suspender|~poner [en] pausa) {action=pause} <playback> +1',
         '^ (~pausar|~poner [en] pausa) {action=pause} $',
         '^ ~poner <playback> (en pausa) {action=pause}',
-        '^ (!~silenciar <stop>|para|~quitar) <playback> {action=stop} +0.5',
         '^ (~reanudar|~reproducir|~continuar|~seguir|~poner|~retomar) <playback> {action=play} $ +0.5',
         '^ (~reanudar|~reproducir|[dale al] play|sigue reproduciendo) {action=play} $',
-        `^ (no (me gusta|quiero (escuchar|oír)) (esta|este) <track> | ~poner (otra [cosa]|algo (diferente|distinto)))
-          {action=next} $`,
-        '^ (~poner|~reproducir|~repetir|~escuchar) (<track> que) ... (antes|acaba de) ... {action=previous}',
-        '^ (esta <track>) ... siguiente {action=next} $',
+        '^ (!~silenciar <stop>|para|~quitar) <playback> {action=stop} +0.5',
       ],
     },
     {
@@ -104,8 +106,8 @@ export const grammar: Grammar = {
     {
       intent: 'battery.query',
       examples: ['¿Cuánta batería me queda?'],
-      modifiers: `[me|le] queda | restante | nivel | porcentaje | estado | carga | actual | tengo | tiene | hay
-        | (al|del|el|mi|a mi) (móvil|teléfono|celular)`,
+      modifiers: `[me | le] queda | restante | nivel | porcentaje | estado | carga | actual | tengo | tiene | hay
+        | (al | del | el | mi | a mi) (móvil | teléfono | celular)`,
       patterns: [
         '^ [<ask>|<show>|cómo (está|va|voy|ando)] [el] _ ([de] [la|mi] (batería|pila)) $ +1',
         '^ ([se] está cargando | cuánta carga) $',

@@ -7,11 +7,10 @@ export const grammar: Grammar = {
       examples: ['¿Qué puedes hacer?'],
       patterns: [
         '^ (ayuda | ayúdame | comandos [de voz]) $',
-        `^ (qué [más|cosas] ((puedes|sabes|podés) hacer
-          | [te] puedo (decir|decirte|pedir|pedirte|preguntar|preguntarte) | haces)
-          | cómo (funcionas|funciona esto)) $ +4`,
-        `^ (<show> [los|tus|algunos|la] (comandos|ejemplos|ayuda) | qué comandos (hay|tienes|conoces)
-          | en qué [me] puedes (ayudar|ayudarme)) $`,
+        `^ (<show> [los | tus | algunos | la] (comandos | ejemplos | ayuda) | qué comandos (hay | tienes | conoces)
+          | en qué [me] puedes (ayudar | ayudarme)) $`,
+        `^ (qué [más | cosas] ((puedes | sabes | podés) hacer | [te] puedo (decir | decirte | pedir | pedirte
+          | preguntar | preguntarte) | haces) | cómo (funcionas | funciona esto)) $ +4`,
       ],
     },
     {
@@ -19,23 +18,23 @@ export const grammar: Grammar = {
       examples: ['Repite eso'],
       patterns: [
         '^ (~repetir [eso|lo último|la respuesta] [<again>] | [dilo] <again>) $',
-        `^ (qué (has dicho|dijiste|dijo) | cómo (dices|dijiste)
-          | no [te|lo] (he oído|oí|escuché|he entendido|entendí)) $`,
+        `^ (qué (has dicho | dijiste | dijo) | cómo (dices | dijiste) | no [te | lo] (he oído | oí | escuché
+          | he entendido | entendí)) $`,
       ],
     },
     {
       intent: 'dialog.undo',
       examples: ['Deshaz eso'],
       patterns: [
-        `^ ((~deshacer|~revertir) [eso|esto|lo último|lo anterior|la última acción|el último cambio]
+        `^ ((~deshacer | ~revertir) [eso | esto | lo último | lo anterior | la última acción | el último cambio]
           | déjalo como estaba) $`,
       ],
     },
     {
       intent: 'dialog.yes',
       patterns: [
-        `^ (sí|claro [que sí]|vale|ok|okay|de acuerdo|correcto|exacto|eso es|así es|por supuesto|está
-          bien|perfecto|venga|bueno) $ +1`,
+        `^ (sí | claro [que sí] | vale | ok | okay | de acuerdo | correcto | exacto | eso es | así es | por supuesto
+          | está bien | perfecto | venga | bueno) $ +1`,
         '^ [sí|claro] ^ (~confirmar|confirmo|confirmado|adelante|dale|hazlo|envíalo|mándalo|envía|enviar) $ +2',
         '^ sí _ ((~llamar|~borrar|~eliminar|~cancelar|~olvidar) [todo|todos|todas]) $ +3',
       ],
@@ -47,7 +46,7 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.cancel',
       patterns: [
-        `^ [no] ^ ((~cancelar|~anular) [eso|esto] | déjalo [así] | olvídalo | da igual | no importa | nada
+        `^ [no] ^ ((~cancelar | ~anular) [eso | esto] | déjalo [así] | olvídalo | da igual | no importa | nada
           | basta [ya] | para [ya] | párate | detente | alto) $ +2`,
         '^ (no [lo|la|le] (envíes|mandes|hagas|llames|borres) [nada]) $',
       ],

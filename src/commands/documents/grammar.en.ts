@@ -8,11 +8,11 @@ export const grammar: Grammar = {
       examples: ['Read the rental agreement aloud'],
       patterns: [
         '^ (read [out] [me]) _ <openDocument> [<aloud>] $ +4',
-        '^ (read [me]) {query:name} (aloud|out loud) $',
-        '^ (read (aloud|out loud) | narrate) {query:name}',
         '^ (read (me|out)) {query:name} ?<documentNoun> +1.5',
         '^ read {query:name} ?<documentNoun> (to me) $ +2',
         '^ (read [me]) {query:name} ?<documentNoun> (aloud|out loud) $ +4',
+        '^ (read [me]) {query:name} (aloud|out loud) $',
+        '^ (read (aloud|out loud) | narrate) {query:name}',
       ],
     },
     {
@@ -20,8 +20,8 @@ export const grammar: Grammar = {
       examples: ['Summarize the rental agreement'],
       patterns: [
         '^ (<summarize> <openDocument> | <whatIs> <openDocument> about) $ +4',
-        '^ <summarize> {query:name} ?<documentNoun> +2',
         '^ (<summarize> my) {query:name} +1',
+        '^ <summarize> {query:name} ?<documentNoun> +2',
       ],
     },
   ],

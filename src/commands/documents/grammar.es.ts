@@ -10,8 +10,8 @@ export const grammar: Grammar = {
         '^ ([me] ~leer [<aloud>]) _ <openDocument> [<aloud>] $ +4',
         '^ ([me] ~leer) {query:name} <aloud> $ -1',
         '^ ([me] ~leer <aloud> | ~narrar) {query:name} -0.3',
-        '^ ([me] ~leerme) {query:name} ?<documentNoun> +2',
         '^ ([me] ~leer) (<aloud> {query:name} ?<documentNoun> | {query:name} ?<documentNoun> <aloud> $) +4',
+        '^ ([me] ~leerme) {query:name} ?<documentNoun> +2',
       ],
     },
     {

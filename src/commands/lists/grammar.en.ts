@@ -17,52 +17,52 @@ export const grammar: Grammar = {
       examples: ['Add milk, eggs and bread to my shopping list'],
       buildSlots: buildListSlots,
       patterns: [
-        `<addItem> {items:phrase} ((to|on|in|onto|into) <listOwner>) {listName:name} <list>
-          [(of|for|<named>) {listName:name} | ...] +2`,
+        `<addItem> {items:phrase} ((to | on | in | onto | into) <listOwner>) {listName:name} <list> [(of | for
+          | <named>) {listName:name} | ...] +2`,
         '<addItem> {items:phrase} (to|on|in|onto|into) {listName:name} <list> [(of|for|<named>) {listName:name}] +1.5',
+        '^ (<addItem> (to|on)) {listName:name} <list> {items:phrase} +3',
         '<addItem> {items:phrase} ((to|on) [<listOwner>]) {listName:name} ?<bareList> +1',
         '^ [on|to|in|open|update] {listName:name} <list> _ [and] _ (<addItem>|with) {items:phrase} +2',
-        '^ (<addItem> (to|on)) {listName:name} <list> {items:phrase} +3',
-        '(<want>|make sure [that]) {items:phrase} ([to be] (added|put|is|are) (to|on)) {listName:name} <list> ... +1',
         '^ (update|edit) {listName:name} <list>',
-        "^ ((we're|we are|i'm|i am|we ran|i ran) [all] out of | (we|i) need to buy) {items:name} {listKind=shopping}",
         '^ (on|to) {listName:name} <list> <want> {items:phrase} added +2',
-        '... <list> * (<addItem> (it|them|that)) ... +3',
-        '^ <addItem> ([new] (item|entry)) $',
+        '(<want>|make sure [that]) {items:phrase} ([to be] (added|put|is|are) (to|on)) {listName:name} <list> ... +1',
         '^ (can !(i|you)) {items:name} ((go|be (put|added)) (on|to) <listOwner>) {listName:name} <list> +1',
-        `^ ((<want>|get|list) !(my|the|a|all|everything|what|me)) {items:name} ((on|onto) <listOwner>)
-          {listName:name} <list> $ +2`,
-        `^ {items:name} ((needs to|has to|should|must) (go|be) [put|added] (on|to) <listOwner>)
+        `^ {items:name} ((needs to | has to | should | must) (go | be) [put | added] (on | to) <listOwner>)
           {listName:name} <list> +1`,
         '^ my {listName:name} <list> needs {items:name} [added|on it] $',
+        `^ ((<want> | get | list) !(my | the | a | all | everything | what | me)) {items:name}
+          ((on | onto) <listOwner>) {listName:name} <list> $ +2`,
+        "^ ((we're|we are|i'm|i am|we ran|i ran) [all] out of | (we|i) need to buy) {items:name} {listKind=shopping}",
+        '... <list> * (<addItem> (it|them|that)) ... +3',
+        '^ <addItem> ([new] (item|entry)) $',
       ],
     },
     {
       intent: 'list.query',
       examples: ["What's on my shopping list?"],
-      modifiers: `<aloud> | <existing> | {dateTime} | all | ~item | ~thing !(to|i) | everything | anything | ~name
+      modifiers: `<aloud> | <existing> | {dateTime} | all | ~item | ~thing !(to | i) | everything | anything | ~name
         | contents | available | back | ~look like | left | else | next | first | say | ~contain | listed | written`,
       buildSlots: buildListSlots,
       patterns: [
-        `^ (<ask>|<show>|remind me (of|what)|open|<want>) * (my|our) {listName:name} <list>
-          [(of|for) {listName:name} | *]`,
-        '^ (<ask>|<show>) * ((on|in) (the|this|that|any)) {listName:name} <list> [for {listName:name}]',
+        `^ (<ask> | <show> | remind me (of | what) | open | <want>) * (my | our) {listName:name} <list>
+          [(of | for) {listName:name} | *]`,
         '((<show>|open|<whatIs>) [me] !(a|an)) {listName:name} (<list> !of) [(for|<named>) {listName:name}] -0.5',
+        '^ (<ask>|<show>) * ((on|in) (the|this|that|any)) {listName:name} <list> [for {listName:name}]',
+        '[<ask>|<show>] (the|this|that) {listName:name} (<list> !of) -1.5',
         '(<ask>|<show>) ... lists ... +2',
-        `^ (is|are|do (i|we) have|did i (put|add)) {items:phrase} ((on|in|to) <listOwner>) {listName:name}
-          <list> ... +2`,
+        '^ (<ask>|<show>) * (my (to do|todo|to dos|tasks|chores)) {listKind=todo} $',
+        `^ (<whatIs> | <show> | what) [my] ((tasks | chores | errands | to dos | todos | jobs) {listKind=todo})
+          [to (do | be done) | left] $`,
+        `^ (what [else] [do] (i | we) (need | have) to (do {listKind=todo} | get done {listKind=todo}
+          | (buy | get | shop for) {listKind=shopping})) [at the store | from the store] $ +1.5`,
+        '^ (what do (i|we) need (from|at) the (store|shop|supermarket|grocery store)) {listKind=shopping} $',
+        '^ (what (must i do {listKind=todo}|groceries do (i|we) need {listKind=shopping})) $',
         '^ {listName:name} (<list> !of) [contains|has] [what] -1.5',
         '^ (remind me (of|what|whats)) * ((on|in) my) {listName:name} <list> +7',
-        `^ (what [else] [do] (i|we) (need|have) to (do {listKind=todo}|get done {listKind=todo}|(buy|get|shop for)
-          {listKind=shopping})) [at the store|from the store] $ +1.5`,
-        `^ (<whatIs>|<show>|what) [my] ((tasks|chores|errands|to dos|todos|jobs) {listKind=todo})
-          [to (do|be done)|left] $`,
         '* (my|our) {listName:name} <list> ... -2',
-        '^ (what do (i|we) need (from|at) the (store|shop|supermarket|grocery store)) {listKind=shopping} $',
+        `^ (is | are | do (i | we) have | did i (put | add)) {items:phrase} ((on | in | to) <listOwner>)
+          {listName:name} <list> ... +2`,
         '^ ((did|have) i (make|made|create|created|start|started) a) {listName:name} <list> +2',
-        '[<ask>|<show>] (the|this|that) {listName:name} (<list> !of) -1.5',
-        '^ (<ask>|<show>) * (my (to do|todo|to dos|tasks|chores)) {listKind=todo} $',
-        '^ (what (must i do {listKind=todo}|groceries do (i|we) need {listKind=shopping})) $',
       ],
     },
     {
@@ -71,8 +71,9 @@ export const grammar: Grammar = {
       modifiers: 'new | blank | empty | fresh',
       buildSlots: buildListSlots,
       patterns: [
-        `(!(add|put|place|make sure) <create> [me]|add [a] [new]|build|write|compile|put together|(<want>|open|<show>)
-          a (new|fresh|blank)) {listName:name} <list> [(of|for|<named>) {listName:phrase} | ...] +1`,
+        `(!(add | put | place | make sure) <create> [me] | add [a] [new] | build | write | compile | put together
+          | (<want> | open | <show>) a (new | fresh | blank)) {listName:name} <list> [(of | for
+          | <named>) {listName:phrase} | ...] +1`,
       ],
     },
     {
@@ -81,19 +82,20 @@ export const grammar: Grammar = {
       modifiers: '<existing> | entire | whole | completely',
       buildSlots: buildListSlots,
       patterns: [
-        `(<removeItem>|<checkItem>) {items:phrase} (from|off [of|from]|out (of|from)|of <listOwner>) {listName:name}
-          <list> [(of|for|<named>) {listName:name} | ...] +2`,
-        '(<delete> {scope=items}|<checkItem>) {items:phrase} ((on|in) <listOwner>) {listName:name} <list> ... +2',
-        `((clear [out]|empty|wipe|reset|clean [out|up]|blank out) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list})
-          {listName:name} <list> [(of|for|<named>) {listName:phrase} | ...] +1`,
+        `(<removeItem> | <checkItem>) {items:phrase} (from | off [of | from] | out (of | from)
+          | of <listOwner>) {listName:name} <list> [(of | for | <named>) {listName:name} | ...] +2`,
+        '<removeItem> {items:phrase} ((from|off) [<listOwner>]) {listName:name} ?<bareList> $',
         '<unwanted> {items:name} (<removeItem> (it|them|that) (from|off [of]|of)) {listName:name} <list> +2',
+        `[<want>] {items:phrase} ([should | can | needs to | to] [be] (removed | deleted | erased | taken
+          | crossed) [away | off | out] [from | of] <listOwner>) {scope=items} {listName:name} <list> ... +1`,
+        '(<delete> {scope=items}|<checkItem>) {items:phrase} ((on|in) <listOwner>) {listName:name} <list> ... +2',
         '[<show>] {listName:name} <list> ([and] <delete> [it]) {scope=list} $',
+        '^ (move|send) {listName:name} <list> (to [the] trash) {scope=list}',
+        `((clear [out] | empty | wipe | reset | clean [out | up] | blank out) {scope=all} +0.1
+          | (<delete> | <unwanted>) {scope=list}) {listName:name} <list> [(of | for
+          | <named>) {listName:phrase} | ...] +1`,
         '^ (cross|check|tick) ({items:name} off $ | off {items:name}) {scope=check}',
         '^ mark {items:name} ([as] (done|complete|completed|bought)) {scope=check} $',
-        `[<want>] {items:phrase} ([should|can|needs to|to] [be] (removed|deleted|erased|taken|crossed) [away|off|out]
-          [from|of] <listOwner>) {scope=items} {listName:name} <list> ... +1`,
-        '^ (move|send) {listName:name} <list> (to [the] trash) {scope=list}',
-        '<removeItem> {items:phrase} ((from|off) [<listOwner>]) {listName:name} ?<bareList> $',
         '^ <removeItem> ([this|that|the|an] (item|entry)) -0.5',
       ],
     },

@@ -4,8 +4,8 @@ import { buildListSlots } from './buildListSlots';
 export const grammar: Grammar = {
   classes: {
     list: '(~lista | listado -1) +2',
-    bareList: `(compra|compras|comestibles|súper|supermercado) {listKind=shopping}
-      | (tareas|pendientes|quehaceres) {listKind=todo}`,
+    bareList: `(compra | compras | comestibles | súper | supermercado) {listKind=shopping}
+      | (tareas | pendientes | quehaceres) {listKind=todo}`,
     addItem: `~añadir | ~agregar | ~poner | ~incluir | ~meter | ~apuntar | ~anotar | ~insertar | ~guardar | ~escribir
       | ~sumar | ~colocar | ~incorporar | ~echar | ~introducir`,
     removeItem: '(<delete> | ~sacar | ~excluir) {scope=items}',
@@ -19,18 +19,18 @@ export const grammar: Grammar = {
       buildSlots: buildListSlots,
       patterns: [
         '<addItem> {items:phrase} ((a|en|al) [<listOwner>] <list>) {listName:name} +2',
-        '<addItem> {items:phrase} ((a|en) <listOwner>) {listName:name} ?<bareList> +1',
-        '^ (en|a|~abrir|~actualizar) <list> {listName:name} (<addItem>|con) {items:phrase} +2',
         '^ (<addItem> (a|en)) <list> {listName:name} (:|,) {items:phrase} +3',
         '^ (<addItem> (a|en)) <list> _ ([de] [la] <bareList>) {items:phrase} +3',
+        '<addItem> {items:phrase} ((a|en) <listOwner>) {listName:name} ?<bareList> +1',
+        '^ (en|a|~abrir|~actualizar) <list> {listName:name} (<addItem>|con) {items:phrase} +2',
         '^ (~actualizar|~editar) <list> {listName:name}',
-        '^ <addItem> ([nuevo] (elemento|artículo|ítem)) $',
-        `^ (se (ha|han) acabado | se [nos|me] (acabó|acabaron) | nos hemos quedado sin | me quedé sin
-          | (hay que|necesito|necesitamos) comprar -1) {items:name} {listKind=shopping}`,
-        '^ (<want> !(mi|la|una|ver|saber|todo|lo)) {items:name} (en <listOwner> <list>) {listName:name} +2',
         '^ {items:name} ((tiene que|debe) (ir|estar) en <listOwner> <list>) {listName:name} +1',
-        `^ (no (queda|quedan|hay|tengo|tenemos)|falta|faltan) {items:name} (<addItem> (a|en) <listOwner> <list>)
-          {listName:name} +3`,
+        '^ (<want> !(mi|la|una|ver|saber|todo|lo)) {items:name} (en <listOwner> <list>) {listName:name} +2',
+        `^ (no (queda | quedan | hay | tengo | tenemos) | falta | faltan) {items:name} (<addItem> (a
+          | en) <listOwner> <list>) {listName:name} +3`,
+        `^ (se (ha | han) acabado | se [nos | me] (acabó | acabaron) | nos hemos quedado sin | me quedé sin
+          | (hay que | necesito | necesitamos) comprar -1) {items:name} {listKind=shopping}`,
+        '^ <addItem> ([nuevo] (elemento|artículo|ítem)) $',
       ],
     },
     {
@@ -41,24 +41,24 @@ export const grammar: Grammar = {
       buildSlots: buildListSlots,
       patterns: [
         '^ (<ask>|<show>|lo que|~abrir|<want>) * ((mi|mis|nuestra|tu) <list>) {listName:name}',
-        `^ (<ask>|<show>|lo que) * ((en|de|contiene|tiene|incluye|dice) (la|las|esta|esa|alguna) <list>)
-          {listName:name} -1`,
-        '(<show>|~abrir|<whatIs>|~sacar) ([la|esta|esa] <list>) $',
-        '(~leer|~abrir|~revisar|~comprobar|~repasar) _ ([la] <list>) {listName:name} -1',
-        '(<show>|<whatIs>|~sacar) _ ([la] <list> [de|del|de la] !ingredientes {listName:word}) $ -2',
-        '(<ask>|<show>|~sacar) ... listas * +3',
-        '^ (está|están|tengo|hay|puse|añadí) {items:phrase} (en <listOwner> <list>) {listName:name} +2',
-        '^ [mi|mis|la|las] <list> $',
+        '* ((mi|mis|nuestra) <list>) {listName:name} -2',
         '^ (mi <list>) {listName:name}',
         '^ [<show>] [la] <list> {listName:name} ?<bareList>',
-        `^ (qué [más] (tengo que|necesito|hay que|debo|me falta|falta)
-          (hacer {listKind=todo}|comprar {listKind=shopping})) $ +1`,
-        '^ (<whatIs>|<show>|qué|tengo) ((~tarea|quehaceres|pendientes|recados) {listKind=todo}) $',
-        '* ((mi|mis|nuestra) <list>) {listName:name} -2',
         '^ (tengo (una|alguna) <list>) {listName:name}',
         '^ ((hice|creé|he (hecho|creado)) (una|alguna) <list>) {listName:name} +1',
+        `^ (<ask> | <show> | lo que) * ((en | de | contiene | tiene | incluye | dice) (la | las | esta | esa
+          | alguna) <list>) {listName:name} -1`,
         '[<ask>|<show>] ((la|esta|esa) <list>) $ -1.5',
+        '(<show>|~abrir|<whatIs>|~sacar) ([la|esta|esa] <list>) $',
+        '(<show>|<whatIs>|~sacar) _ ([la] <list> [de|del|de la] !ingredientes {listName:word}) $ -2',
+        '(<ask>|<show>|~sacar) ... listas * +3',
         '^ (<ask>|<show>) * (mis (tareas|pendientes|quehaceres)) {listKind=todo} $',
+        '^ (<whatIs>|<show>|qué|tengo) ((~tarea|quehaceres|pendientes|recados) {listKind=todo}) $',
+        `^ (qué [más] (tengo que | necesito | hay que | debo | me falta | falta) (hacer {listKind=todo}
+          | comprar {listKind=shopping})) $ +1`,
+        '^ (está|están|tengo|hay|puse|añadí) {items:phrase} (en <listOwner> <list>) {listName:name} +2',
+        '(~leer|~abrir|~revisar|~comprobar|~repasar) _ ([la] <list>) {listName:name} -1',
+        '^ [mi|mis|la|las] <list> $',
       ],
     },
     {
@@ -67,10 +67,10 @@ export const grammar: Grammar = {
       modifiers: 'nueva | vacía | en blanco | para mí !{word}',
       buildSlots: buildListSlots,
       patterns: [
-        `(<create> [a crear]|~escribir|~elaborar|~redactar|(<want>|~abrir|<show>) una (nueva|!!(lista nueva))) <list>
-          [_ <named>] {listName:name} +1.5`,
-        '... (~crear [una] [nueva] <list>) {listName:phrase}',
+        `(<create> [a crear] | ~escribir | ~elaborar | ~redactar | (<want> | ~abrir | <show>) una (nueva
+          | !!(lista nueva))) <list> [_ <named>] {listName:name} +1.5`,
         '^ (lista nueva) {listName:name} +2',
+        '... (~crear [una] [nueva] <list>) {listName:phrase}',
       ],
     },
     {
@@ -80,20 +80,20 @@ export const grammar: Grammar = {
       buildSlots: buildListSlots,
       patterns: [
         '(<removeItem>|<checkItem>) {items:phrase} ((de|en) [<listOwner>] <list>) {listName:name} +2',
-        `((~vaciar|~limpiar|~despejar|~reiniciar) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list}) <list>
-          [_ <named>] {listName:phrase} +1`,
-        '(~deshacer de) {scope=list} <list> {listName:name} +2.5',
+        '<removeItem> {items:phrase} (de <listOwner>) {listName:name} ?<bareList> $',
         '<unwanted> {items:name} (<removeItem> de [<listOwner>] <list>) {listName:name} +2',
+        '(~deshacer de) {scope=list} <list> {listName:name} +2.5',
         '[<show>] <list> {listName:name} ([y] <delete> [la]) {scope=list} $',
+        '^ [esta|la|mi] <list> {listName:name} (debe (ser (eliminada|borrada)|eliminarse|borrarse)) {scope=list} $',
+        `{items:phrase} ((eliminarse | borrarse | quitarse | fuera | ~eliminado | ~borrado) de <listOwner> <list>)
+          {scope=items} {listName:name}`,
+        `(~mover | ~enviar | ~mandar | ~tirar) {items:phrase} (a la (basura | papelera)) (de [<listOwner>] <list>)
+          {scope=items} {listName:name}`,
+        `((~vaciar | ~limpiar | ~despejar | ~reiniciar) {scope=all} +0.1 | (<delete> | <unwanted>) {scope=list})
+          <list> [_ <named>] {listName:phrase} +1`,
         '^ ~tachar {items:name} {scope=check}',
         '^ ~marcar {items:name} (como (~hecho|~hecha|~comprado|~comprada|completado|completada)) {scope=check} $ +1',
-        `{items:phrase} ((eliminarse|borrarse|quitarse|fuera|~eliminado|~borrado) de <listOwner> <list>) {scope=items}
-          {listName:name}`,
-        '<removeItem> {items:phrase} (de <listOwner>) {listName:name} ?<bareList> $',
         '^ <removeItem> ([este|ese|el|un] (elemento|artículo)) -0.5',
-        '^ [esta|la|mi] <list> {listName:name} (debe (ser (eliminada|borrada)|eliminarse|borrarse)) {scope=list} $',
-        `(~mover|~enviar|~mandar|~tirar) {items:phrase} (a la (basura|papelera)) (de [<listOwner>] <list>)
-          {scope=items} {listName:name}`,
       ],
     },
   ],

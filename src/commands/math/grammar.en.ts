@@ -2,13 +2,13 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    mathLeadIn: `<whatIs> | what [does|do|would] | how (much|many) [is|are|does|do|would be] | calculate | compute
-      | solve | evaluate | (work|figure) out | find [out] | give me | do | with | what number is | tell
-      | (what|how) about | how (do|can|would) (i|you|we) | help | figuring out | calculating | solving
-      | [quick] math | (when|if) (you|i) | this | problem | answer
-      | [the] (result|value|answer|solution|total) [of|to|for] | the [equation|math|calculation]
-      | what [do] (you|i) get [if|when|from] [you|i] | (remains|is left|is remaining|remaining|left) [after|if|when]
-      [you|i] | and | then`,
+    mathLeadIn: `<whatIs> | what [does | do | would] | how (much | many) [is | are | does | do | would be] | calculate
+      | compute | solve | evaluate | (work | figure) out | find [out] | give me | do | with | what number is | tell
+      | (what | how) about | how (do | can | would) (i | you | we) | help | figuring out | calculating | solving
+      | [quick] math | (when | if) (you | i) | this | problem | answer | [the] (result | value | answer | solution
+      | total) [of | to | for] | the [equation | math | calculation] | what [do] (you | i) get [if | when
+      | from] [you | i] | (remains | is left | is remaining | remaining | left) [after | if | when] [you
+      | i] | and | then`,
     mathLeadOut: 'is | are | be | ~equal [to] | ~make | ~come [out] to | what | how much | =',
   },
   rules: [
@@ -28,10 +28,10 @@ export const grammar: Grammar = {
     {
       intent: 'math.calculate',
       patterns: [
-        `^ ((help [me] [with|do|solve] | do | solve | i have) [a|some|my|this]
-          (math [problem|question|equation]|arithmetic|calculation|sum)) $`,
-        '^ calculate [something] $',
+        `^ ((help [me] [with | do | solve] | do | solve | i have) [a | some | my | this] (math [problem | question
+          | equation] | arithmetic | calculation | sum)) $`,
         '^ [how do you] (solve|calculate|how much is) _ ({operand:number} [[and] {operand:number}]) $',
+        '^ calculate [something] $',
       ],
     },
   ],

@@ -2,12 +2,12 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    mathLeadIn: `<whatIs> [igual a] | [a] (cuánto|cuántos) [me] [es | son | da | dan | sería | serían | hace | hacen
-      | suman | vale | sale | equivale | queda | quedan] [si|al|después de] | qué da | lo que (es|son|da)
+    mathLeadIn: `<whatIs> [igual a] | [a] (cuánto | cuántos) [me] [es | son | da | dan | sería | serían | hace | hacen
+      | suman | vale | sale | equivale | queda | quedan] [si | al | después de] | qué da | lo que (es | son | da)
       | ~calcular | ~resolver | ~hallar | ~sacar | ~averiguar | ~encontrar | dame | haz | con | qué número es
-      | cómo [se] | en cuánto [se] (queda|sale) | ~responder | si | ayúdame | esto | este
-      | [el|la] (resultado|valor|respuesta|solución|total) [de|a|para] | el
-      | la [cuenta|operación|ecuación] | y | luego`,
+      | cómo [se] | en cuánto [se] (queda | sale) | ~responder | si | ayúdame | esto | este
+      | [el | la] (resultado | valor | respuesta | solución | total) [de | a | para] | el
+      | la [cuenta | operación | ecuación] | y | luego`,
     mathLeadOut: 'es | son | da | igual [a] | cuánto | cuántos | qué | =',
   },
   rules: [
@@ -27,10 +27,10 @@ export const grammar: Grammar = {
     {
       intent: 'math.calculate',
       patterns: [
-        `^ ((~ayudar con|~hacer|~resolver) [un|una|unas|las] (cuenta|cuentas|cálculo|operación|[problema de]
-          (matemáticas|mates))) $`,
-        '^ ~calcular [algo] $',
+        `^ ((~ayudar con | ~hacer | ~resolver) [un | una | unas | las] (cuenta | cuentas | cálculo | operación
+          | [problema de] (matemáticas | mates))) $`,
         '^ (~resolver|~calcular|cuánto (es|son)) _ ({operand:number} [[y] {operand:number}]) $',
+        '^ ~calcular [algo] $',
       ],
     },
   ],

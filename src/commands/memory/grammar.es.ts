@@ -16,12 +16,12 @@ export const grammar: Grammar = {
       patterns: [
         '^ (<memorize> que (mi|mis|el|la|nuestro|nuestra)) {key:name} (es|son|se llama|está|están) {value:text} +6',
         '^ (<memorize> que) {value:name} (es mi) {key:name} +6',
-        '^ (<memorize> que !(tengo que|debo|hay que)) {value:text} +2',
         '^ mi {key:name} ?<factNoun> es {value:name} +1',
         '^ mi {key:name} (se llama) {value:name} +1',
         '^ mi {key:name} ?<relation> _ es {value:name} {isPerson=true} +1',
         '^ {value:name} (es mi) {key:name} ?<relation> $ {isPerson=true} +1',
         '^ (me llamo|llámame !(a|en|cuando|luego|mañana|más)) {value:name} {key=nombre} {isPerson=true}',
+        '^ (<memorize> que !(tengo que|debo|hay que)) {value:text} +2',
         '^ ((he aparcado|aparqué|estacioné) [el (coche|carro|auto)]) {value:text} {key=aparcamiento}',
       ],
     },
@@ -30,28 +30,28 @@ export const grammar: Grammar = {
       examples: ['¿Cuál es mi código de la taquilla?', '¿Qué sabes de mí?'],
       patterns: [
         '^ ((<whatIs>|cuándo es|dime|recuerdas) (mi|nuestro|nuestra)) {key:name} ?<factNoun> +1',
-        '^ ((quién es|cómo se llama) mi) {key:name} +4',
         '^ ((recuerdas|te acuerdas de) [(cuál|quién|cuándo) es] mi) {key:name} +2',
-        `^ (qué [cosas] ((sabes|recuerdas|has guardado|te he (dicho|contado)) (de|sobre) mí|recuerdas))
+        '^ ((quién es|cómo se llama) mi) {key:name} +4',
+        '^ (quién soy|cómo me llamo) {key=nombre} $ +3',
+        `^ (qué [cosas] ((sabes | recuerdas | has guardado | te he (dicho | contado)) (de | sobre) mí | recuerdas))
           {all=true} $ +3`,
         '^ (qué (sabes|recuerdas|te dije) (de|sobre) mi) {key:name} +2',
         '^ (<show> (mis|tus) (recuerdos|datos guardados)) {all=true} $',
-        '^ (quién soy|cómo me llamo) {key=nombre} $ +3',
-        `^ (dónde ((aparqué|he aparcado|estacioné) [el (coche|carro|auto)] | (está|dejé) (mi|el) (coche|carro|auto)))
-          {key=aparcamiento} $`,
+        `^ (dónde ((aparqué | he aparcado | estacioné) [el (coche | carro | auto)] | (está | dejé) (mi | el) (coche
+          | carro | auto))) {key=aparcamiento} $`,
       ],
     },
     {
       intent: 'memory.delete',
       examples: ['Olvida mi código de la taquilla'],
       patterns: [
-        `^ (~olvidar [de|que|lo de|quién es|cuál es|lo que te dije (de|sobre)] (mi|mis)) {key:name}
-          [(es|se llama) *] +1`,
+        `^ (~olvidar [de | que | lo de | quién es | cuál es | lo que te dije (de | sobre)] (mi | mis)) {key:name}
+          [(es | se llama) *] +1`,
+        `^ (~olvidar todo [(sobre | de) mí] | <delete> ([toda] tu memoria | [todos] (tus | mis) recuerdos
+          | [todo] lo que (sabes | recuerdas) (de | sobre) mí)) {all=true} $ +2`,
         '^ (~olvidar que) {key:phrase}',
         '^ (~olvidar dónde (aparqué|he aparcado|estacioné)) {key=aparcamiento} $',
         '^ <delete> {key:name} (de (tu|la) memoria) $ +2',
-        `^ (~olvidar todo [(sobre|de) mí] | <delete> ([toda] tu memoria | [todos] (tus|mis) recuerdos
-          | [todo] lo que (sabes|recuerdas) (de|sobre) mí)) {all=true} $ +2`,
       ],
     },
   ],

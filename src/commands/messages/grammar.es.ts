@@ -4,21 +4,21 @@ import { buildMessageReadSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    messagingApp: `(whatsapp|whatsapps|wasap|guasap|whats app) {app=whatsapp} | telegram {app=telegram}
-      | signal {app=signal} | sms {app=sms} | ([facebook]
-      messenger|facebook|instagram|skype|viber|snapchat|imessage) {app=other}`,
-    viaApp: `(por|en|vía|de|con|usando|mediante|a través de|desde) <messagingApp>
-      | (por|en un) (mensaje [de texto]|texto)`,
-    message: `[video] ~mensaje [(de|en) (texto|voz|video|audio)] | ~texto | mensajito | videomensaje
-      | !(facebook|instagram|skype|snapchat) <messagingApp>`,
-    send: `[le|les] (~enviar | ~mandar | ~escribir | ~redactar | ~dejar | ~grabar | ~reenviar | ~crear | ~poner
+    messagingApp: `(whatsapp | whatsapps | wasap | guasap | whats app) {app=whatsapp} | telegram {app=telegram}
+      | signal {app=signal} | sms {app=sms} | ([facebook] messenger | facebook | instagram | skype | viber
+      | snapchat | imessage) {app=other}`,
+    viaApp: `(por | en | vía | de | con | usando | mediante | a través de | desde) <messagingApp>
+      | (por | en un) (mensaje [de texto] | texto)`,
+    message: `[video] ~mensaje [(de | en) (texto | voz | video | audio)] | ~texto | mensajito | videomensaje
+      | !(facebook | instagram | skype | snapchat) <messagingApp>`,
+    send: `[le | les] (~enviar | ~mandar | ~escribir | ~redactar | ~dejar | ~grabar | ~reenviar | ~crear | ~poner
       | ~hacer | nuevo)`,
     textVerb: '[le|les] (~escribir | ~mensajear | ~textear | ~wasapear {app=whatsapp}) | [nuevo] <message>',
-    bodyLink: `[y|para] (diciendo | diciéndole | diciéndoles | ~decirle | decir | di | ~avisarle | avisando
+    bodyLink: `[y | para] (diciendo | diciéndole | diciéndoles | ~decirle | decir | di | ~avisarle | avisando
       | avisándole | ~recordarle | ~contarle | ~ponerle | ~informarle | ~hacerle saber | ~pedirle
-      | pidiéndole) [que] | [de] que [diga|dice|ponga] [que] | : | con el (texto|mensaje)
-      | [y|para] (~preguntar | preguntando | preguntándole | preguntándoles) {isQuestion=true}`,
-    questionLink: `si | [a|de|por|en] qué | cuándo | dónde | cómo | quién | cuál | cuánto | cuántos | cuántas
+      | pidiéndole) [que] | [de] que [diga | dice | ponga] [que] | : | con el (texto | mensaje)
+      | [y | para] (~preguntar | preguntando | preguntándole | preguntándoles) {isQuestion=true}`,
+    questionLink: `si | [a | de | por | en] qué | cuándo | dónde | cómo | quién | cuál | cuánto | cuántos | cuántas
       | por | sobre`,
   },
   rules: [
@@ -28,31 +28,31 @@ export const grammar: Grammar = {
       modifiers: '<viaApp> | {phoneNumber}',
       buildSlots: buildMessageSlots,
       patterns: [
-        `^ (<textVerb>|<send> [un|una|el|este|ese] [nuevo] <message>) _ (a|al|para) {recipient:name} <bodyLink>
-          {body:text} +9`,
-        `^ (<textVerb>|<send> [un|una|el|este|ese] [nuevo] <message>) _ (a|al|para) {recipient:name} <viaApp>
-          {body:text} +4`,
+        `^ (<textVerb> | <send> [un | una | el | este | ese] [nuevo] <message>) _ (a | al | para) {recipient:name}
+          <bodyLink> {body:text} +9`,
+        `^ (<textVerb> | <send> [un | una | el | este | ese] [nuevo] <message>) _ (a | al | para) {recipient:name}
+          <viaApp> {body:text} +4`,
         '^ (<textVerb>|<send> [un|una|el|este|ese|por] [nuevo] <message>) _ (a|al|para) {recipientAndBody:text} +4.5',
-        '^ <send> <message> _ <bodyLink> {body:text} +5',
         '^ (<send> (a|al)) {recipient:name} ((un|una|este) <message>) [_ <bodyLink>] {body:text} +5',
-        '<send> <message> $ +1',
-        `^ ([le|les] !(dime|~avisarme) (~decir|~avisar|~contarle|~informar|~comentar|~comunicarle|~hacerle
-          saber|~pedirle) (a|al)) {recipient:name} ([de] que) {body:text} +9`,
-        '^ ([le|les] (~decirle|!~avisarme ~avisar) (a|al) !(las|qué)) {recipientAndBody:text} +2.5',
-        '^ ([le|les] ~preguntar (a|al)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +8',
-        `^ (~desearle | ~enviarle | ~mandarle | ~darle | ~decirle | dar | ~enviar | ~mandar | ~decir
-          | ~desear) _ ?([las|los|un] (hola|gracias|feliz|buenos|buenas|felicidades|~saludo|~beso|abrazo))
-          {body:text} (a|al) {recipient:name}`,
-        '^ (~desearle (a|al)|(~felicitar|~saludar|~agradecer) (a|al)) {recipientAndBody:text}',
-        `^ (~enviar|~mandar|~reenviar|~grabar) ([un|una|el|la|las|los|este|ese|esta|esa]
-          (~video|~foto|imagen|audio|esto|eso)) [(a|al|para) {recipient:name}] +0.5`,
-        '^ ((~enviar|~mandar) (a|al)) {recipient:name} [<bodyLink> {body:text}]',
-        '^ (<textVerb>|<send> [un] <message>) _ (a|al) {recipient:name} +4.8',
         '... <send> ... <message> (a|al|para) {recipient:name} [<bodyLink> {body:text}] +2',
-        '^ [haz] que {recipient:name} (sepa que) {body:text}',
+        '^ <send> <message> _ <bodyLink> {body:text} +5',
         '^ (<textVerb>|<send> [un] <message>) _ ((a|al) {phoneNumber}) [_ <bodyLink>] {body:text} +8',
-        '^ (~enviar|~mandar) _ ?("|“|«) {body:text} (a|al) {recipient:name} +1',
+        '^ (<textVerb>|<send> [un] <message>) _ (a|al) {recipient:name} +4.8',
+        '<send> <message> $ +1',
         '^ <send> <message> (en el) {recipient:name} ?(grupo|chat|hilo) +1',
+        '^ (~enviar|~mandar) _ ?("|“|«) {body:text} (a|al) {recipient:name} +1',
+        '^ ((~enviar|~mandar) (a|al)) {recipient:name} [<bodyLink> {body:text}]',
+        '^ [haz] que {recipient:name} (sepa que) {body:text}',
+        '^ ([le|les] ~preguntar (a|al)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +8',
+        `^ ([le | les] !(dime | ~avisarme) (~decir | ~avisar | ~contarle | ~informar | ~comentar | ~comunicarle
+          | ~hacerle saber | ~pedirle) (a | al)) {recipient:name} ([de] que) {body:text} +9`,
+        '^ ([le|les] (~decirle|!~avisarme ~avisar) (a|al) !(las|qué)) {recipientAndBody:text} +2.5',
+        '^ (~desearle (a|al)|(~felicitar|~saludar|~agradecer) (a|al)) {recipientAndBody:text}',
+        `^ (~desearle | ~enviarle | ~mandarle | ~darle | ~decirle | dar | ~enviar | ~mandar | ~decir
+          | ~desear) _ ?([las | los | un] (hola | gracias | feliz | buenos | buenas | felicidades | ~saludo | ~beso
+          | abrazo)) {body:text} (a | al) {recipient:name}`,
+        `^ (~enviar | ~mandar | ~reenviar | ~grabar) ([un | una | el | la | las | los | este | ese | esta
+          | esa] (~video | ~foto | imagen | audio | esto | eso)) [(a | al | para) {recipient:name}] +0.5`,
       ],
     },
     {
@@ -62,23 +62,25 @@ export const grammar: Grammar = {
         | último {isLatest=true} | últimos | {dateTime} | <again> | ~recibido | cualquier | alguien`,
       buildSlots: buildMessageReadSlots,
       patterns: [
-        `(<show>|~reproducir|~tomar|~sacar|~escuchar|<whatIs> (mis|los|el último)|qué !es|algún|tengo|hay|recibí|he
-          recibido|me (ha llegado|han llegado|llegó|llegaron)|cuántos) <message>
-          [(de|del|enviados (a|por)|con|que me (envió|mandó|ha (enviado|mandado))) {sender:name}] +2`,
-        '^ [~abrir] (mensajes|textos) (de|del) {sender:name} +1',
-        '^ (mis mensajes|mensajes (nuevos|sin leer)) $',
-        `^ {sender:name} (me (ha|han) (escrito|enviado|mandado|respondido|contestado)|me (escribió | escribieron
-          | envió | enviaron | mandó | mandaron | respondió | contestó)) [algo|<message>] {sender:name} +0.5`,
-        '^ (qué (dice|decía|pone [en]|dicen)) <message> [(de|del) {sender:name}] +2',
-        `^ ((qué|quién) me (ha (escrito|dicho|enviado|mandado)|escribió|dijo|envió|mandó)) [<message>]
-          {sender:name} +3`,
-        '^ (~leer|~revisar) ((mis|las) notificaciones) $',
-        '^ (qué (dijo|ha dicho) [mi]) {sender:name} ?<relation> $',
+        `(<show> | ~reproducir | ~tomar | ~sacar | ~escuchar | <whatIs> (mis | los | el último) | qué !es | algún
+          | tengo | hay | recibí | he recibido | me (ha llegado | han llegado | llegó | llegaron)
+          | cuántos) <message> [(de | del | enviados (a | por) | con
+          | que me (envió | mandó | ha (enviado | mandado))) {sender:name}] +2`,
         '^ (<ask>|<show>) * (<message> que) ... (me (envió|mandó|ha (enviado|mandado))) {sender:name}',
+        `^ ((qué | quién) me (ha (escrito | dicho | enviado | mandado) | escribió | dijo | envió | mandó)) [<message>]
+          {sender:name} +3`,
+        '^ (qué fue lo último que me (escribió|dijo|envió|mandó)) {sender:name}',
+        '^ (qué (dijo|ha dicho) [mi]) {sender:name} ?<relation> $',
+        '^ (qué (dice|decía|pone [en]|dicen)) <message> [(de|del) {sender:name}] +2',
+        '^ [~abrir] (mensajes|textos) (de|del) {sender:name} +1',
+        '^ ~abrir (mensajes (nuevos|sin leer)) $ +3',
+        '^ (mis mensajes|mensajes (nuevos|sin leer)) $',
+        '^ (~leer|~revisar) ((mis|las) notificaciones) $',
+        `^ {sender:name} (me (ha | han) (escrito | enviado | mandado | respondido | contestado)
+          | me (escribió | escribieron | envió | enviaron | mandó | mandaron | respondió | contestó)) [algo
+          | <message>] {sender:name} +0.5`,
         '^ (recibí|he recibido|me (ha llegado|llegó)) (algo de) {sender:name}',
         '^ (~abrir|<show>) ((mi|la|el) (conversación|chat) con) {sender:name} +2',
-        '^ ~abrir (mensajes (nuevos|sin leer)) $ +3',
-        '^ (qué fue lo último que me (escribió|dijo|envió|mandó)) {sender:name}',
       ],
     },
     {
@@ -88,9 +90,9 @@ export const grammar: Grammar = {
       buildSlots: buildMessageSlots,
       patterns: [
         '^ (~responder|~contestar) [(a|al) {recipient:name}] (<bodyLink>|con) {body:text} +10',
+        '^ ((~responder|~contestar) !(a|al|esta|una|la|mi)) {body:text} +4',
         '^ ((~responder|~contestar) (a|al)) {recipientAndBody:text} +5',
         '^ (~responder|~contestar) [por un] $ +6',
-        '^ ((~responder|~contestar) !(a|al|esta|una|la|mi)) {body:text} +4',
         '^ (~decirle que) {body:text} +7',
       ],
     },

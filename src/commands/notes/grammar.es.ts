@@ -3,10 +3,10 @@ import type { Grammar } from '../../nlu/grammar/types';
 export const grammar: Grammar = {
   classes: {
     note: `(nota | notita | note | memo | memorándum | apunte | anotación | post it | postit | pósit
-      | (notas|notes|memos|anotaciones|post its|pósits) {all=true}) +2`,
+      | (notas | notes | memos | anotaciones | post its | pósits) {all=true}) +2`,
     noteWord: `nueva | nuevo | rápida | ~personal | ~privada | ~compartida | ~compartido | ~adhesiva | [tipo] post it
-      | (en|de|del|usando) [mi|el|la] (móvil | teléfono | celular | iphone | ipad | tablet | ordenador | portátil
-      | [google] keep|onenote|evernote|outlook|notes)`,
+      | (en | de | del | usando) [mi | el | la] (móvil | teléfono | celular | iphone | ipad | tablet | ordenador
+      | portátil | [google] keep | onenote | evernote | outlook | notes)`,
   },
   rules: [
     {
@@ -15,36 +15,36 @@ export const grammar: Grammar = {
       modifiers: '<noteWord>',
       patterns: [
         `(<create> | ~escribir | ~tomar | ~dejar | ~redactar | ~guardar | ~grabar | ~apuntar | ~anotar | ~dictar
-          | <want> (un|una)) (!(notas|memos) <note>) [<named> {title:name}]
-          [(diciendo|que (diga|ponga|dice)|[de] que|:|con el texto) {text:text} +5]`,
+          | <want> (un | una)) (!(notas | memos) <note>) [<named> {title:name}] [(diciendo
+          | que (diga | ponga | dice) | [de] que | : | con el texto) {text:text} +5]`,
         `... (<create> | make | create | write | ~mandar | ~compartir | ~escribir | ~tomar | ~dejar | ~redactar
-          | ~guardar | ~grabar | ~apuntar | ~anotar | ~dictar | <want> (un|una)) (!(notas|memos) <note>) ($ +0.5
+          | ~guardar | ~grabar | ~apuntar | ~anotar | ~dictar | <want> (un | una)) (!(notas | memos) <note>) ($ +0.5
           | {text:phrase}) +2.5`,
-        '^ ((~anotar|~apuntar) (que|esto|lo siguiente|:)) {text:text} +3',
+        `^ (~añadir | ~agregar | ~poner | ~guardar | ~escribir | ~apuntar | ~anotar) {text:text} ((a | en | como) [mis
+          | una | las] [nueva] ~nota) $ +3`,
         '^ (~anotar|~apuntar) {text:text}',
-        `^ (~añadir|~agregar|~poner|~guardar|~escribir|~apuntar|~anotar) {text:text}
-          ((a|en|como) [mis|una|las] [nueva] ~nota) $ +3`,
+        '^ ((~anotar|~apuntar) (que|esto|lo siguiente|:)) {text:text} +3',
         '^ (nota (nueva|para|:)) {text:phrase} +1.5',
-        '^ (<open>|~usar) ... (y|para) (<create>|~escribir) <note> {text:phrase} +3',
         '^ (una [nueva] <note>) {text:phrase}',
+        '^ (<open>|~usar) ... (y|para) (<create>|~escribir) <note> {text:phrase} +3',
       ],
     },
     {
       intent: 'note.query',
       examples: ['Lee mi última nota'],
-      modifiers: `<noteWord> | <all> | <position> | <existing> | <aloud> | {dateTime} | que (escribí|tomé|guardé)
+      modifiers: `<noteWord> | <all> | <position> | <existing> | <aloud> | {dateTime} | que (escribí | tomé | guardé)
         | ~creada | en [la] pantalla`,
       patterns: [
-        `(<show>|<whatIs> (mi|mis|las|la <position>)|qué (pone|dice|hay|dicen)|lo que
-          (pone|dice)|tengo|hay|show|read|get|display|(<want>|~poner|~sacar)
-          (la|las|mi|mis)|~reproducir|~acceder|~ir a|~visionar) ... <note>
-          [(<about>|<named>|de|del|para|con|que (diga|dice|ponga|pone)) {query:phrase} | ...] +2`,
-        '^ [mis] <note> [(<about>|<named>) {query:name}] $ -1',
+        `(<show> | <whatIs> (mi | mis | las | la <position>) | qué (pone | dice | hay | dicen) | lo que (pone | dice)
+          | tengo | hay | show | read | get | display | (<want> | ~poner | ~sacar) (la | las | mi | mis)
+          | ~reproducir | ~acceder | ~ir a | ~visionar) ... <note> [(<about> | <named> | de | del | para | con
+          | que (diga | dice | ponga | pone)) {query:phrase} | ...] +2`,
         '^ ([me] ~abrir) (!notas <note>) [(<about>|<named>|de|del|para) {query:name} | ...] +1',
         '^ ~abrir <note> (<about>|<named>) {query:name} +1',
-        '^ ((qué|cuántas) <note> (tengo|he|escribí|hice|creé|guardé|hay !(en (un|una|la)))) ...',
+        '^ [mis] <note> [(<about>|<named>) {query:name}] $ -1',
         '^ (qué (apunté|anoté)) [<about>|de] {query:name}',
         '^ [mis|las] (notas) {all=true} _ (para|de|del) {query:name} -0.5',
+        '^ ((qué|cuántas) <note> (tengo|he|escribí|hice|creé|guardé|hay !(en (un|una|la)))) ...',
       ],
     },
   ],

@@ -15,25 +15,25 @@ export const grammar: Grammar = {
       patterns: [
         '... <toss> ([{count:integer}] <coin>) ... +2',
         '... <coin> <toss> ... +2',
+        '^ (use|simulate|<want>) <coin> [to (decide|choose)] $',
         '... (heads or tails) {kind=coin} ... +2',
         '^ (flip [it|one|again|for it]) {kind=coin} $',
-        '^ (use|simulate|<want>) <coin> [to (decide|choose)] $',
       ],
     },
     {
       intent: 'random.generate',
       examples: ['Roll two dice'],
-      modifiers: `{sideCount:integer} (sided|sides|side|faces) | virtual | fair | {count:integer} times
-        | pair of {count=2} | (what|how much) [do] you get [when|if]`,
+      modifiers: `{sideCount:integer} (sided | sides | side | faces) | virtual | fair | {count:integer} times
+        | pair of {count=2} | (what | how much) [do] you get [when | if]`,
       patterns: [
         '... <roll> ([{count:integer} [{sideCount:integer} sided]] <dice>) ... +2',
-        '... (dice {kind=dice}) <roll> ... +2',
         '<roll> ([{count:integer}] d {sideCount:integer}) {kind=dice} +2',
-        '^ (roll [it|again]) {kind=dice} $',
+        '^ <roll> ({sideCount:integer} sided) {kind=dice} $',
+        '... (dice {kind=dice}) <roll> ... +2',
         '^ [use|simulate|<want>] ([a] (dice|die)) {kind=dice} $',
         '... (die (roll|rolled)) {kind=dice} ... +1',
+        '^ (roll [it|again]) {kind=dice} $',
         '(d {sideCount:integer} roll) {kind=dice} +1',
-        '^ <roll> ({sideCount:integer} sided) {kind=dice} $',
       ],
     },
     {

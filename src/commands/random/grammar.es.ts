@@ -26,7 +26,7 @@ export const grammar: Grammar = {
     {
       intent: 'random.generate',
       examples: ['Elige un número entre 1 y 50'],
-      modifiers: `(entre|del|de) [el] {minimum:integer} (y|al|a|hasta) [el] {maximum:integer}
+      modifiers: `(entre | del | de) [el] {minimum:integer} (y | al | a | hasta) [el] {maximum:integer}
         | hasta [el] {maximum:integer} | aleatorio | al azar | cualquiera`,
       patterns: [
         '^ (~elegir|~escoger|~generar|~darme|~decir|~sacar|piensa [en]) número {kind=number} $ +2',

@@ -6,48 +6,48 @@ const SELECTION = '<all> | <position> | <existing> | {dateTime}';
 export const grammar: Grammar = {
   classes: {
     reminder: '(reminder | (reminders|remainders|reminder list|list of reminder) {all=true}) +2.5',
-    remindMe: `remind (me|us|myself) | be (reminded|notified|alerted) | (don't|do not) [let me] forget
-      | help me [to] remember !what | i need reminding | (keep|stop) me from forgetting
-      | make a note to remind me +3 | (make sure|so) i (don't forget|remember)
-      | i (don't want to|must not|can't) forget`,
-    notifyMe: `(alert|notify|ping|nudge|warn|prompt|buzz) me
-      | (let me know|tell me) !!({duration} before|when (its|it is) {dateTime})
-      | (send|give) me (a|an) (reminder|notification|alert|notice|heads up)`,
-    reminderLink: `to | that | of | for | <about> | saying | that says | <named>
-      | (to remind|reminding) me [to|that|of|about]`,
+    remindMe: `remind (me | us | myself) | be (reminded | notified | alerted) | (don't | do not) [let me] forget
+      | help me [to] remember !what | i need reminding | (keep | stop) me from forgetting
+      | make a note to remind me +3 | (make sure | so) i (don't forget | remember)
+      | i (don't want to | must not | can't) forget`,
+    notifyMe: `(alert | notify | ping | nudge | warn | prompt | buzz) me
+      | (let me know | tell me) !!({duration} before | when (its | it is) {dateTime})
+      | (send | give) me (a | an) (reminder | notification | alert | notice | heads up)`,
+    reminderLink: `to | that | of | for | <about> | saying | that says | <named> | (to remind | reminding) me [to
+      | that | of | about]`,
   },
   rules: [
     {
       intent: 'reminder.set',
       examples: ['Remind me tomorrow at 9 about the dentist', 'Remind me to water the plants every Sunday at 10'],
       // The time of "the 3 pm meeting" and the "on" of "turn the oven on at 5" belong to the text.
-      modifiers: `(the|my|our) !!({integer} (:|am|pm|a|p|oclock)) {mentionedTime}
-        | !((on|in) (at|on|in|tomorrow|today|tonight)) {dateTime}`,
+      modifiers: `(the | my | our) !!({integer} (: | am | pm | a | p | oclock)) {mentionedTime}
+        | !((on | in) (at | on | in | tomorrow | today | tonight)) {dateTime}`,
       buildSlots: addDueAt,
       patterns: [
         '^ <remindMe> _ (to|that) {text:phrase} +10',
-        '^ (<create> [me] [a|another] [new] reminder) _ (to|that) {text:phrase} +10',
-        '^ (<remindMe>|<notifyMe>) [_ <reminderLink>] {text:phrase} +5',
         '... <remindMe> [_ <reminderLink>] {text:phrase} +3',
-        '{text:phrase} (remind me [(of|about) (it|this|that)]) $ +5',
+        '^ (<remindMe>|<notifyMe>) [_ <reminderLink>] {text:phrase} +5',
         '^ (remind !(me|us)) [_ <reminderLink>] {text:phrase} +3',
-        `(<create>|<want> !(my|all|the) +1|(id like|i want) to have|how about|give me|send|leave|write|save|keep)
-          {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5`,
-        '<create> {text:name} (notification|alert) [_ <reminderLink>] {text:phrase} +0.5',
         '^ [a] reminder _ (<reminderLink>|{dateTime}|:) {text:phrase} +3.5',
-        '(add|put) {text:phrase} ((to|on|in) [my|the] [list of] <reminder>) +1',
-        '^ (remember to|tell me to) {text:phrase} +1.5',
-        '^ (a reminder (needs to|should|must) be (set|made|created)) [_ <reminderLink>] {text:phrase} +1',
-        '^ ((i|we) have (a|an|to)) {text:phrase} (<create> [me] a reminder) $ +6',
         '^ reminder {text:name} {dateTime} +3',
+        '^ ((i|we) have (a|an|to)) {text:phrase} (<create> [me] a reminder) $ +6',
+        '^ (<create> [me] [a|another] [new] reminder) _ (to|that) {text:phrase} +10',
+        '{text:phrase} (remind me [(of|about) (it|this|that)]) $ +5',
+        '^ (remember to|tell me to) {text:phrase} +1.5',
+        '<create> {text:name} (notification|alert) [_ <reminderLink>] {text:phrase} +0.5',
+        `(<create> | <want> !(my | all | the) +1 | (id like | i want) to have | how about | give me | send | leave
+          | write | save | keep) {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5`,
+        '^ (a reminder (needs to|should|must) be (set|made|created)) [_ <reminderLink>] {text:phrase} +1',
+        '(add|put) {text:phrase} ((to|on|in) [my|the] [list of] <reminder>) +1',
       ],
     },
     {
       intent: 'reminder.set',
       buildSlots: addDueAt,
       patterns: [
-        `(<change>|(postpone|push [back]) {isChange=true}) {text:name} reminder [_ <reminderLink> {text:phrase}]
-          ((to|for|until) {dateTime:timeAnswer}) $ +6`,
+        `(<change> | (postpone | push [back]) {isChange=true}) {text:name} reminder [_ <reminderLink> {text:phrase}]
+          ((to | for | until) {dateTime:timeAnswer}) $ +6`,
       ],
     },
     {
@@ -58,14 +58,15 @@ export const grammar: Grammar = {
         '<reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
         '((<show>|open|what are) [me]) {query:name} <reminder> [_ <reminderLink> {query:phrase} | ...] +1.5',
         '^ (<ask>|[at] what time|go through|<show> what) * <reminder> [_ <reminderLink> {query:phrase} | *] +3.5',
-        `(what|<show>|remember what) * ((i|you) [had|was|were|am] (want|wanted|trying|supposed|ask [you]|asked
-          [you]|need|needed|tell you|told you|have) to (remember|recall|remind me|be reminded)) * +4`,
-        '^ (remind me (what|of any|of my reminders|which)) * +6',
-        `^ (<ask>|<show>) * (remind me (of|about|to do)|to (remember|recall)|(keep|bear) in
-          mind|(forget|forgot|forgotten) [anything|something]) [again|earlier] $ +4`,
-        '^ ((i (wanted|was supposed|need)) to remember what) ...',
-        '^ (what (was|am) i (supposed|meant) to do) $',
         '^ ((<ask>|[at] what time) [is|are|there|i have|have] (my|a|any|the)) {query:name} <reminder> $ +4',
+        '^ (remind me (what|of any|of my reminders|which)) * +6',
+        '^ (what (was|am) i (supposed|meant) to do) $',
+        '^ ((i (wanted|was supposed|need)) to remember what) ...',
+        `(what | <show> | remember what) * ((i | you) [had | was | were | am] (want | wanted | trying | supposed
+          | ask [you] | asked [you] | need | needed | tell you | told you | have) to (remember | recall | remind me
+          | be reminded)) * +4`,
+        `^ (<ask> | <show>) * (remind me (of | about | to do) | to (remember | recall) | (keep | bear) in mind
+          | (forget | forgot | forgotten) [anything | something]) [again | earlier] $ +4`,
       ],
     },
     {
@@ -74,10 +75,10 @@ export const grammar: Grammar = {
       modifiers: SELECTION,
       patterns: [
         '(<delete>|<stop>|<unwanted>) {query:name} <reminder> [_ <reminderLink>] {query:phrase} +3',
-        `... ((don't|do not|no longer|no) [need to|want to] (remind me|be reminded)
-          | stop reminding me) [_ <reminderLink>] {query:phrase} +4`,
-        '^ (<delete>|take) {query:phrase} ((from|off [of]) [my|the] [list of] (reminders|reminder list)) +4',
         '^ (turn|switch) {query:name} <reminder> off +3',
+        '^ (<delete>|take) {query:phrase} ((from|off [of]) [my|the] [list of] (reminders|reminder list)) +4',
+        `... ((don't | do not | no longer | no) [need to | want to] (remind me | be reminded)
+          | stop reminding me) [_ <reminderLink>] {query:phrase} +4`,
       ],
     },
   ],

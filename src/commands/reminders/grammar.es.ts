@@ -7,11 +7,11 @@ export const grammar: Grammar = {
   classes: {
     reminder: '(recordatorio | recordatorios {all=true}) +2.5',
     notice: 'aviso | alerta | notificación',
-    remindMe: `~recordarme | acuérdate de avisarme | ~acordarme | ~hacerme (acordar|acuerdo|recordar)
-      | [que] no (me dejes (olvidar|olvidarme)|se me olvide|dejes que (olvide|me olvide|se me olvide)|[te]
-      olvides|olvidar)`,
+    remindMe: `~recordarme | acuérdate de avisarme | ~acordarme | ~hacerme (acordar | acuerdo | recordar)
+      | [que] no (me dejes (olvidar | olvidarme) | se me olvide | dejes que (olvide | me olvide | se me olvide)
+      | [te] olvides | olvidar)`,
     reminderLink: `que | de [que] | del | para [que] | <about> | diciendo | que diga | <named>
-      | (para|que) ~recordarme [que] | que me recuerde`,
+      | (para | que) ~recordarme [que] | que me recuerde`,
   },
   rules: [
     {
@@ -22,26 +22,26 @@ export const grammar: Grammar = {
       buildSlots: addDueAt,
       patterns: [
         '^ ([me] ~recordarme [me] !me) [_ <reminderLink>] {text:phrase} +8',
-        '^ (<create> [un|otro] [nuevo] recordatorio) _ <reminderLink> {text:phrase} +10',
-        '^ ([me] (<remindMe>|~avisarme|~notificarme|~alertarme) [me]) [_ <reminderLink>] {text:phrase} +5.5',
         '... <remindMe> [_ <reminderLink>] {text:phrase} +5',
-        '{text:phrase} (recuérdamelo|recordármelo|recuérdame) $ +4',
+        '^ ([me] (<remindMe>|~avisarme|~notificarme|~alertarme) [me]) [_ <reminderLink>] {text:phrase} +5.5',
         '^ ~recordar [_ <reminderLink>] {text:phrase} +1',
         '^ ~recordar [_ <reminderLink>] {text:phrase} {dateTime} {text:phrase} +1.5',
-        `(<create>|<want>|~activar|~darme un|~enviar|~mandar|~escribir|~guardar|~anotar|~apuntar|~dejar) ~recordatorio
-          [_ <reminderLink>] {text:phrase} +5`,
-        '(<create>|<want>|~enviarme|~mandarme|~darme) <notice> [_ <reminderLink>] {text:phrase} +1',
         '^ [un] recordatorio [_ <reminderLink>] {text:phrase} +3.5',
-        '(~añadir|~agregar|~poner|~apuntar) {text:phrase} ((a|en) [mis|los|mi lista de|la lista de] <reminder>) +1',
+        '^ (<create> [un|otro] [nuevo] recordatorio) _ <reminderLink> {text:phrase} +10',
         '^ (tengo|tenemos) {text:phrase} (<create> un recordatorio) $ +6',
+        '(<create>|<want>|~enviarme|~mandarme|~darme) <notice> [_ <reminderLink>] {text:phrase} +1',
+        `(<create> | <want> | ~activar | ~darme un | ~enviar | ~mandar | ~escribir | ~guardar | ~anotar | ~apuntar
+          | ~dejar) ~recordatorio [_ <reminderLink>] {text:phrase} +5`,
+        '(~añadir|~agregar|~poner|~apuntar) {text:phrase} ((a|en) [mis|los|mi lista de|la lista de] <reminder>) +1',
+        '{text:phrase} (recuérdamelo|recordármelo|recuérdame) $ +4',
       ],
     },
     {
       intent: 'reminder.set',
       buildSlots: addDueAt,
       patterns: [
-        `(<change>|(<snooze>|~pasar) {isChange=true}) recordatorio [_ <reminderLink>] {text:phrase}
-          (!!(a|al|para) [a] {dateTime}) $ +6`,
+        `(<change> | (<snooze> | ~pasar) {isChange=true}) recordatorio [_ <reminderLink>] {text:phrase} (!!(a | al
+          | para) [a] {dateTime}) $ +6`,
       ],
     },
     {
@@ -50,13 +50,13 @@ export const grammar: Grammar = {
       modifiers: SELECTION,
       patterns: [
         '[lista de] <reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
-        `(<show>|~abrir|lista|~recordarme mis +4|<want> [todos] (mis|los)) ... ([lista de] <reminder>)
-          [_ <reminderLink> {query:phrase} | ...] +2.6`,
         '^ ([a|para|yo] <ask>) * <reminder> [_ <reminderLink> {query:phrase} | *] +3',
-        `^ (qué|<show> lo que) * ((quería|tenía que|tengo que|debía|debo|te pedí que)
-          (recordar|me recordaras|me recuerdes)) * +3`,
-        '^ ([de] qué me (tienes|tenías|tengo|tenía) que (recordar|acordar)) $ +6',
+        `(<show> | ~abrir | lista | ~recordarme mis +4 | <want> [todos] (mis | los)) ... ([lista de] <reminder>)
+          [_ <reminderLink> {query:phrase} | ...] +2.6`,
         '^ (<ask>|<show> mis) (avisos|alertas) $',
+        `^ (qué | <show> lo que) * ((quería | tenía que | tengo que | debía | debo | te pedí que) (recordar
+          | me recordaras | me recuerdes)) * +3`,
+        '^ ([de] qué me (tienes|tenías|tengo|tenía) que (recordar|acordar)) $ +6',
       ],
     },
     {
@@ -64,13 +64,13 @@ export const grammar: Grammar = {
       examples: ['Borra el recordatorio del dentista'],
       modifiers: SELECTION,
       patterns: [
-        `(<delete>|<stop>|<unwanted>|~suspender|~sacar !me) ([lista de] <reminder>|<notice> -1) [_ <reminderLink>]
-          {query:phrase} +3`,
-        `... ([ya] no (me recuerdes|(necesito|quiero|hace falta) que me [lo] recuerdes) | deja de recordarme)
+        `(<delete> | <stop> | <unwanted> | ~suspender | ~sacar !me) ([lista de] <reminder>
+          | <notice> -1) [_ <reminderLink>] {query:phrase} +3`,
+        `^ (el | los) <reminder> [_ <reminderLink>] {query:phrase} (bórralo | cancélalo | elimínalo | quítalo
+          | bórralos | cancélalos) $ +3`,
+        `... ([ya] no (me recuerdes | (necesito | quiero | hace falta) que me [lo] recuerdes) | deja de recordarme)
           [_ <reminderLink>] {query:phrase} +4`,
         '* (<delete> (ese|este|el) recordatorio) $ +3',
-        `^ (el|los) <reminder> [_ <reminderLink>] {query:phrase}
-          (bórralo|cancélalo|elimínalo|quítalo|bórralos|cancélalos) $ +3`,
       ],
     },
   ],

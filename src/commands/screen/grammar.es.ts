@@ -2,8 +2,8 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    screen: `[lo que (hay|pone|dice|aparece|sale) en|el texto de] [la|mi|esta] (pantalla|página) [actual]
-      | este artículo`,
+    screen: `[lo que (hay | pone | dice | aparece | sale) en | el texto de] [la | mi | esta] (pantalla
+      | página) [actual] | este artículo`,
     summarize: '[me] (~resumir | ~sintetizar | [~hacer|~dar|~escribir|<want>] [un|el] [breve] resumen (de|del))',
   },
   rules: [
@@ -13,8 +13,8 @@ export const grammar: Grammar = {
       modifiers: '<aloud>',
       patterns: [
         '^ ([me] ~leer) _ <screen> $ +3',
-        '^ (qué (hay|pone|dice|aparece|sale) [en] <screen>) $ +3',
         '^ (~leer esto) $',
+        '^ (qué (hay|pone|dice|aparece|sale) [en] <screen>) $ +3',
       ],
     },
     {
@@ -26,16 +26,16 @@ export const grammar: Grammar = {
       intent: 'screen.back',
       examples: ['Vuelve atrás'],
       patterns: [
-        `^ ([~ir|~volver|~regresar] [hacia|para] atrás | ~volver | ~regresar | ~retroceder
-          | [(~ir|~volver|~regresar) a la] (pantalla|página) anterior) $ +1`,
+        `^ ([~ir | ~volver | ~regresar] [hacia | para] atrás | ~volver | ~regresar | ~retroceder
+          | [(~ir | ~volver | ~regresar) a la] (pantalla | página) anterior) $ +1`,
       ],
     },
     {
       intent: 'screen.recents',
       examples: ['Muestra las apps recientes'],
       patterns: [
-        `^ [<show>|<open>] ([las|mis] ([apps|aplicaciones] recientes | (apps|aplicaciones) abiertas | multitarea)
-          | ~cambiar de (app|aplicación)) $ +3`,
+        `^ [<show> | <open>] ([las | mis] ([apps | aplicaciones] recientes | (apps | aplicaciones) abiertas
+          | multitarea) | ~cambiar de (app | aplicación)) $ +3`,
       ],
     },
     {

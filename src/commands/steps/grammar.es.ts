@@ -8,9 +8,9 @@ export const grammar: Grammar = {
       modifiers: '{dateTime} | hasta ahora | en total | diario | diarios',
       patterns: [
         '^ (cuántos pasos) [llevo [dados]|he (dado|hecho|caminado|andado)|di|hice|caminé|tengo|van] $ +2',
+        `^ (cuánto (he (caminado | andado) | caminé | anduve) | (he (alcanzado | cumplido) | alcancé
+          | cumplí) mi (objetivo | meta) de pasos) $ +1`,
         '^ [<whatIs>|<show>] ([mis|mi|el|los] [(recuento|conteo|número|total|objetivo|meta) de] pasos) $ +1',
-        `^ (cuánto (he (caminado|andado)|caminé|anduve) | (he (alcanzado|cumplido)|alcancé|cumplí) mi (objetivo|meta)
-          de pasos) $ +1`,
       ],
     },
     {

@@ -11,8 +11,8 @@ export const grammar: Grammar = {
     resume: `~resume | ~continue | unpause | un pause | carry on | keep | proceed | reactivate | unfreeze
       | play | go on`,
     lengthen: '(~add | ~extend | ~increase | lengthen | prolong | tack on | plus | bump [up] | raise) {sign=1}',
-    shorten: `(~subtract | ~remove | ~reduce | ~decrease | shorten | take [away|off] | ~cut | deduct | delete | minus
-      | knock | shave | lower | drop) {sign=-1}`,
+    shorten: `(~subtract | ~remove | ~reduce | ~decrease | shorten | take [away | off] | ~cut | deduct | delete
+      | minus | knock | shave | lower | drop) {sign=-1}`,
     timerDelta: '[another|an (additional|extra)] {deltaSeconds:duration} [more]',
     // Matches no token. It requires that the duration after it is worded like "5 more minutes".
     beforeMore: '!!({integer} (more|extra|additional))',
@@ -24,28 +24,28 @@ export const grammar: Grammar = {
     {
       intent: 'timer.set',
       examples: ['Set a 10 minute timer', 'Start a pasta timer for 8 minutes'],
-      modifiers: `[for|to|of|in|at] {durationSeconds:duration} [from now|long] | <named>
-        | (to|that [will]) (<ring>|~last|~run|~end) | new | another | going | set`,
+      modifiers: `[for | to | of | in | at] {durationSeconds:duration} [from now | long] | <named>
+        | (to | that [will]) (<ring> | ~last | ~run | ~end) | new | another | going | set`,
       patterns: [
-        `(<create>|<want>|<enable>|run|get [me] a|give me|do|introduce|launch) {name:name}
-          (timer|countdown [timer]|count down|stopwatch|stop watch) {name:name} +2.5`,
+        `(<create> | <want> | <enable> | run | get [me] a | give me | do | introduce | launch) {name:name} (timer
+          | countdown [timer] | count down | stopwatch | stop watch) {name:name} +2.5`,
+        '^ (<create>|<want>) {name:name} timers {name:name} +2.5',
         '^ [a] ({durationSeconds:duration}) {name:name} <timer> {name:name}',
         '^ {name:name} <timer> ([for|of|to|in] {durationSeconds:duration}) {name:name} -1',
-        '^ <timer> (start|on|set) $',
-        '[start|begin] (~count down|countdown) [from] {durationSeconds:duration} +2',
-        '^ ((start|begin) (timing|counting) | time (me|my|this|us)) {name:name} +1',
-        '^ [set [the|a]] time {durationSeconds:duration} $',
-        `(tell me|let me know|alert me|notify me) (when|after|once) [it's been|it has been] {durationSeconds:duration}
-          [passed|up|over|elapsed|gone by] +2`,
-        '^ put {durationSeconds:duration} (on the clock) +1',
-        '^ (<create>|<want>) {name:name} timers {name:name} +2.5',
-        '^ (set a time) $',
-        '^ [a] timer $ +3',
         '^ ([a] timer for) {name:name} +2',
+        '^ [a] timer $ +3',
+        '^ <timer> (start|on|set) $',
         '^ (have|let) <timer> (run|<ring>|set) +2',
         '^ <timer> ((needs to|should|must) be (set|started))',
+        '^ (set a time) $',
+        '^ [set [the|a]] time {durationSeconds:duration} $',
         '^ (set|count|start [the|a] (clock|count)) {durationSeconds:duration} $',
+        '^ put {durationSeconds:duration} (on the clock) +1',
         '^ ((let me know|tell me) in {durationSeconds:duration}) $',
+        `(tell me | let me know | alert me | notify me) (when | after | once) [it's been
+          | it has been] {durationSeconds:duration} [passed | up | over | elapsed | gone by] +2`,
+        '[start|begin] (~count down|countdown) [from] {durationSeconds:duration} +2',
+        '^ ((start|begin) (timing|counting) | time (me|my|this|us)) {name:name} +1',
       ],
     },
     {
@@ -56,11 +56,11 @@ export const grammar: Grammar = {
         '[(<ask>|<show>|open|put up) ...] [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | ...] -0.8',
         '^ (<ask>|<howLong>|how|hows|update me) * [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | *] +0.5',
         '^ [<show>] (<howLong>|[the] time) <timeLeft> [((on|for) (my|the)) {name:name} -1]',
-        '^ (<howLong> do i have) $',
-        `^ [<whatIs>|<show>] (how much longer | [the] remaining time | (minutes|seconds) <timeLeft>
-          | how long have i got | is there [still|any] time left) [(on|for) {name:name}] $ +1`,
         '^ (how much (longer|[more] time) (on|for) (the|my)) {name:name} -2',
+        `^ [<whatIs> | <show>] (how much longer | [the] remaining time | (minutes | seconds) <timeLeft>
+          | how long have i got | is there [still | any] time left) [(on | for) {name:name}] $ +1`,
         '^ (<howLong> (until|till|before) (the|my)) {name:name} ((is|are) (done|ready|up|finished)) $',
+        '^ (<howLong> do i have) $',
         '^ (<howLong> (has it been|have i been ~run)) $',
       ],
     },
@@ -81,9 +81,9 @@ export const grammar: Grammar = {
       modifiers: `${SELECTION} | paused | stopped | going | with`,
       patterns: [
         '(<resume>|(restart|reset) {restarts=true}) {name:name} (<timer>|timing|counting) {name:name}',
+        '^ [let] <timer> (<resume>|run)',
         '(start|begin|turn|run|get) {name:name} <timer> (again|back [on|up]|over {restarts=true})',
         '(start|begin) (paused|stopped) <timer>',
-        '^ [let] <timer> (<resume>|run)',
       ],
     },
     {
@@ -92,24 +92,23 @@ export const grammar: Grammar = {
       modifiers: '<position> | <existing> | <named> | time | more',
       buildSlots: buildTimerAdjustSlots,
       patterns: [
-        `(<lengthen>|<shorten>) <timerDelta> (to|on|onto|from|off [of]|of|for) [{durationSeconds:duration}]
-          {name:name} <timer> [for {durationSeconds:duration}] {name:name} +1`,
-        `(<lengthen>|<shorten>) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}]
-          {name:name} ((by|with) <timerDelta>) +1`,
-        `(add (to|time|more time) {sign=1} | !add <lengthen> | !(<delete>|take|cut) <shorten> | <shorten> [some] time)
-          {name:name} <timer> {name:name} [<timerDelta>] +0.5`,
-        `(put|give [me]|<want>) ((another|an (extra|additional)) {deltaSeconds:duration}
-          | {deltaSeconds:duration} more | <moreTime>) {name:name} <timer> +1.5`,
-        `[make|change|modify|update|adjust|edit] {name:name} <timer>
-          ((longer|shorter {sign=-1}|[by] (<lengthen>|<shorten>)) [by] <timerDelta>
-          | <timerDelta> (longer|shorter {sign=-1}))`,
+        `(<lengthen> | <shorten>) <timerDelta> (to | on | onto | from | off [of] | of
+          | for) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}] {name:name} +1`,
+        `(<lengthen> | <shorten>) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}]
+          {name:name} ((by | with) <timerDelta>) +1`,
+        '^ <timer> (<lengthen>|<shorten>) <timerDelta>',
+        '^ (<lengthen>|<shorten>) [it] [by] <timerDelta> [to it|off] $',
+        `(add (to | time | more time) {sign=1} | !add <lengthen> | !(<delete> | take | cut) <shorten>
+          | <shorten> [some] time) {name:name} <timer> {name:name} [<timerDelta>] +0.5`,
+        `[make | change | modify | update | adjust | edit] {name:name} <timer> ((longer | shorter {sign=-1}
+          | [by] (<lengthen> | <shorten>)) [by] <timerDelta> | <timerDelta> (longer | shorter {sign=-1}))`,
+        '(change|modify|update|adjust|edit) {name:name} <timer>',
         `(change | modify | update | adjust | edit | reset | reduce | increase | extend | shorten) {name:name} <timer>
           (to [<ring> in] {remainingSeconds:duration}) +1`,
-        '(change|modify|update|adjust|edit) {name:name} <timer>',
-        '^ (<lengthen>|<shorten>) [it] [by] <timerDelta> [to it|off] $',
         '^ give {name:name} <timer> <timerDelta> +1',
         '^ (<moreTime>|{deltaSeconds:duration} more) {name:name} <timer> +2',
-        '^ <timer> (<lengthen>|<shorten>) <timerDelta>',
+        `(put | give [me] | <want>) ((another | an (extra | additional)) {deltaSeconds:duration}
+          | {deltaSeconds:duration} more | <moreTime>) {name:name} <timer> +1.5`,
       ],
     },
     {

@@ -6,13 +6,13 @@ const SELECTION = '<all> | <position> | <existing> | <named> | <again> | {durati
 export const grammar: Grammar = {
   classes: {
     timer: `(temporizador | cronómetro | timer | minutero | contador | cronometraje
-      | [alarma de] cuenta (atrás|regresiva) | (temporizadores|cronómetros|timers|cuentas (atrás|regresivas))
-      {all=true}) +2.5`,
+      | [alarma de] cuenta (atrás | regresiva) | (temporizadores | cronómetros | timers
+      | cuentas (atrás | regresivas)) {all=true}) +2.5`,
     ring: '~sonar | suenen | sonará | se (active|apague)',
-    pause: `~pausar | ~suspender | ~congelar | ~interrumpir | ~posponer | ~silenciar | ~poner [en] (pausa|espera)
+    pause: `~pausar | ~suspender | ~congelar | ~interrumpir | ~posponer | ~silenciar | ~poner [en] (pausa | espera)
       | ~hacer una pausa | parada | ~frenar | ~retener | ~aguantar | espera`,
     resume: `~reanudar | ~continuar | ~seguir [adelante] | ~retomar | ~reactivar | ~proseguir | ~despausar | ~volver
-      | ~quitar la pausa | ~dejar (correr|que siga) | ~mantener`,
+      | ~quitar la pausa | ~dejar (correr | que siga) | ~mantener`,
     lengthen: '(~añadir|~agregar|~sumar|~aumentar|~alargar|~extender|~ampliar|~prolongar|~incrementar|~subir) {sign=1}',
     shorten: `(~quitar | ~restar | ~reducir | ~descontar | ~acortar | ~disminuir | ~bajar | ~recortar | ~sacar
       | ~eliminar | ~borrar | ~sustraer | ~decrementar) {sign=-1}`,
@@ -24,19 +24,19 @@ export const grammar: Grammar = {
     {
       intent: 'timer.set',
       examples: ['Pon un temporizador de 12 minutos', 'Temporizador de 8 minutos para la pasta'],
-      modifiers: `[de|por|para|en|durante|dentro de] {durationSeconds:duration} | <named>
-        | [para] [que] (<ring>|dure|sea) | nuevo | otro | en marcha`,
+      modifiers: `[de | por | para | en | durante | dentro de] {durationSeconds:duration} | <named>
+        | [para] [que] (<ring> | dure | sea) | nuevo | otro | en marcha`,
       patterns: [
         '(<create>|<want>|<enable>|~arrancar|~lanzar|~darme) {name:name} (!temporizadores <timer>) {name:name}',
+        '^ <create> {name:name} temporizadores {name:name} +2.5',
+        '^ [un] temporizador para {name:name} +2',
         '^ [un|una] <timer> {name:name} ([de|por|para|en|dentro de] {durationSeconds:duration}) {name:name}',
         '^ {durationSeconds:duration} <timer> $',
+        '^ ~poner {durationSeconds:duration} $',
         '^ (~contar|~cronometrar|~temporizar) {durationSeconds:duration} +1',
         '^ ([(~empezar|~comenzar) a] (~cronometrar|(~tomar|~medir|~contar) el tiempo)) {name:phrase} +1',
-        '(~avisarme cuando (pasen|pase|hayan pasado)) {durationSeconds:duration} +7',
-        '^ [un] temporizador para {name:name} +2',
-        '^ <create> {name:name} temporizadores {name:name} +2.5',
-        '^ ~poner {durationSeconds:duration} $',
         '^ ((~empezar|~comenzar) a contar) $',
+        '(~avisarme cuando (pasen|pase|hayan pasado)) {durationSeconds:duration} +7',
       ],
     },
     {
@@ -47,12 +47,12 @@ export const grammar: Grammar = {
         '[(<ask>|<show>|~abrir|cómo|~calcular) ...] <timer> [(de|del|para|<named>) {name:name} | ...] -0.8',
         '^ ([a|para|por|en] (<ask>|<howLong>)) * <timer> [(de|del|para|<named>) {name:name} | *] +0.5',
         '^ (<howLong>|[<show>] [el] tiempo) <timeLeft> [((para|a) mi) {name:name} -1]',
-        '^ (<howLong> [me] tengo) $',
-        '^ ((minutos|segundos) restantes | [me] queda [algo de|mucho] tiempo) $',
         '^ (<howLong> <timeLeft> para que (esté|estén|termine|terminen|acabe)) {name:name} -2',
         '^ (<howLong> (he cronometrado|le (falta|queda) (a|al))) {name:name} -2',
-        `^ ([ya] [se] (terminó|terminará|acabó|acabará|sonó|sonará|va a (sonar|terminar|acabar)|ha
-          (terminado|acabado|sonado)|sigue (corriendo|activo|en marcha))) ... <timer> ...`,
+        '^ (<howLong> [me] tengo) $',
+        '^ ((minutos|segundos) restantes | [me] queda [algo de|mucho] tiempo) $',
+        `^ ([ya] [se] (terminó | terminará | acabó | acabará | sonó | sonará | va a (sonar | terminar | acabar)
+          | ha (terminado | acabado | sonado) | sigue (corriendo | activo | en marcha))) ... <timer> ...`,
       ],
     },
     {
@@ -71,11 +71,12 @@ export const grammar: Grammar = {
       examples: ['Reanuda el temporizador'],
       modifiers: `${SELECTION} | pausado | corriendo | funcionando`,
       patterns: [
-        `([que] <resume> !(a (poner|programar)|corriendo el)|(~reiniciar|~restablecer|~resetear) {restarts=true})
-          (<timer>|contando [el tiempo]|cronometrando|conteo) {name:name}`,
-        '(~iniciar|~empezar|~comenzar|~activar|~arrancar) (<timer> {name:name} <again> | <again> <timer> {name:name})',
+        `([que] <resume> !(a (poner | programar) | corriendo el)
+          | (~reiniciar | ~restablecer | ~resetear) {restarts=true}) (<timer> | contando [el tiempo] | cronometrando
+          | conteo) {name:name}`,
         '(~volver a (iniciar|activar|arrancar|empezar|poner en marcha)) <timer> {name:name}',
         '~dejar <timer> (correr|corriendo|funcionando|en marcha)',
+        '(~iniciar|~empezar|~comenzar|~activar|~arrancar) (<timer> {name:name} <again> | <again> <timer> {name:name})',
       ],
     },
     {
@@ -85,18 +86,18 @@ export const grammar: Grammar = {
       buildSlots: buildTimerAdjustSlots,
       patterns: [
         '(<lengthen>|<shorten>) <timerDelta> <timer> [(de|para) {durationSeconds:duration}] {name:name} +1.5',
-        `(<lengthen>|<shorten>) <timer> [(de|para) {durationSeconds:duration}] {name:name}
-          ((en|por|con) <timerDelta>) +0.3`,
-        `((<lengthen>|<shorten>) [más] tiempo | (<lengthen> al) | !(~añadir|~agregar) <lengthen>
-          | !(<delete>|~sacar) <shorten>) <timer> {name:name} [<timerDelta>] +0.5`,
-        `[~poner|~dar|~colocar|<want>] ((otros|otro|otra) {deltaSeconds:duration}
-          | {deltaSeconds:duration} (más|extra|~adicional|menos {sign=-1})) <timer> {name:name} +1`,
-        `[~hacer|~cambiar|~modificar] <timer> {name:name} ((añadiendo|agregando|sumando|(quitando|restando) {sign=-1})
-          <timerDelta> | {deltaSeconds:duration} más [largo|corto {sign=-1}])`,
-        `(~cambiar|~modificar|~actualizar|~editar|~reducir|~aumentar) <timer> {name:name}
-          [(a|para [que] <ring> en) {remainingSeconds:duration} +1]`,
-        '^ (<lengthen>|<shorten>) <timerDelta> $',
+        `(<lengthen> | <shorten>) <timer> [(de | para) {durationSeconds:duration}] {name:name} ((en | por
+          | con) <timerDelta>) +0.3`,
         '((<lengthen>|<shorten>) (al|del|a mi|de mi)) <timer> {name:name} <timerDelta> +1',
+        '^ (<lengthen>|<shorten>) <timerDelta> $',
+        `((<lengthen> | <shorten>) [más] tiempo | (<lengthen> al) | !(~añadir | ~agregar) <lengthen>
+          | !(<delete> | ~sacar) <shorten>) <timer> {name:name} [<timerDelta>] +0.5`,
+        `[~hacer | ~cambiar | ~modificar] <timer> {name:name} ((añadiendo | agregando | sumando
+          | (quitando | restando) {sign=-1}) <timerDelta> | {deltaSeconds:duration} más [largo | corto {sign=-1}])`,
+        `[~poner | ~dar | ~colocar | <want>] ((otros | otro | otra) {deltaSeconds:duration}
+          | {deltaSeconds:duration} (más | extra | ~adicional | menos {sign=-1})) <timer> {name:name} +1`,
+        `(~cambiar | ~modificar | ~actualizar | ~editar | ~reducir | ~aumentar) <timer> {name:name}
+          [(a | para [que] <ring> en) {remainingSeconds:duration} +1]`,
       ],
     },
     {

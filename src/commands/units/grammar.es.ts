@@ -6,7 +6,7 @@ export const grammar: Grammar = {
     convert: '~convertir | convierto | convierten | conversión | ~pasar | paso | ~cambiar | ~transformar | ~expresar',
     convertTo: 'a | al | en | =',
     howMany: 'cuánto | cuánta | cuántos | cuántas | qué cantidad de',
-    conversionWord: `<whatIs> | <howMany> | cómo [se|puedo] | <convert> | equivale | equivalen | equivalente
+    conversionWord: `<whatIs> | <howMany> | cómo [se | puedo] | <convert> | equivale | equivalen | equivalente
       | equivalencia | igual | hay | son | es | caben | hacen | serían | sería | mide | pesa | entre | cada
       | ~calcular | necesito`,
     sourceUnit: '{quantity} | {from:unitName}',
@@ -19,10 +19,10 @@ export const grammar: Grammar = {
       buildSlots: buildUnitSlots,
       patterns: [
         '<sourceUnit> <convertTo> {to:unit} +1',
-        '<howMany> {to:unitName} <sourceUnit> +1',
-        '<sourceUnit> <howMany> {to:unitName} +1',
         '<convert> <sourceUnit> y {to:unit}',
         '^ ~convertir <sourceUnit> $',
+        '<howMany> {to:unitName} <sourceUnit> +1',
+        '<sourceUnit> <howMany> {to:unitName} +1',
         '^ (~convertir [eso] (a|en) {to:unit}) $ +1',
       ],
     },
