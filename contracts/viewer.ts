@@ -78,6 +78,7 @@ export interface Appearance {
   /** Theme tokens, which become CSS custom properties. */
   colors: Record<string, string>;
   textScale: number;
+  systemFontScale: number;
 }
 
 export type SentenceStep = -1 | 0 | 1;

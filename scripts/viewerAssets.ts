@@ -16,9 +16,15 @@ const COPIED_PATHS = [
   ...['docx_parser_bg.wasm', 'pptx_parser_bg.wasm', 'xlsx_parser_bg.wasm', 'mathjax-stix2.js'].map(
     name => `node_modules/@silurus/ooxml/dist/${name}`,
   ),
-  ...['legacy/build/pdf.worker.min.mjs', 'cmaps', 'iccs', 'standard_fonts', 'wasm/jbig2.wasm', 'wasm/openjpeg.wasm', 'wasm/qcms_bg.wasm'].map(
-    name => `node_modules/pdfjs-dist/${name}`,
-  ),
+  ...[
+    'legacy/build/pdf.worker.min.mjs',
+    'cmaps',
+    'iccs',
+    'standard_fonts',
+    'wasm/jbig2.wasm',
+    'wasm/openjpeg.wasm',
+    'wasm/qcms_bg.wasm',
+  ].map(name => `node_modules/pdfjs-dist/${name}`),
 ];
 
 /** The policy that Android and the development server send with every response of the viewer. */
@@ -28,10 +34,13 @@ export function readContentSecurityPolicy(): string {
 
 function computeFingerprint(): string {
   const sourcePaths = ['viewer', 'contracts']
-    .flatMap(directory => readdirSync(directory, { recursive: true, encoding: 'utf8' }).map(path => join(directory, path)))
+    .flatMap(directory =>
+      readdirSync(directory, { recursive: true, encoding: 'utf8' }).map(path => join(directory, path)),
+    )
     .filter(path => /(?<!\.test)\.(?:ts|css|html|txt)$/.test(path));
   const hash = createHash('sha1');
-  for (const path of [...sourcePaths, 'package-lock.json', 'scripts/viewerAssets.ts']) hash.update(path).update(readFileSync(path));
+  for (const path of [...sourcePaths, 'package-lock.json', 'scripts/viewerAssets.ts'])
+    hash.update(path).update(readFileSync(path));
   return hash.digest('hex');
 }
 

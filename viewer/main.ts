@@ -6,11 +6,12 @@ import { ViewerSession } from './session';
 
 const session = new ViewerSession();
 
-function applyAppearance({ colors, isDark, textScale }: Appearance): void {
+function applyAppearance({ colors, isDark, textScale, systemFontScale }: Appearance): void {
   const { style } = document.documentElement;
   for (const [name, color] of Object.entries(colors)) style.setProperty(`--${name}`, color);
   style.colorScheme = isDark ? 'dark' : 'light';
   style.setProperty('--text-scale', String(textScale));
+  style.setProperty('--system-font-scale', String(systemFontScale));
 }
 
 async function sendReply(requestId: number, reply: Promise<PageReply>): Promise<void> {
@@ -48,4 +49,7 @@ subscribeToHost(message => {
     postToHost({ type: 'failed', failure: error instanceof DocumentError ? error.failure : 'corrupt' });
   });
 });
-document.addEventListener(INTERNAL_LINK_EVENT, event => void session.setPosition((event as CustomEvent<Position>).detail));
+document.addEventListener(
+  INTERNAL_LINK_EVENT,
+  event => void session.setPosition((event as CustomEvent<Position>).detail),
+);

@@ -80,7 +80,10 @@ export class ViewerSession {
     if (signal.aborted) return;
     const { sectionIndex } = this.view?.getPosition() ?? START_POSITION;
     this.setHighlights('match', matches);
-    this.matchIndex = Math.max(0, matches.findIndex(match => match.sectionIndex >= sectionIndex));
+    this.matchIndex = Math.max(
+      0,
+      matches.findIndex(match => match.sectionIndex >= sectionIndex),
+    );
     this.moveMatch(0);
   }
 

@@ -17,7 +17,8 @@
   --muted: #636368;
   --link: #0860df;
   --text-scale: 1;
-  font-size: calc(17px * var(--text-scale));
+  --system-font-scale: 1;
+  font-size: calc(17px * var(--text-scale) * var(--system-font-scale));
   text-size-adjust: none;
   -webkit-tap-highlight-color: transparent;
 }

@@ -41,14 +41,20 @@ runMain(async () => {
     allowPositionals: true,
   });
   if (files.length === 0) throw new Error(USAGE);
-  const [browser, server] = await Promise.all([chromium.launch(getChromiumLaunchOptions()), startViewerServer(), buildViewerAssets()]);
+  const [browser, server] = await Promise.all([
+    chromium.launch(getChromiumLaunchOptions()),
+    startViewerServer(),
+    buildViewerAssets(),
+  ]);
   const context = await browser.newContext({ viewport: { width: 390, height: 700 } });
   for (const file of files) {
     const driver = await ViewerDriver.attachTo(await context.newPage(), server);
     try {
       // npm runs scripts in the project's root and keeps the caller's directory in INIT_CWD.
       const text = await extractText(driver, resolve(process.env.INIT_CWD ?? '', file), values.password);
-      console.log(values.json ? JSON.stringify({ file, text }) : files.length > 1 ? `==> ${file} <==\n${text}\n` : text);
+      console.log(
+        values.json ? JSON.stringify({ file, text }) : files.length > 1 ? `==> ${file} <==\n${text}\n` : text,
+      );
     } catch (exception) {
       const error = FAILURE_DESCRIPTIONS.get(getErrorMessage(exception)) ?? getErrorMessage(exception);
       if (values.json) console.log(JSON.stringify({ file, error }));

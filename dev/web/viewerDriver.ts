@@ -61,11 +61,20 @@ export class ViewerDriver {
     await this.page.goto(`${this.server.url}/viewer/index.html`);
     this.messages = [];
     const fileName = typeof file === 'string' ? basename(file) : file.name;
-    await this.postMessage({ type: 'open', documentUrl: this.server.addFile(file), fileName, locale: 'en-US', ...options });
+    await this.postMessage({
+      type: 'open',
+      documentUrl: this.server.addFile(file),
+      fileName,
+      locale: 'en-US',
+      ...options,
+    });
   }
 
   async postMessage(message: HostMessage): Promise<void> {
-    await this.page.evaluate(data => void document.dispatchEvent(new MessageEvent('message', { data })), JSON.stringify(message));
+    await this.page.evaluate(
+      data => void document.dispatchEvent(new MessageEvent('message', { data })),
+      JSON.stringify(message),
+    );
   }
 
   /** Removes and returns the oldest message of one of `types`. Rejects with the failure if the page fails instead. */

@@ -10,6 +10,9 @@ export function createImageResolver(archive: Archive): ImageResolver {
     archive
       .readBytes(path)
       .then(loadImage)
-      .then(image => image.src, () => null),
+      .then(
+        image => image.src,
+        () => null,
+      ),
   );
 }

@@ -13,8 +13,14 @@ const COMPOUND_FILE_SIGNATURE = '\xd0\xcf\x11\xe0';
 /* eslint-disable no-control-regex -- File signatures contain control characters. */
 const SIGNATURE_RULES: FormatRule[] = [
   [/^\s*%PDF-\d/, 'pdf'],
-  [/^(?:\x89PNG|\xff\xd8\xff|GIF8[79]a|RIFF.{4}WEBP|BM.{4}\0{4}|II\*\0|MM\0\*|\0.{3}ftyp(?:avi[fs]|hei[cx]|m[is]f1))/s, 'image'],
-  [/^(?:ID3[\x02-\x04]|OggS\0|fLaC[\0\x80]|#!AMR|RIFF.{4}WAVE|\x1a\x45\xdf\xa3|\0.{3}ftyp|\xff[\xe2\xe3\xf1-\xfb])/s, 'media'],
+  [
+    /^(?:\x89PNG|\xff\xd8\xff|GIF8[79]a|RIFF.{4}WEBP|BM.{4}\0{4}|II\*\0|MM\0\*|\0.{3}ftyp(?:avi[fs]|hei[cx]|m[is]f1))/s,
+    'image',
+  ],
+  [
+    /^(?:ID3[\x02-\x04]|OggS\0|fLaC[\0\x80]|#!AMR|RIFF.{4}WAVE|\x1a\x45\xdf\xa3|\0.{3}ftyp|\xff[\xe2\xe3\xf1-\xfb])/s,
+    'media',
+  ],
 ];
 /* eslint-enable no-control-regex */
 

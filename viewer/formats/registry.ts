@@ -1,7 +1,21 @@
 import type { Renderer } from '../types';
 
 export type RenderedFormat =
-  | 'csv' | 'docx' | 'epub' | 'html' | 'image' | 'markdown' | 'media' | 'odp' | 'ods' | 'odt' | 'pdf' | 'pptx' | 'text' | 'workbook' | 'xlsx';
+  | 'csv'
+  | 'docx'
+  | 'epub'
+  | 'html'
+  | 'image'
+  | 'markdown'
+  | 'media'
+  | 'odp'
+  | 'ods'
+  | 'odt'
+  | 'pdf'
+  | 'pptx'
+  | 'text'
+  | 'workbook'
+  | 'xlsx';
 
 /** Each renderer and its libraries are a separate chunk of the bundle. */
 export const RENDERER_LOADERS: Record<RenderedFormat, () => Promise<Renderer>> = {

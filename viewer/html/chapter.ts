@@ -33,7 +33,11 @@ function getContentRoot(chapter: Document): Element {
 }
 
 /** Returns an element whose shadow root holds the sanitized chapter, so that its styles reach nothing else. */
-export async function createChapter(chapter: Document, resolver: ReferenceResolver, linkedCss: string[] = []): Promise<HTMLElement> {
+export async function createChapter(
+  chapter: Document,
+  resolver: ReferenceResolver,
+  linkedCss: string[] = [],
+): Promise<HTMLElement> {
   const host = createElement('div');
   const shadowRoot = host.attachShadow({ mode: 'open' });
   const inlineCss = Array.from(chapter.querySelectorAll('style'), style => style.textContent);

@@ -24,7 +24,8 @@ const ALLOWED_TAGS = new Map([
 ]);
 /** Dropped with their content. Any other unknown element is replaced by its children. */
 const DROPPED_TAGS = createNameSet('annotation annotation-xml defs desc head iframe script style template title');
-const ALLOWED_ATTRIBUTES = createNameSet(`align alt class colspan cx cy d dir display fill font-size height id lang points
+const ALLOWED_ATTRIBUTES =
+  createNameSet(`align alt class colspan cx cy d dir display fill font-size height id lang points
   preserveAspectRatio r rowspan rx ry start stroke stroke-width text-anchor transform type viewBox width x x1 x2 y y1 y2`);
 
 export interface ReferenceResolver {

@@ -25,8 +25,10 @@ export async function createChart(directory: string, box: Box, context: OdfConte
   const chart = findChild(body, 'chart:chart');
   const localTable = findChild(chart, 'table:table');
   const tables = [...(localTable ? [readTable(localTable)] : []), ...(context.tables ?? [])];
-  const getStyle = (element?: Element): Style => contentStyles.getStyle('chart', element?.getAttribute('chart:style-name'));
-  const getKind = (element?: Element): string | undefined => element?.getAttribute('chart:class')?.replace('chart:', '');
+  const getStyle = (element?: Element): Style =>
+    contentStyles.getStyle('chart', element?.getAttribute('chart:style-name'));
+  const getKind = (element?: Element): string | undefined =>
+    element?.getAttribute('chart:class')?.replace('chart:', '');
   const readNumbers = (address?: string | null): number[] =>
     resolveRange(address, tables).map(cell => Number(cell.getAttribute('office:value')) || 0);
   const getDefaultColor = (index: number): string => DEFAULT_COLORS[index % DEFAULT_COLORS.length]!;
@@ -51,7 +53,9 @@ export async function createChart(directory: string, box: Box, context: OdfConte
     series,
     kind: getKind(chart) ?? 'bar',
     title: findChild(chart, 'chart:title')?.textContent.trim() ?? '',
-    categories: resolveRange(body.querySelector('categories')?.getAttribute('table:cell-range-address'), tables).map(getCellText),
+    categories: resolveRange(body.querySelector('categories')?.getAttribute('table:cell-range-address'), tables).map(
+      getCellText,
+    ),
     xValues: readNumbers(body.querySelector('domain')?.getAttribute('table:cell-range-address')),
     hasLegend: findChild(chart, 'chart:legend') !== undefined,
     isHorizontal: plotStyle.vertical === 'true',

@@ -31,7 +31,11 @@ const CHARACTER_WIDTH = 6;
 const GRID_COLOR = '#C7C7CC';
 
 function drawLabel(text: string, [x, y]: Point, anchor = 'middle', fontSize = FONT_SIZE): SVGElement {
-  return createSvgElement('text', { x, y, 'text-anchor': anchor, 'dominant-baseline': 'middle', 'font-size': fontSize }, text);
+  return createSvgElement(
+    'text',
+    { x, y, 'text-anchor': anchor, 'dominant-baseline': 'middle', 'font-size': fontSize },
+    text,
+  );
 }
 
 function drawPolyline(points: Point[], stroke: string, fill = 'none', strokeWidth = 1): SVGElement {
@@ -63,7 +67,9 @@ function stackValues({ series, isStacked, isPercentage }: Chart): Point[][] {
   const totals: number[] = [];
   return series.map(({ values }) =>
     values.map((value, index) => {
-      const divisor = isPercentage ? series.reduce((total, other) => total + Math.abs(other.values[index] ?? 0), 0) / 100 : 1;
+      const divisor = isPercentage
+        ? series.reduce((total, other) => total + Math.abs(other.values[index] ?? 0), 0) / 100
+        : 1;
       const start = isStacked ? (totals[index] ?? 0) : 0;
       return [start, (totals[index] = start + (value / divisor || 0))];
     }),
@@ -94,7 +100,9 @@ function drawPie({ kind, series }: Chart, { x, y, width, height }: Box): SVGElem
 function createProjection({ kind, isHorizontal }: Chart, { x, y, width, height }: Box): Projection {
   if (!kind.endsWith('radar')) {
     return (category, value) =>
-      isHorizontal ? [x + value * width, y + (1 - category) * height] : [x + category * width, y + (1 - value) * height];
+      isHorizontal
+        ? [x + value * width, y + (1 - category) * height]
+        : [x + category * width, y + (1 - value) * height];
   }
   return (category, value) => {
     const [angle, radius] = [category * 2 * Math.PI, (value * Math.min(width, height)) / 2];
@@ -118,14 +126,19 @@ function drawAxisChart(chart: Chart, plot: Box): SVGElement[] {
 
   const gridPositions = isRadar ? Array.from({ length: pointCount + 1 }, (_, index) => getPosition(index)) : [0, 1];
   const elements = ticks.flatMap(tick => [
-    drawPolyline(gridPositions.map(position => project(position, getFraction(tick, ticks))), GRID_COLOR),
+    drawPolyline(
+      gridPositions.map(position => project(position, getFraction(tick, ticks))),
+      GRID_COLOR,
+    ),
     drawAxisLabel(formatTick(tick), project(0, getFraction(tick, ticks)), isHorizontal),
   ]);
   const labelStride = Math.ceil(pointCount / (isHorizontal ? plot.height / 14 : plot.width / 40));
-  if (isScatter) elements.push(...xTicks.map(tick => drawAxisLabel(formatTick(tick), project(getFraction(tick, xTicks), 0), true)));
+  if (isScatter)
+    elements.push(...xTicks.map(tick => drawAxisLabel(formatTick(tick), project(getFraction(tick, xTicks), 0), true)));
   categories.forEach((category, index) => {
     if (isRadar) elements.push(drawLabel(category, project(getPosition(index), 1.15)));
-    else if (!isScatter && index % labelStride === 0) elements.push(drawAxisLabel(category, project(getPosition(index), 0), !isHorizontal));
+    else if (!isScatter && index % labelStride === 0)
+      elements.push(drawAxisLabel(category, project(getPosition(index), 0), !isHorizontal));
   });
 
   const barSeries = series.filter(({ kind }) => kind === 'bar');
@@ -133,16 +146,28 @@ function drawAxisChart(chart: Chart, plot: Box): SVGElement[] {
   const barWidth = 0.7 / pointCount / barCount;
   const marks = series.flatMap((current, seriesIndex) => {
     const { kind, color } = current;
-    const [starts = [], ends = []] = [0, 1].map(side => stacks[seriesIndex]!.map(range => getFraction(range[side]!, ticks)));
+    const [starts = [], ends = []] = [0, 1].map(side =>
+      stacks[seriesIndex]!.map(range => getFraction(range[side]!, ticks)),
+    );
     const points = ends.map((end, index) => project(getPosition(index), end));
     if (isScatter) return points.map(([cx, cy]) => createSvgElement('circle', { cx, cy, r: 4, fill: color }));
-    if (isRadar) return drawPolyline([...points, ...points.slice(0, 1)], color, kind === 'radar' ? 'none' : `${color}B0`, 2.5);
-    if (kind === 'area') return drawPolyline([...points, ...starts.map((start, index) => project(getPosition(index), start)).reverse()], color, `${color}B0`);
+    if (isRadar)
+      return drawPolyline([...points, ...points.slice(0, 1)], color, kind === 'radar' ? 'none' : `${color}B0`, 2.5);
+    if (kind === 'area')
+      return drawPolyline(
+        [...points, ...starts.map((start, index) => project(getPosition(index), start)).reverse()],
+        color,
+        `${color}B0`,
+      );
     if (kind !== 'bar') return drawPolyline(points, color, 'none', 2.5);
     return ends.map((end, index) => {
       const left = getPosition(index) + ((isStacked ? 0 : barSeries.indexOf(current)) - barCount / 2) * barWidth;
       const [right, start] = [left + barWidth, starts[index]!];
-      return drawPolyline([project(left, start), project(left, end), project(right, end), project(right, start)], 'none', color);
+      return drawPolyline(
+        [project(left, start), project(left, end), project(right, end), project(right, start)],
+        'none',
+        color,
+      );
     });
   });
   return [...elements, ...marks];
@@ -152,7 +177,10 @@ function drawLegend(entries: Pick<ChartSeries, 'label' | 'color'>[], centerX: nu
   const offsets = accumulateSizes(entries.map(({ label }) => label.length * CHARACTER_WIDTH + 22));
   return entries.flatMap(({ label, color }, index) => {
     const x = Math.max(4, centerX - offsets.at(-1)! / 2) + offsets[index]!;
-    return [createSvgElement('rect', { x, y: y - 5, width: 8, height: 8, fill: color }), drawLabel(label, [x + 12, y], 'start')];
+    return [
+      createSvgElement('rect', { x, y: y - 5, width: 8, height: 8, fill: color }),
+      drawLabel(label, [x + 12, y], 'start'),
+    ];
   });
 }
 
@@ -164,7 +192,9 @@ export function drawChart(box: Box, chart: Chart): SVGElement {
   const isPie = chart.kind === 'circle' || chart.kind === 'ring';
   const [x, y] = [chart.isHorizontal ? 72 : 40, title ? 44 : 20];
   const plot = { x, y, width: Math.max(1, width - x - 24), height: Math.max(1, height - y - (hasLegend ? 46 : 26)) };
-  const legendEntries = isPie ? categories.map((label, index) => ({ label, color: series[0]?.pointColors[index] ?? 'none' })) : series;
+  const legendEntries = isPie
+    ? categories.map((label, index) => ({ label, color: series[0]?.pointColors[index] ?? 'none' }))
+    : series;
   const svg = createSvgElement('svg', { class: 'odf-geometry odf-chart', viewBox: `0 0 ${width} ${height}` });
   const elements = [
     drawLabel(title, [width / 2, 18], 'middle', 14),

@@ -22,8 +22,19 @@ export interface OdfContext {
   tables?: OdfTable[];
 }
 
-export function createOdfContext(archive: Archive, styles: StyleResolver, createAnchoredShape: OdfContext['createAnchoredShape']): OdfContext {
-  return { archive, styles, createAnchoredShape, resolveImage: createImageResolver(archive), counters: new Map(), notes: new WeakMap() };
+export function createOdfContext(
+  archive: Archive,
+  styles: StyleResolver,
+  createAnchoredShape: OdfContext['createAnchoredShape'],
+): OdfContext {
+  return {
+    archive,
+    styles,
+    createAnchoredShape,
+    resolveImage: createImageResolver(archive),
+    counters: new Map(),
+    notes: new WeakMap(),
+  };
 }
 
 const loaders = new WeakMap<Element, () => Promise<void>>();

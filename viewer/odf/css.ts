@@ -3,11 +3,18 @@ import type { Properties, Style } from './styles';
 export type Css = Partial<Record<string, string>>;
 
 const SIDES = ['top', 'right', 'bottom', 'left'];
-const GENERIC_FONT_FAMILIES = new Map([['roman', 'serif'], ['modern', 'monospace']]);
+const GENERIC_FONT_FAMILIES = new Map([
+  ['roman', 'serif'],
+  ['modern', 'monospace'],
+]);
 /** Proportional line spacing in ODF is relative to the font's line height, and in CSS to its size. */
 const NORMAL_LINE_HEIGHT = 1.17;
 
-export const FLEX_ALIGNMENTS = new Map<string | undefined, string>([['top', 'flex-start'], ['middle', 'center'], ['bottom', 'flex-end']]);
+export const FLEX_ALIGNMENTS = new Map<string | undefined, string>([
+  ['top', 'flex-start'],
+  ['middle', 'center'],
+  ['bottom', 'flex-end'],
+]);
 
 /** Sets each property separately, so that a value from the document cannot add declarations. */
 export function applyCss<Target extends HTMLElement>(element: Target, css: Css): Target {
@@ -20,7 +27,15 @@ function pickProperties(properties: Properties, names: string[]): Css {
 }
 
 export function getTextCss(text: Properties): Css {
-  const css = pickProperties(text, ['color', 'font-size', 'font-style', 'font-variant', 'font-weight', 'letter-spacing', 'text-transform']);
+  const css = pickProperties(text, [
+    'color',
+    'font-size',
+    'font-style',
+    'font-variant',
+    'font-weight',
+    'letter-spacing',
+    'text-transform',
+  ]);
   if (text['font-family']) {
     const defaultFamily = /times|serif|georgia|garamond|cambria/i.test(text['font-family']) ? 'serif' : 'sans-serif';
     const genericFamily = GENERIC_FONT_FAMILIES.get(text['font-family-generic'] ?? '') ?? defaultFamily;
@@ -30,7 +45,8 @@ export function getTextCss(text: Properties): Css {
   const decorations = ['underline', 'line-through'].filter(line => (text[`text-${line}-style`] ?? 'none') !== 'none');
   if (decorations.length > 0) css['text-decoration-line'] = decorations.join(' ');
   const position = text['text-position'] ?? '';
-  if (/^(?:su|-?[1-9])/.test(position)) Object.assign(css, { 'vertical-align': /^(?:sub|-)/.test(position) ? 'sub' : 'super', zoom: '0.6' });
+  if (/^(?:su|-?[1-9])/.test(position))
+    Object.assign(css, { 'vertical-align': /^(?:sub|-)/.test(position) ? 'sub' : 'super', zoom: '0.6' });
   return css;
 }
 
@@ -46,7 +62,11 @@ export function getParagraphCss({ paragraph, text }: Style): Css {
     ...getTextCss(text),
     ...getBoxCss(paragraph),
     ...pickProperties(paragraph, ['text-align', 'text-indent', 'margin', ...SIDES.map(side => `margin-${side}`)]),
-    ...(lineHeight && { 'line-height': lineHeight.endsWith('%') ? String((parseFloat(lineHeight) / 100) * NORMAL_LINE_HEIGHT) : lineHeight }),
+    ...(lineHeight && {
+      'line-height': lineHeight.endsWith('%')
+        ? String((parseFloat(lineHeight) / 100) * NORMAL_LINE_HEIGHT)
+        : lineHeight,
+    }),
     ...(paragraph['writing-mode']?.startsWith('rl') && { direction: 'rtl' }),
   };
 }

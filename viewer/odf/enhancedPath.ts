@@ -5,7 +5,9 @@ export interface Subpath {
   isStroked: boolean;
 }
 
-const OPERAND_COUNTS = new Map(Object.entries({ M: 2, L: 2, C: 6, Q: 4, X: 2, Y: 2, T: 6, U: 6, A: 8, B: 8, W: 8, V: 8, G: 4 }));
+const OPERAND_COUNTS = new Map(
+  Object.entries({ M: 2, L: 2, C: 6, Q: 4, X: 2, Y: 2, T: 6, U: 6, A: 8, B: 8, W: 8, V: 8, G: 4 }),
+);
 const FULL_TURN = 2 * Math.PI;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -32,15 +34,29 @@ export function convertEnhancedPath(path: string, getOperand: (token: string) =>
   }
 
   /** Angles run clockwise. The arc is drawn in halves, since SVG cannot draw a whole ellipse with one. */
-  function addArc({ centerX, centerY, radiusX, radiusY }: Ellipse, startAngle: number, sweep: number, startsNew: boolean): void {
-    const getPoint = (angle: number): number[] => [centerX + radiusX * Math.cos(angle), centerY + radiusY * Math.sin(angle)];
+  function addArc(
+    { centerX, centerY, radiusX, radiusY }: Ellipse,
+    startAngle: number,
+    sweep: number,
+    startsNew: boolean,
+  ): void {
+    const getPoint = (angle: number): number[] => [
+      centerX + radiusX * Math.cos(angle),
+      centerY + radiusY * Math.sin(angle),
+    ];
     addSegment(startsNew ? 'M' : 'L', ...getPoint(startAngle));
-    for (const part of [0.5, 1]) addSegment('A', radiusX, radiusY, 0, 0, Number(sweep > 0), ...getPoint(startAngle + sweep * part));
+    for (const part of [0.5, 1])
+      addSegment('A', radiusX, radiusY, 0, 0, Number(sweep > 0), ...getPoint(startAngle + sweep * part));
   }
 
-  function addCenteredArc(command: string, [centerX = 0, centerY = 0, radiusX = 0, radiusY = 0, ...degrees]: number[]): void {
+  function addCenteredArc(
+    command: string,
+    [centerX = 0, centerY = 0, radiusX = 0, radiusY = 0, ...degrees]: number[],
+  ): void {
     // Shapes imported from Microsoft Office give angles in 16.16 fixed point.
-    const [start = 0, end = 0] = degrees.map(angle => (Math.abs(angle) > 720 ? angle / 65_536 : angle) * RADIANS_PER_DEGREE);
+    const [start = 0, end = 0] = degrees.map(
+      angle => (Math.abs(angle) > 720 ? angle / 65_536 : angle) * RADIANS_PER_DEGREE,
+    );
     addArc({ centerX, centerY, radiusX, radiusY }, start, normalizeSweep(end - start), command === 'U');
   }
 

@@ -2,7 +2,9 @@ const TOKEN_PATTERN = /\d*\.?\d+(?:e[-+]?\d+)?|[?$]?\w+|\S/gi;
 
 const FUNCTIONS = new Map<string, (...operands: number[]) => number>([
   ['if', (condition, positiveValue, otherValue) => (condition > 0 ? positiveValue : otherValue)],
-  ...(['abs', 'atan', 'atan2', 'cos', 'max', 'min', 'sin', 'sqrt', 'tan'] as const).map(name => [name, Math[name]] as const),
+  ...(['abs', 'atan', 'atan2', 'cos', 'max', 'min', 'sin', 'sqrt', 'tan'] as const).map(
+    name => [name, Math[name]] as const,
+  ),
 ]);
 
 /** Evaluates a `draw:formula`. `getVariable` resolves `?f0`, `$0` and names such as `width`. A malformed formula is 0. */
@@ -28,13 +30,15 @@ export function evaluateFormula(formula: string, getVariable: (name: string) => 
 
   function parseProduct(): number {
     let value = parseFactor();
-    while (/^[*/]$/.test(tokens.at(-1) ?? '')) value = tokens.pop() === '*' ? value * parseFactor() : value / parseFactor();
+    while (/^[*/]$/.test(tokens.at(-1) ?? ''))
+      value = tokens.pop() === '*' ? value * parseFactor() : value / parseFactor();
     return value;
   }
 
   function parseSum(): number {
     let value = parseProduct();
-    while (/^[-+]$/.test(tokens.at(-1) ?? '')) value = tokens.pop() === '+' ? value + parseProduct() : value - parseProduct();
+    while (/^[-+]$/.test(tokens.at(-1) ?? ''))
+      value = tokens.pop() === '+' ? value + parseProduct() : value - parseProduct();
     return value;
   }
 

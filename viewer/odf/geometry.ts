@@ -13,12 +13,19 @@ export interface Geometry {
 }
 
 function readEndPoints(shape: Element): [x1: number, y1: number, x2: number, y2: number] {
-  return [readLength(shape, 'svg:x1'), readLength(shape, 'svg:y1'), readLength(shape, 'svg:x2'), readLength(shape, 'svg:y2')];
+  return [
+    readLength(shape, 'svg:x1'),
+    readLength(shape, 'svg:y1'),
+    readLength(shape, 'svg:x2'),
+    readLength(shape, 'svg:y2'),
+  ];
 }
 
 export function readShapeBox(shape: Element): Box {
   if (!shape.hasAttribute('svg:x1')) {
-    const [x = 0, y = 0, width = 0, height = 0] = ['x', 'y', 'width', 'height'].map(name => readLength(shape, `svg:${name}`));
+    const [x = 0, y = 0, width = 0, height = 0] = ['x', 'y', 'width', 'height'].map(name =>
+      readLength(shape, `svg:${name}`),
+    );
     return { x, y, width, height };
   }
   const [x1, y1, x2, y2] = readEndPoints(shape);
@@ -26,7 +33,9 @@ export function readShapeBox(shape: Element): Box {
 }
 
 function readViewBox(element: Element): Box {
-  const [x = 0, y = 0, width = 0, height = 0] = (element.getAttribute('svg:viewBox') ?? '0 0 21600 21600').split(' ').map(Number);
+  const [x = 0, y = 0, width = 0, height = 0] = (element.getAttribute('svg:viewBox') ?? '0 0 21600 21600')
+    .split(' ')
+    .map(Number);
   return { x, y, width, height };
 }
 
@@ -37,9 +46,23 @@ function readEnhancedGeometry(geometry: Element, box: Box): Geometry {
   const declaredBox = readViewBox(geometry);
   const { x, y } = declaredBox;
   const [width, height] = [pathWidth || declaredBox.width || logwidth, pathHeight || declaredBox.height || logheight];
-  const values = new Map(Object.entries({ pi: Math.PI, left: x, top: y, right: x + width, bottom: y + height, width, height, logwidth, logheight }));
+  const values = new Map(
+    Object.entries({
+      pi: Math.PI,
+      left: x,
+      top: y,
+      right: x + width,
+      bottom: y + height,
+      width,
+      height,
+      logwidth,
+      logheight,
+    }),
+  );
   properties.modifiers?.split(' ').forEach((modifier, index) => values.set(`$${index}`, Number(modifier)));
-  const formulas = new Map(Array.from(geometry.children, readProperties).map(({ name, formula }) => [`?${name}`, formula]));
+  const formulas = new Map(
+    Array.from(geometry.children, readProperties).map(({ name, formula }) => [`?${name}`, formula]),
+  );
 
   function getVariable(name: string): number {
     if (!values.has(name)) {
@@ -66,7 +89,10 @@ export function createRectangle({ width, height }: Pick<Box, 'width' | 'height'>
 }
 
 export function readGeometry(shape: Element, box: Box): Geometry {
-  const createPath = (viewBox: Box, data: string): Geometry => ({ viewBox, subpaths: [{ data, isFilled: /z/i.test(data), isStroked: true }] });
+  const createPath = (viewBox: Box, data: string): Geometry => ({
+    viewBox,
+    subpaths: [{ data, isFilled: /z/i.test(data), isStroked: true }],
+  });
   const enhancedGeometry = findChild(shape, 'draw:enhanced-geometry');
   if (enhancedGeometry?.hasAttribute('draw:enhanced-path')) return readEnhancedGeometry(enhancedGeometry, box);
   if (shape.hasAttribute('svg:x1')) return createPath(box, `M${readEndPoints(shape).join(' ')}`);
@@ -78,7 +104,10 @@ export function readGeometry(shape: Element, box: Box): Geometry {
       return createPath(readViewBox(shape), shape.getAttribute('svg:d') ?? '');
     case 'polygon':
     case 'polyline':
-      return createPath(readViewBox(shape), `M${shape.getAttribute('draw:points')}${shape.localName === 'polygon' ? 'z' : ''}`);
+      return createPath(
+        readViewBox(shape),
+        `M${shape.getAttribute('draw:points')}${shape.localName === 'polygon' ? 'z' : ''}`,
+      );
     default:
       return createRectangle(box, readLength(shape, 'draw:corner-radius'));
   }
@@ -87,7 +116,12 @@ export function readGeometry(shape: Element, box: Box): Geometry {
 /** Converts a `draw:transform`, whose steps apply in the opposite order and direction to those of CSS. */
 export function convertTransform(transform: string): string {
   return Array.from(transform.matchAll(/(\w+)\s*\(([^)]*)\)/g), ([, name, operands = '']) =>
-    /rotate|skew/.test(name!) ? `${name}(${-Number(operands)}rad)` : `${name}(${operands.trim().split(/[\s,]+/).join()})`,
+    /rotate|skew/.test(name!)
+      ? `${name}(${-Number(operands)}rad)`
+      : `${name}(${operands
+          .trim()
+          .split(/[\s,]+/)
+          .join()})`,
   )
     .reverse()
     .join(' ');

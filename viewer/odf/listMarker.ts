@@ -22,14 +22,21 @@ export function createListLabel(list: ListLevel, { counters }: OdfContext, start
   const levelStyle = findLevelStyle(list);
   const properties = readProperties(levelStyle);
   const numbers = Array.from({ length: level }, (_, index) => counters.get(listStyle)?.[index] ?? 0);
-  numbers[level - 1] = Number(startValue ?? (numbers[level - 1] ? numbers[level - 1]! + 1 : (properties['start-value'] ?? 1)));
+  numbers[level - 1] = Number(
+    startValue ?? (numbers[level - 1] ? numbers[level - 1]! + 1 : (properties['start-value'] ?? 1)),
+  );
   counters.set(listStyle, numbers);
   // Bullets in the Private Use Area need a symbol font that the phone does not have.
-  if (!/number|outline/.test(levelStyle?.localName ?? '')) return (properties['bullet-char'] ?? '•').replace(/[●\ue000-\uf8ff]/, '•');
+  if (!/number|outline/.test(levelStyle?.localName ?? ''))
+    return (properties['bullet-char'] ?? '•').replace(/[●\ue000-\uf8ff]/, '•');
   const parts = numbers
-    .map((number, index) => formatListNumber(number || 1, readProperties(findLevelStyle({ listStyle, level: index + 1 }))['num-format']))
+    .map((number, index) =>
+      formatListNumber(number || 1, readProperties(findLevelStyle({ listStyle, level: index + 1 }))['num-format']),
+    )
     .slice(-Number(properties['display-levels'] ?? 1));
-  return parts.at(-1) ? (properties['num-prefix'] ?? '') + parts.filter(Boolean).join('.') + (properties['num-suffix'] ?? '') : '';
+  return parts.at(-1)
+    ? (properties['num-prefix'] ?? '') + parts.filter(Boolean).join('.') + (properties['num-suffix'] ?? '')
+    : '';
 }
 
 /** Indents `paragraph` to its list level, with `label` hanging before its first line. */
@@ -40,12 +47,16 @@ export function indentListParagraph(paragraph: HTMLElement, list: ListLevel, lab
   const ownIndent = parseLength(paragraph.style.textIndent) ?? 0;
   const ownMargin = parseLength(paragraph.style.marginLeft);
   const minLabelWidth = parseLength(spacing['min-label-width']) ?? 0;
-  const labelWidth = alignment['text-indent'] ? -(ownIndent || (parseLength(alignment['text-indent']) ?? 0)) : minLabelWidth - ownIndent;
+  const labelWidth = alignment['text-indent']
+    ? -(ownIndent || (parseLength(alignment['text-indent']) ?? 0))
+    : minLabelWidth - ownIndent;
   const margin = alignment['margin-left']
     ? ownMargin || (parseLength(alignment['margin-left']) ?? 0)
     : (ownMargin ?? 0) + (parseLength(spacing['space-before']) ?? 0) + minLabelWidth;
   applyCss(paragraph, { 'margin-left': `${margin}px`, 'text-indent': label ? `${-labelWidth}px` : '0' });
   if (label === '') return;
   const { color } = readProperties(levelStyle?.querySelector('text-properties'));
-  paragraph.prepend(applyCss(createElement('span', 'odf-label', `${label} `), { color, 'min-width': `${labelWidth}px` }));
+  paragraph.prepend(
+    applyCss(createElement('span', 'odf-label', `${label} `), { color, 'min-width': `${labelWidth}px` }),
+  );
 }

@@ -41,7 +41,8 @@ export async function readOdfPackage(archive: Archive, directory = ''): Promise<
     masterStyles,
     contentStyles: createResolver(content),
     getMasterPage(name) {
-      const element = masterStyles.findDefinition('master-page', name ?? 'Standard') ?? findChild(masterPages, 'style:master-page');
+      const element =
+        masterStyles.findDefinition('master-page', name ?? 'Standard') ?? findChild(masterPages, 'style:master-page');
       const pageLayout = masterStyles.findDefinition('page-layout', element?.getAttribute('style:page-layout-name'));
       return { element, layout: readProperties(findChild(pageLayout, 'style:page-layout-properties')) };
     },

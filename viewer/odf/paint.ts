@@ -13,19 +13,33 @@ function parseDegrees(angle = '0'): number {
   return parseFloat(angle) / (angle.endsWith('deg') ? 1 : 10);
 }
 
-function createGradient({ style = 'linear', angle, 'start-color': startColor = '#000', 'end-color': endColor = '#fff' }: Properties): SVGElement {
+function createGradient({
+  style = 'linear',
+  angle,
+  'start-color': startColor = '#000',
+  'end-color': endColor = '#fff',
+}: Properties): SVGElement {
   const colors = { linear: [startColor, endColor], axial: [endColor, startColor, endColor] };
   const isLinear = style === 'linear' || style === 'axial';
   const stops = (isLinear ? colors[style] : [endColor, startColor]).map((color, index, { length }) =>
     createSvgElement('stop', { offset: index / (length - 1), 'stop-color': color }),
   );
   return isLinear
-    ? createSvgElement('linearGradient', { x2: 0, y2: 1, gradientTransform: `rotate(${-parseDegrees(angle)} .5 .5)` }, ...stops)
+    ? createSvgElement(
+        'linearGradient',
+        { x2: 0, y2: 1, gradientTransform: `rotate(${-parseDegrees(angle)} .5 .5)` },
+        ...stops,
+      )
     : createSvgElement('radialGradient', { r: 0.7 }, ...stops);
 }
 
 function createBitmapPattern(graphic: Properties, size: Size, context: OdfContext): SVGElement {
-  const pattern = createSvgElement('pattern', { width: 1, height: 1, viewBox: '0 0 100 100', preserveAspectRatio: 'none' });
+  const pattern = createSvgElement('pattern', {
+    width: 1,
+    height: 1,
+    viewBox: '0 0 100 100',
+    preserveAspectRatio: 'none',
+  });
   deferContent(pattern, async () => {
     const { href = '' } = readProperties(context.styles.findDefinition('fill-image', graphic['fill-image-name']));
     const url = await context.resolveImage(href);
@@ -45,14 +59,31 @@ function createBitmapPattern(graphic: Properties, size: Size, context: OdfContex
 function createArrowhead(color: string, width = 12): SVGElement {
   return createSvgElement(
     'marker',
-    { viewBox: '0 0 10 10', refX: 9, refY: 5, markerWidth: width, markerHeight: width, markerUnits: 'userSpaceOnUse', orient: 'auto-start-reverse' },
+    {
+      viewBox: '0 0 10 10',
+      refX: 9,
+      refY: 5,
+      markerWidth: width,
+      markerHeight: width,
+      markerUnits: 'userSpaceOnUse',
+      orient: 'auto-start-reverse',
+    },
     createSvgElement('path', { d: 'M0 0 10 5 0 10z', fill: color }),
   );
 }
 
 /** Draws `geometry` with the fill and stroke of `graphic`. The result stretches over its positioned parent. */
-export function paintGeometry({ viewBox, subpaths }: Geometry, size: Size, graphic: Properties, context: OdfContext): SVGElement {
-  const svg = createSvgElement('svg', { class: 'odf-geometry', viewBox: `0 0 ${size.width} ${size.height}`, preserveAspectRatio: 'none' });
+export function paintGeometry(
+  { viewBox, subpaths }: Geometry,
+  size: Size,
+  graphic: Properties,
+  context: OdfContext,
+): SVGElement {
+  const svg = createSvgElement('svg', {
+    class: 'odf-geometry',
+    viewBox: `0 0 ${size.width} ${size.height}`,
+    preserveAspectRatio: 'none',
+  });
   const [scaleX, scaleY] = [size.width / (viewBox.width || 1), size.height / (viewBox.height || 1)];
 
   function addDefinition(definition: SVGElement): string {
@@ -62,8 +93,11 @@ export function paintGeometry({ viewBox, subpaths }: Geometry, size: Size, graph
 
   function createFill(): string {
     if (graphic.fill === 'bitmap') return addDefinition(createBitmapPattern(graphic, size, context));
-    if (graphic.fill !== 'gradient') return /solid|hatch/.test(graphic.fill ?? '') ? (graphic['fill-color'] ?? '#729FCF') : 'none';
-    return addDefinition(createGradient(readProperties(context.styles.findDefinition('gradient', graphic['fill-gradient-name']))));
+    if (graphic.fill !== 'gradient')
+      return /solid|hatch/.test(graphic.fill ?? '') ? (graphic['fill-color'] ?? '#729FCF') : 'none';
+    return addDefinition(
+      createGradient(readProperties(context.styles.findDefinition('gradient', graphic['fill-gradient-name']))),
+    );
   }
 
   const fill = createFill();

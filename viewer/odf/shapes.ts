@@ -52,7 +52,10 @@ export function createShape(shape: Element, context: OdfContext): HTMLElement {
   // Frames of text documents have borders and backgrounds instead of strokes and fills.
   const isPainted = !isFrame || (textBox && !shape.hasAttribute('text:anchor-type'));
   const graphic = isFrame ? style.graphic : { fill: 'solid', stroke: 'solid', ...style.graphic };
-  const blocks = createBlocks(textBox ?? shape, { ...context, getLevelStyle: level => getShapeStyle(shape, context, level) });
+  const blocks = createBlocks(textBox ?? shape, {
+    ...context,
+    getLevelStyle: level => getShapeStyle(shape, context, level),
+  });
   const element = applyCss(setBox(createElement('div', 'odf-shape', ...blocks), box), {
     ...getTextCss(style.text),
     ...(!findChild(shape, 'table:table') && getBoxCss(graphic)),
@@ -66,7 +69,9 @@ export function createShape(shape: Element, context: OdfContext): HTMLElement {
   if (isPainted) element.prepend(paintGeometry(readGeometry(shape, box), box, graphic, context));
   if (isFrame && !textBox) {
     deferContent(element, async () => {
-      const content = (await createObject(findChild(shape, 'draw:object'), box, context)) ?? (await createPicture(shape, graphic, context));
+      const content =
+        (await createObject(findChild(shape, 'draw:object'), box, context)) ??
+        (await createPicture(shape, graphic, context));
       if (content) content.ariaHidden = 'true';
       element.prepend(content);
     });
@@ -76,7 +81,10 @@ export function createShape(shape: Element, context: OdfContext): HTMLElement {
 
 export function listShapes(parent: Element | undefined): Element[] {
   return [...(parent?.children ?? [])].filter(
-    child => child.prefix === 'draw' && !/layer-set|control/.test(child.localName) && child.getAttribute('presentation:placeholder') !== 'true',
+    child =>
+      child.prefix === 'draw' &&
+      !/layer-set|control/.test(child.localName) &&
+      child.getAttribute('presentation:placeholder') !== 'true',
   );
 }
 
@@ -86,18 +94,28 @@ export function createShapes(parent: Element | undefined, context: OdfContext): 
 
 function getAnchorCss(shape: Element, graphic: Properties): Css {
   const inFlow = { position: 'relative', left: '0', top: '0' };
-  if (shape.getAttribute('text:anchor-type') === 'as-char') return { ...inFlow, display: 'inline-flex', 'vertical-align': 'bottom' };
+  if (shape.getAttribute('text:anchor-type') === 'as-char')
+    return { ...inFlow, display: 'inline-flex', 'vertical-align': 'bottom' };
   const { x, y, width } = readShapeBox(shape);
   const alignment = graphic['horizontal-pos'] ?? 'from-left';
   const offset = `calc(${x}px - ${graphic['horizontal-rel'] === 'page' ? 'var(--page-margin, 0px)' : '0px'})`;
-  const left = new Map([['left', '0px'], ['center', `calc(50% - ${width / 2}px)`], ['right', `calc(100% - ${width}px)`]]).get(alignment) ?? offset;
+  const left =
+    new Map([
+      ['left', '0px'],
+      ['center', `calc(50% - ${width / 2}px)`],
+      ['right', `calc(100% - ${width}px)`],
+    ]).get(alignment) ?? offset;
   const wrap = graphic.wrap ?? 'none';
   if (wrap === 'run-through' || shape.localName !== 'frame' || shape.getAttribute('text:anchor-type') === 'page')
     return { left, 'z-index': graphic['run-through'] === 'background' ? '-1' : '1' };
   const top = `${graphic['vertical-rel']?.startsWith('page') ? 0 : Math.max(0, y)}px`;
   if (wrap === 'none' || alignment === 'center') return { ...inFlow, clear: 'both', margin: `${top} 0 0 ${left}` };
   const floatsRight = alignment === 'right' || wrap === 'left' || (alignment === 'from-left' && x > width);
-  return { ...inFlow, float: floatsRight ? 'right' : 'left', margin: floatsRight ? `${top} 0 4px 10px` : `${top} 10px 4px ${left}` };
+  return {
+    ...inFlow,
+    float: floatsRight ? 'right' : 'left',
+    margin: floatsRight ? `${top} 0 4px 10px` : `${top} 10px 4px ${left}`,
+  };
 }
 
 /** Returns a shape that is anchored in a paragraph, with the text wrapping that its style asks for. */

@@ -18,7 +18,11 @@ export interface OdfTable {
   anchorCells: CellAddress[];
 }
 
-export function expandRepetitions<Item>(elements: Element[], part: 'rows' | 'columns', createItem: (element: Element, index: number) => Item): Item[] {
+export function expandRepetitions<Item>(
+  elements: Element[],
+  part: 'rows' | 'columns',
+  createItem: (element: Element, index: number) => Item,
+): Item[] {
   const lastContentIndex = elements.findLastIndex(element => element.querySelector('p, frame, custom-shape'));
   const items: Item[] = [];
   for (const [index, element] of elements.entries()) {
@@ -37,9 +41,13 @@ export function readTable(table: Element): OdfTable {
   let cellCount = 0;
   const rows = expandRepetitions(listTableParts(table, 'row'), 'rows', (element, row) => {
     const cells = expandRepetitions([...element.children], 'columns', (cell, column) => {
-      const [rowSpan, columnSpan] = [readCount(cell, 'table:number-rows-spanned'), readCount(cell, 'table:number-columns-spanned')];
+      const [rowSpan, columnSpan] = [
+        readCount(cell, 'table:number-rows-spanned'),
+        readCount(cell, 'table:number-columns-spanned'),
+      ];
       if (rowSpan * columnSpan > 1) mergedRanges.push({ row, column, rowSpan, columnSpan });
-      if ([cell.firstElementChild?.prefix, cell.lastElementChild?.prefix].includes('draw')) anchorCells.push({ row, column });
+      if ([cell.firstElementChild?.prefix, cell.lastElementChild?.prefix].includes('draw'))
+        anchorCells.push({ row, column });
       return cell;
     });
     cellCount += cells.length;
@@ -59,5 +67,10 @@ function getInlineText(node: Node): string {
 export function getCellText(cell?: Element): string {
   const paragraphs = [...(cell?.children ?? [])].filter(child => child.prefix === 'text');
   if (paragraphs.length > 0) return paragraphs.map(getInlineText).join('\n');
-  return cell?.getAttribute('office:value') ?? cell?.getAttribute('office:date-value') ?? cell?.getAttribute('office:string-value') ?? '';
+  return (
+    cell?.getAttribute('office:value') ??
+    cell?.getAttribute('office:date-value') ??
+    cell?.getAttribute('office:string-value') ??
+    ''
+  );
 }

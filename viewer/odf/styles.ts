@@ -4,7 +4,18 @@ import { parseLength } from './xml';
 /** Attribute values by local name. */
 export type Properties = Partial<Record<string, string>>;
 
-const PROPERTY_GROUPS = ['chart', 'drawing-page', 'graphic', 'paragraph', 'section', 'table', 'table-cell', 'table-column', 'table-row', 'text'] as const;
+const PROPERTY_GROUPS = [
+  'chart',
+  'drawing-page',
+  'graphic',
+  'paragraph',
+  'section',
+  'table',
+  'table-cell',
+  'table-column',
+  'table-row',
+  'text',
+] as const;
 
 /** A style with everything that it inherits. */
 export interface Style extends Record<(typeof PROPERTY_GROUPS)[number], Properties> {
@@ -35,10 +46,13 @@ export function createStyleResolver(containers: (Element | undefined)[]): StyleR
   function applyDefinition(style: Style, definition: Element): void {
     const inheritedFontSize = parseLength(style.text['font-size']);
     for (const group of PROPERTY_GROUPS) {
-      const properties = readProperties([...definition.children].find(child => child.localName === `${group}-properties`));
+      const properties = readProperties(
+        [...definition.children].find(child => child.localName === `${group}-properties`),
+      );
       const fontFace = findDefinition('font-face', properties['font-name']);
       if (fontFace) properties['font-family'] = readProperties(fontFace)['font-family'];
-      if (properties['font-family']) properties['font-family-generic'] ??= readProperties(fontFace)['font-family-generic'];
+      if (properties['font-family'])
+        properties['font-family-generic'] ??= readProperties(fontFace)['font-family-generic'];
       if (properties['use-window-font-color'] === 'true') properties.color = 'inherit';
       if (inheritedFontSize && properties['font-size']?.endsWith('%'))
         properties['font-size'] = `${(inheritedFontSize * parseFloat(properties['font-size'])) / 100}px`;
@@ -60,8 +74,12 @@ export function createStyleResolver(containers: (Element | undefined)[]): StyleR
     const family = key.slice(0, key.indexOf('/'));
     // Iterating a set visits each added parent once, even if the chain is circular.
     const chain = new Set([definitions.get(key)]);
-    for (const definition of chain) chain.add(findDefinition(family, definition?.getAttribute('style:parent-style-name')));
-    const style = { ...Object.fromEntries(PROPERTY_GROUPS.map(group => [group, {}])), tabStops: [] } as unknown as Style;
+    for (const definition of chain)
+      chain.add(findDefinition(family, definition?.getAttribute('style:parent-style-name')));
+    const style = {
+      ...Object.fromEntries(PROPERTY_GROUPS.map(group => [group, {}])),
+      tabStops: [],
+    } as unknown as Style;
     for (const definition of [...chain].reverse()) if (definition) applyDefinition(style, definition);
     return style;
   });

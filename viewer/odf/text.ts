@@ -49,7 +49,10 @@ function alignTabs(paragraph: HTMLElement, tabStops: Properties[]): void {
   const tabs = [...paragraph.querySelectorAll<HTMLElement>('.odf-tab')];
   const endsRightAligned = tabStops.at(-1)?.type === 'right' && !paragraph.querySelector('br');
   tabs.forEach((tab, index) => {
-    const tabStop = endsRightAligned && index === tabs.length - 1 && tabStops[index]?.type !== 'center' ? tabStops.at(-1) : tabStops[index];
+    const tabStop =
+      endsRightAligned && index === tabs.length - 1 && tabStops[index]?.type !== 'center'
+        ? tabStops.at(-1)
+        : tabStops[index];
     if (!endsRightAligned || !/right|center/.test(tabStop?.type ?? '')) {
       applyCss(tab, { 'tab-size': endsRightAligned ? '1em' : tabStop?.position });
       return;
@@ -68,7 +71,12 @@ function createParagraph(source: Element, context: OdfContext, list?: ListLevel)
   appendInlineContent(applyCss(paragraph, getParagraphCss(style)), source, context);
   alignTabs(paragraph, style.tabStops);
   const outline = { listStyle: context.styles.findDefinition('outline-style'), level };
-  const label = level > 0 && !list && outline.listStyle && source.getAttribute('text:is-list-header') !== 'true' && createListLabel(outline, context);
+  const label =
+    level > 0 &&
+    !list &&
+    outline.listStyle &&
+    source.getAttribute('text:is-list-header') !== 'true' &&
+    createListLabel(outline, context);
   if (label) indentListParagraph(paragraph, outline, label);
   markPageBreaks(paragraph, style.paragraph, style.masterPageName);
   return paragraph;
@@ -90,7 +98,8 @@ function createList(source: Element, context: OdfContext, parentList?: ListLevel
     context.getLevelStyle?.(level).listStyle ??
     context.styles.getStyle('paragraph', source.querySelector('p, h')?.getAttribute('text:style-name')).listStyle;
   const list = { listStyle, level };
-  const continuesNumbering = source.getAttribute('text:continue-numbering') === 'true' || source.hasAttribute('text:continue-list');
+  const continuesNumbering =
+    source.getAttribute('text:continue-numbering') === 'true' || source.hasAttribute('text:continue-list');
   if (level === 1 && !continuesNumbering) context.counters.delete(listStyle);
   return [...source.children].flatMap(item => {
     let needsLabel = item.tagName === 'text:list-item';
@@ -98,7 +107,8 @@ function createList(source: Element, context: OdfContext, parentList?: ListLevel
       if (child.tagName === 'text:list') return createList(child, context, list);
       if (!/^text:[ph]$/.test(child.tagName)) return [];
       const paragraph = createParagraph(child, context, list);
-      const label = needsLabel && child.textContent ? createListLabel(list, context, item.getAttribute('text:start-value')) : '';
+      const label =
+        needsLabel && child.textContent ? createListLabel(list, context, item.getAttribute('text:start-value')) : '';
       indentListParagraph(paragraph, list, label);
       needsLabel = false;
       return paragraph;
@@ -107,7 +117,8 @@ function createList(source: Element, context: OdfContext, parentList?: ListLevel
 }
 
 function createTableCell(source: Element, context: OdfContext): HTMLTableCellElement {
-  const styleName = source.getAttribute('table:style-name') ?? source.parentElement?.getAttribute('table:default-cell-style-name');
+  const styleName =
+    source.getAttribute('table:style-name') ?? source.parentElement?.getAttribute('table:default-cell-style-name');
   const style = context.styles.getStyle('table-cell', styleName);
   const cell = createElement('td', '', ...createBlocks(source, { ...context, getLevelStyle: undefined }));
   cell.colSpan = readCount(source, 'table:number-columns-spanned');
@@ -128,7 +139,9 @@ function createTables(source: Element, context: OdfContext): HTMLElement[] {
   const widths = listTableParts(source, 'column').flatMap(column => {
     const style = getStyle('table-column', column.getAttribute('table:style-name'))['table-column'];
     const count = clamp(readCount(column, 'table:number-columns-repeated'), 1, MAX_REPETITION_COUNT);
-    return Array<number>(count).fill(parseLength(style['column-width']) ?? (parseFloat(style['rel-column-width'] ?? '') || 1));
+    return Array<number>(count).fill(
+      parseLength(style['column-width']) ?? (parseFloat(style['rel-column-width'] ?? '') || 1),
+    );
   });
   const totalWidth = widths.reduce((total, width) => total + width, 0);
   const columns = widths.map(width => applyCss(createElement('col'), { width: `${(100 * width) / totalWidth}%` }));
@@ -144,7 +157,9 @@ function createTables(source: Element, context: OdfContext): HTMLElement[] {
   listTableParts(source, 'row').forEach((row, rowIndex) => {
     if (rowIndex >= groupEndIndex) tables.push(template.cloneNode(true) as HTMLElement);
     const style = getStyle('table-row', row.getAttribute('table:style-name'))['table-row'];
-    const cells = [...row.children].filter(cell => cell.tagName === 'table:table-cell').map(cell => createTableCell(cell, context));
+    const cells = [...row.children]
+      .filter(cell => cell.tagName === 'table:table-cell')
+      .map(cell => createTableCell(cell, context));
     groupEndIndex = Math.max(groupEndIndex, ...cells.map(cell => rowIndex + cell.rowSpan));
     const height = style['row-height'] ?? style['min-row-height'];
     tables.at(-1)!.append(applyCss(createElement('tr', '', ...cells), { ...getBoxCss(style), height }));
@@ -161,7 +176,10 @@ export function createBlocks(parent: Element | undefined, context: OdfContext): 
     if (/^text:[ph]$/.test(child.tagName)) return createParagraph(child, context);
     if (child.tagName === 'text:list') return createList(child, context);
     if (child.tagName === 'table:table') return createTables(child, context);
-    const isVisible = child.prefix === 'text' && !HIDDEN_TAG_PATTERN.test(child.tagName) && child.getAttribute('text:display') !== 'none';
+    const isVisible =
+      child.prefix === 'text' &&
+      !HIDDEN_TAG_PATTERN.test(child.tagName) &&
+      child.getAttribute('text:display') !== 'none';
     return isVisible ? createBlocks(child, context) : [];
   });
 }

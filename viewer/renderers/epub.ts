@@ -40,7 +40,8 @@ async function readPackage(archive: Archive): Promise<BookPackage> {
       .map(itemReference => getItemPath(itemsById.get(itemReference.getAttribute('idref') ?? '')) ?? '')
       .filter(archive.hasEntry),
     contentsPath: getItemPath(
-      packageDocument.querySelector('item[properties~=nav]') ?? packageDocument.querySelector('item[media-type*=dtbncx]'),
+      packageDocument.querySelector('item[properties~=nav]') ??
+        packageDocument.querySelector('item[media-type*=dtbncx]'),
     ),
   };
 }
@@ -48,7 +49,9 @@ async function readPackage(archive: Archive): Promise<BookPackage> {
 /** Font obfuscation also appears in encryption.xml, so only an encrypted chapter means DRM. */
 async function assertUnencrypted(archive: Archive, chapterPaths: string[]): Promise<void> {
   if (!archive.hasEntry('META-INF/encryption.xml')) return;
-  for (const reference of parseXml(await archive.readText('META-INF/encryption.xml')).querySelectorAll('CipherReference')) {
+  for (const reference of parseXml(await archive.readText('META-INF/encryption.xml')).querySelectorAll(
+    'CipherReference',
+  )) {
     const { path } = resolveReference(reference.getAttribute('URI') ?? '', '');
     if (chapterPaths.includes(path)) throw new DocumentError('encrypted', `chapter ${path} is encrypted`);
   }
@@ -94,7 +97,9 @@ export async function renderEpub({ getArchive }: DocumentSource): Promise<Docume
   return createFlowModel({
     sectionWeights: chapterPaths.map(archive.getSize),
     getOutline,
-    getParagraphs: memoize(async (index: number) => getChapterParagraphs(await readMarkup(archive, chapterPaths[index]!))),
+    getParagraphs: memoize(async (index: number) =>
+      getChapterParagraphs(await readMarkup(archive, chapterPaths[index]!)),
+    ),
     async createSection(chapterIndex) {
       const chapterPath = chapterPaths[chapterIndex]!;
       const chapter = await readMarkup(archive, chapterPath);

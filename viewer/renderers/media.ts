@@ -31,11 +31,16 @@ export async function renderMedia({ bytes, fileName }: DocumentSource): Promise<
     sectionCount: 1,
     getParagraphs: () => [],
     createView(container, onMove) {
-      container.append(createElement('div', 'layer player', ...(player === video ? [] : [createArtwork(), title]), player));
+      container.append(
+        createElement('div', 'layer player', ...(player === video ? [] : [createArtwork(), title]), player),
+      );
       player.ontimeupdate = onMove;
       player.autoplay = true;
       return {
-        getPosition: () => ({ sectionIndex: 0, fraction: player.ended ? 0 : player.currentTime / player.duration || 0 }),
+        getPosition: () => ({
+          sectionIndex: 0,
+          fraction: player.ended ? 0 : player.currentTime / player.duration || 0,
+        }),
         setPosition({ fraction }) {
           if (Number.isFinite(player.duration)) player.currentTime = fraction * player.duration;
           return Promise.resolve();

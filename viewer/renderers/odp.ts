@@ -15,7 +15,9 @@ const DEFAULT_SIZE = { width: 1058, height: 794 };
 
 function getTitle(slide: Element): string {
   const titleFrame = listShapes(slide).find(shape => shape.getAttribute('presentation:class') === 'title');
-  return Array.from(titleFrame?.querySelectorAll('p') ?? [], paragraph => paragraph.textContent).join(' ').trim();
+  return Array.from(titleFrame?.querySelectorAll('p') ?? [], paragraph => paragraph.textContent)
+    .join(' ')
+    .trim();
 }
 
 export async function renderOdp({ getArchive }: DocumentSource): Promise<DocumentModel> {
@@ -23,7 +25,11 @@ export async function renderOdp({ getArchive }: DocumentSource): Promise<Documen
   const { body, contentStyles, masterStyles, getMasterPage } = await readOdfPackage(archive);
   const sharedContext = createOdfContext(archive, contentStyles, createAnchoredShape);
   const slides = [...body.children].filter(child => child.tagName === 'draw:page');
-  const declarations = new Map([...body.children].filter(child => child.prefix === 'presentation').map(child => [child.getAttribute('presentation:name') ?? '', child.textContent]));
+  const declarations = new Map(
+    [...body.children]
+      .filter(child => child.prefix === 'presentation')
+      .map(child => [child.getAttribute('presentation:name') ?? '', child.textContent]),
+  );
   const { layout } = getMasterPage(slides[0]?.getAttribute('draw:master-page-name'));
   const size = {
     width: parseLength(layout['page-width']) || DEFAULT_SIZE.width,
@@ -31,7 +37,10 @@ export async function renderOdp({ getArchive }: DocumentSource): Promise<Documen
   };
 
   function createSlideContext(slideIndex: number): OdfContext {
-    const fields = new Map([['text:page-number', String(slideIndex + 1)], ['text:page-count', String(slides.length)]]);
+    const fields = new Map([
+      ['text:page-number', String(slideIndex + 1)],
+      ['text:page-count', String(slides.length)],
+    ]);
     for (const field of ['header', 'footer', 'date-time']) {
       const name = slides[slideIndex]!.getAttribute(`presentation:use-${field}-name`);
       fields.set(`presentation:${field}`, (name && declarations.get(name)) ?? '');
@@ -44,11 +53,15 @@ export async function renderOdp({ getArchive }: DocumentSource): Promise<Documen
     const context = createSlideContext(slideIndex);
     const master = getMasterPage(slide.getAttribute('draw:master-page-name')).element;
     const ownProperties = contentStyles.getStyle('drawing-page', slide.getAttribute('draw:style-name'))['drawing-page'];
-    const masterProperties = masterStyles.getStyle('drawing-page', master?.getAttribute('draw:style-name'))['drawing-page'];
+    const masterProperties = masterStyles.getStyle('drawing-page', master?.getAttribute('draw:style-name'))[
+      'drawing-page'
+    ];
     const background = (ownProperties.fill ?? 'none') === 'none' ? masterProperties : ownProperties;
     const masterShapes = listShapes(master).filter(shape => {
       const placeholderClass = shape.getAttribute('presentation:class');
-      return placeholderClass ? ownProperties[`display-${placeholderClass}`] === 'true' : ownProperties['background-objects-visible'] !== 'false';
+      return placeholderClass
+        ? ownProperties[`display-${placeholderClass}`] === 'true'
+        : ownProperties['background-objects-visible'] !== 'false';
     });
     const masterLayer = createElement(
       'div',
@@ -57,13 +70,17 @@ export async function renderOdp({ getArchive }: DocumentSource): Promise<Documen
       ...masterShapes.map(shape => createShape(shape, { ...context, styles: masterStyles })),
     );
     masterLayer.ariaHidden = 'true';
-    return applyCss(createElement('div', 'layer odf', masterLayer, ...createShapes(slide, context)), { color: getContrastingColor(background) });
+    return applyCss(createElement('div', 'layer odf', masterLayer, ...createShapes(slide, context)), {
+      color: getContrastingColor(background),
+    });
   }
 
   function readParagraphs(slideIndex: number): Paragraph[] {
     const slide = slides[slideIndex]!;
     const title = getTitle(slide);
-    const shapes = [slide, findChild(slide, 'presentation:notes')].flatMap(parent => createShapes(parent, createSlideContext(slideIndex)));
+    const shapes = [slide, findChild(slide, 'presentation:notes')].flatMap(parent =>
+      createShapes(parent, createSlideContext(slideIndex)),
+    );
     return shapes.flatMap(extractParagraphs).map(({ text }) => ({ text, isHeading: text === title }));
   }
 
@@ -74,6 +91,8 @@ export async function renderOdp({ getArchive }: DocumentSource): Promise<Documen
     getParagraphs: memoize(readParagraphs),
     createLayer: slideIndex => loadDeferredContent(createSlide(slideIndex)),
     getOutline: () =>
-      slides.map((slide, sectionIndex) => ({ title: getTitle(slide), level: 0, position: { sectionIndex, fraction: 0 } })).filter(({ title }) => title !== ''),
+      slides
+        .map((slide, sectionIndex) => ({ title: getTitle(slide), level: 0, position: { sectionIndex, fraction: 0 } }))
+        .filter(({ title }) => title !== ''),
   });
 }

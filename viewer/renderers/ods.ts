@@ -23,7 +23,9 @@ const MAX_FROZEN_ROW_COUNT = 6;
 
 const getStyleCss = memoize((style: Style): Css => {
   const cell = style['table-cell'];
-  const visibleBoxCss = Object.entries(getBoxCss(cell)).filter(([, value]) => value !== 'none' && value !== 'transparent');
+  const visibleBoxCss = Object.entries(getBoxCss(cell)).filter(
+    ([, value]) => value !== 'none' && value !== 'transparent',
+  );
   return {
     ...getTextCss(style.text),
     ...Object.fromEntries(visibleBoxCss),
@@ -53,7 +55,9 @@ function createSheet(table: OdfTable, frozenRowCount: number, context: OdfContex
     Array<Element>(Math.min(readCount(column, 'table:number-columns-repeated'), columnCount)).fill(column),
   );
   const columnWidths = Array.from({ length: columnCount }, (_, index) => getSize(columns[index], 'column', context));
-  const rowHeights = Array.from({ length: Math.max(rows.length, MIN_ROW_COUNT) }, (_, index) => getSize(rows[index]?.element, 'row', context));
+  const rowHeights = Array.from({ length: Math.max(rows.length, MIN_ROW_COUNT) }, (_, index) =>
+    getSize(rows[index]?.element, 'row', context),
+  );
   return {
     name,
     columnWidths,
@@ -70,7 +74,10 @@ function createSheet(table: OdfTable, frozenRowCount: number, context: OdfContex
           rows[row]?.element.getAttribute('table:default-cell-style-name') ??
           (cell && columns[column]?.getAttribute('table:default-cell-style-name'));
         const isText = (cell?.getAttribute('office:value-type') ?? 'string') === 'string';
-        return { 'text-align': isText ? 'left' : 'right', ...getStyleCss(context.styles.getStyle('table-cell', styleName)) };
+        return {
+          'text-align': isText ? 'left' : 'right',
+          ...getStyleCss(context.styles.getStyle('table-cell', styleName)),
+        };
       },
       createDrawings() {
         const [columnOffsets, rowOffsets] = [accumulateSizes(columnWidths), accumulateSizes(rowHeights)];
@@ -82,7 +89,9 @@ function createSheet(table: OdfTable, frozenRowCount: number, context: OdfContex
             height: 0,
           }),
         );
-        return loadDeferredContent(createElement('div', 'odf', ...createShapes(findChild(element, 'table:shapes'), context), ...cellDrawings));
+        return loadDeferredContent(
+          createElement('div', 'odf', ...createShapes(findChild(element, 'table:shapes'), context), ...cellDrawings),
+        );
       },
     },
   };
@@ -92,7 +101,10 @@ export const renderOds: Renderer = async (source, showPreview) => {
   const archive = await source.getArchive();
   if (archive.getSize('content.xml') > MAX_STYLED_CONTENT_BYTES) return renderWorkbook(source, showPreview);
   const { body, contentStyles } = await readOdfPackage(archive);
-  const settings = await archive.readText('settings.xml').then(parseXml).catch(() => null);
+  const settings = await archive
+    .readText('settings.xml')
+    .then(parseXml)
+    .catch(() => null);
   const tables = [...body.children].filter(child => child.tagName === 'table:table').map(readTable);
   const context = { ...createOdfContext(archive, contentStyles, createAnchoredShape), tables };
   return createGridModel(tables.map(table => createSheet(table, readFrozenRowCount(settings, table.name), context)));

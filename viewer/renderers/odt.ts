@@ -21,7 +21,11 @@ interface Page extends PageSize {
 }
 
 /** Returns an empty page with its header and footer. */
-function createPageFrame(odf: OdfPackage, context: OdfContext, masterPageName?: string): { frame: HTMLElement; body: HTMLElement; size: PageSize } {
+function createPageFrame(
+  odf: OdfPackage,
+  context: OdfContext,
+  masterPageName?: string,
+): { frame: HTMLElement; body: HTMLElement; size: PageSize } {
   const { element, layout } = odf.getMasterPage(masterPageName);
   const size = {
     width: parseLength(layout['page-width']) || A4_SIZE.width,
@@ -34,7 +38,9 @@ function createPageFrame(odf: OdfPackage, context: OdfContext, masterPageName?: 
   const body = createElement('div', 'odf-body');
   const frame = applyCss(createElement('div', 'odf odf-page', header!, body, footer!), {
     width: `${size.width}px`,
-    padding: ['top', 'right', 'bottom', 'left'].map(side => layout[`margin-${side}`] ?? layout.margin ?? DEFAULT_MARGIN).join(' '),
+    padding: ['top', 'right', 'bottom', 'left']
+      .map(side => layout[`margin-${side}`] ?? layout.margin ?? DEFAULT_MARGIN)
+      .join(' '),
     'min-height': `${size.height}px`,
     'background-color': layout['background-color'],
     '--page-margin': layout['margin-left'],
@@ -45,16 +51,20 @@ function createPageFrame(odf: OdfPackage, context: OdfContext, masterPageName?: 
 /** Lays out `blocks`, which share one page style, in a single column and cuts it into pages. */
 function paginateBlocks(blocks: HTMLElement[], odf: OdfPackage, context: OdfContext): Page[] {
   const firstMasterName = blocks[0]?.dataset.masterPage;
-  const nextMasterName = odf.getMasterPage(firstMasterName).element?.getAttribute('style:next-style-name') ?? firstMasterName;
+  const nextMasterName =
+    odf.getMasterPage(firstMasterName).element?.getAttribute('style:next-style-name') ?? firstMasterName;
   const { frame, body, size } = createPageFrame(odf, context, nextMasterName);
   document.body.append(frame);
   const bodyHeight = body.offsetHeight;
-  const notes = blocks.map(block => Array.from(block.querySelectorAll('.odf-citation'), citation => context.notes.get(citation)!));
+  const notes = blocks.map(block =>
+    Array.from(block.querySelectorAll('.odf-citation'), citation => context.notes.get(citation)!),
+  );
   for (const element of [...blocks, ...notes.flat()]) body.append(element);
   const measuredBlocks = blocks.map((block, index) => ({
     top: block.offsetTop,
     // scrollHeight includes the pictures that float out of the block.
-    bottom: block.offsetTop + Math.max(block.offsetHeight, block.querySelector('[style*=float]') ? block.scrollHeight : 0),
+    bottom:
+      block.offsetTop + Math.max(block.offsetHeight, block.querySelector('[style*=float]') ? block.scrollHeight : 0),
     noteHeight: notes[index]!.reduce((total, note) => total + note.offsetHeight, 0),
     startsPage: block.style.breakBefore === 'page' || blocks[index - 1]?.style.breakAfter === 'page',
     keepsWithNext: block.style.breakAfter === 'avoid',
@@ -88,12 +98,16 @@ export async function renderOdt({ getArchive }: DocumentSource): Promise<Documen
 
   const getPageElement = memoize((pageIndex: number) => {
     const { masterPageName, blocks, notes } = pages[pageIndex]!;
-    const fields = new Map([['text:page-number', String(pageIndex + 1)], ['text:page-count', String(pages.length)]]);
+    const fields = new Map([
+      ['text:page-number', String(pageIndex + 1)],
+      ['text:page-count', String(pages.length)],
+    ]);
     const { frame, body } = createPageFrame(odf, { ...context, fields }, masterPageName);
     body.append(...blocks);
     if (notes.length > 0) body.after(createElement('div', 'odf-notes', ...notes));
     for (const shape of pageShapes) {
-      if (Math.min(readCount(shape, 'text:anchor-page-number'), pages.length) === pageIndex + 1) frame.append(createShape(shape, context));
+      if (Math.min(readCount(shape, 'text:anchor-page-number'), pages.length) === pageIndex + 1)
+        frame.append(createShape(shape, context));
     }
     return frame;
   });
@@ -108,7 +122,11 @@ export async function renderOdt({ getArchive }: DocumentSource): Promise<Documen
       pages.flatMap(({ blocks }, sectionIndex) =>
         blocks
           .filter(block => block instanceof HTMLHeadingElement && block.textContent.trim())
-          .map(heading => ({ title: heading.textContent.trim(), level: Number(heading.localName[1]), position: { sectionIndex, fraction: 0 } })),
+          .map(heading => ({
+            title: heading.textContent.trim(),
+            level: Number(heading.localName[1]),
+            position: { sectionIndex, fraction: 0 },
+          })),
       ),
   });
 }

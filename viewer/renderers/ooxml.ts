@@ -55,8 +55,16 @@ export function joinRuns(runs: ParagraphRun[]): Paragraph[] {
     if (paragraphKey === runs[index - 1]?.paragraphKey) paragraphs.at(-1)!.text += separator + text;
     else paragraphs.push({ text, isHeading });
   });
-  return paragraphs
-    // Bullets of symbol fonts are in the Private Use Area.
-    .map(({ text, isHeading }) => ({ text: text.replace(/ +/g, ' ').replace(/[\uf000-\uf0ff]/g, '•').trim(), isHeading }))
-    .filter(({ text }) => text !== '');
+  return (
+    paragraphs
+      // Bullets of symbol fonts are in the Private Use Area.
+      .map(({ text, isHeading }) => ({
+        text: text
+          .replace(/ +/g, ' ')
+          .replace(/[\uf000-\uf0ff]/g, '•')
+          .trim(),
+        isHeading,
+      }))
+      .filter(({ text }) => text !== '')
+  );
 }

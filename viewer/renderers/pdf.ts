@@ -36,7 +36,10 @@ async function resolveDestination(pdf: PDFDocumentProxy, destination: Destinatio
   const sectionIndex = typeof target === 'number' ? target : await pdf.getPageIndex(target);
   if (mode.name !== 'XYZ' || typeof top !== 'number') return { sectionIndex, fraction: 0 };
   const viewport = (await pdf.getPage(sectionIndex + 1)).getViewport({ scale: 1 });
-  return { sectionIndex, fraction: clamp((viewport.convertToViewportPoint(0, top)[1] as number) / viewport.height, 0, 1) };
+  return {
+    sectionIndex,
+    fraction: clamp((viewport.convertToViewportPoint(0, top)[1] as number) / viewport.height, 0, 1),
+  };
 }
 
 async function flattenOutline(pdf: PDFDocumentProxy, nodes: OutlineNode[], level: number): Promise<OutlineEntry[]> {
@@ -60,7 +63,12 @@ async function createLinks(pdf: PDFDocumentProxy, page: PDFPageProxy): Promise<H
         const target = url ?? (await resolveDestination(pdf, dest));
         if (target) followLink(target);
       };
-      return setBox(link, { x: Math.min(x1, x2), y: Math.min(y1, y2), width: Math.abs(x2 - x1), height: Math.abs(y2 - y1) });
+      return setBox(link, {
+        x: Math.min(x1, x2),
+        y: Math.min(y1, y2),
+        width: Math.abs(x2 - x1),
+        height: Math.abs(y2 - y1),
+      });
     });
 }
 

@@ -35,7 +35,8 @@ export async function renderPptx(source: DocumentSource): Promise<DocumentModel>
     PptxPresentation.load(buffer, { ...options, progressiveLayout: true }),
   );
   const slideSize = { width: SLIDE_WIDTH, height: (SLIDE_WIDTH * presentation.slideHeight) / presentation.slideWidth };
-  const collectRuns = (slideIndex: number): Promise<PptxTextRunInfo[]> => presentation.collectSlideRuns(slideIndex, SLIDE_WIDTH);
+  const collectRuns = (slideIndex: number): Promise<PptxTextRunInfo[]> =>
+    presentation.collectSlideRuns(slideIndex, SLIDE_WIDTH);
 
   /** Chart data and speaker notes have no text layer, so they follow the text that has one. */
   async function readParagraphs(slideIndex: number): Promise<Paragraph[]> {

@@ -30,7 +30,12 @@ async function readSheet(workbook: XlsxWorkbook, workbookIndex: number): Promise
   };
 }
 
-function createSurface(workbook: XlsxWorkbook, sheets: StyledSheet[], container: HTMLElement, onMove: () => void): SheetSurface {
+function createSurface(
+  workbook: XlsxWorkbook,
+  sheets: StyledSheet[],
+  container: HTMLElement,
+  onMove: () => void,
+): SheetSurface {
   const canvas = container.appendChild(createElement('canvas'));
   canvas.style.cssText = 'display: block; width: 100vw; height: 100vh';
   container.style.colorScheme = 'light';
@@ -60,11 +65,14 @@ function createSurface(workbook: XlsxWorkbook, sheets: StyledSheet[], container:
       const { y: scrollY } = viewer.getViewportOffset();
       if (scrollY === 0) return 0;
       const { frozenRowCount, rowCount } = sheet;
-      const paneTop = frozenRowCount > 0 ? getRowBottom(frozenRowCount - 1) : scrollY + (getCellBox({ row: 0, column: 0 })?.y ?? 0);
+      const paneTop =
+        frozenRowCount > 0 ? getRowBottom(frozenRowCount - 1) : scrollY + (getCellBox({ row: 0, column: 0 })?.y ?? 0);
       return findFirstIndex(rowCount, row => row >= frozenRowCount && getRowBottom(row) > paneTop + 2);
     },
     scrollToCell: (cell, align) =>
-      cell.row + cell.column === 0 ? viewer.setViewportOffset({ x: 0, y: 0 }) : viewer.scrollToCell(formatCellReference(cell), { align }),
+      cell.row + cell.column === 0
+        ? viewer.setViewportOffset({ x: 0, y: 0 })
+        : viewer.scrollToCell(formatCellReference(cell), { align }),
     findCell(x, y) {
       const cell = viewer.getCellAt(x, y);
       return cell && { row: cell.row - 1, column: cell.col - 1 };

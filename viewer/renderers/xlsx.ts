@@ -23,12 +23,17 @@ async function createPreviewWorkbook(archive: Archive): Promise<Uint8Array<Array
   const zip = new JSZip();
   for (const { path } of archive.entries) {
     if (WORKSHEET_PATTERN.test(path)) zip.file(path, await truncateWorksheet(archive, path));
-    else if (/\.rels$|^(?:\[Content_Types]|xl\/(?:workbook|styles|sharedStrings))\.xml$/.test(path)) zip.file(path, await archive.readBytes(path));
+    else if (/\.rels$|^(?:\[Content_Types]|xl\/(?:workbook|styles|sharedStrings))\.xml$/.test(path))
+      zip.file(path, await archive.readBytes(path));
   }
   return new Uint8Array(await zip.generateAsync({ type: 'arraybuffer' }));
 }
 
-async function renderLargeWorkbook(source: DocumentSource, showPreview: Parameters<Renderer>[1], worksheetBytes: number): Promise<DocumentModel> {
+async function renderLargeWorkbook(
+  source: DocumentSource,
+  showPreview: Parameters<Renderer>[1],
+  worksheetBytes: number,
+): Promise<DocumentModel> {
   const startedAt = performance.now();
   const intervalId = setInterval(() => {
     const expectedFraction = ((performance.now() - startedAt) * PARSED_BYTES_PER_MS) / worksheetBytes;
@@ -45,8 +50,14 @@ async function renderLargeWorkbook(source: DocumentSource, showPreview: Paramete
 
 export const renderXlsx: Renderer = async (source, showPreview) => {
   // An encrypted workbook is not a ZIP file.
-  const entries = await source.getArchive().then(archive => archive.entries, () => []);
-  const worksheetBytes = entries.reduce((total, { path, size }) => total + (WORKSHEET_PATTERN.test(path) ? size : 0), 0);
+  const entries = await source.getArchive().then(
+    archive => archive.entries,
+    () => [],
+  );
+  const worksheetBytes = entries.reduce(
+    (total, { path, size }) => total + (WORKSHEET_PATTERN.test(path) ? size : 0),
+    0,
+  );
   const styledModel =
     worksheetBytes <= MAX_STYLED_WORKSHEET_BYTES && (await (await import('./styledXlsx')).renderStyledXlsx(source));
   return styledModel || renderLargeWorkbook(source, showPreview, worksheetBytes);

@@ -12,5 +12,8 @@ export function formatCellReference({ row, column }: CellAddress): string {
 export function parseCellReference(text: string): CellAddress | null {
   const [, letters, digits] = /([A-Z]{1,3})\$?(\d+)$/.exec(text) ?? [];
   if (!letters) return null;
-  return { row: Number(digits) - 1, column: [...letters].reduce((total, letter) => total * 26 + letter.charCodeAt(0) - 64, 0) - 1 };
+  return {
+    row: Number(digits) - 1,
+    column: [...letters].reduce((total, letter) => total * 26 + letter.charCodeAt(0) - 64, 0) - 1,
+  };
 }

@@ -26,7 +26,9 @@ function scoreDelimiter(sample: string, delimiter: string): number {
   const lengths = data.map(row => row.length);
   const splitRowCount = lengths.filter(length => length > 1).length;
   const quoteErrorCount = errors.filter(({ code }) => code === 'InvalidQuotes').length;
-  const splitQuoteCount = data.flat().filter(field => /^[^"]*"[^"]*$/.test(field) && /"$|[,;\t]"|"[,;\t]/.test(field)).length;
+  const splitQuoteCount = data
+    .flat()
+    .filter(field => /^[^"]*"[^"]*$/.test(field) && /"$|[,;\t]"|"[,;\t]/.test(field)).length;
   return splitRowCount + findCommonLength(lengths).frequency - quoteErrorCount - splitQuoteCount / 4;
 }
 

@@ -45,7 +45,10 @@ export class SheetPacker {
 function findHeaderRow(rows: string[][]): number {
   const valueCounts = rows.map(row => row.filter(value => value !== '').length);
   const { length } = findCommonLength(valueCounts);
-  return Math.max(0, valueCounts.slice(0, MAX_TITLE_ROW_COUNT).findIndex(count => count >= length * 0.7));
+  return Math.max(
+    0,
+    valueCounts.slice(0, MAX_TITLE_ROW_COUNT).findIndex(count => count >= length * 0.7),
+  );
 }
 
 export function unpackSheet({ name, rowCount, columnLengths, blocks }: PackedSheet): GridSheet {

@@ -14,7 +14,14 @@ export function extractParagraphs(root: Node): Paragraph[] {
   let text = '';
 
   function endParagraph(isHeading: boolean): void {
-    if (/\S/.test(text)) paragraphs.push({ text: text.replace(/ +/g, ' ').replace(/ ?\t ?/g, '\t').trim(), isHeading });
+    if (/\S/.test(text))
+      paragraphs.push({
+        text: text
+          .replace(/ +/g, ' ')
+          .replace(/ ?\t ?/g, '\t')
+          .trim(),
+        isHeading,
+      });
     text = '';
   }
 

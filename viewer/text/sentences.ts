@@ -13,7 +13,8 @@ export interface Sentence extends TextRange {
 /** At most 400 characters, ending at whitespace where there is any. */
 const UTTERANCE_PATTERN = /.{1,400}(?:\s|$)|.{1,400}/gsu;
 /** A title, an initial or a list number, after which `Intl.Segmenter` ends a sentence. */
-const ABBREVIATION_PATTERN = /(?:(?:^|[\s.])(?:Mrs?|Ms|Dra?|Sra?|Srta|Prof|St|Avda|Uds?|vs|\p{Lu})|^\s*[\d.]+)\.[ \t]*$/u;
+const ABBREVIATION_PATTERN =
+  /(?:(?:^|[\s.])(?:Mrs?|Ms|Dra?|Sra?|Srta|Prof|St|Avda|Uds?|vs|\p{Lu})|^\s*[\d.]+)\.[ \t]*$/u;
 const ENGLISH_WORD_PATTERN = /\b(?:the|and|of|to|is|with|for|that|you)\b/gi;
 const SPANISH_WORD_PATTERN = /\b(?:el|la|los|las|de|del|que|y|con|para|por|una)\b/gi;
 
@@ -40,15 +41,26 @@ const splitSentences = memoize((sectionText: string): Omit<Sentence, 'sectionInd
     .map(utterance => {
       const start = end;
       end += countNonWhitespace(utterance);
-      const text = utterance.replaceAll(SOFT_HYPHEN, '').trim().replace(/(?<=[\p{L}\p{N}%])\t+/gu, ', ');
+      const text = utterance
+        .replaceAll(SOFT_HYPHEN, '')
+        .trim()
+        .replace(/(?<=[\p{L}\p{N}%])\t+/gu, ', ');
       return { start, end, language, text: text.replace(/\s+/g, ' ') };
     })
     .filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
 }, 2);
 
 /** Returns the sentence at `origin` for a `step` of 0, or the one before or after it. */
-export async function findSentence(source: TextSource, origin: TextPoint, step: SentenceStep): Promise<Sentence | null> {
-  for (let { sectionIndex } = origin; sectionIndex >= 0 && sectionIndex < source.sectionCount; sectionIndex += step || 1) {
+export async function findSentence(
+  source: TextSource,
+  origin: TextPoint,
+  step: SentenceStep,
+): Promise<Sentence | null> {
+  for (
+    let { sectionIndex } = origin;
+    sectionIndex >= 0 && sectionIndex < source.sectionCount;
+    sectionIndex += step || 1
+  ) {
     const sentences = splitSentences(await getSectionText(source, sectionIndex));
     const isOtherSection = sectionIndex !== origin.sectionIndex;
     const sentence =

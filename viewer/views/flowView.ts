@@ -16,7 +16,12 @@ interface FlowContent extends Pick<DocumentModel, 'getParagraphs' | 'getOutline'
 }
 
 /** Returns a list of sections that wrap to the width of the screen. A pinch changes the text size. */
-export function createFlowList(container: HTMLElement, sectionCount: number, createSection: SectionFactory, onMove: () => void): SectionList {
+export function createFlowList(
+  container: HTMLElement,
+  sectionCount: number,
+  createSection: SectionFactory,
+  onMove: () => void,
+): SectionList {
   const list = new SectionList(container, {
     className: 'flow',
     sectionCount,
@@ -45,7 +50,11 @@ export function createFlowList(container: HTMLElement, sectionCount: number, cre
   return list;
 }
 
-function createFlowView({ sectionWeights, createSection }: FlowContent, container: HTMLElement, onMove: () => void): DocumentView {
+function createFlowView(
+  { sectionWeights, createSection }: FlowContent,
+  container: HTMLElement,
+  onMove: () => void,
+): DocumentView {
   const list = createFlowList(container, sectionWeights.length, createSection, onMove);
   const offsets = accumulateSizes(sectionWeights);
   const totalWeight = offsets.at(-1) || 1;

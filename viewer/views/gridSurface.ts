@@ -36,13 +36,18 @@ function createGridSurface(sheets: GridSheet[], container: HTMLElement, onMove: 
   const getHeaderHeight = (): number => rows.getSize(sheet.headerRows[0] ?? 0, sheet.headerRows.length);
 
   function getRowTop(row: number): number {
-    const scrolledOffset = sheet.headerRows.includes(row) ? Math.min(getScrollY(), rows.getOffset(sheet.headerRows[0]!)) : getScrollY();
+    const scrolledOffset = sheet.headerRows.includes(row)
+      ? Math.min(getScrollY(), rows.getOffset(sheet.headerRows[0]!))
+      : getScrollY();
     return HEADING_HEIGHT + rows.getOffset(row) - scrolledOffset;
   }
 
   function findRange({ row, column }: CellAddress, mergedRanges = sheet.formatting?.mergedRanges): MergedRange {
     const containsCell = (range: MergedRange): boolean =>
-      row >= range.row && row < range.row + range.rowSpan && column >= range.column && column < range.column + range.columnSpan;
+      row >= range.row &&
+      row < range.row + range.rowSpan &&
+      column >= range.column &&
+      column < range.column + range.columnSpan;
     return mergedRanges?.find(containsCell) ?? { row, column, rowSpan: 1, columnSpan: 1 };
   }
 
@@ -62,7 +67,12 @@ function createGridSurface(sheets: GridSheet[], container: HTMLElement, onMove: 
       return cell;
     }
     Object.assign(cell.style, sheet.formatting.getCellStyle(range));
-    if (text && range.columnSpan === 1 && cell.style.whiteSpace === 'pre' && /^(?:left|start)$/.test(cell.style.textAlign)) {
+    if (
+      text &&
+      range.columnSpan === 1 &&
+      cell.style.whiteSpace === 'pre' &&
+      /^(?:left|start)$/.test(cell.style.textAlign)
+    ) {
       // Text continues over the empty cells that follow it.
       const nextColumn = values.findIndex((value, column) => column > range.column && value);
       const maxWidth = nextColumn < 0 ? 'none' : `${columns.getSize(range.column, nextColumn - range.column) - 3}px`;
@@ -83,9 +93,13 @@ function createGridSurface(sheets: GridSheet[], container: HTMLElement, onMove: 
         ({ row, rowSpan }) => row <= rowIndexes.at(-1)! && row + rowSpan > rowIndexes[0]!,
       );
       const ranges = rowIndexes.flatMap(row => {
-        const overflowingColumn = sheet.getRow(row).findLastIndex((value, column) => column < visibleColumns[0]! && value);
+        const overflowingColumn = sheet
+          .getRow(row)
+          .findLastIndex((value, column) => column < visibleColumns[0]! && value);
         // From right to left, so that overflowing text is drawn over its neighbors.
-        return [overflowingColumn, ...visibleColumns].reverse().flatMap(column => (column < 0 ? [] : findRange({ row, column }, mergedRanges)));
+        return [overflowingColumn, ...visibleColumns]
+          .reverse()
+          .flatMap(column => (column < 0 ? [] : findRange({ row, column }, mergedRanges)));
       });
       const headings = rowIndexes.map(row =>
         createHeading(String(row + 1), { x: 0, y: getRowTop(row), width: headingWidth, height: rows.getSize(row) }),
@@ -97,7 +111,11 @@ function createGridSurface(sheets: GridSheet[], container: HTMLElement, onMove: 
     headingLayer.replaceChildren(
       ...createRows(sheet.headerRows),
       ...visibleColumns.map(column =>
-        createHeading(formatColumnName(column), { ...getBox(findRange({ row: 0, column }, [])), y: 0, height: HEADING_HEIGHT }),
+        createHeading(formatColumnName(column), {
+          ...getBox(findRange({ row: 0, column }, [])),
+          y: 0,
+          height: HEADING_HEIGHT,
+        }),
       ),
       createHeading('', { x: 0, y: 0, width: headingWidth, height: HEADING_HEIGHT }),
     );
@@ -133,7 +151,10 @@ function createGridSurface(sheets: GridSheet[], container: HTMLElement, onMove: 
       const naturalWidth = columnWidths.reduce((total, width) => total + width, 0);
       const stretch = formatting ? 1 : Math.max(1, (scroller.clientWidth - headingWidth) / naturalWidth);
       rows = createGridAxis(formatting?.rowHeights.length ?? rowCount, formatting?.rowHeights ?? ROW_HEIGHT);
-      columns = createGridAxis(columnWidths.length, columnWidths.map(width => Math.floor(width * stretch)));
+      columns = createGridAxis(
+        columnWidths.length,
+        columnWidths.map(width => Math.floor(width * stretch)),
+      );
       scroller.classList.toggle('paper', formatting !== undefined);
       drawingLayer.replaceChildren(drawings ?? '');
       extent = {
@@ -142,9 +163,13 @@ function createGridSurface(sheets: GridSheet[], container: HTMLElement, onMove: 
       };
       layOutGrid(0, 0);
     },
-    getTopRow: () => (scroller.scrollTop === 0 ? 0 : rows.findIndex(getScrollY() + getHeaderHeight() + 2 * verticalRatio)),
+    getTopRow: () =>
+      scroller.scrollTop === 0 ? 0 : rows.findIndex(getScrollY() + getHeaderHeight() + 2 * verticalRatio),
     scrollToCell({ row, column }, alignment) {
-      const marginX = alignment === 'start' ? 0 : Math.max(0, scroller.clientWidth / zoom - headingWidth - columns.getSize(column)) / 2;
+      const marginX =
+        alignment === 'start'
+          ? 0
+          : Math.max(0, scroller.clientWidth / zoom - headingWidth - columns.getSize(column)) / 2;
       const marginY = alignment === 'start' ? 0 : scroller.clientHeight / zoom / 3;
       layOutGrid(columns.getOffset(column) - marginX, rows.getOffset(row) - getHeaderHeight() - marginY);
     },

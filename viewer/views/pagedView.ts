@@ -21,7 +21,12 @@ export interface PagedContent extends Pick<DocumentModel, 'sectionCount' | 'getP
   getPageSize: (pageIndex: number) => PageSize;
   /** Returns the page's elements at its own size: the whole page, or the transparent text over its canvas. */
   createLayer: (pageIndex: number) => Promise<HTMLElement> | HTMLElement;
-  paintCanvas?: (canvas: HTMLCanvasElement, pageIndex: number, pixelWidth: number, signal: AbortSignal) => Promise<void>;
+  paintCanvas?: (
+    canvas: HTMLCanvasElement,
+    pageIndex: number,
+    pixelWidth: number,
+    signal: AbortSignal,
+  ) => Promise<void>;
 }
 
 function createPagedView(content: PagedContent, container: HTMLElement, onMove: () => void): DocumentView {

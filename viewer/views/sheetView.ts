@@ -26,7 +26,13 @@ function listRows(sheets: Sheet[], { sheetIndex, firstRow }: RowSection): string
   return Array.from({ length: Math.min(ROWS_PER_BLOCK, rowCount - firstRow) }, (_, index) => getRow(firstRow + index));
 }
 
-function createSheetView(sheets: Sheet[], sections: RowSection[], createSurface: SurfaceFactory, container: HTMLElement, onMove: () => void): DocumentView {
+function createSheetView(
+  sheets: Sheet[],
+  sections: RowSection[],
+  createSurface: SurfaceFactory,
+  container: HTMLElement,
+  onMove: () => void,
+): DocumentView {
   const highlights = new Map<HighlightKind, TextRange[]>();
   const highlightLayer = createElement('div', 'layer cell-highlights');
   let currentSheetIndex = -1;
@@ -40,7 +46,12 @@ function createSheetView(sheets: Sheet[], sections: RowSection[], createSurface:
     const section = sections[sectionIndex]!;
     let end = 0;
     return listRows(sheets, section).flatMap((values, index) =>
-      values.map((value, column) => ({ row: section.firstRow + index, column, start: end, end: (end += countNonWhitespace(value)) })),
+      values.map((value, column) => ({
+        row: section.firstRow + index,
+        column,
+        start: end,
+        end: (end += countNonWhitespace(value)),
+      })),
     );
   }, 4);
 
@@ -50,7 +61,10 @@ function createSheetView(sheets: Sheet[], sections: RowSection[], createSurface:
 
   function getTopSectionIndex(): number {
     const topRow = surface.getTopRow();
-    return Math.max(0, sections.findLastIndex(({ sheetIndex, firstRow }) => sheetIndex === currentSheetIndex && firstRow <= topRow));
+    return Math.max(
+      0,
+      sections.findLastIndex(({ sheetIndex, firstRow }) => sheetIndex === currentSheetIndex && firstRow <= topRow),
+    );
   }
 
   function paintHighlights(): void {
@@ -65,7 +79,8 @@ function createSheetView(sheets: Sheet[], sections: RowSection[], createSurface:
       const topSectionIndex = getTopSectionIndex();
       const isNearby = ({ sectionIndex }: TextRange): boolean =>
         sections[sectionIndex]?.sheetIndex === currentSheetIndex && [0, 1].includes(sectionIndex - topSectionIndex);
-      for (const cell of new Set(ranges.filter(isNearby).flatMap(findCells))) addMark(cell, { background: HIGHLIGHT_COLORS[kind] });
+      for (const cell of new Set(ranges.filter(isNearby).flatMap(findCells)))
+        addMark(cell, { background: HIGHLIGHT_COLORS[kind] });
     }
     if (selectedCell) addMark(selectedCell, { boxShadow: 'inset 0 0 0 2px #0A68F0' });
     highlightLayer.replaceChildren(...marks);
@@ -120,7 +135,9 @@ function createSheetView(sheets: Sheet[], sections: RowSection[], createSurface:
         const cell = findCells(range)[0]!;
         const box = surface.getCellBox(cell);
         const isVisible =
-          box && Math.min(box.x, box.y, innerHeight - box.y - box.height) >= REVEAL_MARGIN && box.x + box.width <= innerWidth;
+          box &&
+          Math.min(box.x, box.y, innerHeight - box.y - box.height) >= REVEAL_MARGIN &&
+          box.x + box.width <= innerWidth;
         if (!isVisible) await surface.scrollToCell(cell, 'center');
         paintHighlights();
       },
@@ -131,7 +148,10 @@ function createSheetView(sheets: Sheet[], sections: RowSection[], createSurface:
 export function createSheetModel(sheets: Sheet[], createSurface: SurfaceFactory): DocumentModel {
   if (sheets.length === 0) throw new Error('workbook has no sheets');
   const sections = sheets.flatMap(({ rowCount }, sheetIndex) =>
-    Array.from({ length: Math.ceil(rowCount / ROWS_PER_BLOCK) || 1 }, (_, index) => ({ sheetIndex, firstRow: index * ROWS_PER_BLOCK })),
+    Array.from({ length: Math.ceil(rowCount / ROWS_PER_BLOCK) || 1 }, (_, index) => ({
+      sheetIndex,
+      firstRow: index * ROWS_PER_BLOCK,
+    })),
   );
   return {
     layout: 'sheets',

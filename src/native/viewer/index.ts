@@ -1,5 +1,11 @@
+import { createElement } from 'react';
 import type { ViewerServices } from '../../services/viewer';
+import { deferService } from '../deferService';
 
 export function createViewerServices(): ViewerServices {
-  return {};
+  return {
+    documents: deferService(() => require('./documents').documents),
+    DocumentView: props =>
+      createElement(require('./DocumentView').DocumentView as ViewerServices['DocumentView'], props),
+  };
 }

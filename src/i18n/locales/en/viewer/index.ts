@@ -1,1 +1,3 @@
-export const viewerNamespaces = {};
+import { viewer } from './viewer';
+
+export const viewerNamespaces = { viewer };

@@ -1,0 +1,11 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+export interface Spec extends TurboModule {
+  getWebViewVersion: () => number;
+  importDocument: (uri: string, maxByteCount: number) => Promise<string>;
+  /** Returns the random token under which the viewer's WebView serves `path`, until `revokeDocument`. */
+  grantDocument: (path: string) => string;
+  revokeDocument: (token: string) => void;
+}
+
+export const NativeDocuments = TurboModuleRegistry.getEnforcing<Spec>('NimboDocuments');

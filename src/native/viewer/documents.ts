@@ -1,0 +1,17 @@
+import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import type { DocumentService } from '../../services/viewer';
+import { NativeDocuments } from '../specs/NativeDocuments';
+
+export const documents: DocumentService = {
+  getWebViewVersion: () => NativeDocuments.getWebViewVersion(),
+  importDocument: (uri, maxByteCount) => NativeDocuments.importDocument(uri, maxByteCount),
+  async pickDocument() {
+    try {
+      const [{ uri, type }] = await pick({ mode: 'open' });
+      return { uri, mimeType: type ?? undefined };
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+      throw error;
+    }
+  },
+};
