@@ -1,6 +1,9 @@
 import { createInstalledApp } from '../../dev/fakes/apps';
+import { getSampleAppId } from '../../dev/samples/apps';
+import { applySetup } from '../../dev/samples/setup';
 import { ACCOUNT_STARTUP_DELAY_MS } from '../../src/store/account';
 import { selectMissingApps } from '../../src/store/backup/appList';
+import { listLocalRecords } from '../../src/store/backup/localRecords';
 import { runBackup, runRestore } from '../../src/store/backup/sagas';
 import {
   operationCancelled,
@@ -8,8 +11,11 @@ import {
   selectBackupOperation,
   setupChosen,
 } from '../../src/store/backup/slice';
+import { appendMessage } from '../../src/store/conversations/sessionSagas';
 import { selectMessages } from '../../src/store/conversations/sessionSlice';
 import { conversationRenamed } from '../../src/store/conversations/slice';
+import { itemsAdded, selectHomeItems } from '../../src/store/layout/slice';
+import { factsDeleted, factsSaved, selectFacts } from '../../src/store/memory/slice';
 import { selectSettings, settingsChanged } from '../../src/store/settings/slice';
 import { ApiClient, buildRecord } from '../server/apiClient';
 import { waitUntil } from '../support/testApp';
@@ -58,6 +64,46 @@ test('restores any text and the settings, with progress, and uploads none of it 
   expect(newPhone.select(selectSettings)).toEqual(oldPhone.select(selectSettings));
   await backUpPhone(newPhone);
   expect(listUploads(newPhone)).toEqual([[]]);
+});
+
+test('restores every backed-up record of a phone in everyday use, and no private result', async () => {
+  await oldPhone.runSaga(applySetup, oldPhone.phone, 'sample');
+  const item = { id: 'chess', type: 'app', ref: getSampleAppId('org.example.chess', 'personal') };
+  await oldPhone.dispatch(itemsAdded([{ ...item, page: 0, x: 1, y: 2, w: 1, h: 1 }]));
+  const privateResult = { result: { kind: 'answer', text: 'Laura says: bring the cake' } };
+  await oldPhone.runSaga(
+    appendMessage,
+    { role: 'assistant', source: 'offline', text: 'I read a message.' },
+    privateResult,
+  );
+  await backUpPhone(oldPhone);
+  newPhone.phone.apps.uninstallPackage('org.example.chess');
+  await newPhone.runSaga(runRestore);
+  newPhone = await cloud.restartPhone(newPhone);
+
+  const readRecords = async phone =>
+    new Map(
+      (await phone.runSaga(listLocalRecords)).map(({ collection, id, data }) => [
+        `${collection}/${id}`,
+        { ...data, updatedAt: 0 },
+      ]),
+    );
+  expect(await readRecords(newPhone)).toEqual(await readRecords(oldPhone));
+  expect(newPhone.select(selectHomeItems)).toContainEqual(expect.objectContaining(item));
+  expect(newPhone.select(selectFacts)).toContainEqual(expect.objectContaining({ key: 'sister' }));
+  expect(JSON.stringify(await cloud.downloadRecords(oldPhone))).not.toContain('bring the cake');
+});
+
+test('a forgotten fact is erased from the backup and from the other phone', async () => {
+  const fact = { id: 'fact', key: 'locker code', value: 'blue-falcon' };
+  for (const action of [factsSaved([fact]), factsDeleted([fact])]) {
+    await oldPhone.dispatch(action);
+    await backUpPhone(oldPhone);
+    await newPhone.runSaga(runRestore);
+    const storedText = JSON.stringify([await cloud.downloadRecords(oldPhone), [...newPhone.phone.device.disk]]);
+    expect(storedText.includes(fact.value)).toBe(factsSaved.match(action));
+    expect(newPhone.select(selectFacts)).toHaveLength(factsSaved.match(action) ? 1 : 0);
+  }
 });
 
 test('keeps newer local records, and combines the messages that two phones added', async () => {
