@@ -11,6 +11,7 @@ import {
   selectBackupOperation,
   selectIsAutomaticBackupOn,
 } from '../../src/store/backup/slice';
+import { appendMessage } from '../../src/store/conversations/sessionSagas';
 import { messageResolved, selectMessages } from '../../src/store/conversations/sessionSlice';
 import {
   conversationDeleted,
@@ -64,6 +65,18 @@ test('uploads only what changed, also after a restart', async () => {
     [{ collection: 'conversations', id }, { content: expect.stringContaining('Three') }],
     [{ collection: 'conversations', id }, { content: expect.stringContaining('undone') }],
   ]);
+});
+
+test('an invalid record is left out, so that the backup still restores', async () => {
+  await app.dispatch(settingsChanged({ theme: 'dark' }));
+  await backUpPhone(app);
+  await app.dispatch(settingsChanged({ theme: 'invalid' }));
+  await addMessages(app, null, 'One');
+  await app.runSaga(appendMessage, { role: 'invalid', source: 'offline', text: 'Two' });
+  await backUpPhone(app);
+  const newPhone = await restoreOnNewPhone();
+  expect(newPhone.select(selectSettings).theme).toBe('dark');
+  expect(await readHistory(newPhone)).toEqual({ One: ['One'] });
 });
 
 test('a change made during an upload is in the next backup', async () => {

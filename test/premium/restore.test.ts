@@ -68,7 +68,13 @@ test('restores any text and the settings, with progress, and uploads none of it 
 
 test('restores every backed-up record of a phone in everyday use, and no private result', async () => {
   await oldPhone.runSaga(applySetup, oldPhone.phone, 'sample');
-  const item = { id: 'chess', type: 'app', ref: getSampleAppId('org.example.chess', 'personal') };
+  const item = {
+    id: 'chess',
+    type: 'app',
+    label: 'Chess',
+    config: {},
+    ref: getSampleAppId('org.example.chess', 'personal'),
+  };
   await oldPhone.dispatch(itemsAdded([{ ...item, page: 0, x: 1, y: 2, w: 1, h: 1 }]));
   const privateResult = { result: { kind: 'answer', text: 'Laura says: bring the cake' } };
   await oldPhone.runSaga(

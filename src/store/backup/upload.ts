@@ -1,9 +1,11 @@
 import { call, put, type SagaGenerator } from 'typed-redux-saga';
+import type { z } from 'zod';
 import { COLLECTION_TOMBSTONE_ID, type BackupRecord } from '../../../contracts/backup';
 import { MAX_BACKUP_BATCH_RECORD_COUNT } from '../../../contracts/limits';
+import type { LoggerService } from '../../services/core/system';
 import { requestEndpoint } from '../account/requests';
 import { getMessageRepository, messageChunkFormat } from '../conversations/messageRepository';
-import type { Conversation } from '../conversations/schemas';
+import { messageSchema, type Conversation } from '../conversations/schemas';
 import { conversationsBinding } from '../conversations/slice';
 import { getServices } from '../effects';
 import { encodeRecord } from '../persistence/recordStorage';
@@ -43,8 +45,19 @@ function isUndoableDeletion({ binding, data }: LocalRecord): boolean {
   return binding === conversationsBinding && data.deletedAt !== undefined && (data as Conversation).title !== '';
 }
 
+/** One invalid record would replace its valid version and make the whole backup fail to restore. */
+function checkRestorable(schema: z.ZodType, data: unknown, logger: LoggerService): boolean {
+  const { error } = schema.safeParse(data);
+  if (error) logger.logError('validate a record for backup', error);
+  return !error;
+}
+
 export function* listChangedRecords(): SagaGenerator<LocalRecord[]> {
-  return (yield* listLocalRecords()).filter(record => hasChanged(record) && !isUndoableDeletion(record));
+  const { logger } = yield* getServices();
+  return (yield* listLocalRecords()).filter(
+    record =>
+      hasChanged(record) && !isUndoableDeletion(record) && checkRestorable(record.binding.schema, record.data, logger),
+  );
 }
 
 /** Returns the records that bring a conversation's messages up to date, and its ledger entry after their upload. */
@@ -52,10 +65,12 @@ function* diffMessages({ id, content, updatedAt }: BackupRecord): SagaGenerator<
   const collection = MESSAGE_COLLECTION_PREFIX + id;
   if (content === null) return [[{ collection, id: COLLECTION_TOMBSTONE_ID, updatedAt, content }], []];
 
-  const messages = yield* call(getMessageRepository(yield* getServices()).readMessages, id);
+  const services = yield* getServices();
+  const messages = yield* call(getMessageRepository(services).readMessages, id);
   const uploadedFingerprints = new Set((yield* readLedger(MESSAGE_LEDGER, [id])).get(id));
   const records = messages
     .filter(message => !uploadedFingerprints.has(getMessageFingerprint(message)))
+    .filter(message => checkRestorable(messageSchema, message, services.logger))
     .map(message => ({
       collection,
       id: message.id,
