@@ -8,6 +8,8 @@ export const MIN_STEP_GOAL = 100;
 export const MAX_STEP_GOAL = 100_000;
 export const DAYS_PER_WEEK = 7;
 
+const MAX_CLOCK_DRIFT_MS = 5_000;
+const MIN_STEP_DURATION_MS = 200;
 const METERS_PER_STEP = 0.74;
 const METERS_PER_MILE = 1609.344;
 const MILE_REGIONS = ['US', 'GB', 'PR'];
@@ -40,12 +42,16 @@ export function isNewerSample(sample: StepSample, previous: StepSample): boolean
  * in uptime, so a change of the clock does not stretch it.
  */
 export function distributeSteps(previous: StepSample, sample: StepSample): [dateKey: string, steps: number][] {
-  const isSameBoot = sample.bootCount === previous.bootCount;
-  // The counter also starts again from zero when the sensor hub restarts.
-  const isContinuous = isSameBoot && sample.totalSteps >= previous.totalSteps;
-  const stepCount = sample.totalSteps - (isContinuous ? previous.totalSteps : 0);
   const bootedAt = sample.timestamp - sample.uptimeMs;
+  // A restart of the system process alone raises `bootCount`, while the uptime and the counter continue.
+  const isSameBoot =
+    sample.bootCount === previous.bootCount ||
+    Math.abs(bootedAt - (previous.timestamp - previous.uptimeMs)) < MAX_CLOCK_DRIFT_MS;
   const startAt = bootedAt + (isSameBoot ? previous.uptimeMs : 0);
+  const hasDropped = isSameBoot && sample.totalSteps < previous.totalSteps;
+  // A drop is a restart of the sensor hub, unless nobody could have walked the new total since.
+  if (hasDropped && sample.totalSteps > (sample.timestamp - startAt) / MIN_STEP_DURATION_MS) return [];
+  const stepCount = sample.totalSteps - (isSameBoot && !hasDropped ? previous.totalSteps : 0);
   const lastStepAt = bootedAt + sample.lastStepUptimeMs;
   const endAt = lastStepAt > startAt && lastStepAt < sample.timestamp ? lastStepAt : sample.timestamp;
 

@@ -5,6 +5,8 @@ import { convertToAsync, createEmitter, type FakeState } from '../device';
 export const SENSOR_STATES = ['working', 'missing', 'failing'] as const;
 type SensorState = (typeof SENSOR_STATES)[number];
 
+const INITIAL_UPTIME_MS = 3_600_000;
+
 export interface FakeStepCounter extends StepCounterService {
   sensorState: FakeState<SensorState>;
   addSteps: (stepCount: number) => void;
@@ -24,7 +26,10 @@ export function createFakeStepCounter({ device, clock }: BaseFakes): FakeStepCou
     uptimeMs: 0,
     lastStepUptimeMs: 0,
   });
-  const latestSample = device.createDurableState('stepCounter', createBootSample(1));
+  const latestSample = device.createDurableState('stepCounter', {
+    ...createBootSample(1),
+    uptimeMs: INITIAL_UPTIME_MS,
+  });
   const samples = createEmitter<StepSample>();
 
   function takeSample(addedStepCount = 0): StepSample {

@@ -17,7 +17,7 @@ import {
   preferDisplayedList,
   type ListRequest,
 } from './listResults';
-import { findEquivalentLists } from './listSearch';
+import { findListByExactName } from './listSearch';
 import type { ListSlots } from './slots';
 
 function* addItems(list: List, texts: string[], wasCreated = false): SagaGenerator<CommandResult> {
@@ -60,7 +60,7 @@ export function* createList(request: ListSlots): SagaGenerator<CommandResult> {
   }
   if (name.length > MAX_LIST_NAME_LENGTH)
     return { kind: 'error', text: t('reply.nameTooLong', { limit: MAX_LIST_NAME_LENGTH }) };
-  const [existingList] = findEquivalentLists(yield* loadLists(), request);
+  const existingList = findListByExactName(yield* loadLists(), name);
   if (existingList && items.length > 0) return yield* addItems(existingList, items);
   if (existingList) {
     const text = t('reply.exists', { name: existingList.name });

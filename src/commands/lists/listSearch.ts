@@ -10,7 +10,7 @@ const EQUAL_SCORE_MARGIN = 0.035;
 /** The parts of a stored name that a request omits: "My shopping list", "Lista de la compra". */
 const LIST_WORD_PATTERN = /^(?:my |mi )?(?:lista (?:del? |para )?(?:l[ao]s? |el )?)?| list$/gi;
 
-function getShortName({ name }: List): string {
+function getShortName({ name }: Pick<List, 'name'>): string {
   return name.replace(LIST_WORD_PATTERN, '') || name;
 }
 
@@ -33,17 +33,16 @@ function findByName<Entry>(entries: readonly Entry[], getName: (entry: Entry) =>
   return matches.filter(({ score }) => score >= minScore).map(({ item }) => item);
 }
 
-/** Returns the list with exactly the requested name, or else those of the requested kind in either language. */
-export function findEquivalentLists(lists: readonly List[], { listName = '', listKind }: ListSlots): List[] {
-  const list = lists.find(candidate => getComparisonKey(getShortName(candidate)) === getComparisonKey(listName));
-  if (list) return [list];
-  return listKind ? lists.filter(candidate => hasKind(candidate, listKind)) : [];
+export function findListByExactName(lists: readonly List[], name: string): List | undefined {
+  const key = getComparisonKey(getShortName({ name }));
+  return lists.find(list => getComparisonKey(getShortName(list)) === key);
 }
 
-/** A list of a known kind is never matched by resemblance: "shopping" is not "Christmas shopping". */
-export function findLists(lists: readonly List[], slots: ListSlots): List[] {
-  const matches = findEquivalentLists(lists, slots);
-  return matches.length > 0 || slots.listKind ? matches : findByName(lists, getShortName, slots.listName ?? '');
+/** A kind matches its usual names in either language, and no other: "shopping" is not "Christmas shopping". */
+export function findLists(lists: readonly List[], { listName = '', listKind }: ListSlots): List[] {
+  const exactMatch = findListByExactName(lists, listName);
+  if (exactMatch) return [exactMatch];
+  return listKind ? lists.filter(list => hasKind(list, listKind)) : findByName(lists, getShortName, listName);
 }
 
 /** Returns the items that `text` can mean. Of equally good matches, it returns the open ones if there are any. */

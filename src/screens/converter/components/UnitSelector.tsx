@@ -54,6 +54,7 @@ export function UnitSelector({
   return (
     <View className="overflow-hidden rounded-xl bg-control px-2">
       <Picker
+        key={unitIds[0]}
         accessibilityLabel={label}
         mode="dropdown"
         selectedValue={value}

@@ -1,5 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Equal from 'lucide-react-native/icons/equal';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -75,7 +75,7 @@ export const ItemRow = memo(function ItemRow({
               testID="drag-handle"
               className="h-12 w-12 items-center justify-center"
             >
-              <Icon icon={GripVertical} color="muted" size={18} />
+              <Icon icon={Equal} color="muted" />
             </View>
           </GestureDetector>
         )}

@@ -13,6 +13,8 @@ export function ListCard({ list, onOpen }: { list: List; onOpen: () => void }): 
   const t = useTranslator('lists');
   const openItems = getOpenItems(list);
   const itemCount = list.items.length;
+  // A single further item takes the row of the button that would reveal it.
+  const hiddenCount = openItems.length > PREVIEW_ITEM_COUNT + 1 ? openItems.length - PREVIEW_ITEM_COUNT : 0;
   const emptySummary = t(itemCount > 0 ? 'allDone' : 'noItems');
   return (
     <View testID="list-card" className="rounded-card bg-card">
@@ -26,12 +28,12 @@ export function ListCard({ list, onOpen }: { list: List; onOpen: () => void }): 
       />
       {openItems.length > 0 && (
         <View className="border-t border-separator px-[18px] py-1">
-          {openItems.slice(0, PREVIEW_ITEM_COUNT).map(item => (
+          {openItems.slice(0, openItems.length - hiddenCount).map(item => (
             <ListItemCheckbox key={item.id} listId={list.id} item={item} />
           ))}
-          {openItems.length > PREVIEW_ITEM_COUNT && (
+          {hiddenCount > 0 && (
             <Button
-              label={t('moreItems', { count: openItems.length - PREVIEW_ITEM_COUNT })}
+              label={t('moreItems', { count: hiddenCount })}
               variant="plain"
               onPress={onOpen}
               className="ml-4 self-start"
