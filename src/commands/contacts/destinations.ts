@@ -39,6 +39,7 @@ export interface DestinationList {
 }
 
 const MAX_DESTINATION_COUNT = 6;
+const NAMESAKE_SCORE_MARGIN = 0.05;
 
 export function* createContactResolver(): SagaGenerator<RecipientResolver<Contact>> {
   yield* requirePermission('contacts');
@@ -118,7 +119,10 @@ export function* findDestinations(
 
   const name = relativeName ?? recipient;
   const resolution = resolver.resolveRecipient(name);
-  const contacts = [...new Set(resolution.matches.map(match => match.person))];
+  const [best] = resolution.matches;
+  // A similar name is no substitute for a contact who has no number.
+  const minScore = best?.person.phoneNumbers.length === 0 ? best.score - NAMESAKE_SCORE_MARGIN : 0;
+  const contacts = [...new Set(resolution.matches.filter(({ score }) => score >= minScore).map(match => match.person))];
   const knownNumber = [name, resolution.rememberedValue ?? ''].find(isPhoneNumber);
   if (contacts.length === 0 && !knownNumber) return yield* explainMissingContact(name, resolution, command);
   if (relativeName) yield* saveFact({ key: recipient, value: contacts.length === 1 ? contacts[0]!.name : name });

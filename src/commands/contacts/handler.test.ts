@@ -60,6 +60,11 @@ describe('calls', () => {
     expect((await app.submitText('llama a mi hermano')).text).toBe('¿Llamo a Carlos Núñez?');
   });
 
+  it('does not offer a sound-alike for a contact without a number', async () => {
+    app.phone.contacts.addressBook.set([createContact('Jon Hale', []), createContact('John Ford', ['555'])]);
+    expect((await app.submitText('call Jon')).text).toBe('Jon Hale has no phone number in your contacts.');
+  });
+
   it('does not remember an answer that names no contact', async () => {
     await app.submitText('call my brother');
     expect((await app.submitText('Zebulon')).kind).toBe('error');

@@ -37,6 +37,7 @@ describe('new messages', () => {
     ['es', 'escribe a Ana creo que llego tarde', 'Ana', 'creo que llego tarde'],
     ['es', 'escribe a Ana a las cinco estoy allí', 'Ana', 'a las cinco estoy allí'],
     ['es', 'dile a la madre de Ana que ya voy', null, 'ya voy'],
+    ['es', 'escribe a la madre de Ana hola', null, 'hola'],
   ])('splits (%s) "%s"', async (language, text, contactName, body) => {
     const names = [
       'Mary Jane Watson',
@@ -148,6 +149,14 @@ describe('incoming messages', () => {
     const listLabels = async text => (await app.submitText(text)).options.map(option => option.label);
     expect(await listLabels('reply that I agree')).toEqual(['Laura Vidal', 'Camping', 'Daniel Okafor']);
     expect(await listLabels('reply to laura vidal sounds good')).toEqual(['Laura Vidal']);
+  });
+
+  it('prefers an unread message to the person who was called, and otherwise writes to that person', async () => {
+    await app.submitText('call Priya');
+    await app.submitText('yes');
+    expect((await app.submitText('reply that I agree')).options[0].label).toBe('Laura Vidal');
+    app.phone.notificationListener.threads.set([]);
+    expect((await app.submitText('tell her that I agree')).options[0].label).toBe('Priya Raman');
   });
 
   it('keeps the recipient when another message arrives during dictation', async () => {

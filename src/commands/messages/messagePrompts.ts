@@ -14,7 +14,7 @@ import type { MessageSendSlots } from './slots';
 
 /** Excludes "iPhone", links and addresses, whose case matters. */
 const LOWERCASE_FIRST_WORD_PATTERN = /^[\p{Ll}'’]+(?:[,!?]?\s|$)/u;
-const SURNAME_PATTERN = /^(?:(?:and|y|of|del?) )?\p{Lu}\p{Ll}/u;
+const SURNAME_PATTERN = /^\p{Lu}\p{Ll}/u;
 
 /** Returns the request from `recipient` on, or `undefined` if the slots do not come from the latest request. */
 function* findRequestTail({ recipient = '', body = '' }: MessageSendSlots): SagaGenerator<string | undefined> {

@@ -26,14 +26,16 @@ function isTargetThread(thread: MessageThread, { threadKey, recipient }: ReplySl
   return thread.key === threadKey && thread.title === recipient;
 }
 
-/** Addresses a reply without a recipient to the person of the last turn, unless someone else has written since. */
+/** Addresses a reply without a recipient to the person of the last turn, unless another message awaits a reply. */
 function* addImpliedRecipient(slots: ReplySlots, threads: readonly MessageThread[]): SagaGenerator<ReplySlots> {
   const { clock } = yield* getServices();
   const person = yield* select(selectRecentPerson);
   if (!person || clock.getNow() - person.mentionedAt > RECENT_PERSON_TIMEOUT_MS) return slots;
   const { threadKey, mentionedAt } = person;
-  const hasNewerThread = threads.some(thread => thread.key !== threadKey && getLatestMessageTime(thread) > mentionedAt);
-  return hasNewerThread ? slots : { ...slots, ...createRecipientSlots(person), threadKey };
+  const hasOtherThread = threads.some(
+    thread => threadKey === undefined || (thread.key !== threadKey && getLatestMessageTime(thread) > mentionedAt),
+  );
+  return hasOtherThread ? slots : { ...slots, ...createRecipientSlots(person), threadKey };
 }
 
 function* findTargetThreads(request: ReplySlots): SagaGenerator<{ slots: ReplySlots; threads: MessageThread[] }> {

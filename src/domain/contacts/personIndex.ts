@@ -15,7 +15,7 @@ export interface PersonMatch<Item> {
   score: number;
 }
 
-export const MIN_PERSON_SCORE = 0.8;
+const MIN_PERSON_SCORE = 0.8;
 const NICKNAME_SIMILARITY = 0.9;
 /** Above the score of any approximate word, and below that of exact words in any position of a name. */
 const EXACT_WORDS_SCORE = 0.91;
@@ -103,7 +103,9 @@ export class PersonIndex<Item extends Person> {
 
   private searchNames(text: string, minScore: number): PersonMatch<Item>[] {
     this.indexBatch(Infinity);
-    return this.names.search(text, { minScore }).map(({ item, score }) => ({ person: item, score }));
+    return this.names
+      .search(text, { minScore, omitsHighlights: true })
+      .map(({ item, score }) => ({ person: item, score }));
   }
 }
 

@@ -17,6 +17,8 @@ const NAME_SEPARATOR_PATTERN = /\s*,\s*(?:(?:and|y)\s+)?|\s+(?:and|y|e|&)\s+/i;
 const ARTICLE_PATTERN = /^(?:the|el|la|los|las) /i;
 /** A word that the name matcher would ignore or take as an initial, and that more probably begins the message. */
 const TRAILING_FUNCTION_WORD_PATTERN = / (?:[aeiouy]|the|of|and|for|my|de|del|el|la|los|las|mi)$|['’]\w{1,2}$/i;
+/** The rest of "madre de Ana" or "Ana and Mark". */
+const NAME_CONTINUATION_PATTERN = /^(?:and|y|of|del?) \p{Lu}\p{Ll}/u;
 const UNCAPITALIZED_NAME_SIMILARITY = 0.9;
 /** A longer name wins a split although one of its words only sounds alike. */
 const SPLIT_SCORE_TOLERANCE = 0.035;
@@ -41,13 +43,17 @@ export class RecipientResolver<Item extends Person> {
   }
 
   /** Returns the one of `splits`, which are ordered longest recipient first, whose recipient is the most plausible. */
-  selectSplit<Split extends { recipient?: string }>(splits: readonly Split[]): Split | undefined {
-    const candidates = splits
-      .filter(({ recipient = '' }) => !TRAILING_FUNCTION_WORD_PATTERN.test(recipient))
-      .map(split => {
-        const resolution = this.resolveRecipient(split.recipient ?? '');
-        return { ...resolution, split, score: Math.max(0, ...resolution.matches.map(match => match.score)) };
-      });
+  selectSplit<Split extends { recipient?: string; body?: string }>(splits: readonly Split[]): Split | undefined {
+    const candidates: (RecipientResolution<Item> & { split: Split; score: number })[] = [];
+    for (const split of splits.toReversed()) {
+      const { recipient = '', body = '' } = split;
+      if (TRAILING_FUNCTION_WORD_PATTERN.test(recipient) || NAME_CONTINUATION_PATTERN.test(body)) continue;
+      const resolution = this.resolveRecipient(recipient);
+      const score = Math.max(0, ...resolution.matches.map(match => match.score));
+      // Once a word has ended a matching name, no longer recipient matches. A relation can continue: "sister in law".
+      if (score === 0 && candidates[0]?.score && !candidates[0].isRelation) break;
+      candidates.unshift({ ...resolution, split, score });
+    }
     const minScore = Math.max(...candidates.map(({ score }) => score)) - SPLIT_SCORE_TOLERANCE;
     return (
       candidates.find(({ score, isGroup }) => isGroup ?? (score > 0 && score >= minScore)) ??

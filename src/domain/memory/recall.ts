@@ -27,17 +27,8 @@ function listOwners(text: string): string[] {
 
 /** Returns whether a fact has the key `key`, or is a statement whose subject is `key`. */
 export function hasFactAbout(facts: readonly FactContent[], key: string): boolean {
-  const subject = listKeyWords(key).join(' ');
-  return (
-    findFactsByKey(facts, key).length > 0 ||
-    facts.some(
-      fact =>
-        fact.key === '' &&
-        SUBJECT_PATTERN.exec(fact.value)
-          ?.slice(1)
-          .some(text => listKeyWords(text).join(' ') === subject),
-    )
-  );
+  const subjects = facts.map(fact => (fact.key ? fact : { ...fact, key: SUBJECT_PATTERN.exec(fact.value)?.[1] ?? '' }));
+  return findFactsByKey(subjects, key).length > 0;
 }
 
 /** Returns the facts of the key `query`, or else those whose key or statement has its words, best first. */

@@ -21,6 +21,8 @@ export interface NameSearchOptions {
   isPrefixSearch?: boolean;
   /** Lets "gm" match "Google Maps". */
   matchesInitials?: boolean;
+  /** Leaves `highlightRanges` empty, which is much faster for many matches. */
+  omitsHighlights?: boolean;
 }
 
 /** A one-to-one assignment of query words to the words of one name. */
@@ -105,7 +107,13 @@ export class NameIndex<Item> {
 
   /** Returns the best match of each matching item, in descending order of score. */
   search(text: string, options: NameSearchOptions = {}): NameMatch<Item>[] {
-    const { limit = Infinity, minScore = DEFAULT_MIN_SCORE, isPrefixSearch, matchesInitials } = options;
+    const {
+      limit = Infinity,
+      minScore = DEFAULT_MIN_SCORE,
+      isPrefixSearch,
+      matchesInitials,
+      omitsHighlights,
+    } = options;
     const words = splitName(text).map(word => word.text);
     const requiredMask =
       words.reduce((mask, word, index) => (CONNECTORS.has(word) ? mask : mask | (1 << index)), 0) ||
@@ -129,7 +137,8 @@ export class NameIndex<Item> {
       const { item, name, nameMask, significantMask } = alignment;
       if (matches.has(item)) continue;
       const isWholeName = (significantMask & ~nameMask) === 0;
-      matches.set(item, { item, score, isWholeName, highlightRanges: getHighlightRanges(name, nameMask, prefixes) });
+      const highlightRanges = omitsHighlights ? [] : getHighlightRanges(name, nameMask, prefixes);
+      matches.set(item, { item, score, isWholeName, highlightRanges });
     }
     return [...matches.values()];
   }
