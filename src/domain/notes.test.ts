@@ -22,7 +22,7 @@ test('search needs every word, in the title or the body, and treats symbols as t
 });
 
 test('the excerpt moves to a match deep in the note, and highlights never overlap', () => {
-  const excerpt = getNoteExcerpt(`${'filler '.repeat(200)}\nThe código is 4417`, 'codigo');
+  const excerpt = getNoteExcerpt({ title: '', body: `${'filler '.repeat(200)}\nThe código is 4417` }, 'codigo');
   expect(excerpt).toBe('…The código is 4417');
   expect(findQueryRanges(excerpt, '4417 codigo digo')).toEqual([
     [5, 11],

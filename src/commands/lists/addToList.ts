@@ -17,7 +17,7 @@ import {
   preferDisplayedList,
   type ListRequest,
 } from './listResults';
-import { findListByExactName } from './listSearch';
+import { findListByExactName, isCertainMatch } from './listSearch';
 import type { ListSlots } from './slots';
 
 function* addItems(list: List, texts: string[], wasCreated = false): SagaGenerator<CommandResult> {
@@ -76,7 +76,11 @@ export function* createList(request: ListSlots): SagaGenerator<CommandResult> {
 /** Creates the list if there is none of the requested name. */
 export function* addToList(request: ListRequest): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('lists');
-  const candidates = yield* preferDisplayedList(yield* listCandidates(request));
+  const candidates = yield* preferDisplayedList(
+    (yield* listCandidates(request)).filter(
+      ({ name }) => request.listKind !== undefined || isCertainMatch(name, request.listName ?? ''),
+    ),
+  );
   const [list] = candidates;
   if (candidates.length > 1 || (!list && request.listId))
     return yield* createUnresolvedResult('list.add', request, candidates);

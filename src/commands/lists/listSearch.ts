@@ -1,6 +1,8 @@
 import { languageSchema } from '../../../contracts/language';
 import { getComparisonKey, getCompletedItems, getOpenItems, type List, type ListItem } from '../../domain/lists';
 import { createNameIndex } from '../../domain/names/nameIndex';
+import { splitName } from '../../domain/names/nameWords';
+import { foldText } from '../../domain/text';
 import { buildListSlots } from './buildListSlots';
 import type { ListSlots } from './slots';
 
@@ -49,4 +51,15 @@ export function findLists(lists: readonly List[], { listName = '', listKind }: L
 export function findListItems(list: List, text: string): ListItem[] {
   const matches = findByName([...getOpenItems(list), ...getCompletedItems(list)], item => item.text, text);
   return matches.every(item => item.done) ? matches : matches.filter(item => !item.done);
+}
+
+function listStems(text: string): string[] {
+  return splitName(text).map(word => word.text.replace(/(?<=..)(?:ies|ie|y|es|e|s)$/, ''));
+}
+
+/** Whether `name` has every word of `text`, apart from plurals and spacing. "Boots" merely resembles "books". */
+export function isCertainMatch(name: string, text: string): boolean {
+  const [nameStems, textStems] = [listStems(name), listStems(text)];
+  const [joinedName, joinedText] = [name, text].map(source => foldText(source).replace(/[\s-]/g, ''));
+  return textStems.every(stem => nameStems.includes(stem)) || joinedName === joinedText;
 }

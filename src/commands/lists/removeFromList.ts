@@ -14,7 +14,7 @@ import {
   resolveListOfItems,
   type ListRequest,
 } from './listResults';
-import { findListItems } from './listSearch';
+import { findListItems, isCertainMatch } from './listSearch';
 import type { ListRemoveSlots } from './slots';
 
 type RemovalRequest = ListRequest<ListRemoveSlots>;
@@ -45,7 +45,7 @@ function* changeNamedItems(request: RemovalRequest, texts: string[]): SagaGenera
   const absent: string[] = [];
   for (const text of texts) {
     const matches = findListItems(list, text);
-    if (matches.length > 1) {
+    if (matches.length > 1 || matches.some(match => !isCertainMatch(match.text, text))) {
       const options = matches.map(match => ({
         label: match.text,
         command: {
@@ -53,7 +53,11 @@ function* changeNamedItems(request: RemovalRequest, texts: string[]): SagaGenera
           slots: { ...request, listId: list.id, items: texts.map(other => (other === text ? match.text : other)) },
         },
       }));
-      return { kind: 'choice', text: t('reply.whichItem', { item: text }), options };
+      return {
+        kind: 'choice',
+        text: t('reply.whichItem', { item: text, suggestion: matches[0]?.text, count: matches.length }),
+        options,
+      };
     }
     if (matches[0]) itemSet.add(matches[0]);
     else absent.push(text);

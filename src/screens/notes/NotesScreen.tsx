@@ -15,16 +15,10 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { SearchField } from '../../components/TextField';
 import type { Note } from '../../domain/notes';
-import { findNotesByHeading, findNotesByText } from '../../domain/noteSearch';
+import { searchNotes } from '../../domain/noteSearch';
 import { notesBinding, selectNotes } from '../../store/notes/slice';
 import { NoteCard } from './components/NoteCard';
 import { NoteOptions } from './components/NoteOptions';
-
-function searchNotes(notes: Note[], query: string): Note[] {
-  const literalMatches = findNotesByText(notes, query);
-  const matches = literalMatches.length > 0 ? literalMatches : findNotesByHeading(notes, query);
-  return [...matches.filter(note => note.pinned), ...matches.filter(note => !note.pinned)];
-}
 
 function NoteList(): ReactElement {
   const t = useTranslator('notes');

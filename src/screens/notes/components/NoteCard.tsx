@@ -21,7 +21,7 @@ export function NoteCard({ note, query, now, onOpen, onShowOptions }: NoteCardPr
   const t = useTranslator('notes');
   const { formatDayAndTime } = useFormatter();
   const title = note.title.trim();
-  const excerpt = getNoteExcerpt(note.body, query);
+  const excerpt = getNoteExcerpt(note, query);
   return (
     <View testID="note-card" className="flex-row rounded-card bg-card">
       <Pressable

@@ -36,6 +36,7 @@ export function GoalSection(): ReactElement {
         <TextDialog
           title={t('goal')}
           fieldLabel={t('goalLabel')}
+          inputMode="numeric"
           initialText={String(goal)}
           maxLength={MAX_GOAL_TEXT_LENGTH}
           validateText={text => (isValidStepGoal(parseGoal(text)) ? null : formatInvalidGoalMessage(t, formatter))}

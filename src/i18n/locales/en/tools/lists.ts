@@ -47,6 +47,7 @@ export const lists = {
     whatToAdd: 'What should I add?',
     whatToRemove: 'What should I remove?',
     whatToCheck: 'What should I check off?',
+    whichItem_one: 'Did you mean “{{suggestion}}”?',
     whichItem: 'Which one do you mean by “{{item}}”?',
     created: 'I created the list “{{name}}”.',
     exists: 'You already have the list “{{name}}”.',

@@ -49,6 +49,7 @@ export const lists: typeof english = {
     whatToAdd: '¿Qué añado?',
     whatToRemove: '¿Qué quito?',
     whatToCheck: '¿Qué tacho?',
+    whichItem_one: '¿Te refieres a «{{suggestion}}»?',
     whichItem: '¿A cuál te refieres con «{{item}}»?',
     created: 'Creé la lista «{{name}}».',
     exists: 'Ya tienes la lista «{{name}}».',
