@@ -35,6 +35,8 @@ describe('recipient resolution', () => {
     ['Matt W.', 'Matt Walker'],
     ['mother', 'AA Mamá'],
     ['fontanero', 'Pedro Fontanero'],
+    ['Mr. King', 'Robert King'],
+    ['Iván, mi hermano', 'Iván 🎸'],
     ['cousin Robert', 'Robert King'],
     ["Jake's dad", "Jake's Dad"],
   ])('resolves %s to %s', (text, expectedName) => {

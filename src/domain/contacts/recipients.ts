@@ -15,6 +15,9 @@ export interface RecipientResolution<Item> {
 
 const NAME_SEPARATOR_PATTERN = /\s*,\s*(?:(?:and|y)\s+)?|\s+(?:and|y|e|&)\s+/i;
 const ARTICLE_PATTERN = /^(?:the|el|la|los|las) /i;
+/** "Félix, my brother" is "brother Félix". */
+const APPOSITION_PATTERN = /^([^,]+), (?:my|mi) ([^,]+)$/i;
+const HONORIFICS = new Set('mr mrs ms miss mister dr dra sr sra senor senora don dona'.split(' '));
 /** A word that the name matcher would ignore or take as an initial, and that more probably begins the message. */
 const TRAILING_FUNCTION_WORD_PATTERN = / (?:[aeiouy]|the|of|and|for|my|de|del|el|la|los|las|mi)$|['’]\w{1,2}$/i;
 /** The rest of "madre de Ana" or "Ana and Mark". */
@@ -62,7 +65,7 @@ export class RecipientResolver<Item extends Person> {
   }
 
   private resolvePerson(phrase: string): RecipientResolution<Item> {
-    const text = stripPossessive(phrase).replace(ARTICLE_PATTERN, '');
+    const text = stripPossessive(phrase).replace(ARTICLE_PATTERN, '').replace(APPOSITION_PATTERN, '$2 $1');
     const words = listFoldedWords(text);
     const relation = getRelation(words);
     const namedMatches = relation ? this.index.findByRelation(relation, words.join(' ')) : this.index.findByName(text);
@@ -72,12 +75,14 @@ export class RecipientResolver<Item extends Person> {
       findFactsByKey(this.facts, key),
     );
     const rememberedMatches = rankMatches(facts.flatMap(fact => this.index.findByName(fact.value)));
-    const matches = [rememberedMatches, namedMatches].find(list => list.length > 0) ?? this.findRelative(text, words);
+    const matches =
+      [rememberedMatches, namedMatches].find(list => list.length > 0) ?? this.findByTitledName(text, words);
     return { matches, isRelation: relation !== undefined, rememberedValue: facts[0]?.value };
   }
 
-  /** Matches "cousin Katie", but not "hermana de Katie", which is someone else. */
-  private findRelative(text: string, words: readonly string[]): PersonMatch<Item>[] {
+  /** Matches "Mrs. Davis" and "cousin Katie", but not "hermana de Katie", which is someone else. */
+  private findByTitledName(text: string, words: readonly string[]): PersonMatch<Item>[] {
+    if (words.length > 1 && HONORIFICS.has(words[0]!)) return this.index.findByName(words.slice(1).join(' '));
     const wordCount = matchLeadingRelation(words)?.wordCount ?? words.length;
     const name = words.slice(wordCount).join(' ');
     if (name === '' || /^(?:de|del|of) /.test(name) || /['’]s\s/i.test(text)) return [];
