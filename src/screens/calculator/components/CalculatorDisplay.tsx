@@ -1,5 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { formatByProducts } from '../../../commands/math/handler';
 import { Chip } from '../../../components/Chip';
 import { CopyButton } from '../../../components/CopyButton';
@@ -12,8 +13,8 @@ import { evaluateKeypad, formatKeypad, type KeypadDisplay } from '../../../store
 import type { CalculatorController } from '../hooks/useCalculator';
 
 /** Keeps a number on one line of a 360 dp screen for as long as it stays legible. */
-function getFontSize(text: string): number {
-  return Math.max(22, Math.min(52, Math.floor(510 / text.length)));
+function getFontSize(text: string, screenHeight: number): number {
+  return Math.max(22, Math.floor(Math.min(52, screenHeight / 17, 510 / text.length)));
 }
 
 export function CalculatorDisplay({
@@ -43,7 +44,7 @@ export function CalculatorDisplay({
   }
 
   const { primaryText, secondaryText } = getDisplay();
-  const fontSize = getFontSize(primaryText);
+  const fontSize = getFontSize(primaryText, useSafeAreaFrame().height);
   const isIdle = state.tokens.length === 0 && !isListening && !hasError;
   return (
     <View className="flex-1 px-4">

@@ -63,8 +63,7 @@ export function ConversionCard<Value extends string>({
   }
 
   return (
-    <View className="gap-1 rounded-card bg-card p-3.5 pb-2">
-      {renderSelector({ label: t('from'), value: from, onChange: value => selectPair({ from: value, to }) })}
+    <View className="gap-1 rounded-card bg-card p-3.5 pt-1">
       <View className="flex-row items-center gap-2 pr-3">
         <TextInput
           label={t('amountLabel')}
@@ -86,7 +85,8 @@ export function ConversionCard<Value extends string>({
           {message}
         </Text>
       )}
-      <View className="flex-row items-center gap-3 pb-2 pl-3">
+      {renderSelector({ label: t('from'), value: from, onChange: value => selectPair({ from: value, to }) })}
+      <View className="flex-row items-center gap-3 pl-3 pt-1">
         <View className="flex-1">
           {captions.filter(Boolean).map(caption => (
             <Text key={caption} variant="footnote" tone="muted">
@@ -96,7 +96,6 @@ export function ConversionCard<Value extends string>({
         </View>
         <IconButton icon={ArrowDownUp} size={20} variant="primary" label={t('swap')} onPress={swapUnits} />
       </View>
-      {renderSelector({ label: t('to'), value: to, onChange: value => selectPair({ from, to: value }) })}
       <View className="min-h-14 flex-row items-center gap-2 pl-3">
         <Text
           selectable
@@ -112,6 +111,7 @@ export function ConversionCard<Value extends string>({
         </Text>
         {result && <CopyButton text={result.clipboardText} />}
       </View>
+      {renderSelector({ label: t('to'), value: to, onChange: value => selectPair({ from, to: value }) })}
     </View>
   );
 }
