@@ -69,6 +69,16 @@ body {
   box-shadow: 0 1px 4px #0003;
 }
 
+.pages.picture > .section {
+  border-radius: 0;
+  background: none;
+  box-shadow: none;
+}
+
+.page > img {
+  background: #fff;
+}
+
 .page {
   position: absolute;
   color: #000;
@@ -161,6 +171,7 @@ body {
 
 .reading-page {
   padding: 0.5rem 0;
+  overflow-x: auto;
   border-bottom: 1px solid var(--separator);
   white-space: pre-wrap;
   tab-size: 4;
@@ -168,6 +179,20 @@ body {
   * {
     margin: 0 0 0.8rem;
     unicode-bidi: plaintext;
+  }
+
+  .table-row {
+    display: flex;
+    gap: 0.6rem;
+    margin-bottom: 0.4rem;
+    border-bottom: 1px solid var(--separator);
+    font-size: 0.85rem;
+
+    * {
+      flex: 1 0 3.5rem;
+      min-width: 0;
+      margin-bottom: 0.4rem;
+    }
   }
 
   h2 {
@@ -367,14 +392,10 @@ body {
   text-decoration: underline;
 }
 
-.odf-spread {
-  display: flex;
-  align-items: baseline;
-  text-indent: 0 !important;
-
-  :has(.odf-tab) {
-    display: contents;
-  }
+.odf-tab {
+  display: inline-block;
+  width: 0;
+  text-indent: 0;
 }
 
 .odf-shape {

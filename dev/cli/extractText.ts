@@ -1,10 +1,8 @@
 import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { chromium } from '@playwright/test';
 import type { DocumentFailure } from '../../contracts/viewer';
-import { getChromiumLaunchOptions } from '../web/chromium';
-import { startViewerServer, ViewerDriver } from '../web/viewerDriver';
+import { launchViewerBrowser, startViewerServer, ViewerDriver } from '../web/viewerDriver';
 import { buildViewerAssets } from '../web/viewerRoutes';
 import { getErrorMessage, runMain } from './runMain';
 
@@ -41,11 +39,7 @@ runMain(async () => {
     allowPositionals: true,
   });
   if (files.length === 0) throw new Error(USAGE);
-  const [browser, server] = await Promise.all([
-    chromium.launch(getChromiumLaunchOptions()),
-    startViewerServer(),
-    buildViewerAssets(),
-  ]);
+  const [browser, server] = await Promise.all([launchViewerBrowser(), startViewerServer(), buildViewerAssets()]);
   const context = await browser.newContext({ viewport: { width: 390, height: 700 } });
   for (const file of files) {
     const driver = await ViewerDriver.attachTo(await context.newPage(), server);

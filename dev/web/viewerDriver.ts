@@ -1,9 +1,10 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { basename } from 'node:path';
-import type { Page } from '@playwright/test';
+import { chromium, type Browser, type Page } from '@playwright/test';
 import express from 'express';
 import type { HostMessage, OpenRequest, PageMessage, PageMessageOfType, PageRequest } from '../../contracts/viewer';
+import { getChromiumLaunchOptions } from './chromium';
 import { createViewerRouter } from './viewerRoutes';
 
 const MESSAGE_TIMEOUT_MS = 120_000;
@@ -18,6 +19,11 @@ export interface ViewerServer {
   stop: () => void;
 }
 
+/** The page needs no WebGL, and emulating a GPU makes its canvases several times slower. */
+export function launchViewerBrowser(): Promise<Browser> {
+  return chromium.launch({ ...getChromiumLaunchOptions(), args: ['--disable-gpu', '--disable-quic'] });
+}
+
 export async function startViewerServer(): Promise<ViewerServer> {
   const files: ViewerFile[] = [];
   const server = express()
@@ -26,7 +32,7 @@ export async function startViewerServer(): Promise<ViewerServer> {
       const file = files[Number(request.params.index)];
       response.type('bin').set('Cache-Control', 'no-store');
       if (typeof file === 'string') response.sendFile(file, { dotfiles: 'allow' });
-      else response.send(Buffer.from(file?.content ?? ''));
+      else response.end(file?.content);
     })
     .listen(0, '127.0.0.1');
   await once(server, 'listening');

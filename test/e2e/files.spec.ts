@@ -1,6 +1,6 @@
 import { expect, test } from './fixtures';
 
-test('offers close matches and reports one that was deleted meanwhile @files', async ({ driver, page }) => {
+test('offers close matches, reports a deleted one and opens the other @files', async ({ driver, page }) => {
   await driver.startApp({ now: '2027-03-10T09:41:00' });
   await driver.submitText('Open the budget');
   const options = page.getByTestId('card-choice').getByRole('button');
@@ -9,6 +9,9 @@ test('offers close matches and reports one that was deleted meanwhile @files', a
   await page.evaluate(() => window.phone.fileSystem.removePath('/storage/emulated/0/Documents/Budget_2026.xlsx'));
   await options.last().click();
   await expect(page.getByTestId('card-error')).toContainText('Budget_2026.xlsx is no longer there');
+
+  await options.first().click();
+  await expect(page.getByTestId('document-shown')).toHaveText('Budget_2027.xlsx');
 });
 
 test('resumes a Spanish request after the permission is granted, then opens an app @files', async ({

@@ -3,6 +3,7 @@ import type { OdfContext } from './context';
 import { applyCss } from './css';
 import { formatListNumber } from './numbering';
 import { readProperties } from './styles';
+import { replaceSymbols } from './symbols';
 import { parseLength } from './xml';
 
 export interface ListLevel {
@@ -26,9 +27,8 @@ export function createListLabel(list: ListLevel, { counters }: OdfContext, start
     startValue ?? (numbers[level - 1] ? numbers[level - 1]! + 1 : (properties['start-value'] ?? 1)),
   );
   counters.set(listStyle, numbers);
-  // Bullets in the Private Use Area need a symbol font that the phone does not have.
   if (!/number|outline/.test(levelStyle?.localName ?? ''))
-    return (properties['bullet-char'] ?? '•').replace(/[●\ue000-\uf8ff]/, '•');
+    return replaceSymbols(properties['bullet-char'] ?? '•').replace('●', '•');
   const parts = numbers
     .map((number, index) =>
       formatListNumber(number || 1, readProperties(findLevelStyle({ listStyle, level: index + 1 }))['num-format']),

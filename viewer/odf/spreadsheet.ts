@@ -1,5 +1,6 @@
 import { DocumentError } from '../errors';
 import type { CellAddress, MergedRange } from '../tables/types';
+import { replaceSymbols } from './symbols';
 import { listTableParts, readCount } from './xml';
 
 const MAX_ROW_COUNT = 1_048_576;
@@ -58,7 +59,7 @@ export function readTable(table: Element): OdfTable {
 }
 
 function getInlineText(node: Node): string {
-  if (!(node instanceof Element)) return node.textContent ?? '';
+  if (!(node instanceof Element)) return replaceSymbols(node.textContent ?? '');
   if (node.tagName === 'text:line-break') return '\n';
   return /^text:(?:s|tab)$/.test(node.tagName) ? ' ' : Array.from(node.childNodes, getInlineText).join('');
 }

@@ -4,6 +4,8 @@ import type { OdfContext } from './context';
 import { applyCss, getBoxCss, getParagraphCss, getTextCss } from './css';
 import { createListLabel, indentListParagraph, type ListLevel } from './listMarker';
 import type { Properties } from './styles';
+import { replaceSymbols } from './symbols';
+import { setTabStops } from './tabStops';
 import { findChild, listTableParts, parseLength, readCount } from './xml';
 
 const MAX_REPETITION_COUNT = 256;
@@ -23,7 +25,7 @@ function createNote(note: Element, context: OdfContext): HTMLElement {
 
 function appendInlineContent(target: HTMLElement, source: Element, context: OdfContext): HTMLElement {
   for (const node of source.childNodes) {
-    if (node instanceof Text) target.append(node.data.replace(/[ \t\r\n]+/g, ' '));
+    if (node instanceof Text) target.append(replaceSymbols(node.data.replace(/[ \t\r\n]+/g, ' ')));
     if (!(node instanceof Element) || HIDDEN_TAG_PATTERN.test(node.tagName)) continue;
     const { tagName } = node;
     if (context.fields?.has(tagName)) target.append(context.fields.get(tagName)!);
@@ -44,24 +46,6 @@ function appendInlineContent(target: HTMLElement, source: Element, context: OdfC
   return target;
 }
 
-/** CSS has only evenly spaced tab stops, so each tab gets its own spacing, or becomes a flexible gap. */
-function alignTabs(paragraph: HTMLElement, tabStops: Properties[]): void {
-  const tabs = [...paragraph.querySelectorAll<HTMLElement>('.odf-tab')];
-  const endsRightAligned = tabStops.at(-1)?.type === 'right' && !paragraph.querySelector('br');
-  tabs.forEach((tab, index) => {
-    const tabStop =
-      endsRightAligned && index === tabs.length - 1 && tabStops[index]?.type !== 'center'
-        ? tabStops.at(-1)
-        : tabStops[index];
-    if (!endsRightAligned || !/right|center/.test(tabStop?.type ?? '')) {
-      applyCss(tab, { 'tab-size': endsRightAligned ? '1em' : tabStop?.position });
-      return;
-    }
-    paragraph.classList.add('odf-spread');
-    applyCss(tab, { flex: '1', 'tab-size': '4px', 'border-bottom': tabStop?.['leader-text']?.trim() && '1px dotted' });
-  });
-}
-
 function createParagraph(source: Element, context: OdfContext, list?: ListLevel): HTMLElement {
   const style = context.styles.getStyle('paragraph', source.getAttribute('text:style-name'));
   const level = source.tagName === 'text:h' ? Math.min(readCount(source, 'text:outline-level'), MAX_LEVEL) : 0;
@@ -69,7 +53,7 @@ function createParagraph(source: Element, context: OdfContext, list?: ListLevel)
   const levelStyle = context.getLevelStyle?.(list?.level ?? 1);
   if (levelStyle) applyCss(paragraph, getParagraphCss(levelStyle));
   appendInlineContent(applyCss(paragraph, getParagraphCss(style)), source, context);
-  alignTabs(paragraph, style.tabStops);
+  setTabStops(paragraph, { tabStops: style.tabStops, defaultDistance: style.paragraph['tab-stop-distance'] });
   const outline = { listStyle: context.styles.findDefinition('outline-style'), level };
   const label =
     level > 0 &&

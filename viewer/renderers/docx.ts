@@ -1,33 +1,54 @@
 import { buildDocxTextLayer, DocxDocument, type DocxTextRunInfo, type HyperlinkTarget } from '@silurus/ooxml/docx';
 import { createElement, followLink } from '../dom';
 import { SOFT_HYPHEN } from '../text/documentText';
+import { findSourceText, getChartParagraphs, groupAdjacent, sortLogically, splitParagraphs } from '../text/runs';
 import type { DocumentModel, Paragraph, Renderer } from '../types';
 import { memoize } from '../utilities';
 import { createPagedModel, type PageSize } from '../views/pagedView';
-import { joinRuns, loadOoxml } from './ooxml';
+import { loadOoxml } from './ooxml';
 
 const PIXELS_PER_POINT = 4 / 3;
 const HEADING_SIZE_RATIO = 1.15;
-/** The path of a paragraph in a table is [table, row, cell, paragraph]. */
-const ROW_PATH_LENGTH = 2;
+/** The source path of a paragraph in a table is [table, row, cell, paragraph]. */
+const PATH_LENGTHS = { row: 2, cell: 3, paragraph: Infinity };
+const UPPERCASE_PHRASE_PATTERN = /\p{Lu}[^\p{Ll}\t]+\p{Lu}(?!\p{Ll})/gu;
 
-function getSeparator(run: DocxTextRunInfo, previous?: DocxTextRunInfo): string {
-  if (!previous) return '';
-  if (run.source?.path[ROW_PATH_LENGTH] !== previous.source?.path[ROW_PATH_LENGTH]) return '\t';
-  const gap = Math.max(run.x - previous.x - previous.w, previous.x - run.x - run.w);
-  return gap > run.fontSize / 5 || run.y - previous.y > run.fontSize ? ' ' : '';
+function groupRuns(runs: DocxTextRunInfo[], unit: keyof typeof PATH_LENGTHS): DocxTextRunInfo[][] {
+  const getKey = ({ source }: DocxTextRunInfo): string =>
+    `${source?.storyInstance}/${source?.path.slice(0, PATH_LENGTHS[unit]).join()}`;
+  return groupAdjacent(runs, (previous, run) => getKey(previous) === getKey(run));
 }
 
-function groupParagraphs(runs: DocxTextRunInfo[]): Paragraph[] {
+function isOnNextLine(previous: DocxTextRunInfo, run: DocxTextRunInfo): boolean {
+  return run.y - previous.y > 0.8 * run.fontSize;
+}
+
+function joinRuns(runs: DocxTextRunInfo[]): string {
+  const isAttached = (previous: DocxTextRunInfo, run: DocxTextRunInfo): boolean =>
+    previous.optionalHyphenGlyph ??
+    (!isOnNextLine(previous, run) &&
+      Math.max(run.x - previous.x - previous.w, previous.x - run.x - run.w) < run.fontSize / 5);
+  return groupAdjacent(runs, isAttached)
+    .map(group => group.map(run => (run.optionalHyphenGlyph ? SOFT_HYPHEN : run.text)).join(''))
+    .join(' ');
+}
+
+function groupParagraphs(runs: DocxTextRunInfo[], capitalizedText: string): Paragraph[] {
   const bodyFontSize = runs.map(run => run.fontSize).sort((first, second) => first - second)[runs.length >> 1] ?? 0;
-  return joinRuns(
-    runs.map((run, index) => ({
-      text: run.optionalHyphenGlyph ? SOFT_HYPHEN : run.text,
-      paragraphKey: `${run.source?.storyInstance}/${run.source?.path.slice(0, ROW_PATH_LENGTH).join()}`,
-      separator: getSeparator(run, runs[index - 1]),
-      isHeading: run.fontSize > bodyFontSize * HEADING_SIZE_RATIO,
-    })),
-  );
+  return groupRuns(runs, 'row').flatMap(row => {
+    const text = groupRuns(row, 'cell').map(joinRuns).join('\t');
+    return splitParagraphs(
+      text.replace(UPPERCASE_PHRASE_PATTERN, phrase => findSourceText(phrase, capitalizedText) ?? phrase),
+      row[0]!.fontSize > bodyFontSize * HEADING_SIZE_RATIO,
+    );
+  });
+}
+
+/** Returns the text, as typed, of the runs under `node` that are displayed in capitals. */
+function collectCapitalizedText(node: unknown): string {
+  if (typeof node !== 'object' || node === null) return '';
+  const { allCaps, smallCaps, text } = node as { allCaps?: boolean; smallCaps?: boolean; text?: string };
+  return (allCaps || smallCaps) && text ? text : Object.values(node).map(collectCapitalizedText).join('');
 }
 
 function createModel(docx: DocxDocument): DocumentModel {
@@ -36,8 +57,18 @@ function createModel(docx: DocxDocument): DocumentModel {
     return { width: widthPt * PIXELS_PER_POINT, height: heightPt * PIXELS_PER_POINT };
   }
 
-  function collectRuns(pageIndex: number): Promise<DocxTextRunInfo[]> {
-    return docx.collectPageRuns(pageIndex, { width: getPageSize(pageIndex).width });
+  async function collectRuns(pageIndex: number): Promise<DocxTextRunInfo[]> {
+    const runs = await docx.collectPageRuns(pageIndex, { width: getPageSize(pageIndex).width });
+    return groupRuns(runs, 'paragraph')
+      .flatMap(paragraph => groupAdjacent(paragraph, (previous, run) => !isOnNextLine(previous, run)))
+      .flatMap(sortLogically);
+  }
+
+  let capitalizedText: string | undefined;
+  async function readParagraphs(pageIndex: number): Promise<Paragraph[]> {
+    capitalizedText ??= collectCapitalizedText(docx.document);
+    const paragraphs = groupParagraphs(await collectRuns(pageIndex), capitalizedText);
+    return [...paragraphs, ...getChartParagraphs(await docx.collectPageElements(pageIndex))];
   }
 
   function followHyperlink(target: HyperlinkTarget): void {
@@ -50,7 +81,7 @@ function createModel(docx: DocxDocument): DocumentModel {
     unit: 'page',
     sectionCount: docx.pageCount,
     getPageSize,
-    getParagraphs: memoize(async (pageIndex: number) => groupParagraphs(await collectRuns(pageIndex))),
+    getParagraphs: memoize(readParagraphs),
     getOutline: async () =>
       (await docx.getOutline()).flatMap(({ text: title, level, pageIndex: sectionIndex }) =>
         sectionIndex === undefined ? [] : { title, level, position: { sectionIndex, fraction: 0 } },

@@ -5,6 +5,7 @@ import { createRectangle } from '../odf/geometry';
 import { readOdfPackage } from '../odf/package';
 import { getContrastingColor, paintGeometry } from '../odf/paint';
 import { createAnchoredShape, createShape, createShapes, listShapes } from '../odf/shapes';
+import { layOutTabs } from '../odf/tabStops';
 import { findChild, parseLength } from '../odf/xml';
 import { extractParagraphs } from '../text/domText';
 import type { DocumentModel, DocumentSource, Paragraph } from '../types';
@@ -89,7 +90,7 @@ export async function renderOdp({ getArchive }: DocumentSource): Promise<Documen
     sectionCount: slides.length,
     getPageSize: () => size,
     getParagraphs: memoize(readParagraphs),
-    createLayer: slideIndex => loadDeferredContent(createSlide(slideIndex)),
+    createLayer: slideIndex => loadDeferredContent(layOutTabs(createSlide(slideIndex))),
     getOutline: () =>
       slides
         .map((slide, sectionIndex) => ({ title: getTitle(slide), level: 0, position: { sectionIndex, fraction: 0 } }))

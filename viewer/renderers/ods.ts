@@ -28,6 +28,7 @@ const getStyleCss = memoize((style: Style): Css => {
   );
   return {
     ...getTextCss(style.text),
+    ...(cell['background-color']?.startsWith('#') && { 'border-color': cell['background-color'] }),
     ...Object.fromEntries(visibleBoxCss),
     ...(style.paragraph['text-align'] && { 'text-align': style.paragraph['text-align'] }),
     'align-items': `safe ${FLEX_ALIGNMENTS.get(cell['vertical-align']) ?? 'flex-end'}`,

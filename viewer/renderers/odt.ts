@@ -4,6 +4,7 @@ import { applyCss } from '../odf/css';
 import { readOdfPackage, type OdfPackage } from '../odf/package';
 import { findPageStarts } from '../odf/pagination';
 import { createAnchoredShape, createShape, listShapes } from '../odf/shapes';
+import { layOutTabs } from '../odf/tabStops';
 import { createBlocks } from '../odf/text';
 import { findChild, parseLength, readCount } from '../odf/xml';
 import { extractParagraphs } from '../text/domText';
@@ -60,6 +61,7 @@ function paginateBlocks(blocks: HTMLElement[], odf: OdfPackage, context: OdfCont
     Array.from(block.querySelectorAll('.odf-citation'), citation => context.notes.get(citation)!),
   );
   for (const element of [...blocks, ...notes.flat()]) body.append(element);
+  layOutTabs(body);
   const measuredBlocks = blocks.map((block, index) => ({
     top: block.offsetTop,
     // scrollHeight includes the pictures that float out of the block.
@@ -109,7 +111,7 @@ export async function renderOdt({ getArchive }: DocumentSource): Promise<Documen
       if (Math.min(readCount(shape, 'text:anchor-page-number'), pages.length) === pageIndex + 1)
         frame.append(createShape(shape, context));
     }
-    return frame;
+    return layOutTabs(frame);
   });
 
   return createPagedModel({

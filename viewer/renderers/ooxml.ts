@@ -5,7 +5,7 @@ import type { LoadOptions } from '@silurus/ooxml/xlsx';
 import { MAX_EXPANDED_BYTES } from '../../contracts/viewerLimits';
 import { DocumentError } from '../errors';
 import { requestPassword } from '../host';
-import type { DocumentSource, Paragraph } from '../types';
+import type { DocumentSource } from '../types';
 import { getAssetUrl } from '../utilities';
 
 export function getOoxmlErrorCode(error: unknown): string | undefined {
@@ -38,33 +38,4 @@ export async function loadOoxml<Result>(
       options.password = await requestPassword(options.password !== undefined);
     }
   }
-}
-
-export interface ParagraphRun {
-  text: string;
-  /** Equal for the runs of one paragraph, and for the runs of one table row. */
-  paragraphKey: string;
-  /** What precedes the run when it continues a paragraph. */
-  separator: string;
-  isHeading: boolean;
-}
-
-export function joinRuns(runs: ParagraphRun[]): Paragraph[] {
-  const paragraphs: Paragraph[] = [];
-  runs.forEach(({ text, paragraphKey, separator, isHeading }, index) => {
-    if (paragraphKey === runs[index - 1]?.paragraphKey) paragraphs.at(-1)!.text += separator + text;
-    else paragraphs.push({ text, isHeading });
-  });
-  return (
-    paragraphs
-      // Bullets of symbol fonts are in the Private Use Area.
-      .map(({ text, isHeading }) => ({
-        text: text
-          .replace(/ +/g, ' ')
-          .replace(/[\uf000-\uf0ff]/g, '•')
-          .trim(),
-        isHeading,
-      }))
-      .filter(({ text }) => text !== '')
-  );
 }

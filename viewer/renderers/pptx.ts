@@ -1,33 +1,40 @@
 import { buildPptxTextLayer, PptxPresentation, type HyperlinkTarget, type PptxTextRunInfo } from '@silurus/ooxml/pptx';
 import { createElement, followLink } from '../dom';
+import { findSourceText, getChartParagraphs, groupAdjacent, sortLogically, splitParagraphs } from '../text/runs';
 import type { DocumentModel, DocumentSource, Paragraph } from '../types';
 import { memoize } from '../utilities';
 import { createPagedModel } from '../views/pagedView';
-import { joinRuns, loadOoxml } from './ooxml';
+import { loadOoxml } from './ooxml';
 
 const SLIDE_WIDTH = 960;
 
-/** Runs carry no paragraph index, so a new line is a new paragraph if its first word would have fitted on the last. */
-function groupParagraphs(runs: PptxTextRunInfo[]): Paragraph[] {
-  const titleFontSize = runs.reduce((maximum, run) => Math.max(maximum, run.fontSize), 0);
-  let paragraphCount = 0;
-  return joinRuns(
-    runs.map((run, index) => {
-      const previous = runs[index - 1] ?? run;
-      const isSameShape = run.shapeX === previous.shapeX && run.shapeY === previous.shapeY;
-      const isNextCell = !isSameShape && run.tableCell !== undefined && run.tableCell.row === previous.tableCell?.row;
-      const isNewLine = run.inShapeY - previous.inShapeY > run.fontSize / 2;
-      const firstWordWidth = (run.w * (run.text.search(/\s|$/) + 3)) / run.text.length;
-      const isWrapped = /^\p{Ll}/u.test(run.text) || previous.inShapeX + previous.w + firstWordWidth > run.shapeW;
-      if (isSameShape ? isNewLine && !isWrapped : !isNextCell) paragraphCount++;
-      return {
-        text: run.text,
-        paragraphKey: String(paragraphCount),
-        separator: isNextCell ? '\t' : isNewLine ? ' ' : '',
-        isHeading: paragraphCount === 0 && run.fontSize === titleFontSize,
-      };
-    }),
+function isSameTextBox(previous: PptxTextRunInfo, run: PptxTextRunInfo): boolean {
+  return run.shapeId === previous.shapeId && run.shapeX === previous.shapeX && run.shapeY === previous.shapeY;
+}
+
+function groupLines(runs: PptxTextRunInfo[]): PptxTextRunInfo[][] {
+  return groupAdjacent(
+    runs,
+    (previous, run) => isSameTextBox(previous, run) && run.inShapeY - previous.inShapeY < run.fontSize / 2,
   );
+}
+
+/** Runs do not tell a wrapped line from a new paragraph, so the breaks come from `sourceText`. */
+function groupParagraphs(runs: PptxTextRunInfo[], sourceText: string): Paragraph[] {
+  const titleFontSize = runs.reduce((maximum, run) => Math.max(maximum, run.fontSize), 0);
+  const getBoxText = (boxRuns: PptxTextRunInfo[]): string => {
+    const lines = groupLines(boxRuns).map(line => line.map(run => run.text).join(''));
+    return (
+      findSourceText(lines.join(''), sourceText) ??
+      lines.map(line => findSourceText(line, sourceText) ?? line).join('\n')
+    );
+  };
+  const isSameRow = (previous: PptxTextRunInfo, run: PptxTextRunInfo): boolean =>
+    run.tableCell ? run.tableCell.row === previous.tableCell?.row : isSameTextBox(previous, run);
+  return groupAdjacent(runs, isSameRow).flatMap(row => {
+    const text = groupAdjacent(row, isSameTextBox).map(getBoxText).join('\t');
+    return splitParagraphs(text, row[0]!.fontSize === titleFontSize && !/[\n\t]/.test(text));
+  });
 }
 
 export async function renderPptx(source: DocumentSource): Promise<DocumentModel> {
@@ -35,16 +42,18 @@ export async function renderPptx(source: DocumentSource): Promise<DocumentModel>
     PptxPresentation.load(buffer, { ...options, progressiveLayout: true }),
   );
   const slideSize = { width: SLIDE_WIDTH, height: (SLIDE_WIDTH * presentation.slideHeight) / presentation.slideWidth };
-  const collectRuns = (slideIndex: number): Promise<PptxTextRunInfo[]> =>
-    presentation.collectSlideRuns(slideIndex, SLIDE_WIDTH);
+  const collectRuns = async (slideIndex: number): Promise<PptxTextRunInfo[]> =>
+    groupLines(await presentation.collectSlideRuns(slideIndex, SLIDE_WIDTH)).flatMap(sortLogically);
 
   /** Chart data and speaker notes have no text layer, so they follow the text that has one. */
   async function readParagraphs(slideIndex: number): Promise<Paragraph[]> {
-    const paragraphs = groupParagraphs(await collectRuns(slideIndex));
+    const runs = await collectRuns(slideIndex);
     const elements = await presentation.collectSlideElements(slideIndex);
-    const chartTexts = elements.filter(element => element.elementType === 'chart').map(element => element.text);
-    const extraLines = [...chartTexts, presentation.getNotes(slideIndex)].flatMap(text => text?.match(/.+/g) ?? []);
-    return [...paragraphs, ...extraLines.map(text => ({ text }))];
+    return [
+      ...groupParagraphs(runs, elements.map(element => element.text).join('\n')),
+      ...getChartParagraphs(elements),
+      ...splitParagraphs(presentation.getNotes(slideIndex) ?? '').filter(({ text }) => text !== String(slideIndex + 1)),
+    ];
   }
 
   function followHyperlink(target: HyperlinkTarget, slideIndex: number): void {

@@ -4,10 +4,8 @@ import { formatCellReference } from '../tables/cellReference';
 import type { Sheet, SheetSurface } from '../tables/types';
 import type { DocumentModel, DocumentSource } from '../types';
 import { clamp, findFirstIndex } from '../utilities';
-import { createSheetModel, MAX_SHEET_ZOOM, MIN_SHEET_ZOOM } from '../views/sheetView';
+import { createSheetModel, MAX_SHEET_ZOOM, MIN_SHEET_ZOOM, STYLED_SHEET_ZOOM } from '../views/sheetView';
 import { getOoxmlErrorCode, loadOoxml } from './ooxml';
-
-const INITIAL_ZOOM = 0.85;
 
 interface StyledSheet extends Sheet {
   workbookIndex: number;
@@ -40,7 +38,7 @@ function createSurface(
   canvas.style.cssText = 'display: block; width: 100vw; height: 100vh';
   container.style.colorScheme = 'light';
   const viewer = XlsxSheetViewer.fromWorkbook(canvas, workbook, {
-    cellScale: INITIAL_ZOOM,
+    cellScale: STYLED_SHEET_ZOOM,
     resizable: false,
     selectionColor: '#0A68F0',
     onViewportChange: onMove,
@@ -49,7 +47,7 @@ function createSurface(
   });
   let sheet = sheets[0]!;
   // The viewer rounds its scale, which would swallow the small steps of a slow pinch.
-  let zoom = INITIAL_ZOOM;
+  let zoom = STYLED_SHEET_ZOOM;
 
   const getCellBox: SheetSurface['getCellBox'] = cell => viewer.getCellViewportRect(formatCellReference(cell));
 

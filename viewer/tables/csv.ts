@@ -5,6 +5,7 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 64_000;
 const SAMPLE_ROW_COUNT = 200;
 const CHUNK_LENGTH = 500_000;
+const QUOTED_FIELD_PATTERN = /(?<=^|[\n\t;,|])"(?:[^"]|"")*"(?=$|[\n\t;,|])/g;
 /** Excel's first line that names the delimiter. */
 const DELIMITER_HINT_PATTERN = /^"?sep=(.)"?\n/i;
 
@@ -22,14 +23,9 @@ export function findCommonLength(lengths: number[]): { length: number; frequency
 
 /** Papa Parse's own guess prefers the most fields, which is wrong for decimal commas and for title rows. */
 function scoreDelimiter(sample: string, delimiter: string): number {
-  const { data, errors } = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE_ROW_COUNT });
-  const lengths = data.map(row => row.length);
-  const splitRowCount = lengths.filter(length => length > 1).length;
-  const quoteErrorCount = errors.filter(({ code }) => code === 'InvalidQuotes').length;
-  const splitQuoteCount = data
-    .flat()
-    .filter(field => /^[^"]*"[^"]*$/.test(field) && /"$|[,;\t]"|"[,;\t]/.test(field)).length;
-  return splitRowCount + findCommonLength(lengths).frequency - quoteErrorCount - splitQuoteCount / 4;
+  const lines = sample.replace(QUOTED_FIELD_PATTERN, '').split('\n', SAMPLE_ROW_COUNT);
+  const lengths = lines.map(line => line.split(delimiter).length).filter(length => length > 1);
+  return lengths.length + findCommonLength(lengths).frequency;
 }
 
 /** Passes the rows of `text` to `handleRows` in chunks. Every value stays as it was typed. */

@@ -3,8 +3,8 @@ import { DocumentError } from '../errors';
 
 const SAMPLE_LENGTH = 8192;
 const MIN_CONFIDENCE = 50;
-/** chardet confuses these in short files. English and Spanish are saved in Windows-1252. */
-const LATIN_ENCODING_PATTERN = /^(?:ISO-8859-[129]|windows-125[02478])$/;
+/** chardet confuses the Latin code pages in short files, and `TextDecoder` has no UTF-32. */
+const IGNORED_ENCODING_PATTERN = /^(?:ISO-8859-[129]|windows-125[02478]|UTF-32.*)$/;
 // eslint-disable-next-line no-control-regex -- These characters identify binary data.
 const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0e-\x19]/g;
 const MAX_CONTROL_CHARACTER_RATIO = 0.02;
@@ -20,7 +20,7 @@ function selectSample(bytes: Uint8Array): Uint8Array {
 /** Returns the text of a file with LF line endings. Throws for binary data and for a blank file. */
 export function decodeText(bytes: Uint8Array): string {
   const match = analyse(selectSample(bytes)).find(
-    ({ name, confidence }) => confidence >= MIN_CONFIDENCE && !LATIN_ENCODING_PATTERN.test(name),
+    ({ name, confidence }) => confidence >= MIN_CONFIDENCE && !IGNORED_ENCODING_PATTERN.test(name),
   );
   const text = new TextDecoder(match?.name ?? 'windows-1252').decode(bytes);
   const head = text.slice(0, SAMPLE_LENGTH);

@@ -15,10 +15,14 @@ function foldText(text: string): string {
   return text.replace(/[\u00c0-\u201d]/g, foldCharacter).toLowerCase();
 }
 
+/** Returns a regular expression source for each character of `text`. */
+export function escapeCharacters(text: string): string[] {
+  return Array.from(text, character => character.replace(/[$()*+.?[\\\]^{|}]/, '\\$&'));
+}
+
 function compileQuery(query: string): RegExp {
   const words = foldText(query.normalize().trim()).split(/\s+/);
-  const compileWord = (word: string): string =>
-    Array.from(word, character => character.replace(/[$()*+.?[\\\]^{|}]/, '\\$&')).join(`[${SOFT_HYPHEN}\\p{M}]*`);
+  const compileWord = (word: string): string => escapeCharacters(word).join(`[${SOFT_HYPHEN}\\p{M}]*`);
   return new RegExp(words.map(compileWord).join('\\p{M}*\\s+'), 'gu');
 }
 

@@ -4,7 +4,7 @@ import type { CellAddress, GridSheet, MergedRange, SheetSurface } from '../table
 import type { DocumentModel } from '../types';
 import { clamp } from '../utilities';
 import { createGridAxis } from './gridAxis';
-import { createSheetModel, MAX_SHEET_ZOOM, MIN_SHEET_ZOOM } from './sheetView';
+import { createSheetModel, MAX_SHEET_ZOOM, MIN_SHEET_ZOOM, STYLED_SHEET_ZOOM } from './sheetView';
 
 const ROW_HEIGHT = 32;
 const HEADING_HEIGHT = 24;
@@ -26,7 +26,7 @@ function createGridSurface(sheets: GridSheet[], container: HTMLElement, onMove: 
   let rows = createGridAxis(0, 0);
   let columns = rows;
   let headingWidth = 0;
-  let zoom = 1;
+  let zoom = sheet.formatting ? STYLED_SHEET_ZOOM : 1;
   let extent = { width: 0, height: 0 };
   /** Sheet pixels per scrolled pixel. */
   let verticalRatio = 1;

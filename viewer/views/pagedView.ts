@@ -34,7 +34,6 @@ function createPagedView(content: PagedContent, container: HTMLElement, onMove: 
   const repaintCallbacks = new Set<() => Promise<void>>();
   let zoom = 1;
   let pageWidth = 0;
-  let lastJump = { number: 1, scrollTop: 0 };
 
   function sizePlaceholder(element: HTMLElement, pageIndex: number): void {
     const { width, height } = getPageSize(pageIndex);
@@ -68,7 +67,13 @@ function createPagedView(content: PagedContent, container: HTMLElement, onMove: 
     return page;
   }
 
-  const list = new SectionList(container, { className: 'pages', sectionCount, sizePlaceholder, mountSection, onMove });
+  const list = new SectionList(container, {
+    className: unit ? 'pages' : 'pages picture',
+    sectionCount,
+    sizePlaceholder,
+    mountSection,
+    onMove,
+  });
   const { scroller } = list;
 
   /** A page fits the width of the viewport. A slide or a picture fits its height too. */
@@ -108,18 +113,7 @@ function createPagedView(content: PagedContent, container: HTMLElement, onMove: 
     repaintPages();
   }).observe(container);
 
-  return list.createView({
-    getIndicator() {
-      // The reference line moves down the viewport, so that the first and last pages can both be current.
-      const { sectionIndex } = list.getPosition(list.getScrollProgress() * scroller.clientHeight);
-      const number = scroller.scrollTop === lastJump.scrollTop ? lastJump.number : sectionIndex + 1;
-      return unit && { unit, number, count: sectionCount };
-    },
-    async goToNumber(number) {
-      await list.setPosition({ sectionIndex: number - 1, fraction: 0 });
-      lastJump = { number, scrollTop: scroller.scrollTop };
-    },
-  });
+  return list.createPageView(unit);
 }
 
 export function createPagedModel(content: PagedContent): DocumentModel {

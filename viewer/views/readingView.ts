@@ -2,19 +2,24 @@ import { createElement } from '../dom';
 import type { DocumentView, TextSource } from '../types';
 import { createFlowList } from './flowView';
 
+const MAX_LIST_LABEL_LENGTH = 3;
+
 /** Shows the text of a paged document reflowed to the width of the screen. */
 export function createReadingView(source: TextSource, container: HTMLElement, onMove: () => void): DocumentView {
   async function createSection(pageIndex: number): Promise<HTMLElement> {
     const section = createElement('div', 'reading-page');
     for (const { text, isHeading } of await source.getParagraphs(pageIndex)) {
-      section.append(createElement(isHeading ? 'h2' : 'p', '', text));
+      const cells = text.split(/\t+/);
+      // A tab after a short label is the indent of a list item.
+      const isTableRow = cells.length > 2 || (cells.length === 2 && cells[0]!.length > MAX_LIST_LABEL_LENGTH);
+      section.append(
+        isTableRow
+          ? createElement('div', 'table-row', ...cells.map(cell => createElement('div', '', cell)))
+          : createElement(isHeading ? 'h2' : 'p', '', text),
+      );
     }
     return section;
   }
 
-  const list = createFlowList(container, source.sectionCount, createSection, onMove);
-  return list.createView({
-    getIndicator: () => ({ unit: 'page', number: list.getPosition().sectionIndex + 1, count: source.sectionCount }),
-    goToNumber: number => list.setPosition({ sectionIndex: number - 1, fraction: 0 }),
-  });
+  return createFlowList(container, source.sectionCount, createSection, onMove).createPageView('page');
 }

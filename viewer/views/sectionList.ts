@@ -33,6 +33,7 @@ export class SectionList {
   private readonly observer: IntersectionObserver;
   private readonly mountedSections = new Map<number, MountedSection>();
   private readonly highlights = new Map<HighlightKind, TextRange[]>();
+  private request: { position: Position; top: number } | null = null;
 
   constructor(container: HTMLElement, options: SectionListOptions) {
     this.options = options;
@@ -73,6 +74,9 @@ export class SectionList {
     const anchorElement = anchor ? section.root?.querySelector(`#${CSS.escape(anchor)}`) : null;
     if (anchorElement) this.scroller.scrollTop += anchorElement.getBoundingClientRect().top;
     else if (!section.controller.signal.aborted) scrollToFraction();
+    this.request = anchorElement
+      ? null
+      : { position: { sectionIndex, fraction }, top: element.getBoundingClientRect().top };
     // Observation starts only now, so that the neighbors do not delay the first section.
     for (const sectionElement of this.elements) this.observer.observe(sectionElement);
   }
@@ -85,7 +89,7 @@ export class SectionList {
 
   createView(navigation: Pick<ViewNavigation, 'getIndicator' | 'goToNumber'>): DocumentView {
     return {
-      getPosition: () => this.getPosition(),
+      getPosition: () => this.getRequestedPosition() ?? this.getPosition(),
       setPosition: position => this.setPosition(position),
       destroy: () => {
         this.observer.disconnect();
@@ -101,6 +105,32 @@ export class SectionList {
         },
       },
     };
+  }
+
+  /** Returns a view whose indicator counts sections. */
+  createPageView(unit: 'page' | 'slide' | null): DocumentView {
+    const { scroller, elements } = this;
+    return this.createView({
+      goToNumber: number => this.setPosition({ sectionIndex: number - 1, fraction: 0 }),
+      getIndicator: () => {
+        // The reference line moves down the viewport, so that the first and last pages can both be current.
+        const { sectionIndex } = this.getPosition(this.getScrollProgress() * scroller.clientHeight);
+        return (
+          unit && {
+            unit,
+            number: (this.getRequestedPosition()?.sectionIndex ?? sectionIndex) + 1,
+            count: elements.length,
+          }
+        );
+      },
+    });
+  }
+
+  /** Returns the last `setPosition` target until the list is scrolled. One near the end cannot reach the top. */
+  private getRequestedPosition(): Position | null {
+    if (!this.request) return null;
+    const { position, top } = this.request;
+    return Math.abs(this.elements[position.sectionIndex]!.getBoundingClientRect().top - top) < 2 ? position : null;
   }
 
   private getFirstVisiblePoint(): TextPoint {

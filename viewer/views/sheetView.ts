@@ -10,6 +10,8 @@ import { addPinchGesture } from './pinchGesture';
 
 export const MIN_SHEET_ZOOM = 0.4;
 export const MAX_SHEET_ZOOM = 3;
+/** The initial zoom of a sheet that was designed on a computer. */
+export const STYLED_SHEET_ZOOM = 0.85;
 /** A cell that is nearer than this to an edge may be under a heading or the position indicator. */
 const REVEAL_MARGIN = 56;
 

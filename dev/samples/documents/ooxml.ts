@@ -76,7 +76,13 @@ export function createDocx({ title, subtitle, blocks }: TextDocument): Promise<U
 
 const SHEET_NAMESPACE = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
 
-/** Cell formats: 0 is plain, 1 an amount, 2 a header and 3 a total. */
+/** A left-aligned and a right-aligned format each for plain cells, headers and totals. */
+const CELL_FORMATS = ['', 'fontId="1" fillId="2"', 'fontId="2" fillId="3"'].flatMap(attributes =>
+  ['left', 'right'].map(
+    side => `<xf numFmtId="164" ${attributes}><alignment horizontal="${side}" vertical="center" indent="1"/></xf>`,
+  ),
+);
+
 const SHEET_STYLES = `<styleSheet ${SHEET_NAMESPACE}>
   <numFmts><numFmt numFmtId="164" formatCode="&quot;$&quot;#,##0"/></numFmts>
   <fonts>${['', '<b/><color rgb="FFFFFFFF"/>', '<b/>'].map(font => `<font>${font}<sz val="12"/><name val="Arial"/></font>`).join('')}</fonts>
@@ -84,17 +90,16 @@ const SHEET_STYLES = `<styleSheet ${SHEET_NAMESPACE}>
     <fill><patternFill patternType="solid"><fgColor rgb="FF${ACCENT_COLOR}"/></patternFill></fill>
     <fill><patternFill patternType="solid"><fgColor rgb="FF${TINT_COLOR}"/></patternFill></fill></fills>
   <borders><border/></borders>
-  <cellXfs><xf numFmtId="0"/><xf numFmtId="164"/><xf numFmtId="0" fontId="1" fillId="2"/>
-    <xf numFmtId="164" fontId="2" fillId="3"/></cellXfs></styleSheet>`;
+  <cellXfs>${CELL_FORMATS.join('')}</cellXfs></styleSheet>`;
 
 function createSheetRow(values: (string | number)[], rowIndex: number): string {
   const cells = values.map((value, column) => {
-    const style = rowIndex === 0 ? 2 : values[0] === 'Total' ? 3 : Number(typeof value === 'number');
+    const style = 2 * (rowIndex === 0 ? 1 : values[0] === 'Total' ? 2 : 0) + Number(column > 0);
     const content =
       typeof value === 'number' ? `><v>${value}</v>` : ` t="inlineStr"><is><t>${escapeXml(value)}</t></is>`;
     return `<c r="${String.fromCharCode(65 + column)}${rowIndex + 1}" s="${style}"${content}</c>`;
   });
-  return `<row r="${rowIndex + 1}">${cells.join('')}</row>`;
+  return `<row r="${rowIndex + 1}" ht="26" customHeight="1">${cells.join('')}</row>`;
 }
 
 export function createXlsx(sheets: SheetContent[]): Promise<Uint8Array> {

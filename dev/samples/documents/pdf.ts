@@ -82,6 +82,7 @@ async function encryptPdf(pdf: PDFDocument, password: string): Promise<void> {
     UE,
     O: U,
     OE: UE,
+    Perms: UE,
     ...filters,
   });
 }

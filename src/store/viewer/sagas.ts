@@ -15,7 +15,7 @@ export function* readSentences(
   for (let step = firstStep; ; step = 1) {
     const { text, language } = yield* call(() => connection.sendRequest({ type: 'moveSentence', step }));
     if (text === '') return step === 1 ? 'finished' : 'noText';
-    const outcome = yield* speakText(text, rate, language);
+    const outcome = yield* call(speakText, text, rate, language);
     if (outcome !== 'finished') return outcome;
   }
 }

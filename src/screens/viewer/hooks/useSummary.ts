@@ -27,7 +27,7 @@ export function useSummary(connection: PageConnection): Summary {
     setState({ status: 'working' });
     const { text, isTruncated } = yield* getSummaryText(connection);
     if (text === '') return setState({ status: 'noText' });
-    const partialWordCount = isTruncated ? text.split(/\s+/).length : undefined;
+    const partialWordCount = isTruncated ? text.trim().split(/\s+/).length : undefined;
     const { hasSummaryConsent } = yield* select(selectReaderPreferences);
     setState({
       partialWordCount,

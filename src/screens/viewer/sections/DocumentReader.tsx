@@ -24,6 +24,9 @@ import { useViewerPage } from '../hooks/useViewerPage';
 import { ArchiveList } from './ArchiveList';
 import { ReaderTools, type ActionRequest } from './ReaderTools';
 
+/** A sheet with no more rows than this fits on the screen and needs no position indicator. */
+const SCREEN_ROW_COUNT = 15;
+
 interface DocumentReaderProps {
   locator: DocumentLocator;
   size: number;
@@ -84,7 +87,7 @@ export function DocumentReader({ locator, size, request, onFailure }: DocumentRe
           {passwordRequest ? <PasswordForm page={page} /> : <LoadingState />}
         </View>
       )}
-      {indicator && indicator.count > 1 && (
+      {indicator && indicator.count > (indicator.unit === 'row' ? SCREEN_ROW_COUNT : 1) && (
         <PositionIndicator
           indicator={indicator}
           onJump={number => page.connection.postMessage({ type: 'goToNumber', number })}

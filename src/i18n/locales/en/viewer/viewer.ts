@@ -54,7 +54,7 @@ export const viewer = {
       'To write a summary, Nimbo sends the document’s text to its cloud AI. The file and its name stay here, and the server doesn’t keep the text.',
     send: 'Send and summarize',
     working: 'Summarizing…',
-    sent: 'For a summary, the document’s text is sent to Nimbo’s cloud AI.',
+    sent: 'Summarizing sends the text to Nimbo’s cloud AI.',
     partial: 'This document is long, so the summary covers only its first {{wordCount}} words.',
     noTextTitle: 'Nothing to summarize',
   },

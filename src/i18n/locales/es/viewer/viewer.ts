@@ -56,7 +56,7 @@ export const viewer: typeof english = {
       'Para hacer un resumen, Nimbo envía el texto del documento a su IA en la nube. El archivo y su nombre se quedan aquí, y el servidor no guarda el texto.',
     send: 'Enviar y resumir',
     working: 'Resumiendo…',
-    sent: 'Para resumirlo, el texto del documento se envía a la IA en la nube de Nimbo.',
+    sent: 'Al resumir, el texto se envía a la IA en la nube.',
     partial: 'El documento es largo, así que el resumen solo abarca sus primeras {{wordCount}} palabras.',
     noTextTitle: 'No hay nada que resumir',
   },

@@ -1,0 +1,157 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { test as base, expect } from '@playwright/test';
+import { createSampleBytes } from '../../dev/samples/documents';
+import { createEpubFromChapters } from '../../dev/samples/documents/epub';
+import { createDocx, createPptx, createXlsx } from '../../dev/samples/documents/ooxml';
+import { createOdt } from '../../dev/samples/documents/openDocument';
+import { createPdf } from '../../dev/samples/documents/pdf';
+import { startViewerServer, ViewerDriver } from '../../dev/web/viewerDriver';
+
+const test = base.extend({
+  hasTouch: true,
+  async viewer({ page }, use) {
+    const server = await startViewerServer();
+    await use(await ViewerDriver.attachTo(page, server));
+    server.stop();
+  },
+});
+
+async function loadFile(viewer, name, content = createSampleBytes(name, 0), options = {}) {
+  await viewer.openFile({ name, content: await content }, options);
+  return viewer.takeMessage('loaded');
+}
+
+async function waitForIndicator(viewer, fields) {
+  let message;
+  await expect
+    .poll(async () => (message = await viewer.takeMessage('positionChanged')).indicator, { intervals: [0] })
+    .toMatchObject(fields);
+  return message.position;
+}
+
+async function pinchOpen(page) {
+  const session = await page.context().newCDPSession(page);
+  for (const [type, distance] of [
+    ['touchStart', 40],
+    ['touchMove', 60],
+    ['touchMove', 80],
+    ['touchEnd', 0],
+  ]) {
+    const touchPoints = distance ? [-1, 1].map(side => ({ x: 195 + side * distance, y: 200, id: side + 1 })) : [];
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+}
+
+test('extracts and highlights the text of each paged and flowing format @viewer', async ({ viewer, page }) => {
+  for (const [name, line, query] of [
+    ['Rental.pdf', 'Deposit\tOn signing\t$2,900', 'garage remote'],
+    ['Kickoff.docx', 'Test the scanners\tTom\tNext Tuesday', 'Brief the'],
+    ['Product.pptx', 'Two more cities', 'monthly pass'],
+    ['Carta.odt', 'Estimada Sra. Ortega:', 'currículum'],
+    ['Taller.odp', '• Albahaca y perejil', 'En verano'],
+    ['Lazarillo.epub', 'El escudero', 'una moneda'],
+  ]) {
+    await loadFile(viewer, name);
+    expect((await viewer.readText()).split('\n')).toContain(line);
+    await viewer.postMessage({ type: 'findText', query });
+    const readVisibleMatch = () =>
+      page.evaluate(() =>
+        [...(CSS.highlights.get('activeMatch') ?? [])]
+          .filter(range => range.getBoundingClientRect().bottom < innerHeight)
+          .join(),
+      );
+    await expect.poll(readVisibleMatch).toBe(query);
+  }
+});
+
+test('extracts right-to-left text in reading order @viewer', async ({ viewer }) => {
+  const title = 'هذا عقد إيجار جديد';
+  for (const content of [createDocx({ title, subtitle: '', blocks: [] }), createPptx([[title]])]) {
+    await loadFile(viewer, 'attachment', content);
+    expect(await viewer.readText()).toBe(title);
+  }
+});
+
+test('reads a CSV as a Spanish Excel saves it @viewer', async ({ viewer, page }) => {
+  await loadFile(
+    viewer,
+    'gastos.csv',
+    Buffer.from('Gastos del año\r\nCódigo;Importe\r\n007;1.250,50 \x80\r\n', 'latin1'),
+  );
+  expect(await viewer.readText()).toBe('Gastos del año\nCódigo\tImporte\n007\t1.250,50 €');
+  await expect(page.getByText('Importe')).toHaveCSS('font-weight', '600');
+});
+
+test('draws only nearby pages, zooms on a pinch and restores a position @viewer', async ({ viewer, page }) => {
+  const content = { title: 'Log', subtitle: '', blocks: Array.from({ length: 900 }, (_, index) => `Entry ${index}`) };
+  for (const bytes of [createPdf(content), createDocx(content), createOdt(content)]) {
+    await loadFile(viewer, 'log', bytes);
+    await viewer.postMessage({ type: 'goToNumber', number: 20 });
+    await loadFile(viewer, 'log', bytes, { position: await waitForIndicator(viewer, { number: 20 }) });
+    const currentPage = page.locator('[data-index="19"] .page');
+    await expect(currentPage).toBeInViewport({ ratio: 0.95 });
+    expect(await page.locator('.page').count()).toBeLessThan(6);
+    const { width } = await currentPage.boundingBox();
+    await pinchOpen(page);
+    await expect.poll(async () => (await currentPage.boundingBox()).width / width).toBeCloseTo(2, 1);
+  }
+});
+
+test('navigates styled, large and delimited sheets @viewer', async ({ viewer, page }) => {
+  const createRows = length => Array.from({ length }, (_, index) => [`Item ${index + 1}`, index + 1, 'x'.repeat(1500)]);
+  const createWorkbook = rowCount =>
+    createXlsx([
+      { name: 'Cover', rows: [['Stock']] },
+      { name: 'Items', rows: createRows(rowCount) },
+    ]);
+  for (const [name, content, expectedLine] of [
+    ['styled.xlsx', createWorkbook(1100), 'Item 1000\t$1,000'],
+    ['large.xlsx', createWorkbook(6000), 'Item 6000\t$6,000'],
+    ['large.csv', createRows(6000).join('\r\n'), 'Item 6000\t6000'],
+  ]) {
+    await loadFile(viewer, name, content);
+    expect((await viewer.readText()).includes(expectedLine)).toBe(true);
+    await viewer.postMessage({ type: 'findText', query: 'item 777' });
+    await expect(page.locator('.cell-highlights > *')).toHaveCount(2);
+    const { x, y } = await page
+      .locator('.cell-highlights')
+      .evaluate(layer => layer.firstChild.getBoundingClientRect().toJSON());
+    await page.touchscreen.tap(x + 10, y + 10);
+    expect(await viewer.takeMessage('cellSelected')).toMatchObject({ reference: 'A777', text: 'Item 777' });
+    await viewer.postMessage({ type: 'goToNumber', number: 450 });
+    await loadFile(viewer, name, content, { position: await waitForIndicator(viewer, { unit: 'row', number: 450 }) });
+    await waitForIndicator(viewer, { number: 450 });
+    expect(await page.locator('.cell').count()).toBeLessThan(200);
+  }
+});
+
+test('a document runs no script, requests nothing and cannot navigate @viewer', async ({ viewer, page }) => {
+  const requestedPaths = [];
+  const server = createServer((request, response) => requestedPaths.push(request.url) && response.end());
+  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
+  const url = `http://127.0.0.1:${server.address().port}/`;
+  const script = 'top.hasRun = true';
+  const body = `<script>${script}</script><img src="${url}image" onerror="${script}"/><iframe src="${url}frame"></iframe>
+    <link rel="stylesheet" href="${url}style"/><meta http-equiv="refresh" content="0;${url}refresh"/>
+    <style>a { list-style: url(${url}marker) } a::after { content: image-set("${url}set" 1x) }</style>
+    <a href="${url}link" onclick="${script}">Details</a>`;
+  for (const [name, content] of [
+    ['book.epub', createEpubFromChapters('Book', [['One', body]])],
+    ['page.html', body],
+    [
+      'drawing.svg',
+      `<svg xmlns="http://www.w3.org/2000/svg"><script>${script}</script><image href="${url}svg"/></svg>`,
+    ],
+  ]) {
+    await loadFile(viewer, name, content);
+    if (name !== 'drawing.svg') {
+      await page.getByRole('link').click();
+      expect((await viewer.takeMessage('linkPressed')).url).toBe(`${url}link`);
+    }
+    expect(await page.evaluate(() => [window.hasRun, location.pathname])).toEqual([undefined, '/viewer/index.html']);
+  }
+  await expect(page.evaluate(target => fetch(target, { mode: 'no-cors' }), url)).rejects.toThrow('Failed to fetch');
+  expect(requestedPaths).toEqual([]);
+  server.close();
+});
