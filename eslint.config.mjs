@@ -56,6 +56,13 @@ export default defineConfig(
         { object: 'AbortSignal', message: HERMES_MESSAGE },
         { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message: HERMES_MESSAGE },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'TryStatement > BlockStatement.finalizer YieldExpression',
+          message: 'After a yield in finally, a cancelled saga resumes the callers that reached it through yield*.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

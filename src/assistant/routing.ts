@@ -94,7 +94,12 @@ export function* routeUtterance(text: string): SagaGenerator<TurnStep[]> {
   const { matchCommands } = yield* loadUnderstanding();
   const context = yield* getMatchContext();
   const { preferStoredFile } = yield* call(() => import('./storedFileRequest'));
-  const commands = yield* preferStoredFile(text, matchCommands(text, context), context);
+  const { preferStoredFact } = yield* call(() => import('./storedFactRequest'));
+  const commands = yield* preferStoredFile(
+    text,
+    yield* preferStoredFact(text, matchCommands(text, context), context),
+    context,
+  );
   const intent = commands[0]?.intent;
   const prompt = yield* select(selectPrompt);
   return (

@@ -1,4 +1,4 @@
-import { buffers, eventChannel } from 'redux-saga';
+import { buffers, CANCEL, eventChannel } from 'redux-saga';
 import { call, getContext, take, type SagaGenerator } from 'typed-redux-saga';
 import type { Services } from '../services';
 import type { Subscribe } from '../services/subscription';
@@ -34,12 +34,19 @@ export function* waitForTimeout(delayMs: number): SagaGenerator<void> {
   }
 }
 
+/** Calls `operation`, and calls `cancelOperation` if the calling saga is cancelled before it settles. */
+export function* callCancellable<Result>(
+  operation: () => Promise<Result>,
+  cancelOperation: () => void,
+): SagaGenerator<Result> {
+  return (yield* call((): Promise<Result> => Object.assign(operation(), { [CANCEL]: cancelOperation }))) as Result;
+}
+
 /** Calls `operation` with a signal that is aborted when the calling saga is cancelled. */
 export function* callWithSignal<Result>(operation: (signal: AbortSignal) => Promise<Result>): SagaGenerator<Result> {
   const controller = new AbortController();
-  try {
-    return (yield* call(operation, controller.signal)) as Result;
-  } finally {
-    controller.abort();
-  }
+  return yield* callCancellable(
+    () => operation(controller.signal),
+    () => controller.abort(),
+  );
 }

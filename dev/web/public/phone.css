@@ -55,6 +55,10 @@ body > div * {
 body > div :is(input, textarea):focus {
   outline: none;
 }
+/* Lets a touch screen swipe from Tools back to Home. */
+[data-testid='home-workspace'] [data-testid='tools-page'] * {
+  touch-action: pan-y;
+}
 #phone {
   display: flex;
   background: #0b0d26;

@@ -10,10 +10,12 @@ import { IconButton } from '../../components/Button';
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { useStatusBarStyle, useWindow } from '../../components/hooks/useWindow';
 import { OrbButton } from '../../components/orb/Orb';
+import { RibbonButton } from '../../components/orb/Ribbon';
 import { SafeArea } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { ThemeScope } from '../../components/theme/theme';
 import { HOME_WINDOW_ID } from '../../store/device/slice';
+import { selectHomeMode } from '../../store/layout/slice';
 import { navigationRequested } from '../../store/navigation/routes';
 import { LatestExchange } from './components/LatestExchange';
 import { useVoiceSession } from './hooks/useVoiceSession';
@@ -30,6 +32,15 @@ function VoiceOrb({ isCompact }: { isCompact: boolean }): ReactElement {
   );
   const areaStyle = useAnimatedStyle(() => ({ height: size * scale.get() * (1.15 + 0.6 * scale.get()) }));
   const orbStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  if (useSelector(selectHomeMode) === 'wave') {
+    return (
+      <RibbonButton
+        width={frame.width}
+        height={isCompact ? 110 : Math.round(frame.height * 0.36)}
+        onPress={() => dispatch(orbPressed())}
+      />
+    );
+  }
   return (
     <Animated.View style={[{ alignItems: 'center', justifyContent: 'center' }, areaStyle]}>
       <Animated.View style={orbStyle}>

@@ -1,8 +1,8 @@
-import { call, cancel, cancelled, fork, select, type SagaGenerator } from 'typed-redux-saga';
+import { cancel, fork, select, type SagaGenerator } from 'typed-redux-saga';
 import type { Language } from '../../../contracts/language';
 import type { RecognitionOutcome } from '../../services/assistant/speech';
 import { selectAppLabels } from '../apps/slice';
-import { getServices, watchEvents } from '../effects';
+import { callCancellable, getServices, watchEvents } from '../effects';
 import { requestPermission } from '../permissions/sagas';
 import { getParseContext } from '../settings/localization';
 import { selectSettings } from '../settings/slice';
@@ -26,16 +26,16 @@ export function* recognizeUtterance(
   speechSynthesizer.stopSpeaking();
   yield* handlePartialTranscript('');
   const partialsTask = yield* fork(() => watchEvents(speechRecognizer.onPartialTranscript, handlePartialTranscript));
-  try {
-    const outcome = yield* call(speechRecognizer.recognizeSpeech, { language, region, biasingPhrases });
-    return 'transcript' in outcome && outcome.transcript.trim() === '' ? { failure: 'noSpeech' } : outcome;
-  } catch (error) {
-    logger.logError('recognize speech', error);
-    return { failure: 'recognizerError' };
-  } finally {
-    yield* cancel(partialsTask);
-    if (yield* cancelled()) speechRecognizer.cancelListening();
-  }
+  const outcome = yield* callCancellable(
+    () =>
+      speechRecognizer.recognizeSpeech({ language, region, biasingPhrases }).catch((error): RecognitionOutcome => {
+        logger.logError('recognize speech', error);
+        return { failure: 'recognizerError' };
+      }),
+    speechRecognizer.cancelListening,
+  );
+  yield* cancel(partialsTask);
+  return 'transcript' in outcome && outcome.transcript.trim() === '' ? { failure: 'noSpeech' } : outcome;
 }
 
 /** Speaks `text` in the selected voice, or in the best voice of another `textLanguage`. Cancelling the saga stops the speech. */
@@ -49,11 +49,12 @@ export function* speakText(
   const language = textLanguage ?? settings.language;
   const voiceId = language === settings.language ? settings.voiceId : null;
   try {
-    return yield* call(speechSynthesizer.speakText, { text, language, voiceId, rate });
+    return yield* callCancellable(
+      () => speechSynthesizer.speakText({ text, language, voiceId, rate }),
+      speechSynthesizer.stopSpeaking,
+    );
   } catch (error) {
     logger.logError('speak text', error);
     return 'failed';
-  } finally {
-    if (yield* cancelled()) speechSynthesizer.stopSpeaking();
   }
 }
