@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { steps } from '../commands/steps';
 import type { StepDay } from '../domain/steps';
 import { useFormatter } from './hooks/useLocalization';
 import { Text } from './Text';

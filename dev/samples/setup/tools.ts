@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { put, select, type SagaGenerator } from 'typed-redux-saga';
 import type { Language } from '../../../contracts/language';
-import { clock } from '../../../src/commands/clock';
 import { createId } from '../../../src/domain/ids';
 import { DEFAULT_STEP_GOAL, getDateKey } from '../../../src/domain/steps';
 import { listsBinding, listsRestored } from '../../../src/store/lists/slice';

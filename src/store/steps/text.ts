@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { steps } from '../../commands/steps';
 import { estimateDistance, MAX_STEP_GOAL, MIN_STEP_GOAL } from '../../domain/steps';
 import type { Formatter } from '../../i18n/formatter';
 
