@@ -1,20 +1,15 @@
 import { startTestApp } from '../../test/support/testApp';
-import { executeCommand } from './execution';
-import { preferStoredFact } from './storedFactRequest';
-import { matchCommands } from './understanding';
 
 async function askAfterStatement(language, statement, question) {
   const app = await startTestApp({ language });
-  const context = { language, region: 'US', now: 0, appLabels: [], previousIntent: null, previousValue: null };
   await app.submitText(statement);
-  const [command] = await app.runSaga(preferStoredFact, question, matchCommands(question, context), context);
-  return command && (await app.runSaga(executeCommand, command)).text;
+  return (await app.submitText(question)).text;
 }
 
 describe('questions that only memory identifies', () => {
   it.each([
-    ['en', 'remember the wifi password is Abc-123', "what's the wifi password?", 'Abc-123'],
-    ['en', 'remember that my keys are in the drawer', 'where are my keys', 'in the drawer'],
+    ['en', 'remember the wifi password is Abc-123', "what's the wifi password?", 'Your wifi password is Abc-123.'],
+    ['en', 'remember that my keys are in the drawer', 'where are my keys', 'Keys: in the drawer.'],
     ['en', "remember that Ana's birthday is May 3", "when is Ana's birthday", 'May 3'],
     ['es', 'recuerda que las llaves están en el cajón', '¿dónde están las llaves?', 'en el cajón'],
     ['es', 'recuerda que el cumpleaños de mi madre es el 3 de mayo', 'cuándo es el cumpleaños de mamá', '3 de mayo'],
@@ -25,7 +20,7 @@ describe('questions that only memory identifies', () => {
   it.each(['what is wifi', 'what is a wifi password', 'what is the safest wifi password'])(
     'leaves "%s" to the cloud',
     async question => {
-      expect(await askAfterStatement('en', 'my wifi password is Abc-123', question)).toBeUndefined();
+      expect(await askAfterStatement('en', 'my wifi password is Abc-123', question)).toBe('I need internet for that.');
     },
   );
 });

@@ -61,7 +61,7 @@ function* recallFacts({ key }: MemorySelection): SagaGenerator<CommandResult> {
   if (!firstFact) return yield* explainMissingFact(key);
   if (key && facts.length === 1) {
     // The reply uses the key as it was asked for, which can be in the other language.
-    const askedFact = { key, value: firstFact.value };
+    const askedFact = { key: stripPossessive(key).replace(/^(?:the|el|l[ao]s?) /i, ''), value: firstFact.value };
     const fact = findReplacedFact(facts, askedFact) ? askedFact : firstFact;
     return { kind: 'answer', text: formatFact(fact, t), body: createFactBody([fact], true) };
   }
