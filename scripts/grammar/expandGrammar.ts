@@ -75,7 +75,13 @@ export function expandGrammar(language: Language, sampleCount: number): Expansio
           const text = template.replace(/\{([\w:]+)\}/g, (_, key: string) =>
             formatValue(getSampleValue(key, language)),
           );
-          return { intent, pattern, template, text, isReachable: matchCommands(text, context)[0]?.intent === intent };
+          return {
+            intent,
+            pattern,
+            template,
+            text,
+            isReachable: matchCommands(text, { ...context, previousIntent: intent })[0]?.intent === intent,
+          };
         });
       }),
     );

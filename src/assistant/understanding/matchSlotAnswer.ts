@@ -69,6 +69,12 @@ const readName: AnswerReader = (text, command, slotName, context) =>
 const readAnswerText: AnswerReader = (text, command, slotName, context) =>
   matchCommands(text, context).length > 0 ? null : readDictation(text, command, slotName, context);
 
+/** "Who is your brother?" can be answered with "my brother is Mark". */
+const readRelativeName: AnswerReader = (text, command, slotName, context) => {
+  const name = matchCommands(text, context).find(({ intent }) => intent === 'memory.save')?.slots.value;
+  return name ? { ...command.slots, [slotName]: name } : readName(text, command, slotName, context);
+};
+
 const READERS_BY_SLOT = new Map<string, AnswerReader>([
   ['amount', createPatternReader('{value:number}')],
   ['answerText', readAnswerText],
@@ -81,6 +87,7 @@ const READERS_BY_SLOT = new Map<string, AnswerReader>([
   ['from', readUnit],
   ['items', readItems],
   ['level', createPatternReader('({value:integer} [%|percent|por ciento])')],
+  ['relativeName', readRelativeName],
   ['stepCount', createPatternReader('({value:integer} [steps|pasos])')],
   ['text', readDictation],
   ['title', readDictation],

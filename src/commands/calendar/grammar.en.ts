@@ -74,6 +74,7 @@ export const grammar: Grammar = {
         '^ [i have (a|an) +2] {title:name} ?(meeting|appointment|event) {title:name} {dateTime} {title:name} +1',
         '^ (block [off|out]|reserve) _ {dateTime} [for {title:name}]',
         '^ (repeat (this|the) event) ...',
+        '^ (<open> [the|my] <calendar> and <book>) {title:phrase} +5',
       ],
     },
   ],

@@ -90,6 +90,9 @@ export const grammar: Grammar = {
           | agrégalo | prográmalo | guárdalo) $`,
         `^ (tengo [un | una]) {title:phrase} ?<event> (apúntala | apúntalo | anótala | anótalo | agéndala | agéndalo
           | añádela | añádelo | ponla | ponlo) $ +3`,
+        '^ ((el|este) evento (se repita|sea (recurrente|repetitivo))) ... +1',
+        '^ (~planificar|~planear|~organizar|tener (un|una) !!<event>) {title:name} {dateTime} {title:name}',
+        '^ (<open> [el|mi] <calendar> y <book>) {title:phrase} +5',
       ],
     },
   ],

@@ -20,7 +20,7 @@ export const grammar: Grammar = {
       examples: ['Call Mom', 'Call Laura on her mobile'],
       modifiers: `<numberType> | <viaApp> | {phoneNumber} | (on | by | with | via | over) video {isVideo=true}
         | on speaker [phone] | [phone] number | [from | in] my [whatsapp] ~contact
-        | use (my phone | <messagingApp>) to | back | phone`,
+        | use (my phone | <messagingApp>) to | back | again | phone`,
       patterns: [
         `^ (<callVerb> !(me | it | of | off | is | was | center | centre | number (for | of) | history | log | lenses
           | tone | size | case | bill | battery | settings)) {recipient:name} +2`,

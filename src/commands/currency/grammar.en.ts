@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { createFollowUpRule } from '../units/followUpRules';
 import { buildCurrencySlots } from './slots';
 
 export const grammar: Grammar = {
@@ -40,5 +41,6 @@ export const grammar: Grammar = {
         '^ (convert|exchange) (currency|currencies|money) ...',
       ],
     },
+    createFollowUpRule('currency.convert', 'en'),
   ],
 };

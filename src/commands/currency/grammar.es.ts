@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { createFollowUpRule } from '../units/followUpRules';
 import { buildCurrencySlots } from './slots';
 
 export const grammar: Grammar = {
@@ -37,7 +38,9 @@ export const grammar: Grammar = {
         '(cuántos|cuántas|cuánto dinero) ... ((hay en|por|son|tener|equivalen a) {money}) $ -1',
         '(valor|precio|cambio) {money} [en ...]',
         '^ (calculadora|conversor|convertidor|~convertir|~cambiar) ... (monedas|~divisa) $',
+        '^ [es|está|vale] <sourceCurrency> [es|está|vale] ((más|menos|mejor|peor) [fuerte|débil|caro|barato|alto|bajo] que) ... +1',
       ],
     },
+    createFollowUpRule('currency.convert', 'es'),
   ],
 };

@@ -37,6 +37,7 @@ export const grammar: Grammar = {
           | that's (right | correct | it) | absolutely | of course | definitely | sounds good) $`,
         '^ [yes|yeah|sure] ^ (confirm [it]|confirmed|go ahead|go for it|do it|please do|proceed|send [it]) $ +2',
         '^ (yes|yeah) _ ((call|delete|remove|clear|cancel|forget) [it|them|him|her] [all]) $ +3',
+        '^ (call (him|her|them)) $ +3',
       ],
     },
     { intent: 'dialog.no', patterns: [`^ (no|nope|nah|no way|not (now|yet|really)|that's (wrong|not it)|wrong) $`] },

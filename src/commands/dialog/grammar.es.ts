@@ -37,6 +37,7 @@ export const grammar: Grammar = {
           | está bien | perfecto | venga | bueno) $ +1`,
         '^ [sí|claro] ^ (~confirmar|confirmo|confirmado|adelante|dale|hazlo|envíalo|mándalo|envía|enviar) $ +2',
         '^ sí _ ((~llamar|~borrar|~eliminar|~cancelar|~olvidar) [todo|todos|todas]) $ +3',
+        '^ (llámala|llámalo|llámale) $ +3',
       ],
     },
     {

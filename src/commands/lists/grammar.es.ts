@@ -59,6 +59,10 @@ export const grammar: Grammar = {
         '^ (está|están|tengo|hay|puse|añadí) {items:phrase} (en <listOwner> <list>) {listName:name} +2',
         '(~leer|~abrir|~revisar|~comprobar|~repasar) _ ([la] <list>) {listName:name} -1',
         '^ [mi|mis|la|las] <list> $',
+        '^ (recuérdame (qué|lo que) (hay|tengo) en <listOwner> <list>) {listName:name} +6',
+        '^ ((hay|existe) (alguna|una) <list>) $',
+        '^ [<show>|<whatIs>] [la] <list> {listName:name} ?(cosas (por|que|para) (hacer|comprar))',
+        '^ (<ask>|<show>) (trabajos|cosas|tareas) (que (hay|tengo) que hacer|por hacer|pendientes) {listKind=todo} $',
       ],
     },
     {
@@ -71,6 +75,7 @@ export const grammar: Grammar = {
           | !!(lista nueva))) <list> [_ <named>] {listName:name} +1.5`,
         '^ (lista nueva) {listName:name} +2',
         '... (~crear [una] [nueva] <list>) {listName:phrase}',
+        '^ (<create> una [nueva] <list>) {listName:name} con {items:phrase} +3',
       ],
     },
     {
@@ -90,8 +95,8 @@ export const grammar: Grammar = {
         `(~mover | ~enviar | ~mandar | ~tirar) {items:phrase} (a la (basura | papelera)) (de [<listOwner>] <list>)
           {scope=items} {listName:name}`,
         `((~vaciar | ~limpiar | ~despejar | ~reiniciar) {scope=all} +0.1 | (<delete> | <unwanted>) {scope=list})
-          <list> [_ <named>] {listName:phrase} +1`,
-        '^ ~tachar {items:name} {scope=check}',
+          <list> [_ <named>] {listName:name} +1`,
+        '^ ~tachar {scope=check} {items:name} +1',
         '^ ~marcar {items:name} (como (~hecho|~hecha|~comprado|~comprada|completado|completada)) {scope=check} $ +1',
         '^ <removeItem> ([este|ese|el|un] (elemento|artículo)) -0.5',
       ],

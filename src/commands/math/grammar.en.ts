@@ -18,7 +18,7 @@ export const grammar: Grammar = {
         "What's 15% of 80?",
         '128 times 46',
         '20% off 59.99',
-        'Split 135 between 4 people',
+        'Split 150 between 4 people',
         'Square root of 729',
         'What percent of 250 is 40?',
       ],

@@ -14,7 +14,7 @@ export const grammar: Grammar = {
     {
       intent: 'math.calculate',
       examples: [
-        '¿Cuánto es el 15% de 80?',
+        '¿Cuánto es el 15% de 60?',
         '128 por 46',
         '45 con un 20% de descuento',
         'Reparte 150 entre 4 personas',

@@ -19,9 +19,10 @@ export const grammar: Grammar = {
       | not to | hi | hello | happy | good (morning | night | luck) | thanks | thank you | sorry | yes | no
       | see you | (the {word} | dinner | lunch) (is | was)`,
     addressee: 'him | her | them | everyone',
-    bodyLink: `[and | to] (~say | ~tell <addressee> | ~let <addressee> know | ~remind <addressee>
-      | ~inform <addressee>) [that | to] | (that | which) (says | reads) | that | :
-      | with the (message | text | words) [that] | [and | to] ~ask [<addressee>] {isQuestion=true}`,
+    bodyLink: `[and | to] (saying | !(say (hi | hello | thanks | sorry) to) ~say | ~tell <addressee>
+      | ~let <addressee> know | ~remind <addressee> | ~inform <addressee>) [that | to]
+      | (that | which) (says | reads) | that | : | with the (message | text | words) [that]
+      | [and | to] ~ask [<addressee>] {isQuestion=true}`,
     questionLink: "if | whether | what | what's | when | where | why | how | who | which | to | for | about",
   },
   rules: [
@@ -109,6 +110,7 @@ export const grammar: Grammar = {
         '^ ((reply|respond|write back) to) {recipientAndBody:text} +5',
         '^ ((reply|respond|answer) [to]) $ +6',
         '^ (tell <addressee> [that|to] | let <addressee> know [that]) {body:text} +7',
+        '^ (reply|respond|answer) _ ?(ok|okay|thanks|thank|hi|hello|please|so|just) {body:text} +6',
       ],
     },
   ],

@@ -94,6 +94,7 @@ export const grammar: Grammar = {
         '^ ((~responder|~contestar) (a|al)) {recipientAndBody:text} +5',
         '^ (~responder|~contestar) [por un] $ +6',
         '^ (~decirle que) {body:text} +7',
+        '^ (~responder|~contestar) _ ?(ok|okay|vale|bueno|gracias|muchas|hola|ahora voy) {body:text} +6',
       ],
     },
   ],

@@ -39,5 +39,21 @@ export const grammar: Grammar = {
         '^ ((what|which|how many) <note> (do i|did i|have i|i|are there !in)) ...',
       ],
     },
+    {
+      intent: 'note.append',
+      examples: ['Add sunscreen to my holiday note'],
+      patterns: [
+        '^ (add|append) {text:text} (to (my|the) !(new|note|memo|<position>)) {query:name} (note|memo) $ +5',
+        '^ (add|append) {text:text} (to (my|the) <position> (note|memo)) $ +5',
+        '^ (add|append) {text:text} (to (my|the) (note|memo) (<about>|<named>)) {query:name} $ +5',
+        '^ ((add|append) to (my|the)) {query:name} ((note|memo) [that|:]) {text:text} +7',
+      ],
+    },
+    {
+      intent: 'note.delete',
+      examples: ['Delete my last note'],
+      modifiers: '<noteWord> | <all> | <position> | <existing> | {dateTime}',
+      patterns: ['^ <delete> {query:name} <note> [(<about>|<named>|for|from) {query:name}] $ +1'],
+    },
   ],
 };

@@ -45,7 +45,22 @@ export const grammar: Grammar = {
         '^ (qué (apunté|anoté)) [<about>|de] {query:name}',
         '^ [mis|las] (notas) {all=true} _ (para|de|del) {query:name} -0.5',
         '^ ((qué|cuántas) <note> (tengo|he|escribí|hice|creé|guardé|hay !(en (un|una|la)))) ...',
+        '^ (~abrir (todas (las|mis)|mis !(notas !{word})) notas) {all=true} [(de|del|para|<about>) {query:name}] +4',
       ],
+    },
+    {
+      intent: 'note.append',
+      examples: ['Añade crema solar a la nota de vacaciones'],
+      patterns: [
+        '^ (~añadir|~agregar) {text:text} ((a|en) (mi|la) nota (<about>|<named>|de|del)) {query:name} $ +6',
+        '^ (~añadir|~agregar) {text:text} ((a|en) (mi|la) <position> nota) $ +6',
+      ],
+    },
+    {
+      intent: 'note.delete',
+      examples: ['Borra mi última nota'],
+      modifiers: '<noteWord> | <all> | <position> | <existing> | {dateTime}',
+      patterns: ['^ <delete> <note> [(<about>|<named>|de|del) {query:name}] $ +1'],
     },
   ],
 };

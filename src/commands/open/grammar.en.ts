@@ -27,7 +27,7 @@ export const grammar: Grammar = {
       intent: 'file.open',
       endsAtConjunction: true,
       buildSlots: buildOpenSlots,
-      examples: ['Open the rental agreement', 'Show me the latest invoice'],
+      examples: ['Open my rental agreement', 'Show me the latest invoice'],
       patterns: [
         '^ <open> {query:phrase} ?<documentNoun> +3.5',
         `^ (<open> | <show> [me] | play) {query:name} ?((file | document | pdf | spreadsheet) [<named>] {word}

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { createFollowUpRule } from './followUpRules';
 import { buildUnitSlots } from './slots';
 
 export const grammar: Grammar = {
@@ -31,5 +32,6 @@ export const grammar: Grammar = {
         '(difference between) {from:unitName} and {to:unitName} $ +1',
       ],
     },
+    createFollowUpRule('unit.convert', 'en'),
   ],
 };

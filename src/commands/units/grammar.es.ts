@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { createFollowUpRule } from './followUpRules';
 import { buildUnitSlots } from './slots';
 
 export const grammar: Grammar = {
@@ -26,5 +27,6 @@ export const grammar: Grammar = {
         '^ (~convertir [eso] (a|en) {to:unit}) $ +1',
       ],
     },
+    createFollowUpRule('unit.convert', 'es'),
   ],
 };

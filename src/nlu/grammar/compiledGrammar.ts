@@ -27,6 +27,7 @@ export interface Program {
   steps: Step[];
   /** Parts without which the pattern cannot match. They are looked for before it is aligned. */
   requiredParts: TrieNode[];
+  maxWeight: number;
   modifiers: TrieNode | null;
 }
 
@@ -46,6 +47,13 @@ function findRequiredParts(steps: readonly Step[]): TrieNode[] {
       .map(findRequiredParts)
       .reduce((common, parts) => common.filter(part => parts.includes(part)));
   });
+}
+
+function sumMaxWeight(steps: readonly Step[]): number {
+  return steps.reduce((sum, step) => {
+    if (step.type === 'branch') return sum + Math.max(...step.alternatives.map(sumMaxWeight));
+    return step.type === 'weight' ? sum + step.score : sum;
+  }, 0);
 }
 
 /** Leaves out the parts that begin with a costly slot, and puts those that begin only with words first. */
@@ -157,7 +165,12 @@ export class CompiledGrammar implements Definitions {
     if (pattern.program) return pattern.program;
     const steps = this.compileSteps(pattern.root);
     const modifiers = pattern.rule.modifiers ? this.getTrie(pattern.rule.modifiers) : null;
-    return (pattern.program = { steps, requiredParts: selectCheapParts(findRequiredParts(steps)), modifiers });
+    return (pattern.program = {
+      steps,
+      requiredParts: selectCheapParts(findRequiredParts(steps)),
+      maxWeight: sumMaxWeight(steps),
+      modifiers,
+    });
   }
 
   /** Compiles the top level of a pattern, or of a group that contains a gap. */

@@ -4,7 +4,7 @@ import { createEnglishLemmatizer } from './englishInflection';
 export const lexicon: Lexicon = {
   hesitations: 'um umm ummm uh uhh uhm er erm eh hmm hmmm mmm ah',
   functionWords: `a an the my our your his their this that these those some any of to for in on at from with by about
-    into onto and or as up out there then also too`,
+    into onto and or as up out there then also too again very`,
   clauseWords: `i i'm i'll i've i'd me we we're us you you're he she him her they them it it's that's is are am was
     were be been being do does did have has had will would can could should if gonna going`,
   questionWords: "who who's whom whose what what's which why how how's where where's when when's",
@@ -31,8 +31,9 @@ export const lexicon: Lexicon = {
       | just | so | okay | ok | alright | hi | hello | yo | nimbo | alexa | siri | google | olly | assistant`,
     requestRestart: `(can | could | would | will) you | please | , so | so (please | just | <delete>) | ; | . !(m | .)
       | , !!(<create> | <delete> | <stop>)`,
-    asideStart: `because | cause | since i | so (that | i | we) | as i | (, | .) (i | i'm | we | it's) !(mean | meant)
-      | (until | till) i | i (don't | do not | no longer) (like | need | want) (it | them) | or not !{word}`,
+    asideStart: `because | if i don't | cause | since i | so (that | i | we) | as i
+      | (, | .) (i | i'm | we | it's) !(mean | meant) | (until | till) i | i (don't | do not | no longer) (like
+      | need | want) (it | them) | or not !{word}`,
     correction: `[no [,]] (i (mean | meant) [to say] | wait [,] no | make that | scratch that | or rather
       | correction ,) | no [,] (wait | sorry | actually) [[,] make (it | that)]
       | (wait no | actually | no | on second thought) [,] make (it | that) | on second thought

@@ -4,7 +4,8 @@ import { createSpanishLemmatizer } from './spanishInflection';
 export const lexicon: Lexicon = {
   hesitations: 'eh ehh ehm em emm amm um umm mmm mmmm hmm ah ee eee eeee',
   functionWords: `el la los las lo un una unos unas mi mis tu tus su sus nuestro nuestra nuestros nuestras este esta
-    estos estas ese esa esos esas algún alguna algunos algunas de del a al en con por para sobre desde y e o también`,
+    estos estas ese esa esos esas algún alguna algunos algunas de del a al en con por para sobre desde y e o también
+    muy más todo toda todos todas otra otro vez`,
   clauseWords: `yo me te se le les nos él ella que si es son está están estoy hay he ha has han tengo tiene tienes
     tenemos ya sea ser va voy como cuando`,
   questionWords: 'quién quiénes cuál cuáles cuánto cuánta cuántos cuántas dónde adónde',
@@ -31,9 +32,9 @@ export const lexicon: Lexicon = {
       | ok | okay | vale | bueno | pues | venga | solo | nimbo | alexa | siri | google | olly | asistente`,
     requestRestart: `[me] (puedes | podrías) | por favor | así que [, por favor] | ; | . !(m | .)
       | , !!(<create> | <delete> | <stop>)`,
-    asideStart: `porque | ya que | puesto que | para que (yo | pueda) | hasta que (yo | te) | que no se oye
-      | [sí] o no !{word} | , (que | ya no | no !(, | mejor | perdón | perdona | espera | digo | quiero decir)
-      | estoy | tengo)`,
+    asideStart: `porque | si no !te | si es que | ya que | puesto que | para que (yo | pueda) | hasta que (yo | te)
+      | que no se oye | [sí] o no !{word} | , (que | ya no | no !(, | mejor | perdón | perdona | espera | digo
+      | quiero decir) | estoy | tengo)`,
     correction: `[no [,]] ([perdón | perdona] [,] (quiero | quise | quería) decir | digo | me refiero a | mejor dicho
       | o sea | es decir | más bien) | no [,] (perdón | perdona | espera | mejor) | (bueno | o) [,] mejor
       | , (mejor | perdón)`,
