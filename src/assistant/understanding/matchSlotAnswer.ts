@@ -67,7 +67,9 @@ const readName: AnswerReader = (text, command, slotName, context) =>
 
 /** The handlers of calculations, conversions and random numbers parse their answers themselves. */
 const readAnswerText: AnswerReader = (text, command, slotName, context) =>
-  matchCommands(text, context).length > 0 ? null : readDictation(text, command, slotName, context);
+  matchCommands(text, { ...context, previousIntent: null }).length > 0
+    ? null
+    : readDictation(text, command, slotName, context);
 
 /** "Who is your brother?" can be answered with "my brother is Mark". */
 const readRelativeName: AnswerReader = (text, command, slotName, context) => {

@@ -1,4 +1,4 @@
-import type { Command, Slots } from '../../domain/assistantResult';
+import type { Command } from '../../domain/assistantResult';
 import type { MatchContext, SlotMatch, Token } from '../types';
 
 /** Intent of the rules that describe open questions. When such a rule scores highest, nothing matches. */

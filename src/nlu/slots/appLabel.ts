@@ -9,7 +9,8 @@ const labelIndexes = new WeakMap<readonly string[], LabelIndex>();
 function getLabelIndex(labels: readonly string[]): LabelIndex {
   let index = labelIndexes.get(labels);
   if (!index) {
-    labelIndexes.set(labels, (index = new Map()));
+    index = new Map();
+    labelIndexes.set(labels, index);
     const entries = labels.map(label => ({ label, words: tokenizeText(label).map(token => token.text) }));
     for (const entry of entries.sort((left, right) => right.words.length - left.words.length)) {
       const [firstWord = ''] = entry.words;
