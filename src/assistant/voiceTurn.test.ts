@@ -1,4 +1,4 @@
-import { flushPromises, startTestApp } from '../../test/support/testApp';
+import { flushPromises, startTestApp, waitUntil } from '../../test/support/testApp';
 import { conversationOpened, selectMessages, selectOpenConversationId } from '../store/conversations/sessionSlice';
 import { settingsChanged } from '../store/settings/slice';
 import {
@@ -17,6 +17,7 @@ async function speakPhrase(app, phrase) {
   await app.dispatch(orbPressed());
   app.phone.speechRecognizer.speakPhrase(phrase);
   await flushPromises();
+  await waitUntil(() => app.select(selectPhase) !== 'processing');
 }
 
 describe('a voice turn', () => {
