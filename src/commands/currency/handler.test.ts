@@ -27,10 +27,11 @@ test.each([
   expect((await app.submitText(request)).text).toBe(text);
 });
 
-test('asks for the target currency', async () => {
+test('asks for the target currency, and accepts another in a follow-up', async () => {
   const app = await startOnlineApp();
   expect((await app.submitText('convert 20 euros')).kind).toBe('question');
   expect((await app.submitText('pounds')).resolvedSlots).toEqual({ value: 17 });
+  expect((await app.submitText('and in dollars')).text).toBe('20 euros = 22 US dollars');
 });
 
 test('cached rates work offline after a restart, and show their date after 24 hours', async () => {

@@ -44,6 +44,7 @@ test.each([
   ['en', { Boots: [] }, ['add Dune to my books list'], { Boots: [], Books: ['Dune'] }],
   ['en', { 'To-do': [] }, ['create a chores list'], { 'To-do': [], Chores: [] }],
   ['en', { Shopping: ['Brocoli'] }, ['take broccoli off my shopping list', 'yes'], { Shopping: [] }],
+  ['en', {}, ['make a party list with chips and salsa'], { Party: ['Chips', 'Salsa'] }],
   ['en', { Gifts: [] }, ['add iPhone case to my gift list'], { Gifts: ['iPhone case'] }],
   ['en', { Books: [], Films: [] }, ['add Dune to my list', 'films'], { Books: [], Films: ['Dune'] }],
   ['en', {}, ['add socks to my list', 'packing'], { Packing: ['Socks'] }],

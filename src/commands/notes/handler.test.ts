@@ -1,7 +1,6 @@
 import { startTestApp, TEST_NOW } from '../../../test/support/testApp';
 import { MAX_NOTE_BODY_LENGTH } from '../../domain/notes';
-import { noteSaved, notesBinding, notesRestored, selectNotes } from '../../store/notes/slice';
-import { loadPersisted } from '../../store/persistence/sagas';
+import { noteSaved, notesRestored, selectNotes } from '../../store/notes/slice';
 
 const NOTES = [
   ['', 'Call the plumber'],
@@ -36,6 +35,11 @@ test.each([
   [['take a note: buy a bulb'], 4, { title: '', body: 'Buy a bulb' }],
   [['take a note', 'call the bank'], 4, { body: 'Call the bank' }],
   [['create a note called router saying x7Rq2'], 4, { title: 'Router', body: 'x7Rq2' }],
+  [['add more salt to my pancakes note'], 3, { title: 'Pancakes', body: 'Two eggs\nMore salt' }],
+  [['add sunscreen to my holiday note'], 4, { title: 'Holiday', body: 'Sunscreen' }],
+  [['delete my last note', 'yes'], 2, { title: 'Pancakes' }],
+  [['delete a note', 'the plumber', 'yes'], 2, { title: 'Pancakes' }],
+  [['delete all my notes', 'yes'], 0, {}],
 ])('%j leaves %i notes and can be undone', async (requests, noteCount, latestNote) => {
   const app = await startWithNotes();
   for (const request of requests) {
@@ -57,9 +61,9 @@ test('undo keeps a note that has been edited since', async () => {
   expect(app.select(selectNotes)).toMatchObject([{ body: 'Viene el jueves' }]);
 });
 
-test('the longest note fits in a record, whatever its characters', async () => {
+test('the longest note fits in a record, whatever its characters, and takes no further line', async () => {
   const notes = [{ ...NOTES[0], body: '\u0001'.repeat(MAX_NOTE_BODY_LENGTH) }];
   const app = await (await startWithNotes(notes)).restartApp();
-  await app.runSaga(loadPersisted, notesBinding);
+  expect((await app.submitText('add milk to my last note')).text).toContain('up to 100,000 characters');
   expect(app.select(selectNotes)).toEqual(notes);
 });

@@ -31,3 +31,24 @@ test('explains that a volume has no fixed weight', async () => {
     text: expect.stringContaining('ingredient'),
   });
 });
+
+test.each([
+  ['en', ['2 miles in km', 'and in meters'], '2 miles = 3,218.69 meters'],
+  ['en', ['500 yards in feet', 'convert that to km'], '500 yards = 0.4572 kilometers'],
+  ['en', ['20 celsius in fahrenheit', 'what about 30'], '30 degrees Celsius = 86 degrees Fahrenheit'],
+  ['en', ['2 yards in feet', 'and 24 inches'], '24 inches = 2 feet'],
+  ['es', ['3 horas en minutos', '¿y en segundos?'], '3 horas = 10.800 segundos'],
+  ['en', ['convert 90 minutes in to hours'], '90 minutes = 1.5 hours'],
+])('in %s, %j ends with "%s"', async (language, requests, expected) => {
+  const app = await startTestApp({ language });
+  let result;
+  for (const request of requests) result = await app.submitText(request);
+  expect(result.text).toBe(expected);
+});
+
+test('a follow-up does not reach past another request', async () => {
+  const app = await startTestApp();
+  await app.submitText('2 miles in km');
+  await app.submitText('what time is it');
+  expect((await app.submitText('convert that to meters')).kind).toBe('question');
+});
