@@ -1,3 +1,6 @@
+import { cleanerBinding, cleanerSlice } from '../../store/cleaner/slice';
 import type { Feature } from './types';
 
-export const storageFeature: Feature = {};
+export const storageFeature: Feature = {
+  storeModules: [{ slice: cleanerSlice, persistence: [cleanerBinding] }],
+};
