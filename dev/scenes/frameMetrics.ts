@@ -6,11 +6,9 @@ const CELL_WIDTH = 60;
 const CELL_HEIGHT = 15;
 const CLOCK_BOTTOM = 195;
 
-export interface LabelContrast {
+interface LabelContrast {
   /** The lowest contrast behind the status bar and the clock. */
   clockContrast: number;
-  /** The lowest contrast anywhere. */
-  minContrast: number;
   /** The fraction of cells with a contrast of at least 4.5. */
   readableFraction: number;
 }
@@ -35,10 +33,8 @@ export function measureLabelContrast({ width, height, data }: PNG): LabelContras
       cells.push({ isBehindClock: top < CLOCK_BOTTOM * scale, contrast: 1.05 / (sum / cellWidth / cellHeight + 0.05) });
     }
   }
-  const getMinContrast = (list: typeof cells): number => Math.min(...list.map(cell => cell.contrast));
   return {
-    clockContrast: getMinContrast(cells.filter(cell => cell.isBehindClock)),
-    minContrast: getMinContrast(cells),
+    clockContrast: Math.min(...cells.filter(cell => cell.isBehindClock).map(cell => cell.contrast)),
     readableFraction: cells.filter(cell => cell.contrast >= 4.5).length / cells.length,
   };
 }

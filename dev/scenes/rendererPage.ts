@@ -13,7 +13,7 @@ export interface PageScene {
 /** Defined by the canvaskit.js script element. */
 declare function CanvasKitInit(): Promise<CanvasKit>;
 
-type DrawLayer = (progress: number) => HTMLCanvasElement | null;
+type DrawLayer = (progress: number) => CanvasImageSource | null;
 
 setWasmUrl('/dotlottie-player.wasm');
 const canvasKitPromise = CanvasKitInit();
@@ -70,12 +70,16 @@ const scenePage = {
   async loadScene(scene: PageScene): Promise<void> {
     layers = await Promise.all([loadShaderLayer(scene), loadLottieLayer(scene)]);
   },
+  async loadImage(url: string): Promise<void> {
+    const image = await createImageBitmap(await (await fetch(url)).blob());
+    layers = [() => image];
+  },
   encodeFrame(progress: number, width: number, height: number, mimeType: string, quality?: number): string {
     Object.assign(output.canvas, { width, height });
     output.imageSmoothingQuality = 'high';
     for (const drawLayer of layers) {
-      const canvas = drawLayer(progress);
-      if (canvas) output.drawImage(canvas, 0, 0, width, height);
+      const image = drawLayer(progress);
+      if (image) output.drawImage(image, 0, 0, width, height);
     }
     return output.canvas.toDataURL(mimeType, quality).replace(/^.*,/, '');
   },

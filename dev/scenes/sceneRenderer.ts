@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import type { Page } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
 import express from 'express';
 import { PNG } from 'pngjs';
@@ -10,9 +10,11 @@ import { buildShaderSource } from '../../src/scenes/shader';
 import { PORTRAIT_STAGE_WIDTH, STAGE_HEIGHT } from '../../src/scenes/stage';
 import type { Size } from '../../src/scenes/types';
 import type { SceneId } from '../../src/store/background/sceneIds';
+import { getChromiumLaunchOptions } from '../web/chromium';
 import { createStaticRouter } from '../web/staticFiles';
 import type { PageScene } from './rendererPage';
 
+export const STILLS_DIRECTORY = 'android/app/src/main/assets/scenes';
 const PAGE_HTML = '<!doctype html><body><script src="/canvaskit.js"></script><script src="/page.js"></script>';
 
 /** Draws chosen frames of a scene, outside the app, for stills, tests and benchmarks. A scale is pixels per stage unit. */
@@ -44,6 +46,12 @@ export class SceneRenderer {
     };
     await this.page.evaluate(input => window.scenePage.loadScene(input), pageScene);
     return pageScene;
+  }
+
+  /** Makes every frame the committed still of `sceneId`. */
+  async loadStill(sceneId: SceneId): Promise<void> {
+    this.stageWidth = PORTRAIT_STAGE_WIDTH;
+    await this.page.evaluate(url => window.scenePage.loadImage(url), `/scenes/${sceneId}.webp`);
   }
 
   async encodeFrame(progress: number, scale: number, mimeType: string, quality?: number): Promise<Buffer> {
@@ -91,5 +99,15 @@ export async function runSceneRenderer(
     await operation(new SceneRenderer(page));
   } finally {
     server.close().closeAllConnections();
+  }
+}
+
+/** Like `runSceneRenderer`, in a browser of its own. */
+export async function launchSceneRenderer(operation: (renderer: SceneRenderer) => Promise<void>): Promise<void> {
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  try {
+    await runSceneRenderer(await browser.newPage(), operation);
+  } finally {
+    await browser.close();
   }
 }

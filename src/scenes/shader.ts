@@ -24,13 +24,11 @@ float getNoise(float2 p, float period) {
     mix(getHash(float2(x.x, cell.y + 1.)), getHash(float2(x.y, cell.y + 1.)), f.x), f.y);
 }
 float getNoise(float2 p) { return getNoise(p, 512.); }
+float getSoftNoise(float2 p, float period) {
+  return .55 * getNoise(p, period) + .29 * getNoise(p * 2. + 7.31, period * 2.) + .16 * getNoise(p * 4. + 21.93, period * 4.);
+}
 float getFractalNoise(float2 p, float period) {
-  float sum = 0., weight = .516;
-  for (int octave = 0; octave < 5; octave++) {
-    sum += weight * getNoise(p, period);
-    p = p * 2. + 7.31; period *= 2.; weight *= .5;
-  }
-  return sum;
+  return .91 * getSoftNoise(p, period) + .09 * getNoise(p * 9. + 51.17, period * 9.);
 }
 float getFractalNoise(float2 p) { return getFractalNoise(p, 64.); }
 float2 getOrbit(float cycleCount) { return sin(progress * TAU * cycleCount + float2(0, TAU / 4.)); }

@@ -1,6 +1,7 @@
 import { parsePoints } from '../lottie/geometry';
 import { drawFill, type Shape } from '../lottie/shapes';
 import { createPine, createTreeline } from '../parts/plants';
+import { WATER_SKSL } from '../parts/shaderSnippets';
 import { drawBand, drawBrightStar, drawMist, drawStars } from '../parts/sky';
 import { createLand, drawHill, drawPeak } from '../parts/terrain';
 import { sampleGradient } from '../shader';
@@ -8,32 +9,33 @@ import { type SceneDefinition } from '../types';
 
 export const aurora: SceneDefinition = {
   shader: {
-    resolution: 0.6,
-    source: `
+    resolution: 0.55,
+    source: `${WATER_SKSL}
 float3 getCurtain(float2 p, float base, float slope, float seed, float3 low, float3 high) {
   float t = progress * TAU;
   float x = p.x / (.62 + p.y * .7);
-  float fold = x + .022 * sin(x * 17. + p.y * 9. + seed + t * 2.);
-  float height = base + slope * sin(x * 3.) + .042 * sin(fold * 11. + seed - t) + .014 * sin(fold * 29. + seed * 2. + t * 3.) - p.y;
-  float rays = .62 * getNoise(float2(fold * 26., seed) + getOrbit(2.) * 1.3) + .38 * getNoise(float2(fold * 95., seed) - getOrbit(3.) * 1.6);
+  float fold = x + .014 * sin(x * 17. + p.y * 9. + seed + t * 2.);
+  float rays = .6 * getNoise(float2(fold * 30., seed) + getOrbit(2.) * 1.3) + .4 * getNoise(float2(fold * 110., seed) - getOrbit(3.) * 1.6);
+  float height = base + slope * sin(x * 3.) + .04 * sin(fold * 10. + seed - t) + .009 * sin(fold * 27. + seed * 2. + t * 3.) + rays * .018 - p.y;
   float above = max(height, 0.);
-  float light = smoothstep(-.014, .02, height) * exp(-above / (.035 + .15 * rays)) * (.35 + rays);
-  light *= .7 + .3 * sin(x * 8. + seed * 3. + t * 2.);
-  return mix(low, high, smoothstep(.01, .2, above)) * light * (1. + above * 3.) + low * .1 * exp(-abs(height) * 12.);
+  float light = smoothstep(-.02, .026, height) * (exp(-above / (.02 + .15 * rays)) * (.1 + rays * 1.3) + exp(-above * 30.) * 1.1);
+  light *= .68 + .32 * sin(x * 8. + seed * 3. + t * 2.);
+  return mix(low, high, smoothstep(.02, .2, above)) * light * (1. + above * 2.) + low * .09 * exp(-abs(height) * 13.);
 }
 float3 getColor(float2 p) {
-  float depth = max(p.y - .74, 0.);
-  if (depth > 0.) p = float2(p.x + (getNoise(float2(p.x * 14., p.y * 240.) + getOrbit(4.) * 2.) - .5) * depth * .3, .7 - depth * 1.5);
-  float3 light = getCurtain(p, .52, -.1, 1.2, #2CFFB0, #2A62FF) * .95
-    + getCurtain(p, .36, .15, 4.4, #22B8F0, #A030F0) * .6
-    + getCurtain(p, .64, .03, 8.3, #8A5CFF, #E038B8) * .5;
-  float3 sky = ${sampleGradient('p.y', '#050822 #0A1238@.4 #16275A@.74')};
-  return (sky + (1. - exp(-light)) * (1. - sky)) * (depth > 0. ? .62 - depth * 1.5 : 1.);
+  float depth = p.y - .74;
+  p = reflectPoint(p, .74, .22);
+  if (depth > 0.) p.y -= .07 + depth * .8;
+  float3 light = getCurtain(p, .53, -.13, 1.2, #18FFA0, #1858FF) * 1.05
+    + getCurtain(p, .33, .15, 4.4, #1890FF, #A020F0) * .5
+    + getCurtain(p, .655, .03, 8.3, #7838FF, #C020B8) * .42;
+  float3 sky = ${sampleGradient('p.y', '#04061E #070D30@.4 #0E1C4C@.74')};
+  return (sky + (1. - exp(-light)) * (1. - sky)) * (depth > 0. ? .8 - depth * 1.9 : 1.);
 }`,
   },
   drawShapes(stage) {
     const shoreY = 667;
-    const getBankY = (x: number): number => 905 - Math.min(95, (x * x) / 520);
+    const getBankY = (x: number): number => 915 - Math.min(95, (x * x) / 520);
     const drawRange = (density: number, height: number, shadeStops: string, lightStops: string): Shape[] =>
       stage
         .scatterPoints(density, 0.7, 1)
@@ -47,12 +49,12 @@ float3 getColor(float2 p) {
           ),
         );
     const pines = parsePoints('-212,215 -178,160 -148,105 160,95 186,150 216,195').map(([x, height]) =>
-      createPine(stage, [x, getBankY(x)], height),
+      createPine(stage, [x, getBankY(x) + 12], height),
     );
     return [
       drawStars(stage, 170, 600),
       drawBrightStar(stage, [150, 95], 11, '#9CC8FF'),
-      drawRange(4, 120, '#16264F #101C42', '#5C93B4 #2B4C7C@.5 #16285A'),
+      drawRange(4, 135, '#16264F #101C42', '#5C93B4 #2B4C7C@.5 #16285A'),
       drawBand(stage, 610, shoreY, '#2A5A8A00 #2A5A8A88'),
       drawFill(
         createLand(
@@ -63,7 +65,7 @@ float3 getColor(float2 p) {
       ),
       drawBand(stage, shoreY, 735, '#08122C #0A1634CC@.25 #0A163400'),
       drawMist(stage, shoreY + 4, '#4FB8C8', 16),
-      drawHill(stage, getBankY, 910, '#030716 #02040E', pines),
+      drawHill(stage, getBankY, 920, '#030716 #02040E', pines),
     ];
   },
 };

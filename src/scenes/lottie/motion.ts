@@ -75,3 +75,8 @@ export function pulseOpacity(peak: number, timing: Timing, duration = 1, attack 
   // prettier-ignore
   return repeatSteps([[0, 0], [duration * attack, peak], [duration, 0]], timing, 'sine');
 }
+
+/** Steps by the golden ratio, which spreads any number of phases evenly. */
+export function getSpreadPhase(index: number): number {
+  return (0.3 + index * 0.618) % 1;
+}

@@ -1,4 +1,12 @@
-import { createPolygon, movePoint, type Geometry, type Point } from '../lottie/geometry';
+import {
+  createPolygon,
+  movePoint,
+  ORIGIN,
+  parsePoints,
+  transformPoints,
+  type Geometry,
+  type Point,
+} from '../lottie/geometry';
 import { createSeries, type Stage } from '../stage';
 import { type Profile } from './terrain';
 
@@ -15,7 +23,8 @@ export function createPine(stage: Stage, [x, y]: Point, height: number): Geometr
         [x + reach * 0.36, tipY],
       ];
     }).flat(),
-    [x + direction * height * 0.03, y + 3],
+    [x + direction * height * 0.018, y - height * 0.1],
+    [x + direction * height * 0.022, y + 3],
   ];
   return createPolygon([[x, y - height], ...createSide(1), ...createSide(-1).reverse()]);
 }
@@ -51,7 +60,7 @@ export function createGrass(stage: Stage, getY: Profile, density: number, height
   });
 }
 
-export interface Branch {
+interface Branch {
   start: Point;
   /** Radians, clockwise from the positive x axis. */
   angle: number;
@@ -59,12 +68,18 @@ export interface Branch {
   radius: number;
 }
 
-/** Forks `branch` `depth` times. `joints` are the ends of the two outermost generations, where foliage grows. */
-export function createBranches(
-  stage: Stage,
-  { start, angle, length, radius }: Branch,
-  depth: number,
-): { limbs: Geometry[]; joints: Point[] } {
+export interface Tree {
+  limbs: Geometry[];
+  /** The ends of the outermost limbs, where foliage grows. */
+  joints: Point[];
+}
+
+export function mergeTrees(trees: Tree[]): Tree {
+  return { limbs: trees.flatMap(tree => tree.limbs), joints: trees.flatMap(tree => tree.joints) };
+}
+
+/** Forks `branch` `depth` times. */
+export function createBranches(stage: Stage, { start, angle, length, radius }: Branch, depth: number): Tree {
   const middle = movePoint(start, angle + stage.pickNumber(-0.2, 0.2), length / 2);
   const end = movePoint(start, angle, length);
   const createEdge = (side: number): Point[] =>
@@ -83,8 +98,50 @@ export function createBranches(
       depth - 1,
     ),
   );
-  return {
-    limbs: [createPolygon([...createEdge(-1), ...createEdge(1).reverse()]), ...children.flatMap(child => child.limbs)],
-    joints: [...(depth < 2 ? [end] : []), ...children.flatMap(child => child.joints)],
-  };
+  const limb = createPolygon([...createEdge(-1), ...createEdge(1).reverse()]);
+  return mergeTrees([{ limbs: [limb], joints: depth < 2 ? [end] : [] }, ...children]);
+}
+
+/** A tree that leaves the top of the stage, with a flared base and a few rising branches. */
+export function createTrunk(stage: Stage, [x, y]: Point, radius: number, branchCount: number): Tree {
+  const lean = stage.pickNumber(-0.05, 0.05);
+  const getX = (height: number): number => x + height * lean + Math.sin(height / 130 + x) * radius * 0.5;
+  const createSide = (direction: number): Point[] =>
+    [-12, 2, 18, 50, 130, 220, 310, 400, 490, 580, y + 20].map(height => [
+      getX(height) + direction * radius * (1 - height / 1700 + 0.8 * Math.exp(-height / 18)),
+      y - height,
+    ]);
+  const branches = createSeries(branchCount, (_, index) => {
+    const height = y * stage.pickNumber(0.45, 0.9);
+    const angle = -Math.PI / 2 + (index % 2 ? 0.8 : -0.8);
+    return createBranches(
+      stage,
+      { start: [getX(height), y - height], angle, length: 40 + radius * 3, radius: radius * 0.3 },
+      2,
+    );
+  });
+  return mergeTrees([
+    { limbs: [createPolygon([...createSide(-1), ...createSide(1).reverse()])], joints: [] },
+    ...branches,
+  ]);
+}
+
+/** Returns `count` points around each of `centers`, in a flattened disc of `radius`. */
+export function scatterAround(stage: Stage, centers: Point[], count: number, radius: number): Point[] {
+  return centers.flatMap(([x, y]) =>
+    createSeries(count, (): Point => {
+      const offset = movePoint(ORIGIN, stage.pickNumber(0, 6.28), radius * Math.sqrt(stage.pickNumber(0, 1)));
+      return [x + offset[0], y + offset[1] * 0.65];
+    }),
+  );
+}
+
+const LEAF_OUTLINE = parsePoints('-1,0 -.4,-.45 .3,-.42 1.1,0 .3,.42 -.4,.45');
+
+export function createLeaves(stage: Stage, points: Point[], size: number): Geometry[] {
+  return points
+    .filter(([x, y]) => Math.abs(x) < stage.right + size && y > -size)
+    .map(point =>
+      createPolygon(transformPoints(LEAF_OUTLINE, point, size * stage.pickNumber(0.7, 1.2), stage.pickNumber(0, 3))),
+    );
 }

@@ -1,4 +1,12 @@
-import { createEllipse, createRectangle, createSpline, ORIGIN, parsePoints, type Point } from '../lottie/geometry';
+import {
+  createEllipse,
+  createRectangle,
+  createSpline,
+  movePoint,
+  ORIGIN,
+  parsePoints,
+  type Point,
+} from '../lottie/geometry';
 import { oscillateValue, type Animatable } from '../lottie/motion';
 import { createRadialGradient, createVerticalGradient, drawFill, groupShapes, type Shape } from '../lottie/shapes';
 import { createSeries, type Stage } from '../stage';
@@ -66,9 +74,11 @@ export function drawCrescent(position: Point, radius: number, color: string): Sh
 
 /** Banks of fog that drift around the height `y`. */
 export function drawMist(stage: Stage, y: number, color: string, opacity: number): Shape[] {
+  const paint = createRadialGradient(ORIGIN, 100, `${color}B0 ${color}94 ${color}50 ${color}18 ${color}00`);
   return stage.scatterPoints(2, y - 12, y + 12).map(center =>
-    groupShapes(drawOvalGlow(center, stage.pickNumber(200, 280), stage.pickNumber(30, 46), color, opacity), {
-      position: oscillateValue<Point>([-60, 0], [60, 0], stage.pickTiming(1, 2)),
+    groupShapes(drawFill(createEllipse(ORIGIN, 100), paint, opacity), {
+      scale: [stage.pickNumber(170, 240), stage.pickNumber(24, 38)],
+      position: oscillateValue(movePoint(center, 0, -60), movePoint(center, 0, 60), stage.pickTiming(1, 2)),
     }),
   );
 }

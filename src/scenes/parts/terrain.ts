@@ -91,3 +91,21 @@ export function drawPeak(stage: Stage, summit: Point, bottom: number, shadeStops
     drawFill(createSpurs(rightSlope, 1), light, 25),
   ];
 }
+
+/** Slabs of rock that hang from every fourth point of `skyline` toward `bottom`. */
+export function createRockFacets(stage: Stage, skyline: Point[], bottom: number): Geometry[] {
+  return skyline
+    .filter((_, index) => index % 4 === 0)
+    .map(([x, y]) => {
+      const height = (bottom - y) * stage.pickNumber(0.5, 0.95);
+      const top: Point = [x + 3, y + 4];
+      return createPolygon(
+        roughenPoints(
+          stage,
+          [top, [x + 6 + height * 0.09, y + height * 0.3], [x - height * 0.06, y + height], top],
+          3,
+          0.1,
+        ),
+      );
+    });
+}
