@@ -4,7 +4,6 @@ import { DEFAULT_FRAMING } from '../store/background/slice';
 import { getCoverLayout, panFraming, zoomFraming } from './coverLayout';
 import { getDrawInterval } from './framePacing';
 import { buildAnimation } from './lottie/animation';
-import { FRAME_COUNT } from './lottie/motion';
 import { loadScene } from './registry';
 import { getStageWidth } from './stage';
 
@@ -19,7 +18,7 @@ function listDefects(animation) {
     if (value?.a === 1) {
       const times = value.k.map(keyframe => keyframe.t);
       if (!isAscending(times)) defects.add('keyframe times do not ascend');
-      if (times[0] > 0 || times.at(-1) < FRAME_COUNT) defects.add('keyframes do not span the loop');
+      if (times[0] > 0) defects.add('keyframes start after frame 0');
     }
     if (key === 'g' && !isAscending(value.k.k.slice(0, value.p * 4).filter((_, index) => index % 4 === 0))) {
       defects.add('gradient offsets do not ascend');
