@@ -32,7 +32,7 @@ float drawBand(float2 point, float amplitude, float frequency, float speed, floa
 half4 main(float2 position) {
   float2 point = float2(position.x / canvasSize.x, position.y / canvasSize.y * 2.0 - 1.0);
   float envelope = sin(point.x * 3.14159);
-  float amplitude = (0.06 + 0.94 * envelope * envelope) * (0.42 + 0.46 * level);
+  float amplitude = (0.06 + 0.94 * envelope * envelope) * (0.5 + 0.4 * level);
   float3 color = float3(0.06, 0.36, 1.0) * drawBand(point, amplitude, 8.0, 0.9, 0.3);
   color += float3(0.60, 0.28, 1.0) * drawBand(point, amplitude * 0.9, 10.5, -0.7, 2.4);
   color += float3(0.25, 0.85, 1.0) * drawBand(point, amplitude * 0.7, 13.0, 1.2, 3.0);

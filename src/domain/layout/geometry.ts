@@ -44,7 +44,7 @@ const CLOCK_SHARES: Record<HomeMode, number> = {
   orb: 0.43,
   orbit: 0.23,
   conversation: 0.19,
-  wave: 0.46,
+  wave: 0.36,
   minimal: 0.72,
 };
 

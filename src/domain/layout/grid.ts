@@ -12,7 +12,7 @@ import {
 export type GridShape = GridSize & { mode: HomeMode };
 
 /** Rows of the main page that the clock and the assistant element take. */
-const RESERVED_ROW_COUNTS: Record<HomeMode, number> = { orb: 3, orbit: 4, conversation: 4, wave: 2, minimal: 3 };
+const RESERVED_ROW_COUNTS: Record<HomeMode, number> = { orb: 3, orbit: 4, conversation: 4, wave: 3, minimal: 3 };
 
 export function getPageRowCount({ mode, rowCount }: GridShape, page: number): number {
   return page === MAIN_PAGE ? rowCount - RESERVED_ROW_COUNTS[mode] : rowCount;

@@ -104,7 +104,10 @@ export const Drawer = memo(function Drawer({ isOpen, progress, homePage, onOpenC
               />
             </View>
             <View className="flex-1">
-              <View {...getHiddenProps(isSearching)} className={`flex-1 ${isSearching ? 'opacity-0' : 'opacity-100'}`}>
+              <View
+                {...getHiddenProps(isSearching)}
+                className={`flex-1 ${isSearching ? 'pointer-events-none opacity-0' : 'opacity-100'}`}
+              >
                 <AppBrowser isOpen={isOpen} onTopChange={setIsAtTop} onOpenMenu={setMenuApp} />
               </View>
               {isSearching && <SearchResults query={query} matches={matches} onOpenMenu={setMenuApp} />}

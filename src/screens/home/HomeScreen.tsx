@@ -3,28 +3,41 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
+import { select, take, type SagaGenerator } from 'typed-redux-saga';
 import { useServices } from '../../components/hooks/useRuntime';
+import { useSagaTask } from '../../components/hooks/useSagaTask';
 import { useIsScreenVisible, useStatusBarStyle } from '../../components/hooks/useWindow';
 import { getHiddenProps } from '../../components/launcher/accessibility';
 import { ThemeScope } from '../../components/theme/theme';
 import { useAppThemeName } from '../../components/theme/useAppThemeName';
 import { HomeBackground } from '../../scenes/HomeBackground';
+import { selectAppSearch } from '../../store/drawer/selectors';
 import { selectHomeItems } from '../../store/layout/slice';
+import { preloadRequested } from '../../store/speech/slice';
 import { EditControls } from './components/EditControls';
 import { ItemOverlay } from './components/ItemOverlay';
 import { Workspace } from './components/Workspace';
 import { useHomeGeometry } from './hooks/useHomeGeometry';
 import { TOOLS_PAGE, useHomeNavigation } from './hooks/useHomeNavigation';
 import { ItemOverlayContext, type ItemOverlayState } from './hooks/useItemOverlay';
-import { loadDrawer } from './registry';
+import { loadDrawer, loadToolsPage } from './registry';
 
 const SCRIM_COLOR = '#090B22';
 const DRAWER_SCRIM_OPACITY = 0.84;
 /** Minimal mode and edit mode subdue the background. */
 const SUBDUED_SCRIM_OPACITY = 0.5;
 
+/** Evaluates the modules and builds the search index after start-up, so that the first swipe only has to mount. */
+function* preloadHiddenLayers(): SagaGenerator<void> {
+  yield* take(preloadRequested);
+  loadDrawer();
+  loadToolsPage();
+  yield* select(selectAppSearch);
+}
+
 export function HomeScreen(): ReactElement {
   const { windows } = useServices();
+  const { startTask } = useSagaTask();
   const geometry = useHomeGeometry();
   const navigation = useHomeNavigation();
   const { page, isDrawerOpen, isEditing, areHiddenLayersMounted, controls } = navigation;
@@ -36,6 +49,7 @@ export function HomeScreen(): ReactElement {
   const Drawer = areHiddenLayersMounted && loadDrawer();
   useStatusBarStyle(useAppThemeName() === 'dark' || page !== TOOLS_PAGE);
 
+  useEffect(() => startTask(preloadHiddenLayers), [startTask]);
   useEffect(() => {
     if (isVisible) return windows.onHomePress(() => setOverlay(null));
     setOverlay(null);
@@ -60,7 +74,7 @@ export function HomeScreen(): ReactElement {
       <ItemOverlayContext value={setOverlay}>
         <Animated.View {...getHiddenProps(isListening)} style={[StyleSheet.absoluteFill, contentStyle]}>
           <Animated.View style={[StyleSheet.absoluteFill, workspaceStyle]}>
-            <Workspace geometry={geometry} navigation={navigation} />
+            <Workspace geometry={geometry} navigation={navigation} hasOverlay={overlayItem !== undefined} />
           </Animated.View>
           {isEditing && <EditControls geometry={geometry} navigation={navigation} />}
           {Drawer && (

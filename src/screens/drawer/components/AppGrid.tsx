@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { getIndexLetter } from '../../../domain/layout/appList';
 import type { InstalledApp } from '../../../services/apps/apps';
 import { selectLanguage } from '../../../store/settings/slice';
-import { AppRow, useColumnCount, type OpenMenu } from './AppRow';
+import { AppRow, ROW_HEIGHT, useColumnCount, type OpenMenu } from './AppRow';
 import { FastScroller } from './FastScroller';
 
 const MIN_INDEXED_ROW_COUNT = 6;
@@ -41,6 +41,11 @@ export function AppGrid({ apps, header, footer, isOpen, onTopChange, onOpenMenu 
     return () => onTopChange(true);
   }, [isOpen, onTopChange]);
 
+  function scrollToLetter(letter: string): void {
+    const offset = (rowIndexesByLetter.get(letter) ?? 0) * ROW_HEIGHT;
+    list.current?.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
+  }
+
   return (
     <View testID="app-grid" className="flex-1">
       <FlashList
@@ -56,12 +61,7 @@ export function AppGrid({ apps, header, footer, isOpen, onTopChange, onOpenMenu 
         onScroll={({ nativeEvent }) => onTopChange(nativeEvent.contentOffset.y < 1)}
       />
       {rows.length >= MIN_INDEXED_ROW_COUNT && (
-        <FastScroller
-          letters={[...rowIndexesByLetter.keys()]}
-          onSelect={letter =>
-            void list.current?.scrollToIndex({ index: rowIndexesByLetter.get(letter) ?? 0, animated: false })
-          }
-        />
+        <FastScroller letters={[...rowIndexesByLetter.keys()]} onSelect={scrollToLetter} />
       )}
     </View>
   );

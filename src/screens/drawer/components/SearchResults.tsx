@@ -1,6 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { CalculationBody } from '../../../components/cards/bodies/CalculationBody';
 import { FileIcon } from '../../../components/FileIcon';
 import { HighlightedText } from '../../../components/HighlightedText';
 import { useAppNavigation } from '../../../components/hooks/useAppNavigation';
@@ -12,11 +13,9 @@ import type { FileMatch } from '../../../domain/files/fileSearchIndex';
 import { getFileName, getParentPath, getRelativePath } from '../../../domain/files/paths';
 import type { NameMatch } from '../../../domain/names/nameIndex';
 import type { InstalledApp } from '../../../services/apps/apps';
+import { useCalculation } from '../hooks/useCalculation';
 import { useFileMatches } from '../hooks/useFileMatches';
 import { AppCell, type OpenMenu } from './AppRow';
-import { CalculationResult } from './CalculationResult';
-
-const MemoizedCalculationResult = memo(CalculationResult);
 
 const FileRow = memo(function FileRow({ file: { path, size }, highlightRanges }: FileMatch): ReactElement {
   const navigation = useAppNavigation();
@@ -61,6 +60,7 @@ interface SearchResultsProps {
 export function SearchResults({ query, matches, onOpenMenu }: SearchResultsProps): ReactElement {
   const t = useTranslator('drawer');
   const { submitRequest } = useAssistantEntry();
+  const calculation = useCalculation(query);
   return (
     <ScrollView
       testID="search-results"
@@ -69,7 +69,11 @@ export function SearchResults({ query, matches, onOpenMenu }: SearchResultsProps
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     >
-      <MemoizedCalculationResult query={useDeferredValue(query, '')} />
+      {calculation && (
+        <View testID="drawer-calculation" aria-live="polite" className="rounded-card bg-card p-4">
+          <CalculationBody {...calculation} />
+        </View>
+      )}
       {matches.length > 0 && (
         <View testID="matching-apps" className="-my-1 flex-row flex-wrap">
           {matches.map(({ item, highlightRanges }) => (
@@ -87,7 +91,7 @@ export function SearchResults({ query, matches, onOpenMenu }: SearchResultsProps
         />
       </ListSection>
       <FileResults query={query} />
-      {matches.length === 0 && (
+      {matches.length === 0 && !calculation && (
         <Text aria-live="polite" variant="footnote" tone="muted" className="text-center">
           {t('noMatches')}
         </Text>

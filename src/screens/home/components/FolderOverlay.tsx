@@ -49,6 +49,7 @@ export function FolderOverlay({ appFolder, onClose }: FolderProps): ReactElement
   const [menuApp, setMenuApp] = useState<AppReference | null>(null);
   const [isRenaming, setIsRenaming] = useState(false);
   const name = appFolder.name || t('folder.defaultName');
+  const width = Math.min(frame.width - 72, MAX_GRID_WIDTH);
 
   function extractApp({ appId }: AppReference): void {
     onClose();
@@ -85,15 +86,15 @@ export function FolderOverlay({ appFolder, onClose }: FolderProps): ReactElement
         </View>
         <FolderGrid
           appFolder={appFolder}
-          width={Math.min(frame.width - 72, MAX_GRID_WIDTH)}
+          width={width}
           maxHeight={frame.height * 0.55}
           onOpenMenu={setMenuApp}
           onDragOut={extractApp}
         />
+        <Text variant="caption" tone="muted" className="px-3 pt-2 text-center" style={{ width }}>
+          {t('folder.hint')}
+        </Text>
       </ThemeScope>
-      <Text variant="caption" tone="white" className="pointer-events-none px-10 pt-4 text-center">
-        {t('folder.hint')}
-      </Text>
     </Overlay>
   );
 }

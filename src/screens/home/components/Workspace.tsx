@@ -1,6 +1,6 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useCompetingGestures, useTapGesture } from 'react-native-gesture-handler';
+import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { useIsScreenVisible } from '../../../components/hooks/useWindow';
@@ -11,6 +11,7 @@ import { selectHomeLayout } from '../../../store/layout/slice';
 import { screenLockRequested } from '../../../store/screenAccess';
 import { useDrawerSwipe } from '../../drawer/drawerMotion';
 import { getFrameStyle } from '../frameStyle';
+import { useBackgroundDoubleTap } from '../hooks/useBackgroundDoubleTap';
 import { TOOLS_PAGE, type HomeNavigation } from '../hooks/useHomeNavigation';
 import { useItemDrag } from '../hooks/useItemDrag';
 import { useOpenItemOverlay } from '../hooks/useItemOverlay';
@@ -24,17 +25,15 @@ import { PageIndicator } from './PageIndicator';
 import { ToolsSlot } from './ToolsSlot';
 
 const MAX_EDIT_SCALE = 0.86;
-const DOUBLE_TAP_MAX_DELAY_MS = 300;
-const DOUBLE_TAP_MAX_DISTANCE = 40;
 
-/** The pages, Tools and the dock, with all of Home's gestures. */
-export function Workspace({
-  geometry,
-  navigation,
-}: {
+interface WorkspaceProps {
   geometry: HomeGeometry;
   navigation: HomeNavigation;
-}): ReactElement {
+  hasOverlay: boolean;
+}
+
+/** The pages, Tools and the dock, with all of Home's gestures. */
+export function Workspace({ geometry, navigation, hasOverlay }: WorkspaceProps): ReactElement {
   const dispatch = useDispatch();
   const openOverlay = useOpenItemOverlay();
   const { items, pageCount } = useSelector(selectHomeLayout);
@@ -43,8 +42,12 @@ export function Workspace({
   const { width, height, pageFrame, indicatorFrame, dockFrame } = geometry;
   const isVisible = useIsScreenVisible() && !isDrawerOpen;
   const keyboardHeight = useKeyboardHeight(isVisible && page === MAIN_PAGE && geometry.mode === 'conversation');
-  const acceptsGestures = page !== TOOLS_PAGE && !isEditing && keyboardHeight === 0;
-  const isTouchOnControl = useRef(false);
+  // On Android, a gesture reaches its view through transparent views above it.
+  const isCovered = isDrawerOpen || hasOverlay;
+  const acceptsGestures = !isCovered && page !== TOOLS_PAGE && !isEditing && keyboardHeight === 0;
+  const doubleTap = useBackgroundDoubleTap(acceptsGestures, point => {
+    if (!findItemAt(geometry, items, page, point)) dispatch(screenLockRequested());
+  });
 
   const {
     gesture: dragGesture,
@@ -59,6 +62,7 @@ export function Workspace({
   const gesture = useCompetingGestures(
     dragGesture,
     usePageSwipe(controls, {
+      isEnabled: !isCovered,
       pageWidth: width,
       firstPage: isEditing ? MAIN_PAGE : TOOLS_PAGE,
       lastPage: pageCount - 1,
@@ -70,17 +74,7 @@ export function Workspace({
       onStart: controls.mountHiddenLayers,
       onSettle: controls.commitDrawer,
     }),
-    useTapGesture({
-      enabled: acceptsGestures,
-      runOnJS: true,
-      cancelsJSResponder: false,
-      numberOfTaps: 2,
-      maxDelay: DOUBLE_TAP_MAX_DELAY_MS,
-      maxDistance: DOUBLE_TAP_MAX_DISTANCE,
-      onActivate: point => {
-        if (!isTouchOnControl.current && !findItemAt(geometry, items, page, point)) dispatch(screenLockRequested());
-      },
-    }),
+    doubleTap.gesture,
   );
 
   const editScale = Math.min(MAX_EDIT_SCALE, 1 - (EDIT_BAR_HEIGHT + 16) / pageFrame.height);
@@ -104,15 +98,7 @@ export function Workspace({
         testID="home-workspace"
         collapsable={false}
         className="flex-1"
-        // A touch reaches the bubbling handler only when no control has claimed it.
-        onStartShouldSetResponderCapture={() => {
-          isTouchOnControl.current = true;
-          return false;
-        }}
-        onStartShouldSetResponder={() => {
-          isTouchOnControl.current = false;
-          return false;
-        }}
+        {...doubleTap.responderProps}
       >
         <Animated.View style={[StyleSheet.absoluteFill, pagerStyle]}>
           {mountedPages.map(index => (

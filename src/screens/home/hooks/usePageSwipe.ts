@@ -8,15 +8,20 @@ const ACTIVATION_OFFSET = 14;
 const OVERSCROLL_RATIO = 0.2;
 
 interface PageSwipeOptions {
+  isEnabled: boolean;
   pageWidth: number;
   firstPage: number;
   lastPage: number;
 }
 
-export function usePageSwipe(controls: HomeControls, { pageWidth, firstPage, lastPage }: PageSwipeOptions): PanGesture {
+export function usePageSwipe(
+  controls: HomeControls,
+  { isEnabled, pageWidth, firstPage, lastPage }: PageSwipeOptions,
+): PanGesture {
   const { pagePosition, mountHiddenLayers, commitPage } = controls;
   const startPosition = useSharedValue(0);
   return usePanGesture({
+    enabled: isEnabled,
     activeOffsetX: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
     onActivate: () => {
       startPosition.set(pagePosition.get());

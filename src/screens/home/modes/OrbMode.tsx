@@ -6,7 +6,7 @@ import { getFrameStyle } from '../frameStyle';
 import { CenteredClock } from './Clock';
 import { DrawerButton, KeyboardButton } from './ModeButtons';
 import type { ModeProps } from './modeProps';
-import { RotatingHint } from './RotatingHint';
+import { HINT_HEIGHT, RotatingHint } from './RotatingHint';
 
 export function OrbMode({ geometry: { clockFrame, assistantFrame }, isPaused, onOpenDrawer }: ModeProps): ReactElement {
   const { openVoice } = useAssistantEntry();
@@ -17,7 +17,7 @@ export function OrbMode({ geometry: { clockFrame, assistantFrame }, isPaused, on
         <View className="w-full flex-row items-center justify-between px-9">
           <DrawerButton onPress={onOpenDrawer} />
           <OrbButton
-            size={Math.round(Math.min(128, assistantFrame.height - 54))}
+            size={Math.round(Math.min(128, assistantFrame.height - HINT_HEIGHT - 6))}
             isPaused={isPaused}
             onPress={openVoice}
           />

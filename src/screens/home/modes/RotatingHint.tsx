@@ -7,6 +7,7 @@ import { useTranslator } from '../../../components/hooks/useLocalization';
 import { useServices } from '../../../components/hooks/useRuntime';
 import { ClockCaption } from './Clock';
 
+export const HINT_HEIGHT = 48;
 const DISPLAY_DURATION_MS = 8_000;
 const FADE_DURATION_MS = 300;
 
@@ -37,7 +38,8 @@ export function RotatingHint({ isPaused }: { isPaused: boolean }): ReactElement 
     <Pressable
       role="button"
       testID="home-hint"
-      className="h-12 max-w-full justify-center px-2 active:opacity-60"
+      className="max-w-full justify-center px-2 active:opacity-60"
+      style={{ height: HINT_HEIGHT }}
       onPress={() => {
         submitRequest(phrase);
         setIndex(index + 1);

@@ -7,6 +7,7 @@ import { getFrameStyle } from '../frameStyle';
 import { ClockCaption, DisplayText, useClockText } from './Clock';
 import { DrawerButton, KeyboardButton } from './ModeButtons';
 import type { ModeProps } from './modeProps';
+import { HINT_HEIGHT, RotatingHint } from './RotatingHint';
 
 function WaveHeader({ frame, onOpenDrawer }: { frame: Frame; onOpenDrawer: () => void }): ReactElement {
   const { time, weekday, monthAndDay } = useClockText();
@@ -33,13 +34,14 @@ export function WaveMode({
   return (
     <>
       <WaveHeader frame={clockFrame} onOpenDrawer={onOpenDrawer} />
-      <View style={getFrameStyle(assistantFrame)}>
+      <View className="items-center" style={getFrameStyle(assistantFrame)}>
         <RibbonButton
           width={assistantFrame.width}
-          height={Math.round(assistantFrame.height)}
+          height={Math.round(assistantFrame.height - HINT_HEIGHT)}
           isPaused={isPaused}
           onPress={openVoice}
         />
+        <RotatingHint isPaused={isPaused} />
       </View>
     </>
   );
