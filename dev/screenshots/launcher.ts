@@ -57,6 +57,11 @@ export const launcherScenarios: Scenario[] = [
       driver => driver.dispatchAction(appearanceChanged({ mode, columnCount: 6, rowCount: 7 })),
     ]),
   ]),
+  createScenario('home-conversation-answer', [
+    driver => driver.dispatchAction(appearanceChanged({ mode: 'conversation' })),
+    driver => driver.pressButton(driver.getTranslator('assistant')('suggestions.percentage')),
+    ({ page }) => page.getByTestId('card-answer').waitFor(),
+  ]),
   createScenario('home-second-page', [openSecondPage]),
   createScenario('home-folder', [openSecondPage, ({ page }) => page.getByTestId('home-item-folder').click()]),
   createScenario('home-tools', [({ page }) => swipeScreen(page, 'left')]),

@@ -55,6 +55,6 @@ export function* addLauncherSamples(phone: FakePhone): SagaGenerator<void> {
     appIds: listAppIds('books chess music podcasts video'),
   };
   yield* put(groupSaved({ group }));
-  for (const appId of listAppIds('bank video fitness podcasts calendar news recipes transit'))
+  for (const appId of listAppIds('transit video fitness bank podcasts calendar recipes news'))
     yield* put(appLaunched(appId));
 }

@@ -57,17 +57,23 @@ export function Tile({
     return (
       <Pressable
         {...pressableProps}
-        className={`flex-1 scale-100 flex-row items-center active:opacity-50 ${isLine ? 'gap-2 pl-[13px]' : 'justify-center gap-1 px-0.5'}`}
+        className={`flex-1 scale-100 flex-row items-center active:opacity-50 ${isLine ? 'gap-2 pl-[13px]' : 'justify-center px-0.5'}`}
       >
         <Text
           variant="custom"
-          numberOfLines={1}
+          numberOfLines={isLine || !label.includes(' ') ? 1 : 2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className={`shrink ${TEXT_SHADOW} ${isLine ? 'text-[24px] leading-[32px] tracking-[-0.5px]' : 'text-[14px] leading-[20px]'}`}
+          className={`shrink ${TEXT_SHADOW} ${isLine ? 'tracking-[-0.5px]' : 'text-center'}`}
+          style={{ fontSize: Math.round(isLine ? iconSize * 0.43 : Math.max(iconSize * 0.26, 12)) }}
         >
           {label}
         </Text>
-        {hasDot && <View testID="notification-dot" className="h-1.5 w-1.5 rounded-full bg-cyan" />}
+        {hasDot && (
+          <View
+            testID="notification-dot"
+            className={`h-1.5 w-1.5 rounded-full bg-cyan ${isLine ? '' : '-mr-1.5 mb-4'}`}
+          />
+        )}
       </Pressable>
     );
   }

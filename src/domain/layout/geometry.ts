@@ -35,7 +35,7 @@ export interface HomeGeometry extends GridShape, Viewport {
 export const WIDGET_MARGIN = 5;
 const SCREEN_MARGIN = 16;
 const INDICATOR_HEIGHT = 16;
-const LABEL_HEIGHT = 26;
+const ICON_HEIGHT_SHARE = 0.62;
 const MAX_ICON_SIZE = 56;
 const REMOVAL_WIDTH = 160;
 const MIN_STACKED_CELL_HEIGHT = 80;
@@ -68,7 +68,7 @@ export function computeGeometry(viewport: Viewport, shape: GridShape): HomeGeome
     ...shape,
     cellWidth,
     cellHeight,
-    iconSize: Math.floor(Math.min(MAX_ICON_SIZE, cellWidth - 12, cellHeight - LABEL_HEIGHT)),
+    iconSize: Math.floor(Math.min(MAX_ICON_SIZE, cellWidth - 12, cellHeight * ICON_HEIGHT_SHARE)),
     pageFrame,
     mainGridTop: pageTop + (isAssistantAboveGrid ? reservedHeight : clockHeight),
     clockFrame: { x: 0, y: pageTop, width, height: clockHeight },

@@ -1,6 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { select, take, type SagaGenerator } from 'typed-redux-saga';
@@ -16,16 +16,12 @@ import { selectHomeItems } from '../../store/layout/slice';
 import { preloadRequested } from '../../store/speech/slice';
 import { EditControls } from './components/EditControls';
 import { ItemOverlay } from './components/ItemOverlay';
+import { Scrim } from './components/Scrim';
 import { Workspace } from './components/Workspace';
 import { useHomeGeometry } from './hooks/useHomeGeometry';
 import { TOOLS_PAGE, useHomeNavigation } from './hooks/useHomeNavigation';
 import { ItemOverlayContext, type ItemOverlayState } from './hooks/useItemOverlay';
 import { loadDrawer, loadToolsPage } from './registry';
-
-const SCRIM_COLOR = '#090B22';
-const DRAWER_SCRIM_OPACITY = 0.84;
-/** Minimal mode and edit mode subdue the background. */
-const SUBDUED_SCRIM_OPACITY = 0.5;
 
 /** Evaluates the modules and builds the search index after start-up, so that the first swipe only has to mount. */
 function* preloadHiddenLayers(): SagaGenerator<void> {
@@ -55,10 +51,6 @@ export function HomeScreen(): ReactElement {
     setOverlay(null);
   }, [isVisible, windows]);
 
-  const restingOpacity = isEditing || geometry.mode === 'minimal' ? SUBDUED_SCRIM_OPACITY : 0;
-  const scrimStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(restingOpacity, drawerProgress.get() * DRAWER_SCRIM_OPACITY),
-  }));
   const contentStyle = useAnimatedStyle(() => ({ opacity: withTiming(isListening ? 0 : 1, { duration: 180 }) }));
   const workspaceStyle = useAnimatedStyle(() => ({
     opacity: Math.max(1 - 2.5 * drawerProgress.get(), 0),
@@ -67,10 +59,8 @@ export function HomeScreen(): ReactElement {
 
   return (
     <ThemeScope name="wallpaper" testID="home-screen" className="flex-1 overflow-hidden bg-[#0B0D26]">
-      <View className="absolute inset-0">
-        <HomeBackground isPaused={isDrawerOpen || page === TOOLS_PAGE} />
-      </View>
-      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: SCRIM_COLOR }, scrimStyle]} />
+      <HomeBackground isPaused={isDrawerOpen || page === TOOLS_PAGE} />
+      <Scrim geometry={geometry} isEditing={isEditing} drawerProgress={drawerProgress} />
       <ItemOverlayContext value={setOverlay}>
         <Animated.View {...getHiddenProps(isListening)} style={[StyleSheet.absoluteFill, contentStyle]}>
           <Animated.View style={[StyleSheet.absoluteFill, workspaceStyle]}>

@@ -1,10 +1,14 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import House from 'lucide-react-native/icons/house';
 import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { useIsHomeRoleHeld } from '../../../components/hooks/useHomeRole';
 import { useTranslator } from '../../../components/hooks/useLocalization';
+import { useRuntime } from '../../../components/hooks/useRuntime';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { getAreaFrame, type HomeGeometry } from '../../../domain/layout/geometry';
@@ -12,6 +16,7 @@ import { getPageRowCount } from '../../../domain/layout/grid';
 import { FIRST_CELL } from '../../../domain/layout/operations';
 import { DOCK_PAGE, MAIN_PAGE } from '../../../domain/layout/schemas';
 import { selectRecentApps } from '../../../store/appUsage/slice';
+import { requestHomeRole } from '../../../store/homeSetup/sagas';
 import { selectHomeItems } from '../../../store/layout/slice';
 import { getFrameStyle } from '../frameStyle';
 
@@ -22,6 +27,22 @@ const TIPS = [
 ] as const;
 const EXPERIENCED_APP_COUNT = 5;
 const MIN_HEIGHT = 120;
+const MIN_HEIGHT_WITH_BUTTON = 190;
+
+function HomeRoleButton(): ReactElement | null {
+  const t = useTranslator('settings');
+  const { runSaga } = useRuntime();
+  if (useIsHomeRoleHeld() !== false) return null;
+  return (
+    <Button
+      icon={House}
+      label={t('homeRole.request')}
+      variant="surface"
+      className="mt-2 border border-track"
+      onPress={() => runSaga(requestHomeRole)}
+    />
+  );
+}
 
 /** Explains the gestures on an empty home screen, until the user has placed an item or opened several apps. */
 export function GestureTips({ geometry }: { geometry: HomeGeometry }): ReactElement | null {
@@ -44,6 +65,7 @@ export function GestureTips({ geometry }: { geometry: HomeGeometry }): ReactElem
           </Text>
         </View>
       ))}
+      {frame.height >= MIN_HEIGHT_WITH_BUTTON && <HomeRoleButton />}
     </View>
   );
 }

@@ -49,7 +49,7 @@ function Greeting({ geometry, isPaused, onOpenDrawer }: ModeProps): ReactElement
 
 function ReplyBubble({ text }: { text: string }): ReactElement {
   return (
-    <View className="self-start rounded-[20px] rounded-bl-md bg-card px-4 py-3">
+    <View className="self-start rounded-[20px] rounded-bl-md border border-separator bg-card px-4 py-3">
       <Text>{text}</Text>
     </View>
   );
@@ -69,7 +69,7 @@ function Exchange({ onSubmit }: { onSubmit: (text: string) => void }): ReactElem
     return (
       <>
         <ReplyBubble text={t('emptyTitle')} />
-        <View className="flex-row flex-wrap gap-x-2">
+        <View className="items-end">
           {[t('suggestions.percentage'), t('suggestions.timer')].map(text => (
             <Chip key={text} label={text} onPress={() => onSubmit(text)} />
           ))}
