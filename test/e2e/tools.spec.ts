@@ -1,4 +1,5 @@
 import { dictatePhrase, pressCalculatorKeys } from '../../dev/web/toolsDriver';
+import { reviewableBytesCounted } from '../../src/store/cleaner/slice';
 import { expect, test } from './fixtures';
 
 test('the Tools page shows live figures, opens each tool and toggles battery saver @tools', async ({
@@ -13,6 +14,8 @@ test('the Tools page shows live figures, opens each tool and toggles battery sav
   await expect(getTile('lists')).toContainText('8 to do');
   await expect(getTile('notes')).toContainText('6 notes');
   await expect(getTile('files')).toContainText(/\d+ GB free/);
+  await driver.dispatchAction(reviewableBytesCounted(1.2e9));
+  await expect(getTile('cleaner')).toContainText('1.2 GB to review');
   await page.evaluate(() => window.phone.stepCounter.addSteps(100));
   await expect(getTile('steps')).toContainText('6,314');
   const batterySaver = page.getByRole('checkbox', { name: 'Battery saver' });

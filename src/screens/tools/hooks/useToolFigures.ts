@@ -4,6 +4,7 @@ import { useFormatter, useTranslator } from '../../../components/hooks/useLocali
 import { useRuntime } from '../../../components/hooks/useRuntime';
 import { computeOverallScore } from '../../../domain/benchmark';
 import { benchmarkBinding, selectBenchmarkRuns } from '../../../store/benchmark/slice';
+import { cleanerBinding, selectReviewableByteCount } from '../../../store/cleaner/slice';
 import { listsBinding, selectOpenItemCount } from '../../../store/lists/slice';
 import { notesBinding, selectNoteCount } from '../../../store/notes/slice';
 import { loadPersisted } from '../../../store/persistence/sagas';
@@ -15,13 +16,14 @@ export function useToolFigures(isVisible: boolean): Record<string, string | unde
   const { formatFileSize, formatNumber } = useFormatter();
   const { runSaga, services } = useRuntime();
   const [freeBytes, setFreeBytes] = useState<number>();
+  const reviewableBytes = useSelector(selectReviewableByteCount) ?? 0;
   const noteCount = useSelector(selectNoteCount);
   const openItemCount = useSelector(selectOpenItemCount);
   const [latestRun] = useSelector(selectBenchmarkRuns);
 
   useEffect(() => {
     if (!isVisible) return;
-    runSaga(loadPersisted, notesBinding, listsBinding, benchmarkBinding);
+    runSaga(loadPersisted, cleanerBinding, notesBinding, listsBinding, benchmarkBinding);
     services.fileSystem.listVolumes().then(
       volumes => setFreeBytes(volumes.find(volume => volume.isPrimary)?.freeBytes),
       (error: unknown) => services.logger.logError('list the storage volumes', error),
@@ -30,6 +32,7 @@ export function useToolFigures(isVisible: boolean): Record<string, string | unde
 
   return {
     ...(freeBytes !== undefined && { files: t('freeSpace', { size: formatFileSize(freeBytes) }) }),
+    ...(reviewableBytes > 0 && { cleaner: t('reviewableSpace', { size: formatFileSize(reviewableBytes) }) }),
     ...(noteCount > 0 && { notes: t('noteCount', { count: noteCount }) }),
     ...(openItemCount > 0 && { lists: tLists('openCount', { count: openItemCount }) }),
     ...(latestRun && { benchmark: t('lastScore', { score: formatNumber(computeOverallScore(latestRun.rates)) }) }),
