@@ -22,12 +22,9 @@ async function openSchedule(driver: PhoneDriver): Promise<void> {
   await driver.page.getByRole('heading', { name: driver.getTranslator('schedule')('title') }).waitFor();
 }
 
-async function openEditor(driver: PhoneDriver, pickerMode?: 'date' | 'time'): Promise<void> {
+async function openEditor(driver: PhoneDriver): Promise<void> {
   await openSchedule(driver);
   await driver.pressButton(driver.getTranslator('common')('add'));
-  if (!pickerMode) return;
-  const name = driver.getTranslator('schedule')(`editor.${pickerMode}`);
-  await driver.page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
 async function advanceClock(driver: PhoneDriver, minutes: number): Promise<void> {
@@ -60,8 +57,6 @@ export const scheduleScenarios: Scenario[] = [
     await openEditor(driver);
     await driver.page.getByRole('radio', { name: driver.getTranslator('schedule')('timer.name') }).click();
   }),
-  createScenario('schedule-date-picker', [], driver => openEditor(driver, 'date')),
-  createScenario('schedule-time-picker', [], driver => openEditor(driver, 'time')),
   createScenario('schedule-notification', [REMINDER_REQUEST], driver => advanceClock(driver, 20)),
   createScenario('ringing-alarm', [ALARM_REQUEST], driver => ringFullScreen(driver, 34)),
   createScenario('ringing-timer', [TIMER_REQUEST], driver => ringFullScreen(driver, 8.2)),

@@ -14,14 +14,10 @@ import { changeItems } from '../../store/schedule/sagas';
 import { getScheduleWording } from '../../store/schedule/wording';
 import { getTranslator } from '../../store/settings/localization';
 import { createCancellationHandlers } from '../scheduledItems/cancellation';
+import { getActiveItems } from '../scheduledItems/lookup';
+import { moveItem } from '../scheduledItems/moveItem';
 import { createItemsBody, explainScheduleErrors } from '../scheduledItems/results';
-import {
-  moveTimedItem,
-  obtainTiming,
-  queryTimedItems,
-  setTimedItem,
-  type ChangeSlots,
-} from '../scheduledItems/timedItems';
+import { obtainTiming, queryTimedItems, setTimedItem } from '../scheduledItems/timedItems';
 import type { CommandHandlers, CommandResult } from '../types';
 import type { AlarmSelection, AlarmSetSlots, AlarmSnoozeSlots } from './slots';
 
@@ -50,11 +46,10 @@ function* switchNamedAlarmOn(name: string): SagaGenerator<CommandResult | null> 
   return yield* setTimedItem('alarm', alarm.text, { wallClock, weekdays }, alarm);
 }
 
-function* setAlarm(slots: AlarmSetSlots & ChangeSlots): SagaGenerator<CommandResult> {
+function* setAlarm(slots: AlarmSetSlots): SagaGenerator<CommandResult> {
   const { name, dateTime, isChange } = slots;
-  const result =
-    (isChange ? yield* moveTimedItem('alarm', slots, name) : null) ??
-    (name && !dateTime ? yield* switchNamedAlarmOn(name) : null);
+  if (isChange && (yield* getActiveItems('alarm')).length > 0) return yield* moveItem('alarm', slots, name);
+  const result = name && !dateTime ? yield* switchNamedAlarmOn(name) : null;
   if (result) return result;
   const timing = yield* obtainTiming('alarm', slots);
   if ('kind' in timing) return timing;

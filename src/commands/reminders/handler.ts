@@ -3,21 +3,14 @@ import { resolveFirstDueAt } from '../../domain/schedule/transitions';
 import { readClock } from '../../store/schedule/currentItems';
 import { getTranslator } from '../../store/settings/localization';
 import { createCancellationHandlers } from '../scheduledItems/cancellation';
-import { createNotFoundResult } from '../scheduledItems/lookup';
+import { moveItem } from '../scheduledItems/moveItem';
 import { explainScheduleErrors } from '../scheduledItems/results';
-import {
-  moveTimedItem,
-  obtainTiming,
-  queryTimedItems,
-  setTimedItem,
-  type ChangeSlots,
-} from '../scheduledItems/timedItems';
+import { obtainTiming, queryTimedItems, setTimedItem } from '../scheduledItems/timedItems';
 import type { CommandHandlers, CommandResult } from '../types';
 import type { ReminderSelection, ReminderSetSlots } from './slots';
 
-function* setReminder(slots: ReminderSetSlots & ChangeSlots): SagaGenerator<CommandResult> {
-  if (slots.isChange)
-    return (yield* moveTimedItem('reminder', slots, slots.text)) ?? (yield* createNotFoundResult('reminder'));
+function* setReminder(slots: ReminderSetSlots): SagaGenerator<CommandResult> {
+  if (slots.isChange) return yield* moveItem('reminder', slots, slots.text);
   const timing = yield* obtainTiming('reminder', slots);
   if ('kind' in timing) return timing;
   if (slots.text) return yield* setTimedItem('reminder', slots.text, timing);

@@ -9,7 +9,7 @@ import { getScheduleWording } from '../../store/schedule/wording';
 import { getFormatter, getTranslator } from '../../store/settings/localization';
 import type { ItemSelection } from '../selection';
 import type { CommandResult } from '../types';
-import { createItemsBody } from './results';
+import { createItemsBody, createShowAllAction } from './results';
 
 const MAX_OPTION_COUNT = 8;
 
@@ -28,9 +28,10 @@ export function* findItems(kind: ItemKind, criteria: ItemCriteria): SagaGenerato
 export function* createNotFoundResult(kind: ItemKind): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('scheduleReplies');
   const items = yield* getActiveItems(kind);
+  const actions = [yield* createShowAllAction()];
   return items.length === 0
-    ? { kind: 'answer', text: t(`${kind}.none`) }
-    : { kind: 'answer', text: t(`${kind}.notFound`), body: createItemsBody(items) };
+    ? { kind: 'answer', text: t(`${kind}.none`), actions }
+    : { kind: 'answer', text: t(`${kind}.notFound`), body: createItemsBody(items), actions };
 }
 
 /** Returns a function that names an item inside a sentence, as "the “pasta” timer". */

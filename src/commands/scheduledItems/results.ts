@@ -1,7 +1,8 @@
 import type { SagaGenerator } from 'typed-redux-saga';
-import type { AssistantResult, Command } from '../../domain/assistantResult';
+import type { AssistantResult, CardAction, Command } from '../../domain/assistantResult';
 import { ScheduleError, type ItemKind, type ScheduledItem } from '../../domain/schedule/item';
 import { getScheduleWording } from '../../store/schedule/wording';
+import { createNavigationAction } from '../cardActions';
 import type { CommandHandlers, CommandResult } from '../types';
 
 /** Returns a card body that follows the items live. With `replacedText`, it stands in for that sentence. */
@@ -14,14 +15,18 @@ export function createRestoreCommand(kind: ItemKind, items: ScheduledItem[]): Co
   return { intent: `${kind}.restore`, slots: { items } };
 }
 
-/** Reports a new item, or the new version of `previousItem`. */
+export function* createShowAllAction(): SagaGenerator<CardAction> {
+  const { t } = yield* getScheduleWording();
+  return createNavigationAction(t('showAll'), { name: 'Schedule' });
+}
+
 export function createSetResult(
   item: ScheduledItem,
   { title, text }: { title: string; text: string },
-  previousItem?: ScheduledItem,
+  previousItems?: ScheduledItem[],
 ): CommandResult {
-  const undoCommand = previousItem
-    ? createRestoreCommand(item.kind, [previousItem])
+  const undoCommand = previousItems
+    ? createRestoreCommand(item.kind, previousItems)
     : { intent: `${item.kind}.cancelConfirmed`, slots: { itemIds: [item.id], isUndo: true } };
   return { kind: 'done', title, text, body: createItemsBody([item], text), undoCommand };
 }

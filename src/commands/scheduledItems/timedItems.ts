@@ -1,29 +1,21 @@
 import type { SagaGenerator } from 'typed-redux-saga';
 import { isPending, isRepeating, type ScheduledItem } from '../../domain/schedule/item';
 import { findOccurrence, matchItems, resolveNamedDays } from '../../domain/schedule/matching';
-import { moveTiming, resolveTiming } from '../../domain/schedule/spokenTiming';
+import { resolveTiming } from '../../domain/schedule/spokenTiming';
 import type { Timing } from '../../domain/schedule/transitions';
 import { listCandidateDays } from '../../domain/time/resolveDay';
-import type { DateTimeParts } from '../../domain/time/types';
 import { readClock } from '../../store/schedule/currentItems';
 import { createItem, requireAlertPermissions } from '../../store/schedule/sagas';
 import { getScheduleWording } from '../../store/schedule/wording';
 import { getTranslator } from '../../store/settings/localization';
-import { createNavigationAction } from '../cardActions';
 import type { DueSlots } from '../dueSlots';
 import type { CommandResult } from '../types';
-import { createItemChoice, createNotFoundResult, findItems, type ItemSlots } from './lookup';
-import { createItemsBody, createSetResult } from './results';
+import { createNotFoundResult, findItems, type ItemSlots } from './lookup';
+import { createItemsBody, createSetResult, createShowAllAction } from './results';
 
 const MAX_SPOKEN_ITEM_COUNT = 5;
 
-type TimedKind = 'alarm' | 'reminder';
-
-export interface ChangeSlots extends DueSlots {
-  isChange?: boolean;
-  previousDateTime?: DateTimeParts;
-  itemId?: string;
-}
+export type TimedKind = 'alarm' | 'reminder';
 
 /** Returns the timing that `slots` give, or else the question or explanation for the user. */
 export function* obtainTiming(kind: TimedKind, slots: DueSlots): SagaGenerator<Timing | CommandResult> {
@@ -38,6 +30,19 @@ export function* obtainTiming(kind: TimedKind, slots: DueSlots): SagaGenerator<T
   return { kind: 'question', text, command: { intent: `${kind}.set`, slots: { ...slots } }, slotName: 'dueAt' };
 }
 
+/** Undo restores `previousItems`, or else cancels `item`. */
+export function* reportTimedItem(
+  kind: TimedKind,
+  item: ScheduledItem,
+  previousItems?: ScheduledItem[],
+): SagaGenerator<CommandResult> {
+  const t = yield* getTranslator('scheduleReplies');
+  const { describeSchedule } = yield* getScheduleWording();
+  const values = { text: item.text, when: describeSchedule(item, item.createdAt) };
+  const reply = { title: t(`${kind}.setTitle`), text: t(item.text ? `${kind}.setNamed` : 'alarm.set', values) };
+  return createSetResult(item, reply, previousItems);
+}
+
 /** Schedules a new item, or the new version of `previousItem`, and reports it. */
 export function* setTimedItem(
   kind: TimedKind,
@@ -45,26 +50,8 @@ export function* setTimedItem(
   timing: Timing,
   previousItem?: ScheduledItem,
 ): SagaGenerator<CommandResult> {
-  const t = yield* getTranslator('scheduleReplies');
-  const { describeSchedule } = yield* getScheduleWording();
   const item = yield* createItem({ id: previousItem?.id, kind, text, ...timing });
-  const values = { text: item.text, when: describeSchedule(item, item.createdAt) };
-  const reply = { title: t(`${kind}.setTitle`), text: t(item.text ? `${kind}.setNamed` : 'alarm.set', values) };
-  return createSetResult(item, reply, previousItem);
-}
-
-/** Moves the item that `name` or `slots` select. Returns `null` when there is none. */
-export function* moveTimedItem(
-  kind: TimedKind,
-  slots: ChangeSlots,
-  name?: string,
-): SagaGenerator<CommandResult | null> {
-  const items = yield* findItems(kind, { itemId: slots.itemId, name, dateTime: slots.previousDateTime });
-  const [item] = items;
-  if (!item) return null;
-  if (items.length > 1) return yield* createItemChoice(kind, items, { intent: `${kind}.set`, slots: { ...slots } });
-  const timing = moveTiming(item, slots.dateTime, yield* readClock()) ?? (yield* obtainTiming(kind, slots));
-  return 'kind' in timing ? timing : yield* setTimedItem(kind, item.text, timing, item);
+  return yield* reportTimedItem(kind, item, previousItem && [previousItem]);
 }
 
 export function* queryTimedItems(kind: TimedKind, slots: ItemSlots): SagaGenerator<CommandResult> {
@@ -96,6 +83,6 @@ export function* queryTimedItems(kind: TimedKind, slots: ItemSlots): SagaGenerat
     text: items.length > 1 ? t('total', { target }) : t(`${kind}.${slots.ordinal === 1 ? 'next' : 'only'}`, { list }),
     speech: items.length > 1 ? t('totalAndList', { target, list }) : undefined,
     body: createItemsBody(items),
-    actions: [createNavigationAction(wording.t('showAll'), { name: 'Schedule' })],
+    actions: [yield* createShowAllAction()],
   };
 }

@@ -7,6 +7,10 @@ import { isRepeating, type ClockReading, type ScheduledItem } from './item';
 import { combineWallClocks, DAY_MS, getNextWallClock, getWallClock, toWallClock } from './occurrences';
 import type { Timing } from './transitions';
 
+const FIRST_DAYTIME_HOUR = 7;
+/** A reminder that moves from 4 pm "to 9" moves to the morning, and one from 6 pm to the evening. */
+const DAYTIME_BIAS_MS = 4 * 3_600_000;
+
 /** A time that daylight saving skips resolves to a later one. The following days must keep the time that was said. */
 function getSpokenWallClock({ time, period }: DateTimeParts, dueAt: number, timeZone: string): number {
   const unshiftedWallClock = toWallClock(dueAt - DAY_MS, timeZone) + DAY_MS;
@@ -46,8 +50,14 @@ export function moveTiming(
     return date ? { wallClock: combineWallClocks(toWallClock(date.getTime(), timeZone), previousWallClock) } : null;
   }
   if (!time) return null;
+  const getDistance = (candidate: number): number => {
+    const hour = new Date(candidate).getUTCHours();
+    const isDaytime = hour >= FIRST_DAYTIME_HOUR && hour < FIRST_DAYTIME_HOUR + 12;
+    const isPreferred = item.kind === 'reminder' && isDaytime && candidate > toWallClock(now, timeZone);
+    return Math.abs(candidate - previousWallClock) - (isPreferred ? DAYTIME_BIAS_MS : 0);
+  };
   const [wallClock = previousWallClock] = listCandidateHours(time, period)
     .map(hour => combineWallClocks(previousWallClock, (hour * 60 + time.minute) * 60_000))
-    .sort((first, second) => Math.abs(first - previousWallClock) - Math.abs(second - previousWallClock));
+    .sort((first, second) => getDistance(first) - getDistance(second));
   return { wallClock: Math.max(wallClock, getNextWallClock(wallClock, now, timeZone)), weekdays: item.weekdays };
 }

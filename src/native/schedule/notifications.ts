@@ -23,13 +23,13 @@ const MAX_TITLE_LENGTH = 30;
 const OPEN_RINGING = { id: 'open', launchActivity: 'app.nimbo.alerts.RingingActivity' };
 const OPEN_SCHEDULE = { id: 'open', launchActivity: 'app.nimbo.alerts.ScheduleActivity' };
 
+/** `lightUpScreen` is not used: Notifee never releases its wake locks. */
 const OPTIONS_BY_TYPE: Record<AlertType, NotificationAndroid> = {
   ring: {
     autoCancel: false,
     category: AndroidCategory.ALARM,
     fullScreenAction: OPEN_RINGING,
     importance: AndroidImportance.HIGH,
-    lightUpScreen: true,
     loopSound: true,
     ongoing: true,
     pressAction: OPEN_RINGING,
