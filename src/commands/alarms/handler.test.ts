@@ -26,7 +26,8 @@ test.each([
 test.each([
   [['cancel my alarm for tomorrow'], [12, 13, 14]],
   [['cancel my alarm for Saturday'], [11, 12, 14]],
-  [['skip my next alarm'], [12, 13, 14]],
+  [['skip my 7 am alarm'], [12, 13, 14]],
+  [['cancel my next alarm'], [12, 13, 14]],
   [
     ['skip my next alarm', 'undo'],
     [11, 12, 13],
@@ -50,6 +51,27 @@ test.each(['stop', 'stop the alarm', 'cancel the alarm', 'turn off my 7 am alarm
     expect(app.listPendingTimes()[0]).toBe(createMarchTime(12, 7));
   },
 );
+
+test.each([
+  [['change my alarm to 8'], [8, 8, 8]],
+  [['change my 9 am alarm to 8'], [7, 7, 7]],
+  [['move my alarm 30 minutes later'], [7, 7, 7]],
+  [
+    ['move my alarm 30 minutes later', '6'],
+    [6, 6, 6],
+  ],
+  [['change tomorrow’s alarm to 9'], [9, 7, 7]],
+  [['move my 7 am alarm to Friday at 10'], [7, 10, 7]],
+  [
+    ['move my 7 am alarm to Friday at 10', 'undo'],
+    [7, 7, 7],
+  ],
+])('after %j, a daily alarm rings at hours %j', async (texts, expectedHours) => {
+  await app.submitTexts(DAILY_ALARM, ...texts);
+  expect(app.listPendingTimes().slice(0, 3)).toEqual(
+    expectedHours.map((hour, index) => createMarchTime(11 + index, hour)),
+  );
+});
 
 test('snoozes only an alarm that has fired', async () => {
   expect((await app.submitTexts('wake me up at 7', 'snooze')).text).toBe('Nothing is ringing right now.');

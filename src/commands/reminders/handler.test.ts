@@ -21,6 +21,15 @@ test('refuses a past time before it asks for the text, and a text that is too lo
   expect(app.listItems()).toEqual([]);
 });
 
+test.each([
+  ['to 5', createMarchTime(12, 17)],
+  ['to 9', createMarchTime(12, 9)],
+  ['to Monday', createMarchTime(15, 16)],
+])('moving a reminder %s keeps the rest of its timing', async (phrase, dueAt) => {
+  await app.submitTexts('remind me on Friday at 4 about the vet', `move the vet reminder ${phrase}`);
+  expect(app.listPendingTimes()).toEqual([dueAt]);
+});
+
 describe('with three reminders', () => {
   beforeEach(() =>
     app.submitTexts(

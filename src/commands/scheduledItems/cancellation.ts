@@ -15,6 +15,7 @@ import { readClock } from '../../store/schedule/currentItems';
 import { changeItems, dismissItems, getRingingItems, restoreItems } from '../../store/schedule/sagas';
 import { getScheduleWording } from '../../store/schedule/wording';
 import { getTranslator } from '../../store/settings/localization';
+import type { AlarmCancelSlots } from '../alarms/slots';
 import type { CommandHandlers, CommandResult } from '../types';
 import {
   createItemChoice,
@@ -27,10 +28,7 @@ import {
 import { createItemsBody, createRestoreCommand } from './results';
 import { stopRingingItems } from './ringing';
 
-interface CancelSlots extends ItemSlots {
-  isStop?: boolean;
-  isSkip?: boolean;
-}
+type CancelSlots = ItemSlots & AlarmCancelSlots;
 
 interface Cancellation {
   itemIds: string[];
