@@ -54,10 +54,10 @@ test('reads aloud by voice, with highlight, pause, skip and speed @viewer', asyn
   const sentences = ['First', 'Second'].map(word => `${word}${' sentence'.repeat(40)}.`);
   await driver.startApp({ setup: 'sample' });
   await page.evaluate(
-    content => window.phone.fileSystem.addFiles([{ path: 'Documents/Essay.txt', content }]),
+    content => window.phone.fileSystem.addFiles([{ path: 'Documents/Warranty.txt', content }]),
     sentences.join(' '),
   );
-  await driver.speakPhrase('read the essay aloud');
+  await driver.speakPhrase('read the warranty aloud');
   await expect.poll(getSpokenText).toBe(sentences[0]);
   await driver.pressButton('Next sentence');
   await expect.poll(getSpokenText).toBe(sentences[1]);

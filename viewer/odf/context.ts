@@ -18,6 +18,8 @@ export interface OdfContext {
   fields?: Map<string, string>;
   /** The style of the enclosing shape at a list level. */
   getLevelStyle?: (level: number) => Style;
+  /** Tab stops are measured from the page margin instead of the indent, as in documents converted from Word. */
+  hasAbsoluteTabStops?: boolean;
   /** The sheets that the ranges of a chart refer to. */
   tables?: OdfTable[];
 }

@@ -17,6 +17,15 @@ async function readPart(archive: Archive, path: string): Promise<Element | undef
   return archive.getSize(path) > 0 ? parseXml(await archive.readText(path)).documentElement : undefined;
 }
 
+/** Returns a reader of the values in settings.xml. `sheetName` selects the view settings of one sheet. */
+export async function readSettings(archive: Archive): Promise<(name: string, sheetName?: string) => string | undefined> {
+  const settings = await readPart(archive, 'settings.xml').catch(() => undefined);
+  return (name, sheetName) => {
+    const selectors = [sheetName ?? [], name].flat().map(key => `[*|name="${CSS.escape(key)}"]`);
+    return settings?.querySelector(selectors.join(' > '))?.textContent;
+  };
+}
+
 /** `directory` is that of an embedded object, with its trailing slash. */
 export async function readOdfPackage(archive: Archive, directory = ''): Promise<OdfPackage> {
   if (directory === '' && (await readPart(archive, 'META-INF/manifest.xml'))?.querySelector('encryption-data'))

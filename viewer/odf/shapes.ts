@@ -109,13 +109,14 @@ function getAnchorCss(shape: Element, graphic: Properties): Css {
   if (wrap === 'run-through' || shape.localName !== 'frame' || shape.getAttribute('text:anchor-type') === 'page')
     return { left, 'z-index': graphic['run-through'] === 'background' ? '-1' : '1' };
   const top = `${graphic['vertical-rel']?.startsWith('page') ? 0 : Math.max(0, y)}px`;
-  if (wrap === 'none' || alignment === 'center') return { ...inFlow, clear: 'both', margin: `${top} 0 0 ${left}` };
+  // The shape excludes the top margin, so that text continues to flow above the frame.
+  const floating = { ...inFlow, float: 'left', 'shape-outside': `inset(${top} 0 0)` };
+  if (wrap === 'none' || alignment === 'center')
+    return { ...floating, margin: `${top} calc(100% - ${width}px - ${left}) 0 ${left}` };
   const floatsRight = alignment === 'right' || wrap === 'left' || (alignment === 'from-left' && x > width);
-  return {
-    ...inFlow,
-    float: floatsRight ? 'right' : 'left',
-    margin: floatsRight ? `${top} 0 4px 10px` : `${top} 10px 4px ${left}`,
-  };
+  return floatsRight
+    ? { ...floating, float: 'right', margin: `${top} 0 4px 10px` }
+    : { ...floating, margin: `${top} 10px 4px ${left}` };
 }
 
 /** Returns a shape that is anchored in a paragraph, with the text wrapping that its style asks for. */

@@ -14,7 +14,7 @@ const SYMBOLS: Partial<Record<number, string>> = {
 /** Replaces the Private Use Area characters of symbol fonts, which the phone does not have. */
 export function replaceSymbols(text: string): string {
   return text.replace(
-    /[\ue000-\uf0ff]/g,
+    /[\ue000-\uf8ff]/g,
     character => SYMBOLS[character.charCodeAt(0) - 0xf000] ?? (character === '\uf020' ? ' ' : '•'),
   );
 }

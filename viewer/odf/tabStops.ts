@@ -7,6 +7,8 @@ const DEFAULT_TAB_DISTANCE = 47;
 interface TabSettings {
   tabStops: Properties[];
   defaultDistance?: string;
+  /** The point from which positions are measured, relative to the paragraph. */
+  origin: number;
 }
 
 const settingsByParagraph = new WeakMap<Element, TabSettings>();
@@ -19,15 +21,14 @@ export function setTabStops(paragraph: HTMLElement, settings: TabSettings): void
 
 /** Returns the width that moves the text after `tab` to the next tab stop. */
 function measureTab(paragraph: Element, tab: Element, nextTab?: Element): { width: number; hasLeader: boolean } {
-  const { tabStops, defaultDistance } = settingsByParagraph.get(paragraph)!;
+  const { tabStops, defaultDistance, origin } = settingsByParagraph.get(paragraph)!;
   const bounds = paragraph.getBoundingClientRect();
   const x = tab.getBoundingClientRect().x - bounds.x;
+  const getPosition = ({ position }: Properties): number => origin + (parseLength(position) ?? 0);
   // A hanging indent ends at an implicit tab stop.
-  const tabStop = tabStops.find(
-    ({ position }) => (parseLength(position) ?? 0) > x + 1 && (x > -1 || position?.startsWith('-')),
-  );
+  const tabStop = tabStops.find(stop => getPosition(stop) > x + 1 && (x > -1 || getPosition(stop) < 0));
   const distance = parseLength(defaultDistance) || DEFAULT_TAB_DISTANCE;
-  const position = parseLength(tabStop?.position) ?? Math.max(0, Math.ceil((x + 1) / distance) * distance);
+  const position = tabStop ? getPosition(tabStop) : Math.max(0, Math.ceil((x + 1) / distance) * distance);
   const segment = new Range();
   segment.selectNodeContents(paragraph);
   segment.setStartAfter(tab);

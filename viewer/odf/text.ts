@@ -53,7 +53,9 @@ function createParagraph(source: Element, context: OdfContext, list?: ListLevel)
   const levelStyle = context.getLevelStyle?.(list?.level ?? 1);
   if (levelStyle) applyCss(paragraph, getParagraphCss(levelStyle));
   appendInlineContent(applyCss(paragraph, getParagraphCss(style)), source, context);
-  setTabStops(paragraph, { tabStops: style.tabStops, defaultDistance: style.paragraph['tab-stop-distance'] });
+  // ODF ignores the whitespace at the start of a paragraph.
+  if (source.firstChild instanceof Text) paragraph.firstChild!.textContent = paragraph.firstChild!.textContent!.replace(/^ /, '');
+  setTabStops(paragraph, { tabStops: style.tabStops, defaultDistance: style.paragraph['tab-stop-distance'], origin: context.hasAbsoluteTabStops ? -(parseLength(style.paragraph['margin-left']) ?? 0) : 0 });
   const outline = { listStyle: context.styles.findDefinition('outline-style'), level };
   const label =
     level > 0 &&

@@ -1,7 +1,7 @@
-import { createElement, parseXml, setBox } from '../dom';
+import { createElement, setBox } from '../dom';
 import { createOdfContext, loadDeferredContent, type OdfContext } from '../odf/context';
 import { FLEX_ALIGNMENTS, getBoxCss, getTextCss, type Css } from '../odf/css';
-import { readOdfPackage } from '../odf/package';
+import { readOdfPackage, readSettings } from '../odf/package';
 import { createAnchoredShape, createShapes } from '../odf/shapes';
 import { getCellText, readTable, type OdfTable } from '../odf/spreadsheet';
 import type { Style } from '../odf/styles';
@@ -20,6 +20,7 @@ const MIN_ROW_COUNT = 60;
 const MIN_COLUMN_COUNT = 12;
 /** More frozen rows would leave no room to scroll on a phone. */
 const MAX_FROZEN_ROW_COUNT = 6;
+const FROZEN_SPLIT_MODE = '2';
 
 const getStyleCss = memoize((style: Style): Css => {
   const cell = style['table-cell'];
@@ -42,13 +43,6 @@ function getSize(element: Element | undefined, part: 'row' | 'column', { styles 
   return Math.ceil(parseLength(properties['row-height'] ?? properties['column-width']) ?? DEFAULT_SIZES[part]);
 }
 
-function readFrozenRowCount(settings: Document | null, sheetName: string): number {
-  const sheetSettings = settings?.querySelector(`config-item-map-entry[*|name="${CSS.escape(sheetName)}"]`);
-  const readSetting = (name: string): number => Number(sheetSettings?.querySelector(`[*|name=${name}]`)?.textContent);
-  const rowCount = readSetting('VerticalSplitMode') === 2 ? readSetting('VerticalSplitPosition') : 0;
-  return rowCount <= MAX_FROZEN_ROW_COUNT ? rowCount : 0;
-}
-
 function createSheet(table: OdfTable, frozenRowCount: number, context: OdfContext): GridSheet {
   const { name, element, rows, mergedRanges, anchorCells } = table;
   const columnCount = rows.reduce((maximum, { cells }) => Math.max(maximum, cells.length), MIN_COLUMN_COUNT);
@@ -63,7 +57,7 @@ function createSheet(table: OdfTable, frozenRowCount: number, context: OdfContex
     name,
     columnWidths,
     rowCount: rows.findLastIndex(({ cells }) => cells.some(getCellText)) + 1,
-    headerRows: Array.from({ length: frozenRowCount }, (_, index) => index),
+    headerRows: Array.from({ length: frozenRowCount <= MAX_FROZEN_ROW_COUNT ? frozenRowCount : 0 }, (_, index) => index),
     getRow: memoize((rowIndex: number) => rows[rowIndex]?.cells.map(getCellText) ?? [], 1000),
     formatting: {
       rowHeights,
@@ -102,11 +96,10 @@ export const renderOds: Renderer = async (source, showPreview) => {
   const archive = await source.getArchive();
   if (archive.getSize('content.xml') > MAX_STYLED_CONTENT_BYTES) return renderWorkbook(source, showPreview);
   const { body, contentStyles } = await readOdfPackage(archive);
-  const settings = await archive
-    .readText('settings.xml')
-    .then(parseXml)
-    .catch(() => null);
+  const getSetting = await readSettings(archive);
+  const getFrozenRowCount = ({ name }: OdfTable): number =>
+    getSetting('VerticalSplitMode', name) === FROZEN_SPLIT_MODE ? Number(getSetting('VerticalSplitPosition', name)) : 0;
   const tables = [...body.children].filter(child => child.tagName === 'table:table').map(readTable);
   const context = { ...createOdfContext(archive, contentStyles, createAnchoredShape), tables };
-  return createGridModel(tables.map(table => createSheet(table, readFrozenRowCount(settings, table.name), context)));
+  return createGridModel(tables.map(table => createSheet(table, getFrozenRowCount(table), context)));
 };

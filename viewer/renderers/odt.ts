@@ -1,7 +1,7 @@
 import { createElement } from '../dom';
 import { createOdfContext, loadDeferredContent, type OdfContext } from '../odf/context';
 import { applyCss } from '../odf/css';
-import { readOdfPackage, type OdfPackage } from '../odf/package';
+import { readOdfPackage, readSettings, type OdfPackage } from '../odf/package';
 import { findPageStarts } from '../odf/pagination';
 import { createAnchoredShape, createShape, listShapes } from '../odf/shapes';
 import { layOutTabs } from '../odf/tabStops';
@@ -89,7 +89,8 @@ function paginateBlocks(blocks: HTMLElement[], odf: OdfPackage, context: OdfCont
 export async function renderOdt({ getArchive }: DocumentSource): Promise<DocumentModel> {
   const archive = await getArchive();
   const odf = await readOdfPackage(archive);
-  const context = createOdfContext(archive, odf.contentStyles, createAnchoredShape);
+  const hasAbsoluteTabStops = (await readSettings(archive))('TabsRelativeToIndent') === 'false';
+  const context = { ...createOdfContext(archive, odf.contentStyles, createAnchoredShape), hasAbsoluteTabStops };
   const blockGroups: HTMLElement[][] = [[]];
   createBlocks(odf.body, context).forEach((block, index) => {
     if (block.dataset.masterPage && index > 0) blockGroups.push([]);
