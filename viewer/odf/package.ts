@@ -18,7 +18,9 @@ async function readPart(archive: Archive, path: string): Promise<Element | undef
 }
 
 /** Returns a reader of the values in settings.xml. `sheetName` selects the view settings of one sheet. */
-export async function readSettings(archive: Archive): Promise<(name: string, sheetName?: string) => string | undefined> {
+export async function readSettings(
+  archive: Archive,
+): Promise<(name: string, sheetName?: string) => string | undefined> {
   const settings = await readPart(archive, 'settings.xml').catch(() => undefined);
   return (name, sheetName) => {
     const selectors = [sheetName ?? [], name].flat().map(key => `[*|name="${CSS.escape(key)}"]`);

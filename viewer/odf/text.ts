@@ -54,8 +54,13 @@ function createParagraph(source: Element, context: OdfContext, list?: ListLevel)
   if (levelStyle) applyCss(paragraph, getParagraphCss(levelStyle));
   appendInlineContent(applyCss(paragraph, getParagraphCss(style)), source, context);
   // ODF ignores the whitespace at the start of a paragraph.
-  if (source.firstChild instanceof Text) paragraph.firstChild!.textContent = paragraph.firstChild!.textContent!.replace(/^ /, '');
-  setTabStops(paragraph, { tabStops: style.tabStops, defaultDistance: style.paragraph['tab-stop-distance'], origin: context.hasAbsoluteTabStops ? -(parseLength(style.paragraph['margin-left']) ?? 0) : 0 });
+  if (source.firstChild instanceof Text)
+    paragraph.firstChild!.textContent = paragraph.firstChild!.textContent!.replace(/^ /, '');
+  setTabStops(paragraph, {
+    tabStops: style.tabStops,
+    defaultDistance: style.paragraph['tab-stop-distance'],
+    origin: context.hasAbsoluteTabStops ? -(parseLength(style.paragraph['margin-left']) ?? 0) : 0,
+  });
   const outline = { listStyle: context.styles.findDefinition('outline-style'), level };
   const label =
     level > 0 &&

@@ -9,6 +9,8 @@ import { memoize } from '../utilities';
 import { createFlowModel } from '../views/flowView';
 
 const ARCHIVE_URL = 'https://book.invalid/';
+/** The pages of a comic can be pictures instead of XHTML. */
+const PICTURE_NAME_PATTERN = /[^/]+\.(?:jpe?g|png|gif|webp)$/i;
 const BOOK_CSS = 'html { font-family: "Noto Serif", Georgia, serif; font-size: 1.06rem }';
 
 interface BookPackage {
@@ -59,7 +61,8 @@ async function assertUnencrypted(archive: Archive, chapterPaths: string[]): Prom
 
 /** Chapters should be XHTML, but many books have ones that only the HTML parser accepts. */
 async function readMarkup(archive: Archive, path: string): Promise<Document> {
-  const markup = await archive.readText(path);
+  const pictureName = PICTURE_NAME_PATTERN.exec(path)?.[0];
+  const markup = pictureName ? `<img src="${encodeURIComponent(pictureName)}">` : await archive.readText(path);
   const chapter = new DOMParser().parseFromString(markup, 'application/xhtml+xml');
   const isWellFormed = chapter.documentElement.namespaceURI !== null && !chapter.querySelector('parsererror');
   return isWellFormed ? chapter : new DOMParser().parseFromString(markup, 'text/html');

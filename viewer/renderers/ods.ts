@@ -57,7 +57,10 @@ function createSheet(table: OdfTable, frozenRowCount: number, context: OdfContex
     name,
     columnWidths,
     rowCount: rows.findLastIndex(({ cells }) => cells.some(getCellText)) + 1,
-    headerRows: Array.from({ length: frozenRowCount <= MAX_FROZEN_ROW_COUNT ? frozenRowCount : 0 }, (_, index) => index),
+    headerRows: Array.from(
+      { length: frozenRowCount <= MAX_FROZEN_ROW_COUNT ? frozenRowCount : 0 },
+      (_, index) => index,
+    ),
     getRow: memoize((rowIndex: number) => rows[rowIndex]?.cells.map(getCellText) ?? [], 1000),
     formatting: {
       rowHeights,
