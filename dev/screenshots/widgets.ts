@@ -1,3 +1,70 @@
+import type { WidgetType } from '../../src/domain/widgets/catalog';
+import { widgetAdded } from '../../src/store/layout/slice';
+import type { PhoneDriver } from '../web/phoneDriver';
+import { createWidgetItem, showWidgets } from '../web/widgetsDriver';
 import type { Scenario } from './scenario';
 
-export const widgetsScenarios: Scenario[] = [];
+/** Each list fills one page. */
+const PAGES: Record<string, WidgetType[]> = {
+  clocks: ['analogClock', 'wordClock', 'digitalClock', 'nextAlarm', 'worldClock', 'date'],
+  dials: ['timer', 'stopwatch', 'moonPhase', 'yearProgress', 'memory', 'stepsToday'],
+  planning: ['agenda', 'reminders', 'countdown', 'monthCalendar', 'searchBar'],
+  phone: ['quickToggles', 'battery', 'storage', 'mediaControls', 'recentFiles', 'favoriteContacts'],
+  tools: ['note', 'checklist', 'unitConverter', 'exchangeRate', 'stepsWeek'],
+  calculator: ['calculator', 'recentApps', 'photoFrame'],
+  assistant: ['quickCommands', 'conversation', 'unreadMessages'],
+};
+
+/** Together, their settings use every kind of control. */
+const SETTINGS_TYPES: WidgetType[] = [
+  'analogClock',
+  'countdown',
+  'monthCalendar',
+  'photoFrame',
+  'unitConverter',
+  'worldClock',
+];
+
+function createPickerScenario(name: string, prepareState?: (driver: PhoneDriver) => Promise<void>): Scenario {
+  return {
+    name,
+    async prepareScreen(driver) {
+      await driver.openRoute({ name: 'WidgetPicker', params: { pageIndex: 0 } });
+      await driver.page.getByTestId('preview-analogClock').waitFor();
+      await prepareState?.(driver);
+    },
+  };
+}
+
+function searchWidgets(driver: PhoneDriver, query: string): Promise<void> {
+  return driver.page.getByRole('textbox', { name: driver.getTranslator('widgets')('picker.search') }).fill(query);
+}
+
+export const widgetsScenarios: Scenario[] = [
+  ...Object.entries(PAGES).map(([name, types]): Scenario => ({
+    name: `widgets-${name}`,
+    prepareScreen: async driver => void (await showWidgets(driver, types)),
+  })),
+  {
+    name: 'widgets-empty',
+    setup: 'empty',
+    async prepareScreen(driver) {
+      await showWidgets(driver, ['agenda', 'reminders', 'nextAlarm', 'note', 'stepsToday', 'favoriteContacts']);
+    },
+  },
+  createPickerScenario('widget-picker'),
+  createPickerScenario('widget-picker-apps', async driver => {
+    await driver.page.getByRole('checkbox', { name: driver.getTranslator('widgets')('category.apps') }).click();
+    await driver.page.getByText('4 × 1').waitFor();
+  }),
+  createPickerScenario('widget-picker-no-matches', driver => searchWidgets(driver, 'zzz')),
+  ...SETTINGS_TYPES.map((type): Scenario => ({
+    name: `widget-settings-${type}`,
+    async prepareScreen(driver) {
+      const { id, ref, w, h, config } = createWidgetItem(type);
+      await driver.dispatchAction(widgetAdded({ id, ref, w, h, config, pageIndex: 0 }));
+      await driver.openRoute({ name: 'WidgetSettings', params: { itemId: id } });
+      await driver.page.getByTestId(`preview-${type}`).waitFor();
+    },
+  })),
+];

@@ -1,7 +1,10 @@
 import type { BaseFakes } from '../base';
+import { createFakeWidgetHost, type FakeWidgetHost } from './widgetHost';
 
-export type WidgetFakes = object;
+export interface WidgetFakes {
+  widgetHost: FakeWidgetHost;
+}
 
-export function createWidgetFakes(_base: BaseFakes): WidgetFakes {
-  return {};
+export function createWidgetFakes(base: BaseFakes): WidgetFakes {
+  return { widgetHost: createFakeWidgetHost(base) };
 }

@@ -1,1 +1,3 @@
-export const widgetNamespaces = {};
+import { widgets } from './widgets';
+
+export const widgetNamespaces = { widgets };

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { fitGrid } from '../../domain/widgets/fitting';
+import { useWidget } from '../context';
+import { Card, PressArea } from './frame';
+import { WidgetText } from './WidgetText';
+
+/** More than the largest widget shows. */
+export const MAX_TILE_COUNT = 20;
+const MAX_GRAPHIC_SIZE = 64;
+const CAPTION_HEIGHT = 19;
+const MIN_CAPTIONED_CELL = { width: 62, height: 62 };
+const MIN_PLAIN_CELL = { width: 40, height: 40 };
+
+export interface Tile {
+  key: string;
+  /** Shown below the graphic if there is room. */
+  caption: string;
+  /** Defaults to `caption`. */
+  label?: string;
+  isChecked?: boolean;
+  renderGraphic: (size: number) => ReactNode;
+  onPress: () => void;
+}
+
+/** A grid of the first tiles that fit. */
+export function TileLayout({ tiles }: { tiles: Tile[] }): ReactElement {
+  const widget = useWidget();
+  const hasCaptions = widget.height >= MIN_CAPTIONED_CELL.height && widget.width >= 2 * MIN_CAPTIONED_CELL.width;
+  const { count, cell } = fitGrid(tiles.length, widget, hasCaptions ? MIN_CAPTIONED_CELL : MIN_PLAIN_CELL);
+  const rowGap = cell.height < widget.height ? 10 : 0;
+  const graphicHeight = cell.height - rowGap - (hasCaptions ? CAPTION_HEIGHT : 0);
+  const graphicSize = Math.floor(Math.min(MAX_GRAPHIC_SIZE, cell.width * (hasCaptions ? 0.76 : 0.86), graphicHeight));
+  return (
+    <Card className="flex-row flex-wrap content-center justify-center">
+      {tiles.slice(0, count).map(({ key, caption, label = caption, renderGraphic, ...pressProps }) => (
+        <PressArea key={key} {...pressProps} label={label} className="items-center justify-center gap-1" style={cell}>
+          {renderGraphic(graphicSize)}
+          {hasCaptions && (
+            <WidgetText size={11} weight="medium" className="max-w-full px-px">
+              {caption}
+            </WidgetText>
+          )}
+        </PressArea>
+      ))}
+    </Card>
+  );
+}

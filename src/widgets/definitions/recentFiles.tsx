@@ -1,0 +1,50 @@
+import FileClock from 'lucide-react-native/icons/file-clock';
+import type { ReactElement } from 'react';
+import { useDispatch } from 'react-redux';
+import { FileIcon } from '../../components/FileIcon';
+import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
+import { getFileName } from '../../domain/files/paths';
+import { capitalizeText } from '../../domain/text';
+import type { IndexedFile } from '../../services/files/fileIndex';
+import { listRecentFiles } from '../../store/files/sagas';
+import { navigationRequested } from '../../store/navigation/routes';
+import { ListLayout, MAX_ROW_COUNT, type Row } from '../components/ListLayout';
+import { Notice, PendingCard } from '../components/states';
+import { useRouteOpener } from '../context';
+import { MINUTE_MS, useWidgetQuery, useWidgetToday } from '../refresh/hooks';
+import type { WidgetQuery } from '../refresh/queryCache';
+import type { WidgetDefinition } from '../types';
+
+const QUERY: WidgetQuery<IndexedFile[]> = {
+  key: 'recentFiles',
+  intervalMs: MINUTE_MS,
+  loadData: ({ runSaga }) => runSaga(listRecentFiles, MAX_ROW_COUNT).toPromise(),
+};
+
+function RecentFiles(): ReactElement {
+  const t = useTranslator('widgets');
+  const dispatch = useDispatch();
+  const { formatDay, formatFileSize } = useFormatter();
+  const today = useWidgetToday();
+  const openFiles = useRouteOpener({ name: 'Files' });
+  const query = useWidgetQuery(QUERY);
+  if (!query.data) return <PendingCard {...query} />;
+  if (query.data.length === 0)
+    return <Notice title={t('recentFiles.empty')} actionLabel={t('recentFiles.browse')} onPress={openFiles} />;
+
+  const rows = query.data.map(({ path, size: byteCount, modifiedAt }): Row => ({
+    key: path,
+    title: getFileName(path),
+    subtitle: `${capitalizeText(formatDay(modifiedAt, today))} · ${formatFileSize(byteCount)}`,
+    renderLeading: size => <FileIcon fileName={getFileName(path)} size={size} />,
+    onPress: () => dispatch(navigationRequested({ name: 'Viewer', params: { path } })),
+  }));
+  return <ListLayout rows={rows} onHeaderPress={openFiles} />;
+}
+
+export const recentFiles: WidgetDefinition = {
+  icon: FileClock,
+  color: 'primary',
+  permission: 'files',
+  Content: RecentFiles,
+};

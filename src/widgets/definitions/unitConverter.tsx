@@ -1,0 +1,40 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import type { ReactElement } from 'react';
+import { useTranslator } from '../../components/hooks/useLocalization';
+import { useNumberLocale } from '../../components/hooks/useNumberLocale';
+import { capitalizeText } from '../../domain/text';
+import { convertUnit } from '../../domain/units/conversion';
+import type { UnitId } from '../../domain/units/definitions';
+import { formatQuantity } from '../../domain/units/format';
+import { getUnitName } from '../../domain/units/names';
+import { getUnitPair } from '../../domain/widgets/conversionPairs';
+import { widgetRecordsBinding } from '../../store/widgets/slice';
+import { ConversionLayout, useConversionInput, type Quantity } from '../components/ConversionLayout';
+import { useWidgetConfig } from '../context';
+import type { WidgetDefinition } from '../types';
+
+function UnitConverter(): ReactElement {
+  const t = useTranslator('widgets');
+  const locale = useNumberLocale();
+  const { amount, from, to } = useConversionInput(...getUnitPair(useWidgetConfig('unitConverter')));
+  const isBelowAbsoluteZero = Number(convertUnit(amount, from, 'kelvin')) < 0;
+  const result = isBelowAbsoluteZero ? null : convertUnit(amount, from, to);
+  const describeQuantity = (value: string | null, unitId: UnitId): Quantity => ({
+    text: value === null ? '–' : formatQuantity(value, unitId, locale),
+    unitName: capitalizeText(getUnitName(unitId, locale.language)),
+  });
+  return (
+    <ConversionLayout
+      source={describeQuantity(amount, from)}
+      result={describeQuantity(result, to)}
+      warning={result === null ? t('unitConverter.outOfRange') : undefined}
+    />
+  );
+}
+
+export const unitConverter: WidgetDefinition = {
+  icon: Ruler,
+  color: 'violet',
+  binding: widgetRecordsBinding,
+  Content: UnitConverter,
+};

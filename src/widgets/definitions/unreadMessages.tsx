@@ -1,0 +1,65 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { Avatar } from '../../components/Avatar';
+import { useAssistantEntry } from '../../components/hooks/useAssistantEntry';
+import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
+import { capitalizeText } from '../../domain/text';
+import { selectNotifications, selectUnreadMessages } from '../../store/notifications/slice';
+import { permissionSettingsRequested } from '../../store/schedule/slice';
+import { FigureLayout } from '../components/FigureLayout';
+import { ListLayout, MAX_ROW_COUNT, type Row } from '../components/ListLayout';
+import { Notice } from '../components/states';
+import { useWidget } from '../context';
+import { useWidgetToday } from '../refresh/hooks';
+import type { WidgetDefinition } from '../types';
+
+function UnreadMessages(): ReactElement {
+  const t = useTranslator('widgets');
+  const dispatch = useDispatch();
+  const { width, height } = useWidget();
+  const { formatDay, formatList, formatNumber, formatTime } = useFormatter();
+  const { submitRequest } = useAssistantEntry();
+  const today = useWidgetToday();
+  const { isConnected } = useSelector(selectNotifications);
+  const messages = useSelector(selectUnreadMessages);
+  const showMessages = (): void => submitRequest({ intent: 'message.read', slots: {} });
+
+  if (!isConnected) {
+    return (
+      <Notice
+        title={t('unreadMessages.stopped')}
+        actionLabel={t('unreadMessages.reconnect')}
+        onPress={() => dispatch(permissionSettingsRequested('notificationAccess'))}
+      />
+    );
+  }
+  if (messages.length === 0)
+    return <Notice title={t('unreadMessages.empty')} actionLabel={t('unreadMessages.caughtUp')} />;
+
+  const latestMessages = messages.filter(
+    message => message === messages.find(({ thread }) => thread === message.thread),
+  );
+  const title = t('unreadMessages.title');
+  const countText = formatNumber(messages.length);
+  if (width < 135 || (width < 180 && height < 100)) {
+    const caption = formatList(latestMessages.map(({ sender }) => sender.split(' ')[0] ?? sender));
+    return <FigureLayout title={title} value={countText} caption={caption} onPress={showMessages} />;
+  }
+  const rows = latestMessages.slice(0, MAX_ROW_COUNT).map(({ thread, sender, text, sentAt }): Row => ({
+    key: thread.key,
+    title: thread.title,
+    subtitle: sender === thread.title ? text : `${sender}: ${text}`,
+    detail: sentAt >= today ? formatTime(sentAt) : capitalizeText(formatDay(sentAt, today)),
+    renderLeading: size => <Avatar name={thread.title} size={size} />,
+    onPress: () => submitRequest({ intent: 'message.read', slots: { sender: thread.title } }),
+  }));
+  return <ListLayout title={title} detail={countText} rows={rows} onHeaderPress={showMessages} />;
+}
+
+export const unreadMessages: WidgetDefinition = {
+  icon: MessageCircle,
+  color: 'success',
+  permission: 'notificationAccess',
+  Content: UnreadMessages,
+};
