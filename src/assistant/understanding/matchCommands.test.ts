@@ -85,6 +85,11 @@ test.each([
     { listKind: 'shopping', items: ['mac and cheese', 'figs', 'tea'] },
   ],
   ['en', 'remove whole milk from my list', 'list.remove', { scope: 'items', items: ['whole milk'] }],
+  ['en', 'create a note called router', 'note.create', { title: 'router' }],
+  ['en', 'create a note called router saying restart it', 'note.create', { title: 'router', text: 'restart it' }],
+  ['en', 'reset my alarm for 20 minutes', 'alarm.set', { dueAt: getMarchTime(10, 14, 40) }],
+  ['en', 'set an alarm for 20 minutes', 'alarm.set', { dueAt: getMarchTime(10, 14, 40) }],
+  ['es', 'pon una alarma para 20 minutos', 'alarm.set', { dueAt: getMarchTime(10, 14, 40) }],
   ['en', 'make a note to buy new laces', 'note.create', { text: 'buy new laces' }],
   ['en', 'bring the volume down by 15%', 'volume.set', { action: 'down', level: 15 }],
   ['es', 'quisiera que me pusieras una alarma a las 7 perdón a las 8', 'alarm.set', { dueAt: getMarchTime(10, 20) }],
@@ -105,12 +110,20 @@ test.each([
   expect(matchIn(language, text)).toMatchObject([{ intent, slots }]);
 });
 
+test.each([
+  ['file.open', 'document.summarize'],
+  [null, 'screen.summarize'],
+])('after %s, "summarize it" is %s', (previousIntent, intent) => {
+  expect(matchCommands('summarize it', { ...createSampleContext('en'), previousIntent })).toMatchObject([{ intent }]);
+});
+
 test('"now" selects no item', () => {
   expect(matchIn('en', 'cancel the alarm now')).toEqual([{ intent: 'alarm.cancel', slots: {} }]);
 });
 
 test.each([
   ['en', 'start a 3 minute timer and then open Maps', ['timer.set', 'app.open']],
+  ['en', 'set alarms for 7 and 7:30 tomorrow', ['alarm.set', 'alarm.set']],
   ['en', 'set an alarm for 7 and 8', ['alarm.set', 'alarm.set']],
   ['en', 'set an alarm and wake me at 6', ['alarm.set']],
   ['en', 'go ahead and toss a coin', ['random.generate']],

@@ -36,6 +36,9 @@ export const grammar: Grammar = {
           | make sure i (wake | get) up) {isWakeUp=true} _ {dateTime} ...`,
         '^ {name:name} ([wake up] (alarm|alarms !!((for|at) {integer})) [set] {dateTime:timeAnswer}) {name:name} +2',
         '... <wakeMe> ... +2',
+        '(<create>|<want>) (<alarm> (for|at) {dateTime:hour} and {nextDateTime:timeAnswer}) +1',
+        '<change> ({previousDateTime:timeAnswer} <alarm>) $ +1',
+        'reset (<alarm> for {seconds:duration}) $ +5',
       ],
     },
     {

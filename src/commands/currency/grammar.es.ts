@@ -38,7 +38,8 @@ export const grammar: Grammar = {
         '(cuántos|cuántas|cuánto dinero) ... ((hay en|por|son|tener|equivalen a) {money}) $ -1',
         '(valor|precio|cambio) {money} [en ...]',
         '^ (calculadora|conversor|convertidor|~convertir|~cambiar) ... (monedas|~divisa) $',
-        '^ [es|está|vale] <sourceCurrency> [es|está|vale] ((más|menos|mejor|peor) [fuerte|débil|caro|barato|alto|bajo] que) ... +1',
+        `^ [es | está | vale] <sourceCurrency> [es | está | vale] ((más | menos | mejor | peor) [fuerte | débil | caro
+          | barato | alto | bajo] que) ... +1`,
       ],
     },
     createFollowUpRule('currency.convert', 'es'),

@@ -63,12 +63,16 @@ export const grammar: Grammar = {
         `^ (no [te | se | lo] (oigo | oye | escucho | escucha | puedo (oír | oírte | escuchar | escucharte))) [nada
           | bien] {action=up} ...`,
         '[<whatIs>|<show>|a (qué|cuánto) [está]] <volume> [está] $ -1',
-        '^ [~hablar] ([en voz] (alta|fuerte) {action=up}|(en voz baja|suavemente|suave|flojito) {action=down}|tan alto {action=up} como puedas) $',
+        `^ [~hablar] ([en voz] (alta | fuerte) {action=up} | (en voz baja | suavemente | suave
+          | flojito) {action=down} | tan alto {action=up} como puedas) $`,
         '^ (es (demasiado|muy) ((alto|fuerte|ruidoso) {action=down}|(bajo|flojo) {action=up})) $',
-        '^ [~hacer que|que] (<volume>|<sound>) ((sea|esté|suene) (mayor {action=up}|menor {action=down}|<louder>|<quieter>|{action=set} <volumeLevel>)) $',
+        `^ [~hacer que | que] (<volume> | <sound>) ((sea | esté | suene) (mayor {action=up} | menor {action=down}
+          | <louder> | <quieter> | {action=set} <volumeLevel>)) $`,
         '^ (<sound> (apagado|fuera|desactivado) | shhh | no quiero (oír|escuchar) nada) {action=mute} $',
-        '^ (~dejar de estar (en silencio|callado|callada) | ya puedes hablar | <sound> (activado|encendido)) {action=unmute} $ +1',
-        '^ ((estate|quédate|mantente|permanece|ponte) [muy] (callado|callada|en silencio|silencioso|mudo)) {action=mute} *',
+        `^ (~dejar de estar (en silencio | callado | callada) | ya puedes hablar | <sound> (activado | encendido))
+          {action=unmute} $ +1`,
+        `^ ((estate | quédate | mantente | permanece | ponte) [muy] (callado | callada | en silencio | silencioso
+          | mudo)) {action=mute} *`,
       ],
     },
     {

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildFollowUpSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: { openDocument: '(this|the|that) [current|open] (document|file|pdf|book|doc)' },
@@ -24,5 +25,11 @@ export const grammar: Grammar = {
         '^ <summarize> {query:name} ?<documentNoun> +2',
       ],
     },
+    {
+      intent: 'document.read',
+      buildSlots: buildFollowUpSlots,
+      patterns: ['^ (read [me] (it|this|that) [out] [<aloud>]) $ +1'],
+    },
+    { intent: 'document.summarize', buildSlots: buildFollowUpSlots, patterns: ['^ (<summarize> [it|this|that]) $ +4'] },
   ],
 };

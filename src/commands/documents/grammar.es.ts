@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildFollowUpSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: { openDocument: '[este|el|ese] (documento|archivo|pdf|libro) [actual|abierto]' },
@@ -23,5 +24,11 @@ export const grammar: Grammar = {
         '^ (<summarize> (mi|mis)) {query:name} +1',
       ],
     },
+    {
+      intent: 'document.read',
+      buildSlots: buildFollowUpSlots,
+      patterns: ['^ (léelo|léela|léemelo|léemela|~leer esto) [<aloud>] $ +1'],
+    },
+    { intent: 'document.summarize', buildSlots: buildFollowUpSlots, patterns: ['^ (<summarize> [esto|eso]) $ +4'] },
   ],
 };

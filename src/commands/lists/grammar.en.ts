@@ -74,7 +74,8 @@ export const grammar: Grammar = {
         `(!(add | put | place | make sure) <create> [me] | add [a] [new] | build | write | compile | put together
           | (<want> | open | <show>) a (new | fresh | blank)) {listName:name} <list> [(of | for
           | <named>) {listName:phrase} | ...] +1`,
-        '^ (<create> [me] (a|an)) {listName:name} <list> [(of|for|<named>) {listName:name}] (with|and add) {items:phrase} [(on|in|to) it] $ +3',
+        `^ (<create> [me] (a | an)) {listName:name} <list> [(of | for | <named>) {listName:name}] (with
+          | and add) {items:phrase} [(on | in | to) it] $ +3`,
       ],
     },
     {

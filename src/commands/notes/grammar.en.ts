@@ -22,6 +22,7 @@ export const grammar: Grammar = {
         '^ ((note|write|jot) [this|it] down [that] | note (that|to self|:)) {text:text} +2.5',
         '^ (add|put|save|write) {text:text} ((to|in|into|as) [my|a|the] [new] (~note|memo)) $ +3',
         '^ (take notes) $ +2',
+        '^ <create> (<note> <named>) {title:name} +2.5',
       ],
     },
     {

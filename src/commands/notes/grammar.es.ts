@@ -27,6 +27,7 @@ export const grammar: Grammar = {
         '^ (nota (nueva|para|:)) {text:phrase} +1.5',
         '^ (una [nueva] <note>) {text:phrase}',
         '^ (<open>|~usar) ... (y|para) (<create>|~escribir) <note> {text:phrase} +3',
+        '^ <create> (<note> <named>) {title:name} +3',
       ],
     },
     {

@@ -69,7 +69,8 @@ export const grammar: Grammar = {
         `... (~probabilidad | ~posibilidad | riesgo | ~alerta | ~aviso | ~advertencia | pulgadas
           | centímetros) ((de | por) <precipitation>) ... +1.5`,
         '^ <precipitation> (en {place})',
-        '^ [<whatIs>|<show>] (el tiempo de (mi (ciudad|ubicación|zona|pueblo)|!(vida|espera|cocción|vuelo|juego) {town:word})) $',
+        `^ [<whatIs> | <show>] (el tiempo de (mi (ciudad | ubicación | zona | pueblo)
+          | !(vida | espera | cocción | vuelo | juego) {town:word})) $`,
         '^ ((superará|llegará a|bajará de|pasará de|alcanzará|hará) [los] {degrees:integer} grados) ...',
         '^ (tendré|pasaré|vienen|se acerca|se acercan) <precipitation> ...',
       ],

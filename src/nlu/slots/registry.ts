@@ -4,7 +4,7 @@ import type { SlotType, SlotTypes } from '../grammar/types';
 
 type Parser = SlotType['parse'];
 
-const RANGE_WORDS = new Set(['to', 'until', 'a', 'para']);
+const RANGE_WORDS = new Set(['to', 'until', 'and', 'a', 'para']);
 
 /** Defers the evaluation of a parser's module, with its word tables, until a pattern needs the parser. */
 function deferParser(loadParser: () => Parser): Parser {
@@ -13,7 +13,8 @@ function deferParser(loadParser: () => Parser): Parser {
 }
 
 const parseDateTime = deferParser(() => require('./dateTime').parseDateTime);
-const parseTimeAnswer = deferParser(() => require('./dateTime').parseDateTimeAnswer);
+const parseDateTimeAnswer = deferParser(() => require('./dateTime').parseDateTimeAnswer);
+const parseDuration = deferParser(() => require('./duration').parseDuration);
 const parseUnit = deferParser(() => require('./conversion').parseUnit);
 
 /** Parses a date without a time of day. */
@@ -21,6 +22,13 @@ const parseDay: Parser = (tokens, startIndex, context) => {
   const match = parseDateTime(tokens, startIndex, context);
   const parts = match?.value as DateTimeParts | undefined;
   return parts?.day && !parts.time && !parts.period ? match : null;
+};
+
+/** Parses a date or time that may be a bare hour, but not the amount of a duration, as in "for 20 minutes". */
+const parseTimeAnswer: Parser = (tokens, startIndex, context) => {
+  const match = parseDateTimeAnswer(tokens, startIndex, context);
+  const duration = match && parseDuration(tokens, match.endIndex - 1, context);
+  return duration && duration.endIndex > match.endIndex ? null : match;
 };
 
 /** Parses the first time of "7 to 8", which the date-time parser reads as one range. */
@@ -51,7 +59,7 @@ export const SLOT_TYPES: SlotTypes = {
   currency: { parse: deferParser(() => require('./conversion').parseCurrency), isLookup: true },
   dateTime: { parse: parseDateTime, isExtracted: true, merge: combineDateTimeParts },
   day: { parse: parseDay },
-  duration: { parse: deferParser(() => require('./duration').parseDuration), isExtracted: true },
+  duration: { parse: parseDuration, isExtracted: true },
   hour: { parse: parseHour },
   integer: { parse: deferParser(() => require('./number').parseInteger) },
   mentionedTime: { parse: parseDateTime },
