@@ -14,6 +14,7 @@ export const grammar: Grammar = {
         '^ (read [me]) {query:name} ?<documentNoun> (aloud|out loud) $ +4',
         '^ (read [me]) {query:name} (aloud|out loud) $',
         '^ (read (aloud|out loud) | narrate) {query:name}',
+        '^ (read [me] (the|my)) {query:name} ?(essay|story|poem|recipe|book|report) (aloud|out loud) $ +1',
       ],
     },
     {

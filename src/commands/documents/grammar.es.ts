@@ -13,6 +13,7 @@ export const grammar: Grammar = {
         '^ ([me] ~leer <aloud> | ~narrar) {query:name} -0.3',
         '^ ([me] ~leer) (<aloud> {query:name} ?<documentNoun> | {query:name} ?<documentNoun> <aloud> $) +4',
         '^ ([me] ~leerme) {query:name} ?<documentNoun> +2',
+        '^ ([me] ~leer (el|la|mi)) {query:name} ?(redacción|cuento|poema|receta|libro|informe) <aloud> $ +1',
       ],
     },
     {
