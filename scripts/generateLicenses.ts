@@ -47,10 +47,11 @@ function readManifest(directory: string): Manifest {
 }
 
 function findPackageDirectories(names: string[], parentDirectory: string): string[] {
-  const { paths } = createRequire(resolve(parentDirectory, 'package.json')).resolve;
+  const resolver = createRequire(resolve(parentDirectory, 'package.json')).resolve;
   return names.flatMap(
     name =>
-      paths(`${name}/`)
+      resolver
+        .paths(`${name}/`)
         ?.map(directory => join(directory, name))
         .find(existsSync) ?? [],
   );

@@ -8,7 +8,7 @@ import { NativeWorkProfile } from '../specs/NativeWorkProfile';
 
 export function createLauncherServices(): LauncherServices {
   return {
-    licenses: deferService(() => require('./licenses').licenses),
+    licenses: deferService<LauncherServices['licenses']>(() => require('./licenses').licenses),
     homeRole: {
       checkHomeRole: () => NativeHomeRole.checkHomeRole(),
       requestHomeRole: () => NativeHomeRole.requestHomeRole(),

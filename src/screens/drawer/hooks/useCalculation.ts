@@ -1,5 +1,7 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { formatByProducts } from '../../../commands/math/handler';
+import { useTranslator } from '../../../components/hooks/useLocalization';
 import { useServices } from '../../../components/hooks/useRuntime';
 import {
   evaluateCalculation,
@@ -14,6 +16,7 @@ import { selectLanguage } from '../../../store/settings/slice';
 
 /** Returns `null` unless `query` is a calculation that has a value. Parsing follows the render of the keystroke. */
 export function useCalculation(query: string): CalculationCardProps | null {
+  const t = useTranslator('math');
   const { clock } = useServices();
   const language = useSelector(selectLanguage);
   const { region } = useSelector(selectDeviceLocale);
@@ -21,14 +24,14 @@ export function useCalculation(query: string): CalculationCardProps | null {
   return useMemo(() => {
     const context = { language, region, now: clock.getNow() };
     const calculation = text === '' ? null : parseCalculationText(text, context);
-    if (!calculation || calculation.type === 'number') return null;
+    if (!calculation || calculation.type === 'number' || calculation.type === 'comparison') return null;
     const outcome = evaluateCalculation(calculation);
     if ('errorCode' in outcome) return null;
     return {
       expression: formatCalculation(calculation, context),
       result: formatCalculationValue(outcome, context),
-      chips: [],
+      chips: formatByProducts(outcome, context, t),
       clipboardText: formatPlainNumber(outcome.value, context),
     };
-  }, [clock, language, region, text]);
+  }, [clock, language, region, t, text]);
 }
