@@ -7,6 +7,7 @@ import {
   startEditMode,
   swipeScreen,
 } from '../../dev/web/homeGestures';
+import { drawerSearchRequested } from '../../src/store/drawer/actions';
 import { expect, test } from './fixtures';
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -82,6 +83,9 @@ test('swipes, Back and Home move between the pages, Tools and the drawer', async
   await expect(getPageStatus(page, '1 of 2')).toBeVisible();
   expect(await driver.listCalls('apps.launchApp')).toEqual([]);
 
+  await driver.dispatchAction(drawerSearchRequested());
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await driver.pressBack();
   await page.getByTestId('home-hint').click();
   await expect(page.getByTestId('card-answer')).toContainText('12');
 });

@@ -1,5 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -11,7 +11,7 @@ import { useTranslator } from '../../components/hooks/useLocalization';
 import { useBackHandler } from '../../components/hooks/useWindow';
 import { getHiddenProps } from '../../components/launcher/accessibility';
 import { SafeArea } from '../../components/Screen';
-import { SearchField } from '../../components/TextField';
+import { SearchField, type TextInputHandle } from '../../components/TextField';
 import type { InstalledApp } from '../../services/apps/apps';
 import { appLaunchRequested } from '../../store/apps/slice';
 import { selectAppSearch } from '../../store/drawer/selectors';
@@ -24,13 +24,20 @@ const MAX_QUERY_LENGTH = 300;
 
 interface DrawerProps {
   isOpen: boolean;
+  focusesSearch: boolean;
   progress: SharedValue<number>;
   /** The page that receives the apps added to Home. */
   homePage: number;
   onOpenChange: (isOpen: boolean) => void;
 }
 
-export const Drawer = memo(function Drawer({ isOpen, progress, homePage, onOpenChange }: DrawerProps): ReactElement {
+export const Drawer = memo(function Drawer({
+  isOpen,
+  focusesSearch,
+  progress,
+  homePage,
+  onOpenChange,
+}: DrawerProps): ReactElement {
   const t = useTranslator('drawer');
   const dispatch = useDispatch();
   const navigation = useAppNavigation();
@@ -38,6 +45,7 @@ export const Drawer = memo(function Drawer({ isOpen, progress, homePage, onOpenC
   const [input, setInput] = useState('');
   const [isAtTop, setIsAtTop] = useState(true);
   const [menuApp, setMenuApp] = useState<InstalledApp | null>(null);
+  const searchField = useRef<TextInputHandle>(null);
   const searchApps = useSelector(selectAppSearch);
   const query = input.trim();
   const isSearching = query !== '';
@@ -47,6 +55,9 @@ export const Drawer = memo(function Drawer({ isOpen, progress, homePage, onOpenC
   useEffect(() => {
     if (!isOpen) setInput('');
   }, [isOpen]);
+  useEffect(() => {
+    if (focusesSearch) searchField.current?.focus();
+  }, [focusesSearch]);
 
   const gesture = useDrawerSwipe({
     isOpen: true,
@@ -86,6 +97,7 @@ export const Drawer = memo(function Drawer({ isOpen, progress, homePage, onOpenC
             <View className="flex-row items-center gap-2 px-4">
               <View className="flex-1 rounded-[25px] border border-separator">
                 <SearchField
+                  ref={searchField}
                   label={t('search')}
                   value={input}
                   maxLength={MAX_QUERY_LENGTH}

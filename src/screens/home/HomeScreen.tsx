@@ -70,6 +70,7 @@ export function HomeScreen(): ReactElement {
           {Drawer && (
             <Drawer
               isOpen={isDrawerOpen}
+              focusesSearch={navigation.focusesSearch}
               progress={drawerProgress}
               homePage={page}
               onOpenChange={controls.setDrawerOpen}

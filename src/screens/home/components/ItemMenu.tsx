@@ -26,7 +26,7 @@ import {
 import { openStoredApp, removeHomeItem } from '../../../store/layout/sagas';
 import { itemMovedToPage, selectHomeLayout } from '../../../store/layout/slice';
 import { selectAppResolver } from '../../../store/layout/storedApps';
-import { getWidgetSizeLimits, isWidgetConfigurable, useWidgetName } from '../widgetHost';
+import { getWidgetSizeLimits, isWidgetConfigurable, useWidgetName } from '../../../widgets/sizing';
 import { useOpenItemOverlay } from '../hooks/useItemOverlay';
 
 interface ItemMenuProps<Item> {

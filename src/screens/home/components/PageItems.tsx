@@ -7,8 +7,8 @@ import { getItemFrame, WIDGET_MARGIN, type Frame, type HomeGeometry } from '../.
 import { listPageItems } from '../../../domain/layout/grid';
 import type { HomeItem, WidgetItem } from '../../../domain/layout/schemas';
 import { itemMoved, selectHomeItems } from '../../../store/layout/slice';
-import { HomeWidget } from '../widgetHost';
-import { useWidgetName } from '../widgetHost';
+import { HomeWidget } from '../../../widgets/HomeWidget';
+import { useWidgetName } from '../../../widgets/sizing';
 import { useOpenItemOverlay } from '../hooks/useItemOverlay';
 import { IconItemTile } from './IconItemTile';
 import { MovingFrame } from './MovingFrame';

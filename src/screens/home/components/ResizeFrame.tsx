@@ -10,7 +10,7 @@ import { getAreaFrame, WIDGET_MARGIN, type Frame, type HomeGeometry } from '../.
 import { moveEdge, type Edge } from '../../../domain/layout/resizing';
 import type { GridArea, WidgetItem } from '../../../domain/layout/schemas';
 import { widgetResized } from '../../../store/layout/slice';
-import { getWidgetSizeLimits } from '../widgetHost';
+import { getWidgetSizeLimits } from '../../../widgets/sizing';
 import { getFrameStyle } from '../frameStyle';
 
 const HANDLE_SIZE = 48;

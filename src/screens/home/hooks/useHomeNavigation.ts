@@ -8,6 +8,7 @@ import { useBackHandler } from '../../../components/hooks/useWindow';
 import { findItem } from '../../../domain/layout/operations';
 import { MAIN_PAGE } from '../../../domain/layout/schemas';
 import { homePressed } from '../../../store/device/slice';
+import { drawerSearchRequested } from '../../../store/drawer/actions';
 import { selectHomeLayout, widgetAdded } from '../../../store/layout/slice';
 import { SETTLE_SPRING } from '../../drawer/drawerMotion';
 
@@ -32,6 +33,7 @@ export interface HomeControls {
 export interface HomeNavigation {
   page: number;
   isDrawerOpen: boolean;
+  focusesSearch: boolean;
   isEditing: boolean;
   areHiddenLayersMounted: boolean;
   controls: HomeControls;
@@ -40,14 +42,16 @@ export interface HomeNavigation {
 export function useHomeNavigation(): HomeNavigation {
   const { runSaga } = useRuntime();
   const [page, commitPage] = useState(MAIN_PAGE);
-  const [isDrawerOpen, commitDrawer] = useState(false);
+  const [drawerState, setDrawerState] = useState<'closed' | 'open' | 'openForSearch'>('closed');
   const [isEditing, setIsEditing] = useState(false);
   const [areHiddenLayersMounted, setAreHiddenLayersMounted] = useState(false);
   const pagePosition = useSharedValue(MAIN_PAGE);
   const drawerProgress = useSharedValue(0);
+  const isDrawerOpen = drawerState !== 'closed';
 
   const controls = useMemo((): HomeControls => {
     const mountHiddenLayers = (): void => setAreHiddenLayersMounted(true);
+    const commitDrawer = (isOpen: boolean): void => setDrawerState(isOpen ? 'open' : 'closed');
     return {
       pagePosition,
       drawerProgress,
@@ -93,6 +97,10 @@ export function useHomeNavigation(): HomeNavigation {
         controls.setEditing(false);
         controls.showPage(MAIN_PAGE);
       });
+      yield* takeEvery(drawerSearchRequested, () => {
+        controls.setDrawerOpen(true);
+        setDrawerState('openForSearch');
+      });
       yield* takeEvery(widgetAdded, function* ({ payload }) {
         controls.setEditing(false);
         controls.showPage(findItem(yield* select(selectHomeLayout), payload.id)?.page ?? MAIN_PAGE);
@@ -101,5 +109,12 @@ export function useHomeNavigation(): HomeNavigation {
     return () => task.cancel();
   }, [controls, runSaga]);
 
-  return { page, isDrawerOpen, isEditing, areHiddenLayersMounted, controls };
+  return {
+    page,
+    isDrawerOpen,
+    focusesSearch: drawerState === 'openForSearch',
+    isEditing,
+    areHiddenLayersMounted,
+    controls,
+  };
 }
