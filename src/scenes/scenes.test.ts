@@ -1,10 +1,13 @@
 import fc from 'fast-check';
+import { computeGeometry } from '../domain/layout/geometry';
+import { DEFAULT_LAYOUT } from '../domain/layout/schemas';
 import { SCENE_IDS } from '../store/background/sceneIds';
 import { DEFAULT_FRAMING } from '../store/background/slice';
 import { getCoverLayout, panFraming, zoomFraming } from './coverLayout';
 import { getDrawInterval } from './framePacing';
 import { buildAnimation } from './lottie/animation';
 import { loadScene } from './registry';
+import { getScrimOpacity } from './scrim';
 import { getStageWidth } from './stage';
 
 const isAscending = values => values.every((value, index) => index === 0 || value > values[index - 1]);
@@ -32,6 +35,13 @@ test.each(SCENE_IDS)('%s builds a valid, reproducible Lottie document at each as
   const buildScene = aspectRatio => buildAnimation(loadScene(sceneId), getStageWidth(aspectRatio));
   expect([0.45, 1, 2.4].flatMap(aspectRatio => listDefects(buildScene(aspectRatio)))).toEqual([]);
   expect(JSON.stringify(buildScene(0.45))).toBe(JSON.stringify(buildScene(0.56)));
+});
+
+test('a scene is dimmed only when an icon label lies over a bright band', () => {
+  const geometry = computeGeometry({ width: 390, height: 844, topInset: 40, bottomInset: 20 }, DEFAULT_LAYOUT);
+  const getOpacity = (type, y) => getScrimOpacity('moonrise', geometry, [{ type, page: 1, x: 2, y, w: 1, h: 1 }]);
+  expect(getOpacity('app', 3)).toBeGreaterThan(0.3);
+  expect([getOpacity('app', 0), getOpacity('widget', 3)]).toEqual([0, 0]);
 });
 
 test('a photo covers the frame after any drag and pinch', () => {

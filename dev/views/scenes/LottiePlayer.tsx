@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import type { LottiePlayerProps } from '../../../src/services/scenes';
 
-const RENDER_CONFIG = { autoResize: false, freezeOnOffscreen: false };
+const RENDER_CONFIG = { autoResize: true, freezeOnOffscreen: false };
 
 /** The player that lottie-react-native uses in browsers, where its wrapper does not support `progress`. */
 export function LottiePlayer({ animation, progress, onLoad }: LottiePlayerProps): ReactElement {

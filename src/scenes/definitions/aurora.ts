@@ -26,11 +26,11 @@ float3 getColor(float2 p) {
   float depth = p.y - .74;
   p = reflectPoint(p, .74, .22);
   if (depth > 0.) p.y -= .07 + depth * .8;
-  float3 light = getCurtain(p, .53, -.13, 1.2, #18FFA0, #1858FF) * 1.05
-    + getCurtain(p, .33, .15, 4.4, #1890FF, #A020F0) * .5
+  float3 light = getCurtain(p, .548, -.085, 1.2, #18FFA0, #1858FF) * 1.05
+    + getCurtain(p, .3, .13, 4.4, #1890FF, #A020F0) * .5
     + getCurtain(p, .655, .03, 8.3, #7838FF, #C020B8) * .42;
   float3 sky = ${sampleGradient('p.y', '#04061E #070D30@.4 #0E1C4C@.74')};
-  return (sky + (1. - exp(-light)) * (1. - sky)) * (depth > 0. ? .8 - depth * 1.9 : 1.);
+  return (sky + (1. - exp(-light)) * (1. - sky)) * (depth > 0. ? .7 - depth * 1.5 : 1.);
 }`,
   },
   drawShapes(stage) {

@@ -52,7 +52,7 @@ float3 getColor(float2 p) {
       drawBand(stage, 560, 650, '#C0602800 #C0602890 #C0602800'),
       drawTrees([...parsePoints('-118,660 -56,655 128,658'), ...outerBases], 6, '#541E16', '#A83818 #F8A028'),
       drawTrees(parsePoints('-182,750 190,745'), 14, '#240C10', '#781418 #E8541C'),
-      drawBand(stage, 0, 300, '#240A1090 #240A1050@.55 #240A1000'),
+      drawBand(stage, 0, 300, '#240A10A8 #240A1090@.6 #240A1000'),
       ['#B8481CAA', '#78241899'].map(color =>
         drawFill(
           stage

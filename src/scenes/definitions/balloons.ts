@@ -37,7 +37,7 @@ function drawBalloon(stage: Stage, [x, y]: Point, scale: number, colors: readonl
       drawFill(createRectangle(-6, 72, 12, 9, 2), '#40243A'),
       drawGlow([0, 63], 9, '#FFE090'),
     ],
-    { scale, position: oscillateValue<Point>([0, -scale / 6], [0, scale / 6], stage.pickTiming(2, 3)) },
+    { scale, position: oscillateValue<Point>([0, -scale / 9], [0, scale / 9], stage.pickTiming(2, 3)) },
   );
   return groupShapes(balloon, {
     position: oscillateValue<Point>([x - 8 - scale / 5, y], [x + 8 + scale / 5, y], [1, stage.pickItem([0.25, 0.75])]),
@@ -73,8 +73,8 @@ float3 getColor(float2 p) {
     drawField(stage, 685, 26, -185, '#3C3C6C #745478@.65'),
     drawField(stage, 752, 52, 100, '#202C54 #443C64@.8'),
     drawField(stage, 835, 100, -290, '#101834 #080C20'),
-    drawBalloon(stage, [-70, 300], 36, ['#E8A030', '#C84838']),
+    drawBalloon(stage, [-158, 160], 30, ['#E8A030', '#C84838']),
     drawBalloon(stage, [-130, 480], 58, ['#188C98', '#F0E0C0']),
-    drawBalloon(stage, [100, 455], 118, ['#D83848', '#F8C078']),
+    drawBalloon(stage, [108, 502], 108, ['#D83848', '#F8C078']),
   ],
 };

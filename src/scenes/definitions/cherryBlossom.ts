@@ -113,7 +113,7 @@ float3 getColor(float2 p) {
     drawFill(createLand(createTreeline(stage, createHillProfile(stage, SHORE_Y - 12, 7), 9), SHORE_Y + 1), '#382860'),
     drawBand(stage, SHORE_Y, SHORE_Y + 30, '#382860 #38286000'),
     drawBough(stage, [stage.right + 10, 190], parsePoints('0,0 -42,26 -88,30 -128,62 -176,70 -214,98')),
-    drawBough(stage, [stage.left - 10, 490], parsePoints('0,0 34,-22 72,-24 104,-50')),
+    drawBough(stage, [stage.left - 10, 555], parsePoints('0,0 34,-22 72,-24 104,-50')),
     drawFallingItems(stage, 18, -110, depth =>
       drawFill(
         createSpline(transformPoints(PETAL_OUTLINE, ORIGIN, 0.5 + depth * 0.7)),

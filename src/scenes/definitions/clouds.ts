@@ -23,8 +23,8 @@ function drawAirplane(stage: Stage): Shape {
     {
       rotation: 76,
       position: rampValue<Point>(
-        [stage.left - 30, 370 + stage.width / 8],
-        [stage.right + 310, 285 - stage.width / 8],
+        [stage.left - 30, 455 + stage.width / 8],
+        [stage.right + 310, 370 - stage.width / 8],
         [1, 0.42],
       ),
     },
@@ -71,5 +71,5 @@ float3 getColor(float2 p) {
   return color + clearance * (${sampleGradient('p.y', '#0E2464 #24449C@.26 #5854B0@.42 #A860A0@.52 #E07888@.58')} + #FFA030 * glow * glow * .7);
 }`,
   },
-  drawShapes: stage => [drawStars(stage, 50, 240), drawCrescent([-150, 235], 13, '#FFF0E8'), drawAirplane(stage)],
+  drawShapes: stage => [drawStars(stage, 50, 240), drawCrescent([-155, 150], 13, '#FFF0E8'), drawAirplane(stage)],
 };

@@ -88,8 +88,8 @@ float3 getColor(float2 p) {
     );
     return [
       drawStars(stage, 150, 380),
-      drawCrescent([125, 400], 20, '#FFF0D0'),
-      drawBrightStar(stage, [70, 365], 10, '#FFF0D0'),
+      drawCrescent([158, 150], 18, '#FFF0D0'),
+      drawBrightStar(stage, [128, 92], 10, '#FFF0D0'),
       drawDune(stage, [10, 500], 62, '#D0785C #98586C', '#74506C #8C5868'),
       drawDune(stage, [150, 512], 72, '#DC7C4C #984C58', '#603C64 #7C4864'),
       drawFill(camels, '#40203C'),

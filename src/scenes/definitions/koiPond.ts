@@ -136,9 +136,7 @@ float3 getColor(float2 p) {
       return groupShapes(groupShapes(koi, { rotation: rampValue(0, 360, [2, phase]) }), { position: center, scale });
     };
     const padPositions = [
-      ...parsePoints(
-        '-190,90 -135,30 -205,175 200,300 165,225 -195,560 -150,640 -205,705 185,720 130,810 205,850 -120,880',
-      ),
+      ...parsePoints('-190,90 -135,30 -205,175 200,300 165,225 -195,560 -205,705 185,720 130,810 205,850 -120,880'),
       ...stage.scatterPoints(9, 0, STAGE_HEIGHT).filter(([x]) => Math.abs(x) > 270),
     ];
     return [
@@ -149,8 +147,8 @@ float3 getColor(float2 p) {
       drawSwimmingKoi([15, 520], 0.54, [100, 100], '#F06C2C', '#F8E8D8'),
       stage.scatterPoints(5, 150, 800).map(point => drawRipple(point, 75, 1, '#A0E8DC', stage.pickTiming(6, 9))),
       padPositions.map(position => drawLilyPad(stage, position, stage.pickNumber(28, 52))),
-      drawLotus([-152, 628], 105),
-      drawLotus([176, 268], 75),
+      drawLotus([-176, 545], 105),
+      drawLotus([180, 745], 75),
     ];
   },
 };

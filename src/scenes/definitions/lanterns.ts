@@ -82,7 +82,7 @@ float3 getColor(float2 p) {
     });
     const drawRisingLanterns = (density: number, minScale: number, maxScale: number, startY: number): Shape[] =>
       stage.scatterPoints(density, minScale, maxScale).map(([x, scale], index) => {
-        const timing: Timing = [1, getSpreadPhase(index + density)];
+        const timing: Timing = [1, getSpreadPhase(index + 3)];
         const recedingLantern = groupShapes(drawLantern(stage, scale), {
           scale: rampValue<Point>([150, 150], [25, 25], timing),
         });
@@ -94,6 +94,7 @@ float3 getColor(float2 p) {
       drawRidge(stage, 590, 34, 658, '#3C1C40 #642C40'),
       drawRidge(stage, 626, 22, 659, '#1A0E28 #28122C'),
       drawBand(stage, 658, 695, '#1A0E28 #1A0E2800'),
+      drawBand(stage, 0, 300, '#080A24B0 #10103080@.6 #18123C00'),
       drawRowboat(),
       drawRisingLanterns(6, 60, 115, 1020),
     ];

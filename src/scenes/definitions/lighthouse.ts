@@ -27,7 +27,7 @@ import { createSeries } from '../stage';
 import { type SceneDefinition } from '../types';
 
 /** The shader repeats this position, divided by the stage height. */
-const LAMP_POSITION: Point = [117, 432];
+const LAMP_POSITION: Point = [117, 468];
 
 function drawLighthouse(): Shape {
   const createSection = (top: number, bottom: number): Geometry =>
@@ -56,7 +56,7 @@ function drawLighthouse(): Shape {
       ),
       drawGlow(ORIGIN, 46, '#FFE8B0', 70),
     ],
-    { position: LAMP_POSITION },
+    { position: LAMP_POSITION, scale: 78 },
   );
 }
 
@@ -69,7 +69,7 @@ float3 getColor(float2 p) {
   p = reflectPoint(p, .66, 1.2);
   float cloud = getStratus(p + float2(.15, 0), .74);
   float3 color = mix(${sampleGradient('p.y', '#040E20 #0A2444@.3 #184868@.54 #4C7C88@.66')}, #38587C, cloud * p.y * 1.3);
-  float2 q = p - float2(.13, .48), turn = getOrbit(3.);
+  float2 q = p - float2(.13, .52), turn = getOrbit(3.);
   float reach = abs(q.x) / (abs(turn.y) + .02);
   float beam = getBell(q.y, .006 + reach * .13) * exp(-reach * 2.8) * (q.x * turn.y < 0. ? 1. : .6);
   color += #FFC878 * (beam * (.52 + cloud * .25) + getGlow(q, .06) * (.25 + pow(abs(turn.x), 12.) * .5));
@@ -101,7 +101,7 @@ float3 getColor(float2 p) {
       drawOvalGlow(position, 75, 9, '#B8E0F0', oscillateValue(15, 60, stage.pickTiming(8, 10)));
     return [
       drawStars(stage, 160, 460),
-      drawFlock(stage, [-110, 520], 3, '#A8C0D0'),
+      drawFlock(stage, [-110, 545], 3, '#A8C0D0'),
       drawLighthouse(),
       parsePoints('-5,702 50,712').map(drawSurf),
       drawCliff('-5,700 28,672 44,628 66,612 78,578 130,576 184,574', 590, 701, '#1C304C #081224'),

@@ -78,7 +78,7 @@ float3 getColor(float2 p) {
 }`,
   },
   drawShapes(stage) {
-    const getGroundY = (x: number): number => 770 - 138 * Math.exp(-(((x - 150) / 170) ** 2));
+    const getGroundY = (x: number): number => 770 - 176 * Math.exp(-(((x - 150) / 170) ** 2));
     const getForestY = createHillProfile(stage, 850, 16);
     return [
       drawStars(stage, 260, 600),
@@ -95,10 +95,10 @@ float3 getColor(float2 p) {
       drawRidge(stage, 685, 40, 800, '#352E64 #54407A'),
       drawMist(stage, 735, '#9A70A8', 30),
       drawRidge(stage, 722, 30, 800, '#1A1A44 #282454'),
-      drawObservatory([138, 632], 115),
+      drawObservatory([138, 594], 115),
       drawFill(
         createLand(roughenPoints(stage, sampleProfile(stage, getGroundY, 40), 3, 0.2)),
-        createVerticalGradient(630, 860, '#101230 #1C1C48'),
+        createVerticalGradient(600, 860, '#101230 #1C1C48'),
       ),
       drawHill(stage, getForestY, STAGE_HEIGHT, '#070818 #040512', createForest(stage, getForestY, 20, 95)),
     ];

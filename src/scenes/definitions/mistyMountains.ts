@@ -57,7 +57,7 @@ export const mistyMountains: SceneDefinition = {
     resolution: 0.4,
     source: `${STRATUS_SKSL}
 float3 getColor(float2 p) {
-  float glow = getGlow(p - float2(.078, .46), .11);
+  float glow = getGlow(p - float2(.078, .51), .11);
   float3 sky = ${sampleGradient('p.y', '#0A2430 #184450@.22 #3C6C70@.45 #58847C@.6')} + #F8C888 * glow * .28;
   return mix(sky, #6C9490 + glow * .2, getStratus(p + float2(.4, 0), .62) * p.y * 1.3);
 }`,
@@ -77,11 +77,11 @@ float3 getColor(float2 p) {
     const getGroundY = createHillProfile(stage, 872, 14);
     const distantSummits = stage.scatterPoints(2, 450, 560).filter(([x]) => Math.abs(x) > 300);
     return [
-      drawFill(createEllipse([70, 415], 30), createVerticalGradient(385, 445, '#FFF0D0 #F8D8A844')),
-      drawRange(stage.scatterPoints(7, 420, 480), 130, '#406E70', '#648C84'),
-      drawRange(stage.scatterPoints(5, 455, 520), 170, '#28585E', '#54807C'),
-      drawFlock(stage, [0, 380], 5, '#143840'),
-      drawRange([...parsePoints('190,440 45,560'), ...distantSummits], 270, '#143E48', '#447074'),
+      drawFill(createEllipse([70, 462], 30), createVerticalGradient(432, 492, '#FFF0D0 #F8D8A844')),
+      drawRange(stage.scatterPoints(7, 455, 505), 130, '#406E70', '#648C84'),
+      drawRange(stage.scatterPoints(5, 485, 540), 170, '#28585E', '#54807C'),
+      drawFlock(stage, [0, 450], 5, '#143840'),
+      drawRange([...parsePoints('200,460 45,560'), ...distantSummits], 270, '#143E48', '#447074'),
       drawPagoda([-140, 473], '#08242E'),
       drawRange(parsePoints('-140,470 215,640'), 380, '#08242E', '#285058'),
       drawHill(stage, getGroundY, STAGE_HEIGHT, '#061E26 #04141A', createForest(stage, getGroundY, 22, 80)),

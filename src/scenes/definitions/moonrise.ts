@@ -54,7 +54,7 @@ function drawFullMoon(stage: Stage): Shape {
       ),
       ...parsePoints('-6,42 -22,-8').map(center => drawPatch(center, 5, '#FFF8E8', 55)),
     ],
-    { position: [76, 481] },
+    { position: [76, 500], scale: 88 },
   );
 }
 
@@ -65,7 +65,7 @@ export const moonrise: SceneDefinition = {
 float3 getColor(float2 p) {
   float depth = p.y - .63;
   p = reflectPoint(p, .63, 1.);
-  float2 q = (p - float2(.085, .535)) / .07;
+  float2 q = (p - float2(.085, .555)) / .062;
   float radius = length(q);
   float3 color = ${sampleGradient('p.y', '#060A22 #101C48@.3 #283468@.5 #584878@.63')} + #FFB478 * exp(-radius * .8) * .55 + #6078C0 * exp(-radius * .3) * .14;
   if (depth > 0.) return mix(color, #FFD8A8, getFade(.4, 1.3, radius)) * float3(.9, .86, .88) * (1. - depth * 1.7);
@@ -93,7 +93,7 @@ float3 getColor(float2 p) {
       drawStars(stage, 200, 440),
       drawBrightStar(stage, [-140, 230], 12, '#B8CCFF'),
       drawFullMoon(stage),
-      drawMist(stage, 535, '#B8848C', 40),
+      drawMist(stage, 545, '#B8848C', 40),
       drawHeadland(-40, 36, '#2C2E5C'),
       drawHeadland(-125, 62, '#171B42'),
       drawMist(stage, 566, '#9A84B0', 16),

@@ -50,7 +50,7 @@ function drawPedestrian(): Shape {
         rotation: 8,
       }),
     ],
-    { position: [-118, 690] },
+    { position: [-106, 690] },
   );
 }
 

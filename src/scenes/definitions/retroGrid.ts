@@ -12,7 +12,7 @@ import { drawBand, drawGlow, drawOvalGlow, drawStars } from '../parts/sky';
 import { createSeries, STAGE_HEIGHT, type Stage } from '../stage';
 import { type SceneDefinition } from '../types';
 
-const HORIZON_Y = 576;
+const HORIZON_Y = 604;
 
 function drawGrid({ left, right, width }: Stage): Shape[] {
   const paint = createVerticalGradient(HORIZON_Y, STAGE_HEIGHT, '#FF58D044 #FF48C8@.3 #8848FF');
@@ -101,7 +101,7 @@ export const retroGrid: SceneDefinition = {
   drawShapes: stage => [
     drawBand(stage, 0, HORIZON_Y, '#08041E #1C0A48@.5 #501470@.82 #A02080'),
     drawStars(stage, 130, 440),
-    drawGlow([0, 510], 270, '#FF3898', oscillateValue(55, 75, [6, 0])),
+    drawGlow([0, 538], 270, '#FF3898', oscillateValue(55, 75, [6, 0])),
     drawSun(),
     drawWireframeRange(stage, -1),
     drawWireframeRange(stage, 1),

@@ -29,7 +29,7 @@ float getRingDensity(float radius) {
     * (.45 + .35 * getNoise(float2(radius * 11., 2)) + .1 * sin(radius * 70.));
 }
 float3 getColor(float2 p) {
-  float2 q = rotatePoint(p - float2(.055, .52), .42 + .015 * getOrbit(1.).x) / .145;
+  float2 q = rotatePoint(p - float2(.055, .585), .42 + .015 * getOrbit(1.).x) / .13;
   float radius = length(q);
   float3 color = #050618 + #2A1C64 * getGlow(p - float2(-.3, .2), .3) + #0C3C58 * getGlow(p - float2(.3, .85), .25);
   color += #E89870 * exp(-abs(radius - 1.) * 14.) * .3 * saturate(dot(q, LIGHT.xy) + .2);
@@ -51,8 +51,8 @@ float3 getColor(float2 p) {
 }`,
   },
   drawShapes: stage => [
-    drawStars(stage, 210, 325),
-    groupShapes(drawStars(stage, 70, 170), { position: [0, 790], scale: [100, -100] }),
+    drawStars(stage, 230, 400),
+    groupShapes(drawStars(stage, 50, 130), { position: [0, 790], scale: [100, -100] }),
     parsePoints('-170,150 160,70 -150,690 175,660').map(point =>
       drawBrightStar(stage, point, stage.pickNumber(9, 18), '#A8C0FF'),
     ),

@@ -2,12 +2,11 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
-import { useFormatter, useTranslator } from '../../../components/hooks/useLocalization';
-import { useNow } from '../../../components/hooks/useNow';
+import { useTranslator } from '../../../components/hooks/useLocalization';
 import { useStatusBarStyle, useWindow } from '../../../components/hooks/useWindow';
 import { SafeArea } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
 import { ThemeScope } from '../../../components/theme/theme';
+import { ClockCaption, DisplayText, useClockText } from '../../home/modes/Clock';
 
 interface PreviewLayoutProps {
   background: ReactNode;
@@ -21,9 +20,8 @@ interface PreviewLayoutProps {
 /** A full-screen background under the time and date, which show how legible Home will be. */
 export function PreviewLayout({ background, headerAction, gestureArea, children }: PreviewLayoutProps): ReactElement {
   const t = useTranslator('common');
-  const { formatDate, formatTime } = useFormatter();
+  const { time, weekday, monthAndDay } = useClockText();
   const { goBack } = useWindow();
-  const now = useNow();
   useStatusBarStyle(true);
   return (
     <ThemeScope name="wallpaper" testID="background-preview" className="flex-1 bg-background">
@@ -34,15 +32,8 @@ export function PreviewLayout({ background, headerAction, gestureArea, children 
           {headerAction}
         </View>
         <View className="flex-1 items-center overflow-hidden">
-          <Text
-            variant="custom"
-            weight="thin"
-            maxFontSizeMultiplier={1}
-            className="text-[64px] leading-[76px] tracking-[-2px]"
-          >
-            {formatTime(now)}
-          </Text>
-          <Text>{formatDate(now, { weekday: 'long', month: 'long', day: 'numeric' })}</Text>
+          <DisplayText size={80}>{time}</DisplayText>
+          <ClockCaption>{`${weekday}, ${monthAndDay}`}</ClockCaption>
           {gestureArea}
         </View>
         <View className="w-full max-w-md self-center p-4">
