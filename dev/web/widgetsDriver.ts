@@ -15,7 +15,7 @@ export function createWidgetItem(
 }
 
 export async function swipeToPage({ page }: PhoneDriver, pageIndex: number): Promise<void> {
-  await page.getByTestId(`home-page-${pageIndex}`).waitFor({ state: 'attached' });
+  await page.getByTestId('home-screen').waitFor();
   await swipeScreen(page, 'right');
   await page.waitForFunction(index => {
     const getLeft = (selector: string): number => document.querySelector(selector)?.getBoundingClientRect().left ?? NaN;
@@ -48,7 +48,12 @@ export function listLayoutFaults({ page }: PhoneDriver): Promise<string[]> {
   return page.evaluate(async () => {
     const { phone, runtime } = window;
     const files = await phone.fileIndex.listFiles(0, 1000).catch(() => []);
-    const userData = JSON.stringify([runtime.store.getState(), phone.calendar.events.get(), files]);
+    const userData = JSON.stringify([
+      runtime.store.getState(),
+      phone.calendar.events.get(),
+      phone.deviceControls.playback.get(),
+      files,
+    ]);
     const faults: string[] = [];
     for (const widget of document.querySelectorAll<HTMLElement>('[data-testid^="widget-"]')) {
       const card = widget.getBoundingClientRect();

@@ -61,15 +61,15 @@ export interface ParagraphFit {
   lines: { text: string; paragraphIndex: number }[];
 }
 
-/** Breaks `text` after spaces and hyphens into lines of at most `maxWidth` em, unless a word is wider. */
+/** Breaks `text` into lines of at most `maxWidth` em, unless a word is wider. A one-letter word ends no line. */
 function wrapText(text: string, maxWidth: number): string[] {
   const lines: string[] = [];
-  for (const word of text.split(/(?<=[ -])/)) {
-    const joinedLine = `${lines.at(-1)}${word}`;
-    if (lines.length > 0 && estimateTextWidth(joinedLine.trim()) <= maxWidth) lines[lines.length - 1] = joinedLine;
+  for (const word of text.split(/(?<=\S\S) /)) {
+    const joinedLine = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && estimateTextWidth(joinedLine) <= maxWidth) lines[lines.length - 1] = joinedLine;
     else lines.push(word);
   }
-  return lines.map(line => line.trim());
+  return lines;
 }
 
 /** Wraps `paragraphs` at the largest font size at which they fit `area`. `lineHeight` is in em. */

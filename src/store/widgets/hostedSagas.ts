@@ -2,7 +2,7 @@ import { call, put, select, type SagaGenerator } from 'typed-redux-saga';
 import { createId } from '../../domain/ids';
 import { HOSTED_WIDGET_REF } from '../../domain/widgets/catalog';
 import { describeHostedItem, type CellGrid } from '../../domain/widgets/hosted';
-import type { WidgetProvider } from '../../services/widgets';
+import type { WidgetHostService, WidgetProvider } from '../../services/widgets';
 import { getServices } from '../effects';
 import { runDeviceAction } from '../layout/deviceAction';
 import { widgetAdded } from '../layout/slice';
@@ -11,30 +11,36 @@ import { getTranslator } from '../settings/localization';
 import { toastShown } from '../toasts/slice';
 import { bindingEnded, bindingStarted, selectWidgetRecord, widgetRecordChanged, widgetRecordsBinding } from './slice';
 
-/** Gives the item a bound and configured widget id. On cancellation or failure it releases the id and returns `false`. */
+/** Resolves to a bound and configured id, or to `null` on cancellation. The id is released on cancellation or failure. */
+async function obtainWidgetId(host: WidgetHostService, provider: WidgetProvider): Promise<number | null> {
+  const widgetId = await host.allocateWidgetId();
+  let isReady = false;
+  try {
+    isReady =
+      (await host.bindWidget(widgetId, provider.component, provider.profile)) &&
+      (!provider.needsConfiguration || (await host.configureWidget(widgetId)));
+    return isReady ? widgetId : null;
+  } finally {
+    if (!isReady) await host.deleteWidgetId(widgetId);
+  }
+}
+
+/** Returns whether the item now has a widget id. */
 export function* bindHostedWidget(itemId: string, provider: WidgetProvider): SagaGenerator<boolean> {
   const { widgetHost, logger } = yield* getServices();
-  let isReady = false;
+  let widgetId: number | null = null;
   yield* put(bindingStarted());
   try {
     yield* loadPersisted(widgetRecordsBinding);
-    const widgetId = yield* call(widgetHost.allocateWidgetId);
-    try {
-      isReady =
-        (yield* call(widgetHost.bindWidget, widgetId, provider.component, provider.profile)) &&
-        (!provider.needsConfiguration || (yield* call(widgetHost.configureWidget, widgetId)));
-    } finally {
-      if (isReady) yield* put(widgetRecordChanged({ itemId, widgetId }));
-      else yield* call(widgetHost.deleteWidgetId, widgetId);
-    }
+    widgetId = yield* call(obtainWidgetId, widgetHost, provider);
+    if (widgetId !== null) yield* put(widgetRecordChanged({ itemId, widgetId }));
   } catch (error) {
     logger.logError('bind a hosted widget', error);
     const t = yield* getTranslator('widgets');
     yield* put(toastShown({ text: t('hosted.failure') }));
-  } finally {
-    yield* put(bindingEnded());
   }
-  return isReady;
+  yield* put(bindingEnded());
+  return widgetId !== null;
 }
 
 /** Returns whether the widget was added to Home. */

@@ -1,5 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
@@ -8,11 +8,13 @@ import { useSelectorWith } from '../../components/hooks/useSelectorWith';
 import { TextDialog } from '../../components/overlays/Dialog';
 import { formatPlainNumber } from '../../domain/arithmetic/numberFormat';
 import { parseTypedNumber } from '../../domain/arithmetic/separators';
+import { estimateTextWidth } from '../../domain/widgets/fitting';
 import { selectWidgetRecord, widgetRecordChanged, type WidgetRecord } from '../../store/widgets/slice';
 import { useWidget } from '../context';
 import { Glow } from '../graphics/Glow';
-import { Figure } from './FigureLayout';
+import { Figure, MIN_CAPTIONED_HEIGHT } from './FigureLayout';
 import { Card, Header, HEADER_HEIGHT, PressArea, RoundButton } from './frame';
+import { MIN_FONT_SIZE } from './WidgetText';
 
 const MAX_AMOUNT_LENGTH = 14;
 const BUTTON_SIZE = 36;
@@ -32,12 +34,14 @@ export interface Quantity {
 interface ConversionLayoutProps {
   source: Quantity;
   result: Quantity;
-  /** Replaces the result's unit name. */
-  warning?: string;
+  /** Replaces the result's unit name. A small widget shows `shortText`. */
+  warning?: { text: string; shortText: string };
+  /** Draws the strip between the two quantities of a tall widget. */
+  renderDivider: (width: number) => ReactNode;
 }
 
 /** A tap asks for the amount, and a button reverses the conversion. Requires `widgetRecordsBinding`. */
-export function ConversionLayout({ source, result, warning }: ConversionLayoutProps): ReactElement {
+export function ConversionLayout({ source, result, warning, renderDivider }: ConversionLayoutProps): ReactElement {
   const t = useTranslator('converter');
   const dispatch = useDispatch();
   const locale = useNumberLocale();
@@ -51,27 +55,35 @@ export function ConversionLayout({ source, result, warning }: ConversionLayoutPr
   const isTall = height >= 140;
   const hasButton = isTall || width >= 135;
   const textWidth = hasButton && !isTall ? width - BUTTON_SIZE - 4 : width;
-  const figureHeight = isTall ? (height - BUTTON_SIZE) / 2 : height - HEADER_HEIGHT;
-  const hasCaption = figureHeight >= 42;
+  const figureHeight = isTall ? Math.min(88, (height - BUTTON_SIZE) / 2) : height - HEADER_HEIGHT;
+  const dividerWidth = width - BUTTON_SIZE - 10;
+  const headerSuffix = warning && figureHeight < MIN_CAPTIONED_HEIGHT ? `· ${warning.shortText}` : '=';
+  const getFittingText = (text: string): string | undefined =>
+    estimateTextWidth(text) * MIN_FONT_SIZE <= textWidth ? text : undefined;
 
   return (
     <Card backdrop={<Glow color={definition.color} />}>
       <PressArea
-        label={[`${source.text} = ${result.text}`, warning].filter(Boolean).join(', ')}
+        label={[`${source.text} = ${result.text}`, warning?.text].filter(Boolean).join(', ')}
         onPress={() => setIsEditing(true)}
         className="flex-1 justify-between"
       >
         {isTall ? (
           <>
-            <Figure value={source.text} caption={source.unitName} width={width} height={figureHeight} />
-            <View className="absolute left-0 h-px bg-track" style={{ top: height / 2, right: BUTTON_SIZE + 8 }} />
+            <Figure value={source.text} caption={getFittingText(source.unitName)} width={width} height={figureHeight} />
+            <View
+              className="absolute left-0 flex-row items-center"
+              style={{ top: (height - BUTTON_SIZE) / 2, height: BUTTON_SIZE, width: dividerWidth }}
+            >
+              {renderDivider(dividerWidth)}
+            </View>
           </>
         ) : (
-          <Header title={`${source.text} ${warning && !hasCaption ? '≈' : '='}`} width={textWidth} />
+          <Header title={`${source.text} ${headerSuffix}`} width={textWidth} />
         )}
         <Figure
           value={result.text}
-          caption={warning ?? result.unitName}
+          caption={getFittingText(warning?.text ?? result.unitName) ?? warning?.shortText}
           captionTone={warning ? 'caution' : 'muted'}
           width={textWidth}
           height={figureHeight}

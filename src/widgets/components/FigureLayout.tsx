@@ -6,6 +6,7 @@ import { useWidget } from '../context';
 import { Card, Header, HEADER_HEIGHT } from './frame';
 import { getLineHeight, WidgetText } from './WidgetText';
 
+export const MIN_CAPTIONED_HEIGHT = 42;
 const MIN_SINGLE_LINE_SIZE = 15;
 const MIN_TEXT_WIDTH = 80;
 const GAP = 8;
@@ -30,7 +31,7 @@ export function Figure({
   isCentered = false,
 }: FigureProps & Size & { isCentered?: boolean }): ReactElement {
   const captionSize = height > 90 ? 15 : 12;
-  const captionHeight = height >= 42 && (caption ?? footer) ? getLineHeight(captionSize) : 0;
+  const captionHeight = height >= MIN_CAPTIONED_HEIGHT && (caption ?? footer) ? getLineHeight(captionSize) : 0;
   const valueHeight = height - captionHeight;
   const singleLineSize = fitFontSize(value, width, Math.min(valueHeight / 1.25, clampNumber(height * 0.42, 22, 56)));
   const isWrapped = singleLineSize < MIN_SINGLE_LINE_SIZE && valueHeight >= 36;

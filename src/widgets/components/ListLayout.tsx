@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Size } from '../../domain/widgets/fitting';
+import { estimateTextWidth, type Size } from '../../domain/widgets/fitting';
 import { useWidget } from '../context';
 import { Card, Header, HEADER_HEIGHT, PressArea, type PressAreaProps } from './frame';
 import { WidgetText } from './WidgetText';
 
 /** More than the tallest widget shows. */
 export const MAX_ROW_COUNT = 14;
-const MIN_ROW_HEIGHT = 38;
+const MIN_ROW_HEIGHT = 36;
 const PREFERRED_ROW_HEIGHT = 44;
 const MAX_ROW_HEIGHT = 56;
 const HEADER_GAP = 4;
@@ -25,11 +25,15 @@ export interface Row extends Pick<PressAreaProps, 'isChecked' | 'onPress'> {
 export function Rows({ rows, width, height }: Size & { rows: Row[] }): ReactElement {
   const capacity = Math.max(
     1,
-    Math.min(Math.round(height / PREFERRED_ROW_HEIGHT), Math.floor(height / MIN_ROW_HEIGHT)),
+    Math.min(Math.floor(height / PREFERRED_ROW_HEIGHT + 0.2), Math.floor(height / MIN_ROW_HEIGHT)),
   );
   const visibleRows = rows.slice(0, capacity);
   const rowHeight = Math.min(MAX_ROW_HEIGHT, Math.floor(height / visibleRows.length));
   const isNarrow = width < 170;
+  const titleSize = width < 110 ? 11 : isNarrow ? 13 : 14;
+  const leadingSize = Math.min(38, width * 0.22, rowHeight - 8);
+  const isWrappable = (text: string): boolean =>
+    text.split(' ').every(word => estimateTextWidth(word) * titleSize <= width - leadingSize - 8);
   return (
     <View style={{ width, height }}>
       {visibleRows.map(({ key, title, subtitle, detail, renderLeading, ...pressProps }) => (
@@ -39,11 +43,11 @@ export function Rows({ rows, width, height }: Size & { rows: Row[] }): ReactElem
           className={`flex-row items-center ${isNarrow ? 'gap-2' : 'gap-3'}`}
           style={{ height: rowHeight }}
         >
-          {renderLeading(Math.min(isNarrow ? 30 : 38, rowHeight - 8))}
+          {renderLeading(leadingSize)}
           <View className="flex-1">
             <WidgetText
-              size={isNarrow ? 13 : 14}
-              numberOfLines={subtitle ? 1 : 2}
+              size={titleSize}
+              numberOfLines={!subtitle && isWrappable(title) ? 2 : 1}
               weight={subtitle ? 'semibold' : 'medium'}
               tone={pressProps.isChecked ? 'muted' : 'foreground'}
               className={pressProps.isChecked ? 'line-through' : 'no-underline'}

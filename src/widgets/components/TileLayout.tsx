@@ -25,7 +25,7 @@ export interface Tile {
 /** A grid of the first tiles that fit. */
 export function TileLayout({ tiles }: { tiles: Tile[] }): ReactElement {
   const widget = useWidget();
-  const hasCaptions = widget.height >= MIN_CAPTIONED_CELL.height && widget.width >= 2 * MIN_CAPTIONED_CELL.width;
+  const hasCaptions = widget.height >= MIN_CAPTIONED_CELL.height && fitGrid(2, widget, MIN_CAPTIONED_CELL).count === 2;
   const { count, cell } = fitGrid(tiles.length, widget, hasCaptions ? MIN_CAPTIONED_CELL : MIN_PLAIN_CELL);
   const rowGap = cell.height < widget.height ? 10 : 0;
   const graphicHeight = cell.height - rowGap - (hasCaptions ? CAPTION_HEIGHT : 0);

@@ -19,7 +19,7 @@ interface WidgetTextProps extends Omit<TextProps, 'variant'> {
 /** Text whose size follows from the widget's size, so it ignores the system font scale. It has one line by default. */
 export function WidgetText({ size, fitWidth, style, ...textProps }: WidgetTextProps): ReactElement {
   const fontSize = Math.max(MIN_FONT_SIZE, fitWidth ? fitFontSize(textProps.children, fitWidth, size) : size);
-  const letterSpacing = fontSize < DISPLAY_FONT_SIZE ? 0 : -0.02 * fontSize;
+  const letterSpacing = fontSize < DISPLAY_FONT_SIZE ? 0 : -0.01 * fontSize;
   return (
     <Text
       numberOfLines={1}

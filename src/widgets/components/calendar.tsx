@@ -12,14 +12,21 @@ export function useCalendarOpener(timestamp: number): () => void {
   return () => void runSaga(runDeviceAction, 'open the calendar', ({ system }: Services) => system.openUrl(url));
 }
 
-export function DayNumber({ day, size, isToday }: { day: Date; size: number; isToday: boolean }): ReactElement {
+interface DayNumberProps {
+  day: Date;
+  size: number;
+  maxHeight?: number;
+  isToday: boolean;
+}
+
+export function DayNumber({ day, size, maxHeight = size, isToday }: DayNumberProps): ReactElement {
   return (
     <View
       className={`items-center justify-center rounded-full ${isToday ? 'bg-destructive' : 'bg-transparent'}`}
-      style={{ minWidth: Math.max(size, 18), height: size }}
+      style={{ width: size, height: Math.min(size, maxHeight) }}
     >
       <WidgetText
-        size={Math.min(size * 0.54, 8 + size * 0.2)}
+        size={Math.min(size * 0.54, 8 + size * 0.2, maxHeight / 1.36)}
         weight={isToday ? 'bold' : 'medium'}
         tone={!isToday && day.getDay() % 6 === 0 ? 'muted' : 'foreground'}
       >

@@ -69,7 +69,7 @@ function Agenda(): ReactElement {
           {String(new Date(now).getDate())}
         </WidgetText>
         {height >= 110 && (
-          <WidgetText size={12} numberOfLines={2} tone="muted" className="mt-auto pr-5">
+          <WidgetText size={12} numberOfLines={3} tone="muted" className="mt-auto pr-2">
             {t('agenda.todayCount', { count: events.filter(event => event.startAt < tomorrow).length })}
           </WidgetText>
         )}

@@ -1,8 +1,10 @@
+import CircleIcon from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactElement } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useTranslator } from '../../components/hooks/useLocalization';
-import { CheckIndicator } from '../../components/Indicators';
+import { Icon } from '../../components/Icon';
 import { getCompletedItems, type List, type ListItem } from '../../domain/lists';
 import { listItemsChecked, listsBinding, selectLists } from '../../store/lists/slice';
 import { ListLayout, MAX_ROW_COUNT, type Row } from '../components/ListLayout';
@@ -27,7 +29,9 @@ function ChecklistItems({ list }: { list: List }): ReactElement {
     key: id,
     title: text,
     isChecked: done,
-    renderLeading: () => <CheckIndicator isChecked={done} />,
+    renderLeading: size => (
+      <Icon icon={done ? CircleCheck : CircleIcon} color={done ? 'positive' : 'muted'} size={Math.min(size, 24)} />
+    ),
     onPress() {
       setInitialStates(new Map([[id, done], ...initialStates]));
       dispatch(listItemsChecked({ listId: list.id, itemIds: [id], done: !done }));

@@ -1,57 +1,95 @@
 import Pin from 'lucide-react-native/icons/pin';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAssistantEntry } from '../../components/hooks/useAssistantEntry';
 import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
-import { capitalizeText } from '../../domain/text';
+import { convertMarkdownToText } from '../../domain/markdown';
+import { capitalizeText, truncateText } from '../../domain/text';
+import { getMessageRepository } from '../../store/conversations/messageRepository';
+import type { Conversation } from '../../store/conversations/schemas';
 import { conversationOpened } from '../../store/conversations/sessionSlice';
 import { conversationsBinding, selectConversations } from '../../store/conversations/slice';
 import { Card, Header, HEADER_HEIGHT } from '../components/frame';
-import { Notice } from '../components/states';
+import { Notice, PendingCard } from '../components/states';
 import { getLineHeight, WidgetText } from '../components/WidgetText';
 import { useRouteOpener, useWidget, useWidgetConfig } from '../context';
 import { Glow } from '../graphics/Glow';
-import { useWidgetToday } from '../refresh/hooks';
+import { HOUR_MS, useWidgetQuery, useWidgetToday } from '../refresh/hooks';
+import type { WidgetQuery } from '../refresh/queryCache';
 import type { WidgetDefinition } from '../types';
 
-function PinnedConversation(): ReactElement {
+/** More than the largest widget shows. */
+const MAX_TEXT_LENGTH = 1200;
+const FOOTER_HEIGHT = 40;
+/** A bubble's margin and padding. */
+const BUBBLE_SPACING = 22;
+
+interface Exchange {
+  question?: string;
+  latestText: string;
+}
+
+function createExchangeQuery({ id, lastMessageAt, preview }: Conversation): WidgetQuery<Exchange> {
+  return {
+    key: `exchange ${id} ${lastMessageAt}`,
+    intervalMs: HOUR_MS,
+    async loadData({ services }) {
+      const messages = await getMessageRepository(services).readMessages(id);
+      const previousMessage = messages.at(-2);
+      return {
+        question: previousMessage?.role === 'user' ? truncateText(previousMessage.text, MAX_TEXT_LENGTH) : undefined,
+        latestText: convertMarkdownToText(truncateText(messages.at(-1)?.text ?? preview, MAX_TEXT_LENGTH)),
+      };
+    },
+  };
+}
+
+function ConversationCard({ record }: { record: Conversation }): ReactElement {
   const t = useTranslator('widgets');
   const dispatch = useDispatch();
   const { width, height } = useWidget();
   const { formatDayAndTime } = useFormatter();
   const today = useWidgetToday();
   const openChat = useRouteOpener({ name: 'Chat' });
-  const { conversationId } = useWidgetConfig('conversation');
-  const conversations = useSelector(selectConversations);
-  const shownConversation = conversations.find(({ id }) => id === conversationId) ?? conversations[0];
-  if (!shownConversation)
-    return <Notice title={t('conversation.empty')} actionLabel={t('conversation.start')} onPress={openChat} />;
+  const query = useWidgetQuery(useMemo(() => createExchangeQuery(record), [record]));
+  if (!query.data) return <PendingCard {...query} />;
 
-  const { id, title, preview, lastMessageAt } = shownConversation;
-  const hasBubble = height >= 70 && width >= 130;
-  const hasFooter = height >= 130 && width >= 200;
-  const size = hasFooter ? 15 : 12;
-  const textHeight = height - HEADER_HEIGHT - (hasBubble ? 24 : 4) - (hasFooter ? 40 : 0);
+  const { question, latestText } = query.data;
+  const hasBubbles = height >= 70 && width >= 130;
+  const hasFooter = height >= 150 && width >= 220;
+  const size = hasFooter ? 14 : 12;
+  const questionHeight =
+    hasBubbles && height >= 130 && question !== undefined && question !== record.title
+      ? BUBBLE_SPACING + getLineHeight(size)
+      : 0;
+  const textHeight =
+    height - HEADER_HEIGHT - questionHeight - (hasBubbles ? BUBBLE_SPACING : 4) - (hasFooter ? FOOTER_HEIGHT : 0);
   return (
     <Card
       backdrop={<Glow color="primary" />}
       onPress={() => {
-        dispatch(conversationOpened(id));
+        dispatch(conversationOpened(record.id));
         openChat();
       }}
     >
-      <Header title={title} />
+      <Header title={record.title} />
+      {questionHeight > 0 && (
+        <View className="mt-1.5 max-w-[88%] self-end rounded-2xl rounded-br-md bg-primary px-3 py-2">
+          <WidgetText size={size}>{question ?? ''}</WidgetText>
+        </View>
+      )}
       <View
-        className={hasBubble ? 'mt-2 max-w-full self-start rounded-2xl rounded-bl-md bg-control px-3 py-2' : 'mt-1'}
+        className={hasBubbles ? 'mt-1.5 max-w-full self-start rounded-2xl rounded-bl-md bg-control px-3 py-2' : 'mt-1'}
       >
         <WidgetText size={size} numberOfLines={Math.floor(textHeight / getLineHeight(size))}>
-          {preview}
+          {latestText}
         </WidgetText>
       </View>
       {hasFooter && (
         <View className="mt-auto flex-row items-center gap-2">
           <WidgetText size={12} tone="muted" className="flex-1">
-            {capitalizeText(formatDayAndTime(lastMessageAt, today))}
+            {capitalizeText(formatDayAndTime(record.lastMessageAt, today))}
           </WidgetText>
           <View className="h-8 justify-center rounded-full bg-primary px-3.5">
             <WidgetText size={13} weight="semibold">
@@ -62,6 +100,16 @@ function PinnedConversation(): ReactElement {
       )}
     </Card>
   );
+}
+
+function PinnedConversation(): ReactElement {
+  const t = useTranslator('widgets');
+  const { openChat } = useAssistantEntry();
+  const { conversationId } = useWidgetConfig('conversation');
+  const conversations = useSelector(selectConversations);
+  const record = conversations.find(({ id }) => id === conversationId) ?? conversations[0];
+  if (record) return <ConversationCard record={record} />;
+  return <Notice title={t('conversation.empty')} actionLabel={t('conversation.start')} onPress={openChat} />;
 }
 
 export const conversation: WidgetDefinition = {

@@ -1,10 +1,11 @@
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
 import { useNumberLocale } from '../../components/hooks/useNumberLocale';
 import { formatNumber } from '../../domain/arithmetic/numberFormat';
-import { getCurrencyName } from '../../domain/currencies';
+import { getCurrencyName, getCurrencySymbol } from '../../domain/currencies';
 import { areRatesStale, convertCurrency, formatMoney, getPublicationTimestamp } from '../../domain/exchangeRates';
 import { capitalizeText } from '../../domain/text';
 import { getCurrencyPair } from '../../domain/widgets/conversionPairs';
@@ -13,6 +14,7 @@ import { selectHasRatesRefreshFailed, selectRates } from '../../store/rates/slic
 import { widgetRecordsBinding } from '../../store/widgets/slice';
 import { ConversionLayout, useConversionInput, type Quantity } from '../components/ConversionLayout';
 import { Notice, PendingCard } from '../components/states';
+import { WidgetText } from '../components/WidgetText';
 import { useWidgetConfig } from '../context';
 import { HOUR_MS, MINUTE_MS, useWidgetNow, useWidgetQuery } from '../refresh/hooks';
 import type { WidgetQuery } from '../refresh/queryCache';
@@ -24,6 +26,20 @@ const QUERY: WidgetQuery<void> = {
   intervalMs: 10 * MINUTE_MS,
   loadData: ({ runSaga }) => runSaga(refreshRates).toPromise(),
 };
+
+function Coin({ code, color }: { code: string; color: string }): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className="h-8 w-8 items-center justify-center rounded-full border-2 border-[#00000024]"
+      style={{ backgroundColor: color }}
+    >
+      <WidgetText size={15} fitWidth={24} weight="bold" style={{ color: '#14172E' }}>
+        {getCurrencySymbol(code)}
+      </WidgetText>
+    </View>
+  );
+}
 
 function ExchangeRate(): ReactElement {
   const t = useTranslator('widgets');
@@ -54,12 +70,25 @@ function ExchangeRate(): ReactElement {
     unitName: capitalizeText(getCurrencyName(code, locale.language)),
   });
   const date = formatDate(getPublicationTimestamp(rates), { day: 'numeric', month: 'short' });
-  const staleWarning = areRatesStale(rates, now) ? t('exchangeRate.stale', { date }) : undefined;
+  const staleWarning = areRatesStale(rates, now)
+    ? { text: t('exchangeRate.stale', { date }), shortText: date }
+    : undefined;
   return (
     <ConversionLayout
+      renderDivider={width => (
+        <>
+          <Coin code={from} color="#DDE2EE" />
+          {width >= 76 && (
+            <>
+              <View className="mx-1 h-0.5 flex-1 rounded-full bg-track" />
+              <Coin code={to} color="#FFD666" />
+            </>
+          )}
+        </>
+      )}
       source={describeQuantity(formatNumber(amount, locale), from)}
       result={describeQuantity(resultText, to)}
-      warning={result === null ? t('exchangeRate.missing') : staleWarning}
+      warning={result === null ? { text: t('exchangeRate.missing'), shortText: '?' } : staleWarning}
     />
   );
 }

@@ -54,7 +54,10 @@ function MediaControls(): ReactElement {
   const { isPlaying, title, artist } = query.data;
   const isStacked = height >= 130 || (height >= 90 && width < 260);
   const buttonSize = isStacked ? Math.min(clampNumber(height * 0.3, 42, 64), width / 3.2) : Math.min(44, height);
-  const discSize = isStacked ? Math.min(height - buttonSize - 10, width * 0.4) : Math.min(height, 56);
+  const isDiscAbove = height >= 170 && width < 240;
+  const stackedDiscSize = Math.min(height - buttonSize - (isDiscAbove ? 64 : 10), width * (isDiscAbove ? 0.9 : 0.4));
+  const discSize = isStacked ? stackedDiscSize : Math.min(height, 56);
+  const hasLargeText = discSize > 100 && !isDiscAbove;
   const needsAccess = isGranted === false;
   const renderButton = (key: Exclude<MediaKey, 'stop'>, icon: LucideIcon, color?: ColorName): ReactElement => (
     <RoundButton
@@ -76,18 +79,22 @@ function MediaControls(): ReactElement {
       backdrop={<Glow color={isPlaying ? 'pink' : 'violet'} />}
       className={`justify-between gap-1.5 ${isStacked ? 'flex-col' : 'flex-row'}`}
     >
-      <PressArea onPress={needsAccess ? requestAccess : undefined} className="flex-1 flex-row items-center gap-3">
-        {width >= (isStacked ? 180 : 290) && <Disc size={discSize} isPlaying={isPlaying} />}
-        <View className="flex-1">
+      <PressArea
+        onPress={needsAccess ? requestAccess : undefined}
+        className={`flex-1 items-center justify-center gap-3 ${isDiscAbove ? 'flex-col' : 'flex-row'}`}
+      >
+        {(isDiscAbove || width >= (isStacked ? 180 : 290)) && <Disc size={discSize} isPlaying={isPlaying} />}
+        <View className={isDiscAbove ? 'w-full items-center' : 'flex-1 items-start'}>
           <WidgetText
-            size={discSize > 100 ? 20 : width < 180 ? 13 : 15}
-            numberOfLines={discSize > 70 ? 2 : 1}
+            className="max-w-full"
+            size={hasLargeText ? 20 : width < 180 ? 13 : 15}
+            numberOfLines={discSize > 70 && !isDiscAbove ? 2 : 1}
             weight="semibold"
           >
             {title || t(isPlaying ? 'mediaControls.playing' : 'mediaControls.idle')}
           </WidgetText>
           {(needsAccess || artist !== '') && (
-            <WidgetText size={discSize > 100 ? 15 : 12} tone={needsAccess ? 'link' : 'muted'}>
+            <WidgetText className="max-w-full" size={hasLargeText ? 15 : 12} tone={needsAccess ? 'link' : 'muted'}>
               {needsAccess ? t('mediaControls.showTitles') : artist}
             </WidgetText>
           )}

@@ -78,7 +78,8 @@ function MonthCalendar(): ReactElement {
   const weekdayHeight = height - headerHeight >= 14 * (weekCount + 1) ? clampNumber(height * 0.1, 14, 36) : 0;
   const cell = { width: Math.floor(width / 7), height: (height - headerHeight - weekdayHeight) / weekCount };
   const hasDots = cell.height >= 20;
-  const daySize = Math.min(cell.width, cell.height - (hasDots ? DOT_SIZE : 0), 40);
+  const dayHeight = Math.min(cell.width, cell.height - (hasDots ? DOT_SIZE : 0), 40);
+  const dayWidth = Math.min(cell.width, Math.max(dayHeight, 26));
   const titleWidth = width - (hasButtons ? 2 * BUTTON_SIZE + 32 : 8);
   const title = formatDate(month.getTime(), { month: titleWidth < 160 ? 'short' : 'long', year: 'numeric' });
 
@@ -135,11 +136,13 @@ function MonthCalendar(): ReactElement {
             className="items-center justify-center"
             style={{ ...cell, paddingBottom: hasDots ? DOT_SIZE : 0 }}
           >
-            {isSameMonth(day, month) && <DayNumber day={day} size={daySize} isToday={isSameDay(day, today)} />}
+            {isSameMonth(day, month) && (
+              <DayNumber day={day} size={dayWidth} maxHeight={dayHeight} isToday={isSameDay(day, today)} />
+            )}
           </View>
         ))}
         {hasDots && isGranted && (
-          <EventDots month={month} days={days} cell={cell} offsetY={(cell.height + daySize - DOT_SIZE) / 2} />
+          <EventDots month={month} days={days} cell={cell} offsetY={(cell.height + dayHeight - DOT_SIZE) / 2} />
         )}
       </PressArea>
     </Card>

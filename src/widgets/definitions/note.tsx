@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTranslator } from '../../components/hooks/useLocalization';
+import { ThemeScope } from '../../components/theme/theme';
 import { truncateText } from '../../domain/text';
 import { clampNumber } from '../../domain/widgets/fitting';
 import { notesBinding, selectNotes } from '../../store/notes/slice';
@@ -10,7 +11,6 @@ import { Card, Header, HEADER_HEIGHT } from '../components/frame';
 import { Notice } from '../components/states';
 import { WidgetText } from '../components/WidgetText';
 import { useRouteOpener, useWidget, useWidgetConfig } from '../context';
-import { Glow } from '../graphics/Glow';
 import type { WidgetDefinition } from '../types';
 
 /** More than the largest widget shows. */
@@ -31,28 +31,30 @@ function NoteWidget(): ReactElement {
   const headerHeight = height >= 90 ? HEADER_HEIGHT + 6 : 0;
   const lineCount = Math.floor((height - headerHeight) / lineHeight);
   return (
-    <Card backdrop={<Glow color="gold" />} onPress={openNote}>
-      {headerHeight > 0 && (
-        <View style={{ height: headerHeight }}>
-          <Header />
-        </View>
-      )}
-      {Array.from({ length: headerHeight > 0 ? lineCount : 0 }, (_, index) => (
-        <View
-          key={index}
-          className="absolute left-0 right-0 h-px bg-[#FFFFFF14]"
-          style={{ top: headerHeight + (index + 1) * lineHeight - 1 }}
-        />
-      ))}
-      {title !== '' && (
-        <WidgetText size={size + 1} weight="semibold" tone="caution" style={{ lineHeight }}>
-          {title}
+    <ThemeScope name="light" className="flex-1 rounded-widget bg-[#FFEFB3]">
+      <Card isTransparent onPress={openNote}>
+        {headerHeight > 0 && (
+          <View style={{ height: headerHeight }}>
+            <Header />
+          </View>
+        )}
+        {Array.from({ length: headerHeight > 0 ? lineCount : 0 }, (_, index) => (
+          <View
+            key={index}
+            className="absolute left-0 right-0 h-px bg-[#97530024]"
+            style={{ top: headerHeight + (index + 1) * lineHeight - 1 }}
+          />
+        ))}
+        {title !== '' && (
+          <WidgetText size={size + 1} weight="semibold" tone="caution" style={{ lineHeight }}>
+            {title}
+          </WidgetText>
+        )}
+        <WidgetText size={size} numberOfLines={Math.max(1, lineCount - (title ? 1 : 0))} style={{ lineHeight }}>
+          {truncateText(shownNote.body.trim(), MAX_BODY_LENGTH)}
         </WidgetText>
-      )}
-      <WidgetText size={size} numberOfLines={Math.max(1, lineCount - (title ? 1 : 0))} style={{ lineHeight }}>
-        {truncateText(shownNote.body.trim(), MAX_BODY_LENGTH)}
-      </WidgetText>
-    </Card>
+      </Card>
+    </ThemeScope>
   );
 }
 

@@ -13,6 +13,7 @@ import { FigureLayout } from '../components/FigureLayout';
 import { ListLayout, MAX_ROW_COUNT, type Row } from '../components/ListLayout';
 import { Notice } from '../components/states';
 import { useRouteOpener, useWidget } from '../context';
+import { ClockFace, getMinutesOfDay } from '../graphics/ClockFace';
 import { useWidgetToday } from '../refresh/hooks';
 import type { WidgetDefinition } from '../types';
 
@@ -30,13 +31,17 @@ function Reminders(): ReactElement {
     return isSameDay(dueAt, today) ? formatTime(dueAt) : capitalizeText(formatDay(dueAt, today));
   }
 
-  if (!items[0]) return <Notice title={t('reminders.empty')} actionLabel={t('reminders.add')} onPress={openSchedule} />;
+  const [nextItem] = items;
+  if (!nextItem) return <Notice title={t('reminders.empty')} actionLabel={t('reminders.add')} onPress={openSchedule} />;
   if (height < 120 || items.length === 1) {
     return (
       <FigureLayout
         title={t('reminders.next')}
-        value={getTitle(items[0])}
-        caption={describeDueTime(items[0])}
+        value={getTitle(nextItem)}
+        caption={describeDueTime(nextItem)}
+        renderGraphic={
+          height < 120 ? undefined : size => <ClockFace size={size} minutes={getMinutesOfDay(nextItem.dueAt)} />
+        }
         onPress={openSchedule}
       />
     );

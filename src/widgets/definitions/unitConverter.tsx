@@ -1,5 +1,6 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
+import Svg, { Path } from 'react-native-svg';
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { useNumberLocale } from '../../components/hooks/useNumberLocale';
 import { capitalizeText } from '../../domain/text';
@@ -13,6 +14,20 @@ import { ConversionLayout, useConversionInput, type Quantity } from '../componen
 import { useWidgetConfig } from '../context';
 import type { WidgetDefinition } from '../types';
 
+const TICK_SPACING = 6;
+
+function renderRuler(width: number): ReactElement {
+  const ticks = Array.from(
+    { length: width / TICK_SPACING },
+    (_, index) => `M${1 + index * TICK_SPACING} ${index % 5 === 0 ? '1v18' : '6v8'}`,
+  );
+  return (
+    <Svg aria-hidden width={width} height={20}>
+      <Path d={ticks.join('')} stroke="#C4C3FF" strokeOpacity={0.7} strokeWidth={1.5} strokeLinecap="round" />
+    </Svg>
+  );
+}
+
 function UnitConverter(): ReactElement {
   const t = useTranslator('widgets');
   const locale = useNumberLocale();
@@ -25,9 +40,10 @@ function UnitConverter(): ReactElement {
   });
   return (
     <ConversionLayout
+      renderDivider={renderRuler}
       source={describeQuantity(amount, from)}
       result={describeQuantity(result, to)}
-      warning={result === null ? t('unitConverter.outOfRange') : undefined}
+      warning={result === null ? { text: t('unitConverter.outOfRange'), shortText: '?' } : undefined}
     />
   );
 }

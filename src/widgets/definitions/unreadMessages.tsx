@@ -8,6 +8,7 @@ import { capitalizeText } from '../../domain/text';
 import { selectNotifications, selectUnreadMessages } from '../../store/notifications/slice';
 import { permissionSettingsRequested } from '../../store/schedule/slice';
 import { FigureLayout } from '../components/FigureLayout';
+import { HEADER_HEIGHT, TOUCH_TARGET_SIZE } from '../components/frame';
 import { ListLayout, MAX_ROW_COUNT, type Row } from '../components/ListLayout';
 import { Notice } from '../components/states';
 import { useWidget } from '../context';
@@ -18,7 +19,7 @@ function UnreadMessages(): ReactElement {
   const t = useTranslator('widgets');
   const dispatch = useDispatch();
   const { width, height } = useWidget();
-  const { formatDay, formatList, formatNumber, formatTime } = useFormatter();
+  const { formatDay, formatNumber, formatTime } = useFormatter();
   const { submitRequest } = useAssistantEntry();
   const today = useWidgetToday();
   const { isConnected } = useSelector(selectNotifications);
@@ -42,18 +43,20 @@ function UnreadMessages(): ReactElement {
   );
   const title = t('unreadMessages.title');
   const countText = formatNumber(messages.length);
-  if (width < 135 || (width < 180 && height < 100)) {
-    const caption = formatList(latestMessages.map(({ sender }) => sender.split(' ')[0] ?? sender));
-    return <FigureLayout title={title} value={countText} caption={caption} onPress={showMessages} />;
+  if (width < 180 && height < 100) {
+    return <FigureLayout title={title} value={countText} caption={messages[0]?.sender} onPress={showMessages} />;
   }
-  const rows = latestMessages.slice(0, MAX_ROW_COUNT).map(({ thread, sender, text, sentAt }): Row => ({
-    key: thread.key,
-    title: thread.title,
-    subtitle: sender === thread.title ? text : `${sender}: ${text}`,
-    detail: sentAt >= today ? formatTime(sentAt) : capitalizeText(formatDay(sentAt, today)),
-    renderLeading: size => <Avatar name={thread.title} size={size} />,
-    onPress: () => submitRequest({ intent: 'message.read', slots: { sender: thread.title } }),
-  }));
+  const hasRoomForAll = messages.length * TOUCH_TARGET_SIZE <= height - HEADER_HEIGHT;
+  const rows = (hasRoomForAll ? messages : latestMessages)
+    .slice(0, MAX_ROW_COUNT)
+    .map(({ thread, sender, text, sentAt }, index): Row => ({
+      key: `${thread.key} ${index}`,
+      title: thread.title,
+      subtitle: sender === thread.title ? text : `${sender}: ${text}`,
+      detail: sentAt >= today ? formatTime(sentAt) : capitalizeText(formatDay(sentAt, today)),
+      renderLeading: size => width >= 135 && <Avatar name={thread.title} size={size} />,
+      onPress: () => submitRequest({ intent: 'message.read', slots: { sender: thread.title } }),
+    }));
   return <ListLayout title={title} detail={countText} rows={rows} onHeaderPress={showMessages} />;
 }
 

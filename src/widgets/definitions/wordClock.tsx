@@ -16,7 +16,8 @@ function WordClock(): ReactElement {
   const { hasCard } = useWidgetConfig('wordClock');
   const date = new Date(useWidgetNow());
   const { lines: parts, hourLineIndex } = spellTime(date.getHours(), date.getMinutes(), useFormatter().language);
-  const { size, lines } = fitParagraphs(parts, { width, height }, 1.32);
+  const breakableParts = parts.map(part => (width < 110 ? part.replace('-', '- ') : part));
+  const { size, lines } = fitParagraphs(breakableParts, { width: width * 0.97, height }, 1.3);
   return (
     <Card
       key={String(hasCard)}

@@ -67,22 +67,27 @@ function ZoneColumn({ zone, width, height }: Size & { zone: ZoneTime }): ReactEl
 
 function ZoneRow({ zone, width, height }: Size & { zone: ZoneTime }): ReactElement {
   const size = clampNumber(Math.min(width * 0.065, height * 0.3), 12, 18);
+  const isTimeBelowName = width < 240 && height >= 54;
+  const time = (
+    <WidgetText size={isTimeBelowName || width >= 170 ? size * 1.25 : size} weight="semibold">
+      {zone.timeText}
+    </WidgetText>
+  );
   return (
-    <View className="flex-row items-center" style={{ height, gap: size - 6 }}>
-      {width >= 200 && height >= 40 && zone.renderFace(Math.min(height - 10, width * 0.24))}
+    <View className="flex-row items-center" style={{ height, gap: isTimeBelowName ? 10 : size - 8 }}>
+      {(isTimeBelowName || (width >= 240 && height >= 40)) && zone.renderFace(Math.min(height - 10, width * 0.26))}
       <View className="flex-1">
         <WidgetText size={size} weight="medium">
           {zone.name}
         </WidgetText>
-        {height >= 36 && (
+        {isTimeBelowName && time}
+        {height >= 36 && (isTimeBelowName || width >= 160) && (
           <WidgetText size={size * 0.8} tone="muted">
             {zone.offsetText}
           </WidgetText>
         )}
       </View>
-      <WidgetText size={width < 170 ? size : size * 1.2} weight="semibold">
-        {zone.timeText}
-      </WidgetText>
+      {!isTimeBelowName && time}
     </View>
   );
 }

@@ -73,8 +73,13 @@ export function Moon({ size, elongation, isSouthern }: MoonProps): ReactElement 
           <Stop offset={0.55} stopColor="#747B8C" stopOpacity={0.52} />
           <Stop offset={1} stopColor="#747B8C" stopOpacity={0} />
         </RadialGradient>
+        <RadialGradient id={`${id}halo`}>
+          <Stop offset={0.8} stopColor="#A9C4FF" stopOpacity={0.4} />
+          <Stop offset={1} stopColor="#A9C4FF" stopOpacity={0} />
+        </RadialGradient>
       </Defs>
-      <G transform={`rotate(${isSouthern ? 180 : 0})`}>
+      <Circle r={50} fill={`url(#${id}halo)`} />
+      <G transform={`rotate(${isSouthern ? 180 : 0}) scale(0.93)`}>
         <Circle r={RADIUS} fill={`url(#${id}surface)`} />
         {MARIA.map(([x, y, radiusX, radiusY], index) => (
           <Ellipse key={index} cx={x} cy={y} rx={radiusX} ry={radiusY} fill={`url(#${id}mare)`} />
@@ -83,7 +88,7 @@ export function Moon({ size, elongation, isSouthern }: MoonProps): ReactElement 
         {CRATERS.map(([x, y, radius], index) => (
           <Circle key={index} cx={x} cy={y} r={radius} fill="#8A8E9A40" stroke="#FFFFFF8C" strokeWidth={0.6} />
         ))}
-        <G transform={`scale(${isWaning ? -1 : 1} 1)`} fill="#0E1230" fillOpacity={0.29}>
+        <G transform={`scale(${isWaning ? -1 : 1} 1)`} fill="#081040" fillOpacity={0.245}>
           {SHADOW_OFFSETS.map(offset => (
             <Path key={offset} d={createShadowPath((isWaning ? 360 - elongation : elongation) + offset)} />
           ))}
