@@ -38,7 +38,7 @@ export function* addLauncherSamples(phone: FakePhone): SagaGenerator<void> {
       ...createRow(0, 1, 'mail maps music photos'),
       createWidget('analogClock', { page: 1, x: 0, y: 0, w: 2, h: 2 }),
       createWidget('battery', { page: 1, x: 2, y: 0, w: 2, h: 1 }),
-      createWidget('moonPhase', { page: 1, x: 2, y: 1, w: 2, h: 1 }),
+      createWidget('nextAlarm', { page: 1, x: 2, y: 1, w: 2, h: 1 }),
       createWidget('agenda', { page: 1, x: 0, y: 2, w: 4, h: 2 }),
       ...createRow(1, 4, 'bank news podcasts'),
       createAppFolder(

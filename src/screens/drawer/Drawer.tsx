@@ -59,13 +59,9 @@ export const Drawer = memo(function Drawer({
     if (focusesSearch) searchField.current?.focus();
   }, [focusesSearch]);
 
-  const gesture = useDrawerSwipe({
-    isOpen: true,
-    isEnabled: isOpen && isAtTop && !isSearching,
-    progress,
-    onStart: () => Keyboard.dismiss(),
-    onSettle: onOpenChange,
-  });
+  const swipeOptions = { isOpen: true, progress, onStart: () => Keyboard.dismiss(), onSettle: onOpenChange };
+  const headerSwipe = useDrawerSwipe({ ...swipeOptions, isEnabled: isOpen });
+  const listSwipe = useDrawerSwipe({ ...swipeOptions, isEnabled: isOpen && isAtTop && !isSearching });
   const style = useAnimatedStyle(() => ({
     opacity: Math.max(1.4 * progress.get() - 0.4, 0),
     transform: [{ translateY: (1 - progress.get()) * DRAWER_TRAVEL_DISTANCE }],
@@ -82,9 +78,9 @@ export const Drawer = memo(function Drawer({
       testID="drawer"
       style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }, style]}
     >
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} className="flex-1">
-          <SafeArea>
+      <SafeArea>
+        <GestureDetector gesture={headerSwipe}>
+          <View collapsable={false}>
             <Pressable
               role="button"
               aria-label={t('close')}
@@ -115,18 +111,20 @@ export const Drawer = memo(function Drawer({
                 onPress={() => navigation.navigate('Settings')}
               />
             </View>
-            <View className="flex-1">
-              <View
-                {...getHiddenProps(isSearching)}
-                className={`flex-1 ${isSearching ? 'pointer-events-none opacity-0' : 'opacity-100'}`}
-              >
-                <AppBrowser isOpen={isOpen} onTopChange={setIsAtTop} onOpenMenu={setMenuApp} />
-              </View>
-              {isSearching && <SearchResults query={query} matches={matches} onOpenMenu={setMenuApp} />}
+          </View>
+        </GestureDetector>
+        <GestureDetector gesture={listSwipe}>
+          <View collapsable={false} className="flex-1">
+            <View
+              {...getHiddenProps(isSearching)}
+              className={`flex-1 ${isSearching ? 'pointer-events-none opacity-0' : 'opacity-100'}`}
+            >
+              <AppBrowser isOpen={isOpen} onTopChange={setIsAtTop} onOpenMenu={setMenuApp} />
             </View>
-          </SafeArea>
-        </View>
-      </GestureDetector>
+            {isSearching && <SearchResults query={query} matches={matches} onOpenMenu={setMenuApp} />}
+          </View>
+        </GestureDetector>
+      </SafeArea>
       {menuApp && <DrawerAppMenu app={menuApp} homePage={homePage} onClose={() => setMenuApp(null)} />}
     </Animated.View>
   );

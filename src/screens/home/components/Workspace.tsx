@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-n
 import { useDispatch, useSelector } from 'react-redux';
 import { useIsScreenVisible } from '../../../components/hooks/useWindow';
 import { getHiddenProps } from '../../../components/launcher/accessibility';
-import { findItemAt, getFrameCenter, type HomeGeometry } from '../../../domain/layout/geometry';
+import { containsPoint, findItemAt, getFrameCenter, type HomeGeometry } from '../../../domain/layout/geometry';
 import { MAIN_PAGE } from '../../../domain/layout/schemas';
 import { selectHomeLayout } from '../../../store/layout/slice';
 import { screenLockRequested } from '../../../store/screenAccess';
@@ -46,6 +46,8 @@ export function Workspace({ geometry, navigation, hasOverlay }: WorkspaceProps):
   const isCovered = isDrawerOpen || hasOverlay;
   const acceptsGestures = !isCovered && page !== TOOLS_PAGE && !isEditing && keyboardHeight === 0;
   const doubleTap = useBackgroundDoubleTap(acceptsGestures, point => {
+    // A double-tap in the conversation selects a word.
+    if (geometry.mode === 'conversation' && page === MAIN_PAGE && containsPoint(geometry.assistantFrame, point)) return;
     if (!findItemAt(geometry, items, page, point)) dispatch(screenLockRequested());
   });
 
