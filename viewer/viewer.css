@@ -229,6 +229,8 @@ body {
 }
 
 .grid-cells {
+  /* Cells are replaced on every frame, and a touch whose target is removed stops sending events. */
+  pointer-events: none;
   transform-origin: 0 0;
 }
 

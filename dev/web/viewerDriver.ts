@@ -86,7 +86,7 @@ export class ViewerDriver {
   /** Removes and returns the oldest message of one of `types`. Rejects with the failure if the page fails instead. */
   async takeMessage<Type extends PageMessage['type']>(...types: Type[]): Promise<PageMessageOfType<Type>> {
     const signal = AbortSignal.timeout(MESSAGE_TIMEOUT_MS);
-    const isExpected = ({ type }: PageMessage): boolean => ['failed', ...types].includes(type as Type);
+    const isExpected = ({ type }: PageMessage): boolean => ['failed', ...types].includes(type);
     while (!this.messages.some(isExpected)) await once(this.events, 'message', { signal });
     const message = this.messages.splice(this.messages.findIndex(isExpected), 1)[0]!;
     if (message.type === 'failed') throw new Error(message.failure);

@@ -4,7 +4,7 @@ import { test as base, expect } from '@playwright/test';
 import { createSampleBytes } from '../../dev/samples/documents';
 import { createEpubFromChapters } from '../../dev/samples/documents/epub';
 import { createDocx, createPptx, createXlsx } from '../../dev/samples/documents/ooxml';
-import { createOdt } from '../../dev/samples/documents/openDocument';
+import { createOdfPackage, createOdt } from '../../dev/samples/documents/openDocument';
 import { createPdf } from '../../dev/samples/documents/pdf';
 import { startViewerServer, ViewerDriver } from '../../dev/web/viewerDriver';
 
@@ -83,6 +83,37 @@ test('reads a CSV as a Spanish Excel saves it @viewer', async ({ viewer, page })
   await expect(page.getByText('Importe')).toHaveCSS('font-weight', '600');
 });
 
+test('reads OpenDocument lists, footnotes, deletions and repeated cells @viewer', async ({ viewer }) => {
+  const note =
+    '<text:note><text:note-citation>1</text:note-citation><text:note-body><text:p>By transfer</text:p></text:note-body></text:note>';
+  const text = `<text:tracked-changes><text:changed-region><text:deletion><text:p>Deleted</text:p></text:deletion></text:changed-region></text:tracked-changes>
+    <text:list text:style-name="Bullets"><text:list-item><text:p>Pay${note}<text:s/>monthly</text:p></text:list-item></text:list>`;
+  await loadFile(viewer, 'notes.odt', createOdfPackage('text', text));
+  expect(await viewer.readText()).toBe('• Pay monthly\n1 By transfer');
+
+  const sheet = `<table:table><table:table-row table:number-rows-repeated="2"><table:table-cell table:number-columns-repeated="2"/>
+    <table:table-cell office:value-type="percentage" office:value="0.5"><text:p>50 %</text:p></table:table-cell></table:table-row>
+    <table:table-row table:number-rows-repeated="1048574"><table:table-cell table:number-columns-repeated="16384"/></table:table-row></table:table>`;
+  await loadFile(viewer, 'padded.ods', createOdfPackage('spreadsheet', sheet));
+  expect(await viewer.readText()).toBe('\t\t50 %\n\t\t50 %');
+});
+
+test('reports a truncated or mislabelled file of each format @viewer', async ({ viewer }) => {
+  for (const name of [
+    'Rental.pdf',
+    'Kickoff.docx',
+    'Budget_2027.xlsx',
+    'Product.pptx',
+    'Carta.odt',
+    'Lazarillo.epub',
+  ]) {
+    await expect(loadFile(viewer, name, (await createSampleBytes(name, 0)).slice(0, 60))).rejects.toThrow('corrupt');
+    await expect(loadFile(viewer, name, '<html>404 Not Found</html>')).rejects.toThrow('corrupt');
+  }
+  await expect(loadFile(viewer, 'photo.jpg', 'text')).rejects.toThrow('corrupt');
+  await expect(loadFile(viewer, 'song.mp3', 'text')).rejects.toThrow('unsupported');
+});
+
 test('draws only nearby pages, zooms on a pinch and restores a position @viewer', async ({ viewer, page }) => {
   const content = { title: 'Log', subtitle: '', blocks: Array.from({ length: 900 }, (_, index) => `Entry ${index}`) };
   for (const bytes of [createPdf(content), createDocx(content), createOdt(content)]) {
@@ -123,6 +154,13 @@ test('navigates styled, large and delimited sheets @viewer', async ({ viewer, pa
     await loadFile(viewer, name, content, { position: await waitForIndicator(viewer, { unit: 'row', number: 450 }) });
     await waitForIndicator(viewer, { number: 450 });
     expect(await page.locator('.cell').count()).toBeLessThan(200);
+
+    await page.touchscreen.tap(195, 200);
+    const getSelectionHeight = () => page.locator('.cell-highlights').evaluate(layer => layer.lastChild?.offsetHeight);
+    await expect.poll(getSelectionHeight).toBeGreaterThan(0);
+    const height = await getSelectionHeight();
+    await pinchOpen(page);
+    await expect.poll(getSelectionHeight).toBeGreaterThan(1.8 * height);
   }
 });
 

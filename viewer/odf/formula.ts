@@ -3,7 +3,7 @@ const TOKEN_PATTERN = /\d*\.?\d+(?:e[-+]?\d+)?|[?$]?\w+|\S/gi;
 const FUNCTIONS = new Map<string, (...operands: number[]) => number>([
   ['if', (condition, positiveValue, otherValue) => (condition > 0 ? positiveValue : otherValue)],
   ...(['abs', 'atan', 'atan2', 'cos', 'max', 'min', 'sin', 'sqrt', 'tan'] as const).map(
-    name => [name, Math[name]] as const,
+    name => [name, Math[name].bind(Math)] as const,
   ),
 ]);
 

@@ -95,6 +95,13 @@ export function readGeometry(shape: Element, box: Box): Geometry {
   });
   const enhancedGeometry = findChild(shape, 'draw:enhanced-geometry');
   if (enhancedGeometry?.hasAttribute('draw:enhanced-path')) return readEnhancedGeometry(enhancedGeometry, box);
+  const connectorPath = shape.localName === 'connector' && shape.getAttribute('svg:d');
+  if (connectorPath) {
+    const [x = 0, y = 0, width = 0, height = 0] = [box.x, box.y, box.width, box.height].map(
+      length => length * HUNDREDTHS_OF_MM_PER_PIXEL,
+    );
+    return createPath({ x, y, width, height }, connectorPath);
+  }
   if (shape.hasAttribute('svg:x1')) return createPath(box, `M${readEndPoints(shape).join(' ')}`);
   switch (shape.localName) {
     case 'circle':

@@ -3,7 +3,7 @@ import type { OdfContext } from './context';
 import { applyCss } from './css';
 import { formatListNumber } from './numbering';
 import { readProperties } from './styles';
-import { replaceSymbols } from './symbols';
+import { replaceSymbols } from '../text/symbols';
 import { parseLength } from './xml';
 
 export interface ListLevel {

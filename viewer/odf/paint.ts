@@ -56,7 +56,7 @@ function createBitmapPattern(graphic: Properties, size: Size, context: OdfContex
   return pattern;
 }
 
-function createArrowhead(color: string, width = 12): SVGElement {
+function createArrowhead(color: string, width: number): SVGElement {
   return createSvgElement(
     'marker',
     {
@@ -116,8 +116,11 @@ export function paintGeometry(
       'vector-effect': 'non-scaling-stroke',
     });
     for (const marker of ['marker-start', 'marker-end']) {
-      if (graphic[marker] && !isFilled && scaleX === 1)
-        path.setAttribute(marker, addDefinition(createArrowhead(stroke, parseLength(graphic[`${marker}-width`]))));
+      if (graphic[marker] && !isFilled && Math.abs(scaleX / scaleY - 1) < 0.01)
+        path.setAttribute(
+          marker,
+          addDefinition(createArrowhead(stroke, (parseLength(graphic[`${marker}-width`]) ?? 12) / scaleX)),
+        );
     }
     svg.append(path);
   }

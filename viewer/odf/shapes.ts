@@ -58,7 +58,11 @@ export function createShape(shape: Element, context: OdfContext): HTMLElement {
   });
   const element = applyCss(setBox(createElement('div', 'odf-shape', ...blocks), box), {
     ...getTextCss(style.text),
-    ...(!findChild(shape, 'table:table') && getBoxCss(graphic)),
+    ...getBoxCss(graphic),
+    ...((findChild(shape, 'table:table') ?? !shape.textContent.trim()) && {
+      'padding-block': '0',
+      'padding-inline': '0',
+    }),
     ...(textBox && !shape.hasAttribute('svg:height') && { height: 'auto', 'min-height': `${box.height}px` }),
     ...(textBox && !shape.hasAttribute('svg:width') && { width: 'max-content' }),
     ...(style.graphic['background-transparency'] === '100%' && { 'background-color': 'transparent' }),
@@ -66,6 +70,8 @@ export function createShape(shape: Element, context: OdfContext): HTMLElement {
     transform: convertTransform(shape.getAttribute('draw:transform') ?? ''),
     'justify-content': FLEX_ALIGNMENTS.get(style.graphic['textarea-vertical-align'] ?? (isFrame ? 'top' : 'middle')),
   });
+  if (style.graphic['shrink-to-fit'] === 'true' || style.graphic['fit-to-size'] === 'shrink-to-fit')
+    element.classList.add('odf-shrink');
   if (isPainted) element.prepend(paintGeometry(readGeometry(shape, box), box, graphic, context));
   if (isFrame && !textBox) {
     deferContent(element, async () => {

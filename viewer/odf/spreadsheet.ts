@@ -1,6 +1,6 @@
 import { DocumentError } from '../errors';
 import type { CellAddress, MergedRange } from '../tables/types';
-import { replaceSymbols } from './symbols';
+import { replaceSymbols } from '../text/symbols';
 import { listTableParts, readCount } from './xml';
 
 const MAX_ROW_COUNT = 1_048_576;

@@ -45,6 +45,9 @@ export function createStyleResolver(containers: (Element | undefined)[]): StyleR
 
   function applyDefinition(style: Style, definition: Element): void {
     const inheritedFontSize = parseLength(style.text['font-size']);
+    // The indents of a list take precedence over inherited ones.
+    if (definition.getAttribute('style:list-style-name'))
+      Object.assign(style.paragraph, { 'margin-left': undefined, 'text-indent': undefined });
     for (const group of PROPERTY_GROUPS) {
       const properties = readProperties(
         [...definition.children].find(child => child.localName === `${group}-properties`),

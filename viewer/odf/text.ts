@@ -4,7 +4,7 @@ import type { OdfContext } from './context';
 import { applyCss, getBoxCss, getParagraphCss, getTextCss } from './css';
 import { createListLabel, indentListParagraph, type ListLevel } from './listMarker';
 import type { Properties } from './styles';
-import { replaceSymbols } from './symbols';
+import { replaceSymbols } from '../text/symbols';
 import { setTabStops } from './tabStops';
 import { findChild, listTableParts, parseLength, readCount } from './xml';
 
@@ -34,7 +34,7 @@ function appendInlineContent(target: HTMLElement, source: Element, context: OdfC
     else if (tagName === 'text:line-break') target.append(createElement('br'));
     else if (tagName === 'text:note') target.append(createNote(node, context));
     else if (node.prefix === 'draw' && tagName !== 'draw:a') target.append(context.createAnchoredShape(node, context));
-    else if (node.hasChildNodes()) {
+    else if (node.hasChildNodes() || tagName === 'text:span') {
       const { text } = context.styles.getStyle('text', node.getAttribute('text:style-name'));
       const url = node.getAttribute('xlink:href');
       const span = createElement('span', url && !url.startsWith('#') ? 'odf-link' : '');
@@ -53,6 +53,12 @@ function createParagraph(source: Element, context: OdfContext, list?: ListLevel)
   const levelStyle = context.getLevelStyle?.(list?.level ?? 1);
   if (levelStyle) applyCss(paragraph, getParagraphCss(levelStyle));
   appendInlineContent(applyCss(paragraph, getParagraphCss(style)), source, context);
+  // The height of a line and the size of its bullet follow its text, while in CSS they follow the paragraph.
+  const spanSizes = Array.from(paragraph.childNodes, node =>
+    node instanceof HTMLElement ? parseLength(node.style.fontSize) : 0,
+  );
+  if (spanSizes[0] && [...paragraph.childNodes].every((node, index) => spanSizes[index] || !node.textContent?.trim()))
+    paragraph.style.fontSize = `${spanSizes[0]}px`;
   // ODF ignores the whitespace at the start of a paragraph.
   if (source.firstChild instanceof Text)
     paragraph.firstChild!.textContent = paragraph.firstChild!.textContent!.replace(/^ /, '');

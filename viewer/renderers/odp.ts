@@ -12,6 +12,7 @@ import type { DocumentModel, DocumentSource, Paragraph } from '../types';
 import { memoize } from '../utilities';
 import { createPagedModel } from '../views/pagedView';
 
+const MIN_TEXT_PERCENT = 30;
 const DEFAULT_SIZE = { width: 1058, height: 794 };
 
 function getTitle(slide: Element): string {
@@ -19,6 +20,27 @@ function getTitle(slide: Element): string {
   return Array.from(titleFrame?.querySelectorAll('p') ?? [], paragraph => paragraph.textContent)
     .join(' ')
     .trim();
+}
+
+/** Reduces the text of the shapes that ask for it until it fits. */
+function shrinkOverflowingText(slide: HTMLElement): HTMLElement {
+  document.body.append(slide);
+  for (const shape of slide.querySelectorAll<HTMLElement>('.odf-shrink')) {
+    const blocks = [...shape.children].filter(child => child instanceof HTMLElement);
+    const text = new Range();
+    if (!blocks[0]) continue;
+    text.selectNodeContents(shape);
+    text.setStartBefore(blocks[0]);
+    for (
+      let percent = 95;
+      percent >= MIN_TEXT_PERCENT && text.getBoundingClientRect().height > shape.getBoundingClientRect().height;
+      percent -= 5
+    ) {
+      for (const block of blocks) block.style.zoom = `${percent}%`;
+    }
+  }
+  slide.remove();
+  return slide;
 }
 
 export async function renderOdp({ getArchive }: DocumentSource): Promise<DocumentModel> {
@@ -90,7 +112,7 @@ export async function renderOdp({ getArchive }: DocumentSource): Promise<Documen
     sectionCount: slides.length,
     getPageSize: () => size,
     getParagraphs: memoize(readParagraphs),
-    createLayer: slideIndex => loadDeferredContent(layOutTabs(createSlide(slideIndex))),
+    createLayer: slideIndex => loadDeferredContent(shrinkOverflowingText(layOutTabs(createSlide(slideIndex)))),
     getOutline: () =>
       slides
         .map((slide, sectionIndex) => ({ title: getTitle(slide), level: 0, position: { sectionIndex, fraction: 0 } }))

@@ -4,7 +4,7 @@ import { findSourceText, getChartParagraphs, groupAdjacent, sortLogically, split
 import type { DocumentModel, DocumentSource, Paragraph } from '../types';
 import { memoize } from '../utilities';
 import { createPagedModel } from '../views/pagedView';
-import { loadOoxml } from './ooxml';
+import { loadOoxml, substituteBullets } from './ooxml';
 
 const SLIDE_WIDTH = 960;
 
@@ -75,6 +75,9 @@ export async function renderPptx(source: DocumentSource): Promise<DocumentModel>
       return layer;
     },
     paintCanvas: (canvas, slideIndex, pixelWidth) =>
-      presentation.renderSlide(canvas, slideIndex, { width: SLIDE_WIDTH, dpr: pixelWidth / SLIDE_WIDTH }),
+      presentation.renderSlide(substituteBullets(canvas), slideIndex, {
+        width: SLIDE_WIDTH,
+        dpr: pixelWidth / SLIDE_WIDTH,
+      }),
   });
 }

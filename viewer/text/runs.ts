@@ -1,5 +1,6 @@
 import type { Paragraph } from '../types';
 import { escapeCharacters } from './search';
+import { replaceSymbols } from './symbols';
 
 const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const MAX_RESTORED_LENGTH = 4_000;
@@ -40,13 +41,8 @@ export function findSourceText(paintedText: string, sourceText: string): string 
   return (new RegExp(pattern, 'u').exec(sourceText) ?? new RegExp(pattern, 'iu').exec(sourceText))?.[0];
 }
 
-/** Bullets of symbol fonts are in the Private Use Area, and are replaced. */
 export function splitParagraphs(text: string, isHeading = false): Paragraph[] {
-  const lines =
-    text
-      .replace(/ +/g, ' ')
-      .replace(/[\uf000-\uf0ff]/g, '•')
-      .match(/\S.*/g) ?? [];
+  const lines = replaceSymbols(text).replace(/ +/g, ' ').match(/\S.*/g) ?? [];
   return lines.map(line => ({ text: line.trimEnd(), isHeading }));
 }
 

@@ -114,8 +114,8 @@ export function createXlsx(sheets: SheetContent[]): Promise<Uint8Array> {
       contentType: 'spreadsheetml.worksheet',
       xml: `<worksheet ${SHEET_NAMESPACE}>
         <sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" state="frozen"/></sheetView></sheetViews>
-        <sheetFormatPr defaultColWidth="10" defaultRowHeight="26" customHeight="1"/>
-        <cols><col min="1" max="1" width="15" customWidth="1"/></cols>
+        <sheetFormatPr defaultColWidth="9.3" defaultRowHeight="26" customHeight="1"/>
+        <cols><col min="1" max="1" width="12.5" customWidth="1"/></cols>
         <sheetData>${rows.map(createSheetRow).join('')}</sheetData></worksheet>`,
     })),
     { path: 'xl/styles.xml', relationship: 'styles', contentType: 'spreadsheetml.styles', xml: SHEET_STYLES },

@@ -51,7 +51,7 @@ const STYLES = [
     <style:list-level-properties text:min-label-width="1cm"/></text:list-level-style-bullet></text:list-style>`,
 ].join('');
 
-function createPackage(kind: 'text' | 'spreadsheet' | 'presentation', body: string): Promise<Uint8Array> {
+export function createOdfPackage(kind: 'text' | 'spreadsheet' | 'presentation', body: string): Promise<Uint8Array> {
   const mimetype = `application/vnd.oasis.opendocument.${kind}`;
   const [width, height] = kind === 'presentation' ? [28, 15.75] : [21, 29.7];
   const entries = Object.entries({ '/': mimetype, 'content.xml': 'text/xml', 'styles.xml': 'text/xml' }).map(
@@ -94,14 +94,14 @@ function createBlock(block: Block, index: number): string {
 }
 
 export function createOdt({ title, subtitle, blocks }: TextDocument): Promise<Uint8Array> {
-  return createPackage(
+  return createOdfPackage(
     'text',
     createParagraph(title, 'Title') + createParagraph(subtitle, 'Subtitle') + blocks.map(createBlock).join(''),
   );
 }
 
 export function createOds(sheets: SheetContent[]): Promise<Uint8Array> {
-  return createPackage('spreadsheet', sheets.map(createTable).join(''));
+  return createOdfPackage('spreadsheet', sheets.map(createTable).join(''));
 }
 
 export function createOdp(slides: Slide[]): Promise<Uint8Array> {
@@ -116,5 +116,5 @@ export function createOdp(slides: Slide[]): Promise<Uint8Array> {
       ${createFrame('title', index === 0 ? 5.5 : 1.6, createParagraph(title, 'SlideTitle'))}
       ${index === 0 ? createFrame('subtitle', 8, paragraphs.join('')) : createFrame('outline', 5.2, list)}</draw:page>`;
   });
-  return createPackage('presentation', pages.join(''));
+  return createOdfPackage('presentation', pages.join(''));
 }

@@ -67,7 +67,7 @@ export function* importSharedContent(content: SharedContent): SagaGenerator<Outc
 /** Runs `startActivity`, which opens another app, and shows a message if there is none to open. */
 export function* openOtherApp<Result>(startActivity: () => Promise<Result>): SagaGenerator<Result | null> {
   try {
-    return (yield* call(startActivity)) as Result;
+    return yield* call(startActivity);
   } catch (error) {
     (yield* getServices()).logger.logError('open another app from the viewer', error);
     yield* put(toastShown({ text: (yield* getTranslator('viewer'))('noApp') }));

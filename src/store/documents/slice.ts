@@ -25,7 +25,7 @@ type ReaderState = z.infer<typeof readerSchema>;
 export type ReaderPreferences = ReaderState['preferences'];
 
 /** A file, or an entry of a ZIP file at `path`. */
-export type DocumentLocator = Omit<RouteParams['Viewer'], 'action'> & { entryPaths?: string[] };
+export type DocumentLocator = Omit<RouteParams['Viewer'], 'action'>;
 
 interface DocumentsState {
   reader: ReaderState;

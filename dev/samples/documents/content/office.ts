@@ -29,7 +29,7 @@ export function createBudget(year: number): SheetContent[] {
       name: 'Savings goals',
       rows: [
         ['Goal', 'Target', 'Saved'],
-        ['Emergency fund', 9000, 6400],
+        ['Rainy day', 9000, 6400],
         ['Lisbon trip', 1200, 1050],
         ['New bicycle', 850, 300],
       ],

@@ -38,7 +38,7 @@ function ToolButton({ icon, label, tone = 'foreground', onPress }: ToolButtonPro
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className="min-h-12 flex-1 items-center gap-1 self-stretch px-0.5 pt-1.5 active:opacity-60"
+      className="min-h-12 min-w-12 shrink grow items-center gap-1 self-stretch px-0.5 pt-1.5 active:opacity-60"
     >
       <Icon icon={icon} color={tone} />
       <Text variant="caption" weight="medium" tone={tone} numberOfLines={2} className="text-center">
