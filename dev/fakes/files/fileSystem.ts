@@ -4,9 +4,18 @@ import type {
   FileEncoding,
   FileSystemService,
   KnownDirectories,
+  StorageVolume,
 } from '../../../src/services/files/fileSystem';
 import { convertToAsync, createState, type FakeState } from '../device';
-import { createFileError, isSharedPath, STORAGE_ROOT, type FakeFile, type FileNode, type FileTree } from './fileTree';
+import {
+  createFileError,
+  isSharedPath,
+  MEMORY_CARD_ROOT,
+  STORAGE_ROOT,
+  type FakeFile,
+  type FileNode,
+  type FileTree,
+} from './fileTree';
 
 export const KNOWN_DIRECTORIES: KnownDirectories = {
   storageRoot: STORAGE_ROOT,
@@ -16,11 +25,16 @@ export const KNOWN_DIRECTORIES: KnownDirectories = {
 
 const TOTAL_BYTES = 128e9;
 const SYSTEM_AND_APP_BYTES = 84e9;
+const MEMORY_CARD_BYTES = 32e9;
+const COPY_BLOCK_COUNT = 10;
 const BASE64_CHUNK_LENGTH = 3 * 4096;
 
 export interface FakeFileOperations extends FileSystemService {
   /** While set, every write and copy rejects with `diskFull`. */
   isDiskFull: FakeState<boolean>;
+  /** The duration of each directory listing, and of each tenth of a copy. */
+  latencyMs: FakeState<number>;
+  insertMemoryCard: () => void;
   readBytes: (path: string) => Promise<Uint8Array>;
 }
 
@@ -44,9 +58,20 @@ function toDirectoryEntry({ path, name, isDirectory, size, modifiedAt }: FileNod
 
 export function createFileOperations(getTree: () => FileTree, hasPermission: () => boolean): FakeFileOperations {
   const isDiskFull = createState(false);
+  const latencyMs = createState(0);
+
+  async function waitForLatency(): Promise<void> {
+    if (latencyMs.get() > 0) await new Promise(resolve => setTimeout(resolve, latencyMs.get()));
+  }
+
+  function describeVolume(rootPath: string, label: string, totalBytes: number, usedBytes: number): StorageVolume {
+    const freeBytes = isDiskFull.get() ? 0 : totalBytes - usedBytes;
+    return { rootPath, label, isPrimary: rootPath === STORAGE_ROOT, totalBytes, freeBytes };
+  }
 
   function assertAccessible(path: string): void {
-    if (isSharedPath(path) && !hasPermission()) throw createFileError('permissionDenied', path);
+    if (isSharedPath(path) && !hasPermission() && !getTree().findNode(path)?.isOwnedByApp)
+      throw createFileError('permissionDenied', path);
   }
 
   function getNode(path: string, expectedType?: 'file' | 'directory'): FileNode {
@@ -74,21 +99,21 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
 
   return {
     isDiskFull,
+    latencyMs,
+    insertMemoryCard: () => void getTree().makeDirectory(MEMORY_CARD_ROOT),
     readBytes,
     getDirectories: () => KNOWN_DIRECTORIES,
     listVolumes: convertToAsync(() => {
-      const freeBytes = isDiskFull.get() ? 0 : TOTAL_BYTES - SYSTEM_AND_APP_BYTES - getTree().usedBytes;
+      const { internal, memoryCard } = getTree().usedBytes;
       return [
-        {
-          rootPath: STORAGE_ROOT,
-          label: 'Internal shared storage',
-          isPrimary: true,
-          totalBytes: TOTAL_BYTES,
-          freeBytes,
-        },
-      ];
+        describeVolume(STORAGE_ROOT, 'Internal shared storage', TOTAL_BYTES, SYSTEM_AND_APP_BYTES + internal),
+        describeVolume(MEMORY_CARD_ROOT, 'SD card', MEMORY_CARD_BYTES, memoryCard),
+      ].filter(volume => getTree().findNode(volume.rootPath));
     }),
-    listDirectory: convertToAsync(path => Array.from(getNode(path, 'directory').children, toDirectoryEntry)),
+    async listDirectory(path) {
+      await waitForLatency();
+      return Array.from(getNode(path, 'directory').children, toDirectoryEntry);
+    },
     stat: convertToAsync(path => toDirectoryEntry(getNode(path))),
     exists: convertToAsync(path => getTree().findNode(path) !== undefined),
     readFile: async (path, encoding) => encodeBytes(await readBytes(path), encoding),
@@ -105,10 +130,15 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
       bytes.set(tail, head.length);
       createFile({ path, content: bytes }, existingNode);
     },
-    copyFile: convertToAsync((sourcePath, destinationPath) => {
-      const { content, size } = getNode(sourcePath, 'file');
-      createFile({ path: destinationPath, content, size });
-    }),
+    async copyFile(sourcePath, destinationPath, { signal, onProgress } = {}) {
+      const { content, size, modifiedAt } = getNode(sourcePath, 'file');
+      for (let blockCount = 1; blockCount <= COPY_BLOCK_COUNT; blockCount++) {
+        await waitForLatency();
+        if (signal?.aborted) throw createFileError('failed', destinationPath);
+        onProgress?.((size * blockCount) / COPY_BLOCK_COUNT);
+      }
+      createFile({ path: destinationPath, content, size, modifiedAt });
+    },
     movePath: convertToAsync((sourcePath, destinationPath) => {
       const node = getNode(sourcePath);
       assertCreatable(destinationPath, node);
@@ -116,6 +146,11 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
       getTree().moveNode(node, destinationPath);
     }),
     removePath: convertToAsync(path => getTree().removeNode(getNode(path))),
+    removeEmptyDirectory: convertToAsync(path => {
+      const node = getNode(path, 'directory');
+      if (node.children.size > 0) throw createFileError('failed', path);
+      getTree().removeNode(node);
+    }),
     makeDirectory: convertToAsync(path => {
       assertAccessible(path);
       getTree().makeDirectory(path);

@@ -3,6 +3,7 @@ import type { DirectoryEntry, FileError, FileErrorCode } from '../../../src/serv
 import { createEmitter } from '../device';
 
 export const STORAGE_ROOT = '/storage/emulated/0';
+export const MEMORY_CARD_ROOT = '/storage/3A1F-08C2';
 
 /** Text, bytes, or a function that fetches the bytes on each read. */
 export type FakeFileContent = string | Uint8Array | (() => Promise<Uint8Array>);
@@ -16,11 +17,14 @@ export interface FakeFile {
   content?: FakeFileContent;
   /** Ignored when `content` is text or bytes. */
   size?: number;
+  /** Android lets the app that created a file use it without the files permission. */
+  isOwnedByApp?: boolean;
 }
 
 export interface FileNode extends DirectoryEntry {
   id: number;
   content?: Exclude<FakeFileContent, string>;
+  isOwnedByApp?: boolean;
   children: Set<FileNode>;
 }
 
@@ -38,7 +42,7 @@ export class FileTree {
   readonly changes = createEmitter<number>();
   /** The files of shared storage at the index of their id. */
   readonly sharedFilesById: (FileNode | undefined)[] = [undefined];
-  usedBytes = 0;
+  readonly usedBytes = { internal: 0, memoryCard: 0 };
   private readonly nodesByPath = new Map<string, FileNode>();
 
   constructor(private readonly getNow: () => number) {}
@@ -60,7 +64,7 @@ export class FileTree {
   }
 
   /** Creates or replaces a file, and creates its parent directories. */
-  putFile({ path, modifiedAt = this.getNow(), content, size = 0 }: FakeFile): void {
+  putFile({ path, modifiedAt = this.getNow(), content, size = 0, isOwnedByApp }: FakeFile): void {
     const absolutePath = path.startsWith('/') ? path : `${STORAGE_ROOT}/${path}`;
     const storedContent = typeof content === 'string' ? new TextEncoder().encode(content) : content;
     if (this.findNode(absolutePath)) this.removeNode(this.getNode(absolutePath, 'file'));
@@ -70,6 +74,7 @@ export class FileTree {
       size: typeof storedContent === 'object' ? storedContent.length : size,
       modifiedAt: new Date(modifiedAt).getTime(),
       content: storedContent,
+      isOwnedByApp,
     });
   }
 
@@ -77,7 +82,7 @@ export class FileTree {
     [...node.children].forEach(child => this.removeNode(child));
     this.findNode(getParentPath(node.path))?.children.delete(node);
     this.nodesByPath.delete(node.path.toLowerCase());
-    this.usedBytes -= node.size;
+    this.addUsedBytes(node.path, -node.size);
     if (node.id === 0) return;
     this.sharedFilesById[node.id] = undefined;
     this.changes.emit(node.id);
@@ -92,12 +97,16 @@ export class FileTree {
     }
   }
 
+  private addUsedBytes(path: string, byteCount: number): void {
+    this.usedBytes[path.startsWith(MEMORY_CARD_ROOT) ? 'memoryCard' : 'internal'] += byteCount;
+  }
+
   private insertNode(fields: Omit<FileNode, 'children' | 'id' | 'name'>): FileNode {
     const { path, isDirectory, size, modifiedAt } = fields;
     const node: FileNode = { ...fields, id: 0, name: getFileName(path), children: new Set() };
     if (path !== '') this.makeDirectory(getParentPath(path), modifiedAt).children.add(node);
     this.nodesByPath.set(path.toLowerCase(), node);
-    this.usedBytes += size;
+    this.addUsedBytes(path, size);
     if (!isDirectory && isSharedPath(path)) {
       node.id = this.sharedFilesById.push(node) - 1;
       this.changes.emit(node.id);

@@ -1,4 +1,5 @@
 import type { FileIndexService } from '../../../src/services/files/fileIndex';
+import { createSampleJunk, EMPTY_SAMPLE_DIRECTORIES } from '../../samples/junk';
 import { createSampleFiles } from '../../samples/files';
 import type { CoreFakes } from '../core';
 import { createFakeFileIndex } from './fileIndex';
@@ -28,7 +29,11 @@ export function createFileFakes({ clock, permissions }: CoreFakes): FileFakes {
     if (tree) return tree;
     tree = new FileTree(clock.getNow);
     for (const path of [STORAGE_ROOT, KNOWN_DIRECTORIES.appFiles, KNOWN_DIRECTORIES.appCache]) tree.makeDirectory(path);
-    if (hasSamples) addFiles(createSampleFiles(clock.getNow()));
+    if (hasSamples) {
+      const sampleFiles = createSampleFiles(clock.getNow());
+      addFiles([...sampleFiles, ...createSampleJunk(sampleFiles, clock.getNow())]);
+      for (const path of EMPTY_SAMPLE_DIRECTORIES) tree.makeDirectory(`${STORAGE_ROOT}/${path}`);
+    }
     addFiles(pendingFiles);
     return tree;
   }

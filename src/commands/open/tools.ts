@@ -12,7 +12,10 @@ interface ToolDefinition {
 }
 
 const TOOLS = {
-  benchmark: { route: { name: 'Benchmark' }, names: 'benchmark, phone benchmark, prueba de rendimiento' },
+  benchmark: {
+    route: { name: 'Benchmark' },
+    names: 'benchmark, phone benchmark, rendimiento, prueba de rendimiento, test de rendimiento',
+  },
   calculator: {
     route: { name: 'Calculator' },
     names: 'calculator, voice calculator, calculadora, calculadora de voz, calculadora por voz',
@@ -23,7 +26,8 @@ const TOOLS = {
   conversations: { route: { name: 'Conversations' }, names: 'conversations, conversaciones' },
   converter: {
     route: { name: 'Converter' },
-    names: 'converter, unit converter, currency converter, conversor, convertidor, conversor de unidades',
+    names:
+      'converter, unit converter, currency converter, conversor, convertidor, conversor de unidades, conversor de divisas, conversor de monedas',
   },
   files: {
     route: { name: 'Files' },

@@ -7,7 +7,15 @@ import { extractDateKeys, toDateKey } from './dateKeys';
 import type { FileQuery } from './fileQuery';
 import { compareRelevance, selectBestCandidates, selectTop } from './fileRanking';
 import { FileScorer, type FileCandidate, type FileGroup, type FileRecord } from './fileScorer';
-import { getExtension, getFileName, getFileStem, getParentPath, getRelativePath, isHiddenPath } from './paths';
+import {
+  getExtension,
+  getFileName,
+  getFileStem,
+  getParentPath,
+  getRelativePath,
+  isHiddenPath,
+  isWithinDirectory,
+} from './paths';
 
 export interface FileMatch {
   file: IndexedFile;
@@ -90,17 +98,22 @@ export class FileSearchIndex {
     return Array.from(this.recordsById.keys());
   }
 
-  /** Returns the most recently modified files, newest first. */
-  listRecentFiles(limit: number, categories?: readonly FileCategory[]): IndexedFile[] {
-    const files = this.listGroups()
+  listFiles(categories?: readonly FileCategory[]): IndexedFile[] {
+    return this.listGroups()
       .filter(group => categories?.includes(getExtensionCategory(group.extension)) ?? true)
       .flatMap(group => Array.from(group.records, record => record.file));
-    return selectTop(files, limit, (first, second) => second.modifiedAt - first.modifiedAt);
   }
 
-  getCategoryUsage(): Partial<Record<FileCategory, CategoryUsage>> {
+  /** Returns the most recently modified files, newest first. */
+  listRecentFiles(limit: number, categories?: readonly FileCategory[]): IndexedFile[] {
+    return selectTop(this.listFiles(categories), limit, (first, second) => second.modifiedAt - first.modifiedAt);
+  }
+
+  /** Counts the files under `rootPath`. */
+  getCategoryUsage(rootPath = ''): Partial<Record<FileCategory, CategoryUsage>> {
     const usageByCategory: Partial<Record<FileCategory, CategoryUsage>> = {};
-    for (const { extension, records } of this.listGroups()) {
+    for (const { directoryPath, extension, records } of this.listGroups()) {
+      if (!isWithinDirectory(directoryPath, rootPath)) continue;
       const usage = (usageByCategory[getExtensionCategory(extension)] ??= { fileCount: 0, totalBytes: 0 });
       usage.fileCount += records.size;
       records.forEach(record => (usage.totalBytes += record.file.size));

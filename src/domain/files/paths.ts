@@ -27,6 +27,16 @@ export function getRelativePath(path: string): string {
   return path.replace(VOLUME_ROOT_PATTERN, '');
 }
 
+/** Returns the root of the storage volume that contains `path`, or '' for a path outside shared storage. */
+export function getVolumeRoot(path: string): string {
+  return VOLUME_ROOT_PATTERN.exec(path)?.[0].replace(/\/$/, '') ?? '';
+}
+
+/** Whether `path` is `directoryPath` or one of its descendants. */
+export function isWithinDirectory(path: string, directoryPath: string): boolean {
+  return `${path}/`.toLowerCase().startsWith(`${directoryPath}/`.toLowerCase());
+}
+
 export function isHiddenPath(path: string): boolean {
   return path.includes('/.');
 }

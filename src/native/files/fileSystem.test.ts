@@ -8,7 +8,6 @@ function createService(initialPaths, overrides = () => ({})) {
     exists: async path => findPath(path) !== undefined,
     unlink: async path => paths.delete(findPath(path)),
     writeFile: async path => paths.add(path),
-    copyFile: async (_sourcePath, path) => paths.add(path),
     moveFile: async (sourcePath, path) => paths.delete(findPath(sourcePath)) && paths.add(path),
     ...overrides(paths),
   };
@@ -17,7 +16,6 @@ function createService(initialPaths, overrides = () => ({})) {
 
 it.each([
   ['writeFile', ['/B', '', 'utf8']],
-  ['copyFile', ['/a', '/B']],
   ['movePath', ['/a', '/B']],
 ])('%s never overwrites', async (method, methodArguments) => {
   const { paths, service } = createService(['/a', '/b']);
@@ -51,4 +49,37 @@ it('reads the errno inside an ENOENT message', async () => {
   const error = new Error("ENOENT: /a: open failed: EACCES (Permission denied), open '/a'");
   const { service } = createService(['/a'], () => ({ readFile: () => Promise.reject(error) }));
   await expect(service.readFile('/a', 'utf8')).rejects.toMatchObject({ code: 'permissionDenied' });
+});
+
+it.each([
+  ['NoSuchFileException', '/a', 'notFound'],
+  ['AccessDeniedException', '/a', 'permissionDenied'],
+  ['FileAlreadyExistsException', '/a', 'alreadyExists'],
+  ['IOException', 'write failed: ENOSPC (No space left on device)', 'diskFull'],
+  ['DirectoryNotEmptyException', '/a', 'failed'],
+])('maps %s from the Kotlin module', async (code, message, expectedCode) => {
+  const nativeModule = { readEntry: () => Promise.reject(Object.assign(new Error(message), { code })) };
+  await expect(createFileSystemService({}, nativeModule).stat('/a')).rejects.toMatchObject({ code: expectedCode });
+});
+
+it('reports the progress of its own copy and cancels it by id', async () => {
+  const listeners = new Set();
+  const rejectionsById = new Map();
+  const nativeModule = {
+    onCopyProgress: listener => listeners.add(listener) && { remove: () => listeners.delete(listener) },
+    copyFile: copyId => new Promise((_resolve, reject) => rejectionsById.set(copyId, reject)),
+    cancelCopy: copyId => rejectionsById.get(copyId)(new Error('cancelled')),
+  };
+  const controller = new AbortController();
+  const onProgress = jest.fn();
+  const copy = createFileSystemService({}, nativeModule).copyFile('/a', '/b', {
+    signal: controller.signal,
+    onProgress,
+  });
+  for (const copyId of ['other', ...rejectionsById.keys()])
+    listeners.forEach(listener => listener({ copyId, copiedBytes: 7 }));
+  controller.abort();
+  await expect(copy).rejects.toMatchObject({ code: 'failed' });
+  expect(onProgress.mock.calls).toEqual([[7]]);
+  expect(listeners.size).toBe(0);
 });

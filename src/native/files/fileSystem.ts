@@ -1,39 +1,26 @@
-import type { DirectoryEntry, FileError, FileErrorCode, FileSystemService } from '../../services/files/fileSystem';
-import type { Spec } from '../specs/NativeFileIndex';
+import { createId } from '../../domain/ids';
+import type { CopyOptions, FileError, FileErrorCode, FileSystemService } from '../../services/files/fileSystem';
+import type { Spec } from '../specs/NativeFileSystem';
 
 export type FileSystemLibrary = typeof import('@dr.pogodin/react-native-fs');
 
-interface LibraryEntry {
-  path: string;
-  size: number;
-  mtime: Date | null;
-  isDirectory: () => boolean;
-}
-
 // The library reports every failure to open a file as ENOENT, with the real errno later in the message.
+// The Kotlin module's code is the class name of a java.nio exception, whose message has no errno.
 const ERROR_PATTERNS: [FileErrorCode, RegExp][] = [
-  ['alreadyExists', /EEXIST/],
-  ['diskFull', /ENOSPC|EDQUOT/],
-  ['permissionDenied', /EACCES|EPERM|EROFS/],
-  ['notFound', /ENOENT|does not exist/],
+  ['alreadyExists', /^FileAlreadyExistsException|EEXIST/],
+  ['diskFull', /ENOSPC|EDQUOT|No space left on device/],
+  ['permissionDenied', /^AccessDeniedException|EACCES|EPERM|EROFS/],
+  ['notFound', /^NoSuchFileException|ENOENT|does not exist/],
 ];
 
 function throwFileError(cause: unknown): never {
   const message = cause instanceof Error ? cause.message : String(cause);
-  const code = ERROR_PATTERNS.find(([, pattern]) => pattern.test(message))?.[0] ?? 'failed';
+  const description = `${(cause as { code?: string } | null)?.code} ${message}`;
+  const code = ERROR_PATTERNS.find(([, pattern]) => pattern.test(description))?.[0] ?? 'failed';
   throw Object.assign(new Error(message, { cause }), { code }) satisfies FileError;
 }
 
-function toDirectoryEntry({ path, size, mtime, isDirectory }: LibraryEntry): DirectoryEntry {
-  return {
-    path,
-    name: path.slice(path.lastIndexOf('/') + 1),
-    isDirectory: isDirectory(),
-    size: isDirectory() ? 0 : size,
-    modifiedAt: mtime?.getTime() ?? 0,
-  };
-}
-
+/** `nativeModule` does the long work: the library lists and hashes on the thread of all modules, and cannot stop a copy. */
 export function createFileSystemService(library: FileSystemLibrary, nativeModule: Spec): FileSystemService {
   /** Runs `writePath` only if `path` does not exist, and deletes what a failed `writePath` leaves there. */
   async function createExclusively(path: string, writePath: () => Promise<void>): Promise<void> {
@@ -61,6 +48,21 @@ export function createFileSystemService(library: FileSystemLibrary, nativeModule
     }
   }
 
+  async function copyFile(sourcePath: string, destinationPath: string, options: CopyOptions): Promise<void> {
+    const copyId = createId();
+    const cancelCopy = (): void => nativeModule.cancelCopy(copyId);
+    const subscription = nativeModule.onCopyProgress(progress => {
+      if (progress.copyId === copyId) options.onProgress?.(progress.copiedBytes);
+    });
+    options.signal?.addEventListener('abort', cancelCopy);
+    try {
+      await nativeModule.copyFile(copyId, sourcePath, destinationPath);
+    } finally {
+      subscription.remove();
+      options.signal?.removeEventListener('abort', cancelCopy);
+    }
+  }
+
   async function removePath(path: string): Promise<void> {
     await library.unlink(path);
     // The library ignores the result of File.delete().
@@ -74,20 +76,20 @@ export function createFileSystemService(library: FileSystemLibrary, nativeModule
       appCache: library.CachesDirectoryPath,
     }),
     listVolumes: () => nativeModule.listVolumes().catch(throwFileError),
-    listDirectory: path => library.readDir(path).then(entries => entries.map(toDirectoryEntry), throwFileError),
-    stat: path => library.stat(path).then(toDirectoryEntry, throwFileError),
+    listDirectory: path => nativeModule.listDirectory(path).catch(throwFileError),
+    stat: path => nativeModule.readEntry(path).catch(throwFileError),
     exists: path => library.exists(path).catch(throwFileError),
     readFile: (path, encoding) => library.readFile(path, encoding).catch(throwFileError),
     readChunk: (path, offset, length) => library.read(path, length, offset, 'base64').catch(throwFileError),
     writeFile: (path, content, encoding) =>
       createExclusively(path, () => library.writeFile(path, content, encoding)).catch(throwFileError),
     appendFile: (path, content, encoding) => library.appendFile(path, content, encoding).catch(throwFileError),
-    copyFile: (sourcePath, destinationPath) =>
-      createExclusively(destinationPath, () => library.copyFile(sourcePath, destinationPath)).catch(throwFileError),
+    copyFile: (sourcePath, destinationPath, options = {}) =>
+      copyFile(sourcePath, destinationPath, options).catch(throwFileError),
     movePath: (sourcePath, destinationPath) => movePath(sourcePath, destinationPath).catch(throwFileError),
     removePath: path => removePath(path).catch(throwFileError),
+    removeEmptyDirectory: path => nativeModule.removeEmptyDirectory(path).catch(throwFileError),
     makeDirectory: path => library.mkdir(path).catch(throwFileError),
-    // The library hashes on the thread that all native modules share, which a large video would block for seconds.
     hashFile: path => nativeModule.hashFile(path).catch(throwFileError),
   };
 }

@@ -2,14 +2,19 @@ import type { FileServices } from '../../services/files';
 import type { FileIndexService } from '../../services/files/fileIndex';
 import { adaptEventEmitter } from '../adaptEventEmitter';
 import { deferService } from '../deferService';
-import type { Spec } from '../specs/NativeFileIndex';
+import type { Spec as FileIndexSpec } from '../specs/NativeFileIndex';
+import type { Spec as FileSystemSpec } from '../specs/NativeFileSystem';
 import { createFileSystemService, type FileSystemLibrary } from './fileSystem';
 
-function loadNativeModule(): Spec {
+function loadIndexModule(): FileIndexSpec {
   return require('../specs/NativeFileIndex').NativeFileIndex;
 }
 
-function createFileIndexService(nativeModule: Spec): FileIndexService {
+function loadFileSystemModule(): FileSystemSpec {
+  return require('../specs/NativeFileSystem').NativeFileSystem;
+}
+
+function createFileIndexService(nativeModule: FileIndexSpec): FileIndexService {
   return {
     listFiles: (afterId, limit) => nativeModule.listFiles(afterId, limit),
     getFiles: ids => nativeModule.getFiles(ids),
@@ -19,9 +24,9 @@ function createFileIndexService(nativeModule: Spec): FileIndexService {
 
 export function createFileServices(): FileServices {
   return {
-    fileIndex: deferService(() => createFileIndexService(loadNativeModule())),
+    fileIndex: deferService(() => createFileIndexService(loadIndexModule())),
     fileSystem: deferService(() =>
-      createFileSystemService(require('@dr.pogodin/react-native-fs') as FileSystemLibrary, loadNativeModule()),
+      createFileSystemService(require('@dr.pogodin/react-native-fs') as FileSystemLibrary, loadFileSystemModule()),
     ),
   };
 }

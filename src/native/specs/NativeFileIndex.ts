@@ -7,14 +7,6 @@ export interface FileRow {
   modifiedAt: number;
 }
 
-export interface VolumeRow {
-  rootPath: string;
-  label: string;
-  isPrimary: boolean;
-  totalBytes: number;
-  freeBytes: number;
-}
-
 export interface FilesChange {
   ids: number[] | null;
 }
@@ -22,8 +14,6 @@ export interface FilesChange {
 export interface Spec extends TurboModule {
   listFiles: (afterId: number, limit: number) => Promise<FileRow[]>;
   getFiles: (ids: ReadonlyArray<number>) => Promise<FileRow[]>;
-  listVolumes: () => Promise<VolumeRow[]>;
-  hashFile: (path: string) => Promise<string>;
   readonly onFilesChange: CodegenTypes.EventEmitter<FilesChange>;
 }
 

@@ -1,5 +1,10 @@
+import { createElement } from 'react';
 import type { StorageServices } from '../../services/storage';
+import { deferService } from '../deferService';
 
 export function createStorageServices(): StorageServices {
-  return {};
+  return {
+    mediaLibrary: deferService(() => require('./mediaLibrary').mediaLibrary),
+    CameraView: props => createElement(require('./CameraView').CameraView as StorageServices['CameraView'], props),
+  };
 }

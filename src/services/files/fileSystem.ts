@@ -40,6 +40,12 @@ export interface FileError extends Error {
   code: FileErrorCode;
 }
 
+export interface CopyOptions {
+  /** Aborting it rejects the copy, unless the copy is already complete. */
+  signal?: AbortSignal;
+  onProgress?: (copiedBytes: number) => void;
+}
+
 /** All paths are absolute. No method but `makeDirectory` creates a missing parent directory. */
 export interface FileSystemService {
   getDirectories: () => KnownDirectories;
@@ -53,12 +59,14 @@ export interface FileSystemService {
   /** Creates a file. Rejects with `alreadyExists` instead of overwriting, and leaves no partial file. */
   writeFile: (path: string, content: string, encoding: FileEncoding) => Promise<void>;
   appendFile: (path: string, content: string, encoding: FileEncoding) => Promise<void>;
-  /** Copies one file. Rejects with `alreadyExists` instead of overwriting, and leaves no partial file. */
-  copyFile: (sourcePath: string, destinationPath: string) => Promise<void>;
+  /** Copies one file and flushes it. Rejects with `alreadyExists` instead of overwriting, and leaves no partial file. */
+  copyFile: (sourcePath: string, destinationPath: string, options?: CopyOptions) => Promise<void>;
   /** Moves a file, or a directory within its volume. It never overwrites, and a failure leaves the source intact. */
   movePath: (sourcePath: string, destinationPath: string) => Promise<void>;
   /** Deletes a file, or a directory with its contents. Resolves only if `path` is gone. */
   removePath: (path: string) => Promise<void>;
+  /** Rejects if the directory has any entry. */
+  removeEmptyDirectory: (path: string) => Promise<void>;
   /** Also creates missing parents. An existing directory is not an error. */
   makeDirectory: (path: string) => Promise<void>;
   /** Resolves to a digest that is equal for files with equal bytes. */
