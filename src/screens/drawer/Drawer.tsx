@@ -117,6 +117,7 @@ export const Drawer = memo(function Drawer({
           <View collapsable={false} className="flex-1">
             <View
               {...getHiddenProps(isSearching)}
+              collapsable={false}
               className={`flex-1 ${isSearching ? 'pointer-events-none opacity-0' : 'opacity-100'}`}
             >
               <AppBrowser isOpen={isOpen} onTopChange={setIsAtTop} onOpenMenu={setMenuApp} />

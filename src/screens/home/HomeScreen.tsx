@@ -59,7 +59,7 @@ export function HomeScreen(): ReactElement {
 
   return (
     <ThemeScope name="wallpaper" testID="home-screen" className="flex-1 overflow-hidden bg-[#0B0D26]">
-      <HomeBackground isPaused={isDrawerOpen || page === TOOLS_PAGE} />
+      <HomeBackground geometry={geometry} isPaused={isDrawerOpen || page === TOOLS_PAGE} />
       <Scrim geometry={geometry} isEditing={isEditing} drawerProgress={drawerProgress} />
       <ItemOverlayContext value={setOverlay}>
         <Animated.View {...getHiddenProps(isListening)} style={[StyleSheet.absoluteFill, contentStyle]}>

@@ -24,6 +24,7 @@ export const ToolsSlot = memo(function ToolsSlot({
     <PagerSlot {...slotProps} page={TOOLS_PAGE}>
       <View
         {...getHiddenProps(!isCurrent)}
+        collapsable={false}
         className={`flex-1 ${isConcealed ? 'pointer-events-none opacity-0' : 'pointer-events-auto opacity-100'}`}
       >
         <ToolsPage isVisible={isCurrent} />
