@@ -52,8 +52,8 @@ export function ConversionLayout({ source, result, warning, renderDivider }: Con
   const changeRecord = (changes: Partial<WidgetRecord>): void =>
     void dispatch(widgetRecordChanged({ ...changes, itemId: item.id }));
 
-  const isTall = height >= 140;
-  const hasButton = isTall || width >= 135;
+  const isTall = height >= 90;
+  const hasButton = isTall || width >= 130;
   const textWidth = hasButton && !isTall ? width - BUTTON_SIZE - 4 : width;
   const figureHeight = isTall ? Math.min(88, (height - BUTTON_SIZE) / 2) : height - HEADER_HEIGHT;
   const dividerWidth = width - BUTTON_SIZE - 10;

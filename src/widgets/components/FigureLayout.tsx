@@ -58,6 +58,8 @@ export function Figure({
 
 interface FigureLayoutProps extends FigureProps {
   title?: string;
+  /** The caption replaces the title where only one of them fits. */
+  isCaptionEssential?: boolean;
   /** Draws a square graphic. It is above the figure in a tall widget, beside it in a wide one, or else left out. */
   renderGraphic?: (size: number) => ReactNode;
   backdrop?: ReactNode;
@@ -65,15 +67,19 @@ interface FigureLayoutProps extends FigureProps {
 }
 
 /** A header, one main value and a graphic. */
-export function FigureLayout({ title, renderGraphic, backdrop, onPress, ...figure }: FigureLayoutProps): ReactElement {
+export function FigureLayout(props: FigureLayoutProps): ReactElement {
+  const { title, isCaptionEssential, renderGraphic, backdrop, onPress, ...figure } = props;
   const { name, width, height } = useWidget();
   const label = [title ?? name, figure.value, figure.caption].filter(Boolean).join(', ');
+
+  const getTitle = (figureHeight: number): string | undefined =>
+    isCaptionEssential && figureHeight < MIN_CAPTIONED_HEIGHT ? figure.caption : title;
 
   if (renderGraphic && height >= 100 && height >= width * 0.85) {
     const figureHeight = height < 130 ? 26 : clampNumber(height * 0.27, 44, 64);
     return (
       <Card {...{ backdrop, label, onPress }} className="items-center justify-between">
-        <Header title={title} />
+        <Header title={getTitle(figureHeight)} />
         {renderGraphic(Math.min(width, height - HEADER_HEIGHT - figureHeight - 1.5 * GAP))}
         <Figure {...figure} width={width} height={figureHeight} isCentered />
       </Card>
@@ -86,7 +92,7 @@ export function FigureLayout({ title, renderGraphic, backdrop, onPress, ...figur
   const isHeaderAbove = !hasGraphic || graphicSize <= height - HEADER_HEIGHT - 2;
   return (
     <Card {...{ backdrop, label, onPress }} className="justify-between">
-      <Header title={title} width={isHeaderAbove ? width : textWidth} />
+      <Header title={getTitle(height - HEADER_HEIGHT)} width={isHeaderAbove ? width : textWidth} />
       <Figure {...figure} width={textWidth} height={height - HEADER_HEIGHT} />
       {hasGraphic && (
         <View

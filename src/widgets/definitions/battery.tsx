@@ -36,6 +36,7 @@ function BatteryWidget(): ReactElement {
     <FigureLayout
       value={formatNumber(level / 100, { style: 'percent' })}
       caption={t(isSaverOn ? 'battery.saverOn' : isCharging ? 'battery.charging' : 'battery.saverOff')}
+      isCaptionEssential={isSaverOn || isCharging}
       captionTone={isSaverOn ? 'caution' : 'muted'}
       renderGraphic={size => (
         <Drawing size={size} center={statusIcon && <Icon icon={statusIcon} size={size * 0.32} />}>

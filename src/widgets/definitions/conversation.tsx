@@ -2,14 +2,21 @@ import Pin from 'lucide-react-native/icons/pin';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { call, select, type SagaGenerator } from 'typed-redux-saga';
 import { useAssistantEntry } from '../../components/hooks/useAssistantEntry';
 import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
 import { convertMarkdownToText } from '../../domain/markdown';
 import { capitalizeText, truncateText } from '../../domain/text';
 import { getMessageRepository } from '../../store/conversations/messageRepository';
-import type { Conversation } from '../../store/conversations/schemas';
-import { conversationOpened } from '../../store/conversations/sessionSlice';
+import type { Conversation, Message } from '../../store/conversations/schemas';
+import {
+  conversationOpened,
+  selectAreMessagesRead,
+  selectMessages,
+  selectOpenConversationId,
+} from '../../store/conversations/sessionSlice';
 import { conversationsBinding, selectConversations } from '../../store/conversations/slice';
+import { getServices } from '../../store/effects';
 import { Card, Header, HEADER_HEIGHT } from '../components/frame';
 import { Notice, PendingCard } from '../components/states';
 import { getLineHeight, WidgetText } from '../components/WidgetText';
@@ -30,12 +37,19 @@ interface Exchange {
   latestText: string;
 }
 
+/** The newest messages of the open conversation may not be in storage yet. */
+function* readConversationMessages(conversationId: string): SagaGenerator<Message[]> {
+  const isOpen = (yield* select(selectOpenConversationId)) === conversationId;
+  if (isOpen && (yield* select(selectAreMessagesRead))) return yield* select(selectMessages);
+  return yield* call(getMessageRepository(yield* getServices()).readMessages, conversationId);
+}
+
 function createExchangeQuery({ id, lastMessageAt, preview }: Conversation): WidgetQuery<Exchange> {
   return {
     key: `exchange ${id} ${lastMessageAt}`,
     intervalMs: HOUR_MS,
-    async loadData({ services }) {
-      const messages = await getMessageRepository(services).readMessages(id);
+    async loadData({ runSaga }) {
+      const messages = await runSaga(readConversationMessages, id).toPromise();
       const previousMessage = messages.at(-2);
       return {
         question: previousMessage?.role === 'user' ? truncateText(previousMessage.text, MAX_TEXT_LENGTH) : undefined,

@@ -37,8 +37,9 @@ function MemoryWidget(): ReactElement {
   const usedFraction = 1 - availableBytes / totalBytes;
   return (
     <FigureLayout
+      title={t('memory.title')}
       value={formatFileSize(totalBytes - availableBytes)}
-      caption={t('memory.usedOf', { total: formatFileSize(totalBytes) })}
+      caption={t('ofTotal', { total: formatFileSize(totalBytes) })}
       renderGraphic={size => (
         <Drawing size={size}>
           <G transform="translate(0 6)">

@@ -13,6 +13,9 @@ import { Moon } from '../graphics/Moon';
 import { HOUR_MS, useWidgetNow } from '../refresh/hooks';
 import type { WidgetDefinition } from '../types';
 
+/** Fits the longest word of a phase name at the smallest font size. */
+const MIN_TEXT_WIDTH = 57;
+
 function MoonWidget(): ReactElement {
   const t = useTranslator('widgets');
   const { cardSize, width, height } = useWidget();
@@ -43,11 +46,11 @@ function MoonWidget(): ReactElement {
 
   const isStacked = height >= width * 0.85;
   const textHeight = isStacked ? clampNumber(height * 0.3, 32, 80) : height;
+  const gap = isStacked || width < 200 ? 5 : 16;
   const moonSize = isStacked
-    ? Math.min(width, height - textHeight - 6)
-    : Math.min(height, width * (width < 100 ? 0.3 : 0.42));
-  const gap = isStacked || width < 200 ? 6 : 16;
-  const textWidth = isStacked ? width : width - moonSize - (width < 100 ? 0 : gap);
+    ? Math.min(width, height - textHeight - gap)
+    : Math.min(height, width * 0.42, width - gap - MIN_TEXT_WIDTH);
+  const textWidth = isStacked ? width : width - moonSize - gap;
   const detailSize = textWidth > 170 && textHeight > 70 ? 14 : 11;
   const nameSize = clampNumber(textWidth / (textWidth < 140 ? 6.5 : 10), MIN_FONT_SIZE, Math.min(22, textHeight / 2.7));
   const nameHeight = getLineHeight(nameSize) * (estimateTextWidth(phaseName) * nameSize > textWidth ? 2 : 1);

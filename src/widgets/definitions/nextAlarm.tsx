@@ -29,6 +29,7 @@ function NextAlarm(): ReactElement {
   return (
     <FigureLayout
       title={getTitle(alarm)}
+      isCaptionEssential
       value={formatTime(alarm.dueAt)}
       caption={capitalizeText(formatShortDay(alarm.dueAt, today))}
       renderGraphic={size => (

@@ -11,10 +11,10 @@ import { useAssistantEntry } from '../../components/hooks/useAssistantEntry';
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { IconBadge } from '../../components/Icon';
 import type { AccentName } from '../../components/theme/theme';
-import { fitGrid } from '../../domain/widgets/fitting';
+import { clampNumber, fitGrid } from '../../domain/widgets/fitting';
 import { Card, Header, HEADER_HEIGHT, PressArea } from '../components/frame';
 import { Notice } from '../components/states';
-import { WidgetText } from '../components/WidgetText';
+import { MIN_FONT_SIZE, WidgetText } from '../components/WidgetText';
 import { useRouteOpener, useWidget, useWidgetConfig } from '../context';
 import type { WidgetDefinition } from '../types';
 
@@ -54,7 +54,7 @@ function QuickCommands(): ReactElement {
                 size={isLarge ? 40 : cell.width < 160 ? 20 : 28}
               />
               <WidgetText
-                size={isLarge ? 16 : cell.width < 160 ? 12 : 13}
+                size={isLarge ? 16 : clampNumber(cell.width / 12.6, MIN_FONT_SIZE, 13)}
                 numberOfLines={cell.height > 72 ? 3 : 2}
                 weight="medium"
                 className="flex-1"

@@ -35,7 +35,8 @@ function RecentFiles(): ReactElement {
   const rows = query.data.map(({ path, size: byteCount, modifiedAt }): Row => ({
     key: path,
     title: getFileName(path),
-    subtitle: `${capitalizeText(formatDay(modifiedAt, today))} · ${formatFileSize(byteCount)}`,
+    subtitle: capitalizeText(formatDay(modifiedAt, today)),
+    detail: formatFileSize(byteCount),
     renderLeading: size => <FileIcon fileName={getFileName(path)} size={size} />,
     onPress: () => dispatch(navigationRequested({ name: 'Viewer', params: { path } })),
   }));

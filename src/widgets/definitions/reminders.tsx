@@ -37,6 +37,7 @@ function Reminders(): ReactElement {
     return (
       <FigureLayout
         title={t('reminders.next')}
+        isCaptionEssential
         value={getTitle(nextItem)}
         caption={describeDueTime(nextItem)}
         renderGraphic={

@@ -36,7 +36,7 @@ function StorageWidget(): ReactElement {
     <FigureLayout
       title={t('storage.title')}
       value={formatFileSize(freeBytes)}
-      caption={t('storage.freeOf', { total: formatFileSize(totalBytes) })}
+      caption={t('ofTotal', { total: formatFileSize(totalBytes) })}
       renderGraphic={size => (
         <Ring size={size} progress={usedFraction} gradient={usedFraction >= NEARLY_FULL_FRACTION ? 'red' : 'blue'}>
           <WidgetText size={size * 0.2} weight="semibold">

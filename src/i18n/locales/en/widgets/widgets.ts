@@ -1,5 +1,6 @@
 export const widgets = {
   unnamed: 'Widget',
+  ofTotal: 'of {{total}}',
   name: {
     agenda: 'Agenda',
     analogClock: 'Analog clock',
@@ -146,7 +147,7 @@ export const widgets = {
     idle: 'Not playing',
     showTitles: 'Show titles',
   },
-  memory: { usedOf: 'used of {{total}}' },
+  memory: { title: 'RAM in use' },
   monthCalendar: { previous: 'Previous month', next: 'Next month', weekStart: 'First day of the week' },
   moonPhase: {
     lit: '{{percent}} lit',
@@ -211,7 +212,7 @@ export const widgets = {
   searchBar: { hint: 'Search', longHint: 'Search your phone', speak: 'Ask Nimbo by voice', type: 'Write to Nimbo' },
   stepsWeek: { title: 'Last 7 days', average: '{{steps}} a day' },
   stopwatch: { start: 'Start', stop: 'Stop', lap: 'Lap', lapTime: '#{{number}} · {{time}}', reset: 'Reset' },
-  storage: { title: 'Storage', freeOf: 'free of {{total}}' },
+  storage: { title: 'Free space' },
   timer: {
     start: 'Start a timer for {{duration}}',
     minutes: 'min',

@@ -2,6 +2,7 @@ import type { widgets as english } from '../../en/widgets/widgets';
 
 export const widgets: typeof english = {
   unnamed: 'Widget',
+  ofTotal: 'de {{total}}',
   name: {
     agenda: 'Agenda',
     analogClock: 'Reloj analógico',
@@ -156,7 +157,7 @@ export const widgets: typeof english = {
     idle: 'En pausa',
     showTitles: 'Mostrar títulos',
   },
-  memory: { usedOf: 'en uso de {{total}}' },
+  memory: { title: 'RAM en uso' },
   monthCalendar: { previous: 'Mes anterior', next: 'Mes siguiente', weekStart: 'Primer día de la semana' },
   moonPhase: {
     lit: '{{percent}} visible',
@@ -232,7 +233,7 @@ export const widgets: typeof english = {
     lapTime: '{{number}}.ª · {{time}}',
     reset: 'Reiniciar',
   },
-  storage: { title: 'Espacio', freeOf: 'libres de {{total}}' },
+  storage: { title: 'Espacio libre' },
   timer: {
     start: 'Iniciar un temporizador de {{duration}}',
     minutes: 'min',
