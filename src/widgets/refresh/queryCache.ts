@@ -35,7 +35,6 @@ interface CacheEntry {
 }
 
 const PENDING_RESULT = { hasFailed: false };
-const MAX_ENTRY_COUNT = 32;
 
 /** Widgets with the same query key share its result and its polling interval. */
 export function createQueryCache(runtime: Runtime, scheduler: RefreshScheduler): QueryCache {
@@ -43,12 +42,12 @@ export function createQueryCache(runtime: Runtime, scheduler: RefreshScheduler):
   const entries = new Map<string, CacheEntry>();
 
   function getEntry(key: string): CacheEntry {
-    let entry = entries.get(key);
-    if (entry) return entry;
-    for (const [otherKey, { listeners }] of entries) {
-      if (entries.size >= MAX_ENTRY_COUNT && listeners.size === 0) entries.delete(otherKey);
-    }
-    entry = { result: PENDING_RESULT, requestedAt: -Infinity, requestCount: 0, listeners: new Set() };
+    const entry = entries.get(key) ?? {
+      result: PENDING_RESULT,
+      requestedAt: -Infinity,
+      requestCount: 0,
+      listeners: new Set<() => void>(),
+    };
     entries.set(key, entry);
     return entry;
   }
@@ -92,6 +91,8 @@ export function createQueryCache(runtime: Runtime, scheduler: RefreshScheduler):
       return () => {
         entry.listeners.delete(listener);
         stopRefreshing?.();
+        // Deferred, since an observer whose options change subscribes again within the same React commit.
+        queueMicrotask(() => entry.listeners.size === 0 && entries.delete(query.key));
       };
     },
     refreshQuery: query => void loadResult(query),

@@ -64,6 +64,7 @@ test.each([
 
 test('returning to Home does not bypass the battery saver limit', () => {
   const { cache, query, advanceMinutes } = createHarness();
+  cache.observeQuery(query, { isVisible: false, isBatterySaverOn: true }, jest.fn());
   for (let visitIndex = 0; visitIndex < 4; visitIndex++) {
     cache.observeQuery(query, { isVisible: true, isBatterySaverOn: true }, jest.fn())();
     advanceMinutes(10);
