@@ -1,3 +1,4 @@
+import type { Permission } from '../../src/services/core/permissions';
 import type { Route } from '../../src/store/navigation/routes';
 import { STORAGE_ROOT } from '../fakes/files/fileTree';
 import type { PhoneDriver } from '../web/phoneDriver';
@@ -16,7 +17,6 @@ const FILE_NAME = 'Budget_2027.xlsx';
 function defineScenario(name: string, route: Route, ...steps: Step[]): Scenario {
   return {
     name,
-    setup: name.endsWith('-permission') ? 'empty' : 'sample',
     async prepareScreen(driver) {
       await driver.openRoute(route);
       for (const runStep of steps) await runStep(driver);
@@ -26,6 +26,10 @@ function defineScenario(name: string, route: Route, ...steps: Step[]): Scenario 
 
 function pressRow({ page }: PhoneDriver, name: string): Promise<void> {
   return page.getByRole('button', { name }).first().click();
+}
+
+function denyPermission(permission: Permission): Step {
+  return ({ page }) => page.evaluate(name => window.phone.permissions.setStatus(name, 'denied'), permission);
 }
 
 function waitForImages(imageCount: number): Step {
@@ -47,7 +51,7 @@ const waitForProgress: Step = ({ page }) =>
 
 export const storageScenarios: Scenario[] = [
   defineScenario('files', FILES, waitForImages(1)),
-  defineScenario('files-permission', FILES),
+  defineScenario('files-permission', FILES, denyPermission('files')),
   defineScenario('files-directory', DOCUMENTS, driver => getEntry(driver, FILE_NAME).waitFor()),
   defineScenario('files-empty', { name: 'Files', params: { directoryPath: `${STORAGE_ROOT}/Download/Nearby` } }),
   defineScenario('files-error', { name: 'Files', params: { directoryPath: `${STORAGE_ROOT}/Android/data` } }),
@@ -89,7 +93,7 @@ export const storageScenarios: Scenario[] = [
     confirmCopy,
   ),
   defineScenario('cleaner', CLEANER),
-  defineScenario('cleaner-permission', CLEANER),
+  defineScenario('cleaner-permission', CLEANER, denyPermission('files')),
   defineScenario('cleaner-scanning', CLEANER, slowStorage, startScan, waitForProgress),
   defineScenario('cleaner-results', CLEANER, startScan, ({ page }) => page.getByRole('checkbox').first().waitFor()),
   defineScenario(
@@ -105,7 +109,7 @@ export const storageScenarios: Scenario[] = [
     driver.pressButton(driver.getTranslator('common')('delete')),
   ),
   defineScenario('camera', CAMERA, takePhoto, waitForImages(1)),
-  defineScenario('camera-permission', CAMERA),
+  defineScenario('camera-permission', CAMERA, denyPermission('camera')),
   defineScenario('camera-unavailable', CAMERA, ({ page }) =>
     page.evaluate(() => window.phone.cameraFault.set('unavailable')),
   ),

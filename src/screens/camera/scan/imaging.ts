@@ -51,7 +51,7 @@ function createLevelsMatrix(channelWeights: number[][], blackLevel: number, whit
 
 const INVERSION_MATRIX = createLevelsMatrix(IDENTITY_WEIGHTS, 1, 0);
 const FILTER_MATRICES = {
-  contrast: createLevelsMatrix(IDENTITY_WEIGHTS, 0.2, 0.9),
+  contrast: createLevelsMatrix(IDENTITY_WEIGHTS, 0.2, 0.88),
   monochrome: createLevelsMatrix([LUMA_WEIGHTS, LUMA_WEIGHTS, LUMA_WEIGHTS], 0.5, 0.85),
 };
 
@@ -112,7 +112,7 @@ function resizeImage(image: SkImage, size: Size, paint?: SkPaint): SkImage {
 function estimateIllumination(page: SkImage, pageSize: Size): SkImage {
   const size = fitSize(pageSize, ILLUMINATION_LENGTH_PX);
   const paint = Skia.Paint();
-  paint.setImageFilter(Skia.ImageFilter.MakeDilate(5, 5, null));
+  paint.setImageFilter(Skia.ImageFilter.MakeDilate(3, 3, null));
   return consumeImage(resizeImage(page, size), smallPage =>
     renderImage(size, canvas => {
       drawImage(canvas, smallPage, size, paint);

@@ -41,7 +41,7 @@ function GroupRow({
         className="w-12 items-center justify-center active:opacity-60"
       >
         <CheckIndicator isChecked={isSelected} />
-        {!isSelected && selectedItems.length > 0 && <View className="absolute h-3 w-3 rounded-full bg-link" />}
+        {!isSelected && selectedItems.length > 0 && <View className="absolute h-0.5 w-3 rounded-full bg-link" />}
       </Pressable>
       <Pressable
         role="button"

@@ -1,0 +1,61 @@
+import { sortEntries } from './entries';
+import { completeName, createUniqueName, findNameProblem } from './entryNames';
+
+const createEntry = (name, size = 0) => ({
+  name: name.replace('/', ''),
+  isDirectory: name.endsWith('/'),
+  size,
+  modifiedAt: -size,
+});
+
+it('sorts names as people read them', () => {
+  const names = ['Zoo/', '2.txt', '010.txt', 'a.txt', 'a (1).txt', 'Árbol.txt', 'b.txt', 'IMG_9.jpg', 'img_10.jpg'];
+  const entries = names.map(name => createEntry(name));
+  expect(sortEntries(entries.toReversed(), 'nameAscending')).toEqual(entries);
+});
+
+it.each([
+  ['nameDescending', 'd c.jpg b.zip a.pdf'],
+  ['largest', 'd b.zip a.pdf c.jpg'],
+  ['smallest', 'd c.jpg a.pdf b.zip'],
+  ['newest', 'd c.jpg a.pdf b.zip'],
+  ['oldest', 'd b.zip a.pdf c.jpg'],
+  ['type', 'd c.jpg a.pdf b.zip'],
+])('sorts by %s with directories first', (order, expectedNames) => {
+  const entries = [createEntry('a.pdf', 2), createEntry('b.zip', 3), createEntry('c.jpg', 1), createEntry('d/')];
+  expect(sortEntries(entries, order).map(entry => entry.name)).toEqual(expectedNames.split(' '));
+});
+
+it.each([
+  ['Año 2027 (copia) #1 100%.txt', null],
+  ['__proto__', null],
+  ['../a', 'forbiddenCharacter'],
+  ['a\nb', 'forbiddenCharacter'],
+  ['10:30', 'forbiddenCharacter'],
+  ['..', 'trailingDot'],
+  ['.secret', 'leadingDot'],
+  ['ñ'.repeat(127), null],
+  ['ñ'.repeat(128), 'tooLong'],
+  ['TAKEN', 'taken'],
+])('validates the name %j', (name, expectedProblem) => {
+  expect(findNameProblem(name, new Set(['taken']))).toBe(expectedProblem);
+});
+
+it.each([
+  ['a.txt', 'a (2).txt'],
+  ['a (1).txt', 'a (2).txt'],
+  ['Film (1999).mkv', 'Film (1999) (1).mkv'],
+  ['v1.final/', 'v1.final (1)'],
+  [`${'😀'.repeat(62)}.txt`, `${'😀'.repeat(61)} (1).txt`],
+])('numbers the taken name %s', (name, expectedName) => {
+  const entry = createEntry(name);
+  expect(createUniqueName(entry, new Set(['a (1).txt', entry.name.toLowerCase()]))).toBe(expectedName);
+});
+
+it.each([
+  ['Lease 1.2', 'a.PDF', 'Lease 1.2.PDF'],
+  ['b.md', 'a.txt', 'b.md'],
+  ['b', 'a.old/', 'b'],
+])('completes %s as the new name of %s', (typedName, name, expectedName) => {
+  expect(completeName(typedName, createEntry(name))).toBe(expectedName);
+});
