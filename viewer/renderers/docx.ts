@@ -5,7 +5,7 @@ import { findSourceText, getChartParagraphs, groupAdjacent, sortLogically, split
 import type { DocumentModel, Paragraph, Renderer } from '../types';
 import { memoize } from '../utilities';
 import { createPagedModel, type PageSize } from '../views/pagedView';
-import { loadOoxml, substituteBullets } from './ooxml';
+import { loadOoxml } from './ooxml';
 
 const PIXELS_PER_POINT = 4 / 3;
 const HEADING_SIZE_RATIO = 1.15;
@@ -94,7 +94,7 @@ function createModel(docx: DocxDocument): DocumentModel {
     },
     paintCanvas: (canvas, pageIndex, pixelWidth) => {
       const { width } = getPageSize(pageIndex);
-      return docx.renderPage(substituteBullets(canvas), pageIndex, { width, dpr: pixelWidth / width });
+      return docx.renderPage(canvas, pageIndex, { width, dpr: pixelWidth / width });
     },
   });
 }

@@ -5,7 +5,6 @@ import type { LoadOptions } from '@silurus/ooxml/xlsx';
 import { MAX_EXPANDED_BYTES } from '../../contracts/viewerLimits';
 import { DocumentError } from '../errors';
 import { requestPassword } from '../host';
-import { replaceSymbols } from '../text/symbols';
 import type { DocumentSource } from '../types';
 import { getAssetUrl } from '../utilities';
 
@@ -39,12 +38,4 @@ export async function loadOoxml<Result>(
       options.password = await requestPassword(options.password !== undefined);
     }
   }
-}
-
-/** Makes `canvas` draw a Unicode bullet instead of the missing glyph of a symbol font. */
-export function substituteBullets(canvas: HTMLCanvasElement): HTMLCanvasElement {
-  const context = canvas.getContext('2d')!;
-  const fillText = context.fillText.bind(context);
-  context.fillText = (text, ...position) => fillText(text.replace(/^[\uf020-\uf0ff]$/, replaceSymbols), ...position);
-  return canvas;
 }

@@ -4,7 +4,7 @@ import { findSourceText, getChartParagraphs, groupAdjacent, sortLogically, split
 import type { DocumentModel, DocumentSource, Paragraph } from '../types';
 import { memoize } from '../utilities';
 import { createPagedModel } from '../views/pagedView';
-import { loadOoxml, substituteBullets } from './ooxml';
+import { loadOoxml } from './ooxml';
 
 const SLIDE_WIDTH = 960;
 
@@ -75,9 +75,6 @@ export async function renderPptx(source: DocumentSource): Promise<DocumentModel>
       return layer;
     },
     paintCanvas: (canvas, slideIndex, pixelWidth) =>
-      presentation.renderSlide(substituteBullets(canvas), slideIndex, {
-        width: SLIDE_WIDTH,
-        dpr: pixelWidth / SLIDE_WIDTH,
-      }),
+      presentation.renderSlide(canvas, slideIndex, { width: SLIDE_WIDTH, dpr: pixelWidth / SLIDE_WIDTH }),
   });
 }
