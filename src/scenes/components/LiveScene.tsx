@@ -1,5 +1,5 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { useServices } from '../../components/hooks/useRuntime';
 import type { SceneId } from '../../store/background/sceneIds';
 import { getCoverLayout } from '../coverLayout';
@@ -9,6 +9,10 @@ import { STAGE_HEIGHT } from '../stage';
 import type { Size } from '../types';
 import { ShaderLayer } from './ShaderLayer';
 import { useLoopProgress } from './useLoopProgress';
+
+const FADE_OPTIONS = { duration: 400 };
+/** Android reports a cached animation as loaded while its view is being created, when the event can be lost. */
+const LOAD_TIMEOUT_MS = 2_000;
 
 export interface LiveSceneProps {
   sceneId: SceneId;
@@ -25,7 +29,8 @@ export function LiveScene({ sceneId, stageWidth, frame, isRunning }: LiveScenePr
   const progress = useLoopProgress(isRunning);
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  const startFade = useCallback(() => opacity.set(withTiming(1, { duration: 400 })), [opacity]);
+  const startFade = useCallback(() => opacity.set(withTiming(1, FADE_OPTIONS)), [opacity]);
+  useEffect(() => opacity.set(withDelay(LOAD_TIMEOUT_MS, withTiming(1, FADE_OPTIONS))), [opacity]);
   const layout = getCoverLayout({ width: stageWidth, height: STAGE_HEIGHT }, frame);
 
   return (

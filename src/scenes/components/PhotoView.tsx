@@ -13,7 +13,8 @@ export function PhotoView({ photo, onError }: { photo: BackgroundPhoto; onError?
           <>
             <Image
               source={{ uri: photo.uri }}
-              resizeMethod="scale"
+              // Otherwise Android downsamples the photo to 2048 pixels.
+              resizeMethod="none"
               fadeDuration={0}
               onError={onError}
               style={{ position: 'absolute', ...getCoverLayout(photo, frame, photo.framing) }}

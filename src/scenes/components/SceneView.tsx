@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { useIsAnimationEnabled } from '../../components/hooks/useIsAnimationEnabled';
 import { useServices } from '../../components/hooks/useRuntime';
@@ -6,16 +6,11 @@ import type { SceneId } from '../../store/background/sceneIds';
 import { getStageWidth, PORTRAIT_STAGE_WIDTH } from '../stage';
 import type { Size } from '../types';
 import { BackgroundFrame } from './BackgroundFrame';
-import type { LiveSceneProps } from './LiveScene';
+import { loadLiveScene } from './registry';
 import { SceneStill } from './SceneStill';
 
 /** Keeps building the animation out of start-up, screen transitions and quick browsing. */
 const START_DELAY_MS = 300;
-
-function DeferredLiveScene(props: LiveSceneProps): ReactElement {
-  const LiveScene = require('./LiveScene').LiveScene as ComponentType<LiveSceneProps>;
-  return <LiveScene {...props} />;
-}
 
 /** Fills its parent with the scene's still, and adds the live layers once animation is allowed. */
 export function SceneView({ sceneId, isPaused = false }: { sceneId: SceneId; isPaused?: boolean }): ReactElement {
@@ -31,9 +26,10 @@ export function SceneView({ sceneId, isPaused = false }: { sceneId: SceneId; isP
     const stageWidth = getStageWidth(frame.width / frame.height);
     // The still is a portrait image, so a wider window needs the live layers even for one frame.
     if (startedSceneId !== sceneId && stageWidth === PORTRAIT_STAGE_WIDTH) return null;
+    const LiveScene = loadLiveScene();
     return (
       <ErrorBoundary key={`${sceneId}-${stageWidth}`} renderFallback={() => null}>
-        <DeferredLiveScene sceneId={sceneId} stageWidth={stageWidth} frame={frame} isRunning={isRunning} />
+        <LiveScene sceneId={sceneId} stageWidth={stageWidth} frame={frame} isRunning={isRunning} />
       </ErrorBoundary>
     );
   }

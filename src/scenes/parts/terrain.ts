@@ -58,7 +58,10 @@ export function drawHill(stage: Stage, getY: Profile, bottom: number, stops: str
 /** A rocky range whose summits reach `top` and whose passes lie `relief` lower. */
 export function drawRidge(stage: Stage, top: number, relief: number, bottom: number, stops: string): Shape {
   let isSummit = stage.pickNumber(0, 1) < 0.5;
-  const getY = (): number => top + relief * (stage.pickNumber(0, 0.6) + ((isSummit = !isSummit) ? 0 : 0.4));
+  const getY = (): number => {
+    isSummit = !isSummit;
+    return top + relief * (stage.pickNumber(0, 0.6) + (isSummit ? 0 : 0.4));
+  };
   const corners = sampleProfile(stage, getY, 45 + relief).map(([x, y]): Point => [x + stage.pickNumber(-18, 18), y]);
   return drawFill(createLand(roughenPoints(stage, corners, 4), bottom), createVerticalGradient(top, bottom, stops));
 }
