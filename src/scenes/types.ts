@@ -4,7 +4,7 @@ import type { Stage } from './stage';
 export interface SceneShader {
   /** SkSL that defines `float3 getColor(float2 p)`. See `shader.ts` for coordinates and helpers. */
   source: string;
-  /** Pixels per stage unit: about 0.5 for soft light, and over 1 for edges. */
+  /** Pixels per stage unit: about 0.5 for soft light, and up to 1 for edges. */
   resolution: number;
 }
 

@@ -21,7 +21,7 @@ function drawMoon(position: Point, radius: number, stops: string): Shape {
 
 export const ringedPlanet: SceneDefinition = {
   shader: {
-    resolution: 1.1,
+    resolution: 1,
     source: `
 const float3 LIGHT = float3(-.56, -.68, .47), AXIS = float3(0, -.954, .3);
 float getRingDensity(float radius) {
