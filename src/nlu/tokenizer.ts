@@ -1,21 +1,38 @@
 import { foldText } from '../domain/text';
 import type { Token } from './types';
 
-// Format characters (zero-width spaces, direction marks) arrive with pasted text and separate tokens like spaces.
-const TOKEN_PATTERN = /(\d+(?:[.,]\d+)*)|(\p{L}[\p{L}\p{M}]*(?:['’][\p{L}\p{M}]+)*)|[^\s\p{Cf}\p{M}]/gu;
 const APOSTROPHE_PATTERN = /['’]/g;
-const FOLDED_WORD_PATTERN = /^[a-z]+$/;
+const LATIN_1_TEXT_PATTERN = /^[ -ÿ’]*$/;
+
+function createTokenPattern(letters: string, marks: string, formatCharacters: string, flags: string): RegExp {
+  const word = `[${letters}][${letters}${marks}]*(?:['’][${letters}${marks}]+)*`;
+  // Format characters (zero-width spaces, direction marks) arrive with pasted text and separate tokens like spaces.
+  return new RegExp(`(\\d+(?:[.,]\\d+)*)|(${word})|[^\\s${formatCharacters}${marks}]`, flags);
+}
+
+const latin1TokenPattern = createTokenPattern('a-zA-ZªµºÀ-ÖØ-öø-ÿ', '', '\\xad', 'g');
+let unicodeTokenPattern: RegExp | undefined;
+
+/** Unicode property classes are slow to compile and to match, and English and Spanish rarely need them. */
+function getUnicodeTokenPattern(): RegExp {
+  return (unicodeTokenPattern ??= createTokenPattern('\\p{L}', '\\p{M}', '\\p{Cf}', 'gu'));
+}
 
 /** Splits `text` into words, digit sequences with their inner separators, and single symbols. */
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
-  for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
+  // Folding Latin-1 text preserves its offsets, so it is folded in one call.
+  const foldedText = LATIN_1_TEXT_PATTERN.test(text) ? foldText(text) : null;
+  const pattern = foldedText === null ? getUnicodeTokenPattern() : latin1TokenPattern;
+  const hasApostrophe = text.includes("'") || text.includes('’');
+  for (let match = pattern.exec(foldedText ?? text); match; match = pattern.exec(match.input)) {
     const source = match[0];
-    const kind = match[1] ? 'number' : match[2] ? 'word' : 'symbol';
-    const token: Token = { kind, text: source, startOffset: match.index, endOffset: match.index + source.length };
-    if (kind === 'word' && !FOLDED_WORD_PATTERN.test(source)) {
-      token.text = foldText(source).replace(APOSTROPHE_PATTERN, '');
-      if (source.length === 1 && source <= 'Z') token.isCapitalLetter = true;
+    const kind = match[2] ? 'word' : match[1] ? 'number' : 'symbol';
+    const token: Token = { kind, text: source, startOffset: match.index, endOffset: pattern.lastIndex };
+    if (kind === 'word') {
+      if (foldedText === null) token.text = foldText(source);
+      if (hasApostrophe) token.text = token.text.replace(APOSTROPHE_PATTERN, '');
+      if (source.length === 1 && text[match.index]! <= 'Z') token.isCapitalLetter = true;
     }
     tokens.push(token);
   }

@@ -1,13 +1,11 @@
-import type { Chart } from './chart';
 import type { Step } from './compiledGrammar';
-import { GapCosts } from './gapCosts';
+import { MAX_TOKEN_REWARD, type GapCosts } from './gapCosts';
 import type { TrieNode } from './phraseTrie';
 import type { Alignment, Capture, Gap, Span } from './types';
 
 /** An alignment that falls to this score is abandoned. */
 const MIN_PARTIAL_SCORE = -5;
 const DEFAULT_GAP: Gap = { type: 'gap', kind: 'default' };
-const NO_CAPTURES: readonly Capture[] = [];
 
 /** A partial alignment that covers the tokens before `endIndex`. */
 interface Hypothesis extends Span {
@@ -18,121 +16,134 @@ interface Hypothesis extends Span {
   previous: Hypothesis | null;
 }
 
-/** Finds the best alignment of the patterns that share one `modifiers` pattern. */
-export class Aligner {
-  readonly gapCosts: GapCosts;
+type Part = Extract<Step, { type: 'part' }>;
 
-  constructor(
-    private readonly chart: Chart,
-    modifiers: TrieNode | null,
-  ) {
-    this.gapCosts = new GapCosts(chart, modifiers);
-  }
+const EMPTY_HYPOTHESIS: Hypothesis = {
+  startIndex: 0,
+  endIndex: 0,
+  score: 0,
+  captures: [],
+  gap: DEFAULT_GAP,
+  isIncluded: false,
+  previous: null,
+};
 
-  /** Returns the best alignment of `steps` with all tokens, or `null` if it scores below `minScore`. */
-  alignPattern(steps: readonly Step[], minScore: number): Alignment | null {
-    const tokenCount = this.chart.tokens.length;
-    const start = {
-      startIndex: 0,
-      endIndex: 0,
-      score: 0,
-      captures: NO_CAPTURES,
-      gap: DEFAULT_GAP,
-      isIncluded: false,
-      previous: null,
-    };
-    let best: Hypothesis | null = null;
-    let score = minScore;
-    for (const hypothesis of this.advanceSteps([start], steps)) {
-      const finalScore = hypothesis.score - this.getGapCost(hypothesis, tokenCount);
-      if (finalScore <= score) continue;
-      best = hypothesis;
-      score = finalScore;
+function copyHypothesis({ startIndex, endIndex, score, captures, gap, isIncluded, previous }: Hypothesis): Hypothesis {
+  return { startIndex, endIndex, score, captures, gap, isIncluded, previous };
+}
+
+/** Returns the score of `hypothesis` after its gap up to `nextIndex`. A result below `minScore` is inexact. */
+function getScoreAt(costs: GapCosts, hypothesis: Hypothesis, nextIndex: number, minScore: number): number {
+  const { endIndex, score } = hypothesis;
+  if (endIndex >= nextIndex) return endIndex === nextIndex ? score : -Infinity;
+  return score - costs.getCost(hypothesis.gap.kind, endIndex, nextIndex, score - minScore);
+}
+
+/** Parses the typed slot at the start of `root` only where one of `hypotheses` can continue. */
+function findReachableSpans(costs: GapCosts, hypotheses: readonly Hypothesis[], root: TrieNode): Span[] {
+  const { chart } = costs;
+  const spans: Span[] = [];
+  const startIndexes = chart.listStartIndexes(root);
+  for (let position = 0; position < startIndexes.length; position++) {
+    const startIndex = startIndexes[position]!;
+    if (startIndex >= chart.headEndIndex && startIndex < chart.tailStartIndex) continue;
+    let isReachable = false;
+    let isPending = false;
+    for (let index = 0; index < hypotheses.length && !isReachable; index++) {
+      const hypothesis = hypotheses[index]!;
+      if (hypothesis.endIndex >= startIndex) isPending = true;
+      if (hypothesis.endIndex <= startIndex)
+        isReachable = getScoreAt(costs, hypothesis, startIndex, MIN_PARTIAL_SCORE) > MIN_PARTIAL_SCORE;
     }
-    if (!best) return null;
-
-    const alignment: Alignment = { score, captures: [], gapRanges: [] };
-    let endIndex = tokenCount;
-    for (let part: Hypothesis | null = best; part; part = part.previous) {
-      alignment.captures.unshift(...part.captures);
-      const { gap, isIncluded } = part;
-      if (isIncluded && (!gap.slotName || gap.slotName === part.previous?.gap.slotName)) continue;
-      const startIndex = isIncluded ? part.startIndex : part.endIndex;
-      if (startIndex < endIndex) alignment.gapRanges.unshift({ gap, startIndex, endIndex });
-      endIndex = part.startIndex;
-    }
-    return alignment;
+    if (isReachable) chart.collectSpans(root, startIndex, spans);
+    else if (!isPending) break;
   }
+  return spans;
+}
 
-  private getGapCost({ gap, endIndex, score }: Hypothesis, nextIndex: number): number {
-    return nextIndex === endIndex ? 0 : this.gapCosts.getCost(gap.kind, endIndex, nextIndex, score - MIN_PARTIAL_SCORE);
-  }
-
-  private advanceSteps(initial: Hypothesis[], steps: readonly Step[]): Hypothesis[] {
-    let hypotheses = initial;
-    for (const step of steps) {
-      if (hypotheses.length === 0) break;
-      hypotheses = this.advanceStep(hypotheses, step);
-    }
-    return hypotheses;
-  }
-
-  private advanceStep(hypotheses: Hypothesis[], step: Step): Hypothesis[] {
-    if (step.type === 'part') return this.advancePart(hypotheses, step.root, step.isIncluded);
-    if (step.type === 'branch') {
-      const advanced: Hypothesis[] = [];
-      for (const steps of step.alternatives) advanced.push(...this.advanceSteps(hypotheses, steps));
-      return advanced;
-    }
-    return hypotheses.map(({ startIndex, endIndex, score, captures, gap, isIncluded, previous }) => ({
-      startIndex,
-      endIndex,
-      score: step.type === 'weight' ? score + step.score : score,
-      captures: step.type === 'constant' ? [...captures, step] : captures,
-      gap:
-        step.type === 'gap' && (isIncluded || step.kind !== 'strict' || step.slotName || gap === DEFAULT_GAP)
-          ? step
-          : gap,
-      isIncluded,
-      previous,
-    }));
-  }
-
-  /** Parses the typed slot at the start of `root` only where one of `hypotheses` can continue. */
-  private findSpans(hypotheses: readonly Hypothesis[], root: TrieNode): readonly Span[] {
-    if (root.getTransitions().slots.length === 0) return this.chart.getSpans(root);
-    const spans: Span[] = [];
-    const lastEndIndex = Math.max(...hypotheses.map(hypothesis => hypothesis.endIndex));
-    for (const startIndex of this.chart.startIndexes) {
-      if (this.findPredecessor(hypotheses, startIndex)) this.chart.collectSpans(root, startIndex, spans);
-      else if (startIndex > lastEndIndex) break;
-    }
-    return spans;
-  }
-
-  private findPredecessor(hypotheses: readonly Hypothesis[], startIndex: number): Hypothesis | null {
-    let predecessor: Hypothesis | null = null;
+function advancePart(costs: GapCosts, hypotheses: readonly Hypothesis[], { root, isIncluded }: Part): Hypothesis[] {
+  const { chart } = costs;
+  const { slots } = root.transitions ?? root.getTransitions();
+  const spans = slots.length === 0 ? chart.getSpans(root) : findReachableSpans(costs, hypotheses, root);
+  const advanced: Hypothesis[] = [];
+  for (let spanIndex = 0; spanIndex < spans.length; spanIndex++) {
+    const { startIndex, endIndex, score, captures } = spans[spanIndex]!;
+    let previous: Hypothesis | null = null;
     let bestScore = MIN_PARTIAL_SCORE;
-    for (const hypothesis of hypotheses) {
-      if (hypothesis.endIndex > startIndex) continue;
-      const score = hypothesis.score - this.getGapCost(hypothesis, startIndex);
-      if (score <= bestScore) continue;
-      predecessor = hypothesis;
-      bestScore = score;
+    for (let index = 0; index < hypotheses.length; index++) {
+      const startScore = getScoreAt(costs, hypotheses[index]!, startIndex, MIN_PARTIAL_SCORE);
+      if (startScore <= bestScore) continue;
+      previous = hypotheses[index]!;
+      bestScore = startScore;
     }
-    return predecessor;
+    if (!previous || (!previous.previous && chart.isNegated(startIndex))) continue;
+    const gap = isIncluded ? previous.gap : DEFAULT_GAP;
+    advanced.push({ startIndex, endIndex, score: bestScore + score, captures, gap, isIncluded, previous });
   }
+  return advanced;
+}
 
-  private advancePart(hypotheses: readonly Hypothesis[], root: TrieNode, isIncluded: boolean): Hypothesis[] {
-    const advanced: Hypothesis[] = [];
-    for (const span of this.findSpans(hypotheses, root)) {
-      const { startIndex, endIndex, captures } = span;
-      const previous = this.findPredecessor(hypotheses, startIndex);
-      if (!previous || (!previous.previous && this.chart.isNegated(startIndex))) continue;
-      const score = previous.score - this.getGapCost(previous, startIndex) + span.score;
-      const gap = isIncluded ? previous.gap : DEFAULT_GAP;
-      advanced.push({ startIndex, endIndex, score, captures, gap, isIncluded, previous });
-    }
-    return advanced;
+function advanceBranch(costs: GapCosts, hypotheses: Hypothesis[], alternatives: readonly Step[][]): Hypothesis[] {
+  const advanced: Hypothesis[] = [];
+  for (let index = 0; index < alternatives.length; index++) {
+    const steps = alternatives[index]!;
+    // Only a part leaves its input unchanged for the other alternatives.
+    advanced.push(
+      ...advanceSteps(costs, steps[0]?.type === 'part' ? hypotheses : hypotheses.map(copyHypothesis), steps),
+    );
   }
+  return advanced;
+}
+
+/** The steps that cover no token modify their hypotheses in place. */
+function advanceSteps(costs: GapCosts, initial: Hypothesis[], steps: readonly Step[]): Hypothesis[] {
+  let hypotheses = initial;
+  for (let stepIndex = 0; stepIndex < steps.length && hypotheses.length > 0; stepIndex++) {
+    const step = steps[stepIndex]!;
+    const { type } = step;
+    if (type === 'part') hypotheses = advancePart(costs, hypotheses, step);
+    else if (type === 'branch') hypotheses = advanceBranch(costs, hypotheses, step.alternatives);
+    else {
+      for (let index = 0; index < hypotheses.length; index++) {
+        const hypothesis = hypotheses[index]!;
+        if (type === 'weight') hypothesis.score += step.score;
+        else if (type === 'constant') hypothesis.captures = [...hypothesis.captures, step];
+        else if (hypothesis.gap === DEFAULT_GAP || hypothesis.isIncluded || step.kind !== 'strict' || step.slotName)
+          hypothesis.gap = step;
+      }
+    }
+  }
+  return hypotheses;
+}
+
+function createAlignment(last: Hypothesis, score: number, tokenCount: number): Alignment {
+  const alignment: Alignment = { score, captures: [], gapRanges: [] };
+  let endIndex = tokenCount;
+  for (let part: Hypothesis | null = last; part; part = part.previous) {
+    const { captures, gap, isIncluded } = part;
+    if (captures.length > 0) alignment.captures.unshift(...captures);
+    if (isIncluded && (!gap.slotName || gap.slotName === part.previous?.gap.slotName)) continue;
+    const startIndex = isIncluded ? part.startIndex : part.endIndex;
+    if (startIndex < endIndex) alignment.gapRanges.push({ gap, startIndex, endIndex });
+    endIndex = part.startIndex;
+  }
+  alignment.gapRanges.reverse();
+  return alignment;
+}
+
+/** Returns the best alignment of `steps` with all tokens of `costs.chart`, or `null` if it scores below `minScore`. */
+export function alignPattern(costs: GapCosts, steps: readonly Step[], minScore: number): Alignment | null {
+  const hypotheses = advanceSteps(costs, [copyHypothesis(EMPTY_HYPOTHESIS)], steps);
+  const tokenCount = costs.chart.tokens.length;
+  let best: Hypothesis | null = null;
+  let score = minScore;
+  for (let index = 0; index < hypotheses.length; index++) {
+    const hypothesis = hypotheses[index]!;
+    const recoverableScore = score - MAX_TOKEN_REWARD * (tokenCount - hypothesis.endIndex);
+    const finalScore = getScoreAt(costs, hypothesis, tokenCount, Math.max(recoverableScore, MIN_PARTIAL_SCORE));
+    if (finalScore <= score) continue;
+    best = hypothesis;
+    score = finalScore;
+  }
+  return best && createAlignment(best, score, tokenCount);
 }

@@ -3,14 +3,12 @@ import { tokenizeText } from '../tokenizer';
 import type { MatchContext, Token } from '../types';
 import { Chart } from './chart';
 import type { CompiledGrammar } from './compiledGrammar';
-import type { WordRole } from './types';
+import { IGNORABLE_SYMBOL, type EngineClassName, type WordRole } from './types';
 
 const MIN_MISSPELLED_LENGTH = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 10;
 const MAX_REPETITION_LENGTH = 3;
 const MIN_CLAUSE_LENGTH = 2;
-/** In a pattern, matches any token of a courtesy, request frame or aside. */
-const IGNORABLE_SYMBOL = '@ignorable';
 
 function sortLetters(word: string): string {
   return [...word].sort().join('');
@@ -18,9 +16,17 @@ function sortLetters(word: string): string {
 
 function isMisspelling(word: string, keyword: string): boolean {
   if (Math.abs(word.length - keyword.length) > 1) return false;
+  const isLong = keyword.length >= MIN_LENGTH_FOR_TWO_EDITS;
+  if (!isLong && word[1] !== keyword[1] && word.at(-1) !== keyword.at(-1)) return false;
   const editCount = distance(word, keyword);
   if (editCount !== 2) return editCount < 2;
-  return keyword.length >= MIN_LENGTH_FOR_TWO_EDITS || sortLetters(word) === sortLetters(keyword);
+  return isLong || sortLetters(word) === sortLetters(keyword);
+}
+
+function findSimilarKeyword(grammar: CompiledGrammar, word: string): string | undefined {
+  const keywords = grammar.keywordsByInitial.get(word[0]!);
+  if (!keywords || grammar.index.hasSymbol(word) || keywords.includes(word)) return undefined;
+  return keywords.find(keyword => isMisspelling(word, keyword));
 }
 
 function isKnownWord(grammar: CompiledGrammar, tokens: readonly Token[], index: number): boolean {
@@ -29,22 +35,26 @@ function isKnownWord(grammar: CompiledGrammar, tokens: readonly Token[], index: 
 
 /** Tokenizes `text`, drops hesitations and corrects misspelled keywords. */
 export function readTokens(grammar: CompiledGrammar, text: string): Token[] {
-  return tokenizeText(text)
-    .filter(token => !grammar.hesitations.has(token.text))
-    .map((token, index, tokens) => {
-      const keywords = token.text.length >= MIN_MISSPELLED_LENGTH && grammar.keywordsByInitial.get(token.text[0]!);
-      if (!keywords || keywords.includes(token.text)) return token;
-      const keyword = keywords.find(candidate => isMisspelling(token.text, candidate));
-      return keyword && !isKnownWord(grammar, tokens, index) ? { ...token, text: keyword } : token;
-    });
+  const tokens = tokenizeText(text).filter(token => !grammar.hesitations.has(token.text));
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index]!;
+    const keyword = token.text.length >= MIN_MISSPELLED_LENGTH && findSimilarKeyword(grammar, token.text);
+    if (keyword && !isKnownWord(grammar, tokens, index)) token.text = keyword;
+  }
+  return tokens;
 }
 
 function isIgnorable(role: WordRole | undefined): boolean {
   return role === 'filler' || role === 'frame';
 }
 
+function markClass(chart: Chart, name: EngineClassName, role: WordRole): void {
+  chart.findClassSpans(name).forEach(span => chart.roles.fill(role, span.startIndex, span.endIndex));
+}
+
 /** Marks the first copy of a stutter, such as "open my open my notes". */
-function markRepetitions({ grammar, tokens, roles }: Chart): void {
+function markRepetitions({ grammar, tokens, roles, allSymbols }: Chart): void {
+  if (new Set(allSymbols).size === allSymbols.length) return;
   for (let index = 0; index < tokens.length; index++) {
     for (let length = 1; length <= MAX_REPETITION_LENGTH; length++) {
       let count = 0;
@@ -64,7 +74,7 @@ function countContentWords(roles: readonly WordRole[], startIndex: number, endIn
 function markAsides(chart: Chart): void {
   const { roles } = chart;
   const restart = chart
-    .findClassSpans('<requestRestart>')
+    .findClassSpans('requestRestart')
     .find(
       ({ startIndex, endIndex }) =>
         startIndex > MIN_CLAUSE_LENGTH &&
@@ -74,7 +84,7 @@ function markAsides(chart: Chart): void {
   if (restart && !roles.slice(0, restart.startIndex).includes('question')) {
     roles.fill('aside', 0, restart.startIndex).fill('filler', restart.startIndex, restart.endIndex);
   }
-  const aside = chart.findClassSpans('<asideStart>').find(span => countContentWords(roles, 0, span.startIndex) > 0);
+  const aside = chart.findClassSpans('asideStart').find(span => countContentWords(roles, 0, span.startIndex) > 0);
   if (aside) roles.fill('aside', aside.startIndex);
 }
 
@@ -87,14 +97,14 @@ export function analyzeTokens(
 ): Chart {
   const chart = new Chart(grammar, source, tokens, context);
   const { roles } = chart;
-  for (const span of chart.findClassSpans('<requestFrame>')) roles.fill('frame', span.startIndex, span.endIndex);
-  for (const span of chart.findClassSpans('<courtesy>')) roles.fill('filler', span.startIndex, span.endIndex);
+  markClass(chart, 'requestFrame', 'frame');
+  markClass(chart, 'courtesy', 'filler');
   markRepetitions(chart);
   const firstIndex = roles.findIndex(role => !isIgnorable(role) && role !== 'function');
   if (grammar.questionOpeners.has(tokens[firstIndex]?.text ?? '')) roles[firstIndex] = 'question';
   markAsides(chart);
-  roles.forEach((role, index) => {
-    if (isIgnorable(role) || role === 'aside') chart.symbols[index]!.push(IGNORABLE_SYMBOL);
-  });
+  for (let index = 0; index < roles.length; index++) {
+    if (roles[index] === 'aside' || isIgnorable(roles[index])) chart.addSymbol(index, IGNORABLE_SYMBOL);
+  }
   return chart;
 }

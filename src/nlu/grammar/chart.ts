@@ -1,7 +1,7 @@
 import type { MatchContext, SlotMatch, Token } from '../types';
 import type { CompiledGrammar } from './compiledGrammar';
 import type { TrieNode } from './phraseTrie';
-import type { Capture, EngineClassName, SlotType, Span, WordRole } from './types';
+import type { Capture, EngineClassName, Precondition, SlotType, Span, WordRole } from './types';
 
 // A part of a pattern begins within these many tokens of either end, which bounds the work for long dictated text.
 const HEAD_TOKEN_COUNT = 36;
@@ -10,21 +10,28 @@ const TAIL_TOKEN_COUNT = 14;
 const NEGATION_SCOPE = 4;
 const SLOT_TOKEN_SCORE = 0.5;
 const NO_CAPTURES: readonly Capture[] = [];
+const NO_INDEXES: readonly number[] = [];
+const NO_SPANS: readonly Span[] = [];
 
-/** The start of a span, and what its typed slots have scored and captured. */
-type Prefix = Omit<Span, 'endIndex'>;
+/** Results of one parser by start index. `undefined` means not parsed yet. */
+type SlotMatches = (SlotMatch<unknown> | null | undefined)[];
 
 /** The spans that the parts of patterns cover in one token sequence, computed on demand. */
 export class Chart {
   readonly roles: WordRole[] = [];
   /** For each token, its text and its lemmas as patterns spell them. */
   readonly symbols: string[][] = [];
-  /** The indexes at which a part can begin. */
-  readonly startIndexes: number[] = [];
+  /** The elements of `symbols` in token order, followed by those that `addSymbol` added after construction. */
+  readonly allSymbols: string[] = [];
   readonly headEndIndex = HEAD_TOKEN_COUNT;
   readonly tailStartIndex: number;
-  private readonly spanCache = new Map<TrieNode, Span[]>();
-  private readonly slotCache = new Map<SlotType, (SlotMatch<unknown> | null)[]>();
+  /** The token index of each of `allSymbols`. */
+  private readonly tokenIndexes: number[] = [];
+  private readonly allIndexes: number[] = [];
+  private readonly possibleClassNames: EngineClassName[];
+  private readonly preconditionCache = new Map<Precondition, boolean>();
+  private readonly spanCache = new Map<TrieNode, readonly Span[]>();
+  private readonly slotCache = new Map<SlotType['parse'], SlotMatches>();
 
   constructor(
     readonly grammar: CompiledGrammar,
@@ -33,13 +40,28 @@ export class Chart {
     readonly context: MatchContext,
   ) {
     this.tailStartIndex = tokens.length - TAIL_TOKEN_COUNT;
-    tokens.forEach(({ kind, text }, index) => {
-      const symbols = [text];
-      for (const lemma of grammar.findLemmas(tokens, index)) symbols.push(grammar.getLemmaSymbol(lemma));
-      this.symbols.push(symbols);
-      this.roles.push(kind === 'symbol' ? 'filler' : (grammar.roles.get(text) ?? 'content'));
-      if (index < this.headEndIndex || index >= this.tailStartIndex) this.startIndexes.push(index);
-    });
+    const { roles, symbols, allSymbols, tokenIndexes, allIndexes } = this;
+    for (let index = 0; index < tokens.length; index++) {
+      const { kind, text } = tokens[index]!;
+      roles[index] = kind === 'symbol' ? 'filler' : (grammar.roles.get(text) ?? 'content');
+      symbols[index] = [text];
+      allIndexes[index] = index;
+      allSymbols.push(text);
+      tokenIndexes.push(index);
+      const lemmas = grammar.findLemmas(tokens, index);
+      for (let lemmaIndex = 0; lemmaIndex < lemmas.length; lemmaIndex++)
+        this.addSymbol(index, grammar.getLemmaSymbol(lemmas[lemmaIndex]!));
+    }
+    const { engineClassIndex } = grammar;
+    this.possibleClassNames = engineClassIndex.findEntries(allSymbols);
+    this.possibleClassNames.push(...engineClassIndex.unanchoredEntries);
+  }
+
+  /** Makes the token at `index` match `symbol`. */
+  addSymbol(index: number, symbol: string): void {
+    this.symbols[index]!.push(symbol);
+    this.allSymbols.push(symbol);
+    this.tokenIndexes.push(index);
   }
 
   getSourceText(startIndex: number, endIndex: number): string {
@@ -49,36 +71,23 @@ export class Chart {
   /** Returns every span of the phrases in `root`, in order of `startIndex`. */
   getSpans(root: TrieNode): readonly Span[] {
     let spans = this.spanCache.get(root);
-    if (spans) return spans;
-    this.spanCache.set(root, (spans = []));
-    const firstSymbols = root.getFirstSymbols();
-    const { startIndexes } = this;
-    for (let position = 0; position < startIndexes.length; position++) {
-      const startIndex = startIndexes[position]!;
-      const symbols = this.symbols[startIndex]!;
-      let canStart = firstSymbols === null;
-      for (let index = 0; index < symbols.length && !canStart; index++) canStart = firstSymbols!.has(symbols[index]!);
-      if (canStart) this.collectSpans(root, startIndex, spans);
-    }
+    if (!spans) this.spanCache.set(root, (spans = this.findSpans(root)));
     return spans;
   }
 
   /** Appends the spans of `root` that begin at `startIndex` to `spans`. */
   collectSpans(root: TrieNode, startIndex: number, spans: Span[]): void {
-    this.followTrie(root, startIndex, { startIndex, score: 0, captures: NO_CAPTURES }, spans, startIndex + 1);
-  }
-
-  findLongestSpan(root: TrieNode, startIndex: number): Span | null {
-    if (startIndex >= this.headEndIndex && startIndex < this.tailStartIndex) return null;
-    const spans: Span[] = [];
-    this.collectSpans(root, startIndex, spans);
-    return spans.length === 0 ? null : spans.reduce((best, span) => (span.endIndex > best.endIndex ? span : best));
+    if (startIndex < this.headEndIndex || startIndex >= this.tailStartIndex)
+      this.followTrie(root, startIndex, startIndex, 0, NO_CAPTURES, spans);
   }
 
   /** Returns the leftmost longest spans of a class, without overlaps. */
-  findClassSpans(reference: `<${EngineClassName}>`): Span[] {
+  findClassSpans(name: EngineClassName): readonly Span[] {
+    if (!this.possibleClassNames.includes(name)) return NO_SPANS;
+    const allSpans = this.findSpans(this.grammar.getTrie(this.grammar.getClass(name)));
+    if (allSpans.length < 2) return allSpans;
     const spans: Span[] = [];
-    for (const span of this.getSpans(this.grammar.getTrie(reference))) {
+    for (const span of allSpans) {
       const last = spans.at(-1);
       if (!last || span.startIndex >= last.endIndex) spans.push(span);
       else if (span.startIndex === last.startIndex && span.endIndex > last.endIndex) spans[spans.length - 1] = span;
@@ -100,52 +109,104 @@ export class Chart {
     return false;
   }
 
+  checkPrecondition(precondition: Precondition): boolean {
+    let isMet = this.preconditionCache.get(precondition);
+    if (isMet === undefined)
+      this.preconditionCache.set(precondition, (isMet = precondition(this.tokens, this.context)));
+    return isMet;
+  }
+
   parseSlot(slotType: SlotType, index: number): SlotMatch<unknown> | null {
-    if (index >= this.tokens.length) return null;
-    let matches = this.slotCache.get(slotType);
-    if (!matches) this.slotCache.set(slotType, (matches = []));
+    const matches = this.slotCache.get(slotType.parse) ?? this.createSlotCache(slotType);
     const cached = matches[index];
     return cached === undefined ? (matches[index] = slotType.parse(this.tokens, index, this.context)) : cached;
   }
 
-  private hasMatch(root: TrieNode, index: number, prefix: Prefix): boolean {
-    const spans: Span[] = [];
-    this.followTrie(root, index, prefix, spans, index);
-    return spans.length > 0;
+  /** Returns, in ascending order, the indexes at which a span of `root` may begin. */
+  listStartIndexes(root: TrieNode): readonly number[] {
+    const { hasSymbol, preconditions } = root.firstSet ?? root.getFirstSet();
+    for (let index = 0; index < preconditions.length; index++) {
+      if (this.checkPrecondition(preconditions[index]!)) return this.allIndexes;
+    }
+    // With a bound built-in as their callback, these searches execute no bytecode.
+    let position = this.allSymbols.findIndex(hasSymbol);
+    if (position < 0) return NO_INDEXES;
+    const { allSymbols, tokenIndexes } = this;
+    const indexes = [tokenIndexes[position]!];
+    for (const lastPosition = allSymbols.findLastIndex(hasSymbol); ++position <= lastPosition;) {
+      if (hasSymbol(allSymbols[position]!) && !indexes.includes(tokenIndexes[position]!, -1))
+        indexes.push(tokenIndexes[position]!);
+    }
+    return indexes;
   }
 
-  private followTrie(node: TrieNode, index: number, prefix: Prefix, spans: Span[], minEndIndex: number): void {
-    const { words, slots, guards, accepted } = node.getTransitions();
-    const { startIndex } = prefix;
-    if (accepted && index >= minEndIndex) {
-      const captures = prefix.captures.length === 0 ? accepted.constants : [...accepted.constants, ...prefix.captures];
-      spans.push({ startIndex, endIndex: index, score: prefix.score + accepted.score, captures });
-    }
+  private createSlotCache({ parse, precondition }: SlotType): SlotMatches {
+    const tokenCount = this.tokens.length;
+    const isPossible = !precondition || this.checkPrecondition(precondition);
+    const matches: SlotMatches = new Array<null>(tokenCount + 1).fill(null, isPossible ? tokenCount : 0);
+    this.slotCache.set(parse, matches);
+    return matches;
+  }
 
-    if (words.size > 0 && index < this.tokens.length) {
-      // A hyphen inside a span is skipped, as in "to-do".
-      const isHyphen = index > startIndex && this.tokens[index]!.text === '-' && index + 1 < this.tokens.length;
-      const wordIndex = isHyphen ? index + 1 : index;
-      const symbols = this.symbols[wordIndex]!;
-      for (let symbolIndex = 0; symbolIndex < symbols.length; symbolIndex++) {
-        const target = words.get(symbols[symbolIndex]!);
-        if (target) this.followTrie(target, wordIndex + 1, prefix, spans, minEndIndex);
+  private findSpans(root: TrieNode): readonly Span[] {
+    const startIndexes = this.listStartIndexes(root);
+    if (startIndexes === NO_INDEXES) return NO_SPANS;
+    const spans: Span[] = [];
+    for (let index = 0; index < startIndexes.length; index++) this.collectSpans(root, startIndexes[index]!, spans);
+    return spans;
+  }
+
+  /**
+   * Continues at `index` a span whose typed slots have yielded `score` and `captures`, and appends its completions to
+   * `spans`. If `spans` is `null`, returns whether there is one.
+   */
+  private followTrie(
+    node: TrieNode,
+    index: number,
+    startIndex: number,
+    score: number,
+    captures: readonly Capture[],
+    spans: Span[] | null,
+  ): boolean {
+    const transitions = node.transitions ?? node.getTransitions();
+    const { accepted, words } = transitions;
+    if (accepted) {
+      if (!spans) return true;
+      if (index > startIndex) {
+        const allCaptures = captures === NO_CAPTURES ? accepted.constants : accepted.constants.concat(captures);
+        spans.push({ startIndex, endIndex: index, score: score + accepted.score, captures: allCaptures });
       }
     }
 
+    let symbols = words && this.symbols[index];
+    if (symbols) {
+      let nextIndex = index + 1;
+      // A hyphen inside a span is skipped, as in "to-do".
+      if (index > startIndex && symbols[0] === '-' && nextIndex < this.tokens.length)
+        symbols = this.symbols[nextIndex++]!;
+      for (let symbolIndex = 0; symbolIndex < symbols.length; symbolIndex++) {
+        const target = words!.get(symbols[symbolIndex]!);
+        if (target && this.followTrie(target, nextIndex, startIndex, score, captures, spans)) return true;
+      }
+    }
+
+    const { slots, guards } = transitions;
     for (let slotIndex = 0; slotIndex < slots.length; slotIndex++) {
-      const { slotName, slotType, target } = slots[slotIndex]!;
-      const match = this.parseSlot(slotType, index);
+      const edge = slots[slotIndex]!;
+      const match = this.parseSlot(edge.slotType, index);
       if (!match) continue;
+      const { slotName, slotType, target } = edge;
       const value = slotType.capturesText ? this.getSourceText(index, match.endIndex) : match.value;
-      const score = prefix.score + SLOT_TOKEN_SCORE * (1 + match.endIndex - index);
-      const captures = [...prefix.captures, { slotName, value, slotType }];
-      this.followTrie(target, match.endIndex, { startIndex, score, captures }, spans, minEndIndex);
+      const nextScore = score + SLOT_TOKEN_SCORE * (1 + match.endIndex - index);
+      const nextCaptures = [...captures, { slotName, value, slotType }];
+      if (this.followTrie(target, match.endIndex, startIndex, nextScore, nextCaptures, spans)) return true;
     }
 
     for (let guardIndex = 0; guardIndex < guards.length; guardIndex++) {
       const { excluded, target } = guards[guardIndex]!;
-      if (!this.hasMatch(excluded, index, prefix)) this.followTrie(target, index, prefix, spans, minEndIndex);
+      if (this.followTrie(excluded, index, startIndex, score, captures, null)) continue;
+      if (this.followTrie(target, index, startIndex, score, captures, spans)) return true;
     }
+    return false;
   }
 }

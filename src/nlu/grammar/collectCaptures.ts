@@ -1,5 +1,6 @@
 import type { Slots } from '../../domain/assistantResult';
 import type { Chart } from './chart';
+import type { GapCosts } from './gapCosts';
 import type { Alignment, Capture, GapRange, Span } from './types';
 
 const LEADING_PUNCTUATION_PATTERN = /^[\s,.:;-]+/;
@@ -8,6 +9,7 @@ const TRIMMED_SYMBOL_PATTERN = /^[,.:;!?¡¿"'“”‘’«»…-]$/;
 
 /** Adds all of `captures` to `slots`, or none if one conflicts with an earlier value. */
 function addCaptures(slots: Slots, captures: readonly Capture[]): boolean {
+  if (captures.length === 0) return true;
   const added: Slots = {};
   for (const { slotName, value, slotType } of captures) {
     const earlier = slots[slotName];
@@ -62,15 +64,17 @@ function readTrimmedText(chart: Chart, range: GapRange, removedSpans: readonly S
 }
 
 /** Returns the values of typed slots, constants, modifiers and free-text slots, by slot name. */
-export function collectCaptures(chart: Chart, alignment: Alignment, modifierSpans: readonly Span[]): Slots {
+export function collectCaptures(costs: GapCosts, { captures, gapRanges }: Alignment): Slots {
+  const { chart } = costs;
   const slots: Slots = {};
-  for (const capture of alignment.captures) addCaptures(slots, [capture]);
+  captures.forEach(capture => addCaptures(slots, [capture]));
 
-  const appliedSpans = modifierSpans.filter(
-    span => alignment.gapRanges.some(range => isModifierApplied(span, range)) && addCaptures(slots, span.captures),
-  );
+  const appliedSpans = costs
+    .listModifierSpans(gapRanges.findLast(range => range.gap.kind !== 'text')?.endIndex ?? 0)
+    .filter(span => gapRanges.some(range => isModifierApplied(span, range)) && addCaptures(slots, span.captures));
 
-  for (const range of alignment.gapRanges) {
+  for (let index = 0; index < gapRanges.length; index++) {
+    const range = gapRanges[index]!;
     const { kind, slotName } = range.gap;
     if (!slotName) continue;
     const text = kind === 'text' ? readVerbatimText(chart, range) : readTrimmedText(chart, range, appliedSpans);

@@ -1,12 +1,23 @@
 import { AnchorIndex } from './anchorIndex';
 import { foldWord, parsePattern } from './parsePattern';
 import { TrieNode, type Definitions } from './phraseTrie';
-import type { Gap, Grammar, Lemmatizer, Lexicon, PatternNode, Rule, SlotType, SlotTypes, WordRole } from './types';
+import { ENGINE_CLASS_NAMES } from './types';
+import type {
+  EngineClassName,
+  Gap,
+  Grammar,
+  Lemmatizer,
+  Lexicon,
+  PatternNode,
+  Precondition,
+  Rule,
+  SlotType,
+  SlotTypes,
+  WordRole,
+} from './types';
 
 const CONTENT_WORD_SCORE = 1;
 const MINOR_WORD_SCORE = 0.4;
-/** Relative frequency of a function word, pronoun, auxiliary or question word. */
-const COMMON_WORD_FREQUENCY = 25;
 const LEMMA_PATTERN = /~[^\s|)\]]+/g;
 
 export type Step =
@@ -20,6 +31,8 @@ export interface Pattern {
   id: number;
   rule: Rule;
   root: PatternNode;
+  /** Those of the slot types that every match contains. */
+  preconditions: readonly Precondition[] | null;
   program: Program | null;
 }
 
@@ -68,6 +81,7 @@ function selectCheapParts(parts: readonly TrieNode[]): TrieNode[] {
 /** The grammars of one language, indexed by word. A pattern is compiled when an utterance first contains its anchor. */
 export class CompiledGrammar implements Definitions {
   readonly index: AnchorIndex<Pattern>;
+  readonly engineClassIndex: AnchorIndex<EngineClassName>;
   readonly roles = new Map<string, WordRole>();
   readonly hesitations: ReadonlySet<string>;
   readonly questionOpeners: ReadonlySet<string>;
@@ -107,14 +121,14 @@ export class CompiledGrammar implements Definitions {
     const lemmas = [...new Set(this.sourceText.match(LEMMA_PATTERN))];
     this.findLemmas = lexicon.createLemmatizer(new Set(foldWord(lemmas.join('')).split('~').slice(1)));
 
-    this.index = new AnchorIndex(
-      name => this.getClass(name),
-      symbol => ((this.roles.get(symbol) ?? 'topic') === 'topic' ? 1 : COMMON_WORD_FREQUENCY),
-    );
+    const commonWords = new Set([...this.roles.keys()].filter(word => this.roles.get(word) !== 'topic'));
+    this.engineClassIndex = new AnchorIndex(name => this.getClass(name), commonWords);
+    for (const name of ENGINE_CLASS_NAMES) this.engineClassIndex.addEntry(this.getClass(name), name);
+    this.index = new AnchorIndex(name => this.getClass(name), commonWords);
     let id = 0;
     for (const rule of rules) {
       for (const root of rule.patterns.map(parsePattern))
-        this.index.addEntry(root, { id: id++, rule, root, program: null });
+        this.index.addEntry(root, { id: id++, rule, root, preconditions: null, program: null });
     }
   }
 
@@ -159,6 +173,29 @@ export class CompiledGrammar implements Definitions {
       this.tries.set(pattern, root);
     }
     return root;
+  }
+
+  /** Returns the preconditions of the typed slots that every match of `node` contains. */
+  listPreconditions(node: PatternNode): readonly Precondition[] {
+    switch (node.type) {
+      case 'slot': {
+        const { precondition } = this.getSlotType(node.typeName);
+        return precondition ? [precondition] : [];
+      }
+      case 'class':
+        return this.listPreconditions(this.getClass(node.name));
+      case 'group':
+      case 'inclusion':
+        return this.listPreconditions(node.child);
+      case 'sequence':
+        return node.children.flatMap(child => this.listPreconditions(child));
+      case 'choice':
+        return this.listPreconditions(node.children[0]!).filter(precondition =>
+          node.children.slice(1).every(child => this.listPreconditions(child).includes(precondition)),
+        );
+      default:
+        return [];
+    }
   }
 
   getProgram(pattern: Pattern): Program {

@@ -1,7 +1,9 @@
-import { Aligner } from './alignPattern';
+import type { Slots } from '../../domain/assistantResult';
+import { alignPattern } from './alignPattern';
 import type { Chart } from './chart';
 import { collectCaptures } from './collectCaptures';
 import type { Pattern } from './compiledGrammar';
+import { GapCosts } from './gapCosts';
 import type { TrieNode } from './phraseTrie';
 import { NO_INTENT, type Alignment, type Match, type Rule } from './types';
 
@@ -34,33 +36,45 @@ function estimateMaxScore(chart: Chart, pattern: Pattern): number {
   return score;
 }
 
-/** Returns the patterns whose anchor and required parts occur in the chart, most promising first. */
-function listCandidates(chart: Chart): Candidate[] {
-  const candidates: Candidate[] = [];
-  const visitedPatterns = new Set<Pattern>();
-  const visitPattern = (pattern: Pattern): void => {
-    if (visitedPatterns.has(pattern)) return;
-    visitedPatterns.add(pattern);
-    const maxScore = estimateMaxScore(chart, pattern);
-    if (maxScore > MIN_SCORE) candidates.push({ pattern, maxScore });
-  };
-  for (const index of chart.startIndexes) {
-    for (const symbol of chart.symbols[index]!) chart.grammar.index.entriesBySymbol.get(symbol)?.forEach(visitPattern);
+function meetsPreconditions(chart: Chart, pattern: Pattern): boolean {
+  const preconditions = (pattern.preconditions ??= chart.grammar.listPreconditions(pattern.root));
+  for (let index = 0; index < preconditions.length; index++) {
+    if (!chart.checkPrecondition(preconditions[index]!)) return false;
   }
-  return candidates.sort((left, right) => right.maxScore - left.maxScore || left.pattern.id - right.pattern.id);
+  return true;
 }
 
-function createMatch(chart: Chart, rule: Rule, alignment: Alignment, { gapCosts }: Aligner): Match | null {
-  const captures = collectCaptures(chart, alignment, gapCosts.listModifierSpans());
-  const slots = rule.buildSlots ? rule.buildSlots(captures as never, chart.context) : captures;
-  if (!slots) return null;
-  const definedEntries = Object.entries(slots).filter(([, value]) => value !== undefined);
-  return { rule, command: { intent: rule.intent, slots: Object.fromEntries(definedEntries) }, alignment };
+function compareCandidates(left: Candidate, right: Candidate): number {
+  return right.maxScore - left.maxScore || left.pattern.id - right.pattern.id;
+}
+
+/** Returns the patterns whose required words and parts occur in the chart, most promising first. */
+function listCandidates(chart: Chart): Candidate[] {
+  const patterns = chart.grammar.index.findEntries(chart.allSymbols);
+  const candidates: Candidate[] = [];
+  for (let index = 0; index < patterns.length; index++) {
+    const pattern = patterns[index]!;
+    if (!meetsPreconditions(chart, pattern)) continue;
+    const maxScore = estimateMaxScore(chart, pattern);
+    if (maxScore > MIN_SCORE) candidates.push({ pattern, maxScore });
+  }
+  return candidates.length > 1 ? candidates.sort(compareCandidates) : candidates;
+}
+
+function createMatch(costs: GapCosts, rule: Rule, alignment: Alignment): Match | null {
+  if (rule.intent === NO_INTENT && !rule.buildSlots)
+    return { rule, command: { intent: NO_INTENT, slots: {} }, alignment };
+  const captures = collectCaptures(costs, alignment);
+  const values = (rule.buildSlots ? rule.buildSlots(captures as never, costs.chart.context) : captures) as Slots | null;
+  if (!values) return null;
+  const slots: Slots = {};
+  for (const name in values) if (values[name] !== undefined) slots[name] = values[name];
+  return { rule, command: { intent: rule.intent, slots }, alignment };
 }
 
 /** Returns the highest-scoring match that its rule accepts. Of equal scores, the earlier pattern wins. */
 export function findBestMatch(chart: Chart): Match | null {
-  const aligners = new Map<TrieNode | null, Aligner>();
+  const costsByModifiers = new Map<TrieNode | null, GapCosts>();
   let best: { match: Match | null; score: number; patternId: number } = {
     match: null,
     score: MIN_SCORE,
@@ -68,18 +82,17 @@ export function findBestMatch(chart: Chart): Match | null {
   };
   const tryPattern = (pattern: Pattern): void => {
     const { steps, modifiers } = chart.grammar.getProgram(pattern);
-    let aligner = aligners.get(modifiers);
-    if (!aligner) aligners.set(modifiers, (aligner = new Aligner(chart, modifiers)));
-    const alignment = aligner.alignPattern(
-      steps,
-      best.score + (pattern.id < best.patternId ? -SCORE_TOLERANCE : SCORE_TOLERANCE),
-    );
-    const match = alignment && createMatch(chart, pattern.rule, alignment, aligner);
+    let costs = costsByModifiers.get(modifiers);
+    if (!costs) costsByModifiers.set(modifiers, (costs = new GapCosts(chart, modifiers)));
+    const minScore = best.score + (pattern.id < best.patternId ? -SCORE_TOLERANCE : SCORE_TOLERANCE);
+    const alignment = alignPattern(costs, steps, minScore);
+    const match = alignment && createMatch(costs, pattern.rule, alignment);
     if (match) best = { match, score: match.alignment.score, patternId: pattern.id };
   };
-  for (const { pattern, maxScore } of listCandidates(chart)) {
-    if (maxScore >= best.score) tryPattern(pattern);
-  }
-  if (best.score < CONCLUSIVE_SCORE) chart.grammar.index.unanchoredEntries.forEach(tryPattern);
+  const candidates = listCandidates(chart);
+  for (let index = 0; index < candidates.length && candidates[index]!.maxScore >= best.score; index++)
+    tryPattern(candidates[index]!.pattern);
+  if (best.score < CONCLUSIVE_SCORE)
+    chart.grammar.index.unanchoredEntries.filter(pattern => meetsPreconditions(chart, pattern)).forEach(tryPattern);
   return best.match?.rule.intent === NO_INTENT ? null : best.match;
 }

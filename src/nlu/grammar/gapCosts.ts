@@ -3,6 +3,8 @@ import type { TrieNode } from './phraseTrie';
 import type { GapKind, Span, WordRole } from './types';
 
 const NEVER = 100;
+/** No cost in `TOKEN_COSTS` is below the negative of this. */
+export const MAX_TOKEN_REWARD = 0.3;
 
 /** Cost of one token in a gap. A negative cost is a reward. */
 // prettier-ignore
@@ -15,46 +17,72 @@ const TOKEN_COSTS: Record<Exclude<GapKind, 'text'>, Record<WordRole, number>> = 
   phrase:  { filler: 0, frame: 0,   modifier: -0.3, aside: 0.05, function: 0.05,  clause: 0.05,  content: 0.05,  topic: 0.05,  question: 0.05,  negation: 0.05 },
 };
 
+function selectLongerSpan(first: Span, second: Span): Span {
+  return second.endIndex > first.endIndex ? second : first;
+}
+
 /** The costs of gaps under one `modifiers` pattern, which is matched from the left only as far as needed. */
 export class GapCosts {
-  private readonly roles: WordRole[] = [];
+  private roles: WordRole[];
   private readonly modifierSpans: Span[] = [];
+  private readonly startIndexes: readonly number[];
+  /** The position in `startIndexes` of `nextStartIndex`. */
+  private position = 0;
+  /** `roles` is final before this index. */
+  private nextStartIndex: number;
 
   constructor(
-    private readonly chart: Chart,
+    readonly chart: Chart,
     private readonly modifiers: TrieNode | null,
-  ) {}
+  ) {
+    this.roles = chart.roles;
+    this.startIndexes = modifiers ? chart.listStartIndexes(modifiers) : [];
+    this.nextStartIndex = this.startIndexes[0] ?? chart.tokens.length;
+  }
 
   /** Returns the cost of the tokens from `startIndex` to `endIndex`. It stops adding once `maxCost` is exceeded. */
   getCost(kind: GapKind, startIndex: number, endIndex: number, maxCost: number): number {
     if (kind === 'text') return 0;
     const costs = TOKEN_COSTS[kind];
-    const { headEndIndex, tailStartIndex } = this.chart;
+    const { chart } = this;
     let cost = 0;
     for (let index = startIndex; index < endIndex && cost <= maxCost; index++) {
       // The middle of a long dictated phrase is free.
-      if (kind === 'phrase' && index >= headEndIndex && index < tailStartIndex) index = tailStartIndex - 1;
-      else cost += costs[this.roles[index] ?? this.assignRoles(index)];
+      if (kind === 'phrase' && index >= chart.headEndIndex && index < chart.tailStartIndex) {
+        index = chart.tailStartIndex - 1;
+        continue;
+      }
+      if (index >= this.nextStartIndex) this.markModifiers(index + 1);
+      cost += costs[this.roles[index]!];
     }
     return cost;
   }
 
-  listModifierSpans(): readonly Span[] {
-    this.assignRoles(this.chart.tokens.length - 1);
+  /** Returns the modifiers, at least those that begin before `endIndex`. */
+  listModifierSpans(endIndex: number): readonly Span[] {
+    this.markModifiers(endIndex);
     return this.modifierSpans;
   }
 
-  /** Assigns the roles up to `lastIndex`, and returns the role there. */
-  private assignRoles(lastIndex: number): WordRole {
-    const { chart, modifiers, roles } = this;
-    while (roles.length <= lastIndex) {
-      let span = modifiers && chart.findLongestSpan(modifiers, roles.length);
-      // The "now" of "cancel the alarm now" is a courtesy, not a time.
-      if (span && chart.roles.slice(span.startIndex, span.endIndex).every(role => role === 'filler')) span = null;
-      if (span) this.modifierSpans.push(span);
-      else roles.push(chart.roles[roles.length]!);
-      while (span && roles.length < span.endIndex) roles.push('modifier');
+  private markModifiers(endIndex: number): void {
+    const { chart } = this;
+    while (this.nextStartIndex < endIndex) {
+      if (this.roles[this.nextStartIndex] !== 'modifier') {
+        const spans: Span[] = [];
+        chart.collectSpans(this.modifiers!, this.nextStartIndex, spans);
+        if (spans.length > 0) this.markModifier(spans.reduce(selectLongerSpan));
+      }
+      this.nextStartIndex = this.startIndexes[++this.position] ?? chart.tokens.length;
     }
-    return roles[lastIndex]!;
+  }
+
+  private markModifier(span: Span): void {
+    let index = span.startIndex;
+    while (index < span.endIndex && this.roles[index] === 'filler') index++;
+    // The "now" of "cancel the alarm now" is a courtesy, not a time.
+    if (index === span.endIndex) return;
+    if (this.roles === this.chart.roles) this.roles = this.roles.slice();
+    this.roles.fill('modifier', span.startIndex, span.endIndex);
+    this.modifierSpans.push(span);
   }
 }

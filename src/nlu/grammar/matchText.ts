@@ -43,7 +43,9 @@ function isRestatement(first: Command, second: Command): boolean {
 }
 
 function matchJoined(chart: Chart, singleMatch: Match | null): Command[] | null {
-  for (const { startIndex, endIndex } of chart.findClassSpans('<conjunction>').slice(0, MAX_CONJUNCTION_COUNT)) {
+  const conjunctions = chart.findClassSpans('conjunction');
+  for (let index = 0; index < conjunctions.length && index < MAX_CONJUNCTION_COUNT; index++) {
+    const { startIndex, endIndex } = conjunctions[index]!;
     const gapKind = getGapKind(singleMatch, startIndex);
     if (gapKind === 'text' || gapKind === null || chart.roles[endIndex - 1] === 'frame') continue;
     const isInPhrase = gapKind === 'phrase' && !singleMatch?.rule.endsAtConjunction;

@@ -1,7 +1,8 @@
 import { foldText } from '../../domain/text';
 import type { GapKind, PatternNode } from './types';
 
-const LEXEME_PATTERN = /[()[\]|&!?]|[^\s()[\]|&!?]+/g;
+/** An innermost pair of brackets is one lexeme. */
+const LEXEME_PATTERN = /\([^()[\]]+\)|\[[^()[\]]+\]|[()[\]|&!?]|[^\s()[\]|&!?]+/g;
 const UNFOLDED_PATTERN = /[^a-z~]/;
 const NUMBER_PATTERN = /^[+-]?\d+(\.\d+)?$/;
 const GAP_KINDS = new Map<string, GapKind>([
@@ -12,8 +13,22 @@ const GAP_KINDS = new Map<string, GapKind>([
   ['*', 'any'],
 ]);
 
-/** Equal leaves are one object, so that patterns share their tries and spans. */
-const leavesByLexeme = new Map<string, PatternNode>();
+/** Equal lexemes are one node, so that patterns share their tries and spans. `null` ends a sequence. */
+const nodesByLexeme = new Map<string, PatternNode | null>(['|', '&', ')', ']', ''].map(lexeme => [lexeme, null]));
+
+/** Brackets whose contents are parsed on first use. */
+class DeferredGroup {
+  private parsedChild: PatternNode | null = null;
+
+  constructor(
+    readonly type: 'group' | 'optional',
+    private readonly source: string,
+  ) {}
+
+  get child(): PatternNode {
+    return (this.parsedChild ??= parsePattern(this.source));
+  }
+}
 
 interface Cursor {
   source: string;
@@ -37,23 +52,23 @@ function parseSlot(declaration: string): PatternNode {
     : { type: 'slot', slotName, typeName: argument };
 }
 
-function parseGroup(cursor: Cursor, closingLexeme: string | undefined): PatternNode {
-  const children = [parseAlternative(cursor)];
-  while (cursor.lexemes[cursor.index] === '|') {
-    cursor.index++;
-    children.push(parseAlternative(cursor));
-  }
-  if (cursor.lexemes[cursor.index++] !== closingLexeme) {
-    throw new SyntaxError(`Unbalanced brackets in pattern "${cursor.source}"`);
-  }
+function parseChoice(cursor: Cursor, closingLexeme: string | undefined): PatternNode {
+  const children: PatternNode[] = [];
+  let separator: string | undefined;
+  do {
+    let child = parseSequence(cursor);
+    separator = cursor.lexemes[cursor.index++];
+    if (separator === '&') {
+      child = createPermutation(child, parseSequence(cursor));
+      separator = cursor.lexemes[cursor.index++];
+    }
+    children.push(child);
+  } while (separator === '|');
+  if (separator !== closingLexeme) throw new SyntaxError(`Unbalanced brackets in pattern "${cursor.source}"`);
   return children.length === 1 ? children[0]! : { type: 'choice', children };
 }
 
-function parseAlternative(cursor: Cursor): PatternNode {
-  const first = parseSequence(cursor);
-  if (cursor.lexemes[cursor.index] !== '&') return first;
-  cursor.index++;
-  const second = parseSequence(cursor);
+function createPermutation(first: PatternNode, second: PatternNode): PatternNode {
   return {
     type: 'choice',
     children: [
@@ -63,22 +78,23 @@ function parseAlternative(cursor: Cursor): PatternNode {
   };
 }
 
-function endsSequence(lexeme: string | undefined): boolean {
-  return lexeme === '|' || lexeme === ')' || lexeme === ']' || lexeme === '&' || lexeme === undefined;
+function throwMissingPart({ source }: Cursor): never {
+  throw new SyntaxError(`Empty alternative or missing operand in pattern "${source}"`);
 }
 
 function parseSequence(cursor: Cursor): PatternNode {
-  if (endsSequence(cursor.lexemes[cursor.index]))
-    throw new SyntaxError(`Empty alternative in pattern "${cursor.source}"`);
-  const first = parsePart(cursor);
-  if (endsSequence(cursor.lexemes[cursor.index])) return first;
-  const children = [first];
-  while (!endsSequence(cursor.lexemes[cursor.index])) children.push(parsePart(cursor));
+  const first = parsePart(cursor) ?? throwMissingPart(cursor);
+  const second = parsePart(cursor);
+  if (!second) return first;
+  const children = [first, second];
+  for (let part = parsePart(cursor); part; part = parsePart(cursor)) children.push(part);
   return { type: 'sequence', children };
 }
 
-function parseLeaf(lexeme: string): PatternNode {
+function parseLexeme(lexeme: string): PatternNode {
   const initial = lexeme[0];
+  if (initial === '(') return new DeferredGroup('group', lexeme.slice(1, -1));
+  if (initial === '[') return new DeferredGroup('optional', lexeme.slice(1, -1));
   if (initial === '<') return { type: 'class', name: lexeme.slice(1, -1) };
   if (initial === '{') return parseSlot(lexeme.slice(1, -1));
   if ((initial === '+' || initial === '-') && NUMBER_PATTERN.test(lexeme))
@@ -87,19 +103,25 @@ function parseLeaf(lexeme: string): PatternNode {
   return kind ? { type: 'gap', kind } : { type: 'word', symbol: foldWord(lexeme) };
 }
 
-function parsePart(cursor: Cursor): PatternNode {
-  const lexeme = cursor.lexemes[cursor.index++] ?? '';
-  let leaf = leavesByLexeme.get(lexeme);
-  if (leaf) return leaf;
-  if (lexeme === '(') return { type: 'group', child: parseGroup(cursor, ')') };
-  if (lexeme === '[') return { type: 'optional', child: parseGroup(cursor, ']') };
-  if (lexeme === '!') return { type: 'exclusion', child: parsePart(cursor) };
-  if (lexeme === '?') return { type: 'inclusion', child: parsePart(cursor) };
-  leavesByLexeme.set(lexeme, (leaf = parseLeaf(lexeme)));
-  return leaf;
+/** Returns `null`, and consumes nothing, at the end of a sequence. */
+function parsePart(cursor: Cursor): PatternNode | null {
+  const lexeme = cursor.lexemes[cursor.index] ?? '';
+  let node = nodesByLexeme.get(lexeme);
+  if (node === null) return null;
+  cursor.index++;
+  if (node) return node;
+  if (lexeme === '(') return { type: 'group', child: parseChoice(cursor, ')') };
+  if (lexeme === '[') return { type: 'optional', child: parseChoice(cursor, ']') };
+  if (lexeme === '!' || lexeme === '?')
+    return { type: lexeme === '!' ? 'exclusion' : 'inclusion', child: parsePart(cursor) ?? throwMissingPart(cursor) };
+  nodesByLexeme.set(lexeme, (node = parseLexeme(lexeme)));
+  return node;
 }
 
-/** Parses the pattern syntax of docs/grammar.md. Throws `SyntaxError` for a malformed `source`. */
+/**
+ * Parses the pattern syntax of docs/grammar.md. Throws `SyntaxError` for a malformed `source`; for an innermost group,
+ * when its `child` is first read.
+ */
 export function parsePattern(source: string): PatternNode {
-  return parseGroup({ source, lexemes: source.match(LEXEME_PATTERN) ?? [], index: 0 }, undefined);
+  return parseChoice({ source, lexemes: source.match(LEXEME_PATTERN) ?? [], index: 0 }, undefined);
 }

@@ -1,4 +1,4 @@
-import type { Capture, PatternNode, SlotType } from './types';
+import { IGNORABLE_SYMBOL, type Capture, type PatternNode, type Precondition, type SlotType } from './types';
 
 /** What a trie needs to know about its grammar. */
 export interface Definitions {
@@ -20,7 +20,7 @@ interface Item {
 }
 
 export interface Transitions {
-  words: Map<string, TrieNode>;
+  words: Map<string, TrieNode> | null;
   slots: { slotName: string; slotType: SlotType; target: TrieNode }[];
   /** Each `target` continues at the same token, provided that `excluded` does not match there. */
   guards: { excluded: TrieNode; target: TrieNode }[];
@@ -28,10 +28,21 @@ export interface Transitions {
   accepted: Item | null;
 }
 
+/** What a match can begin with. */
+export interface FirstSet {
+  hasSymbol: (symbol: string) => boolean;
+  /** A match can also begin at any token if one of these holds. */
+  preconditions: readonly Precondition[];
+}
+
+const ALWAYS_TRUE: Precondition = () => true;
+
 /** A trie of the phrases that a pattern without gaps describes. Each node is built when a match first reaches it. */
 export class TrieNode {
-  private transitions: Transitions | null = null;
-  private firstSymbols: ReadonlyMap<string, unknown> | null | undefined;
+  /** `null` until `getTransitions` is first called. */
+  transitions: Transitions | null = null;
+  /** `null` until `getFirstSet` is first called. */
+  firstSet: FirstSet | null = null;
 
   private constructor(
     private readonly definitions: Definitions,
@@ -44,19 +55,26 @@ export class TrieNode {
 
   getTransitions(): Transitions {
     if (this.transitions) return this.transitions;
-    const transitions: Transitions = { words: new Map(), slots: [], guards: [], accepted: null };
+    const transitions: Transitions = { words: null, slots: [], guards: [], accepted: null };
     for (const item of this.items) this.continueItem(item, transitions);
     return (this.transitions = transitions);
   }
 
-  /** Returns the symbols with which a match can begin, or `null` if it can begin with a typed slot. */
-  getFirstSymbols(): ReadonlyMap<string, unknown> | null {
-    if (this.firstSymbols !== undefined) return this.firstSymbols;
+  getFirstSet(): FirstSet {
+    if (this.firstSet) return this.firstSet;
+    const wordMaps: Map<string, TrieNode>[] = [];
+    const preconditions = new Set<Precondition>();
+    this.collectFirstEdges(wordMaps, preconditions);
+    const symbols = wordMaps.length === 1 ? wordMaps[0]! : new Set(wordMaps.flatMap(words => [...words.keys()]));
+    if (symbols.has(IGNORABLE_SYMBOL)) preconditions.add(ALWAYS_TRUE);
+    return (this.firstSet = { hasSymbol: symbols.has.bind(symbols), preconditions: [...preconditions] });
+  }
+
+  private collectFirstEdges(wordMaps: Map<string, TrieNode>[], preconditions: Set<Precondition>): void {
     const { words, slots, guards } = this.getTransitions();
-    const guarded = guards.map(guard => guard.target.getFirstSymbols());
-    if (slots.length > 0 || guarded.includes(null)) return (this.firstSymbols = null);
-    return (this.firstSymbols =
-      guards.length === 0 ? words : new Map([words, ...guarded].flatMap(symbols => [...symbols!])));
+    if (words) wordMaps.push(words);
+    for (const { slotType } of slots) preconditions.add(slotType.precondition ?? ALWAYS_TRUE);
+    for (const { target } of guards) target.collectFirstEdges(wordMaps, preconditions);
   }
 
   private continueItem(item: Item, transitions: Transitions): void {
@@ -72,7 +90,7 @@ export class TrieNode {
     switch (node.type) {
       case 'word': {
         const advanced = { score: score + definitions.getWordScore(node.symbol), constants, next };
-        const target = transitions.words.get(node.symbol);
+        const target = (transitions.words ??= new Map<string, TrieNode>()).get(node.symbol);
         if (target) target.items.push(advanced);
         else transitions.words.set(node.symbol, new TrieNode(definitions, [advanced]));
         return;
@@ -83,11 +101,10 @@ export class TrieNode {
         for (const child of node.children) this.addTransitions(child, item, transitions);
         return;
       case 'sequence': {
-        const first = node.children.reduceRight<Continuation | null>(
-          (rest, child) => ({ node: child, next: rest }),
-          next,
-        );
-        return this.continueItem({ score, constants, next: first }, transitions);
+        const { children } = node;
+        let rest = next;
+        for (let index = children.length - 1; index > 0; index--) rest = { node: children[index]!, next: rest };
+        return this.addTransitions(children[0]!, { score, constants, next: rest }, transitions);
       }
       case 'group':
         return this.addTransitions(node.child, item, transitions);

@@ -83,15 +83,17 @@ function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
   return readings;
 }
 
+function findMarkedCorrection(chart: Chart, isWeak: boolean): SelfCorrection | null {
+  const marker = chart.findClassSpans(isWeak ? 'weakCorrection' : 'correction').at(-1);
+  if (!marker) return null;
+  const readings = listReadings(chart, marker, isWeak);
+  return readings.length > 0 ? { markerIndex: marker.startIndex, readings } : null;
+}
+
 /**
  * Finds the last self-correction. A weak marker, which is also an ordinary word ("no", "sorry"), counts only
  * between pauses, between names or before words that parallel the preceding ones.
  */
 export function findSelfCorrection(chart: Chart): SelfCorrection | null {
-  for (const className of ['<correction>', '<weakCorrection>'] as const) {
-    const marker = chart.findClassSpans(className).at(-1);
-    const readings = marker ? listReadings(chart, marker, className === '<weakCorrection>') : [];
-    if (marker && readings.length > 0) return { markerIndex: marker.startIndex, readings };
-  }
-  return null;
+  return findMarkedCorrection(chart, false) ?? findMarkedCorrection(chart, true);
 }

@@ -4,6 +4,9 @@ import type { MatchContext, SlotMatch, Token } from '../types';
 /** Intent of the rules that describe open questions. When such a rule scores highest, nothing matches. */
 export const NO_INTENT = 'none';
 
+/** In a pattern, matches any token of a courtesy, request frame or aside. */
+export const IGNORABLE_SYMBOL = '@ignorable';
+
 /** Patterns by class name. A pattern refers to a class as `<name>`. */
 export type WordClasses = Readonly<Record<string, string>>;
 
@@ -48,19 +51,33 @@ export interface Lexicon {
   keywords: string;
   /** Words that resemble a keyword and are not a misspelling of it. */
   distinctWords: string;
-  /** Must define the classes in `EngineClassName`. */
+  /** Must define the classes in `ENGINE_CLASS_NAMES`. */
   classes: WordClasses;
   /** Returns a function that maps a token to those of `lemmas` that it is a form of. Patterns write them `~lemma`. */
   createLemmatizer: (lemmas: ReadonlySet<string>) => Lemmatizer;
 }
 
-export type EngineClassName =
-  'courtesy' | 'requestFrame' | 'requestRestart' | 'asideStart' | 'correction' | 'weakCorrection' | 'conjunction';
+export const ENGINE_CLASS_NAMES = [
+  'courtesy',
+  'requestFrame',
+  'requestRestart',
+  'asideStart',
+  'correction',
+  'weakCorrection',
+  'conjunction',
+] as const;
+
+export type EngineClassName = (typeof ENGINE_CLASS_NAMES)[number];
 
 export type Lemmatizer = (tokens: readonly Token[], index: number) => readonly string[];
 
+/** Returns `false` only if `tokens` contain no value of a slot type at any index. */
+export type Precondition = (tokens: readonly Token[], context: MatchContext) => boolean;
+
 export interface SlotType {
   parse: (tokens: readonly Token[], startIndex: number, context: MatchContext) => SlotMatch<unknown> | null;
+  /** Evaluated once per utterance. If it fails, `parse` is not called and patterns that require the slot are skipped. */
+  precondition?: Precondition;
   /** Whether the slot's value is the text in the user's spelling instead of the parsed value. */
   capturesText?: boolean;
   /** Whether a modifier with such a value is removed from inside a `phrase` slot. */

@@ -48,7 +48,8 @@ const SUPPLETIVE_FORMS = new Map([
 
 const LEMMA_PATTERN = /^(.*[aei]r)(me|le)?$/;
 const ENCLITIC_PATTERN = /^(.{2,}?)(me|te|se|nos|les?)?(l[oa]s?)?$/;
-const PERSON_BY_PRONOUN = new Map([
+const ENCLITIC_ENDINGS = new Set(['me', 'te', 'se', 'le', 'lo', 'la', 'es', 'os', 'as']);
+const PERSON_BY_PRONOUN = new Map<string | undefined, string>([
   ['me', 'me'],
   ['nos', 'me'],
   ['le', 'le'],
@@ -117,12 +118,18 @@ export function createSpanishLemmatizer(lemmas: ReadonlySet<string>): Lemmatizer
     const { text } = tokens[index]!;
     if (PREPOSITIONS.has(text)) return NO_LEMMAS;
     const noun = nounsByForm.get(text);
-    const parts = infinitivesByForm.has(text) ? null : ENCLITIC_PATTERN.exec(text);
+    const mayHaveEnclitic = text.length > 3 && ENCLITIC_ENDINGS.has(text.slice(-2)) && !infinitivesByForm.has(text);
+    const parts = mayHaveEnclitic ? ENCLITIC_PATTERN.exec(text) : null;
     const infinitive = infinitivesByForm.get(parts?.[1] ?? text);
     if (!infinitive) return noun ? [noun] : NO_LEMMAS;
 
-    const pronouns = [parts?.[2], tokens[index - 1]?.text, tokens[index + 1]?.text, tokens[index - 2]?.text];
-    const person = PERSON_BY_PRONOUN.get(pronouns.find(pronoun => PERSON_BY_PRONOUN.has(pronoun ?? '')) ?? '');
-    return [infinitive, ...(person ? [infinitive + person] : []), ...(noun ? [noun] : [])];
+    const person =
+      PERSON_BY_PRONOUN.get(parts?.[2]) ??
+      PERSON_BY_PRONOUN.get(tokens[index - 1]?.text) ??
+      PERSON_BY_PRONOUN.get(tokens[index + 1]?.text) ??
+      PERSON_BY_PRONOUN.get(tokens[index - 2]?.text);
+    const tokenLemmas = person ? [infinitive, infinitive + person] : [infinitive];
+    if (noun) tokenLemmas.push(noun);
+    return tokenLemmas;
   };
 }

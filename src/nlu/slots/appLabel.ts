@@ -31,3 +31,8 @@ export function parseAppLabel(
     ?.find(({ words }) => words.every((word, offset) => tokens[startIndex + offset]?.text === word));
   return entry ? { value: entry.label, endIndex: startIndex + entry.words.length } : null;
 }
+
+export function mayContainAppLabel(tokens: readonly Token[], { appLabels }: MatchContext): boolean {
+  const index = getLabelIndex(appLabels);
+  return tokens.some(token => index.has(token.text));
+}

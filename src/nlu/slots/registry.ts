@@ -1,6 +1,6 @@
 import { canCombineDateTimeParts, mergeDateTimeParts } from '../../domain/time/mergeDateTimeParts';
 import type { DateTimeParts } from '../../domain/time/types';
-import type { SlotType, SlotTypes } from '../grammar/types';
+import type { Precondition, SlotType, SlotTypes } from '../grammar/types';
 
 type Parser = SlotType['parse'];
 
@@ -11,6 +11,19 @@ function deferParser(loadParser: () => Parser): Parser {
   let parser: Parser | undefined;
   return (tokens, startIndex, context) => (parser ??= loadParser())(tokens, startIndex, context);
 }
+
+function deferPrecondition(loadPrecondition: () => Precondition): Precondition {
+  let precondition: Precondition | undefined;
+  return (tokens, context) => (precondition ??= loadPrecondition())(tokens, context);
+}
+
+const mayContainAppLabel = deferPrecondition(() => require('./appLabel').mayContainAppLabel);
+const mayContainCalculation = deferPrecondition(() => require('./calculation').mayContainCalculation);
+const mayContainCurrency = deferPrecondition(() => require('./conversion/currency').mayContainCurrency);
+const mayContainDateTime = deferPrecondition(() => require('./dateTime').mayContainDateTime);
+const mayContainDuration = deferPrecondition(() => require('./duration').mayContainDuration);
+const mayContainNumber = deferPrecondition(() => require('./number').mayContainNumber);
+const mayContainUnit = deferPrecondition(() => require('./conversion/quantity').mayContainUnit);
 
 const parseDateTime = deferParser(() => require('./dateTime').parseDateTime);
 const parseDateTimeAnswer = deferParser(() => require('./dateTime').parseDateTimeAnswer);
@@ -54,23 +67,39 @@ function combineDateTimeParts(first: DateTimeParts, second: DateTimeParts): Date
 
 /** The types that a pattern can name in `{slot:type}`. */
 export const SLOT_TYPES: SlotTypes = {
-  appLabel: { parse: deferParser(() => require('./appLabel').parseAppLabel), isLookup: true },
-  calculation: { parse: deferParser(() => require('./calculation').parseCalculation) },
-  currency: { parse: deferParser(() => require('./conversion').parseCurrency), isLookup: true },
-  dateTime: { parse: parseDateTime, isExtracted: true, merge: combineDateTimeParts },
-  day: { parse: parseDay },
-  duration: { parse: parseDuration, isExtracted: true },
-  hour: { parse: parseHour },
-  integer: { parse: deferParser(() => require('./number').parseInteger) },
-  mentionedTime: { parse: parseDateTime },
-  money: { parse: deferParser(() => require('./conversion').parseMoney) },
-  number: { parse: deferParser(() => require('./number').parseNumber) },
-  ordinal: { parse: deferParser(() => require('./number').parseOrdinal) },
-  phoneNumber: { parse: deferParser(() => require('./phoneNumber').parsePhoneNumber) },
+  appLabel: {
+    parse: deferParser(() => require('./appLabel').parseAppLabel),
+    isLookup: true,
+    precondition: mayContainAppLabel,
+  },
+  calculation: {
+    parse: deferParser(() => require('./calculation').parseCalculation),
+    precondition: mayContainCalculation,
+  },
+  currency: {
+    parse: deferParser(() => require('./conversion').parseCurrency),
+    isLookup: true,
+    precondition: mayContainCurrency,
+  },
+  dateTime: { parse: parseDateTime, isExtracted: true, merge: combineDateTimeParts, precondition: mayContainDateTime },
+  day: { parse: parseDay, precondition: mayContainDateTime },
+  duration: { parse: parseDuration, isExtracted: true, precondition: mayContainDuration },
+  hour: { parse: parseHour, precondition: mayContainDateTime },
+  integer: { parse: deferParser(() => require('./number').parseInteger), precondition: mayContainNumber },
+  mentionedTime: { parse: parseDateTime, precondition: mayContainDateTime },
+  money: { parse: deferParser(() => require('./conversion').parseMoney), precondition: mayContainCurrency },
+  number: { parse: deferParser(() => require('./number').parseNumber), precondition: mayContainNumber },
+  ordinal: { parse: deferParser(() => require('./number').parseOrdinal), precondition: mayContainNumber },
+  phoneNumber: { parse: deferParser(() => require('./phoneNumber').parsePhoneNumber), precondition: mayContainNumber },
   place: { parse: deferParser(() => require('./timeZone').parseTimeZone), capturesText: true },
-  quantity: { parse: deferParser(() => require('./conversion').parseQuantity) },
-  timeAnswer: { parse: parseTimeAnswer, isExtracted: true, merge: combineDateTimeParts },
-  unit: { parse: parseUnit, isLookup: true },
-  unitName: { parse: parseUnitName, isLookup: true },
+  quantity: { parse: deferParser(() => require('./conversion').parseQuantity), precondition: mayContainUnit },
+  timeAnswer: {
+    parse: parseTimeAnswer,
+    isExtracted: true,
+    merge: combineDateTimeParts,
+    precondition: mayContainDateTime,
+  },
+  unit: { parse: parseUnit, isLookup: true, precondition: mayContainUnit },
+  unitName: { parse: parseUnitName, isLookup: true, precondition: mayContainUnit },
   word: { parse: parseWord, capturesText: true },
 };

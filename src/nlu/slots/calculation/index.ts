@@ -170,3 +170,10 @@ export function parseCalculationText(text: string, context: CalculationContext):
   }
   return null;
 }
+
+export function mayContainCalculation(tokens: readonly Token[], context: CalculationContext): boolean {
+  for (let index = 0; index < tokens.length; index += MAX_PREAMBLE_LENGTH) {
+    if (hasOperand(tokens, index, context)) return true;
+  }
+  return false;
+}

@@ -2,7 +2,7 @@ import type { Language } from '../../../../contracts/language';
 import { CURRENCIES, type Currency } from '../../../domain/currencies';
 import { foldText } from '../../../domain/text';
 import { getTokenText } from '../../tokenizer';
-import type { SlotMatch, SlotParser, Token } from '../../types';
+import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
 import { memoizeByLanguage } from '../number/lexicon';
 import { insertPhrase, matchPhrase, type PhraseTable } from '../phraseTable';
 
@@ -104,3 +104,10 @@ export const readCurrency: SlotParser<string> = (tokens, startIndex, context) =>
   const currency = match.value.find(({ regions }) => regions.includes(context.region)) ?? match.value[0];
   return currency ? { value: currency.code, endIndex: match.endIndex } : null;
 };
+
+export function mayContainCurrency(tokens: readonly Token[], context: ParseContext): boolean {
+  const firstWords = getCurrencyTable(context.language).children!;
+  return tokens.some(
+    ({ text }, index) => (text.length === 1 || firstWords.has(text)) && readCurrency(tokens, index, context),
+  );
+}

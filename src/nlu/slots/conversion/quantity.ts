@@ -3,7 +3,7 @@ import { convertUnit, type UnitId } from '../../../domain/units';
 import { getTokenText, isAttachedToken } from '../../tokenizer';
 import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
 import { parseNumber, parseNumeral } from '../number';
-import { readUnit } from './unit';
+import { getUnitTable, readUnit } from './unit';
 
 export interface Quantity {
   /** Decimal string. */
@@ -111,3 +111,10 @@ export const readQuantity: SlotParser<Quantity> = (tokens, startIndex, context) 
     ? { value: { ...value, amount: value.amount.replace(/^-?/, '-') }, endIndex: endIndex + 2 }
     : match;
 };
+
+export function mayContainUnit(tokens: readonly Token[], context: ParseContext): boolean {
+  const firstWords = getUnitTable(context.language).children!;
+  return tokens.some(
+    ({ text }, index) => (firstWords.has(text) && readUnit(tokens, index, context)) || PRIME_UNITS.has(text),
+  );
+}

@@ -28,7 +28,7 @@ const US_QUALIFIER_PATTERN = /^(?:us|short|estadounidenses?|cortas?|ee)$/;
 const AMBIGUOUS_SYMBOL_PATTERN = /^(?:[a-z]|in|mi|ha|hm|st|pa|mo|ac|ps|dm|dam|fur|rev)$/;
 export const PREPOSITION_PATTERN = /^(?:to|in|into|as|a|en|=)$/;
 
-const getUnitTable = memoizeByLanguage(language => {
+export const getUnitTable = memoizeByLanguage(language => {
   const table: PhraseTable<UnitId> = {};
   for (const unitId of UNIT_IDS) {
     for (const spelling of getUnitSpellings(unitId, language)) {

@@ -1,9 +1,18 @@
 import { canCombineDateTimeParts } from '../../../domain/time/mergeDateTimeParts';
 import type { DateTimeParts } from '../../../domain/time/types';
 import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
+import { mayContainDuration } from '../duration';
+import { mayContainNumber } from '../number';
 import { memoizeByLanguage } from '../number/lexicon';
 import { buildDateTimeParts, unifyFields, type Fields } from './fields';
-import { canStartTerminal, createRuleIndexGetter, listRuleWords, matchSymbol, type RuleSource } from './ruleMatcher';
+import {
+  canStartTerminal,
+  createRuleIndexGetter,
+  listAnchorWords,
+  listRuleWords,
+  matchSymbol,
+  type RuleSource,
+} from './ruleMatcher';
 import { englishRules } from './rules.en';
 import { spanishRules } from './rules.es';
 
@@ -20,14 +29,26 @@ const LANGUAGE_RULES = { en: englishRules, es: spanishRules };
 const ruleSources = new WeakMap<readonly Token[], RuleSource>();
 
 const getRules = memoizeByLanguage(language => {
-  const { createRuleTable, functionWords } = LANGUAGE_RULES[language];
-  const table = createRuleTable();
+  const table = LANGUAGE_RULES[language].createRuleTable();
+  const functionWords = new Set(LANGUAGE_RULES[language].functionWords.split(' '));
   return {
     getRuleIndex: createRuleIndexGetter(table),
     vocabulary: new Set(listRuleWords(table)),
-    functionWords: new Set(functionWords.split(' ')),
+    table,
+    functionWords,
   };
 });
+
+const getAnchorWords = memoizeByLanguage(language => {
+  const { table, functionWords } = getRules(language);
+  return new Set(listAnchorWords(table, 'phrase', functionWords));
+});
+
+export function mayContainDateTime(tokens: readonly Token[], context: ParseContext): boolean {
+  if (mayContainNumber(tokens, context) || mayContainDuration(tokens, context)) return true;
+  const anchorWords = getAnchorWords(context.language);
+  return tokens.some(token => anchorWords.has(token.text));
+}
 
 /** Rejects most positions before any rule runs: the first word after articles and prepositions must occur in a rule. */
 function canStartDateTime(tokens: readonly Token[], startIndex: number, context: ParseContext): boolean {
@@ -117,7 +138,13 @@ function isSupersededHour(source: RuleSource, { value }: Phrase, endIndex: numbe
 function getRuleSource(tokens: readonly Token[], context: ParseContext): RuleSource {
   const cachedSource = ruleSources.get(tokens);
   if (cachedSource?.context === context) return cachedSource;
-  const source = { tokens, context, getRuleIndex: getRules(context.language).getRuleIndex, cache: [] };
+  const source = {
+    tokens,
+    context,
+    getRuleIndex: getRules(context.language).getRuleIndex,
+    cache: [],
+    terminalFlags: [],
+  };
   ruleSources.set(tokens, source);
   return source;
 }

@@ -3,7 +3,7 @@ import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
 import { getDurationLexicon } from '../duration/lexicon';
 import { getNumberLexicon } from '../number/lexicon';
 import { unifyFields, type Fields } from './fields';
-import { TERMINALS } from './terminals';
+import { hasTerminalAt, NON_INITIAL_TERMINALS, TERMINALS } from './terminals';
 
 /**
  * A pattern, with the fields that it adds. Spaces separate its elements:
@@ -38,6 +38,12 @@ interface CompiledRule {
   fields?: Fields;
 }
 
+interface Anchor {
+  words: string[];
+  /** The length of the shortest word, or 1 if one is a function word. */
+  rarity: number;
+}
+
 /** Rules by the text of their first token. */
 type RuleIndex = Map<string, CompiledRule[]>;
 
@@ -49,6 +55,8 @@ export interface RuleSource {
   getRuleIndex: RuleIndexGetter;
   /** Matches by token index and symbol name. */
   cache: Map<string, SlotMatch<Fields>[]>[];
+  /** Results of `hasTerminalAt` by token index. */
+  terminalFlags: boolean[];
 }
 
 /** Index key of the rules that start with a terminal. No token has this text. */
@@ -56,6 +64,9 @@ const TERMINAL_KEY = '<terminal>';
 const ELEMENT_PATTERN = /^(?:<(end:)?(\w+)>|([+!^])?(.+?))(\?)?$/;
 const NO_MATCHES: SlotMatch<Fields>[] = [];
 const NO_FIELDS: Fields = {};
+const SUFFICIENT_RARITY = 3;
+
+const elementsByText = new Map<string, Element>();
 
 function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
   const values = map.get(key);
@@ -73,6 +84,16 @@ function compileElement(text: string): Element {
   return { isOptional: Boolean(match[5]), modifier: match[1] ?? match[3], symbolName: match[2], phrases };
 }
 
+function getElement(text: string): Element {
+  let element = elementsByText.get(text);
+  if (!element) elementsByText.set(text, (element = compileElement(text)));
+  return element;
+}
+
+function getRulePattern(rule: Rule): string {
+  return typeof rule === 'string' ? rule : rule[0];
+}
+
 /** Returns a function that compiles each symbol of `table` on its first use. */
 export function createRuleIndexGetter(table: RuleTable): RuleIndexGetter {
   const indexes = new Map<string, RuleIndex>();
@@ -83,7 +104,7 @@ export function createRuleIndexGetter(table: RuleTable): RuleIndexGetter {
     if (!rules) throw new Error(`Unknown date-time symbol "${symbolName}"`);
     const index: RuleIndex = new Map();
     for (const rule of rules) {
-      const elements = (typeof rule === 'string' ? rule : rule[0]).split(' ').map(compileElement);
+      const elements = getRulePattern(rule).split(' ').map(getElement);
       const compiledRule = { elements, fields: typeof rule === 'string' ? undefined : rule[1] };
       const addKey = (_: unknown, key: string): void => appendValue(index, key, compiledRule);
       for (const { symbolName: firstName, modifier, phrases, isOptional } of elements) {
@@ -100,7 +121,7 @@ export function createRuleIndexGetter(table: RuleTable): RuleIndexGetter {
 }
 
 export function listRulePatterns(table: RuleTable): string[] {
-  return Object.values(table).flatMap(rules => rules.map(rule => (typeof rule === 'string' ? rule : rule[0])));
+  return Object.values(table).flatMap(rules => rules.map(getRulePattern));
 }
 
 export function listRuleWords(table: RuleTable): string[] {
@@ -110,6 +131,48 @@ export function listRuleWords(table: RuleTable): string[] {
       .replace(/<[^>]+>/g, '')
       .match(/[a-z@]+/g) ?? []
   );
+}
+
+/** Returns words of which every match of `rootName` contains one, unless it contains a number or a duration. */
+export function listAnchorWords(table: RuleTable, rootName: string, functionWords: ReadonlySet<string>): string[] {
+  const anchors = new Map<string, Anchor>();
+  const getRarity = (word: string): number => (functionWords.has(word) ? 1 : word.length);
+  const selectRarerWord = (first: string, second: string): string =>
+    getRarity(second) >= getRarity(first) ? second : first;
+
+  function getElementAnchor({ symbolName, phrases }: Element): Anchor {
+    if (symbolName) return getSymbolAnchor(symbolName);
+    const words = [...phrases.values()].flat().map(phrase => phrase.reduce(selectRarerWord));
+    return { words, rarity: Math.min(...words.map(getRarity)) };
+  }
+
+  function getRuleAnchor(rule: Rule): Anchor {
+    const texts = getRulePattern(rule).split(' ');
+    let best: Anchor = { words: [], rarity: 0 };
+    for (let index = texts.length - 1; index >= 0 && best.rarity < SUFFICIENT_RARITY; index--) {
+      const element = getElement(texts[index]!);
+      if (element.isOptional || element.modifier === '!' || element.modifier === '^') continue;
+      const anchor = getElementAnchor(element);
+      if (anchor.rarity >= best.rarity) best = anchor;
+    }
+    return best;
+  }
+
+  function getSymbolAnchor(symbolName: string): Anchor {
+    const rules = table[symbolName];
+    if (!rules) return { words: [], rarity: NON_INITIAL_TERMINALS.includes(symbolName) ? 0 : Infinity };
+    let anchor = anchors.get(symbolName);
+    if (!anchor) {
+      anchors.set(symbolName, (anchor = { words: [], rarity: Infinity }));
+      for (const { words, rarity } of rules.map(getRuleAnchor)) {
+        anchor.words.push(...words);
+        anchor.rarity = Math.min(anchor.rarity, rarity);
+      }
+    }
+    return anchor;
+  }
+
+  return getSymbolAnchor(rootName).words;
 }
 
 export function canStartTerminal({ kind, text }: Token, { language }: ParseContext): boolean {
@@ -138,7 +201,9 @@ function matchElements(
   const { tokens } = source;
   const { symbolName, modifier } = element;
   if (symbolName) {
-    for (const match of matchSymbol(source, symbolName, tokenIndex)) {
+    const symbolMatches = matchSymbol(source, symbolName, tokenIndex);
+    for (let index = 0; index < symbolMatches.length; index++) {
+      const match = symbolMatches[index]!;
       const value = modifier ? { end: match.value } : match.value;
       const union = fields === NO_FIELDS ? value : unifyFields(fields, value);
       if (union) matchElements(source, rule, elementIndex + 1, match.endIndex, union, matches);
@@ -149,14 +214,25 @@ function matchElements(
       const isExcluded = phrases?.some(words => modifier === '^' || hasWordsAt(tokens, tokenIndex, words));
       if (!isExcluded) matchElements(source, rule, elementIndex + 1, tokenIndex, fields, matches);
     } else if (phrases && (modifier !== '+' || isAttachedToken(tokens, tokenIndex))) {
-      for (const words of phrases) {
-        if (hasWordsAt(tokens, tokenIndex, words)) {
+      for (let index = 0; index < phrases.length; index++) {
+        const words = phrases[index]!;
+        if (words.length === 1 || hasWordsAt(tokens, tokenIndex, words)) {
           matchElements(source, rule, elementIndex + 1, tokenIndex + words.length, fields, matches);
         }
       }
     }
   }
   if (element.isOptional) matchElements(source, rule, elementIndex + 1, tokenIndex, fields, matches);
+}
+
+function matchRules(
+  source: RuleSource,
+  rules: readonly CompiledRule[],
+  tokenIndex: number,
+  matches: SlotMatch<Fields>[],
+): void {
+  for (let index = 0; index < rules.length; index++)
+    matchElements(source, rules[index]!, 0, tokenIndex, NO_FIELDS, matches);
 }
 
 /** Returns the matches of a symbol at `tokenIndex`, one for each end index. */
@@ -174,10 +250,14 @@ export function matchSymbol(source: RuleSource, symbolName: string, tokenIndex: 
     if (match) matches.push(match);
   } else {
     const index = source.getRuleIndex(symbolName);
-    const matchRule = (rule: CompiledRule): void => matchElements(source, rule, 0, tokenIndex, NO_FIELDS, matches);
-    index.get(token.text)?.forEach(matchRule);
+    const wordRules = index.get(token.text);
+    if (wordRules) matchRules(source, wordRules, tokenIndex, matches);
     const terminalRules = index.get(TERMINAL_KEY);
-    if (terminalRules && canStartTerminal(token, source.context)) terminalRules.forEach(matchRule);
+    if (terminalRules) {
+      const { tokens, context, terminalFlags } = source;
+      terminalFlags[tokenIndex] ??= canStartTerminal(token, context) && hasTerminalAt(tokens, tokenIndex, context);
+      if (terminalFlags[tokenIndex]) matchRules(source, terminalRules, tokenIndex, matches);
+    }
   }
   cache.set(symbolName, matches);
   return matches;

@@ -110,7 +110,18 @@ const parseZoneSuffix: SlotParser<Fields> = (tokens, startIndex, context) => {
     : null;
 };
 
-/** The symbols that are parsed by code. A rule may start with any of them except `zone` and `place`. */
+/** The terminals that contain no number or duration. */
+export const NON_INITIAL_TERMINALS = ['zone', 'place'];
+
+/** Returns `false` only if no terminal that can start a rule matches at `index`. */
+export function hasTerminalAt(tokens: readonly Token[], index: number, context: ParseContext): boolean {
+  return (
+    tokens[index]?.kind === 'number' ||
+    [parseInteger, parseOrdinal, parseTimeSpan].some(parse => parse(tokens, index, context))
+  );
+}
+
+/** The symbols that are parsed by code. A rule may start with any of them except `NON_INITIAL_TERMINALS`. */
 export const TERMINALS: Record<string, SlotParser<Fields>> = {
   hour: createTerminal(parseCount, (hour, text) => hour <= 24 && buildHour(hour, text)),
   lateHour: createTerminal(parseCount, hour => hour > 12 && hour < 24 && { hour, is24Hour: true }),

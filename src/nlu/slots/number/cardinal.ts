@@ -16,7 +16,7 @@ const DURATION_PREFIX_PATTERN = /^(?:for|in|after|another|add)$/;
 const TIME_UNIT_PATTERN = /(?:second|minute|hour|day|week|month|year)s?$/;
 
 /** Reads "to" or "for" as a digit where the neighboring tokens rule out the preposition. */
-function readHomophone(source: NumberSource, index: number, isInsideNumber: boolean): number | undefined {
+export function readHomophone(source: NumberSource, index: number, isInsideNumber: boolean): number | undefined {
   const { homophone } = getNumberWord(source, index);
   if (homophone === undefined) return undefined;
   const previousText = getTokenText(source.tokens, index - 1);
