@@ -1,5 +1,6 @@
 import type { WidgetType } from '../../src/domain/widgets/catalog';
 import { widgetAdded } from '../../src/store/layout/slice';
+import { itemCreationRequested } from '../../src/store/schedule/slice';
 import type { PhoneDriver } from '../web/phoneDriver';
 import { createWidgetItem, showWidgets } from '../web/widgetsDriver';
 import type { Scenario } from './scenario';
@@ -45,6 +46,26 @@ export const widgetsScenarios: Scenario[] = [
     name: `widgets-${name}`,
     prepareScreen: async driver => void (await showWidgets(driver, types)),
   })),
+  {
+    name: 'widgets-active',
+    async prepareScreen(driver) {
+      const t = driver.getTranslator('widgets');
+      await driver.dispatchAction(itemCreationRequested({ kind: 'timer', durationSeconds: 600 }));
+      await showWidgets(driver, [
+        createWidgetItem('digitalClock', { w: 4, config: { hasCard: false } }),
+        'timer',
+        'stopwatch',
+        'photoFrame',
+        createWidgetItem('analogClock', { config: { isLight: true, showsSeconds: true } }),
+        'mediaControls',
+      ]);
+      await driver.pressButton(t('stopwatch.start'));
+      await driver.page.evaluate(() => window.phone.clock.advanceBy(222_000));
+      await driver.pressButton(t('stopwatch.lap'));
+      await driver.pressButton(t('mediaControls.play'));
+      await driver.page.getByTestId('widget-photoFrame').click();
+    },
+  },
   {
     name: 'widgets-empty',
     setup: 'empty',

@@ -1,5 +1,11 @@
 import { addItems } from '../../src/domain/layout/operations';
-import { DEFAULT_LAYOUT, type GridSize, type HomeItem, type HomeLayout } from '../../src/domain/layout/schemas';
+import {
+  DEFAULT_LAYOUT,
+  DOCK_PAGE,
+  type GridSize,
+  type HomeItem,
+  type HomeLayout,
+} from '../../src/domain/layout/schemas';
 import { WIDGET_CATALOG, type WidgetType } from '../../src/domain/widgets/catalog';
 import { layoutRestored } from '../../src/store/layout/slice';
 import { swipeScreen } from './homeGestures';
@@ -14,28 +20,31 @@ export function createWidgetItem(
   return { id: type, type: 'widget', ref: type, page: 1, x: 0, y: 0, w, h, config: {}, ...fields };
 }
 
-export async function swipeToPage({ page }: PhoneDriver, pageIndex: number): Promise<void> {
+async function swipeToSecondPage({ page }: PhoneDriver): Promise<void> {
   await page.getByTestId('home-screen').waitFor();
   await swipeScreen(page, 'right');
-  await page.waitForFunction(index => {
-    const getLeft = (selector: string): number => document.querySelector(selector)?.getBoundingClientRect().left ?? NaN;
-    return (
-      Math.abs(getLeft(`[data-testid="home-page-${index}"]:not([inert])`) - getLeft('[data-testid="home-screen"]')) <
-      0.5
+  await page.waitForFunction(() => {
+    const [pageLeft = NaN, screenLeft = NaN] = ['home-page-1', 'home-screen'].map(
+      testId => document.querySelector(`[data-testid="${testId}"]:not([inert])`)?.getBoundingClientRect().left,
     );
-  }, pageIndex);
+    return Math.abs(pageLeft - screenLeft) < 0.5;
+  });
 }
 
-/** Replaces the layout with `widgets`, from the page beside the main page onward, and swipes to that page. */
+/** Replaces the pages' items with `widgets`, from the page beside the main page onward, and swipes to that page. */
 export async function showWidgets(
   driver: PhoneDriver,
   widgets: (WidgetType | HomeItem)[],
   gridSize?: GridSize,
 ): Promise<HomeLayout> {
   const items = widgets.map(widget => (typeof widget === 'string' ? createWidgetItem(widget) : widget));
-  const layout = addItems({ ...DEFAULT_LAYOUT, ...gridSize, updatedAt: 1 }, items);
+  const storedItems = await driver.page.evaluate(
+    () => (window.runtime.store.getState() as { layout: HomeLayout }).layout.items,
+  );
+  const dockItems = storedItems.filter(item => item.page === DOCK_PAGE);
+  const layout = addItems({ ...DEFAULT_LAYOUT, ...gridSize, items: dockItems, updatedAt: 1 }, items);
   await driver.dispatchAction(layoutRestored(layout));
-  await swipeToPage(driver, 1);
+  await swipeToSecondPage(driver);
   await driver.page.getByTestId('pending-widget').first().waitFor({ state: 'detached' });
   return layout;
 }

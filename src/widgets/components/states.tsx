@@ -17,11 +17,12 @@ interface NoticeProps {
   title?: string;
   /** Names what `onPress` does. */
   actionLabel: string;
+  backdrop?: ReactNode;
   onPress?: () => void;
 }
 
 /** An empty, permission or error state. */
-export function Notice({ title, actionLabel, onPress }: NoticeProps): ReactElement {
+export function Notice({ title, actionLabel, backdrop, onPress }: NoticeProps): ReactElement {
   const { definition, name, width, height } = useWidget();
   const isStacked = height >= 96;
   const badgeSize = isStacked ? Math.min(48, height * 0.3) : Math.min(36, width * 0.2);
@@ -30,7 +31,11 @@ export function Notice({ title, actionLabel, onPress }: NoticeProps): ReactEleme
   const lineCount = height >= 56 ? 2 : 1;
   const alignment = isStacked ? 'text-center' : 'text-left';
   return (
-    <Card onPress={onPress} className={`items-center justify-center gap-2 ${isStacked ? 'flex-col' : 'flex-row'}`}>
+    <Card
+      backdrop={backdrop}
+      onPress={onPress}
+      className={`items-center justify-center gap-2 ${isStacked ? 'flex-col' : 'flex-row'}`}
+    >
       {hasBadge && <IconBadge icon={definition.icon} color={definition.color} size={badgeSize} />}
       <View style={{ maxWidth: textWidth }}>
         <WidgetText

@@ -39,6 +39,7 @@ function Agenda(): ReactElement {
     return <Notice title={t('agenda.empty')} actionLabel={t('agenda.open')} onPress={openCalendar} />;
 
   const tomorrow = addDays(today, 1).getTime();
+  const todayCount = events.filter(event => event.startAt < tomorrow).length;
   const hasDateColumn = width >= 280;
 
   function describeEvent({ startAt, endAt, isAllDay, location }: CalendarEvent): string {
@@ -70,7 +71,7 @@ function Agenda(): ReactElement {
         </WidgetText>
         {height >= 110 && (
           <WidgetText size={12} numberOfLines={3} tone="muted" className="mt-auto pr-2">
-            {t('agenda.todayCount', { count: events.filter(event => event.startAt < tomorrow).length })}
+            {todayCount > 0 ? t('agenda.todayCount', { count: todayCount }) : t('agenda.noneToday')}
           </WidgetText>
         )}
       </PressArea>

@@ -2,10 +2,10 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, useReducer, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { MAIN_KEY_ROWS, useCalculatorKeys } from '../../components/hooks/useCalculatorKeys';
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { useNumberLocale } from '../../components/hooks/useNumberLocale';
 import { Icon } from '../../components/Icon';
-import { getNumberSeparators } from '../../domain/arithmetic/separators';
 import { clampNumber, truncateStart } from '../../domain/widgets/fitting';
 import { EMPTY_KEYPAD, formatKeypad, pressKey, type KeypadKey } from '../../store/calculator/keypad';
 import { Card, PressArea, TOUCH_TARGET_SIZE } from '../components/frame';
@@ -13,31 +13,12 @@ import { getLineHeight, WidgetText } from '../components/WidgetText';
 import { useWidget } from '../context';
 import type { WidgetDefinition } from '../types';
 
-const TALL_KEY_ROWS: KeypadKey[][] = [
-  ['clear', '()', '%', '÷'],
-  ['7', '8', '9', '×'],
-  ['4', '5', '6', '−'],
-  ['1', '2', '3', '+'],
-  ['0', '.', 'backspace', '='],
-];
 const WIDE_KEY_ROWS: KeypadKey[][] = [
   ['7', '8', '9', '÷', 'clear'],
   ['4', '5', '6', '×', '()'],
   ['1', '2', '3', '−', '%'],
   ['0', '.', 'backspace', '+', '='],
 ];
-const KEY_NAMES = {
-  clear: 'clear',
-  backspace: 'backspace',
-  '()': 'parentheses',
-  '%': 'percent',
-  '÷': 'divide',
-  '×': 'multiply',
-  '−': 'subtract',
-  '+': 'add',
-  '=': 'equals',
-  '.': 'decimal',
-} as const;
 
 const Keys = memo(function Keys({
   height,
@@ -46,10 +27,8 @@ const Keys = memo(function Keys({
   height: number;
   onKeyPress: (key: KeypadKey) => void;
 }): ReactElement[] {
-  const t = useTranslator('calculator');
-  const { decimal } = getNumberSeparators(useNumberLocale().region);
-  const symbols: Partial<Record<KeypadKey, string>> = { clear: 'AC', '()': '( )', '.': decimal };
-  const rows = height >= 5 * TOUCH_TARGET_SIZE ? TALL_KEY_ROWS : WIDE_KEY_ROWS;
+  const { getKeyLabel, getKeySymbol } = useCalculatorKeys();
+  const rows = height >= 5 * TOUCH_TARGET_SIZE ? MAIN_KEY_ROWS : WIDE_KEY_ROWS;
   const rowHeight = height / rows.length;
   const size = clampNumber(rowHeight * 0.38, 14, 26);
 
@@ -59,7 +38,7 @@ const Keys = memo(function Keys({
     return (
       <PressArea
         key={key}
-        label={key in KEY_NAMES ? t(`key.${KEY_NAMES[key as keyof typeof KEY_NAMES]}`) : key}
+        label={getKeyLabel(key)}
         onPress={() => onKeyPress(key)}
         className="flex-1"
         style={{ padding: rowHeight < 44 ? 2 : 3 }}
@@ -69,7 +48,7 @@ const Keys = memo(function Keys({
             <Icon icon={Delete} size={size} />
           ) : (
             <WidgetText size={key === 'clear' ? size * 0.85 : size} weight="medium">
-              {symbols[key] ?? key}
+              {getKeySymbol(key)}
             </WidgetText>
           )}
         </View>

@@ -16,7 +16,7 @@ import { useWidgetNow } from '../refresh/hooks';
 import type { WidgetDefinition } from '../types';
 
 const MINUTES_PER_DAY = 1440;
-const MIN_COLUMN_WIDTH = 72;
+const MIN_COLUMN_WIDTH = 80;
 const MIN_ROW_HEIGHT = 20;
 
 interface ZoneTime {
@@ -66,7 +66,7 @@ function ZoneColumn({ zone, width, height }: Size & { zone: ZoneTime }): ReactEl
 }
 
 function ZoneRow({ zone, width, height }: Size & { zone: ZoneTime }): ReactElement {
-  const size = clampNumber(Math.min(width * 0.065, height * 0.3), 12, 18);
+  const size = clampNumber(Math.min(width * 0.052, height * 0.3), 12, 18);
   const isTimeBelowName = width < 240 && height >= 54;
   const time = (
     <WidgetText size={isTimeBelowName || width >= 170 ? size * 1.25 : size} weight="semibold">

@@ -34,7 +34,7 @@ interface CacheEntry {
   listeners: Set<() => void>;
 }
 
-const PENDING_RESULT = { hasFailed: false };
+const PENDING_RESULT: QueryResult<unknown> = { hasFailed: false };
 
 /** Widgets with the same query key share its result and its polling interval. */
 export function createQueryCache(runtime: Runtime, scheduler: RefreshScheduler): QueryCache {
@@ -92,7 +92,7 @@ export function createQueryCache(runtime: Runtime, scheduler: RefreshScheduler):
         entry.listeners.delete(listener);
         stopRefreshing?.();
         // Deferred, since an observer whose options change subscribes again within the same React commit.
-        queueMicrotask(() => entry.listeners.size === 0 && entries.delete(query.key));
+        void Promise.resolve().then(() => entry.listeners.size === 0 && entries.delete(query.key));
       };
     },
     refreshQuery: query => void loadResult(query),

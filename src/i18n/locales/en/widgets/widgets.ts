@@ -112,6 +112,7 @@ export const widgets = {
     empty: 'No upcoming events',
     open: 'Open calendar',
     allDay: 'All day',
+    noneToday: 'Nothing else today',
     now: 'Now',
     until: 'Until {{time}}',
     untitled: 'Untitled event',

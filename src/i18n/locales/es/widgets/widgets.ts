@@ -117,6 +117,7 @@ export const widgets: typeof english = {
     empty: 'Sin eventos próximos',
     open: 'Abrir calendario',
     allDay: 'Todo el día',
+    noneToday: 'Nada más por hoy',
     now: 'Ahora',
     until: 'Fin: {{time}}',
     untitled: 'Evento sin título',
