@@ -44,7 +44,14 @@ function searchWidgets(driver: PhoneDriver, query: string): Promise<void> {
 export const widgetsScenarios: Scenario[] = [
   ...Object.entries(PAGES).map(([name, types]): Scenario => ({
     name: `widgets-${name}`,
-    prepareScreen: async driver => void (await showWidgets(driver, types)),
+    async prepareScreen(driver) {
+      if (types.includes('conversation')) {
+        await driver.submitText(driver.selectText('What’s 20% off 59.99?', '¿Cuánto es el 20 % de 60?'));
+        await driver.submitText(driver.selectText('5 miles in km', '5 millas en km'));
+        await driver.pressHome();
+      }
+      await showWidgets(driver, types);
+    },
   })),
   {
     name: 'widgets-active',

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { fitGrid } from '../../domain/widgets/fitting';
+import { clampNumber, fitGrid } from '../../domain/widgets/fitting';
 import { useWidget } from '../context';
 import { Card, PressArea } from './frame';
 import { WidgetText } from './WidgetText';
@@ -8,7 +8,6 @@ import { WidgetText } from './WidgetText';
 export const MAX_TILE_COUNT = 20;
 const MAX_GRAPHIC_SIZE = 64;
 const CAPTION_HEIGHT = 19;
-const MIN_CAPTIONED_CELL = { width: 62, height: 56 };
 const MIN_PLAIN_CELL = { width: 40, height: 40 };
 
 export interface Tile {
@@ -25,8 +24,9 @@ export interface Tile {
 /** A grid of the first tiles that fit. */
 export function TileLayout({ tiles }: { tiles: Tile[] }): ReactElement {
   const widget = useWidget();
-  const hasCaptions = widget.height >= MIN_CAPTIONED_CELL.height && fitGrid(2, widget, MIN_CAPTIONED_CELL).count === 2;
-  const { count, cell } = fitGrid(tiles.length, widget, hasCaptions ? MIN_CAPTIONED_CELL : MIN_PLAIN_CELL);
+  const minCaptionedCell = { width: 62, height: clampNumber(widget.height / 2, 56, 68) };
+  const hasCaptions = widget.height >= minCaptionedCell.height && fitGrid(2, widget, minCaptionedCell).count === 2;
+  const { count, cell } = fitGrid(tiles.length, widget, hasCaptions ? minCaptionedCell : MIN_PLAIN_CELL);
   const rowGap = cell.height < widget.height ? cell.height * 0.1 : 0;
   const graphicHeight = cell.height - rowGap - (hasCaptions ? CAPTION_HEIGHT : 0);
   const graphicSize = Math.floor(Math.min(MAX_GRAPHIC_SIZE, cell.width * (hasCaptions ? 0.76 : 0.86), graphicHeight));

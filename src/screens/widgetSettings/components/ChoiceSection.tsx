@@ -4,26 +4,24 @@ import { CheckRow, ListSection } from '../../../components/List';
 interface ChoiceSectionProps<Value> {
   title: string;
   options: { value: Value; title: string; subtitle?: string }[];
-  /** The first option is checked when no option has this value. */
   value: Value;
   onChange: (value: Value) => void;
 }
 
-export function ChoiceSection<Value extends string | number | null>({
+export function ChoiceSection<Value extends string | number>({
   title,
   options,
   value,
   onChange,
 }: ChoiceSectionProps<Value>): ReactElement {
-  const checkedOption = options.find(option => option.value === value) ?? options[0];
   return (
     <ListSection title={title}>
       {options.map(option => (
         <CheckRow
-          key={String(option.value)}
+          key={option.value}
           title={option.title}
           subtitle={option.subtitle}
-          isChecked={option === checkedOption}
+          isChecked={option.value === value}
           onPress={() => onChange(option.value)}
         />
       ))}
