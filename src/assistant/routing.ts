@@ -1,5 +1,5 @@
 import { call, select, type SagaGenerator } from 'typed-redux-saga';
-import type { ResultOption } from '../domain/assistantResult';
+import type { Command, ResultOption } from '../domain/assistantResult';
 import type { MatchContext } from '../nlu/types';
 import { selectAppLabels } from '../store/apps/slice';
 import { appendMessage } from '../store/conversations/sessionSagas';
@@ -38,15 +38,27 @@ function getOptionText({ label, detail = '' }: ResultOption): string {
   return `${label} ${detail}`.trim();
 }
 
+/** A verb confirms only its own action: "call her" does not send a pending message. */
+function acceptsPrompt(prompt: Prompt, text: string, command: Command | undefined): boolean {
+  const isCallPrompt = prompt.intent === 'contact.call';
+  if (command?.intent === 'contact.call') {
+    return isCallPrompt && !text.includes(' ') && Object.keys(command.slots).length === 0;
+  }
+  if (command?.intent !== 'dialog.yes') return false;
+  const { action } = command.slots;
+  return !action || (action === 'call' ? isCallPrompt : prompt.intent.startsWith('message.'));
+}
+
 /** Treats `text` as the answer to `prompt`. Returns `null` when it is a new request instead. */
 function* answerPrompt(
   prompt: Prompt,
   text: string,
-  intent: string | undefined,
+  request: Command | undefined,
   context: MatchContext,
 ): SagaGenerator<TurnStep[] | null> {
   const { matchOption, matchSlotAnswer } = yield* loadUnderstanding();
   const { result, queuedCommands } = prompt;
+  const intent = request?.intent;
   // "No" is a valid text for a message.
   const isDictating = result.kind === 'question' && result.slotName === 'body';
   if (intent === 'dialog.cancel' || (intent === 'dialog.no' && !isDictating)) return yield* cancelPrompt(prompt);
@@ -56,12 +68,13 @@ function* answerPrompt(
     return command && (yield* runCommands([command, ...queuedCommands]));
   }
   if (result.kind !== 'choice' && result.kind !== 'confirmation') return null;
-  if (result.kind === 'confirmation' && intent === 'dialog.yes') {
+  const isAccepted = acceptsPrompt(prompt, text, request);
+  if (result.kind === 'confirmation' && isAccepted) {
     return Math.abs(context.now - prompt.activeAt) <= CONFIRMATION_TIMEOUT_MS
       ? yield* confirmPrompt(prompt, result)
       : null;
   }
-  const isOnlyOptionAccepted = intent === 'dialog.yes' && result.options.length === 1;
+  const isOnlyOptionAccepted = isAccepted && result.options.length === 1;
   const option =
     result.options[isOnlyOptionAccepted ? 0 : (matchOption(text, result.options.map(getOptionText), context) ?? -1)];
   if (!option) return null;
@@ -77,6 +90,7 @@ function* answerPrompt(
     speech: undefined,
     options: [option],
     editableSlot,
+    resolvedSlots: { ...result.resolvedSlots, ...(option.icon?.type === 'person' && { contactName: option.label }) },
   };
   return yield* presentReply(prompt.intent, narrowedResult, queuedCommands);
 }
@@ -100,11 +114,10 @@ export function* routeUtterance(text: string): SagaGenerator<TurnStep[]> {
     yield* preferStoredFact(text, matchCommands(text, context), context),
     context,
   );
-  const intent = commands[0]?.intent;
   const prompt = yield* select(selectPrompt);
   return (
-    (prompt && (yield* answerPrompt(prompt, text, intent, context))) ??
-    (yield* answerFromHistory(intent, context.now)) ??
+    (prompt && (yield* answerPrompt(prompt, text, commands[0], context))) ??
+    (yield* answerFromHistory(commands[0]?.intent, context.now)) ??
     (yield* runCommands(commands.length > 0 ? commands : [createCloudCommand(text)]))
   );
 }

@@ -20,7 +20,7 @@ async function matchRequest(text, language, preparePhone = () => undefined) {
   preparePhone(app.phone);
   const context = { language, region: 'US', now: TEST_NOW, appLabels: [], previousIntent: null, previousValue: null };
   const commands = await app.runSaga(preferStoredFile, text, matchCommands(text, context), context);
-  return commands.find(command => command.intent === 'file.open') ?? null;
+  return commands.find(command => ['file.open', 'document.read'].includes(command.intent)) ?? null;
 }
 
 it.each([
@@ -35,6 +35,13 @@ it.each([
     intent: 'file.open',
     slots: { query: expect.stringContaining(query) },
   });
+});
+
+it.each([
+  ['read the biology notes out loud', 'en'],
+  ['lee en voz alta la lista de invitados', 'es'],
+])('reads a file for "%s"', async (text, language) => {
+  expect(await matchRequest(text, language)).toMatchObject({ intent: 'document.read' });
 });
 
 it.each([

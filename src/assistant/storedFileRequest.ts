@@ -15,18 +15,26 @@ import { matchAnswer } from './understanding/matchAnswer';
 
 const REQUEST_PATTERNS: Record<Language, string> = {
   en: `^ ((open [up]|(pull|bring) up|show|display|find|view|see|read|get|fetch|locate
-    |look (at|for)|search for|play|watch|listen to|unzip|<want> !to) [me]
-    | (where is|where are|where's) {asksLocation=yes}) {query:phrase} +3`,
-  es: `^ ([me] (~abrir|~mostrar|~enseñar|~buscar|~encontrar|~ver|~leer|~sacar|~poner|~reproducir|~escuchar|<want>)
-    | dónde (está|están) {asksLocation=yes}) {query:phrase} +3`,
+    |look (at|for)|search for|play|watch|listen to|unzip
+    |extract|put on|check|review|go to|(continue|keep) reading|<want> !to) [me]
+    | (where is|where are|where's) {asksLocation=yes}) {query:phrase} [(aloud|out loud) {isAloud=true} $] +3`,
+  es: `^ ([me] (~abrir|~mostrar|~enseñar|~buscar|~encontrar|~ver|~leer|~sacar|~poner|~reproducir|~escuchar|<want>
+    |~seguir leyendo|~descomprimir|~traer|~darme|~revisar|~mirar|~consultar|~ir (a|al))
+    | ~leer <aloud> {isAloud=true}
+    | dónde (está|están) {asksLocation=yes}) {query:phrase} [<aloud> {isAloud=true} $] +3`,
 };
 
 /** Intents whose keyword occurs in file names: "Meeting agenda.docx", "Packing list.txt", "Volume 2.pdf". */
 const OVERLAPPING_INTENTS = [
+  'alarm.query',
   'calendar.query',
+  'currency.convert',
   'list.query',
   'media.control',
+  'message.read',
   'note.query',
+  'reminder.query',
+  'timer.query',
   'volume.set',
   'weather.query',
 ];
@@ -54,13 +62,13 @@ function* namesStoredFile(query: FileQuery, asksLocation: boolean): SagaGenerato
 }
 
 /**
- * Returns a `file.open` command if `text` asks for a file that is on the phone, and otherwise the grammar's `commands`.
+ * Returns a command that opens or reads a file if `text` names one on the phone, and otherwise `commands`.
  * Only the phone's files can tell "show me the garden layout" from an open question.
  */
 export function* preferStoredFile(text: string, commands: Command[], context: MatchContext): SagaGenerator<Command[]> {
   const [command] = commands;
   if (command && (commands.length > 1 || !OVERLAPPING_INTENTS.includes(command.intent))) return commands;
-  const { query, asksLocation } = matchAnswer(text, REQUEST_PATTERNS[context.language], context) ?? {};
+  const { query, asksLocation, isAloud } = matchAnswer(text, REQUEST_PATTERNS[context.language], context) ?? {};
   if (typeof query !== 'string') return commands;
   const fileQuery = parseFileQuery(query, context);
   if (command && !isDistinctName(fileQuery)) return commands;
@@ -70,5 +78,7 @@ export function* preferStoredFile(text: string, commands: Command[], context: Ma
     (yield* getServices()).logger.logError('search the file index', error);
     return commands;
   }
-  return command && (yield* findsOwnRecord(command)) ? commands : [{ intent: 'file.open', slots: { query } }];
+  return command && (yield* findsOwnRecord(command))
+    ? commands
+    : [{ intent: isAloud ? 'document.read' : 'file.open', slots: { query } }];
 }

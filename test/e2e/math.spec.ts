@@ -18,7 +18,7 @@ test('a discount card shows its parts, copies its result and accepts a follow-up
 test('a spoken Spanish calculation and a conversion work offline', async ({ driver, page }) => {
   await driver.startApp({ language: 'es' });
   await page.evaluate(() => window.phone.network.isOnline.set(false));
-  await driver.speakPhrase('mil doscientos cincuenta más IVA');
+  await driver.speakPhrase('mil doscientos cincuenta más el 21 por ciento de IVA');
   await expect(page.getByTestId('calculation-result')).toHaveText('1.512,50');
   await driver.submitText('10 millas en kilómetros');
   await expect(page.getByText('16,093 km').last()).toBeVisible();

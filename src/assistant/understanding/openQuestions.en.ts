@@ -6,10 +6,15 @@ export const grammar: Grammar = {
       | synonym | wikipedia | ~joke | ~poem | essay | ~story | history | population | season | ~movie | ~film
       | invented | discovered | ~idea | ~tip | advice | ~fact | cook | bake | oven | fridge | ever | planet | mars
       | moon | in the world | on earth | in space | of the sun | ~email | ip address | is it true
-      | (average | typical | what (kind | type) of) climate | climate change | (body | boiling | melting | internal
-      | room) temperature`,
+      | (average | typical | what (kind | type) of) climate | climate change | (body | boiling | melting | internal | room) (temperature | temp)`,
     fixture: `door | doors | ~window | garage | trunk | gate | ~blind | ~curtain | car | engine
       | [bank | new] account !app | bottle | jar`,
+    featureNoun: '~alarm | ~timer | stopwatch | ~reminder | ~note | ~calendar | volume | ~list | snooze',
+    essayTopic: `benefits | advantages | disadvantages | pros | purpose | point | origin | history | types | kinds
+      | examples | tips | advice | ideas | facts | ~joke | poem | story | ways | steps | effects
+      | importance | science`,
+    newsTopic: 'economy|economic|~election|market|sales|~stock|summit|agreement|damage|victims|death toll',
+    food: 'chicken|turkey|pork|beef|steak|fish|salmon|meat|~egg|rice|pizza|bread|wine|milk|oil|eat|drink',
   },
   rules: [
     {
@@ -28,6 +33,9 @@ export const grammar: Grammar = {
         `* ((alert | notify | tell | update | send) me | let me know | ~notification | ~alert) * (news | ~stock
           | ~headline | ~update | price | prices) * +7`,
         '* (<event>|<weather>|<precipitation>) * (news|~headline|economy|~affect) * +4',
+        '* (<weather>|<precipitation>) * <newsTopic> * +3',
+        '* <newsTopic> * (<weather>|<precipitation>) * +3',
+        '* ((temperature|temp) ... <food>|<food> (hot|cold)|(hot|cold) <food>) * +2',
         `^ [<whatIs> | <show>] ((current | latest | world | recent | historical | major) events
           | [the] (highest | lowest | hottest | coldest) temperature (ever | recorded)) * +4`,
         '^ (book|reserve) ([a|an|me a] (table|flight|hotel|room|ticket|taxi|cab|ride|car)) * +4',
@@ -35,7 +43,28 @@ export const grammar: Grammar = {
         '* ((car|smoke|fire|burglar|security|house) ~alarm) * +1',
         '^ (how (do|does) !(i|you|my|it)) * (work|~affect|form) * +5',
         '* (difference between) * +2',
-        '(<delete>|<stop>) * (except|but|other than|apart from|besides) * +14',
+
+        '^ (who|why|define|explain|recommend|(how much|what) (is|does) (a|an)|where (can i|to) buy) * <featureNoun> * +6',
+        '^ (how (to|(do|does) !(i|you|my|it|the|{dateTime}))) * <featureNoun> * +6',
+        '* ((best|loudest|cheapest) [{word}] <featureNoun>) * +6',
+        '^ (translate|how ((do|would|can) (you|i|they)|to) (say|spell|pronounce)|<whatIs> the [{word}] word for|(spanish|french|german|italian) for) * +10',
+        '* ((on|of) (mars|venus|mercury|jupiter|saturn|uranus|neptune|pluto)) * +3',
+        '* <weather> * (on (mars|venus|jupiter|saturn|the moon)) * +3',
+        '* (meaning|definition|singer|release date|explained) $ +4',
+        '^ (open (heart|source|ended|relationship|water|mic|house|minded)) * +1',
+        '^ (<whatIs> the climate of | what (temp|temperature) (for|to)) ... +1',
+        '* (list of [the] (best|top|greatest|most|largest|famous)) * +4',
+        '^ (open (a|an) !(web|new) {word} {word}) * -0.6',
+        '^ ((write|compose|draft) [me] (a|an) !note [{word}] (email|letter|poem|essay|story|speech)) * +8',
+        '^ ((what|when|who) (was|sent|made) the (first|longest|earliest) !(<event>|alarm|reminder|note)) * +4',
+        '^ ([when|where] (do|does|did|are|were|can|is) [a|an] <featureNoun> !(set|on|running|active|scheduled|going|still)) * +4',
+        '^ ([<whatIs>|tell [me]|give me] [the|a|some] <essayTopic> (of|about|for|to|on) !my) * <featureNoun> * +6',
+        '^ ((show|teach|tell) me how (to|you) !(<convert>|calculate|solve)) * [<featureNoun>] * +7',
+        '* (~calorie|carbs|protein) * ({from:unitName} of {word}) * +5',
+        '^ (how much is (a|an) !({currency}|{unit}) {word} in) * -0.5',
+        '^ (<show> [me] the [latest] (report|statement|article) (about|on)) * +1',
+        '^ ((launch|opening) (date|of|hours)|phone with|ring of) * +2',
+        '^ (what is (daylight [saving|savings]|screen|prime|half|real|space|quality) time) $',
       ],
     },
   ],

@@ -9,6 +9,12 @@ export const grammar: Grammar = {
       | tipo de clima | temperatura (corporal | interna | ambiente | de (ebullición | fusión | cocción))`,
     fixture: `~puerta | ~ventana | garaje | maletero | portón | ~persiana | ~cortina | coche | carro | motor
       | una cuenta | botella`,
+    featureNoun: `~alarma | despertador | despertadores | ~temporizador | ~cronómetro | ~recordatorio | ~nota
+      | ~calendario | volumen | ~lista`,
+    essayTopic: `ventajas | beneficios | desventajas | propósito | origen | historia | tipos | ejemplos | consejos
+      | trucos | ideas | curiosidades | ~chiste | poema | cuento | formas | pasos | efectos | importancia`,
+    newsTopic: 'economía|económica|económico|elecciones|mercado|ventas|acciones|cumbre|acuerdo|daños|víctimas|muertos',
+    food: 'pollo|pavo|cerdo|carne|filete|pescado|salmón|~huevo|arroz|pizza|pan|vino|leche|aceite|chocolate|sopa',
   },
   rules: [
     {
@@ -26,7 +32,10 @@ export const grammar: Grammar = {
         `* (~avisarme | ~notificarme | ~alertarme | ~notificación | ~alerta | ~aviso) * (~noticia | acciones
           | titulares | novedades | precio) * +8`,
         '* (<event>|<weather>|<precipitation>) * (~noticia|titulares|economía|acciones) * +5',
-        '* (~noticia|titulares|novedades|~actualización|afecta) * (<event>|<precipitation>|clima) * +5',
+        '* (<weather>|<precipitation>) * <newsTopic> * +3',
+        '* <newsTopic> * (<precipitation>|clima) * +3',
+        `* (~noticia | titulares | novedades | ~actualización !(del clima) |afecta) * (<event>
+          | <precipitation> | clima) * +5`,
         '* (clima (de|del|en) [la|el|un|una] (selva|tundra|taiga|desierto|sabana|bosque|bioma|región)) * +3',
         `* (eventos (actuales | históricos | mundiales | recientes) | (alta | baja) [jamás] registrada
           | (de | en el) horno | de cocción) * +3`,
@@ -34,9 +43,29 @@ export const grammar: Grammar = {
         '^ ((~poner|<raise>|<lower>|~cambiar|~ajustar) [la|el] (temperatura|calefacción|termostato)) * +2',
         '^ (cómo (funciona|funcionan) | qué es (un|una)) * +4',
         '^ (cuánto tiempo (lleva|tarda|se tarda|toma|dura|duró|vive|estuvo|hace que) !(el|mi|la)) * +2',
-        '^ (cuántos|cuántas) * (hubo|tuvo|ganó|murieron|duró) * +2',
+        '^ (cuántos|cuántas) * (hubo|tuvo|ganó|murieron|duró|tarda|tardan) * +2',
         '* (diferencia entre) * +2',
-        '(<delete>|<stop>) * (excepto|salvo|menos (el|la|los|las)|pero no) * +14',
+
+        '^ (quién|por qué|desde cuándo (existe|existen)|para qué (sirve|sirven)|qué (significa|es (un|una))|define|~explicar|cuánto (cuesta|vale)|dónde (comprar|compro|venden)) * <featureNoun> * +6',
+        '^ (cómo (funciona|funcionan|se (usa|pone|hace|calcula|mide)|poner|hacer|usar|calcular)) * <featureNoun> * +6',
+        '* ((mejor|mejores) [(app|aplicación) de] <featureNoun>) * +5',
+        '^ (~traducir|cómo se (dice|escribe|pronuncia)|qué (significa|quiere decir)) * +10',
+        '* ((en|de) (marte|venus|mercurio|júpiter|saturno|urano|neptuno|plutón)) * +3',
+        '^ ([en] (dónde|qué (país|ciudad|lugar|parte|estación|mes))) * (<precipitationVerb>|<precipitation>) * +3',
+        '^ ((cuándo|dónde|en qué año) (se (celebró|firmó|creó|fundó|inventó)|fue|tuvo lugar|ocurrió|empezó|comenzó|terminó) !(mi|mis|{dateTime})) * +3',
+        '^ (<whatIs> (el|la) {word} más !(reciente|próximo|próxima|urgente|cercano|frío|<weatherState>|alta|baja)) * +1.5',
+        '^ (<whatIs> el clima (de (la|los|las)|del) !({dateTime}|semana|día|fin|tarde|noche|mañana|ciudad|próxima|próximos)) ... +1',
+        '^ (abrir (un|una) !(nuevo|nueva) {word} {word}) * -0.6',
+        '^ ((~escribir|~redactar) (un|una) (correo|email|carta|poema|ensayo|cuento|discurso)) * +8',
+        '^ ((cuál|cuándo) fue (el primer|la primera) !(<event>|alarma|recordatorio|nota)) * +4',
+        '^ ((los|las|un|una) <featureNoun> (son|es|pueden|puede|causan|sirven) !(para|a|de)) * +3',
+        '^ ([<whatIs>|qué|~contar|dame] [el|la|los|las|un|una|algunos] <essayTopic> (de|del|para|sobre|tiene) !(mi|mis)) * <featureNoun> * +6',
+        '^ (~enseñar (a|cómo)|~mostrar cómo !(está|estará|va)) * [<featureNoun>] * +6',
+        '^ (<whatIs> el volumen [{word}] (que|de (un|una))) * +3',
+        '* (temperatura ... <food>|<food> (caliente|frío|fría)) * +2',
+        '* (~caloría|carbohidratos|~proteína) * ({from:unitName} de {word}) * +5',
+        '^ (<show> el [último] (informe|artículo|reportaje) <about>) * +1',
+        '^ (qué hora era cuando|letra de|lanza de) * +8',
       ],
     },
   ],

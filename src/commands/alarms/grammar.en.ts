@@ -7,7 +7,7 @@ export const grammar: Grammar = {
   classes: {
     alarm: '(alarm [clock] | alarms {all=true} | wake up (call|alarm|time) | wakeup (call|alarm)) +2.5',
     wakeMe: `(wake (me | us) [up] | (get | help) me [get | wake] up | awaken me | be (woken [up] | awakened)
-      | need waking [up]) {isWakeUp=true}`,
+      | need waking [up]) {isWakeUp=true} | (get me out of bed | don't let me sleep (past | after)) {isWakeUp=true}`,
     alarmTime: `!!(morning | afternoon | evening | night | weekend) {dateTime:timeAnswer} | weekday {isWeekdays=true}
       | !one {dateTime:timeAnswer} !!alarm`,
     change: '(change | move | reschedule | update | edit | modify | adjust | switch | shift) {isChange=true}',
@@ -39,6 +39,7 @@ export const grammar: Grammar = {
         '(<create>|<want>) (<alarm> (for|at) {dateTime:hour} and {nextDateTime:timeAnswer}) +1',
         '<change> ({previousDateTime:timeAnswer} <alarm>) $ +1',
         'reset (<alarm> for {seconds:duration}) $ +5',
+        '^ (<ring>|call me|<create> a wake up {isWakeUp=true}) _ {dateTime} $ +2',
       ],
     },
     {
@@ -62,6 +63,9 @@ export const grammar: Grammar = {
           | are you) (~wake [me] up | ~get up) ... +4`,
         '^ (remind me (of|about|what)) alarms {all=true} ... +8',
         '<show> my ... alerts',
+        '... (list of) ... alarms {all=true} ... +5',
+        '^ (<howLong> can i sleep) $',
+        '^ (make sure my) <alarm> (is (set|on)) $ +1',
       ],
     },
     {
@@ -73,7 +77,10 @@ export const grammar: Grammar = {
         '... <snooze> ... <alarm> ...',
         '... <alarm> ... <snooze> ...',
         '(<stop>|sleep|repeat) <alarm> ((for|in) [another] {durationSeconds:duration}) +1',
-        '^ (sleep|nap) (for another {durationSeconds:duration})',
+        '^ (sleep|nap|give me) ([for] (another|<beforeMore>) {durationSeconds:duration}) $',
+        '^ (let me sleep [a (bit|little)] (longer|more)) $',
+        '^ add {durationSeconds:duration} to <alarm> +1',
+        'reset <alarm> (for (<beforeMore>|another) {durationSeconds:duration}) $ +6',
         '^ (let me (sleep|rest) | (ring|wake me [up]|go off) again) [in|for] [another] {durationSeconds:duration} +3',
         '^ [give me] (<beforeMore> {durationSeconds:duration} | {durationSeconds:duration} more) [of sleep] $',
         '(delay|postpone|pause|push [back]|extend|defer|suspend|hold) ... <alarm> ...',
@@ -89,8 +96,8 @@ export const grammar: Grammar = {
           {name:name} <alarm> {name:name} +0.6`,
         `[turn | shut | switch | take | <want>] {name:name} <alarm> [needs to be | should be
           | to be] _ (off {isStop=true} | <delete> | stop | cancelled | canceled | deleted | removed | silenced
-          | turned off | disabled) $`,
-        '^ (no [more] <alarm>) $ +1',
+          | turned off | disabled | gone | <unneeded>) $`,
+        "^ (no [more] | don't (ring|sound) (the|my)) _ <alarm> $ +1",
         "^ ((don't|do not|no need to) wake me [up]) $ +2",
       ],
     },

@@ -18,8 +18,8 @@ export const grammar: Grammar = {
         | [para] [que] (<ring> | se repita) | [para | y] <wakeMe> | nueva | otra | más | recurrente | despertador`,
       buildSlots: buildAlarmSetSlots,
       patterns: [
-        `(<create> | <want> | <enable> | <change> | ~sonar | ~instalar | ~darme una) (<alarm> [{dateTime:timeAnswer}])
-          {name:phrase} +0.3`,
+        `(<create> | <want> | <enable> | <change> | ~sonar | ~instalar | ~marcar | ~seleccionar | ~reservar
+          | ~darme una) (<alarm> [{dateTime:timeAnswer}]) {name:phrase} +0.3`,
         '... (<create> (una|otra) [nueva] <alarm>) {name:phrase} +0.5',
         '~repetir <alarm> {dateTime}',
         '<create> alerta _ {dateTime} $',
@@ -28,6 +28,10 @@ export const grammar: Grammar = {
         '^ ([haz|has] que) <alarm> <ring> +1',
         '^ ([una] (alarma|despertador)) {name:name} {dateTime:timeAnswer} {name:name} +2',
         '... <wakeMe> ... +2',
+        '^ {dateTime} _ (alarma|despertador) $ +2.5',
+        '^ (que suene|llámame|hora de despertar) _ {dateTime} $',
+        '(~reiniciar|~restablecer|~resetear) <alarm> (!!(a|para) {dateTime}) +0.5',
+        '^ (me (tengo que|debo|quiero|voy a|necesito) (levantar|despertar)) {isWakeUp=true} ... +2',
       ],
     },
     {
@@ -49,27 +53,30 @@ export const grammar: Grammar = {
         '^ ~recordarme (mis|las|qué) alarmas {all=true} ... +9',
         `^ ((a qué hora | cuándo) (me (despierto | levanto | (vas a | tengo que) (despertar | levantar))
           | tengo que <wakeMe>)) ... +3`,
+        '^ (<didCreate>|<want> [todas] mis|no (tengo|hay) ninguna) <alarm> $ +1',
+        '... (lista de) ... alarmas {all=true} ... +5',
+        '^ (<howLong> puedo dormir) $',
       ],
     },
     {
       intent: 'alarm.snooze',
       examples: ['Pospón la alarma 10 minutos'],
-      modifiers: '[por|durante|para|en|cada] [otros] {durationSeconds:duration} | <all> | <existing> | más',
+      modifiers: '[por|durante|para|en|cada] [otros] {durationSeconds:duration} | <all> | <existing> | más | de sueño',
       patterns: [
-        `... (<snooze> | ~pausar | ~suspender | ~extender | ~alargar | a dormir | repetición | ~adormecer
-          | ~diferir) ... <alarm> ... +1.5`,
-        '[<create>] <alarm> (en (pausa|espera|repetición|snooze)|para <snooze>) +1',
+        `... (<snooze> | ~pausar | ~suspender | ~extender | ~alargar | a dormir | repetición | ~adormecer | ~prolongar
+          | duerme | ~diferir) ... <alarm> ... +1.5`,
+        '[<create>] <alarm> (en [modo [de]] (pausa|espera|repetición|snooze)|para <snooze>) +1',
         '^ <create> (repetición|<snooze>) {durationSeconds:duration}',
-        '^ <snooze> [un (rato|poco)] $ +1',
+        '^ [~pulsar|~presionar|dale] [botón] <snooze> [un (rato|poco)] $ +1',
         '^ (dormir [un (poco|rato)] más) $',
-        '^ [dame] ({durationSeconds:duration} más) $',
+        '^ [dame] ({durationSeconds:duration} más | otros {durationSeconds:duration}) $',
         '^ ((<change> [la|mi] <alarm>|<wakeMe>) [en] {durationSeconds:duration} más) $ +2',
         '^ (~añadir|~agregar|~sumar) {durationSeconds:duration} <alarm> ...',
         '(<stop>|para|~repetir|~dormir) <alarm> ([por|durante|en] [otros] {durationSeconds:duration}) +1.5',
         '^ (~repetir|siesta) ([en|de|por] {durationSeconds:duration}) $',
         '~repetir <alarm> $',
         `^ (~dejarme (dormir | descansar) | dormir | [que] (~sonar | ~despertarme) <again>
-          | vuelve a sonar) {durationSeconds:duration} +3`,
+          | [que la <alarm>] ~volver a (sonar | despertarme)) {durationSeconds:duration} +3`,
       ],
     },
     {
@@ -81,10 +88,10 @@ export const grammar: Grammar = {
           | (~ignorar | ~dejar de sonar) {isStop=true}) <alarm> {name:name} +0.6`,
         '^ para {isStop=true} <alarm> {name:name} +0.8',
         '<alarm> {name:name} (cancélala|bórrala|elimínala|quítala|apágala|cancélalas|bórralas|quítalas) $',
-        '^ (sin|que no suene|no más) <alarm> $ +1',
+        '^ (sin|que no suene|no más|fuera) <alarm> $ +1',
         `<alarm> ([debe ser] (cancelada | eliminada | borrada | apagada | apagadas | desactivada | desactivadas
-          | silenciada | fuera)) $`,
-        '^ (no me despiertes) $ +2',
+          | silenciada | fuera) | sea (cancelada | eliminada) | apagar | cancelar | borrar | <unneeded>) $`,
+        '^ (no [(hace falta|necesito|quiero) que] me despiertes) $ +2',
       ],
     },
   ],

@@ -18,7 +18,7 @@ export const grammar: Grammar = {
       intent: 'calendar.query',
       examples: ["What's on my calendar tomorrow?", 'When is my next meeting?'],
       modifiers: `{dateTime} | <planned> | <existing> | next {isNext=true} | all | anything | ~look [like] | attend
-        | kind of | entries | details | rundown | time | open | free | clear`,
+        | kind of | entries | details | rundown | time | open | free | clear | important`,
       patterns: [
         `[<ask> | <show> | how is | how's | how does +1] ... ((my | our | the | today's | tomorrow's) [daily | work
           | meeting] (<calendar> | schedule +1)) [(for | with) {query:name}]`,
@@ -53,6 +53,11 @@ export const grammar: Grammar = {
         '(check|search) (my <calendar>) * +1',
         '^ ((<whatIs>|[is [there]] anything) (<planned>|on|up next)) $',
         '^ (i have what) [to do] $',
+        "^ (how's|how is|how does) _ {dateTime:day} _ ~look $",
+        '^ (anything|<whatIs> (in store|the plan)|what did i (put down|schedule|plan)|do i have (room|time)) _ {dateTime} $',
+        '^ (is {dateTime} (free|clear|booked)) $',
+        "^ ((who's|who is|who will be) (coming to|going to|attending|at|in)) <event> ... +4",
+        "^ (when is|when's|what time is) {query:name} ?(lunch|dinner|breakfast|brunch|party|practice|class|interview) _ $",
       ],
     },
     {
@@ -75,6 +80,9 @@ export const grammar: Grammar = {
         '^ (block [off|out]|reserve) _ {dateTime} [for {title:name}]',
         '^ (repeat (this|the) event) ...',
         '^ (<open> [the|my] <calendar> and <book>) {title:phrase} +5',
+        '^ mark {dateTime} as {title:phrase}',
+        '^ {title:strict} ?(<occasion> with) {title:name} {dateTime} {title:name}',
+        '^ (keep {dateTime} (free|open)) [for {title:name}]',
       ],
     },
   ],

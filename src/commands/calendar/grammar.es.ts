@@ -7,20 +7,21 @@ export const grammar: Grammar = {
     event: '(~reunión | ~cita | ~evento | ~compromiso | ~junta | turno | quedada | actividades) +1',
     occasion: `comida | almuerzo | cena | desayuno | brunch | café | fiesta | entrevista | conferencia | charla
       | llamada | clase | entrenamiento | práctica | cumpleaños | aniversario | boda | visita | sesión | revisión
-      | partido | concierto | viaje | reserva | examen | encuentro`,
+      | partido | concierto | viaje | reserva | examen | encuentro | dentista | médico | peluquería | actuación
+      | vuelo | función`,
     planned: `~programado | ~programada | ~planeado | ~planeada | ~previsto | ~prevista | ~agendado | ~agendada
       | planificado | apuntado`,
     onCalendar: '(a|al|en) [mi|el|la|nuestro] <calendar> | (a|en) mis (citas|eventos)',
     book: `<create> | ~reservar | ~planear | ~planificar | ~marcar | ~apuntar | ~anotar | ~guardar | ~incluir
-      | ~concertar | ~bloquear | ~insertar`,
+      | ~concertar | ~bloquear | ~insertar | ~convocar | ~introducir | ~arreglar | ~coordinar | ~ingresar`,
   },
   rules: [
     {
       intent: 'calendar.query',
       examples: ['¿Qué tengo mañana en la agenda?', '¿Cuándo es mi próxima reunión?'],
       modifiers: `{dateTime} | <planned> | <existing> | (próximo | próxima | siguiente) {isNext=true} | todos | todas
-        | algo | yo | detalles | información | luego | más tarde | importante | ~detallado | ~detallada
-        | próximos | siguientes`,
+        | algo | yo | detalles | información | luego | más tarde | importante | ~detallado | ~detallada | próximos
+        | siguientes | cosas | todo lo`,
       patterns: [
         '[<ask>|<show>|cómo (está|es|va|se ve)] ... (mi (<calendar>|horario +1|programa))',
         '^ [<ask>|<show>] ([el|la] (<calendar>|horario|programa|plan)) [de <event>] $ -0.5',
@@ -62,8 +63,15 @@ export const grammar: Grammar = {
         '^ (qué tipo de) <event> ... +2',
         '^ (<ask>|<show>) * <onCalendar> +1',
         '^ ((<show>|<summarize>) mi (día|semana)) $ +2',
-        '^ (cómo (es|está|va|viene|pinta|tengo) (mi|la) (día|semana|mañana|tarde)) $',
+        '^ ((cómo (es|está|va|viene|pinta) (mi|la)|cómo tengo (el|la|mi)|qué tal mi) (día|semana|mañana|tarde)) $',
         '^ (cuándo tengo) {query:name} +1',
+        '^ (qué me espera | algo para | mis planes | <show> todo lo) _ {dateTime} $',
+        '^ (qué (viene|sigue|toca) (después|ahora|luego)) $',
+        '^ (quién (va|viene|asiste|asistirá|estará|irá)) (a|al|en) <event> ... +4',
+        '^ ((hora|lugar|ubicación|dirección|fecha|duración) (de (la|mi)|del) <event>) ...',
+        '^ (cuándo fue mi) ... <event> [(con|de) {query:name}] +2',
+        '^ (sigue en pie) {query:name} ?<occasion> +1',
+        '^ (cuándo es (el próximo|la próxima)) {query:strict} ?<occasion> _ $',
       ],
     },
     {
@@ -86,13 +94,19 @@ export const grammar: Grammar = {
         `^ (~marcar | ~poner | ~establecer | ~fijar | ~guardar | ~reservar | ~crear | ~configurar) {title:name}
           {dateTime:day} {title:name} -1`,
         '(<book>|<want> un) ([nuevo] (evento|(entrada|nota) de calendario)) [_ (<named>|para|de)] {title:phrase} +4',
-        `^ (tengo | quiero) {title:phrase} {dateTime} {title:phrase} (apúntalo | anótalo | agéndalo | añádelo
+        `^ [tengo | quiero] {title:phrase} {dateTime} {title:phrase} (apúntalo | anótalo | agéndalo | añádelo
           | agrégalo | prográmalo | guárdalo) $`,
         `^ (tengo [un | una]) {title:phrase} ?<event> (apúntala | apúntalo | anótala | anótalo | agéndala | agéndalo
           | añádela | añádelo | ponla | ponlo) $ +3`,
         '^ ((el|este) evento (se repita|sea (recurrente|repetitivo))) ... +1',
         '^ (~planificar|~planear|~organizar|tener (un|una) !!<event>) {title:name} {dateTime} {title:name}',
         '^ (<open> [el|mi] <calendar> y <book>) {title:phrase} +5',
+        '^ (evento nuevo) $',
+        '^ ~marcar {dateTime} como {title:phrase}',
+        '^ {title:strict} ?((quedar|reunirme) con) {title:name} {dateTime} {title:name}',
+        '^ (~invitar a|~enviar una invitación) {title:name} ?<event> {title:name} {dateTime} +1',
+        '^ [en el|al] ^ <calendar> _ <book> {title:phrase} +1',
+        '^ (~programar [un|una|el|la]) {title:strict} ?<occasion> {title:name} +0.5',
       ],
     },
   ],

@@ -14,10 +14,10 @@ export const grammar: Grammar = {
       examples: ['What time is it?', 'What time is it in Tokyo?'],
       modifiers: '<clockWord> | today | over there',
       patterns: [
-        `((what | which) (time | hour) (<willBe> | do you have | have you got | is now))
+        `((what | which) (time | hour) (<willBe> | do you have | have you got | is now | is showing))
           [(in | at | on) {place:phrase} -1 | {place}] +2`,
         "^ [<whatIs>|what|how is|how's|<show>|do you have|have you got|got|say] [the] (time|hour) [is] $ +1",
-        '^ [<whatIs>|what|<show>] [the] (time [is]) _ (in|at) {place:name}',
+        "^ [<whatIs>|what|how's|<show>] [the] (time [is]) _ (in|at) {place:name}",
         '^ [<whatIs>|<show>] [the] (time [for|of] _ {place} | {place} _ time) $ +1',
         '^ ((what|which) time (<willBe> !!(in|{duration})|is !!{integer})) _ {dateTime} [in {place}] $ +2',
         '(in {place:name}) (what time <willBe>) +2',
@@ -57,6 +57,7 @@ export const grammar: Grammar = {
           | say] [the] <dateNoun> [is | [will | going to] be] [what] [in {place}] $ +1`,
         "^ (when is|when's|when was {isPast=true} +2|<whatIs> !(on|for)) _ {dateTime:day} $",
         '^ (is (it|today|!!tomorrow {dateTime:day})) _ {weekday:day} [(or|,) ...] $',
+        '^ ({dateTime:day} is what | what {dateTime:day} is) $',
       ],
     },
     {

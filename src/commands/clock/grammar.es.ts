@@ -19,17 +19,20 @@ export const grammar: Grammar = {
         '^ [<whatIs>|<show>|qué] _ ([la] hora) ((en|para) {place:name} | (de|del) {place} ...)',
         '^ [<whatIs>|<show>|tienes|recibir|qué] ([la] hora [que es]) $ +1',
         '^ (qué [hora] (dice|marca) el reloj) $',
+        '^ (ya (son|es) {dateTime} | son ya {dateTime} | (son|es) {dateTime} ya) $',
       ],
     },
     {
       intent: 'clock.time',
       modifiers: '<clockWord> | <whatIs> | qué hora [<willBe>] | ~convertir | hora | (cuánta|qué|cuál) | hay',
       patterns: [
-        '^ [(si|cuando) (son|es|sean)] ^ ({dateTime} [(en|de) {sourcePlace:place}]) (en|a) _ {place} $ +2',
+        `^ [(si | cuando) (son | es | sean)] ^ ({dateTime} [(en | de) {sourcePlace:place}])
+          ((en | a) [[la] hora (de | del)]) _ {place} $ +2`,
         '(en {place}) ((si|cuando) (son|es|sean) {dateTime} [en {sourcePlace:place}]) $ +2',
         '^ (si [aquí] (son|es) {dateTime} [en {sourcePlace:place}]) (qué hora <willBe> en {place}) $',
-        '^ (en qué zona horaria (estoy|estamos) | <whatIs> mi zona horaria) {query=timeZone} $',
-        `(diferencia (horaria | de ~hora) | cuántas horas de diferencia) [entre {sourcePlace:name}] (y
+        `^ (en qué zona horaria (estoy | estamos) | <whatIs> (mi zona horaria | la zona horaria de {place}))
+          {query=timeZone} $`,
+        `(diferencia (horaria | de ~hora) | cuántas horas [hay] de diferencia) [entre {sourcePlace:name}] (y
           | con) {place:name} {query=difference} +2`,
         `^ ((cuánto [tiempo] | cuántas horas | cuántos minutos) (falta | faltan | queda | quedan) [hasta]) _
           {dateTime} {query=countdown} $ +2`,
@@ -46,7 +49,7 @@ export const grammar: Grammar = {
         '^ (cuándo (es|será|fue {isPast=true} +2|cae)) _ {dateTime:day} $',
         '^ (es|cae|caerá) {dateTime:day} [{weekday:day}] $',
         '^ (hoy es | es hoy | estamos a | !!mañana {dateTime:day} es) _ ({weekday:day}|{weekday:integer}) [o ...] $ +1',
-        '^ (qué es (hoy|mañana) | hoy es) $',
+        '^ (qué [número] es (hoy|mañana) | hoy es) $',
       ],
     },
     {
@@ -58,9 +61,10 @@ export const grammar: Grammar = {
           | (desde | han pasado | ha pasado | hace) {isPast=true}) [hasta | desde] {dateTime:day}
           {query=countdown} $ +2.5`,
         '^ (cuántos días (tiene|hay|tendrá|trae)) {dateTime:day} {query=dayCount} $ +2',
-        `^ ([en] qué (año {query=year} | mes {query=month} | [número de] semana [del año] {query=weekNumber}) (es
-          | estamos)) $`,
-        '^ [<whatIs>] ([el|la] (año {query=year}|mes {query=month}|semana {query=weekNumber}) actual) $',
+        `^ ([en] qué (año {query=year} | mes {query=month} | [número de] semana [del año] {query=weekNumber})
+          (es [este | esta] | estamos)) $`,
+        `^ [<whatIs>] ([el | la] (año {query=year} | mes {query=month} | semana {query=weekNumber}) actual
+          | cuál es el (año {query=year} | mes {query=month})) $`,
         `^ [{dateTime}] ^ es [{dateTime} | {year:integer}] ([año] bisiesto) [{dateTime}
           | {year:integer}] {query=leapYear} $`,
       ],

@@ -4,8 +4,9 @@ import { buildContactCallSlots } from './slots';
 export const grammar: Grammar = {
   classes: {
     callVerb: `call [up] | phone | dial | ring [up] | telephone | phonecall | (phone | voice | group) call
-      | conference in | make contact with | contact | (video (call | chat | conference) | videocall | videochat
-      | facetime | face time) [with] {isVideo=true} | whatsapp call {app=whatsapp}`,
+      | conference in | make contact with | contact | buzz !(lightyear | aldrin | cut) | hit up
+      | (video (call | chat | conference) | videocall | videochat | facetime | face time) [with] {isVideo=true}
+      | whatsapp call {app=whatsapp}`,
     callNoun: `[new] [group | conference] [whatsapp {app=whatsapp}] ([phone | voice | audio | telephone] call
       | phonecall | (video (call | chat | conference) | videocall) {isVideo=true})`,
     numberType: `[on | at] [his | her | their | the] ((mobile | cell | cellphone) {numberType=mobile} [phone
@@ -22,8 +23,8 @@ export const grammar: Grammar = {
         | on speaker [phone] | [phone] number | [from | in] my [whatsapp] ~contact
         | use (my phone | <messagingApp>) to | back | again | phone`,
       patterns: [
-        `^ (<callVerb> !(me | it | of | off | is | was | center | centre | number (for | of) | history | log | lenses
-          | tone | size | case | bill | battery | settings)) {recipient:name} +2`,
+        `^ ([yes] <callVerb> !(me | it | of | off | is | was | center | centre | number (for | of) | history | log
+          | lens | lenses | option | sign | tone | size | case | bill | battery | settings)) {recipient:name} +2`,
         '(<create>|<want>|open|get|do|have|connect|launch|try) <callNoun> [(to|with|for) {recipient:name}] +2.5',
         `^ (connect [me] with | (connect me | put me through) to | (get in touch | touch base) with
           | get (ahold | a hold | hold) of | (try | start) calling) {recipient:name} +1`,
@@ -36,6 +37,7 @@ export const grammar: Grammar = {
         '^ ((talk|speak) (to|with) !(me|you)) {recipient:name}',
         `^ (redial | (call | ring | dial) ([him | her | them] (back | again) | the last (number | person | caller))
           | return (the | that) call) {isRedial=true} $ +3`,
+        '^ (chat with) {recipient:name} (on the phone) $',
       ],
     },
   ],

@@ -3,7 +3,7 @@ import type { Grammar } from '../../nlu/grammar/types';
 export const grammar: Grammar = {
   classes: {
     callVerb: `~llamar | ~marcar | ~telefonear | ~contactar [con] | (~videollamar | ~videochatear
-      | ~chatear por video) [con] {isVideo=true}`,
+      | ~chatear por video) [con] {isVideo=true} | ~timbrar`,
     callNoun: `[nueva] (llamada [telefónica | de voz] | conferencia | toque | telefonazo
       | (videollamada | video llamada | videoconferencia | video conferencia | videochat | video chat
       | (llamada | chat) (de | por | con) video | facetime) {isVideo=true}) [grupal | (de | en) grupo]`,
@@ -19,13 +19,15 @@ export const grammar: Grammar = {
         | (en | con | por) [el] (altavoz | manos libres) | [el | al] número [de teléfono]
         | [de | en] (mi | mis) ~contacto | por teléfono | ~usar <messagingApp> para | <again>`,
       patterns: [
-        '^ ([me|le] !llámame <callVerb> (a|al|con)) {recipient:name} +2.5',
+        '^ ([sí] [me|le] !llámame <callVerb> (a|al|con)) {recipient:name} +2.5',
         '^ ([me|le] !(llámame|marca) <callVerb> !(de|del|la|el|en)) {recipient:name} +0.3',
-        '^ <callNoun> (a|al|con) {recipient:name}',
-        '^ (hablar con) {recipient:name}',
-        `^ ([me] (~conectar | ~comunicar | ~ponerme [en contacto] | ponte en contacto | ~establecer contacto
+        '^ <callNoun> (a|al|con|para) {recipient:name}',
+        '^ videollamada {recipient:name} {isVideo=true}',
+        '^ ((~poner|~conseguir|~localizar) a) {recipient:name} ((al|por) teléfono) $',
+        '^ (hablar [por teléfono] con) {recipient:name}',
+        `^ ([me] (~conectar | ~comunicar | ~ponerme [en contacto] | ~poner en contacto | ~establecer contacto
           | ~pasarme) con) {recipient:name} +1`,
-        `(<create> | <want> | ~realizar | ~abrir | ~conectar | ~dar | ~enviar | ~lanzar | ~efectuar
+        `(<create> | <want> | ~realizar | ~abrir | ~conectar | ~dar | ~enviar | ~lanzar | ~efectuar | ~pegar
           | ~unir) <callNoun> [(a | al | con | para) {recipient:name}] +2.5`,
         '^ (~devolver la llamada (a|al|de)) {recipient:name}',
         `^ (~rellamar | ~remarcar | ~volver a (~llamar | marcar) | ~devolver la llamada

@@ -31,9 +31,18 @@ describe('calls', () => {
 
   it('confirms again after a contact is picked by voice', async () => {
     expect(await listOptions('call Laura')).toHaveLength(2);
-    expect((await app.submitText('Chen')).text).toBe('Call Laura Chen?');
-    await app.submitText('yes');
+    expect(await app.submitText('Chen')).toMatchObject({
+      text: 'Call Laura Chen?',
+      resolvedSlots: { contactName: 'Laura Chen' },
+    });
+    await app.submitText('call');
     expect(app.listCalls('telephony.placeCall')).toEqual(['+1 202-555-0130']);
+  });
+
+  it('is not confirmed by the verb of another action', async () => {
+    await app.submitText('call Ximena');
+    await app.submitText('send it');
+    expect(app.listCalls('telephony.placeCall')).toEqual([]);
   });
 
   it('offers every number unless one type is requested', async () => {

@@ -9,7 +9,8 @@ export const grammar: Grammar = {
     sourceCurrency: '{money} | {from:currency}',
     currencyWord: `<conversionWord> | ~exchange | ~rate | worth | value | price | cost | today | today's | current
       | currently | going | get | buy | trade | trading | currency | difference | doing | latest | strong | weak
-      | ~compare | exchanged | valued | money | <ask> | <show> | right | these days | take | foreign | market`,
+      | ~compare | exchanged | valued | money | <ask> | <show> | right | these days | take | foreign
+      | market | trend`,
     comparedWith: `(compared | compare | compares | relative) (to | with) | against | versus | vs
       | (stronger | weaker | higher | lower | more | less | better) than`,
   },
@@ -39,6 +40,10 @@ export const grammar: Grammar = {
         '<sourceCurrency> (and|with|or|<comparedWith>|against|over) ... {to:currency} -0.5',
         '^ how many ... ((in|is|for|per) [a|one] <sourceCurrency>) $ -1.5',
         '^ (convert|exchange) (currency|currencies|money) ...',
+        '^ ({from:currency} [/|-] {to:currency}) $',
+        '^ (is the {from:currency} (strong|weak|high|low) | trend (of|for) [the] {from:currency}) $',
+        '^ (<whatIs>|how much is) ({money} in {place}) $ +1',
+        '^ (<whatIs> the rate (between|from) {place}) ...',
       ],
     },
     createFollowUpRule('currency.convert', 'en'),

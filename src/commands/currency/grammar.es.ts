@@ -10,7 +10,8 @@ export const grammar: Grammar = {
     currencyWord: `<conversionWord> | cambio | intercambio | tasa | cotización | cotiza | vale | valen | valor
       | precio | cuesta | cuestan | está | hoy | actual | actualmente | obtener | conseguir | comprar | dan | moneda
       | dinero | diferencia | [se] compara | relación | mayor | <ask> | <show> | ~averiguar | se cambia | divisa
-      | monedas | frente | índice | ratio`,
+      | monedas | frente | índice | ratio | tendencia | tarifa | fuerte | débil | ~caro | cara | qué tal | va
+      | más | menos`,
     comparedWith: `(frente | respecto | con respecto) (a | al) | (en comparación | comparado) con | contra | versus
       | vs | (más | menos) [fuerte | débil] que`,
   },
@@ -40,6 +41,11 @@ export const grammar: Grammar = {
         '^ (calculadora|conversor|convertidor|~convertir|~cambiar) ... (monedas|~divisa) $',
         `^ [es | está | vale] <sourceCurrency> [es | está | vale] ((más | menos | mejor | peor) [fuerte | débil | caro
           | barato | alto | bajo] que) ... +1`,
+        '^ ({from:currency} [/|-] {to:currency}) $',
+        '^ (cómo se (compara|cotiza|cambia)) <sourceCurrency> [... {to:currency}] +3',
+        '^ (tendencia|evolución|qué tal (va|está)|está (fuerte|débil|caro|barato|alto|bajo)) {from:currency} $',
+        '^ [<whatIs>|<show>] ([el] valor de la (moneda|divisa) | el cambio (en|de|con|entre) {place}) ...',
+        '{money} ((a|en) [la] (moneda|divisa|dinero)) ...',
       ],
     },
     createFollowUpRule('currency.convert', 'es'),

@@ -33,6 +33,7 @@ export const grammar: Grammar = {
         '... {action=set} <volume> ... ((to|at|on) [the] [level] <volumeLevel>) ... +2',
         '[set|make|put|change|adjust] {action=set} (<volume> <volumeLevel> | <volumeLevel> <volume>) $ +1',
         '(change|set|adjust|control) <volume> {action=set}',
+        '^ adjust (sound|audio) {action=set} $',
         '[<whatIs>|<show>] <volume> [control|settings] $ -1',
         '... (<raise>|<lower>) ... <volume> ...',
         '^ (<raise>|<lower>) $ +0.5',
@@ -42,7 +43,7 @@ export const grammar: Grammar = {
         '^ (<sound> (<louder>|<quieter>)) $',
         '^ (~speak|~talk) ... (<louder>|<quieter>) ...',
         '^ [speak|talk|be|go|get] (<louder>|<quieter>) $',
-        '* ((turn|bring|crank) (it|that|this) (<louder>|<quieter>)) $',
+        '* ((turn|bring|crank|tone) (it|that|this) (<louder>|<quieter>)) $',
         '^ (turn|make|bring|crank|pump|put|keep|play|<want>) <sound> (<louder>|<quieter>) +0.5',
         `^ (turn | make | switch) ((ringer | ringtone) {stream=ring}) (<louder> | <quieter> | off {action=mute}
           | [back] on {action=unmute}) $`,
@@ -55,11 +56,11 @@ export const grammar: Grammar = {
         '^ (mute|silence) {action=mute} [(for|until|till) *] +1',
         `^ ([be | stay | keep | go | remain] [extra] (quiet | silent | mute) | shut up | hush | shush | shh
           | stop (speaking | making noise)) {action=mute} [(for | until | till) * | ...] -0.3`,
-        `^ ((stop | no | no more | quit) (talking | speaking) | (don't | do not) (talk | speak
+        `^ ((stop | no | no more | quit) (talking | speaking) | (don't | do not) (talk | speak | say anything
           | make [a | any] (~sound | noise))) {action=mute} [(for | until | till) *]`,
-        '^ (more {action=up}|less {action=down}) (<volume>|sound|noise) $',
+        '^ [make] (more {action=up}|less {action=down}) (<volume>|sound|noise) $',
         '<volume> (too (high {action=down}|loud {action=down}|low {action=up}|quiet {action=up})) ... +1',
-        '... ((too|so|very) (loud {action=down}|noisy {action=down}|(quiet|soft) {action=up})) ...',
+        '[(that|this|it) is] ... ((too|so|very) (loud {action=down}|noisy {action=down}|(quiet|soft) {action=up})) ...',
         '^ (not so loud) {action=down} $',
         "^ (i (can't|cannot|can not|can barely|can hardly) hear) [anything] {action=up} ...",
       ],
@@ -72,9 +73,10 @@ export const grammar: Grammar = {
         `[(play | go | move | skip | jump | hear | listen | give | put | start | begin | proceed | switch | change
           | advance | get | forward | queue | continue) ...] ((next | following | another | different) <track>
           | <track> (after this | [coming [on | up]] next | forward)) {action=next} [play] +1`,
-        `^ [i (don't like | hate) this (<track> | one)] ^ (play (something (else | different) | another) | skip [it]
-          | change it) {action=next} $`,
-        "^ (i (don't (like|want [to (hear|listen to)])|hate|am tired of) this <track>) {action=next} $",
+        `^ [i (don't like | hate) this (<track> | one)] ^ ((play | hear) (something (else | different) | another)
+          | skip [it] | change it) {action=next} $`,
+        `^ (i (don't (like | want [to (hear | listen to)]) | hate | am tired of) this [<track>]
+          | (get rid of | i'm (sick | tired) of) this <track> | new <track>) {action=next} $`,
         '^ (this <track>) ... next {action=next} $',
         '^ (~skip|stop|pass|end) ... (and|then) ... next {action=next} [<track>] +4',
         '^ (~skip|pass [on]|(go|move) past|change|switch|forward|advance) {action=next} ... <track> ... +1',
@@ -86,14 +88,15 @@ export const grammar: Grammar = {
         '^ (resume|unpause|play|continue|keep|start) <playback> [again] {action=play} $ +0.5',
         '^ (resume|unpause|play) [it] {action=play} $',
         '^ (play (that|it|this) again) {action=previous} $',
-        '^ [play] (previous [<track>] | last <track> [again] | replay [that|it] | rewind) {action=previous} $',
+        `^ [play] (previous [<track>] | (<track> | the one) before [this] | last <track> [again] | replay [that | it]
+          | rewind) {action=previous} $`,
         `^ (play | replay | repeat | go [back] to | back to | return to | skip [back] to | rewind to | hear
           | listen to | put on) ... ((previous | last | prior | preceding) (<track> | one)
           | (<track> | one) before [this]) {action=previous} [again] +1`,
         '^ ([go|skip|jump|move] back|replay|restart|rewind|repeat) <track> {action=previous} +1.5',
-        '^ [play|go [on] to|move [on] to|skip to|jump to] [the] next [artist|album] {action=next} $',
+        '^ [play|go [on] to|move [on] to|skip to|jump to|put on] [the] next [artist|album] {action=next} $',
         '^ (<want>|play|get|give me) (a new <track>) {action=next} $',
-        '^ (play|start) <track> (again|over) {action=previous} +1',
+        '^ (play|start|hear) <track> (again|over) {action=previous} +1',
       ],
     },
     {

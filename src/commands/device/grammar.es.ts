@@ -4,7 +4,7 @@ export const grammar: Grammar = {
   classes: {
     volume: '([nivel (de|del)] volumen) +2',
     sound: `~sonido | audio | altavoz | altavoces | ~parlante | ~bocina | música | voz | canción | medios | multimedia
-      | teléfono | móvil | celular | dispositivo | ruido | eso | tono de voz`,
+      | teléfono | móvil | celular | dispositivo | ruido | eso | tono de voz | tono`,
     raise: '(~subir | ~aumentar | ~incrementar | ~elevar | ~alzar | ~amplificar | ~levantar) {action=up}',
     lower: '(~bajar | ~disminuir | ~reducir | ~decrementar | ~atenuar | ~rebajar) {action=down}',
     louder: '(más (alto|alta|fuerte) | arriba) {action=up}',
@@ -13,11 +13,13 @@ export const grammar: Grammar = {
       | nivel más alto) {level=100} | mínimo {level=5} | (mitad | medio) {level=50}`,
     volumeWord: `[en] [un] {level:integer} (% | por ciento) | [en] {stepCount:integer} (~nivel | ~punto | ~raya)
       | un (poco | poquito | pelín | rato | momento) | algo | mucho | (timbre | tono | llamada) {stream=ring}
-      | alarma {stream=alarm} | [el | la | los | las | mi | mis | tu] <sound> | reproductor`,
+      | alarma {stream=alarm} | [el | la | los | las | mi | mis | tu] <sound> | reproductor | tantito
+      | todavía | aún`,
     track: '(~canción | ~pista | ~tema | rola | episodio | capítulo) +1',
     playback: `<track> | música | reproducción | audio | podcast | vídeo | reproductor | spotify | pandora
       | lista de reproducción +3 | radio | audiolibro | disco | álbum`,
-    trackWord: '(de|en) (esta|la|mi) (lista [de reproducción]|playlist) | actual | una | dos | <again>',
+    trackWord: `(de | en) (esta | la | mi) (lista [de reproducción] | playlist) | actual | una | dos | <again>
+      | en (spotify | pandora | youtube)`,
     skip: '~saltar | ~saltear | ~omitir | ~pasar | ~cambiar | ~avanzar | ~adelantar',
     flashlight: '(linterna | flash) +2',
   },
@@ -29,13 +31,15 @@ export const grammar: Grammar = {
       patterns: [
         '... {action=set} <volume> ... ((a|al|en|hasta) [el|la|un] [nivel] <volumeLevel>) ... +2',
         '[~poner|~ajustar] {action=set} (<volume> <volumeLevel> | <volumeLevel> <volume>) $ +1',
-        '(~cambiar|~poner|~ajustar|~configurar) <volume> {action=set}',
+        '(~cambiar|~poner|~ajustar|~configurar|~regular|~modificar) <volume> {action=set}',
+        '^ (~ajustar|~regular) sonido {action=set} $',
+        '^ <sound> ((a|al) <volumeLevel>) {action=set} $',
         '^ {action=set} (~poner|<raise>|<lower>) [<sound>] _ ((a|al) <volumeLevel>) $',
         '^ (<raise>|<lower>) <sound> ...',
         '^ (<raise>|<lower>) [más] $ +0.5',
         '... (<raise>|<lower>|más {action=up}|menos {action=down}) ... <volume> ...',
         '^ [~hacer] (más {action=up}|menos {action=down}) _ (sonido|ruido) $',
-        '^ (no [hables] tan (alto|fuerte) | menos ruido) {action=down} $',
+        '^ (no [hables] tan (alto|fuerte) | (menos|demasiado|mucho) ruido) {action=down} $',
         '<volume> ((demasiado|muy) ((alto|fuerte) {action=down}|bajo {action=up})) ... +1',
         '<sound> (está [muy|demasiado] ((alto|alta|fuerte) {action=down}|(bajo|baja) {action=up})) ...',
         `^ [está | estás | suena | hablas] ((demasiado | muy) ((alto | alta | fuerte) {action=down}
@@ -46,22 +50,22 @@ export const grammar: Grammar = {
         `... <volume> ... (<raise> | <lower> | <louder> | <quieter> | alto {action=up} | bajo {action=down}
           | (mudo | apagado | en silencio) {action=mute} | máximo {action=set} {level=100}) ...`,
         `[<enable> | ~guardar | ~quedar | ~mantener | estate] (modo (no molestar | silencio | silencioso | mudo)
-          | [en] silencio | silencioso | callado | callada | mudo) {action=mute} [activado] [(por | durante | hasta
-          | en | {duration}) *]`,
+          | [en] silencio | en mute | silencioso | callado | callada | mudo) {action=mute} [activado]
+          [(por | durante | hasta | en | {duration}) *]`,
         `^ (~silenciar | silencio | silenciado | ~mutear | mute | ~enmudecer | ~callar | chitón | shh
-          | (~dejar | para) de (hablar | hacer (ruido | ~sonido))
-          | no (hables | hablar | hagas [ningún] (ruido | ~sonido) | molestar)) {action=mute} [todo
+          | (~dejar | para) de (hablar | hacer (ruido | ~sonido)) | no (hables | hablar | digas nada
+          | quiero que hables | hagas [ningún] (ruido | ~sonido) | molestar)) {action=mute} [todo
           | modo] [(por | durante | hasta | mientras | cuando | en | para) *] +0.5`,
         `(~silenciar | ~mutear | <disable> | ~cortar | ~eliminar | sin) {action=mute} (<volume> | ~sonido | audio
           | altavoz | altavoces | ruido | la voz) +1`,
         `(~desilenciar | ~desmutear | (<disable> | ~anular | ~cancelar) [el] [modo] (silencio | mute)
-          | (~activar | ~reactivar | ~restaurar | ~devolver | ~encender) [el] (sonido | audio | volumen))
-          {action=unmute} ... +2.5`,
-        `^ ((para | párate | ~detener | espera | no (hablas | respondas | respondes | suenes)
+          | (~activar | ~reactivar | ~restaurar | ~devolver | ~encender | ~prender | ~volver a poner) [el
+          | los] (sonido | audio | volumen | altavoces)) {action=unmute} ... +2.5`,
+        `^ ((para | párate | ~detener | espera | apágate | no (hablas | respondas | respondes | suenes)
           | sin (sonido | sonidos | notificaciones)) [por | durante | en] (un (rato | momento) | {duration}))
           {action=mute} $`,
-        `^ (no [te | se | lo] (oigo | oye | escucho | escucha | puedo (oír | oírte | escuchar | escucharte))) [nada
-          | bien] {action=up} ...`,
+        `^ ((no | casi no | apenas) [te | se | lo] (oigo | oye | escucho | escucha
+          | puedo (oír | oírte | escuchar | escucharte))) [nada | bien] {action=up} ...`,
         '[<whatIs>|<show>|a (qué|cuánto) [está]] <volume> [está] $ -1',
         `^ [~hablar] ([en voz] (alta | fuerte) {action=up} | (en voz baja | suavemente | suave
           | flojito) {action=down} | tan alto {action=up} como puedas) $`,
@@ -88,21 +92,23 @@ export const grammar: Grammar = {
         '^ <skip> {action=next} ... <track> ... +1',
         '^ (esta <track>) ... siguiente {action=next} $',
         '^ (~saltar|~saltear|~omitir) [esta|esto] {action=next} $',
-        `^ (no (me gusta | quiero (escuchar | oír)) (esta | este) <track>
+        `^ (no (me gusta | quiero (escuchar | oír)) (esta | este) [<track>]
           | ~poner (otra [cosa] | algo (diferente | distinto))) {action=next} $`,
         `^ (~poner | ~reproducir | ~repetir | ~volver | ~regresar | ~ir | ~retroceder | ~escuchar | oír | ~tocar
-          | <skip>) ... ((última | último | anterior) <track> | <track> (anterior | previa | de antes)
-          | (la | el | al) (anterior | de antes | última !{word})) {action=previous} +1`,
+          | ~empezar | ~comenzar | <skip>) ... ((última | último | anterior) <track>
+          | <track> (anterior | previa | pasada | de antes) | (la | el | al) (anterior | de antes | última !{word}))
+          {action=previous} +1`,
         '^ (~poner|~reproducir|~repetir|~escuchar) (<track> que) ... (antes|acaba de) ... {action=previous}',
-        '^ ([<track>] anterior | (anterior|última) <track>) {action=previous} $',
+        '^ ([<track>] anterior | <track> previa | atrás una <track> | (anterior|última) <track>) {action=previous} $',
         `^ (~retroceder | ~repetir | ~reiniciar | ~rebobinar | ~volver [atrás | a (poner | reproducir)]
           | ~regresar) <track> {action=previous} +1.5`,
         '^ (~pausar|~suspender|~poner [en] pausa) {action=pause} <playback> +1',
-        '^ (~pausar|~poner [en] pausa) {action=pause} $',
+        '^ (~pausar|~poner [en] pausa) [esto|eso] {action=pause} $',
         '^ ~poner <playback> (en pausa) {action=pause}',
         '^ (~reanudar|~reproducir|~continuar|~seguir|~poner|~retomar) <playback> {action=play} $ +0.5',
         '^ (~reanudar|~reproducir|[dale al] play|sigue reproduciendo) {action=play} $',
         '^ (!~silenciar <stop>|para|~quitar) <playback> {action=stop} +0.5',
+        '^ (~poner|~reproducir|~escuchar|oír|~tocar) (<again> (esa|esta|la) <track> | <track> <again>) {action=previous} $ +1',
       ],
     },
     {

@@ -35,9 +35,10 @@ export const grammar: Grammar = {
       patterns: [
         `^ (yes | yeah | yep | yup | sure | ok | okay | alright | all right | correct | right
           | that's (right | correct | it) | absolutely | of course | definitely | sounds good) $`,
-        '^ [yes|yeah|sure] ^ (confirm [it]|confirmed|go ahead|go for it|do it|please do|proceed|send [it]) $ +2',
-        '^ (yes|yeah) _ ((call|delete|remove|clear|cancel|forget) [it|them|him|her] [all]) $ +3',
-        '^ (call (him|her|them)) $ +3',
+        `^ [yes | yeah | sure] ^ (confirm [it] | confirmed | go ahead | go for it | do it | please do | proceed
+          | send [it] {action=send}) $ +2`,
+        '^ (yes|yeah) _ ((call {action=call}|delete|remove|clear|cancel|forget) [it|them|him|her] [all]) $ +3',
+        '^ (call (him|her|them)) {action=call} $ +3',
       ],
     },
     { intent: 'dialog.no', patterns: [`^ (no|nope|nah|no way|not (now|yet|really)|that's (wrong|not it)|wrong) $`] },
@@ -47,6 +48,14 @@ export const grammar: Grammar = {
         `^ [no] ^ (cancel [that | it | this] | never mind | nevermind | forget (it | about it) | abort
           | stop [it | that | talking] | nothing | leave it) $ +2`,
         "^ [no] ^ ((don't|do not) [(send|do|call|delete) [it|that|them|him|her]]) $",
+      ],
+    },
+    {
+      intent: 'dialog.unsupported',
+      patterns: [
+        '(<delete>|<stop>) ... (<alarm> {target=alarm}|<timer> {target=timer}|<reminder> {target=reminder}|<list> {target=list}|<note> {target=note}) * (except|but|other than|apart from|besides) {reason=exception} * +14',
+        '^ (!update (<delete>|<change>|postpone|call off) !([my|the] (<alarm>|<list>))) {query:name} ((<event>|(my|our) <occasion>|(from|off|on|in) [my|the] <calendar>|my (<calendar>|schedule)) !<featureNoun>) {reason=eventChange} * +4',
+        '^ (hang up [the (phone|call)] | (end|answer|accept|decline|reject|pick up) [the|this] (call|phone)) {reason=callControl} $ +5',
       ],
     },
     { intent: 'dialog.greet', patterns: ['^ ((hi|hello|hey) [there] | howdy | good (morning|afternoon|evening)) $'] },

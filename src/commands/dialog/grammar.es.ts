@@ -35,9 +35,10 @@ export const grammar: Grammar = {
       patterns: [
         `^ (sí | claro [que sí] | vale | ok | okay | de acuerdo | correcto | exacto | eso es | así es | por supuesto
           | está bien | perfecto | venga | bueno) $ +1`,
-        '^ [sí|claro] ^ (~confirmar|confirmo|confirmado|adelante|dale|hazlo|envíalo|mándalo|envía|enviar) $ +2',
-        '^ sí _ ((~llamar|~borrar|~eliminar|~cancelar|~olvidar) [todo|todos|todas]) $ +3',
-        '^ (llámala|llámalo|llámale) $ +3',
+        `^ [sí | claro] ^ (~confirmar | confirmo | confirmado | adelante | dale | hazlo
+          | (envíalo | mándalo | envía | enviar) {action=send}) $ +2`,
+        '^ sí _ ((~llamar {action=call}|~borrar|~eliminar|~cancelar|~olvidar) [todo|todos|todas]) $ +3',
+        '^ (llámala|llámalo|llámale) {action=call} $ +3',
       ],
     },
     {
@@ -50,6 +51,14 @@ export const grammar: Grammar = {
         `^ [no] ^ ((~cancelar | ~anular) [eso | esto] | déjalo [así] | olvídalo | da igual | no importa | nada
           | basta [ya] | para [ya] | párate | detente | alto) $ +2`,
         '^ (no [lo|la|le] (envíes|mandes|hagas|llames|borres) [nada]) $',
+      ],
+    },
+    {
+      intent: 'dialog.unsupported',
+      patterns: [
+        '(<delete>|<stop>) ... (<alarm> {target=alarm}|<timer> {target=timer}|<reminder> {target=reminder}|<list> {target=list}|<note> {target=note}) * (excepto|salvo|menos (el|la|los|las)|pero no) {reason=exception} * +14',
+        '^ (!~actualizar (<delete>|<change>|<snooze>|~vaciar) !([mi|el|la] (<alarm>|<list>|<notice>))) {query:name} (<event>|mi <occasion>|(de mi|de la|del|mi) <calendar>) {reason=eventChange} * +4',
+        '^ (~colgar [la llamada|el teléfono] | (~contestar|~responder|~rechazar|~terminar|~finalizar) [a] la llamada) {reason=callControl} $ +6',
       ],
     },
     { intent: 'dialog.greet', patterns: ['^ (hola | buenas [tardes|noches] | buenos días | buen día) $'] },

@@ -3,8 +3,17 @@ import { getTranslator } from '../../store/settings/localization';
 import { createNavigationAction } from '../cardActions';
 import { stopRingingItems } from '../scheduledItems/ringing';
 import type { CommandHandlers, CommandResult } from '../types';
+import type { UnsupportedSlots } from './slots';
 
 type ReplyKey = 'acknowledged' | 'greeting' | 'nothingToConfirm' | 'nothingToRepeat' | 'nothingToUndo' | 'thanks';
+
+const REMOVAL_INTENTS = {
+  alarm: 'alarm.cancel',
+  list: 'list.remove',
+  note: 'note.delete',
+  reminder: 'reminder.cancel',
+  timer: 'timer.cancel',
+};
 
 function* createReply(key: ReplyKey): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('assistant');
@@ -22,6 +31,14 @@ export const handlers: CommandHandlers = {
   'dialog.undo': () => createReply('nothingToUndo'),
   'dialog.greet': () => createReply('greeting'),
   'dialog.thank': () => createReply('thanks'),
+  *'dialog.unsupported'({ reason, target }: UnsupportedSlots) {
+    const t = yield* getTranslator('assistant');
+    return {
+      kind: 'error',
+      text: t(`dialog.unsupported.${reason}`),
+      resolvedIntent: target && REMOVAL_INTENTS[target],
+    };
+  },
   *'dialog.help'() {
     const t = yield* getTranslator('assistant');
     return {

@@ -4,10 +4,11 @@ import { buildListSlots } from './buildListSlots';
 export const grammar: Grammar = {
   classes: {
     list: '(~list | checklist | wishlist) +2',
-    bareList: 'groceries | shopping | to dos | todos | tasks | chores | errands',
+    bareList: 'groceries | shopping | to dos | todos | tasks | chores | errands | things to do',
     addItem: `~add | ~put | include | insert | append | place | write [down] | throw | stick | enter | save | jot down
-      | note | pop | toss | tack | type`,
-    removeItem: '(<delete> | take | strike | knock | cut | pull | get !rid | move) {scope=items}',
+      | note | pop | toss | tack | type | jot`,
+    removeItem: `(<delete> | take | strike | knock | cut | pull | get !rid | move) {scope=items}
+      | exclude {scope=items}`,
     checkItem: '(cross|check|tick|mark|scratch) !(if|whether|to|my|the list|what|for|on) [off|out] {scope=check}',
     listOwner: "my | the | our | this | that | today's | tomorrow's",
   },
@@ -29,12 +30,14 @@ export const grammar: Grammar = {
         '^ (can !(i|you)) {items:name} ((go|be (put|added)) (on|to) <listOwner>) {listName:name} <list> +1',
         `^ {items:name} ((needs to | has to | should | must) (go | be) [put | added] (on | to) <listOwner>)
           {listName:name} <list> +1`,
-        '^ my {listName:name} <list> needs {items:name} [added|on it] $',
+        '^ my {listName:name} <list> (needs|should (include|have)) {items:name} [added|on it] $',
         `^ ((<want> | get | list) !(my | the | a | all | everything | what | me)) {items:name}
           ((on | onto) <listOwner>) {listName:name} <list> $ +2`,
         "^ ((we're|we are|i'm|i am|we ran|i ran) [all] out of | (we|i) need to buy) {items:name} {listKind=shopping}",
         '... <list> * (<addItem> (it|them|that)) ... +3',
         '^ <addItem> ([new] (item|entry)) $',
+        "^ ((don't forget|remember) to <addItem>) {items:phrase} ((to|on) <listOwner>) {listName:name} <list> +9",
+        '^ {items:name} (to the) {listName:name} <list> $ -1',
       ],
     },
     {
@@ -52,17 +55,20 @@ export const grammar: Grammar = {
         '(<ask>|<show>) ... lists ... +2',
         '^ (<ask>|<show>) * (my (to do|todo|to dos|tasks|chores)) {listKind=todo} $',
         `^ (<whatIs> | <show> | what) [my] ((tasks | chores | errands | to dos | todos | jobs) {listKind=todo})
-          [to (do | be done) | left] $`,
+          [to (do | be done) | [are] (left | pending)] $`,
         `^ (what [else] [do] (i | we) (need | have) to (do {listKind=todo} | get done {listKind=todo}
           | (buy | get | shop for) {listKind=shopping})) [at the store | from the store] $ +1.5`,
         '^ (what do (i|we) need (from|at) the (store|shop|supermarket|grocery store)) {listKind=shopping} $',
-        '^ (what (must i do {listKind=todo}|groceries do (i|we) need {listKind=shopping})) $',
+        `^ (what (must i buy {listKind=shopping} | must i do {listKind=todo}
+          | groceries do (i | we) need {listKind=shopping})) $`,
         '^ {listName:name} (<list> !of) [contains|has] [what] -1.5',
         '^ (remind me (of|what|whats)) * ((on|in) my) {listName:name} <list> +7',
         '* (my|our) {listName:name} <list> ... -2',
         `^ (is | are | do (i | we) have | did i (put | add)) {items:phrase} ((on | in | to) <listOwner>)
           {listName:name} <list> ... +2`,
         '^ ((did|have) i (make|made|create|created|start|started) a) {listName:name} <list> +2',
+        '^ (<whatIs> left to do) {listKind=todo} $',
+        '^ (does <listOwner>) {listName:name} <list> (include|have|contain) {items:phrase} [on it] +3',
       ],
     },
     {
@@ -92,6 +98,8 @@ export const grammar: Grammar = {
           | crossed) [away | off | out] [from | of] <listOwner>) {scope=items} {listName:name} <list> ... +1`,
         '(<delete> {scope=items}|<checkItem>) {items:phrase} ((on|in) <listOwner>) {listName:name} <list> ... +2',
         '[<show>] {listName:name} <list> ([and] <delete> [it]) {scope=list} $',
+        '^ (from|on|in|open) {listName:name} <list> _ [and] _ <removeItem> {items:phrase} ?(!it {word}) +2',
+        '^ [make [sure]] my {listName:name} <list> ([is|(can|should) be] (blank|empty|clear|cleared)) {scope=all} $ +2',
         '^ (move|send) {listName:name} <list> (to [the] trash) {scope=list}',
         `((clear [out] | empty | wipe | reset | clean [out | up] | blank out) {scope=all} +0.1
           | (<delete> | <unwanted>) {scope=list}) {listName:name} <list> [(of | for

@@ -5,10 +5,10 @@ export const grammar: Grammar = {
   classes: {
     list: '(~lista | listado -1) +2',
     bareList: `(compra | compras | comestibles | súper | supermercado) {listKind=shopping}
-      | (tareas | pendientes | quehaceres) {listKind=todo}`,
+      | (tareas | pendientes | quehaceres) {listKind=todo} | cosas (por | que) hacer {listKind=todo}`,
     addItem: `~añadir | ~agregar | ~poner | ~incluir | ~meter | ~apuntar | ~anotar | ~insertar | ~guardar | ~escribir
-      | ~sumar | ~colocar | ~incorporar | ~echar | ~introducir`,
-    removeItem: '(<delete> | ~sacar | ~excluir) {scope=items}',
+      | ~sumar | ~colocar | ~incorporar | ~echar | ~introducir | ~ingresar | ~registrar`,
+    removeItem: '(<delete> | ~sacar | ~excluir) {scope=items} | ~extraer | ~restar | ~omitir',
     checkItem: '(~tachar|~marcar) {scope=check}',
     listOwner: 'mi | mis | la | las | el | nuestra | esta | esa | tu | una | alguna',
   },
@@ -31,6 +31,10 @@ export const grammar: Grammar = {
         `^ (se (ha | han) acabado | se [nos | me] (acabó | acabaron) | nos hemos quedado sin | me quedé sin
           | (hay que | necesito | necesitamos) comprar -1) {items:name} {listKind=shopping}`,
         '^ <addItem> ([nuevo] (elemento|artículo|ítem)) $',
+        '^ (no olvides <addItem>) {items:phrase} ((a|en) <listOwner> <list>) {listName:name} +5',
+        '^ {items:name} (a la <list>) {listName:name} -1.2',
+        '^ (<want>|quiero que) {items:name} ((esté|estén) en <listOwner> <list>) {listName:name}',
+        '^ <addItem> {items:name} (para comprar) {listKind=shopping} $ +1',
       ],
     },
     {
@@ -54,8 +58,8 @@ export const grammar: Grammar = {
         '(<ask>|<show>|~sacar) ... listas * +3',
         '^ (<ask>|<show>) * (mis (tareas|pendientes|quehaceres)) {listKind=todo} $',
         '^ (<whatIs>|<show>|qué|tengo) ((~tarea|quehaceres|pendientes|recados) {listKind=todo}) $',
-        `^ (qué [más] (tengo que | necesito | hay que | debo | me falta | falta) (hacer {listKind=todo}
-          | comprar {listKind=shopping})) $ +1`,
+        `^ (qué [más] (tengo que | necesito | hay que | debo | me falta | falta | [me] (queda | falta) por)
+          (hacer {listKind=todo} | comprar {listKind=shopping})) [en (el (súper | supermercado) | la tienda)] $ +1`,
         '^ (está|están|tengo|hay|puse|añadí) {items:phrase} (en <listOwner> <list>) {listName:name} +2',
         '(~leer|~abrir|~revisar|~comprobar|~repasar) _ ([la] <list>) {listName:name} -1',
         '^ [mi|mis|la|las] <list> $',
@@ -63,6 +67,7 @@ export const grammar: Grammar = {
         '^ ((hay|existe) (alguna|una) <list>) $',
         '^ [<show>|<whatIs>] [la] <list> {listName:name} ?(cosas (por|que|para) (hacer|comprar))',
         '^ (<ask>|<show>) (trabajos|cosas|tareas) (que (hay|tengo) que hacer|por hacer|pendientes) {listKind=todo} $',
+        '^ (está (vacía|llena|completa) <listOwner> <list>) {listName:name} +2',
       ],
     },
     {
@@ -76,6 +81,8 @@ export const grammar: Grammar = {
         '^ (lista nueva) {listName:name} +2',
         '... (~crear [una] [nueva] <list>) {listName:phrase}',
         '^ (<create> una [nueva] <list>) {listName:name} con {items:phrase} +3',
+        '^ <list> {listName:name} nueva $ +1',
+        '^ (<want> una <list> para) {listName:name}',
       ],
     },
     {
@@ -89,9 +96,10 @@ export const grammar: Grammar = {
         '<unwanted> {items:name} (<removeItem> de [<listOwner>] <list>) {listName:name} +2',
         '(~deshacer de) {scope=list} <list> {listName:name} +2.5',
         '[<show>] <list> {listName:name} ([y] <delete> [la]) {scope=list} $',
-        '^ [esta|la|mi] <list> {listName:name} (debe (ser (eliminada|borrada)|eliminarse|borrarse)) {scope=list} $',
-        `{items:phrase} ((eliminarse | borrarse | quitarse | fuera | ~eliminado | ~borrado) de <listOwner> <list>)
-          {scope=items} {listName:name}`,
+        `^ [esta | la | mi] <list> {listName:name} (debe (ser (eliminada | borrada) | eliminarse | borrarse)
+          | <unneeded>) {scope=list} $`,
+        `{items:phrase} ((eliminarse | borrarse | quitarse | fuera | [debe ser] (~eliminado | ~eliminada | ~borrado
+          | ~borrada)) de <listOwner> <list>) {scope=items} {listName:name}`,
         `(~mover | ~enviar | ~mandar | ~tirar) {items:phrase} (a la (basura | papelera)) (de [<listOwner>] <list>)
           {scope=items} {listName:name}`,
         `((~vaciar | ~limpiar | ~despejar | ~reiniciar) {scope=all} +0.1 | (<delete> | <unwanted>) {scope=list})
@@ -99,6 +107,7 @@ export const grammar: Grammar = {
         '^ ~tachar {scope=check} {items:name} +1',
         '^ ~marcar {items:name} (como (~hecho|~hecha|~comprado|~comprada|completado|completada)) {scope=check} $ +1',
         '^ <removeItem> ([este|ese|el|un] (elemento|artículo)) -0.5',
+        '^ (de|en|~abrir|~ir a) <list> {listName:name} ([y] <removeItem>) {items:phrase} ?{word} +2',
       ],
     },
   ],

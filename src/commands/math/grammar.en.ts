@@ -7,9 +7,11 @@ export const grammar: Grammar = {
       | (what | how) about | how (do | can | would) (i | you | we) | help | figuring out | calculating | solving
       | [quick] math | (when | if) (you | i) | this | problem | answer | [the] (result | value | answer | solution
       | total) [of | to | for] | the [equation | math | calculation] | what [do] (you | i) get [if | when
-      | from] [you | i] | (remains | is left | is remaining | remaining | left) [after | if | when] [you
-      | i] | and | then`,
-    mathLeadOut: 'is | are | be | ~equal [to] | ~make | ~come [out] to | what | how much | =',
+      | from] [you | i] | (remains | is left | is remaining | remaining | left) [after | if | when] [you | i] | and
+      | then | what number [do] (you | i) get | calculator | crunch | check | quick | exactly | determine
+      | show me | get | :`,
+    mathLeadOut: `is | are | be | ~equal [to] | ~make | ~come [out] to | what | how much | = | again | in total
+      | altogether | all together | roughly | right | give | gives`,
   },
   rules: [
     {
@@ -23,7 +25,7 @@ export const grammar: Grammar = {
         'What percent of 250 is 40?',
       ],
       modifiers: '<mathLeadIn> | <mathLeadOut>',
-      patterns: ['^ {calculation} $ +4'],
+      patterns: ['^ {calculation} $ +4', '* (<whatIs>|how much is|calculate) _ {calculation} $ +2'],
     },
     {
       intent: 'math.calculate',

@@ -7,8 +7,12 @@ export const grammar: Grammar = {
       | ~calcular | ~resolver | ~hallar | ~sacar | ~averiguar | ~encontrar | dame | haz | con | qué número es
       | cómo [se] | en cuánto [se] (queda | sale) | ~responder | si | ayúdame | esto | este
       | [el | la] (resultado | valor | respuesta | solución | total) [de | a | para] | el
-      | la [cuenta | operación | ecuación] | y | luego`,
-    mathLeadOut: 'es | son | da | igual [a] | cuánto | cuántos | qué | =',
+      | la [cuenta | operación | ecuación] | y | luego | (qué | cuánto) [me | te | nos] (da | sale | resulta
+      | obtengo | tengo | queda | es) [si | de | al | cuando] | ~hacer [la | esta | una] (cuenta | operación
+      | cálculo) [de] | calculadora | matemáticas | ~comprobar | ~decir | ~obtener | ~determinar | a ver | entonces
+      | exactamente | rápido | :`,
+    mathLeadOut: `es | son | da | igual [a] | cuánto | cuántos | qué | = | en total | <again> | sale | serían | sería
+      | queda | exacto | aproximadamente`,
   },
   rules: [
     {
@@ -22,7 +26,7 @@ export const grammar: Grammar = {
         '¿Qué porcentaje de 250 es 40?',
       ],
       modifiers: '<mathLeadIn> | <mathLeadOut>',
-      patterns: ['^ {calculation} $ +4'],
+      patterns: ['^ {calculation} $ +4', '* (cuánto (es|son|da|sería)|~calcular) _ {calculation} $ +2'],
     },
     {
       intent: 'math.calculate',

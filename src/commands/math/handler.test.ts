@@ -8,7 +8,7 @@ test.each([
   ['en', '0.1% of 3', '0.1% of 3', '0', ['Before rounding 0.003']],
   ['en', 'six times nine equals 56', '6 × 9', '54', ['Not quite']],
   ['en', '100 divisible by 7', '100 ÷ 7', '14.28571429', ['No, it isn’t divisible', 'Remainder 2']],
-  ['es', '1.210 sin IVA', '1.210 ÷ (1 + 21\u00a0%)', '1.000', ['Impuesto: 210']],
+  ['es', '1.210 sin el 21% de IVA', '1.210 ÷ (1 + 21\u00a0%)', '1.000', ['Impuesto: 210']],
   ['es', 'quítale 1,5 a dos mil', '2.000 − 1,5', '1.998,5', []],
 ])('in %s, "%s" has a card', async (language, text, expression, result, chips) => {
   const app = await startTestApp({ language });
@@ -41,5 +41,25 @@ test('asks for a missing calculation, and explains an unreadable answer', async 
   expect(await app.submitText('umpteen bananas')).toMatchObject({
     kind: 'error',
     text: expect.stringContaining('Try'),
+  });
+});
+
+test.each([
+  ['es', ['300 más IVA', 'un 10,5%'], '331.5'],
+  ['es', ['232 sin IVA', 'el dieciséis por ciento'], '200'],
+  ['en', ['the tip on $40', '15'], '6'],
+  ['en', ['100 plus tax plus tip', '10 percent', "it's 20%"], '132'],
+])('in %s, asks for each missing rate of %j', async (language, utterances, expectedValue) => {
+  const app = await startTestApp({ language });
+  for (const text of utterances.slice(0, -1)) expect((await app.submitText(text)).kind).toBe('question');
+  expect((await app.submitText(utterances.at(-1))).followUpValue).toBe(expectedValue);
+});
+
+test('explains an answer that has no rate', async () => {
+  const app = await startTestApp();
+  await app.submitText('70 plus tax');
+  expect(await app.submitText('the usual')).toMatchObject({
+    kind: 'error',
+    text: expect.stringContaining('percentage'),
   });
 });

@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 import type { SagaGenerator } from 'typed-redux-saga';
 import {
   evaluateCalculation,
+  fillMissingRate,
+  findOperationWithoutRate,
   formatAmount,
   formatCalculation,
   formatCalculationValue,
@@ -12,12 +14,17 @@ import {
 } from '../../domain/arithmetic';
 import type { CalculationCardProps } from '../../domain/calculationCards';
 import { parseCalculationText } from '../../nlu/slots/calculation';
+import { parseNumeral } from '../../nlu/slots/number';
+import { tokenizeText } from '../../nlu/tokenizer';
+import type { ParseContext } from '../../nlu/types';
 import { getParseContext, getTranslator } from '../../store/settings/localization';
 import type { CommandHandlers, CommandResult } from '../types';
 
+const TAX_OPERATORS = ['tax', 'addTax', 'removeTax'];
+
 interface CalculationSlots {
   calculation?: Calculation;
-  /** The user's answer to the question for a missing `calculation`. */
+  /** The user's answer to the question for a missing `calculation`, or for its missing rate. */
   answerText?: string;
 }
 
@@ -34,10 +41,26 @@ export function formatByProducts(
   );
 }
 
+function findFirstNumber(text: string, context: ParseContext): string | undefined {
+  const tokens = tokenizeText(text);
+  // The article of "un 21%" is not the number.
+  const numerals = tokens.map((token, index) => (token.text === 'un' ? null : parseNumeral(tokens, index, context)));
+  return numerals.find(Boolean)?.value;
+}
+
+function readCalculation(
+  { calculation, answerText = '' }: CalculationSlots,
+  context: ParseContext,
+): Calculation | null {
+  if (!calculation) return parseCalculationText(answerText, context);
+  const rate = findFirstNumber(answerText, context);
+  return rate === undefined ? calculation : fillMissingRate(calculation, rate);
+}
+
 function* handleCalculation(slots: CalculationSlots): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('math');
   const context = yield* getParseContext();
-  const calculation = slots.calculation ?? parseCalculationText(slots.answerText ?? '', context);
+  const calculation = readCalculation(slots, context);
   if (!calculation) {
     return slots.answerText
       ? { kind: 'error', text: t('notUnderstood') }
@@ -47,6 +70,16 @@ function* handleCalculation(slots: CalculationSlots): SagaGenerator<CommandResul
           command: { intent: 'math.calculate', slots: {} },
           slotName: 'answerText',
         };
+  }
+  const operatorWithoutRate = findOperationWithoutRate(calculation)?.operator;
+  const isAnswerUnreadable = slots.answerText !== undefined && calculation === slots.calculation;
+  if (operatorWithoutRate && !isAnswerUnreadable) {
+    return {
+      kind: 'question',
+      text: t(TAX_OPERATORS.includes(operatorWithoutRate) ? 'whichTaxRate' : 'whichTipRate'),
+      command: { intent: 'math.calculate', slots: { calculation } },
+      slotName: 'answerText',
+    };
   }
   const outcome = evaluateCalculation(calculation);
   if ('errorCode' in outcome)

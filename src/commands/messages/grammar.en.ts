@@ -10,11 +10,11 @@ export const grammar: Grammar = {
     viaApp: '(on|in|via|by|through|over|using|with) <messagingApp>',
     message: `[<messagingApp>] ([text | video | voice | instant | group] ~message | ~text | ~msg)
       | ~whatsapp !(call | video) {app=whatsapp} | sms {app=sms}`,
-    send: `~send [out] | write | compose | draft | shoot | drop | leave | record | forward | get a | text | create
-      | start | set up | make | new`,
+    send: `~send [out] | write | compose | draft | shoot | drop | leave | record | forward | get a | fire off | text
+      | create | start | set up | make | new`,
     textVerb: `(text [message] | write to | [video | <messagingApp>] message | msg | txt | dm | sms {app=sms}
-      | whatsapp {app=whatsapp} | telegram {app=telegram}) !(from | ~message | of | me | to speech | call
-      | video call)`,
+      | whatsapp {app=whatsapp} | telegram {app=telegram}) !(from | ~message | of | me | to speech | editor
+      | editors | file | size | in a | board | call | video call)`,
     clauseStart: `i | i'm | i'll | i've | we | we're | we'll | it's | he's | she's | they're | you're | let's | don't
       | not to | hi | hello | happy | good (morning | night | luck) | thanks | thank you | sorry | yes | no
       | see you | (the {word} | dinner | lunch) (is | was)`,
@@ -29,7 +29,7 @@ export const grammar: Grammar = {
     {
       intent: 'message.send',
       examples: ["Text Laura that I'm on my way", 'Send a WhatsApp to Mom saying happy birthday'],
-      modifiers: '<viaApp> | {phoneNumber}',
+      modifiers: '<viaApp> | {phoneNumber} | use <messagingApp> to',
       buildSlots: buildMessageSlots,
       patterns: [
         '^ <textVerb> {recipient:name} <bodyLink> {body:text} +9',
@@ -42,8 +42,8 @@ export const grammar: Grammar = {
         '^ send _ ?("|“) {body:text} to {recipient:name} +1',
         '^ (ask !(me|a|you)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +8',
         '^ (wish !me) {recipient:name} ?(happy|merry|good) {body:text} +2',
-        `^ (send | say) _ ?(hi | hello | hey | thanks | thank | happy | good | sorry | congratulations | i | love
-          | goodbye) {body:text} to {recipient:name}`,
+        `^ (send | say) _ ?(hi | hello | hey | thanks | thank | happy | merry | good | sorry | congratulations | i
+          | love | goodbye) {body:text} to {recipient:name}`,
         `^ ((tell | inform | notify | send) !(me | us | a | an | about | what | how | who | if | you | <addressee>))
           {recipient:name} ?<clauseStart> {body:text} +5`,
         '^ ((tell|inform|notify) !(me|us|a|about|what|how|<addressee>)) {recipient:name} (that|to) {body:text} +8',
@@ -55,7 +55,7 @@ export const grammar: Grammar = {
         '^ (<textVerb> | <send> [a|an] <message> to) {recipient:name} +4.8',
         '^ (<textVerb>|<send> [a|an] <message> to) _ {phoneNumber} [_ <bodyLink>] {body:text} +8',
         `^ (<send> !(me | a | an | the)) {recipient:name} ((a | an | this) [quick | short | new] <message>)
-          [_ <bodyLink>] {body:text} +4`,
+          [_ <bodyLink> +5] {body:text} +4`,
         '^ (write !(me|a|an|down|the|this|that|it)) {recipient:name} _ <bodyLink> {body:text} +1',
         '^ <want> {recipient:name} ([to be] (texted|messaged)) [<bodyLink> {body:text}] +2',
         `^ (contact | reach | ping | notify) {recipient:name} ((by | via | with a | through) <message>)
@@ -67,6 +67,9 @@ export const grammar: Grammar = {
         `^ (send | forward | record) ([a | an | this | that | the | these] (~video | ~photo | ~picture | it | this
           | that)) [(to | for) {recipient:name}] +0.5`,
         '^ <textVerb> {recipientAndBody:text} +4.5',
+        '^ (share (this|that|the) (video|photo|picture|message) with) {recipient:name}',
+        '^ (check with) {recipient:name} ?(if|whether) {body:text} {isQuestion=true} +3',
+        '^ ((post|write|say) in the) {recipient:name} (chat|group) [<bodyLink> {body:text}] +1',
       ],
     },
     {
@@ -77,10 +80,10 @@ export const grammar: Grammar = {
         | anybody | someone`,
       buildSlots: buildMessageReadSlots,
       patterns: [
-        `(<show> | play | open [my] (new | unread) | <whatIs> (my | the (last | latest | new) | !!messages)
-          | what !(is | are) | any | (do i have | did i (get | receive | miss) | have i (got | gotten | received)
-          | (are | is) there) | how many | listen to) <message> [do i have] [(from | by | sent (by | to) | with
-          | of) {sender:name}] +2`,
+        `(<show> | play | load | repeat | who sent +2 | open the (last | latest) {isLatest=true} +2
+          | open [my] (new | unread) | <whatIs> (my | the (last | latest | new) | !!messages) | what !(is | are)
+          | any | (do i have | did i (get | receive | miss) | have i (got | gotten | received) | (are | is) there)
+          | how many | listen to) <message> [do i have] [(from | by | sent (by | to) | with | of) {sender:name}] +2`,
         '^ (any word | (did i (get|hear)|have i (got|heard)|is there) anything) _ from {sender:name}',
         '^ (what (did|does)) <message> from {sender:name} say +2',
         '^ (what (did|does)) {sender:name} (<message> say|(text|message|send|write [to]) me) +2',
@@ -91,11 +94,16 @@ export const grammar: Grammar = {
         '^ (read|check) [me] (my notifications|my inbox) $',
         '^ ((new|unread|my) (messages|texts)) $',
         `^ (did | has | have) {sender:name} ((message | messaged | text | texted | write [to] | written [to]) me
-          | reply | replied | respond | responded | (send | sent) [me] (anything | something
+          | reply | replied | answered | write | respond | responded | (send | sent) [me] (anything | something
           | [a | any] <message>)) +2`,
         '^ (<ask>|<show>) * (messaged|texted) * +1',
         '^ (who [just] (texted|messaged|wrote to) [me]) $ +3',
         '^ (<open>|<show>) (my (conversation|chat|thread) with) {sender:name} +2',
+        '^ (when did) {sender:name} ([last] (text|message) me) $ +3',
+        '^ (<show> [me] what) {sender:name} ((sent|texted|wrote) [me]) $',
+        '^ (read|anything) (the|my) {sender:name} (chat|thread) $',
+        '^ (anything from) {sender:name} <viaApp> $',
+        '^ {dateTime} (messages|texts) $',
       ],
     },
     {

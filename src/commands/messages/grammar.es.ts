@@ -9,7 +9,7 @@ export const grammar: Grammar = {
       | snapchat | imessage) {app=other}`,
     viaApp: `(por | en | vía | de | con | usando | mediante | a través de | desde) <messagingApp>
       | (por | en un) (mensaje [de texto] | texto)`,
-    message: `[video] ~mensaje [(de | en) (texto | voz | video | audio)] | ~texto | mensajito | videomensaje
+    message: `[video] ~mensaje [(de | en) (texto | voz | video | audio) | grupal] | ~texto | mensajito | videomensaje
       | !(facebook | instagram | skype | snapchat) <messagingApp>`,
     send: `[le | les] (~enviar | ~mandar | ~escribir | ~redactar | ~dejar | ~grabar | ~reenviar | ~crear | ~poner
       | ~hacer | nuevo)`,
@@ -40,13 +40,18 @@ export const grammar: Grammar = {
         '^ (<textVerb>|<send> [un] <message>) _ (a|al) {recipient:name} +4.8',
         '<send> <message> $ +1',
         '^ <send> <message> (en el) {recipient:name} ?(grupo|chat|hilo) +1',
+        '^ (~escribir en el (grupo|chat) [de [la]]) {recipient:name} [<bodyLink> {body:text}] +1',
+        '^ ((~mensajear|~chatear|~compartir (este|ese|esta|esa) (video|foto|mensaje)) con) {recipient:name}',
+        '^ ((~recordarle|~invitar|~avisar) a) {recipient:name} <viaApp> [_ que] {body:text} +7',
         '^ (~enviar|~mandar) _ ?("|“|«) {body:text} (a|al) {recipient:name} +1',
         '^ ((~enviar|~mandar) (a|al)) {recipient:name} [<bodyLink> {body:text}]',
         '^ [haz] que {recipient:name} (sepa que) {body:text}',
         '^ ([le|les] ~preguntar (a|al)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +8',
         `^ ([le | les] !(dime | ~avisarme) (~decir | ~avisar | ~contarle | ~informar | ~comentar | ~comunicarle
-          | ~hacerle saber | ~pedirle) (a | al)) {recipient:name} ([de] que) {body:text} +9`,
-        '^ ([le|les] (~decirle|!~avisarme ~avisar) (a|al) !(las|qué)) {recipientAndBody:text} +2.5',
+          | ~hacerle saber | ~notificar | ~confirmarle | ~explicarle | ~pedirle) (a | al)) {recipient:name}
+          ([de] que) {body:text} +9`,
+        `^ ([le | les] (~decirle | ~contarle | ~preguntarle | !~avisarme ~avisar) (a | al) !(las | qué))
+          {recipientAndBody:text} +2.5`,
         '^ (~desearle (a|al)|(~felicitar|~saludar|~agradecer) (a|al)) {recipientAndBody:text}',
         `^ (~desearle | ~enviarle | ~mandarle | ~darle | ~decirle | dar | ~enviar | ~mandar | ~decir
           | ~desear) _ ?([las | los | un] (hola | gracias | feliz | buenos | buenas | felicidades | ~saludo | ~beso
@@ -62,10 +67,11 @@ export const grammar: Grammar = {
         | último {isLatest=true} | últimos | {dateTime} | <again> | ~recibido | cualquier | alguien`,
       buildSlots: buildMessageReadSlots,
       patterns: [
-        `(<show> | ~reproducir | ~tomar | ~sacar | ~escuchar | <whatIs> (mis | los | el último) | qué !es | algún
-          | tengo | hay | recibí | he recibido | me (ha llegado | han llegado | llegó | llegaron)
-          | cuántos) <message> [(de | del | enviados (a | por) | con
-          | que me (envió | mandó | ha (enviado | mandado))) {sender:name}] +2`,
+        `(<show> | ~reproducir | ~tomar | ~sacar | ~cargar | ~acceder | ponme los | recibimos
+          | ~abrir el último {isLatest=true} +2 | de quién es | cuál fue el | ~escuchar
+          | <whatIs> (mis | los | el último) | qué !es | algún | tengo | hay | recibí | he recibido
+          | me (ha llegado | han llegado | llegó | llegaron) | cuántos) <message> [(de | del | enviados (a | por)
+          | con | que me (envió | mandó | ha (enviado | mandado))) {sender:name}] +2`,
         '^ (<ask>|<show>) * (<message> que) ... (me (envió|mandó|ha (enviado|mandado))) {sender:name}',
         `^ ((qué | quién) me (ha (escrito | dicho | enviado | mandado) | escribió | dijo | envió | mandó)) [<message>]
           {sender:name} +3`,
@@ -81,6 +87,10 @@ export const grammar: Grammar = {
           | <message>] {sender:name} +0.5`,
         '^ (recibí|he recibido|me (ha llegado|llegó)) (algo de) {sender:name}',
         '^ (~abrir|<show>) ((mi|la|el) (conversación|chat) con) {sender:name} +2',
+        '^ ([el] último <message> de) {sender:name} {isLatest=true}',
+        '^ (cuándo me (escribió|respondió|contestó)) {sender:name} +1',
+        '^ (<show> lo que [me] (envió|mandó|escribió)) {sender:name}',
+        '^ (~leer|hay algo) ((el|del) (chat|grupo|hilo)) [(de|del|con) {sender:name}]',
       ],
     },
     {

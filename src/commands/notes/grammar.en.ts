@@ -23,6 +23,8 @@ export const grammar: Grammar = {
         '^ (add|put|save|write) {text:text} ((to|in|into|as) [my|a|the] [new] (~note|memo)) $ +3',
         '^ (take notes) $ +2',
         '^ <create> (<note> <named>) {title:name} +2.5',
+        '^ ((jot|write) something down | (create|make|write) notes) $ +1',
+        '^ (<create> a reminder note) {text:phrase} +6',
       ],
     },
     {
@@ -32,12 +34,14 @@ export const grammar: Grammar = {
         | written | stored`,
       patterns: [
         `((<show> | <whatIs> (in | on | my | the <position> | the !!notes) | what does | what do | do i have
-          | are there | <want> (the | my) | play | go to) [me]) {query:name} <note> [say] [(<about> | <named> | for
-          | on | with | from | that says) {query:name} | ...] +0.5`,
+          | are there | <want> (the | my) | play | go to | where is | where's | what did i (write | put) in +3)
+          [me]) {query:name} <note> [say] [(<about> | <named> | for | on | with | from
+          | that says) {query:name} | ...] +0.5`,
         '^ open (!notes <note>) [(<about>|<named>|for|with) {query:name}] +1',
         '^ open <note> (<about>|<named>) {query:name} +1',
         '^ [my] <note> [(<about>|<named>|for|from) {query:name}] $ -1',
         '^ ((what|which|how many) <note> (do i|did i|have i|i|are there !in)) ...',
+        '^ (<open> [my|the] ({dateTime}|<noteWord>|keep|<position>) <note>) $ +4',
       ],
     },
     {

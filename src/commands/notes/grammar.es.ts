@@ -6,7 +6,8 @@ export const grammar: Grammar = {
       | (notas | notes | memos | anotaciones | post its | pósits) {all=true}) +2`,
     noteWord: `nueva | nuevo | rápida | ~personal | ~privada | ~compartida | ~compartido | ~adhesiva | [tipo] post it
       | (en | de | del | usando) [mi | el | la] (móvil | teléfono | celular | iphone | ipad | tablet | ordenador
-      | portátil | [google] keep | onenote | evernote | outlook | notes)`,
+      | portátil | [google] keep | onenote | evernote | outlook | notes) | de voz
+      | (en | con) (mi | el | la) (mac | pc | samsung | android | computadora | laptop)`,
   },
   rules: [
     {
@@ -28,6 +29,8 @@ export const grammar: Grammar = {
         '^ (una [nueva] <note>) {text:phrase}',
         '^ (<open>|~usar) ... (y|para) (<create>|~escribir) <note> {text:phrase} +3',
         '^ <create> (<note> <named>) {title:name} +3',
+        '^ (~abrir|take a) ([una] nueva <note>|[una] <note> nueva|note) {text:phrase} +3',
+        '^ (crear|tomar|escribir) notas $ +2',
       ],
     },
     {
@@ -36,17 +39,20 @@ export const grammar: Grammar = {
       modifiers: `<noteWord> | <all> | <position> | <existing> | <aloud> | {dateTime} | que (escribí | tomé | guardé)
         | ~creada | en [la] pantalla`,
       patterns: [
-        `(<show> | <whatIs> (mi | mis | las | la <position>) | qué (pone | dice | hay | dicen) | lo que (pone | dice)
-          | tengo | hay | show | read | get | display | (<want> | ~poner | ~sacar) (la | las | mi | mis)
-          | ~reproducir | ~acceder | ~ir a | ~visionar) ... <note> [(<about> | <named> | de | del | para | con
-          | que (diga | dice | ponga | pone)) {query:phrase} | ...] +2`,
+        `(<show> | <whatIs> (mi | mis | las | la <position> | la !!(nota <position>))
+          | qué (pone | dice | hay | dicen) | lo que (pone | dice) | tengo | hay | show | read | get | display
+          | find | open | ~cargar | dónde (está | están) | qué (escribí | puse) en +3
+          | (<want> | ~poner | ~sacar) (la | las | mi | mis) | ~reproducir | ~acceder | ~ir a
+          | ~visionar) ... <note> [(<about> | <named> | de | del | para | con | que (diga | dice | ponga | pone))
+          {query:phrase} | ...] +2`,
         '^ ([me] ~abrir) (!notas <note>) [(<about>|<named>|de|del|para) {query:name} | ...] +1',
         '^ ~abrir <note> (<about>|<named>) {query:name} +1',
-        '^ [mis] <note> [(<about>|<named>) {query:name}] $ -1',
+        '^ [mis|la] <note> [(<about>|<named>) {query:name}] $ -1',
         '^ (qué (apunté|anoté)) [<about>|de] {query:name}',
         '^ [mis|las] (notas) {all=true} _ (para|de|del) {query:name} -0.5',
         '^ ((qué|cuántas) <note> (tengo|he|escribí|hice|creé|guardé|hay !(en (un|una|la)))) ...',
         '^ (~abrir (todas (las|mis)|mis !(notas !{word})) notas) {all=true} [(de|del|para|<about>) {query:name}] +4',
+        '^ (~abrir las notas) {all=true} _ (<noteWord>|compartidas|{dateTime}) $ +4',
       ],
     },
     {

@@ -47,8 +47,8 @@ export const grammar: Grammar = {
       intent: 'app.open',
       buildSlots: buildOpenSlots,
       examples: ['Open Maps'],
-      modifiers: `(on | in | from | with) [my | the] (phone | iphone | ipad | tablet | laptop | computer | pc | mac
-        | chromebook | android | [smart] tv | watch | device)`,
+      modifiers: `(on | in | from | with) [my | the] (phone | galaxy | samsung | pixel | iphone | ipad | tablet
+        | laptop | computer | pc | mac | chromebook | android | [smart] tv | watch | device)`,
       patterns: [
         '^ <open> {query:name} +1.5',
         '... <open> {query:name} ?(<popularApp>|<appNoun>)',
@@ -56,7 +56,8 @@ export const grammar: Grammar = {
         '^ (start|run|begin|use|<goTo> -1) {query:name} {isCapitalized=true}',
         `^ (<open> | <goTo> | start | run | use | begin | activate | turn on | <show> [me] | <want> | play
           | enter) {query:name} ?<appNoun> [opened] +2`,
-        `^ (<open> | <goTo> | start | run | use | begin | activate | turn on | <show> [me] | watch | put [on] | bring
+        `^ (<open> | <goTo> | start | run | use | begin | activate | turn on | <show> [me] | watch
+          | play !(music | spotify | pandora) | get me into | log (in to | into) | put [on] | bring
           | <want> +1) {query:strict} ?([my | the] <popularApp>) +2.5`,
         '^ [<open>|<goTo>|start|run|use|show [me]|view] _ ([the|my] {query:appLabel}) $ +1',
         `^ (<open> | <goTo>) {query:strict} ?([my | the] (email | mail | inbox | browser | gallery | messages

@@ -5,7 +5,7 @@ import { buildOpenSlots } from './slots';
 export const grammar: Grammar = {
   classes: {
     open: `[me] (~abrir | ~lanzar | ~ejecutar | ~arrancar | ~cargar | ~acceder (a | al) | ~entrar (en | a | al)
-      | métete en | open)`,
+      | métete (en | a) | open | launch | start)`,
     goTo: '(~ir|~llevarme|~cambiar|~pasar) (a|al)',
     popularApp: POPULAR_APPS,
     appNoun: '(app | aplicación) +2',
@@ -48,14 +48,16 @@ export const grammar: Grammar = {
       intent: 'app.open',
       buildSlots: buildOpenSlots,
       examples: ['Abre Mapas'],
-      modifiers: `(en | desde | con) [mi | el | la] (móvil | teléfono | celular | iphone | ipad | tablet | portátil
-        | ordenador | computadora | pc | mac | android | reloj | tele | televisión | televisor | [smart] tv)`,
+      modifiers: `(en | desde | con) [mi | el | la] (móvil | teléfono | celular | galaxy | samsung | pixel | laptop
+        | tableta | chromebook | iphone | ipad | tablet | portátil | ordenador | computadora | pc | mac | android
+        | reloj | tele | televisión | televisor | [smart] tv)`,
       patterns: [
         '^ <open> {query:name} +1.5',
         '... <open> {query:name} ?(<popularApp>|<appNoun>)',
         '^ (<open>|<goTo>|~iniciar|~usar|~utilizar|<show>|<want>|~poner|~activar|~empezar) {query:name} ?<appNoun> +2',
-        `^ (<open> | <goTo> | ~iniciar | ~usar | ~utilizar | ~poner | ~activar | ~encender | <show>
-          | <want> +1) {query:strict} ?([mi | el] <popularApp>) +2.5`,
+        `^ (<open> | <goTo> | ~iniciar | ~usar | ~utilizar | ~poner | ~activar | ~encender | <show> | <want> +1
+          | ~comenzar | ~empezar | jugar [a | al] | ~iniciar sesión en) {query:strict}
+          ?([mi | el] <popularApp>) +2.5`,
         '^ (~iniciar|~usar|~utilizar|!vamos <goTo>) {query:name} {isCapitalized=true}',
         '^ [<open>|<goTo>|~iniciar|~usar|~mostrar|~enseñar|~ver] _ ([el|la|mi] {query:appLabel}) $ +1',
         `^ (<open> | <goTo>) {query:strict} ?([mi | mis | el | la | los | las] (correo | email | navegador | galería

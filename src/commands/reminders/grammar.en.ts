@@ -9,10 +9,10 @@ export const grammar: Grammar = {
     remindMe: `remind (me | us | myself) | be (reminded | notified | alerted) | (don't | do not) [let me] forget
       | help me [to] remember !what | i need reminding | (keep | stop) me from forgetting
       | make a note to remind me +3 | (make sure | so) i (don't forget | remember)
-      | i (don't want to | must not | can't) forget`,
+      | i (don't want to | must not | can't) forget | help me not [to] forget | keep me reminded | make me remember`,
     notifyMe: `(alert | notify | ping | nudge | warn | prompt | buzz) me
       | (let me know | tell me) !!({duration} before | when (its | it is) {dateTime})
-      | (send | give) me (a | an) (reminder | notification | alert | notice | heads up)`,
+      | (send | give) me (a | an) (reminder | notification | alert | notice | nudge | heads up)`,
     reminderLink: `to | that | of | for | <about> | saying | that says | <named> | (to remind | reminding) me [to
       | that | of | about]`,
   },
@@ -34,12 +34,13 @@ export const grammar: Grammar = {
         '^ ((i|we) have (a|an|to)) {text:phrase} (<create> [me] a reminder) $ +6',
         '^ (<create> [me] [a|another] [new] reminder) _ (to|that) {text:phrase} +10',
         '{text:phrase} (remind me [(of|about) (it|this|that)]) $ +5',
-        '^ (remember to|tell me to) {text:phrase} +1.5',
-        '<create> {text:name} (notification|alert) [_ <reminderLink>] {text:phrase} +0.5',
+        '^ (remember to|tell me to|remember [that] i (have|need) to +2) {text:phrase} +1.5',
+        '(<create>|<want> (a|an) +0.5) {text:name} (notification|alert) [_ <reminderLink>] {text:phrase} +0.5',
         `(<create> | <want> !(my | all | the) +1 | (id like | i want) to have | how about | give me | send | leave
-          | write | save | keep) {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5`,
+          | write | save | keep | note) {text:name} (~reminder [set [up]]) [_ <reminderLink>] {text:phrase} +5`,
         '^ (a reminder (needs to|should|must) be (set|made|created)) [_ <reminderLink>] {text:phrase} +1',
         '(add|put) {text:phrase} ((to|on|in) [my|the] [list of] <reminder>) +1',
+        '^ (repeat (this|the) reminder) {text:phrase} {dateTime} +3',
       ],
     },
     {
@@ -59,7 +60,7 @@ export const grammar: Grammar = {
         '((<show>|open|what are) [me]) {query:name} <reminder> [_ <reminderLink> {query:phrase} | ...] +1.5',
         '^ (<ask>|[at] what time|go through|<show> what) * <reminder> [_ <reminderLink> {query:phrase} | *] +3.5',
         '^ ((<ask>|[at] what time) [is|are|there|i have|have] (my|a|any|the)) {query:name} <reminder> $ +4',
-        '^ (remind me (what|of any|of my reminders|which)) * +6',
+        '^ (remind me (what|of any|of my reminders|which|when my)) * +6',
         '^ (what (was|am) i (supposed|meant) to do) $',
         '^ ((i (wanted|was supposed|need)) to remember what) ...',
         `(what | <show> | remember what) * ((i | you) [had | was | were | am] (want | wanted | trying | supposed
@@ -67,6 +68,8 @@ export const grammar: Grammar = {
           | be reminded)) * +4`,
         `^ (<ask> | <show>) * (remind me (of | about | to do) | to (remember | recall) | (keep | bear) in mind
           | (forget | forgot | forgotten) [anything | something]) [again | earlier] $ +4`,
+        '^ ((am i forgetting|did i forget) (anything|something)) $ +2',
+        '^ (what|were you) * (remind me|be reminded) [of|about] [something|anything] $ +6',
       ],
     },
     {
@@ -74,11 +77,13 @@ export const grammar: Grammar = {
       examples: ['Delete the reminder about the dentist'],
       modifiers: SELECTION,
       patterns: [
-        '(<delete>|<stop>|<unwanted>) {query:name} <reminder> [_ <reminderLink>] {query:phrase} +3',
+        `(<delete> | <stop> | <unwanted> | no more | empty | never mind) {query:name} <reminder> [_ <reminderLink>]
+          {query:phrase} +3`,
         '^ (turn|switch) {query:name} <reminder> off +3',
-        '^ (<delete>|take) {query:phrase} ((from|off [of]) [my|the] [list of] (reminders|reminder list)) +4',
+        '^ (<delete>|take) {query:phrase} ((from|off [of]|out of) [my|the] [list of] (reminders|reminder list)) +4',
         `... ((don't | do not | no longer | no) [need to | want to] (remind me | be reminded)
           | stop reminding me) [_ <reminderLink>] {query:phrase} +4`,
+        '^ (the|my) {query:name} <reminder> [_ <reminderLink>] {query:phrase} <unneeded> $ +3',
       ],
     },
   ],

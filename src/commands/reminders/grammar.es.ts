@@ -9,7 +9,8 @@ export const grammar: Grammar = {
     notice: 'aviso | alerta | notificación',
     remindMe: `~recordarme | acuérdate de avisarme | ~acordarme | ~hacerme (acordar | acuerdo | recordar)
       | [que] no (me dejes (olvidar | olvidarme) | se me olvide | dejes que (olvide | me olvide | se me olvide)
-      | [te] olvides | olvidar)`,
+      | [te] olvides | olvidar) | que no se me pase | no quiero (olvidar | olvidarme)
+      | ser (recordado | recordada | avisado | notificado) | me recordaran`,
     reminderLink: `que | de [que] | del | para [que] | <about> | diciendo | que diga | <named>
       | (para | que) ~recordarme [que] | que me recuerde`,
   },
@@ -18,7 +19,9 @@ export const grammar: Grammar = {
       intent: 'reminder.set',
       examples: ['Recuérdame mañana a las 9 llamar al dentista', 'Recuérdame regar las plantas cada domingo a las 10'],
       // The time of "la reunión de las 3" belongs to the text.
-      modifiers: '(<event>|<occasion>) !!(de (las|la (1|una))) {mentionedTime} | {dateTime}',
+      modifiers: `!{dateTime} (el | la | mi | del | al) {mentionedTime:word} de (las | la) {mentionedTime:integer}
+        [: {mentionedTime:integer} | y (media | cuarto)] [de la (mañana | tarde | noche) | (a | p) [.] m [.] | am
+        | pm] | {dateTime}`,
       buildSlots: addDueAt,
       patterns: [
         '^ ([me] ~recordarme [me] !me) [_ <reminderLink>] {text:phrase} +8',
@@ -34,6 +37,9 @@ export const grammar: Grammar = {
           | ~dejar) ~recordatorio [_ <reminderLink>] {text:phrase} +5`,
         '(~añadir|~agregar|~poner|~apuntar) {text:phrase} ((a|en) [mis|los|mi lista de|la lista de] <reminder>) +1',
         '{text:phrase} (recuérdamelo|recordármelo|recuérdame) $ +4',
+        '^ (avisa|notifica) _ (de|del|el|la|sobre) {text:phrase}',
+        '^ (hazme saber cuando) {text:phrase} ?(empiece|comience|sea) {text:phrase}',
+        '^ (~repetir (este|el) recordatorio) {text:phrase} {dateTime} +3',
       ],
     },
     {
@@ -57,6 +63,9 @@ export const grammar: Grammar = {
         `^ (qué | <show> lo que) * ((quería | tenía que | tengo que | debía | debo | te pedí que) (recordar
           | me recordaras | me recuerdes)) * +3`,
         '^ ([de] qué me (tienes|tenías|tengo|tenía) que (recordar|acordar)) $ +6',
+        '^ <didCreate> <reminder> [_ <reminderLink> {query:phrase}] +10',
+        '^ (recuérdame (a qué hora|cuál|cuáles|cuándo es|dónde es)) * +8',
+        '^ (se me olvida algo | me (ibas a|tenías que) recordar algo | hay algo que (deba|tenga que) recordar) $ +6',
       ],
     },
     {
@@ -64,10 +73,10 @@ export const grammar: Grammar = {
       examples: ['Borra el recordatorio del dentista'],
       modifiers: SELECTION,
       patterns: [
-        `(<delete> | <stop> | <unwanted> | ~suspender | ~sacar !me) ([lista de] <reminder>
+        `(<delete> | <stop> | <unwanted> | ~suspender | ~sacar !me | ~vaciar | no más) ([lista de] <reminder>
           | <notice> -1) [_ <reminderLink>] {query:phrase} +3`,
         `^ (el | los) <reminder> [_ <reminderLink>] {query:phrase} (bórralo | cancélalo | elimínalo | quítalo
-          | bórralos | cancélalos) $ +3`,
+          | bórralos | cancélalos | <unneeded>) $ +3`,
         `... ([ya] no (me recuerdes | (necesito | quiero | hace falta) que me [lo] recuerdes) | deja de recordarme)
           [_ <reminderLink>] {query:phrase} +4`,
         '* (<delete> (ese|este|el) recordatorio) $ +3',

@@ -58,3 +58,13 @@ describe('with three reminders', () => {
     expect(listCancelledTexts()).toEqual(expectedTexts);
   });
 });
+
+test.each([[['call the vet', 'at 5']], [['call the vet at 5']], [['at 5', 'call the vet']]])(
+  'a reminder without text or time takes the answers %j',
+  async answers => {
+    await app.submitTexts('set a reminder', ...answers);
+    expect(app.listItems()).toMatchObject([
+      { text: expect.stringMatching(/^call the vet$/i), dueAt: createMarchTime(10, 17) },
+    ]);
+  },
+);

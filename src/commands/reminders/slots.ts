@@ -5,6 +5,8 @@ import type { ItemSelection } from '../selection';
 export interface ReminderSetSlots extends DueSlots, ChangeSlots {
   /** "call the bank" or "the dentist", without the date and time. */
   text?: string;
+  /** `text` was dictated before any time was given. */
+  mayEndWithTime?: boolean;
 }
 
 /** Slots of `reminder.cancel` and `reminder.query`. */

@@ -1,11 +1,13 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildStepsQuerySlots } from './slots';
 
 export const grammar: Grammar = {
   rules: [
     {
       intent: 'steps.query',
       examples: ['How many steps have I taken today?'],
-      modifiers: '{dateTime} | so far | total | daily | current',
+      buildSlots: buildStepsQuerySlots,
+      modifiers: 'since {since:day} | !since {dateTime} | so far | total | daily | current',
       patterns: [
         '^ (how many steps) [(have|did|do) i|i] [take|taken|took|walk|walked|do|done|have|get|got] $ +2',
         `^ (how (far | much) (have | did) i (walk | walked) | (did | have) i (reach | reached | hit | meet

@@ -1,11 +1,13 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { buildStepsQuerySlots } from './slots';
 
 export const grammar: Grammar = {
   rules: [
     {
       intent: 'steps.query',
       examples: ['¿Cuántos pasos llevo hoy?'],
-      modifiers: '{dateTime} | hasta ahora | en total | diario | diarios',
+      buildSlots: buildStepsQuerySlots,
+      modifiers: 'desde {since:day} | !desde {dateTime} | hasta ahora | en total | diario | diarios',
       patterns: [
         '^ (cuántos pasos) [llevo [dados]|he (dado|hecho|caminado|andado)|di|hice|caminé|tengo|van] $ +2',
         `^ (cuánto (he (caminado | andado) | caminé | anduve) | (he (alcanzado | cumplido) | alcancé

@@ -15,6 +15,8 @@ test.each([
   ['en', 'how many steps did I take on Monday', 100],
   ['en', 'how many steps this week', 111],
   ['en', 'how many steps in the last 7 days', 111],
+  ['en', 'how many steps since Monday', 111],
+  ['es', 'cuántos pasos llevo desde el 3 de marzo', 1111],
   ['en', 'how many steps last week', 1000],
   ['en', 'how many steps in February', 10_000],
   ['en', 'how many steps tomorrow', undefined],

@@ -9,3 +9,11 @@ export interface StepsQuerySlots {
 export interface StepsGoalSlots {
   stepCount?: number;
 }
+
+/** "Since Monday" is the range from that day to today. */
+export function buildStepsQuerySlots({
+  since,
+  dateTime,
+}: StepsQuerySlots & { since?: DateTimeParts }): StepsQuerySlots {
+  return { dateTime: since ? { ...since, end: { day: { dayOffset: 0 } } } : dateTime };
+}

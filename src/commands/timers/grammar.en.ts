@@ -8,16 +8,17 @@ export const grammar: Grammar = {
     timer: '(timer | timers {all=true} | countdown [timer] | count down | stopwatch | stop watch) +2.5',
     ring: '(go|goes|going) off | ~ring | ~sound | ~beep | ~buzz',
     pause: '~pause | hold | suspend | freeze | mute | snooze | interrupt | break | temporarily stop',
-    resume: `~resume | ~continue | unpause | un pause | carry on | keep | proceed | reactivate | unfreeze
-      | play | go on`,
-    lengthen: '(~add | ~extend | ~increase | lengthen | prolong | tack on | plus | bump [up] | raise) {sign=1}',
+    resume: `~resume | ~continue | unpause | un pause | carry on | keep | proceed | reactivate | unfreeze | play
+      | go on | restore`,
+    lengthen: `(~add | ~extend | ~increase | lengthen | prolong | tack on | plus | bump [up] | raise) {sign=1}
+      | include | delay`,
     shorten: `(~subtract | ~remove | ~reduce | ~decrease | shorten | take [away | off] | ~cut | deduct | delete
-      | minus | knock | shave | lower | drop) {sign=-1}`,
+      | minus | knock | shave | lower | drop) {sign=-1} | trim`,
     timerDelta: '[another|an (additional|extra)] {deltaSeconds:duration} [more]',
     // Matches no token. It requires that the duration after it is worded like "5 more minutes".
     beforeMore: '!!({integer} (more|extra|additional))',
     moreTime: '<beforeMore> {deltaSeconds:duration}',
-    timeLeft: 'left | remaining | remains | remain | to go | elapsed | passed',
+    timeLeft: 'left | remaining | remains | remain | to go | elapsed | passed | gone by',
     howLong: 'how (long|much [more] time|much [longer|more]|many [more] (minutes|seconds|hours))',
   },
   rules: [
@@ -27,25 +28,27 @@ export const grammar: Grammar = {
       modifiers: `[for | to | of | in | at] {durationSeconds:duration} [from now | long] | <named>
         | (to | that [will]) (<ring> | ~last | ~run | ~end) | new | another | going | set`,
       patterns: [
-        `(<create> | <want> | <enable> | run | get [me] a | give me | do | introduce | launch) {name:name} (timer
-          | countdown [timer] | count down | stopwatch | stop watch) {name:name} +2.5`,
+        `(<create> | <want> | <enable> | run | get [me] a | give me | do | introduce | launch
+          | fire up +2) {name:name} (timer | countdown [timer] | count down | stopwatch
+          | stop watch) {name:name} +2.5`,
         '^ (<create>|<want>) {name:name} timers {name:name} +2.5',
         '^ [a] ({durationSeconds:duration}) {name:name} <timer> {name:name}',
         '^ {name:name} <timer> ([for|of|to|in] {durationSeconds:duration}) {name:name} -1',
         '^ ([a] timer for) {name:name} +2',
-        '^ [a] timer $ +3',
+        '^ [a] (timer|stopwatch) $ +3',
         '^ <timer> (start|on|set) $',
         '^ (have|let) <timer> (run|<ring>|set) +2',
         '^ <timer> ((needs to|should|must) be (set|started))',
         '^ (set a time) $',
-        '^ [set [the|a]] time {durationSeconds:duration} $',
-        '^ (set|count|start [the|a] (clock|count)) {durationSeconds:duration} $',
-        '^ put {durationSeconds:duration} (on the clock) +1',
+        '^ [set [the|a]] time {durationSeconds:duration} [(for (the|my)) {name:name}] $',
+        '^ (set|count|track|keep time|beep|start [the|a] (clock|count)) {durationSeconds:duration} $',
+        '^ (put|give me) {durationSeconds:duration} (on the clock) +1',
         '^ ((let me know|tell me) in {durationSeconds:duration}) $',
         `(tell me | let me know | alert me | notify me) (when | after | once) [it's been
           | it has been] {durationSeconds:duration} [passed | up | over | elapsed | gone by] +2`,
         '[start|begin] (~count down|countdown) [from] {durationSeconds:duration} +2',
         '^ ((start|begin) (timing|counting) | time (me|my|this|us)) {name:name} +1',
+        '^ timer {name:name} {durationSeconds:duration} $ +1.5',
       ],
     },
     {
@@ -58,10 +61,11 @@ export const grammar: Grammar = {
         '^ [<show>] (<howLong>|[the] time) <timeLeft> [((on|for) (my|the)) {name:name} -1]',
         '^ (how much (longer|[more] time) (on|for) (the|my)) {name:name} -2',
         `^ [<whatIs> | <show>] (how much longer | [the] remaining time | (minutes | seconds) <timeLeft>
-          | how long have i got | is there [still | any] time left) [(on | for) {name:name}] $ +1`,
+          | how long have i got | is there [still | any] time left | is [the] time up | am i [almost] out of time
+          | <howLong> (until | till) it <ring>) [(on | for) {name:name}] $ +1`,
         '^ (<howLong> (until|till|before) (the|my)) {name:name} ((is|are) (done|ready|up|finished)) $',
         '^ (<howLong> do i have) $',
-        '^ (<howLong> (has it been|have i been ~run)) $',
+        '^ (<howLong> (has it been|have i been (~run|going))) $',
       ],
     },
     {
@@ -82,7 +86,8 @@ export const grammar: Grammar = {
       patterns: [
         '(<resume>|(restart|reset) {restarts=true}) {name:name} (<timer>|timing|counting) {name:name}',
         '^ [let] <timer> (<resume>|run)',
-        '(start|begin|turn|run|get) {name:name} <timer> (again|back [on|up]|over {restarts=true})',
+        `(start | begin | turn | run | get | pick | take) {name:name} <timer> (again | back [on | up]
+          | over {restarts=true} | where it (left off | stopped) | off (pause | hold) +1)`,
         '(start|begin) (paused|stopped) <timer>',
       ],
     },
@@ -109,6 +114,10 @@ export const grammar: Grammar = {
         '^ (<moreTime>|{deltaSeconds:duration} more) {name:name} <timer> +2',
         `(put | give [me] | <want>) ((another | an (extra | additional)) {deltaSeconds:duration}
           | {deltaSeconds:duration} more | <moreTime>) {name:name} <timer> +1.5`,
+        '(put|give [me]|<want>) ([some] more time) <timer> +1',
+        '^ (give it (<moreTime>|another {deltaSeconds:duration})) $',
+        '^ ({deltaSeconds:duration} less) {sign=-1} {name:name} <timer> +1',
+        '(push|move) {name:name} <timer> (back [by] <timerDelta>) +1',
       ],
     },
     {
@@ -116,8 +125,9 @@ export const grammar: Grammar = {
       examples: ['Cancel all timers'],
       modifiers: SELECTION,
       patterns: [
-        '(<delete>|<stop>|<unwanted>|exit|never mind|(done|finished) with) {name:name} <timer> {name:name} +0.2',
-        '[turn|shut|switch] {name:name} <timer> _ (off|<delete>|stop|end) $',
+        `(<delete> | <stop> | <unwanted> | exit | never mind | (done | finished | enough) with | no more) {name:name}
+          <timer> {name:name} +0.2`,
+        '[turn|shut|switch|make] {name:name} <timer> _ (off|<unneeded>|<delete>|stop|end) $',
       ],
     },
   ],

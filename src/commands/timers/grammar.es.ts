@@ -7,15 +7,16 @@ export const grammar: Grammar = {
   classes: {
     timer: `(temporizador | cronómetro | timer | minutero | contador | cronometraje
       | [alarma de] cuenta (atrás | regresiva) | (temporizadores | cronómetros | timers
-      | cuentas (atrás | regresivas)) {all=true}) +2.5`,
+      | cuentas (atrás | regresivas)) {all=true}) +2.5 | conteo`,
     ring: '~sonar | suenen | sonará | se (active|apague)',
     pause: `~pausar | ~suspender | ~congelar | ~interrumpir | ~posponer | ~silenciar | ~poner [en] (pausa | espera)
       | ~hacer una pausa | parada | ~frenar | ~retener | ~aguantar | espera`,
     resume: `~reanudar | ~continuar | ~seguir [adelante] | ~retomar | ~reactivar | ~proseguir | ~despausar | ~volver
-      | ~quitar la pausa | ~dejar (correr | que siga) | ~mantener`,
-    lengthen: '(~añadir|~agregar|~sumar|~aumentar|~alargar|~extender|~ampliar|~prolongar|~incrementar|~subir) {sign=1}',
+      | ~quitar la pausa | ~dejar (correr | que siga) | ~mantener | ~restaurar | recomienza | ~reproducir`,
+    lengthen: `(~añadir | ~agregar | ~sumar | ~aumentar | ~alargar | ~extender | ~ampliar | ~prolongar | ~incrementar
+      | ~subir) {sign=1} | ~adicionar | ~incluir | ~retrasar`,
     shorten: `(~quitar | ~restar | ~reducir | ~descontar | ~acortar | ~disminuir | ~bajar | ~recortar | ~sacar
-      | ~eliminar | ~borrar | ~sustraer | ~decrementar) {sign=-1}`,
+      | ~eliminar | ~borrar | ~sustraer | ~decrementar) {sign=-1} | ~retirar | ~remover | ~deducir | ~rebajar`,
     timerDelta: '[otros|otro|otra|otras] {deltaSeconds:duration} [más|extra|~adicional]',
     timeLeft: 'queda | quedan | falta | faltan | resta | restan | ~restante | lleva | llevo | ha pasado | transcurrido',
     howLong: 'cuánto [más] [tiempo] [más] | cuántos (minutos|segundos) [más] | cuántas horas',
@@ -27,16 +28,18 @@ export const grammar: Grammar = {
       modifiers: `[de | por | para | en | durante | dentro de] {durationSeconds:duration} | <named>
         | [para] [que] (<ring> | dure | sea) | nuevo | otro | en marcha`,
       patterns: [
-        '(<create>|<want>|<enable>|~arrancar|~lanzar|~darme) {name:name} (!temporizadores <timer>) {name:name}',
+        '(<create>|<want>|<enable>|~arrancar|~lanzar|~darme|corre) {name:name} (!temporizadores <timer>) {name:name}',
         '^ <create> {name:name} temporizadores {name:name} +2.5',
         '^ [un] temporizador para {name:name} +2',
         '^ [un|una] <timer> {name:name} ([de|por|para|en|dentro de] {durationSeconds:duration}) {name:name}',
         '^ {durationSeconds:duration} <timer> $',
-        '^ ~poner {durationSeconds:duration} $',
+        '^ (un temporizador|temporizador nuevo) $ +3',
+        '^ (~poner|~programar|mide|~controlar el tiempo) {durationSeconds:duration} [en el reloj] $',
         '^ (~contar|~cronometrar|~temporizar) {durationSeconds:duration} +1',
         '^ ([(~empezar|~comenzar) a] (~cronometrar|(~tomar|~medir|~contar) el tiempo)) {name:phrase} +1',
         '^ ((~empezar|~comenzar) a contar) $',
         '(~avisarme cuando (pasen|pase|hayan pasado)) {durationSeconds:duration} +7',
+        '^ [que] [el|mi] <timer> (<ring> (en|dentro de) {durationSeconds:duration}) +1',
       ],
     },
     {
@@ -44,15 +47,18 @@ export const grammar: Grammar = {
       examples: ['¿Cuánto le queda al temporizador?'],
       modifiers: `${SELECTION} | <timeLeft> | <ring> | <howLong> | tiempo | estado`,
       patterns: [
-        '[(<ask>|<show>|~abrir|cómo|~calcular) ...] <timer> [(de|del|para|<named>) {name:name} | ...] -0.8',
+        '[(<ask>|<show>|~abrir|cómo|~calcular|lista) ...] <timer> [(de|del|para|<named>) {name:name} | ...] -0.8',
         '^ ([a|para|por|en] (<ask>|<howLong>)) * <timer> [(de|del|para|<named>) {name:name} | *] +0.5',
         '^ (<howLong>|[<show>] [el] tiempo) <timeLeft> [((para|a) mi) {name:name} -1]',
-        '^ (<howLong> <timeLeft> para que (esté|estén|termine|terminen|acabe)) {name:name} -2',
+        `^ ((<howLong> <timeLeft> | falta mucho) (para | hasta) que (esté | estén | termine | terminen | acabe
+          | suene)) {name:name} -1`,
         '^ (<howLong> (he cronometrado|le (falta|queda) (a|al))) {name:name} -2',
         '^ (<howLong> [me] tengo) $',
-        '^ ((minutos|segundos) restantes | [me] queda [algo de|mucho] tiempo) $',
-        `^ ([ya] [se] (terminó | terminará | acabó | acabará | sonó | sonará | va a (sonar | terminar | acabar)
-          | ha (terminado | acabado | sonado) | sigue (corriendo | activo | en marcha))) ... <timer> ...`,
+        `^ ((minutos | segundos) restantes | [me] queda [algo de | mucho] tiempo | cuánto tiempo más
+          | [ya] se acabó el tiempo) $`,
+        `^ ([ya] [se] (casi (termina | acaba) | terminó | terminará | acabó | acabará | sonó | sonará
+          | va a (sonar | terminar | acabar) | ha (terminado | acabado | sonado)
+          | sigue (corriendo | activo | en marcha))) ... <timer> ...`,
       ],
     },
     {
@@ -77,6 +83,9 @@ export const grammar: Grammar = {
         '(~volver a (iniciar|activar|arrancar|empezar|poner en marcha)) <timer> {name:name}',
         '~dejar <timer> (correr|corriendo|funcionando|en marcha)',
         '(~iniciar|~empezar|~comenzar|~activar|~arrancar) (<timer> {name:name} <again> | <again> <timer> {name:name})',
+        '^ <timer> _ <resume> $',
+        '(~sacar|~quitar) <timer> {name:name} (de [la] pausa) +1',
+        '(~iniciar|~arrancar) <timer> (pausado|detenido|en pausa)',
       ],
     },
     {
@@ -98,6 +107,9 @@ export const grammar: Grammar = {
           | {deltaSeconds:duration} (más | extra | ~adicional | menos {sign=-1})) <timer> {name:name} +1`,
         `(~cambiar | ~modificar | ~actualizar | ~editar | ~reducir | ~aumentar) <timer> {name:name}
           [(a | para [que] <ring> en) {remainingSeconds:duration} +1]`,
+        '^ [al] <timer> {name:name} ((<lengthen>|<shorten>|más|menos {sign=-1}) <timerDelta>) $ +1',
+        '(~poner|~dar|<want>) (más tiempo) <timer> {name:name} +1',
+        '^ ((dale|ponle) {deltaSeconds:duration} más) $',
       ],
     },
     {
@@ -107,6 +119,8 @@ export const grammar: Grammar = {
       patterns: [
         '(<delete>|<stop>|<unwanted>|~sacar|~abandonar|~salir) <timer> {name:name} +0.2',
         '^ para <timer> {name:name} +0.8',
+        '^ (alto|basta|no más|fuera) <timer> $',
+        '<timer> {name:name} (apagado|cancelado|fuera|cancelar|detener|<unneeded>) $',
       ],
     },
   ],

@@ -31,7 +31,7 @@ export const grammar: Grammar = {
       patterns: [
         '* <weather> *',
         "[<ask>|<show>|how is|how's] <weatherMeasure> [(in|for|at) ... | {place}] +0.3",
-        '^ (what should i wear | how should i dress) [in {place}] $ +2',
+        '^ (what should i wear | how should i dress | should i (bundle up | dress warm)) [in {place}] $ +2',
         `^ ((what's | what is | what will | how's | how is) it [going to] [be | feel] [like]) [in {place}] _
           {dateTime} [in {place}] $`,
         '^ (will|is) {dateTime} <weatherState> ...',
@@ -41,14 +41,15 @@ export const grammar: Grammar = {
         '* (will it <precipitation>) $',
         '^ (how much) <precipitation> ((did|will|are|do) (we|i)|is|fell|has) ...',
         `[<ask>] ((is | will | does | did | was | would) it | it (is | will) | it's | (is | are | will) there | are we
-          | will we | do we | (should | can) (i | we) expect) ... (<precipitation> | <weatherState> | degrees) ...`,
-        '^ (are|will) (the (roads|streets)) (<weatherState>|slippery|slick|flooded) ...',
+          | will we | do we | are they (calling for | predicting) | (should | can) (i | we) expect) ...
+          (<precipitation> | <weatherState> | degrees) ...`,
+        '^ (are|will) (the (roads|streets)) (<weatherState>|slippery|slick|bad|flooded) ...',
         '^ (is|are|will) ... <weatherGear> ... (needed|necessary|required) ...',
         `^ ((do | will | should | would | shall | must) (i | we) | am i) [need | bring | take | wear | pack | carry
           | grab | put on] ... <weatherGear> ...`,
         '(~wear|need|bring|take|pack) <weatherGear> -1',
         '^ ((can|could) i wear) ... <weatherGear> ... {dateTime}',
-        '^ (how (<weatherState>|many degrees)) (it|{dateTime}|outside) ... +1',
+        '^ (how (<weatherState>|many degrees)) (it|{dateTime}|outside|is {place}) ... +1',
         '^ (when|what|which) (<weatherState> day) {dateTime}',
         '^ ((is|will) (it|{dateTime}) [be|going to be] a (good|nice|<weatherState>) (day|night|weekend)) *',
         `^ ((is | will) it [be | going to be | get | reach | hit]) [around | about | over | under | above

@@ -4,7 +4,8 @@ import type { WeatherQuerySlots } from './slots';
 export const grammar: Grammar = {
   classes: {
     weather: `(clima | ~pronóstico | previsión | meteorología | ~meteorológico | ~meteorológica | climáticas
-      | (estado | predicción | informe | parte | reporte) del tiempo) +2`,
+      | (estado | predicción | informe | parte | reporte | actualización | hombre | mapa | condiciones
+      | detalles) del tiempo) +2`,
     weatherMeasure: `~temperatura | humedad | velocidad del viento | índice (uv | ultravioleta | de calor)
       | calidad del aire | polen | sensación térmica | presión (atmosférica | barométrica) | visibilidad
       | ~precipitación | (la | las) (~máxima | ~mínima | alta | baja) !!(y | {dateTime})
@@ -16,7 +17,8 @@ export const grammar: Grammar = {
       | neblina | ~helada | hielo | ~trueno | ~viento | ~tornado | ~huracán | ~inundación | sol | ~nube | calor
       | frío | fresco | bochorno | ventisca`,
     weatherState: `soleado | nublado | nuboso | lluvioso | ventoso | despejado | húmedo | caluroso | cálido | caliente
-      | templado | helado | fría | seco | (buen | mal) (tiempo | día) | bueno | lindo | agradable | feo | bajo cero`,
+      | templado | helado | fría | seco | (buen | mal) (tiempo | día) | bueno | lindo | agradable | feo | bajo cero
+      | bonito | ~helada | nevado | tormentoso`,
     weatherGear: `paraguas | sombrilla | impermeable | chubasquero | chaqueta | abrigo | chamarra | campera | suéter
       | jersey | (protector | crema | bloqueador) solar | (gafas | lentes) de sol | botas | guantes | bufanda
       | gorro | pantalones cortos | sandalias | manga (larga | corta)`,
@@ -39,10 +41,11 @@ export const grammar: Grammar = {
           | (cómo | qué tal) [se (supone | espera) que] [está | estará | es | será | va | va a (estar | ser) | viene
           | se (ve | presenta) | pinta] el tiempo) ... +1`,
         `[<ask>] (hace | hará | hizo | hay | habrá | está | estará | será | es un día
-          | va a (hacer | haber | estar | ser) | tendremos | se espera | se esperan | esperar | viene
-          | saldrá) (<precipitation> | <weatherState>) [(en | para | o | y | cerca | por | durante) *]`,
+          | va a (hacer | haber | estar | ser) | tendremos | se espera | se esperan | esperar | se (prevé | prevén)
+          | anuncian | viene | saldrá) (<precipitation> | <weatherState>) [(en | para | o | y | cerca | por
+          | durante) *]`,
         `^ ((qué [tal] | cómo) día (hace | hará | va a hacer) | cómo (está | estará | va a estar) (afuera | fuera
-          | el (día | cielo)) | cómo amanecerá) [en ...] +1`,
+          | el (día | cielo)) | cómo amanecerá | qué tal el día) [en ...] +1`,
         '^ (cómo (va a estar|estará)) _ {dateTime} [en {place}] $',
         '[<ask>|<show>|cómo|a cuántos] <weatherMeasure> [(en|para) ... | de {place}] +0.3',
         `^ [<whatIs> | <show> | cómo | información] ([el] tiempo !(que queda | queda | restante | libre)) [(en | para
@@ -55,7 +58,8 @@ export const grammar: Grammar = {
           | atardecer | puesta de sol) [en ...] $`,
         `^ (cuándo | a qué hora | cuánto [tiempo] | qué tan | hasta cuándo) ... (la (lluvia | tormenta | nieve
           | nevada | niebla) | el viento) $ -0.5`,
-        '^ (qué tan|qué tanto|cuánto|cuánta|cómo de) (<precipitation>|<weatherState>) ...',
+        `^ ((qué tan | qué tanto | qué tanta | cuánto | cuánta | cómo de) [fuerte (es | está | será) (el | la)]
+          (<precipitation> | <weatherState>) !(es (el | la | un | una) !(día | noche | tarde))) ...`,
         `(<precipitation> | <weatherState> | <weatherMeasure>) & ({dateTime} | afuera | sopla | brilla | próximo
           | porcentaje | estamos | cómo está) -1`,
         '... (el tiempo) ... {dateTime} -1.5',
@@ -73,6 +77,9 @@ export const grammar: Grammar = {
           | !(vida | espera | cocción | vuelo | juego) {town:word})) $`,
         '^ ((superará|llegará a|bajará de|pasará de|alcanzará|hará) [los] {degrees:integer} grados) ...',
         '^ (tendré|pasaré|vienen|se acerca|se acercan) <precipitation> ...',
+        '^ ((están|estarán) <weatherState> las (carreteras|calles)) ...',
+        '^ (grados en {place}) $',
+        '^ ((es|será|hace|hará) [{dateTime}] [un] buen día para) ...',
       ],
     },
   ],

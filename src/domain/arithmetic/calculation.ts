@@ -105,3 +105,22 @@ export function createOperation(operator: Operator, ...operands: Expression[]): 
 export function getOperator(calculation: Calculation): Operator | undefined {
   return calculation.type === 'operation' ? calculation.operator : undefined;
 }
+
+/** Returns the first operation whose rate was not stated, as in "50 plus tax". */
+export function findOperationWithoutRate(
+  calculation: Calculation,
+): Extract<Expression, { type: 'operation' }> | undefined {
+  return listNodes(calculation)
+    .filter(node => node.type === 'operation')
+    .findLast(({ operands: [, rate] }) => rate?.type === 'invalid' && rate.errorCode === 'missingRate');
+}
+
+/** Returns `calculation` with `rate` in place of its first missing rate. */
+export function fillMissingRate(calculation: Calculation, rate: string): Calculation {
+  const placeholder = findOperationWithoutRate(calculation)?.operands[1];
+  const replaceNode = (node: Calculation): Calculation => {
+    if (node === placeholder) return createNumber(rate);
+    return 'operands' in node ? ({ ...node, operands: node.operands.map(replaceNode) } as Calculation) : node;
+  };
+  return replaceNode(calculation);
+}

@@ -1,4 +1,4 @@
-export type { Calculation, CalculationErrorCode } from './calculation';
+export { fillMissingRate, findOperationWithoutRate, type Calculation, type CalculationErrorCode } from './calculation';
 export { formatCalculation, formatCalculationValue } from './calculationFormat';
 export { evaluateCalculation } from './evaluation';
 export type { ByProduct, ByProductKind, CalculationOutcome, CalculationValue } from './evaluation';

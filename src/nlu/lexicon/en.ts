@@ -28,12 +28,13 @@ export const lexicon: Lexicon = {
       | go (and | on and) | are you able to | (is it | would it be) possible to | do you think you (can | could)
       | (help | assist) me [to | by] | do me a favor [and] | (be | make) sure [to | you] | try (to | and)
       | why don't you | (tell | inform) me | do you [happen to] (know | mind) | find out | i forgot | it's time to
-      | just | so | okay | ok | alright | hi | hello | yo | nimbo | alexa | siri | google | olly | assistant`,
+      | just | so | okay | ok | alright | hi | hello | yo | nimbo | alexa | siri | google | olly | assistant
+      | quick question | (i'm | i am) (wondering | curious) | any idea`,
     requestRestart: `(can | could | would | will) you | please | , so | so (please | just | <delete>) | ; | . !(m | .)
-      | , !!(<create> | <delete> | <stop>)`,
+      | , !!(<create> | <delete> | <stop>) | so !!(<create> (a | an | my | the))`,
     asideStart: `because | if i don't | cause | since i | so (that | i | we) | as i
       | (, | .) (i | i'm | we | it's) !(mean | meant) | (until | till) i | i (don't | do not | no longer) (like
-      | need | want) (it | them) | or not !{word}`,
+      | need | want) (it | them) | or not !{word} | so (the | my | it | they) | [that] i (haven't | have not)`,
     correction: `[no [,]] (i (mean | meant) [to say] | wait [,] no | make that | scratch that | or rather
       | correction ,) | no [,] (wait | sorry | actually) [[,] make (it | that)]
       | (wait no | actually | no | on second thought) [,] make (it | that) | on second thought
@@ -42,13 +43,13 @@ export const lexicon: Lexicon = {
     conjunction: '[,] (and [then|also] | then | after that) | ;',
 
     create: `~set [up] | setup | ~create | ~make | ~add | ~start | begin | ~schedule | put [on | in] | new | initiate
-      | program | establish | arrange | prepare | generate | fix | configure | place`,
+      | program | establish | arrange | prepare | generate | fix | configure | place | kick off`,
     want: `((i | we) [really] (need | want | would like | gotta have | could use | require) | i'd like
       | (can | could | may) i (get | have) -0.5 | need) !(to | you) -1`,
     delete: `~cancel | ~delete | ~remove | ~erase | ~clear [out] | get rid of | drop | discard | trash | scrap | kill
       | eliminate | wipe [out] | destroy | nuke | ditch | abort | forget [about] | take (away | off | out | down)
-      | unset | throw (away | out) | do away with | undo | purge | abolish | scratch`,
-    unwanted: "[i|we] (don't|do not|no longer|won't|will not) (need|want) !(you|to)",
+      | unset | throw (away | out) | do away with | undo | purge | abolish | scratch | nix | unschedule`,
+    unwanted: "[i|we] (don't|do not|no longer|won't|will not) (need|want|be needing) !(you|to)",
     stop: `~stop | end | quit | dismiss | disable | deactivate | disarm | terminate | close [out] | finish | silence
       | (turn | shut | switch | cut) (off | down) | shut | halt | cease`,
     enable: '(turn|switch|put|power) on | enable | activate | start | use',
@@ -83,5 +84,6 @@ export const lexicon: Lexicon = {
       | grandpa | grandfather | grandson | granddaughter | aunt | uncle | cousin | niece | nephew | boss | manager
       | [best] friend | neighbor | neighbour | roommate | doctor | dentist | lawyer | landlord | plumber
       | babysitter | vet | teacher | (mother | father | sister | brother) in law`,
+    unneeded: "(is no longer | isn't | is not | are no longer) (needed | necessary | required)",
   },
 };

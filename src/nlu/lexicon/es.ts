@@ -21,7 +21,9 @@ export const lexicon: Lexicon = {
   classes: {
     courtesy: `por (favor | fa) | porfa | porfavor | [muchas] gracias | ahora [mismo] | ahorita | ya mismo | enseguida
       | inmediatamente | de inmediato | si (puedes | es posible | eres tan amable | no te importa) | cuando puedas
-      | no no | (no | sí | bueno | perdona | mira | vale | adelante) , | oye | oiga | hey | oh | please | anda !a`,
+      | no no | (no | sí | bueno | perdona | mira | vale | adelante) , | oye | oiga | hey | oh | please | anda !a
+      | (verdad | cierto) !{word} | si (quieres | se puede) | amablemente | rápidamente | por favorcito
+      | porfis | usted`,
     requestFrame: `[me | te | nos | le] (puedes | puede | podrías | podría | podés | podemos | podríamos | puedo
       | quieres | sabes | sabrías) [decir | decirme | saber] | [yo] (quiero | quisiera | querría | quería | necesito
       | necesitamos | necesitaría | deseo | ocupo) [que [tú] | saber] | (me | nos) (gustaría | encantaría
@@ -29,34 +31,39 @@ export const lexicon: Lexicon = {
       | (sería | es) posible [que] | te importaría | ayúdame a | (haz | hazme | haga) el favor de
       | (procede | vuelve) a | asegúrate de | intenta | intentar | trata de | dime | dígame | decime
       | me (dices | das) | (hazme | déjame) saber | déjame | a ver | me pregunto | (empieza | comienza) a | hola
-      | ok | okay | vale | bueno | pues | venga | solo | nimbo | alexa | siri | google | olly | asistente`,
+      | ok | okay | vale | bueno | pues | venga | solo | nimbo | alexa | siri | google | olly | asistente
+      | me puede decir | (una | otra) (pregunta | duda) | (serías | eres) (capaz | tan amable) de
+      | te (pido | ruego) que | preciso | desearía | se (debe | deben) | (averigua | averíguame)`,
     requestRestart: `[me] (puedes | podrías) | por favor | así que [, por favor] | ; | . !(m | .)
       | , !!(<create> | <delete> | <stop>)`,
     asideStart: `porque | si no !te | si es que | ya que | puesto que | para que (yo | pueda) | hasta que (yo | te)
       | que no se oye | [sí] o no !{word} | , (que | ya no | no !(, | mejor | perdón | perdona | espera | digo
-      | quiero decir) | estoy | tengo)`,
+      | quiero decir) | estoy | tengo) | para (que no | no {word})
+      | que [ya] no (he | (necesito | quiero | uso | oigo | escucho) !que)`,
     correction: `[no [,]] ([perdón | perdona] [,] (quiero | quise | quería) decir | digo | me refiero a | mejor dicho
       | o sea | es decir | más bien) | no [,] (perdón | perdona | espera | mejor) | (bueno | o) [,] mejor
-      | , (mejor | perdón)`,
+      | , (mejor | perdón) | [,] (perdón | perdona) , mejor | en realidad | me equivoqué | corrijo`,
     weakCorrection: 'no | perdón | perdona | espera | mejor | oh | esto',
     conjunction: '[,] ((y|e) [luego|después|también|además] | luego !de | después !de) | ;',
 
     create: `~poner [en marcha] | ~crear | ~hacer | ~programar | ~configurar | ~establecer | ~fijar | ~añadir
       | ~agregar | ~colocar | ~iniciar | ~empezar | ~comenzar | ~preparar | ~generar | ~ajustar | ~agendar
-      | ~organizar | ~armar | ~definir | ~meter | ~registrar | ~setear | ~realizar | ~elaborar | nuevo | nueva`,
+      | ~organizar | ~armar | ~definir | ~meter | ~registrar | ~setear | ~realizar | ~elaborar | nuevo | nueva
+      | ~montar | ~construir | ~confeccionar | ~echar a andar`,
     want: '(quiero | quisiera | necesito | necesitamos | me gustaría | me hace falta -1 | ocupo) !que -0.6',
     delete: `~cancelar | ~eliminar | ~borrar | ~quitar | ~anular | ~remover | ~suprimir | ~descartar | ~retirar
-      | ~limpiar | ~deshacer | ~olvidar | ~desechar | ~tirar | ~destruir | ~desprogramar`,
+      | ~limpiar | ~deshacer | ~olvidar | ~desechar | ~tirar | ~destruir | ~desprogramar | ~matar | ~abortar
+      | ~despejar | destruye | destruya`,
     unwanted: '[ya] no (necesito|voy a necesitar|quiero|necesitamos|me hace falta|hace falta) !que',
     stop: `para !(el | la) !(las | los) | ~parar | ~detener | ~apagar | ~desactivar | ~finalizar | ~terminar | ~cerrar
-      | ~cortar | ~silenciar | ~desconectar | ~deshabilitar | ~acabar`,
+      | ~cortar | ~silenciar | ~desconectar | ~deshabilitar | ~acabar | stop | ~poner fin | ~paralizar`,
     enable: '~activar | ~encender | ~prender | ~poner | ~habilitar | ~conectar | ~usar',
     disable: '~desactivar | ~apagar | ~quitar | ~deshabilitar | ~desconectar | ~salir (de|del)',
     show: `~mostrar | ~enseñar | ~ver | ~leer | ~decir | ~dar !(de | des) | ~buscar | ~encontrar | ~revisar
       | ~comprobar | ~mirar | ~verificar | ~consultar | listar | lístame | ~enumerar | ~visualizar | ~obtener
       | ~conseguir | ~traer | ~recuperar | ~confirmar | ~informar | ~contarme | ~proporcionar | ~chequear | ~checar
       | ~repasar | ~indicar | ~mencionar | ~nombrar | ~desplegar | ~localizar | ~recitar | ~describir | ~sacarme
-      | oír | ~escuchar | saber | conocer`,
+      | oír | ~escuchar | saber | conocer | ~echar un (vistazo | ojo) | háblame (de | del)`,
     ask: `!@ignorable (qué | cuál | cuáles | cuándo | cuánto | cuánta | cuántos | cuántas | dónde | hay !que
       | tengo !que | tenemos | tienes | está | están | es | son | queda | quedan | existe | existen | algún | alguna
       | he | puse | si)`,
@@ -87,5 +94,9 @@ export const lexicon: Lexicon = {
       | sobrina | sobrino | jefe | jefa | [mejor] (amigo | amiga) | vecino | vecina | suegro | suegra | cuñado
       | cuñada | médico | médica | doctor | doctora | dentista | abogado | abogada | casero | casera | fontanero
       | niñera | veterinario`,
+    unneeded: `[ya] no ([me] (hace | hacen) falta | es (necesario | necesaria)
+      | (lo | la | los | las) (necesito | quiero))`,
+    didCreate: `[ya] (programé | configuré | creé | fijé | activé) !!(algún | alguna)
+      | ya (programé | configuré | creé) | estableciste | pusiste | programaste | configuraste`,
   },
 };

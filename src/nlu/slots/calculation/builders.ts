@@ -145,6 +145,16 @@ const BUILDER_DEFINITIONS = {
   multiply: foldOperands(multiply),
   divide,
   divideInto: swapOperands(divide),
+  // "Divide 7 into 91" is 13, whereas "divide 91 into 7" names the dividend first.
+  divideIntoMultiple: (divisor, dividend) =>
+    divisor.type === 'number' &&
+    dividend.type === 'number' &&
+    !divisor.currency &&
+    Number(divisor.value) > 1 &&
+    Number(dividend.value) > 0 &&
+    Number(dividend.value) % Number(divisor.value) === 0
+      ? divide(dividend, divisor)
+      : null,
   proportion: (part, whole) =>
     part.type === 'number' && whole.type === 'number' && Number(part.value) < Number(whole.value)
       ? divide(part, whole)
@@ -208,6 +218,7 @@ const BUILDER_DEFINITIONS = {
     const isRateMissing = rate.type === 'rate' && rate.operands[0].type === 'invalid';
     return isRateMissing && !(amount.type === 'number' && amount.currency) ? null : takeLabeledRate(amount, rate);
   },
+  rateOfAmount: defineRateOperation({ unlabeled: 'percentOf', tip: 'tip', tax: 'tax', vat: 'tax' }),
   savingAt: defineRateOperation({ unlabeled: 'saving', discount: 'saving' }),
   tip: defineRateOperation({ unlabeled: 'tip' }),
   tax: defineRateOperation({ unlabeled: 'tax' }),
@@ -242,6 +253,8 @@ const BUILDER_DEFINITIONS = {
     part.type === 'rate' ? null : createOperation('asPercent', createOperation('divide', part, whole)),
   percentChange: defineOperation('percentChange'),
   percentDecrease: defineOperation('percentDecrease'),
+  percentChangeFrom: swapOperands(defineOperation('percentChange')),
+  percentDecreaseFrom: swapOperands(defineOperation('percentDecrease')),
 } satisfies Record<string, Builder>;
 
 export type BuilderName = keyof typeof BUILDER_DEFINITIONS;

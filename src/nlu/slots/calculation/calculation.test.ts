@@ -135,9 +135,6 @@ test('a follow-up continues from the exact value of a repeating decimal', () => 
   expect(evaluateText('times 3 minus 10', 'en-US', evaluateText('10/3').value).value).toBe('0');
 });
 
-test.each([
-  ['es-MX', '116'],
-  ['es-CO', '119'],
-])('"100 más IVA" in %s is %s', (locale, expected) => {
-  expect(evaluateText('100 más IVA', locale).value).toBe(expected);
+test('VAT has no default rate', () => {
+  expect(evaluateText('100 más IVA', 'es-ES').errorCode).toBe('missingRate');
 });

@@ -26,6 +26,7 @@ interface Usage {
 const MAX_OPERAND_COUNT = 1500;
 const MAX_DEPTH = 40;
 const PRECEDENCE_COUNT = Object.keys(PRECEDENCES).length;
+const PLURAL_PATTERN = /^[a-z]{3,}s$/;
 const NO_OPERANDS: readonly Expression[] = [];
 
 export class ParseLimitError extends Error {}
@@ -124,10 +125,22 @@ export class ExpressionParser {
     if (match === undefined) {
       const literal = parseLiteral(this.tokens, startIndex, this.context);
       const phrase = this.applyRules(this.syntax.prefixRules, startIndex, NO_OPERANDS, PRECEDENCES.clause);
-      match = phrase && phrase.endIndex > (literal?.endIndex ?? 0) ? phrase : literal;
+      match = phrase && phrase.endIndex > (literal?.endIndex ?? 0) ? phrase : literal && this.skipCountedNoun(literal);
       this.operandCache.set(startIndex, match);
     }
     return match;
+  }
+
+  /** Extends `literal` over a plural noun that the text repeats: "3 apples plus 4 apples". */
+  private skipCountedNoun(literal: ExpressionMatch): ExpressionMatch {
+    const { endIndex } = literal;
+    const noun = this.tokens[endIndex]?.text ?? '';
+    const isCounted =
+      PLURAL_PATTERN.test(noun) &&
+      this.tokens.some(({ text }, index) => text === noun && index !== endIndex) &&
+      !this.getSymbols(endIndex).some(symbol => this.syntax.infixRules.has(symbol)) &&
+      this.parseCapture('noun', endIndex);
+    return isCounted ? { ...literal, endIndex: endIndex + 1 } : literal;
   }
 
   /** Parses an operation that has no operator token: "2³", "2(3 + 4)", "2π". */

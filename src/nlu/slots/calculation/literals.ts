@@ -1,5 +1,4 @@
 import { createNumber, type Expression } from '../../../domain/arithmetic/calculation';
-import { getVatRate } from '../../../domain/arithmetic/vatRates';
 import { getTokenText, isAttachedToken } from '../../tokenizer';
 import type { SlotParser } from '../../types';
 import { readMoney } from '../conversion/money';
@@ -7,13 +6,6 @@ import { parseDenominator, parseInteger, parseNumeral, parseOrdinal } from '../n
 import { MAX_DIGIT_COUNT } from '../number/digits';
 
 const SUPERSCRIPT_PATTERN = /^[⁻⁰¹²³⁴-⁹]$/;
-
-function createRate(rate: number | undefined): Expression {
-  return {
-    type: 'rate',
-    operands: [rate === undefined ? { type: 'invalid', errorCode: 'missingRate' } : createNumber(rate)],
-  };
-}
 
 function mapToNumber(parse: SlotParser<number>, minimum = 0): SlotParser<Expression> {
   return (tokens, startIndex, context) => {
@@ -72,6 +64,8 @@ export const LITERAL_PARSERS: Partial<Record<string, SlotParser<Expression>>> = 
   ordinal: mapToNumber(parseOrdinal),
   // "La media de" is an average, not a half.
   denominator: mapToNumber(parseDenominator, 3),
-  missingRate: (_tokens, endIndex) => ({ value: createRate(undefined), endIndex }),
-  regionalVat: (_tokens, endIndex, { region }) => ({ value: createRate(getVatRate(region)), endIndex }),
+  missingRate: (_tokens, endIndex) => ({
+    value: { type: 'rate', operands: [{ type: 'invalid', errorCode: 'missingRate' }] },
+    endIndex,
+  }),
 };

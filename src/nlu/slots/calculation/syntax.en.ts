@@ -50,6 +50,13 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       '~square | squared | ~cube | cubed | root | power | <percent> | remainder | average | double | doubled | twice | triple | third | ' +
       'sum | product | difference | sin | <tip> | tax | vat | discount | off | split | original | without | included | ~round | rounded | ' +
       '~increase | ~decrease | less | more | fraction | binary | hexadecimal | inverse | reciprocal',
+    changed:
+      '[if] (it | (the | my | our | a) {_:noun}) (went | goes | rose | rises | grew | jumped | ~increase | increased | changed | fell | ~drop | dropped | decreased) [up | down]',
+    askPercent: '[, | .] (<whatIs> the <percent> | [by] <whatPercent>) [of]',
+    larger: 'more | greater | higher | bigger | larger',
+    smaller: 'less | fewer | lower | smaller',
+    pluralNumber:
+      'twos {b=2} | threes {b=3} | fours {b=4} | fives {b=5} | sixes {b=6} | sevens {b=7} | eights {b=8} | nines {b=9} | tens {b=10}',
   },
   prefixRules: [
     [
@@ -70,7 +77,11 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       'identity',
       '[my | our | sale | final | discounted] <bill> (of | is | was | for | comes to | after | with) {a:atom}',
     ],
-    ['identity', '[if] (something | it | [a | an | the] (<bill> | <product>)) ~cost {a:atom}'],
+    [
+      'identity',
+      '[if] (something | it | [a | an | the] (<bill> | <product>) | (a | an | the) {_:noun}) [that] ~cost {a:atom}',
+    ],
+    ['identity', '[if] (something | [a | an | the] <product>) (is | are | was | were | for | [priced] at) {a:atom}'],
     ['subtract', '(~subtract | ~deduct | ~remove | ~take [away | off] | minus) {b:sum} [away] from {a:sum}'],
     ['decrease', '(~subtract | ~decrease | ~reduce | ~lower | cut | mark down) ({a:sum} | {a:subject}) by {b:addend}'],
     ['statedDifference', '(~subtract | subtraction [of] | difference [of]) {a:sum}'],
@@ -83,7 +94,10 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       '[if] i (have | had) {a:sum} [{_:noun}] and [i] (spend | spent | lose | lost | eat | ate | pay | paid | use | (give | gave) away) {b:sum} [{_:noun}] ' +
         '[,] how (many | much) [{_:noun}] ((do | will | would) i have [left] | (is | are) left)',
     ],
-    ['identity', '(~take | start with | [if] i (got | scored | win | won | have)) {a:sum}'],
+    [
+      'identity',
+      '(~take | start with | [my (score | grade | mark)] [if] i (got | get | score | scored | answered | win | won | have)) {a:sum}',
+    ],
     ['difference', 'difference (between | of) {a:sum} and {b:factor}'],
     ['multiply', '(~multiply | product | multiplication) [of] [<numbers>] {a:list} [together]'],
     ['multiply', '(~multiply | times | (product | multiplication) of) {a:sum} (by | with | <times>) {b:factor}'],
@@ -97,13 +111,15 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       '(~split | ~share | divvy up) [the <bill> [of]] {a:sum} [<evenly>] [<among>] [the] {b:atom} [<people>] [<evenly>]',
     ],
     ['split', '~divide [up] {a:sum} [<evenly>] [<among>] [the] {b:atom} <people> [<evenly>]'],
+    ['divideIntoMultiple', '~divide {a:numeral} into {b:numeral}'],
+    ['split', '~divide ?((the | a | my | our) [{_:numeral}] <bill>) {a:sum} <among> {b:atom}'],
     [
       'divide',
       '(~divide | (division | quotient | ratio) [of]) {a:sum} (<among> | with | and | to | <dividedBy>) {b:factor}',
     ],
     ['divide', '(halve | half) !(<sign> | a | an) {a:factor} {b=2}'],
     ['divide', 'how many times (does | can | will | would) {b:sum} (go | fit) (into | in to | in) {a:sum}'],
-    ['divide', 'how many {b:numeral} [s] [are] [there | available] (in | go into) {a:sum}'],
+    ['divide', 'how many ({b:numeral} [s] | <pluralNumber>) [are] [there | available] (in | go into) {a:sum}'],
     ['divide', 'the {b:denominator} [part] of {a:factor}'],
     ['divide', '(reciprocal | inverse) of {b:factor} {a=1}'],
     [
@@ -134,7 +150,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
 
     ['tipRate', '<tip> ([of | at] {a:atom} | {a:missingRate})'],
     ['taxRate', '<tax> ([rate] [of | at] {a:atom} | {a:missingRate})'],
-    ['vatRate', 'vat ([of | at] {a:atom} | {a:regionalVat})'],
+    ['vatRate', 'vat ([of | at] {a:atom} | {a:missingRate})'],
     ['discountRate', '<discount> [of] {a:atom}'],
     ['increaseRate', '<increase> of {a:atom}'],
     [
@@ -149,6 +165,11 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ],
     ['share', 'how much (does | will) each [person | one] (pay | owe | get) [if we | for | on] {a:clause}'],
     ['tax', '(<tax> | vat) (on | for) {a:sum} (at | with) {b:atom}'],
+    ['saving', '[the] (discount | ~saving) (if | when) (its | it is | i get) {a:sum}'],
+    [
+      'includeRate',
+      '(what | how much) (would | will | does) {a:sum} (be | cost | come to) (with | after | including | plus) {b:atom} [added | applied]',
+    ],
     ['saving', '(how much | what) (do | will | would) (i | you | we) save [with | on | at | if i get] {a:sum}'],
     [
       'original',
@@ -171,6 +192,23 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ['percentDecrease', '[by] <whatPercent> (did | does) it (go down | decrease | drop | fall) <range>'],
     ['percentDecrease', '(<whatPercent> | <percent>) [of] <decline> <range>'],
     ['percentDecrease', 'from {a:sum} to {b:sum} [,] [is] <whatPercent> <decline> [is that]'],
+    ['add', '(what (do | does) | <whatIs>) {a:numeral} and {b:numeral} (make | equal | ¿ | {_:end})'],
+    ['subtract', 'how much <larger> is {a:sum} than {b:sum}'],
+    ['subtract', 'how much <smaller> is {b:sum} than {a:sum}'],
+    [
+      'subtract',
+      '<whatNumber> (do | must | should) (i | you) [need to | have to] add to {b:sum} to (get | make | reach) {a:sum}',
+    ],
+    ['subtract', '<whatNumber> <plus> {b:product} <equals> {a:sum}'],
+    ['divide', '<whatNumber> <times> {b:factor} <equals> {a:sum}'],
+    ['percentChange', '(<changed> from | from) {a:sum} to {b:sum} <askPercent> (<growth> [is that] | is that)'],
+    ['percentDecrease', '(<changed> from | from) {a:sum} to {b:sum} <askPercent> <decline> [is that]'],
+    ['percentDecrease', '[it] was {a:sum} [,] [and] [is | its] now [its] {b:sum} <askPercent> <decline> [is that]'],
+    ['asPercent', '(convert | turn | change | express | write) {a:sum} (as | to | into) [a] <percent>'],
+    ['decimal', '(convert | turn | change | express | write) {a:sum} (as | to | into) [a] ~decimal'],
+    ['subtract', '~take {b:addend} away {a:subject}'],
+    ['percentChangeFrom', '[by] <whatPercent> (is {a:sum} <larger> | <larger> is {a:sum}) than {b:sum}'],
+    ['percentDecreaseFrom', '[by] <whatPercent> (is {a:sum} <smaller> | <smaller> is {a:sum}) than {b:sum}'],
   ],
   infixRules: {
     clause: [
@@ -198,20 +236,32 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       ],
       ['percentChange', 'to {b:sum} [,] [is | as a | in] (<whatPercent> | <percent>) <growth>'],
       ['percentDecrease', 'to {b:sum} [,] [is | as a | in] (<whatPercent> | <percent>) <decline>'],
-      ['original', '[, | .] <whatIs> (the (original | full | regular) (price | amount) | it (before | originally))'],
-      ['total', '[, | .] (<whatIs> the (total | final price) | in total | how much (is it | (do | will) i pay))'],
+      [
+        'original',
+        '[, | .] <whatIs> (the (original | full | regular) (price | amount) | it (before | originally) | (it | the (price | amount)) (before | without) [the] (<tax> | vat | <discount>))',
+      ],
+      [
+        'total',
+        '[, | .] (<whatIs> (the | my) (total | [final | new | sale] (price | cost)) | in total | (how much | what) (is it | (do | will) i pay | (does | will) it cost) [now])',
+      ],
       ['share', '[, | .] [how much [is it | is that | does]] (each [person] [~pay] | per (person | head))'],
+      ['rateOfAmount', '[, | .] [so | and] <whatIs> {b:atom} [(of | on) (it | that)]'],
+      ['subtractFrom', '<plus> <whatNumber> <equals> {b:sum}'],
+      ['divideInto', '<times> <whatNumber> <equals> {b:sum}'],
     ],
     sum: [
       [
         'includeRate',
         '(with | after | including | and [is | its | it is | has] | that is | thats | at | ,) {b:atom} [added | applied]',
       ],
-      ['increase', '(increased | raised | marked up | up) by {b:addend}'],
-      ['decrease', '((decreased | reduced | lowered | marked down | down) by | discounted [by]) {b:addend}'],
+      ['increase', '(increased | increases | raised | rises | grows | marked up | [goes] up) by {b:addend}'],
+      [
+        'decrease',
+        '((decreased | decreases | reduced | lowered | drops | falls | marked down | [goes] down) by | discounted [by]) {b:addend}',
+      ],
       ['excludeRate', '(before | without | excluding | ex | net of) {b:atom}'],
-      ['addTo', '(more | greater | higher | bigger) than {b:product} | on top of {b:product}'],
-      ['subtractFrom', '(less | fewer | lower | smaller) than {b:product}'],
+      ['addTo', '<larger> than {b:product} | on top of {b:product}'],
+      ['subtractFrom', '<smaller> than {b:product}'],
     ],
     product: [
       ['multiply', '(by | (lots | groups | sets) of) {b:factor}'],
@@ -227,6 +277,8 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       ['power', '[raised] to [the] (power | exponent) [of] {b:factor} | (raised to | power [of]) {b:factor}'],
       ['power', '[raised] to the {b:factor} [power]'],
       ['labeledRateOf', '(of | on | for | from) {b:factor}'],
+      ['power', '<times> itself {b=2}'],
+      ['partOf', '(interest | commission | deposit | down payment | cashback) (on | of) {b:factor}'],
     ],
     atom: [
       ['power', '(squared | square !root) {b=2} | (cubed | cube !root) {b=3}'],

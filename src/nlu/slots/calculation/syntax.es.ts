@@ -28,7 +28,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     people: '~persona | ~amigo | ~amiga | comensales | ~nino | ~parte [iguales] | ~pago | ~cuota',
     evenly: '(a | en) partes iguales | por igual',
     among: 'entre | en | para | por',
-    bill: 'cuenta | factura | cena | comida | compra | precio | importe | sueldo | salario | alquiler | articulo | camisa | pantalon',
+    bill: 'cuenta | factura | cena | comida | compra | precio | importe | sueldo | salario | alquiler | articulo | camisa | pantalon | chaqueta | abrigo | vestido | camiseta | zapatos | zapatillas | libro | movil | televisor | billete | entrada',
     add: '~sumar | ~anadir | ~agregar | sumo | anado | agrego',
     subtract: '~restar | ~quitar | ~deducir | ~sustraer | quito | le resto',
     raise: '~aumentar | ~incrementar | ~subir',
@@ -56,6 +56,8 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
       '<add> | <subtract> | cuadrado | cubo | raiz | elevado | potencia | porciento | porcentaje | resto | promedio | mitad | doble | triple | ' +
       'tercio | parte | diferencia | seno | coseno | propina | <tax> | <vat> | descuento | ~repartir | original | sin | incluido | ' +
       '~redondear | redondeado | ~aumentar | fraccion | binario | hexadecimal | inverso | negativo',
+    changed:
+      '[si] [algo | (el | la | mi | un | una) {_:noun}] [ha] (pasa | paso | pasado | sube | subio | subido | baja | bajo | bajado | aumenta | aumento | va | cae | cayo)',
   },
   prefixRules: [
     [
@@ -64,7 +66,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ],
     ['saving', 'el ?<discount> {a:factor}'],
     ['rate', '(el | un) {a:numeral} por (cien | 100) !{_:integer}'],
-    ['identity', '(el [numero] | la | los | las | un | una | si | otro | otros) !<sign> {a:atom}'],
+    ['identity', '(el [numero] | la | los | las | un | una | unos | unas | si | otro | otros) !<sign> {a:atom}'],
     ['identity', '(~tomar | ~coger | me) {a:sum} | esto [:] !menos {a:clause}'],
     ['split', '[si] somos {b:numeral} [<people>] y ?(la | mi) {a:sum}'],
     ['increase', '<raise> {b:sum} <to> {a:sum} | [le] <raise> [en] {b:addend} {a:subject}'],
@@ -78,7 +80,10 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['statedSum', '(<add> | suman) [de] {a:sum}'],
     ['total', '(total | precio final) [a pagar] [de | con] {a:sum}'],
     ['identity', '[mi] <bill> (de | es [de] | son | fue de) {a:atom}'],
-    ['identity', '[si] [algo | (un | una | el | la) (<bill> | producto)] (cuesta | vale) {a:atom}'],
+    [
+      'identity',
+      '[si] [algo | (un | una | unos | unas | el | la | los | las) {_:noun}] [que] (cuesta | cuestan | costaba | vale | valen | valia) {a:atom}',
+    ],
     ['decrease', '(~quitar | <reduce>) {b:sum} <to> {a:sum}'],
     ['subtract', '<subtract> {b:sum} <to> {a:sum}'],
     ['decrease', '(~quitarle | [le] <reduce> [en]) {b:addend} {a:subject}'],
@@ -100,7 +105,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['subtract', '[le] <subtract> {b:addend} {a:subject}'],
     [
       'subtract',
-      '[si] (tengo | tenia) {a:sum} [{_:noun}] y [me] (gasto | gaste | pierdo | como | pago | doy | regalo | quitan) {b:sum} [{_:noun}] ' +
+      '[si] (tengo | tenia) {a:sum} [{_:noun}] y [me] (gasto | gaste | pierdo | como | pago | doy | regalo | quitan | quito) {b:sum} [{_:noun}] ' +
         '[,] [¿] (~cuanto | cuantas) [{_:noun}] [me] (queda | quedan | quedara | quedaran | sobra | sobran)',
     ],
     ['difference', 'diferencia [hay] (entre | de) {a:sum} y {b:factor}'],
@@ -115,6 +120,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['share', 'a cuanto (tocamos | toca) [si son | con] {a:sum}'],
     ['split', '(~repartir | repartelo) ({a:sum} | {a:subject}) [<evenly>] <among> {b:atom} [<people>] [<evenly>]'],
     ['split', '(~dividir | ~partir) ({a:sum} | {a:subject}) [<evenly>] <among> {b:atom} <people> [<evenly>]'],
+    ['split', '~dividir ?((la | una) <bill>) {a:sum} <among> {b:atom}'],
     [
       'divide',
       '(~dividir | divido | ~partir | division | cociente) ([de | entre] {a:sum} | {a:subject}) (<among> | y | <dividedBy>) {b:factor}',
@@ -153,7 +159,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
 
     ['tipRate', '<tip> ([<of> | al] {a:atom} | {a:missingRate})'],
     ['taxRate', '<tax> ([<of> | al] {a:atom} | {a:missingRate})'],
-    ['vatRate', '<vat> ([<of> | al] {a:atom} | {a:regionalVat})'],
+    ['vatRate', '<vat> ([<of> | al] {a:atom} | {a:missingRate})'],
     ['discountRate', '<discount> [<of>] {a:atom}'],
     ['increaseRate', '<increase> <of> {a:atom}'],
     ['tip', '[cuanto (dejo | dejar | doy) de] <tip> (de | para | sobre) {a:sum} al {b:atom}'],
@@ -183,6 +189,33 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ],
     ['percentDecrease', '<whatPercent> (baja | bajo | disminuye | cae | ha bajado) <range>'],
     ['percentDecrease', 'de {a:sum} a {b:sum} [,] <whatPercent> (baja | bajo | de <decline> [es | hay])'],
+    ['add', '~cuanto (es | son | hacen) {a:numeral} y {b:numeral} (¿ | {_:end})'],
+    ['subtract', 'cuanto [le] (falta | faltan | va | hay) (a | de) {b:sum} (para [llegar a] | hasta | a) {a:sum}'],
+    ['tip', '[cuanto (dejo | dejar | doy) de] <tip> {a:sum} [y | si] (dejo | [quiero] dejar) {b:atom}'],
+    [
+      'subtract',
+      '<whatNumber> [le] (hay que | tengo que | debo) <add> <to> {b:sum} para (tener | obtener | llegar a | que de) {a:sum}',
+    ],
+    ['subtract', 'que numero <plus> {b:product} <equals> {a:sum}'],
+    ['divide', 'que numero <times> {b:factor} <equals> {a:sum}'],
+    ['subtract', 'de {a:sum} [,] <subtract> {b:addend}'],
+    ['rateOfAmount', 'de {a:sum} [,] (<whatIs> | ~sacar | ~calcular) {b:atom}'],
+    ['percentDecrease', 'cuanto (baja | bajo | ha bajado | disminuye) en <percentage> <range>'],
+    ['percentChange', 'cuanto (sube | subio | aumenta | aumento | ha (subido | aumentado)) en <percentage> <range>'],
+    [
+      'percentChange',
+      '(<changed> de | de) {a:sum} a {b:sum} [,] (<whatPercent> | <whatIs> el porcentaje) [es | sube | subio | ha subido | aumenta | aumento | de <growth> [es | hay]]',
+    ],
+    [
+      'percentDecrease',
+      '(<changed> de | de) {a:sum} a {b:sum} [,] (<whatPercent> | <whatIs> el porcentaje) (baja | bajo | ha bajado | de <decline> [es | hay])',
+    ],
+    ['asPercent', '(~pasar | ~convertir | ~expresar) {a:sum} (a | en | como) <percentage>'],
+    ['decimal', '(~pasar | ~convertir | ~expresar) {a:sum} (a | en | como) ~decimal'],
+    ['percentChangeFrom', '[en] <whatPercent> (es {a:sum} mayor | es mayor {a:sum}) que {b:sum}'],
+    ['percentDecreaseFrom', '[en] <whatPercent> (es {a:sum} menor | es menor {a:sum}) que {b:sum}'],
+    ['identity', '[si] (acerte | acierto | saco | obtuve | tuve | he (sacado | acertado)) {a:sum}'],
+    ['rateOfAmount', '(y | ~sacarle | <whatIs>) ?(el | su) [su] {b:atom} (¿ | {_:end}) {a:subject}'],
   ],
   infixRules: {
     clause: [
@@ -218,6 +251,9 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
         'share',
         '[, | .] [¿] (a cuanto (tocamos | toca) | [cuanto (paga | es)] (cada (uno | una) | por (persona | cabeza)))',
       ],
+      ['rateOfAmount', '[, | .] [y] <whatIs> {b:atom} [de eso]'],
+      ['subtractFrom', '<plus> <whatNumber> <equals> {b:sum}'],
+      ['divideInto', '<times> <whatNumber> <equals> {b:sum}'],
     ],
     sum: [
       ['includeRate', '(con | tras | despues de | incluyendo | y [tiene | lleva | me hacen] | al | ,) {b:atom}'],
@@ -242,6 +278,8 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
       ],
       ['labeledRateOf', '(<of> | sobre | para) {b:factor}'],
       ['discountOrTipOn', '(en | a) {b:factor}'],
+      ['power', '<times> si (mismo | misma) {b=2}'],
+      ['partOf', 'de (interes | intereses | comision | retencion | irpf) (<of> | sobre) {b:factor}'],
     ],
     atom: [
       ['power', '<raised> al (cuadrado {b=2} | cubo {b=3})'],
@@ -253,6 +291,8 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
       ['taxRate', '[de] <tax>'],
       ['vatRate', '[<of>] <vat>'],
       ['increaseRate', 'de <increase> | extra'],
+      ['discountRate', 'menos ({_:end} | ?(¿ | de | ,))'],
+      ['increaseRate', 'mas ({_:end} | ?(¿ | de | ,))'],
     ],
   },
 };

@@ -7,6 +7,7 @@ import {
   defineMonths,
   defineWeekdays,
   END_OF_DAY,
+  MERIDIEMS,
   MIDNIGHT,
   NOON,
   NOW,
@@ -182,7 +183,7 @@ function createDayRules(): RuleTable {
     dayPhrase: [
       '<day>',
       `el|este? ${NEXT}? <weekday> ,? <date>`,
-      [`el|este? ${NEXT}? <weekday> <dayNumber> !y|en_punto|de_la`, WEAK],
+      [`el|este? ${NEXT}? <weekday> <dayNumber> !y|en_punto|de_la|${MERIDIEMS}`, WEAK],
       '<relativeUnit>',
       'en|durante|este|el_mes_de|mes_de <month> <yearSuffix>?',
       [`el? ${NEXT} <month>`, { direction: 'next' }],

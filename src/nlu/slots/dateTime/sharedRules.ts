@@ -3,6 +3,7 @@ import type { TimeSpan, Weekday } from '../../../domain/time/types';
 import { createSpan, type Fields } from './fields';
 import type { Rule, RuleTable } from './ruleMatcher';
 
+export const MERIDIEMS = 'am|pm|a_m|p_m|a_._m|p_._m';
 export const WEAK: Fields = { evidence: 'weak' };
 /** Clears the `evidence` of a rule's elements. */
 export const STRONG: Fields = { evidence: undefined };
@@ -37,7 +38,7 @@ export const SHARED_RULES: RuleTable = {
     ['+a', { meridiem: 'am' }],
   ],
   digitalTime: ['<hour> : <minute>', '<hour> : <minute> +: <second>', ['<hour> +h <minute>', { is24Hour: true }]],
-  dayOfMonth: ['<dayOrdinal>', '<dayNumber> !:|am|pm|%'],
+  dayOfMonth: ['<dayOrdinal>', `<dayNumber> !:|%|${MERIDIEMS}`],
   weekdayList: [
     '<listedWeekday> <nextWeekday> <nextWeekday>? <nextWeekday>? <nextWeekday>? <nextWeekday>? <nextWeekday>?',
   ],

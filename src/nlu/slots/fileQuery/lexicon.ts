@@ -134,6 +134,7 @@ export const SYNONYM_GROUPS = [
   'boarding pass, tarjeta de embarque, pase de abordar',
   'statement, stmt, extracto, estado de cuenta',
   'report, informe, reporte',
+  'car, vehicle, coche, carro, auto, vehiculo',
   'manual, guide, instructions, guia, instrucciones',
   'passport, pasaporte',
   'insurance, seguro',

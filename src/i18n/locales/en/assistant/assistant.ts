@@ -87,5 +87,10 @@ export const assistant = {
     help: 'I can set timers and reminders, call and text, do math, open apps and files, and answer questions.',
     greeting: 'Hi! How can I help?',
     thanks: 'You’re welcome.',
+    unsupported: {
+      callControl: 'I can’t answer or end calls. Use the buttons on the call screen.',
+      eventChange: 'I can add and read events, but not move or delete them. You can do that in your calendar app.',
+      exception: 'I can’t leave some out, so I haven’t changed anything. Name each one to remove, or say “all”.',
+    },
   },
 };

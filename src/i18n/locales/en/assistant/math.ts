@@ -1,5 +1,7 @@
 export const math = {
   whichCalculation: 'What should I calculate?',
+  whichTaxRate: 'What’s the tax rate?',
+  whichTipRate: 'What percentage do you want to tip?',
   notUnderstood: 'I couldn’t read that calculation. Try something like “15% of 80” or “12 times 7”.',
   resultSpeech: 'That’s {{result}}',
   scientificSpeech: '{{mantissa}} times ten to the power of {{exponent}}',

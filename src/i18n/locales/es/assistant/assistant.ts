@@ -84,5 +84,11 @@ export const assistant: typeof english = {
     help: 'Puedo poner temporizadores y recordatorios, llamar y enviar mensajes, calcular, abrir apps y archivos, y responder preguntas.',
     greeting: '¡Hola! ¿En qué te ayudo?',
     thanks: 'De nada.',
+    unsupported: {
+      callControl: 'No puedo contestar ni colgar llamadas. Usa los botones de la pantalla de llamada.',
+      eventChange:
+        'Puedo añadir y leer eventos, pero no moverlos ni borrarlos. Puedes hacerlo en tu app de calendario.',
+      exception: 'No puedo hacer excepciones, así que no he cambiado nada. Dime uno por uno qué quito, o di «todo».',
+    },
   },
 };

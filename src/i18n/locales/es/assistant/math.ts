@@ -2,6 +2,8 @@ import type { math as english } from '../../en/assistant/math';
 
 export const math: typeof english = {
   whichCalculation: '¿Qué quieres calcular?',
+  whichTaxRate: '¿Qué porcentaje de impuesto aplico?',
+  whichTipRate: '¿Qué porcentaje de propina quieres dejar?',
   notUnderstood: 'No he entendido la operación. Prueba con algo como «el 15 % de 80» o «12 por 7».',
   resultSpeech: 'Da {{result}}',
   scientificSpeech: '{{mantissa}} por diez elevado a {{exponent}}',
