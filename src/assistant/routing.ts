@@ -1,4 +1,5 @@
 import { call, select, type SagaGenerator } from 'typed-redux-saga';
+import type { CommandResult } from '../commands/types';
 import type { Command, ResultOption } from '../domain/assistantResult';
 import type { MatchContext } from '../nlu/types';
 import { selectAppLabels } from '../store/apps/slice';
@@ -36,6 +37,19 @@ export function* preloadGrammar(): SagaGenerator<void> {
 
 function getOptionText({ label, detail = '' }: ResultOption): string {
   return `${label} ${detail}`.trim();
+}
+
+/** Selects a file by a detail that its label does not spell out: "the presentation", "the older one". */
+function* findFileOption(
+  result: CommandResult,
+  text: string,
+  context: MatchContext,
+): SagaGenerator<ResultOption | undefined> {
+  const query = result.resolvedSlots?.query;
+  if (result.kind !== 'choice' || typeof query !== 'string') return undefined;
+  const { narrowFileChoice } = yield* call(() => import('./storedFileRequest'));
+  const path = yield* narrowFileChoice(query, text, context);
+  return result.options.find(({ command }) => command.slots.path === path);
 }
 
 /** A verb confirms only its own action: "call her" does not send a pending message. */
@@ -76,7 +90,8 @@ function* answerPrompt(
   }
   const isOnlyOptionAccepted = isAccepted && result.options.length === 1;
   const option =
-    result.options[isOnlyOptionAccepted ? 0 : (matchOption(text, result.options.map(getOptionText), context) ?? -1)];
+    result.options[isOnlyOptionAccepted ? 0 : (matchOption(text, result.options.map(getOptionText), context) ?? -1)] ??
+    (request ? undefined : yield* findFileOption(result, text, context));
   if (!option) return null;
   if (result.kind === 'choice') return yield* runCommands([option.command, ...queuedCommands]);
   // Selecting a recipient is not yet the confirmation.

@@ -82,3 +82,11 @@ export function* preferStoredFile(text: string, commands: Command[], context: Ma
     ? commands
     : [{ intent: isAloud ? 'document.read' : 'file.open', slots: { query } }];
 }
+
+/** Returns the path of the one file that fits both a request's `query` and the `answer` to its choice, or `null`. */
+export function* narrowFileChoice(query: string, answer: string, context: MatchContext): SagaGenerator<string | null> {
+  const detail = matchAnswer(answer, '^ [<choose>] {detail:name} [<optionNoun> $] +2', context)?.detail;
+  if (typeof detail !== 'string') return null;
+  const resolution = (yield* getFileSearchIndex()).resolveQuery(parseFileQuery(`${query} ${detail}`, context), 1);
+  return resolution?.matchCount === 1 && resolution.quality !== 'suggestion' ? resolution.matches[0]!.file.path : null;
+}

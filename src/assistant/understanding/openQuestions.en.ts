@@ -6,7 +6,8 @@ export const grammar: Grammar = {
       | synonym | wikipedia | ~joke | ~poem | essay | ~story | history | population | season | ~movie | ~film
       | invented | discovered | ~idea | ~tip | advice | ~fact | cook | bake | oven | fridge | ever | planet | mars
       | moon | in the world | on earth | in space | of the sun | ~email | ip address | is it true
-      | (average | typical | what (kind | type) of) climate | climate change | (body | boiling | melting | internal | room) (temperature | temp)`,
+      | (average | typical | what (kind | type) of) climate | climate change | (body | boiling | melting | internal
+      | room) (temperature | temp)`,
     fixture: `door | doors | ~window | garage | trunk | gate | ~blind | ~curtain | car | engine
       | [bank | new] account !app | bottle | jar`,
     featureNoun: '~alarm | ~timer | stopwatch | ~reminder | ~note | ~calendar | volume | ~list | snooze',
@@ -15,6 +16,7 @@ export const grammar: Grammar = {
       | importance | science`,
     newsTopic: 'economy|economic|~election|market|sales|~stock|summit|agreement|damage|victims|death toll',
     food: 'chicken|turkey|pork|beef|steak|fish|salmon|meat|~egg|rice|pizza|bread|wine|milk|oil|eat|drink',
+    planet: 'mars|venus|mercury|jupiter|saturn|uranus|neptune|pluto|the (moon|sun)',
   },
   rules: [
     {
@@ -44,20 +46,24 @@ export const grammar: Grammar = {
         '^ (how (do|does) !(i|you|my|it)) * (work|~affect|form) * +5',
         '* (difference between) * +2',
 
-        '^ (who|why|define|explain|recommend|(how much|what) (is|does) (a|an)|where (can i|to) buy) * <featureNoun> * +6',
+        `^ (who | why | define | explain | recommend | (how much | what) (is | does) (a | an)
+          | where (can i | to) buy) * <featureNoun> * +6`,
         '^ (how (to|(do|does) !(i|you|my|it|the|{dateTime}))) * <featureNoun> * +6',
         '* ((best|loudest|cheapest) [{word}] <featureNoun>) * +6',
-        '^ (translate|how ((do|would|can) (you|i|they)|to) (say|spell|pronounce)|<whatIs> the [{word}] word for|(spanish|french|german|italian) for) * +10',
-        '* ((on|of) (mars|venus|mercury|jupiter|saturn|uranus|neptune|pluto)) * +3',
-        '* <weather> * (on (mars|venus|jupiter|saturn|the moon)) * +3',
-        '* (meaning|definition|singer|release date|explained) $ +4',
-        '^ (open (heart|source|ended|relationship|water|mic|house|minded)) * +1',
+        `^ (translate | how ((do | would | can) (you | i | they) | to) (say | spell | pronounce)
+          | <whatIs> the [{word}] word for | (spanish | french | german | italian) for) * +10`,
+        '* ((on|of) <planet>) * +3',
+        '* (<weather>|time|day) * (on <planet>) * +5',
+        `* (meaning | definition | singer | release date | explained | recommendations | reviews | origin
+          | pros and cons | in (rhyme | verse)) $ +4`,
+        '^ (open (heart|source|ended|relationship|world|water|mic|house|minded)) * +1',
         '^ (<whatIs> the climate of | what (temp|temperature) (for|to)) ... +1',
         '* (list of [the] (best|top|greatest|most|largest|famous)) * +4',
         '^ (open (a|an) !(web|new) {word} {word}) * -0.6',
         '^ ((write|compose|draft) [me] (a|an) !note [{word}] (email|letter|poem|essay|story|speech)) * +8',
         '^ ((what|when|who) (was|sent|made) the (first|longest|earliest) !(<event>|alarm|reminder|note)) * +4',
-        '^ ([when|where] (do|does|did|are|were|can|is) [a|an] <featureNoun> !(set|on|running|active|scheduled|going|still)) * +4',
+        `^ ([when | where] (do | does | did | are | were | can | is) [a | an] <featureNoun> !(set | on | running
+          | active | scheduled | going | still)) * +4`,
         '^ ([<whatIs>|tell [me]|give me] [the|a|some] <essayTopic> (of|about|for|to|on) !my) * <featureNoun> * +6',
         '^ ((show|teach|tell) me how (to|you) !(<convert>|calculate|solve)) * [<featureNoun>] * +7',
         '* (~calorie|carbs|protein) * ({from:unitName} of {word}) * +5',
@@ -65,6 +71,11 @@ export const grammar: Grammar = {
         '^ (<show> [me] the [latest] (report|statement|article) (about|on)) * +1',
         '^ ((launch|opening) (date|of|hours)|phone with|ring of) * +2',
         '^ (what is (daylight [saving|savings]|screen|prime|half|real|space|quality) time) $',
+        '* (the (word|term|phrase) <featureNoun>) * +5',
+        '^ (where (do|does|did)) * <featureNoun> * (come from|originate) $ +3',
+        '^ (write|compose) * (note|message|text) * (in (rhyme|verse|the style of)) * +5',
+        '^ ((write|compose|draft) [me] (a|an) (funny|romantic|formal|polite|sweet|witty|professional|apology) {word}) * +5',
+        '^ (is it (bad|good|healthy|safe|rude|better|normal) to) * <featureNoun> * +4',
       ],
     },
   ],

@@ -15,6 +15,7 @@ export const grammar: Grammar = {
       | trucos | ideas | curiosidades | ~chiste | poema | cuento | formas | pasos | efectos | importancia`,
     newsTopic: 'economía|económica|económico|elecciones|mercado|ventas|acciones|cumbre|acuerdo|daños|víctimas|muertos',
     food: 'pollo|pavo|cerdo|carne|filete|pescado|salmón|~huevo|arroz|pizza|pan|vino|leche|aceite|chocolate|sopa',
+    planet: 'marte|venus|mercurio|júpiter|saturno|urano|neptuno|plutón|la luna',
   },
   rules: [
     {
@@ -34,8 +35,8 @@ export const grammar: Grammar = {
         '* (<event>|<weather>|<precipitation>) * (~noticia|titulares|economía|acciones) * +5',
         '* (<weather>|<precipitation>) * <newsTopic> * +3',
         '* <newsTopic> * (<precipitation>|clima) * +3',
-        `* (~noticia | titulares | novedades | ~actualización !(del clima) |afecta) * (<event>
-          | <precipitation> | clima) * +5`,
+        `* (~noticia | titulares | novedades | ~actualización !(del clima) | afecta) * (<event> | <precipitation>
+          | clima) * +5`,
         '* (clima (de|del|en) [la|el|un|una] (selva|tundra|taiga|desierto|sabana|bosque|bioma|región)) * +3',
         `* (eventos (actuales | históricos | mundiales | recientes) | (alta | baja) [jamás] registrada
           | (de | en el) horno | de cocción) * +3`,
@@ -46,26 +47,40 @@ export const grammar: Grammar = {
         '^ (cuántos|cuántas) * (hubo|tuvo|ganó|murieron|duró|tarda|tardan) * +2',
         '* (diferencia entre) * +2',
 
-        '^ (quién|por qué|desde cuándo (existe|existen)|para qué (sirve|sirven)|qué (significa|es (un|una))|define|~explicar|cuánto (cuesta|vale)|dónde (comprar|compro|venden)) * <featureNoun> * +6',
+        `^ (quién | por qué | desde cuándo (existe | existen) | para qué (sirve | sirven)
+          | qué (significa | es (un | una)) | define | ~explicar | cuánto (cuesta | vale)
+          | dónde (comprar | compro | venden)) * <featureNoun> * +6`,
         '^ (cómo (funciona|funcionan|se (usa|pone|hace|calcula|mide)|poner|hacer|usar|calcular)) * <featureNoun> * +6',
         '* ((mejor|mejores) [(app|aplicación) de] <featureNoun>) * +5',
         '^ (~traducir|cómo se (dice|escribe|pronuncia)|qué (significa|quiere decir)) * +10',
-        '* ((en|de) (marte|venus|mercurio|júpiter|saturno|urano|neptuno|plutón)) * +3',
+        '* ((en|de) <planet>) * +3',
+        '* (<weather>|hora|día) * (en <planet>) * +4',
         '^ ([en] (dónde|qué (país|ciudad|lugar|parte|estación|mes))) * (<precipitationVerb>|<precipitation>) * +3',
-        '^ ((cuándo|dónde|en qué año) (se (celebró|firmó|creó|fundó|inventó)|fue|tuvo lugar|ocurrió|empezó|comenzó|terminó) !(mi|mis|{dateTime})) * +3',
-        '^ (<whatIs> (el|la) {word} más !(reciente|próximo|próxima|urgente|cercano|frío|<weatherState>|alta|baja)) * +1.5',
-        '^ (<whatIs> el clima (de (la|los|las)|del) !({dateTime}|semana|día|fin|tarde|noche|mañana|ciudad|próxima|próximos)) ... +1',
+        `^ ((cuándo | dónde | en qué año) (se (celebró | firmó | creó | fundó | inventó) | fue | tuvo lugar | ocurrió
+          | empezó | comenzó | terminó) !(mi | mis | {dateTime})) * +3`,
+        `^ (<whatIs> (el | la) {word} más !(reciente | próximo | próxima | urgente | cercano | frío | <weatherState>
+          | alta | baja)) * +1.5`,
+        `^ (<whatIs> el clima (de (la | los | las) | del) !({dateTime} | semana | día | fin | tarde | noche | mañana
+          | ciudad | próxima | próximos)) ... +1`,
         '^ (abrir (un|una) !(nuevo|nueva) {word} {word}) * -0.6',
         '^ ((~escribir|~redactar) (un|una) (correo|email|carta|poema|ensayo|cuento|discurso)) * +8',
         '^ ((cuál|cuándo) fue (el primer|la primera) !(<event>|alarma|recordatorio|nota)) * +4',
         '^ ((los|las|un|una) <featureNoun> (son|es|pueden|puede|causan|sirven) !(para|a|de)) * +3',
-        '^ ([<whatIs>|qué|~contar|dame] [el|la|los|las|un|una|algunos] <essayTopic> (de|del|para|sobre|tiene) !(mi|mis)) * <featureNoun> * +6',
+        `^ ([<whatIs> | qué | ~contar | dame] [el | la | los | las | un | una | algunos] <essayTopic> (de | del | para
+          | sobre | tiene) !(mi | mis)) * <featureNoun> * +6`,
         '^ (~enseñar (a|cómo)|~mostrar cómo !(está|estará|va)) * [<featureNoun>] * +6',
         '^ (<whatIs> el volumen [{word}] (que|de (un|una))) * +3',
         '* (temperatura ... <food>|<food> (caliente|frío|fría)) * +2',
         '* (~caloría|carbohidratos|~proteína) * ({from:unitName} de {word}) * +5',
         '^ (<show> el [último] (informe|artículo|reportaje) <about>) * +1',
         '^ (qué hora era cuando|letra de|lanza de) * +8',
+        '* ((la palabra|el término) <featureNoun>) * +5',
+        '^ (de dónde (viene|vienen|proviene)) * <featureNoun> * +3',
+        '^ (~escribir|~redactar) * (nota|mensaje|texto) * (en (verso|rima)|al estilo de) * +6',
+        '^ ((~escribir|~redactar) (un|una) {word} (gracioso|divertido|romántico|formal|bonito|original|de disculpa)) * +6',
+        '* (~alarma (de|del|contra) (humo|~incendio|coche|robo|seguridad)) * +3',
+        '^ ((es|son) (~malo|~mala|~bueno|~buena|~útil|~peligroso|~sano)) * <featureNoun> * +4',
+        '^ (cómo (terminar|grabar|bloquear|desviar|recuperar|escribir|redactar)) * +4',
       ],
     },
   ],

@@ -6,7 +6,8 @@ const SELECTION = '<all> | <position> | <existing> | <named> | {dateTime} | ~rec
 export const grammar: Grammar = {
   classes: {
     alarm: '(alarma | despertador | (alarmas|despertadores) {all=true}) +2.5',
-    wakeMe: '(~despertarme | ~levantarme) {isWakeUp=true}',
+    wakeMe: `(~despertarme | ~levantarme) {isWakeUp=true} | (~hacerme (levantar | despertar)
+      | ser (despertado | despertada)) {isWakeUp=true}`,
     change: '(~cambiar | ~mover | ~reprogramar | ~modificar | ~adelantar | ~actualizar | ~editar) {isChange=true}',
     snooze: '~posponer | ~aplazar | ~retrasar | ~postergar | ~atrasar | ~demorar | ~dormitar | snooze',
   },
@@ -19,12 +20,13 @@ export const grammar: Grammar = {
       buildSlots: buildAlarmSetSlots,
       patterns: [
         `(<create> | <want> | <enable> | <change> | ~sonar | ~instalar | ~marcar | ~seleccionar | ~reservar
+          | ~disparar | ~dejar !!([la] <alarm> (puesta | programada))
           | ~darme una) (<alarm> [{dateTime:timeAnswer}]) {name:phrase} +0.3`,
         '... (<create> (una|otra) [nueva] <alarm>) {name:phrase} +0.5',
         '~repetir <alarm> {dateTime}',
         '<create> alerta _ {dateTime} $',
-        `^ [tengo que | debo] (despertar | levantar | estar (despierto | despierta | levantado | levantada | en pie))
-          {isWakeUp=true} _ {dateTime} ...`,
+        `^ [tengo que | debo] (despertar | levantar | estar (despierto | despierta | levantado | levantada | en pie
+          | arriba)) {isWakeUp=true} _ {dateTime} ...`,
         '^ ([haz|has] que) <alarm> <ring> +1',
         '^ ([una] (alarma|despertador)) {name:name} {dateTime:timeAnswer} {name:name} +2',
         '... <wakeMe> ... +2',
@@ -32,6 +34,7 @@ export const grammar: Grammar = {
         '^ (que suene|llámame|hora de despertar) _ {dateTime} $',
         '(~reiniciar|~restablecer|~resetear) <alarm> (!!(a|para) {dateTime}) +0.5',
         '^ (me (tengo que|debo|quiero|voy a|necesito) (levantar|despertar)) {isWakeUp=true} ... +2',
+        '^ (alarma nueva) $ +2',
       ],
     },
     {
@@ -51,9 +54,9 @@ export const grammar: Grammar = {
         `^ ([a | para | en | de] (<ask> | <howLong>) | ~confirmar | ~comprobar | ~verificar) * <alarm>
           [<named> {name:name} | *] +1.5`,
         '^ ~recordarme (mis|las|qué) alarmas {all=true} ... +9',
-        `^ ((a qué hora | cuándo) (me (despierto | levanto | (vas a | tengo que) (despertar | levantar))
+        `^ ((a qué hora | cuándo) (me (despierto | despertarás | levanto | (vas a | tengo que) (despertar | levantar))
           | tengo que <wakeMe>)) ... +3`,
-        '^ (<didCreate>|<want> [todas] mis|no (tengo|hay) ninguna) <alarm> $ +1',
+        '^ (<didCreate>|<want> ([todas] mis|<show>)|no (tengo|hay) ninguna) <alarm> $ +1',
         '... (lista de) ... alarmas {all=true} ... +5',
         '^ (<howLong> puedo dormir) $',
       ],
@@ -85,11 +88,11 @@ export const grammar: Grammar = {
       modifiers: SELECTION,
       patterns: [
         `(<delete> | <stop> {isStop=true} | <unwanted> | ~sacar | (~saltar | ~omitir) {isSkip=true} | cancelación
-          | (~ignorar | ~dejar de sonar) {isStop=true}) <alarm> {name:name} +0.6`,
+          | (~ignorar | ~callar | [que] se apague | ~dejar de sonar) {isStop=true}) <alarm> {name:name} +0.6`,
         '^ para {isStop=true} <alarm> {name:name} +0.8',
         '<alarm> {name:name} (cancélala|bórrala|elimínala|quítala|apágala|cancélalas|bórralas|quítalas) $',
-        '^ (sin|que no suene|no más|fuera) <alarm> $ +1',
-        `<alarm> ([debe ser] (cancelada | eliminada | borrada | apagada | apagadas | desactivada | desactivadas
+        '^ (sin|que no suene|no quiero que suene|no más|fuera) <alarm> $ +1',
+        `<alarm> ([debe ser] (~cancelada | ~eliminada | ~borrada | apagada | apagadas | desactivada | desactivadas
           | silenciada | fuera) | sea (cancelada | eliminada) | apagar | cancelar | borrar | <unneeded>) $`,
         '^ (no [(hace falta|necesito|quiero) que] me despiertes) $ +2',
       ],

@@ -54,10 +54,12 @@ export const grammar: Grammar = {
         '^ ((<whatIs>|[is [there]] anything) (<planned>|on|up next)) $',
         '^ (i have what) [to do] $',
         "^ (how's|how is|how does) _ {dateTime:day} _ ~look $",
-        '^ (anything|<whatIs> (in store|the plan)|what did i (put down|schedule|plan)|do i have (room|time)) _ {dateTime} $',
+        `^ (anything | <whatIs> (in store | the plan) | what did i (put down | schedule | plan)
+          | do i have (room | time)) _ {dateTime} $`,
         '^ (is {dateTime} (free|clear|booked)) $',
         "^ ((who's|who is|who will be) (coming to|going to|attending|at|in)) <event> ... +4",
-        "^ (when is|when's|what time is) {query:name} ?(lunch|dinner|breakfast|brunch|party|practice|class|interview) _ $",
+        `^ (when is | when's | what time is) {query:name} ?(lunch | dinner | breakfast | brunch | party | practice
+          | class | interview) _ $`,
       ],
     },
     {

@@ -3,14 +3,14 @@ import { addDueAt } from '../dueSlots';
 
 export const grammar: Grammar = {
   classes: {
-    calendar: '(~calendario | agenda) +2',
+    calendar: '(~calendario | agenda) +2 | itinerario +2',
     event: '(~reunión | ~cita | ~evento | ~compromiso | ~junta | turno | quedada | actividades) +1',
     occasion: `comida | almuerzo | cena | desayuno | brunch | café | fiesta | entrevista | conferencia | charla
       | llamada | clase | entrenamiento | práctica | cumpleaños | aniversario | boda | visita | sesión | revisión
       | partido | concierto | viaje | reserva | examen | encuentro | dentista | médico | peluquería | actuación
       | vuelo | función`,
     planned: `~programado | ~programada | ~planeado | ~planeada | ~previsto | ~prevista | ~agendado | ~agendada
-      | planificado | apuntado`,
+      | planificado | apuntado | anotado | reservado | marcado`,
     onCalendar: '(a|al|en) [mi|el|la|nuestro] <calendar> | (a|en) mis (citas|eventos)',
     book: `<create> | ~reservar | ~planear | ~planificar | ~marcar | ~apuntar | ~anotar | ~guardar | ~incluir
       | ~concertar | ~bloquear | ~insertar | ~convocar | ~introducir | ~arreglar | ~coordinar | ~ingresar`,
@@ -21,14 +21,14 @@ export const grammar: Grammar = {
       examples: ['¿Qué tengo mañana en la agenda?', '¿Cuándo es mi próxima reunión?'],
       modifiers: `{dateTime} | <planned> | <existing> | (próximo | próxima | siguiente) {isNext=true} | todos | todas
         | algo | yo | detalles | información | luego | más tarde | importante | ~detallado | ~detallada | próximos
-        | siguientes | cosas | todo lo`,
+        | siguientes | cosas | todo lo | vienen | [me] (queda | quedan)`,
       patterns: [
         '[<ask>|<show>|cómo (está|es|va|se ve)] ... (mi (<calendar>|horario +1|programa))',
         '^ [<ask>|<show>] ([el|la] (<calendar>|horario|programa|plan)) [de <event>] $ -0.5',
         '^ (<ask>|<show>) ... <event> ... (tengo|tenemos|tuve|tendré) ... +1',
         '^ ([yo] (tengo|tenemos|hay|tendré|si tengo|si hay|algún|alguna)) <event> [(con|de|para|<about>) {query:name}]',
         '^ ([yo] (tengo|tenemos) (un|una|algún|alguna)) {query:name} {dateTime} $ -1',
-        '^ (tengo {dateTime} libre) $',
+        '^ (tengo {dateTime} (libre|ocupado|ocupada) | está mi (día|mañana|tarde|noche) (libre|ocupado|ocupada)) $',
         '^ ((estoy|estaré) (libre|ocupado|ocupada|disponible) | tengo (tiempo [libre] !!{dateTime}|hueco|libre)) ...',
         `^ ((cuándo | a qué hora | qué día | dónde) (es | será | empieza | comienza) | es {dateTime}
           | tengo) {query:name} ?(<occasion> (con | de mi))`,
@@ -41,7 +41,7 @@ export const grammar: Grammar = {
         `^ (<ask> | <show> | quién | háblame | [a | en | de | para] (qué | cuándo)) * ((el | del | al | este | ese
           | mi | próximo) evento | (la | mi | esta | próxima) (reunión | cita)
           | (mis | próximos | próximas) <event>) [(con | de | del) {query:name}] +1.5`,
-        '^ [qué|cuántas|cuántos|mis|mi|detalles (de|del) [la]] _ <event> [con {query:name}] $ -0.3',
+        '^ [qué|cuántas|cuántos|mis|mi|todos los|todas las|detalles (de|del) [la]] _ <event> [con {query:name}] $ -0.3',
         `^ [<want> | <show>] ((más información | información | detalles) (de | del | sobre) [los | el] [próximo
           | próximos] ~evento) [(con | de | del) {query:name}]`,
         '^ (me reúno con) {query:name}',
@@ -57,8 +57,8 @@ export const grammar: Grammar = {
           ({dateTime} | luego | más tarde) $`,
         '^ (qué [está|hay|ha sido]|hay algo) <planned> $ +1',
         '^ (qué hay | hay algo) <planned> $',
-        '^ (qué hay para|qué hago|qué voy a hacer) _ {dateTime} $',
-        '^ (lista de|sigue en pie|<ask>) <event> [hay] {dateTime}',
+        '^ (qué hay para|qué [se supone que] hago|qué [tipo de] cosas tengo +2|qué voy a hacer) _ {dateTime} $',
+        '^ (lista de|sigue en pie|se (ha cancelado|canceló)|<ask>) <event> [hay] {dateTime}',
         '^ (mi <event>) ... -1',
         '^ (qué tipo de) <event> ... +2',
         '^ (<ask>|<show>) * <onCalendar> +1',
@@ -87,7 +87,7 @@ export const grammar: Grammar = {
         '... <book> ((un|una|el|este|ese) [nuevo|nueva] (evento|cita|reunión)) {title:phrase} -1',
         '^ (~repetir (este|el|ese) evento) ...',
         '^ {title:strict} ?(reunión|cita|evento|<occasion> con) {title:name} {dateTime} {title:name} +1',
-        '^ (~reservar|~bloquear) _ {dateTime} [para {title:name}]',
+        '^ (~reservar|~bloquear [mi <calendar>]) _ {dateTime} [para {title:name}]',
         '^ (~agendar !(de|del|para|{dateTime}) [un|una]) {title:phrase} ?{word}',
         '^ (~actualizar|~marcar|~configurar|~programar) ((mi|el|la) <calendar>) (con|para) {title:phrase} +1',
         '^ (~añadir|~agregar|~apuntar|~anotar|~programar|~marcar) {title:name} {dateTime} {title:name} -0.5',

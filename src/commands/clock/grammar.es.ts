@@ -13,10 +13,11 @@ export const grammar: Grammar = {
       examples: ['¿Qué hora es?', '¿Qué hora es en Tokio?'],
       modifiers: '<clockWord> | hoy',
       patterns: [
-        '^ (qué ~hora <willBe> !(mejor|buena|la|el)) [en {place:phrase} -0.3] +2',
+        '^ (qué ~hora [del día] <willBe> !(mejor|buena|la|el)) [en {place:phrase} -0.3] +2',
         '^ en {place:name} (qué ~hora <willBe>) +2',
         '^ (qué ~hora <willBe>) [en {place}] (!!(en|dentro|hace) {dateTime}) [en {place}] $ +2',
-        '^ [<whatIs>|<show>|qué] _ ([la] hora) ((en|para) {place:name} | (de|del) {place} ...)',
+        `^ [<whatIs> | <show> | qué] _ ([la] hora | el horario !!(en {place})) ((en | para) {place:name}
+          | (de | del) {place} ...)`,
         '^ [<whatIs>|<show>|tienes|recibir|qué] ([la] hora [que es]) $ +1',
         '^ (qué [hora] (dice|marca) el reloj) $',
         '^ (ya (son|es) {dateTime} | son ya {dateTime} | (son|es) {dateTime} ya) $',
@@ -45,7 +46,7 @@ export const grammar: Grammar = {
       patterns: [
         `^ ([recuérdame +6] [en | a] qué <dateNoun> [y (fecha | día | hora)] (<willBe> | cae | caerá
           | cayó {isPast=true}) | a (qué | cuánto | cuántos) estamos) [en {place}] $ +2`,
-        '^ [<whatIs>|<show>] ([la|el] <dateNoun>) [en {place}] $ +1',
+        '^ [<whatIs>|<show>] ([la|el] <dateNoun>) [en {place} | cuál es] $ +1',
         '^ (cuándo (es|será|fue {isPast=true} +2|cae)) _ {dateTime:day} $',
         '^ (es|cae|caerá) {dateTime:day} [{weekday:day}] $',
         '^ (hoy es | es hoy | estamos a | !!mañana {dateTime:day} es) _ ({weekday:day}|{weekday:integer}) [o ...] $ +1',

@@ -4,7 +4,7 @@ export const grammar: Grammar = {
   classes: {
     callVerb: `~llamar | ~marcar | ~telefonear | ~contactar [con] | (~videollamar | ~videochatear
       | ~chatear por video) [con] {isVideo=true} | ~timbrar`,
-    callNoun: `[nueva] (llamada [telefónica | de voz] | conferencia | toque | telefonazo
+    callNoun: `[nueva] (llamada [telefónica | de voz] | chat de voz | conferencia | toque | telefonazo
       | (videollamada | video llamada | videoconferencia | video conferencia | videochat | video chat
       | (llamada | chat) (de | por | con) video | facetime) {isVideo=true}) [grupal | (de | en) grupo]`,
     numberType: `(al | a su | en su | en el | a la | a) [teléfono | número] [de | del
@@ -19,7 +19,7 @@ export const grammar: Grammar = {
         | (en | con | por) [el] (altavoz | manos libres) | [el | al] número [de teléfono]
         | [de | en] (mi | mis) ~contacto | por teléfono | ~usar <messagingApp> para | <again>`,
       patterns: [
-        '^ ([sí] [me|le] !llámame <callVerb> (a|al|con)) {recipient:name} +2.5',
+        '^ ([sí] [me|le] !llámame <callVerb> [ya|ahora|de vuelta|<again>] (a|al|con)) {recipient:name} +2.5',
         '^ ([me|le] !(llámame|marca) <callVerb> !(de|del|la|el|en)) {recipient:name} +0.3',
         '^ <callNoun> (a|al|con|para) {recipient:name}',
         '^ videollamada {recipient:name} {isVideo=true}',

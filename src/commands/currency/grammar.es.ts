@@ -34,18 +34,20 @@ export const grammar: Grammar = {
           | (ha | está) (subido | bajado | subiendo | bajando) | subió | bajó) {from:currency} [y ...] -0.5`,
         '[<ask>] {from:currency} ((ha|está) (subido|bajado|subiendo|bajando)|sube|baja|más (fuerte|débil)) ...',
         '^ (((cómo|a cuánto) está|cuál es) el cambio) $',
-        `(cuál es | [a] cuánto (es | son | vale | valen | cuesta | está) | [a] cómo (está | va) | a cuánto se cambia
-          | ~convertir) <sourceCurrency> [(<convertTo> | <comparedWith>) ...] -1.5`,
+        `(cuál es | [a] cuánto (es | son | vale | valen | cuesta | está) | [a] cómo (está | va | amaneció | cerró)
+          | cuánto me (dan | darían) por | a cuánto se cambia | ~convertir) <sourceCurrency> [(<convertTo>
+          | <comparedWith>) ...] -1.5`,
         '(cuántos|cuántas|cuánto dinero) ... ((hay en|por|son|tener|equivalen a) {money}) $ -1',
         '(valor|precio|cambio) {money} [en ...]',
         '^ (calculadora|conversor|convertidor|~convertir|~cambiar) ... (monedas|~divisa) $',
         `^ [es | está | vale] <sourceCurrency> [es | está | vale] ((más | menos | mejor | peor) [fuerte | débil | caro
           | barato | alto | bajo] que) ... +1`,
         '^ ({from:currency} [/|-] {to:currency}) $',
-        '^ (cómo se (compara|cotiza|cambia)) <sourceCurrency> [... {to:currency}] +3',
+        '^ (cómo se (compara|cotiza|cambia)|~comparar +1) <sourceCurrency> [... {to:currency}] +3',
         '^ (tendencia|evolución|qué tal (va|está)|está (fuerte|débil|caro|barato|alto|bajo)) {from:currency} $',
         '^ [<whatIs>|<show>] ([el] valor de la (moneda|divisa) | el cambio (en|de|con|entre) {place}) ...',
         '{money} ((a|en) [la] (moneda|divisa|dinero)) ...',
+        '^ {money} (cuánto (es|vale|son)) $',
       ],
     },
     createFollowUpRule('currency.convert', 'es'),

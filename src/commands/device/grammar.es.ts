@@ -20,7 +20,7 @@ export const grammar: Grammar = {
       | lista de reproducción +3 | radio | audiolibro | disco | álbum`,
     trackWord: `(de | en) (esta | la | mi) (lista [de reproducción] | playlist) | actual | una | dos | <again>
       | en (spotify | pandora | youtube)`,
-    skip: '~saltar | ~saltear | ~omitir | ~pasar | ~cambiar | ~avanzar | ~adelantar',
+    skip: '~saltar | ~saltear | ~omitir | ~pasar | ~cambiar | ~avanzar | ~adelantar | ~brincar',
     flashlight: '(linterna | flash) +2',
   },
   rules: [
@@ -49,15 +49,15 @@ export const grammar: Grammar = {
         '^ [~poner|~hacer|[lo] (quiero|necesito)|oírlo|escucharlo|~reproducir] [lo] (<louder>|<quieter>) [posible] $',
         `... <volume> ... (<raise> | <lower> | <louder> | <quieter> | alto {action=up} | bajo {action=down}
           | (mudo | apagado | en silencio) {action=mute} | máximo {action=set} {level=100}) ...`,
-        `[<enable> | ~guardar | ~quedar | ~mantener | estate] (modo (no molestar | silencio | silencioso | mudo)
-          | [en] silencio | en mute | silencioso | callado | callada | mudo) {action=mute} [activado]
-          [(por | durante | hasta | en | {duration}) *]`,
+        `[<enable> | ~guardar | ~quedar | ~mantener | estate | estar | ~hacer | ~cambiar a] (modo (no molestar
+          | silencio | silencioso | mudo) | [en] silencio | en mute | silencioso | callado | callada
+          | mudo) {action=mute} [activado | total] [(por | durante | hasta | en | {duration}) *]`,
         `^ (~silenciar | silencio | silenciado | ~mutear | mute | ~enmudecer | ~callar | chitón | shh
           | (~dejar | para) de (hablar | hacer (ruido | ~sonido)) | no (hables | hablar | digas nada
           | quiero que hables | hagas [ningún] (ruido | ~sonido) | molestar)) {action=mute} [todo
           | modo] [(por | durante | hasta | mientras | cuando | en | para) *] +0.5`,
-        `(~silenciar | ~mutear | <disable> | ~cortar | ~eliminar | sin) {action=mute} (<volume> | ~sonido | audio
-          | altavoz | altavoces | ruido | la voz) +1`,
+        `(~silenciar | ~mutear | <disable> | ~cortar | ~eliminar | sin | no más) {action=mute} (<volume> | ~sonido
+          | audio | altavoz | altavoces | ruido | voz) +1`,
         `(~desilenciar | ~desmutear | (<disable> | ~anular | ~cancelar) [el] [modo] (silencio | mute)
           | (~activar | ~reactivar | ~restaurar | ~devolver | ~encender | ~prender | ~volver a poner) [el
           | los] (sonido | audio | volumen | altavoces)) {action=unmute} ... +2.5`,
@@ -72,7 +72,8 @@ export const grammar: Grammar = {
         '^ (es (demasiado|muy) ((alto|fuerte|ruidoso) {action=down}|(bajo|flojo) {action=up})) $',
         `^ [~hacer que | que] (<volume> | <sound>) ((sea | esté | suene) (mayor {action=up} | menor {action=down}
           | <louder> | <quieter> | {action=set} <volumeLevel>)) $`,
-        '^ (<sound> (apagado|fuera|desactivado) | shhh | no quiero (oír|escuchar) nada) {action=mute} $',
+        `^ (<sound> (apagado | fuera | desactivado) | shhh | cierra (la boca | el pico) | que no suene nada
+          | no quiero (oír | escuchar) nada) {action=mute} $`,
         `^ (~dejar de estar (en silencio | callado | callada) | ya puedes hablar | <sound> (activado | encendido))
           {action=unmute} $ +1`,
         `^ ((estate | quédate | mantente | permanece | ponte) [muy] (callado | callada | en silencio | silencioso
@@ -91,8 +92,8 @@ export const grammar: Grammar = {
         '^ (<skip>|para|~detener|~quitar) ... y ... (siguiente|próxima) {action=next} [<track>] +4',
         '^ <skip> {action=next} ... <track> ... +1',
         '^ (esta <track>) ... siguiente {action=next} $',
-        '^ (~saltar|~saltear|~omitir) [esta|esto] {action=next} $',
-        `^ (no (me gusta | quiero (escuchar | oír)) (esta | este) [<track>]
+        '^ (~saltar|~saltear|~omitir|~pasar !!esta) [esta|esto] {action=next} $',
+        `^ (no (me gusta | quiero [escuchar | oír]) (esta | este) [<track>]
           | ~poner (otra [cosa] | algo (diferente | distinto))) {action=next} $`,
         `^ (~poner | ~reproducir | ~repetir | ~volver | ~regresar | ~ir | ~retroceder | ~escuchar | oír | ~tocar
           | ~empezar | ~comenzar | <skip>) ... ((última | último | anterior) <track>
@@ -108,7 +109,8 @@ export const grammar: Grammar = {
         '^ (~reanudar|~reproducir|~continuar|~seguir|~poner|~retomar) <playback> {action=play} $ +0.5',
         '^ (~reanudar|~reproducir|[dale al] play|sigue reproduciendo) {action=play} $',
         '^ (!~silenciar <stop>|para|~quitar) <playback> {action=stop} +0.5',
-        '^ (~poner|~reproducir|~escuchar|oír|~tocar) (<again> (esa|esta|la) <track> | <track> <again>) {action=previous} $ +1',
+        `^ (~poner | ~reproducir | ~escuchar | oír | ~tocar) (<again> (esa | esta | la) <track>
+          | <track> <again>) {action=previous} $ +1`,
       ],
     },
     {

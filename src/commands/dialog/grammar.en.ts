@@ -53,9 +53,14 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.unsupported',
       patterns: [
-        '(<delete>|<stop>) ... (<alarm> {target=alarm}|<timer> {target=timer}|<reminder> {target=reminder}|<list> {target=list}|<note> {target=note}) * (except|but|other than|apart from|besides) {reason=exception} * +14',
-        '^ (!update (<delete>|<change>|postpone|call off) !([my|the] (<alarm>|<list>))) {query:name} ((<event>|(my|our) <occasion>|(from|off|on|in) [my|the] <calendar>|my (<calendar>|schedule)) !<featureNoun>) {reason=eventChange} * +4',
-        '^ (hang up [the (phone|call)] | (end|answer|accept|decline|reject|pick up) [the|this] (call|phone)) {reason=callControl} $ +5',
+        `(<delete> | <stop>) ... (<alarm> {target=alarm} | <timer> {target=timer} | <reminder> {target=reminder}
+          | <list> {target=list} | <note> {target=note}) * (except | but | other than | apart from
+          | besides) {reason=exception} * +14`,
+        `^ (!update (<delete> | <change> | postpone | call off) !([my | the] (<alarm> | <list>))) {query:name}
+          ((<event> | (my | our) <occasion> | (from | off | on | in) [my | the] <calendar>
+          | my (<calendar> | schedule)) !<featureNoun>) {reason=eventChange} * +4`,
+        `^ (hang up [the (phone | call)] | (end | answer | accept | decline | reject | pick up) [the | this] (call
+          | phone)) {reason=callControl} $ +5`,
       ],
     },
     { intent: 'dialog.greet', patterns: ['^ ((hi|hello|hey) [there] | howdy | good (morning|afternoon|evening)) $'] },

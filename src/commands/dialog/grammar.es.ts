@@ -56,9 +56,13 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.unsupported',
       patterns: [
-        '(<delete>|<stop>) ... (<alarm> {target=alarm}|<timer> {target=timer}|<reminder> {target=reminder}|<list> {target=list}|<note> {target=note}) * (excepto|salvo|menos (el|la|los|las)|pero no) {reason=exception} * +14',
-        '^ (!~actualizar (<delete>|<change>|<snooze>|~vaciar) !([mi|el|la] (<alarm>|<list>|<notice>))) {query:name} (<event>|mi <occasion>|(de mi|de la|del|mi) <calendar>) {reason=eventChange} * +4',
-        '^ (~colgar [la llamada|el teléfono] | (~contestar|~responder|~rechazar|~terminar|~finalizar) [a] la llamada) {reason=callControl} $ +6',
+        `(<delete> | <stop>) ... (<alarm> {target=alarm} | <timer> {target=timer} | <reminder> {target=reminder}
+          | <list> {target=list} | <note> {target=note}) * (excepto | salvo | menos (el | la | los | las)
+          | pero no) {reason=exception} * +14`,
+        `^ (!~actualizar (<delete> | <change> | <snooze> | ~vaciar) !([mi | el | la] (<alarm> | <list> | <notice>)))
+          {query:name} (<event> | mi <occasion> | (de mi | de la | del | mi) <calendar>) {reason=eventChange} * +4`,
+        `^ (~colgar [la llamada | el teléfono] | (~contestar | ~responder | ~rechazar | ~terminar
+          | ~finalizar) [a] la llamada) {reason=callControl} $ +6`,
       ],
     },
     { intent: 'dialog.greet', patterns: ['^ (hola | buenas [tardes|noches] | buenos días | buen día) $'] },

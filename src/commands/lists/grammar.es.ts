@@ -21,7 +21,7 @@ export const grammar: Grammar = {
         '<addItem> {items:phrase} ((a|en|al) [<listOwner>] <list>) {listName:name} +2',
         '^ (<addItem> (a|en)) <list> {listName:name} (:|,) {items:phrase} +3',
         '^ (<addItem> (a|en)) <list> _ ([de] [la] <bareList>) {items:phrase} +3',
-        '<addItem> {items:phrase} ((a|en) <listOwner>) {listName:name} ?<bareList> +1',
+        '<addItem> {items:phrase} ((a|en) (<listOwner>|!!(tareas|pendientes|compras))) {listName:name} ?<bareList> +1',
         '^ (en|a|~abrir|~actualizar) <list> {listName:name} (<addItem>|con) {items:phrase} +2',
         '^ (~actualizar|~editar) <list> {listName:name}',
         '^ {items:name} ((tiene que|debe) (ir|estar) en <listOwner> <list>) {listName:name} +1',
@@ -30,7 +30,7 @@ export const grammar: Grammar = {
           | en) <listOwner> <list>) {listName:name} +3`,
         `^ (se (ha | han) acabado | se [nos | me] (acabó | acabaron) | nos hemos quedado sin | me quedé sin
           | (hay que | necesito | necesitamos) comprar -1) {items:name} {listKind=shopping}`,
-        '^ <addItem> ([nuevo] (elemento|artículo|ítem)) $',
+        '^ <addItem> ([nuevo] (elemento|artículo|ítem) | [nueva] tarea {listKind=todo}) $',
         '^ (no olvides <addItem>) {items:phrase} ((a|en) <listOwner> <list>) {listName:name} +5',
         '^ {items:name} (a la <list>) {listName:name} -1.2',
         '^ (<want>|quiero que) {items:name} ((esté|estén) en <listOwner> <list>) {listName:name}',
@@ -50,7 +50,7 @@ export const grammar: Grammar = {
         '^ [<show>] [la] <list> {listName:name} ?<bareList>',
         '^ (tengo (una|alguna) <list>) {listName:name}',
         '^ ((hice|creé|he (hecho|creado)) (una|alguna) <list>) {listName:name} +1',
-        `^ (<ask> | <show> | lo que) * ((en | de | contiene | tiene | incluye | dice) (la | las | esta | esa
+        `^ ([me] <ask> | <show> | lo que) * ((en | de | contiene | tiene | incluye | dice) (la | las | esta | esa
           | alguna) <list>) {listName:name} -1`,
         '[<ask>|<show>] ((la|esta|esa) <list>) $ -1.5',
         '(<show>|~abrir|<whatIs>|~sacar) ([la|esta|esa] <list>) $',
@@ -77,7 +77,7 @@ export const grammar: Grammar = {
       buildSlots: buildListSlots,
       patterns: [
         `(<create> [a crear] | ~escribir | ~elaborar | ~redactar | (<want> | ~abrir | <show>) una (nueva
-          | !!(lista nueva))) <list> [_ <named>] {listName:name} +1.5`,
+          | !!(lista (nueva | en blanco | vacía)))) <list> [_ <named>] {listName:name} +1.5`,
         '^ (lista nueva) {listName:name} +2',
         '... (~crear [una] [nueva] <list>) {listName:phrase}',
         '^ (<create> una [nueva] <list>) {listName:name} con {items:phrase} +3',

@@ -2,14 +2,14 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    mathLeadIn: `<whatIs> | what [does | do | would] | how (much | many) [is | are | does | do | would be] | calculate
-      | compute | solve | evaluate | (work | figure) out | find [out] | give me | do | with | what number is | tell
-      | (what | how) about | how (do | can | would) (i | you | we) | help | figuring out | calculating | solving
-      | [quick] math | (when | if) (you | i) | this | problem | answer | [the] (result | value | answer | solution
-      | total) [of | to | for] | the [equation | math | calculation] | what [do] (you | i) get [if | when
-      | from] [you | i] | (remains | is left | is remaining | remaining | left) [after | if | when] [you | i] | and
-      | then | what number [do] (you | i) get | calculator | crunch | check | quick | exactly | determine
-      | show me | get | :`,
+    mathLeadIn: `<whatIs> | what [does | do | would | will] | how (much | many) [is | are | does | do
+      | (would | will) [be]] | calculate | compute | solve | evaluate | (work | figure) out | find [out] | give me
+      | do | with | what number is | tell | (what | how) about | how (do | can | would) (i | you | we) | help
+      | figuring out | calculating | solving | [quick] math | (when | if) (you | i) | this | problem | answer
+      | [the] (result | value | answer | solution | total) [of | to | for] | the [equation | math | calculation]
+      | what [do] (you | i) get [if | when | from] [you | i] | (remains | is left | is remaining | remaining
+      | left) [after | if | when] [you | i] | and | then | what number [do] (you | i) get | calculator | crunch
+      | check | quick | exactly | determine | show me | get | :`,
     mathLeadOut: `is | are | be | ~equal [to] | ~make | ~come [out] to | what | how much | = | again | in total
       | altogether | all together | roughly | right | give | gives`,
   },

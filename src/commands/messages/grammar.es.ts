@@ -11,8 +11,8 @@ export const grammar: Grammar = {
       | (por | en un) (mensaje [de texto] | texto)`,
     message: `[video] ~mensaje [(de | en) (texto | voz | video | audio) | grupal] | ~texto | mensajito | videomensaje
       | !(facebook | instagram | skype | snapchat) <messagingApp>`,
-    send: `[le | les] (~enviar | ~mandar | ~escribir | ~redactar | ~dejar | ~grabar | ~reenviar | ~crear | ~poner
-      | ~hacer | nuevo)`,
+    send: `[le | les] (~enviar | ~mandar | ~escribir | ~redactar | ~dejar | ~grabar | ~reenviar | ~pasarle | ~crear
+      | ~poner | ~hacer | nuevo)`,
     textVerb: '[le|les] (~escribir | ~mensajear | ~textear | ~wasapear {app=whatsapp}) | [nuevo] <message>',
     bodyLink: `[y | para] (diciendo | diciéndole | diciéndoles | ~decirle | decir | di | ~avisarle | avisando
       | avisándole | ~recordarle | ~contarle | ~ponerle | ~informarle | ~hacerle saber | ~pedirle
@@ -47,9 +47,9 @@ export const grammar: Grammar = {
         '^ ((~enviar|~mandar) (a|al)) {recipient:name} [<bodyLink> {body:text}]',
         '^ [haz] que {recipient:name} (sepa que) {body:text}',
         '^ ([le|les] ~preguntar (a|al)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +8',
-        `^ ([le | les] !(dime | ~avisarme) (~decir | ~avisar | ~contarle | ~informar | ~comentar | ~comunicarle
-          | ~hacerle saber | ~notificar | ~confirmarle | ~explicarle | ~pedirle) (a | al)) {recipient:name}
-          ([de] que) {body:text} +9`,
+        `^ ([le | les] !(dime | ~avisarme) (~decir | ~avisar | ~contarle | ~informar | ~comentar | ~comunicar
+          | ~mandar [a] decir | ~hacerle saber | ~notificar | ~confirmarle | ~explicarle | ~pedirle) (a | al))
+          {recipient:name} ([de] que) {body:text} +9`,
         `^ ([le | les] (~decirle | ~contarle | ~preguntarle | !~avisarme ~avisar) (a | al) !(las | qué))
           {recipientAndBody:text} +2.5`,
         '^ (~desearle (a|al)|(~felicitar|~saludar|~agradecer) (a|al)) {recipientAndBody:text}',
@@ -69,16 +69,16 @@ export const grammar: Grammar = {
       patterns: [
         `(<show> | ~reproducir | ~tomar | ~sacar | ~cargar | ~acceder | ponme los | recibimos
           | ~abrir el último {isLatest=true} +2 | de quién es | cuál fue el | ~escuchar
-          | <whatIs> (mis | los | el último) | qué !es | algún | tengo | hay | recibí | he recibido
-          | me (ha llegado | han llegado | llegó | llegaron) | cuántos) <message> [(de | del | enviados (a | por)
-          | con | que me (envió | mandó | ha (enviado | mandado))) {sender:name}] +2`,
+          | <whatIs> (mis | los | el último | el !!(mensaje más reciente)) | qué !es | algún | tengo | hay | recibí
+          | he recibido | me (ha llegado | han llegado | llegó | llegaron) | cuántos) <message> [(de | del
+          | enviados (a | por) | con | que me (envió | mandó | ha (enviado | mandado))) {sender:name}] +2`,
         '^ (<ask>|<show>) * (<message> que) ... (me (envió|mandó|ha (enviado|mandado))) {sender:name}',
         `^ ((qué | quién) me (ha (escrito | dicho | enviado | mandado) | escribió | dijo | envió | mandó)) [<message>]
           {sender:name} +3`,
         '^ (qué fue lo último que me (escribió|dijo|envió|mandó)) {sender:name}',
         '^ (qué (dijo|ha dicho) [mi]) {sender:name} ?<relation> $',
         '^ (qué (dice|decía|pone [en]|dicen)) <message> [(de|del) {sender:name}] +2',
-        '^ [~abrir] (mensajes|textos) (de|del) {sender:name} +1',
+        '^ [~abrir [los|mis] +2] (mensajes|textos) (de|del) {sender:name} +1',
         '^ ~abrir (mensajes (nuevos|sin leer)) $ +3',
         '^ (mis mensajes|mensajes (nuevos|sin leer)) $',
         '^ (~leer|~revisar) ((mis|las) notificaciones) $',

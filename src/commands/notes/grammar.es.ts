@@ -42,7 +42,7 @@ export const grammar: Grammar = {
         `(<show> | <whatIs> (mi | mis | las | la <position> | la !!(nota <position>))
           | qué (pone | dice | hay | dicen) | lo que (pone | dice) | tengo | hay | show | read | get | display
           | find | open | ~cargar | dónde (está | están) | qué (escribí | puse) en +3
-          | (<want> | ~poner | ~sacar) (la | las | mi | mis) | ~reproducir | ~acceder | ~ir a
+          | (<want> | ~poner | ~sacar) [en pantalla] (la | las | mi | mis) | ~reproducir | ~acceder | ~ir a
           | ~visionar) ... <note> [(<about> | <named> | de | del | para | con | que (diga | dice | ponga | pone))
           {query:phrase} | ...] +2`,
         '^ ([me] ~abrir) (!notas <note>) [(<about>|<named>|de|del|para) {query:name} | ...] +1',

@@ -63,6 +63,7 @@ export const grammar: Grammar = {
         `^ (<open> | <goTo>) {query:strict} ?([mi | mis | el | la | los | las] (correo | email | navegador | galería
           | mensajes | contactos | música | fotos | mapas | banco)) $ +4`,
         '^ {query:strict} ?<popularApp> $',
+        '^ <open> {query:strict} ?([la|mi] <appNoun> (de|del) {word}) {query:name} +3',
       ],
     },
     {

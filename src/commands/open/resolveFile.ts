@@ -83,7 +83,7 @@ export function* selectFile(
     : yield* createChoiceText(spokenNames, matchCount);
   const candidates = isSuggestion ? [] : matches.map(({ file }) => getRelativePath(file.path));
   const options = yield* createOptions(intent, matches);
-  return { reply: { kind: 'choice', ...question, options, resolvedSlots: { path: null, candidates } } };
+  return { reply: { kind: 'choice', ...question, options, resolvedSlots: { query, path: null, candidates } } };
 }
 
 /** Resolves the file slots of any `intent` that acts on a file by name. */

@@ -36,7 +36,7 @@ export const grammar: Grammar = {
         `(<create> | <want> | ~activar | ~darme un | ~enviar | ~mandar | ~escribir | ~guardar | ~anotar | ~apuntar
           | ~dejar) ~recordatorio [_ <reminderLink>] {text:phrase} +5`,
         '(~añadir|~agregar|~poner|~apuntar) {text:phrase} ((a|en) [mis|los|mi lista de|la lista de] <reminder>) +1',
-        '{text:phrase} (recuérdamelo|recordármelo|recuérdame) $ +4',
+        '{text:phrase} (recuérdamelo|recordármelo|recuérdame|avísame) $ +4',
         '^ (avisa|notifica) _ (de|del|el|la|sobre) {text:phrase}',
         '^ (hazme saber cuando) {text:phrase} ?(empiece|comience|sea) {text:phrase}',
         '^ (~repetir (este|el) recordatorio) {text:phrase} {dateTime} +3',
@@ -56,7 +56,7 @@ export const grammar: Grammar = {
       modifiers: SELECTION,
       patterns: [
         '[lista de] <reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
-        '^ ([a|para|yo] <ask>) * <reminder> [_ <reminderLink> {query:phrase} | *] +3',
+        '^ ([a|de|para|yo] <ask>) * <reminder> [_ <reminderLink> {query:phrase} | *] +3',
         `(<show> | ~abrir | lista | ~recordarme mis +4 | <want> [todos] (mis | los)) ... ([lista de] <reminder>)
           [_ <reminderLink> {query:phrase} | ...] +2.6`,
         '^ (<ask>|<show> mis) (avisos|alertas) $',
@@ -66,6 +66,7 @@ export const grammar: Grammar = {
         '^ <didCreate> <reminder> [_ <reminderLink> {query:phrase}] +10',
         '^ (recuérdame (a qué hora|cuál|cuáles|cuándo es|dónde es)) * +8',
         '^ (se me olvida algo | me (ibas a|tenías que) recordar algo | hay algo que (deba|tenga que) recordar) $ +6',
+        '^ ((a qué hora|cuándo) me (vas a recordar|recordarás)) [_ <reminderLink>] {query:phrase} +6',
       ],
     },
     {
@@ -77,8 +78,8 @@ export const grammar: Grammar = {
           | <notice> -1) [_ <reminderLink>] {query:phrase} +3`,
         `^ (el | los) <reminder> [_ <reminderLink>] {query:phrase} (bórralo | cancélalo | elimínalo | quítalo
           | bórralos | cancélalos | <unneeded>) $ +3`,
-        `... ([ya] no (me recuerdes | (necesito | quiero | hace falta) que me [lo] recuerdes) | deja de recordarme)
-          [_ <reminderLink>] {query:phrase} +4`,
+        `... ([ya] no (me (recuerdes | avises) | (necesito | quiero | hace falta) que me [lo] recuerdes)
+          | deja de recordarme) [_ <reminderLink>] {query:phrase} +4`,
         '* (<delete> (ese|este|el) recordatorio) $ +3',
       ],
     },

@@ -28,7 +28,8 @@ export const grammar: Grammar = {
       modifiers: `[de | por | para | en | durante | dentro de] {durationSeconds:duration} | <named>
         | [para] [que] (<ring> | dure | sea) | nuevo | otro | en marcha`,
       patterns: [
-        '(<create>|<want>|<enable>|~arrancar|~lanzar|~darme|corre) {name:name} (!temporizadores <timer>) {name:name}',
+        `(<create> | <want> | <enable> | ~arrancar | ~lanzar | ~darme | corre | que (empiece | comience) +1)
+          {name:name} (!temporizadores <timer>) {name:name}`,
         '^ <create> {name:name} temporizadores {name:name} +2.5',
         '^ [un] temporizador para {name:name} +2',
         '^ [un|una] <timer> {name:name} ([de|por|para|en|dentro de] {durationSeconds:duration}) {name:name}',
@@ -49,11 +50,11 @@ export const grammar: Grammar = {
       patterns: [
         '[(<ask>|<show>|~abrir|cómo|~calcular|lista) ...] <timer> [(de|del|para|<named>) {name:name} | ...] -0.8',
         '^ ([a|para|por|en] (<ask>|<howLong>)) * <timer> [(de|del|para|<named>) {name:name} | *] +0.5',
-        '^ (<howLong>|[<show>] [el] tiempo) <timeLeft> [((para|a) mi) {name:name} -1]',
+        '^ (<howLong>|qué tiempo|[<show>] [el] tiempo) <timeLeft> [((para|a) mi) {name:name} -1]',
         `^ ((<howLong> <timeLeft> | falta mucho) (para | hasta) que (esté | estén | termine | terminen | acabe
           | suene)) {name:name} -1`,
         '^ (<howLong> (he cronometrado|le (falta|queda) (a|al))) {name:name} -2',
-        '^ (<howLong> [me] tengo) $',
+        '^ (<howLong> ([me] tengo [antes de que (se acabe|suene|termine)]|va) | cuándo (va a sonar|sonará|suena)) $',
         `^ ((minutos | segundos) restantes | [me] queda [algo de | mucho] tiempo | cuánto tiempo más
           | [ya] se acabó el tiempo) $`,
         `^ ([ya] [se] (casi (termina | acaba) | terminó | terminará | acabó | acabará | sonó | sonará

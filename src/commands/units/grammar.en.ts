@@ -31,7 +31,8 @@ export const grammar: Grammar = {
         '^ (convert [that|it|this] (to|into) {to:unit}) $ +1',
         '(difference between) {from:unitName} and {to:unitName} $ +1',
         '^ ({to:unitName} per {from:unitName}) $',
-        '^ <sourceUnit> ((compare|compares) (to|with)|(more|less|bigger|smaller|longer) than [a|an]) {to:unitName} $ +2',
+        `^ <sourceUnit> ((compare | compares) (to | with) | (more | less | bigger | smaller | longer) than [a | an])
+          {to:unitName} $ +2`,
       ],
     },
     createFollowUpRule('unit.convert', 'en'),

@@ -17,8 +17,8 @@ export const grammar: Grammar = {
       | neblina | ~helada | hielo | ~trueno | ~viento | ~tornado | ~huracán | ~inundación | sol | ~nube | calor
       | frío | fresco | bochorno | ventisca`,
     weatherState: `soleado | nublado | nuboso | lluvioso | ventoso | despejado | húmedo | caluroso | cálido | caliente
-      | templado | helado | fría | seco | (buen | mal) (tiempo | día) | bueno | lindo | agradable | feo | bajo cero
-      | bonito | ~helada | nevado | tormentoso`,
+      | templado | helado | fría | seco | (buen | mal | mejor | peor) (tiempo | día) | día de playa | bueno | lindo
+      | agradable | feo | bajo cero | bonito | ~helada | nevado | tormentoso`,
     weatherGear: `paraguas | sombrilla | impermeable | chubasquero | chaqueta | abrigo | chamarra | campera | suéter
       | jersey | (protector | crema | bloqueador) solar | (gafas | lentes) de sol | botas | guantes | bufanda
       | gorro | pantalones cortos | sandalias | manga (larga | corta)`,
@@ -44,8 +44,9 @@ export const grammar: Grammar = {
           | va a (hacer | haber | estar | ser) | tendremos | se espera | se esperan | esperar | se (prevé | prevén)
           | anuncian | viene | saldrá) (<precipitation> | <weatherState>) [(en | para | o | y | cerca | por
           | durante) *]`,
-        `^ ((qué [tal] | cómo) día (hace | hará | va a hacer) | cómo (está | estará | va a estar) (afuera | fuera
-          | el (día | cielo)) | cómo amanecerá | qué tal el día) [en ...] +1`,
+        `^ ((qué [tal] | cómo) día (hace | hará | va a hacer)
+          | cómo (está | estará | va a estar) ([la cosa] (afuera | fuera) | el (día | cielo)) | cómo amanecerá
+          | qué tal el día) [en ...] +1`,
         '^ (cómo (va a estar|estará)) _ {dateTime} [en {place}] $',
         '[<ask>|<show>|cómo|a cuántos] <weatherMeasure> [(en|para) ... | de {place}] +0.3',
         `^ [<whatIs> | <show> | cómo | información] ([el] tiempo !(que queda | queda | restante | libre)) [(en | para
@@ -56,8 +57,8 @@ export const grammar: Grammar = {
         '[!dónde <ask>|a qué hora] ... <precipitationVerb> ... +1',
         `^ (a qué hora | cuándo) (amanece | anochece | atardece | oscurece | (sale | se pone) el sol | amanecer
           | atardecer | puesta de sol) [en ...] $`,
-        `^ (cuándo | a qué hora | cuánto [tiempo] | qué tan | hasta cuándo) ... (la (lluvia | tormenta | nieve
-          | nevada | niebla) | el viento) $ -0.5`,
+        `^ (cuándo | a qué hora | cuánto [tiempo] | qué tan | hasta cuándo) ... (la [próxima] (lluvia | tormenta
+          | nieve | nevada | niebla) | el viento) $ -0.5`,
         `^ ((qué tan | qué tanto | qué tanta | cuánto | cuánta | cómo de) [fuerte (es | está | será) (el | la)]
           (<precipitation> | <weatherState>) !(es (el | la | un | una) !(día | noche | tarde))) ...`,
         `(<precipitation> | <weatherState> | <weatherMeasure>) & ({dateTime} | afuera | sopla | brilla | próximo
@@ -66,8 +67,8 @@ export const grammar: Grammar = {
         '^ {dateTime} ... <weatherGear> -1',
         '^ (puedo|podré|voy a poder) ... <weatherGear> ... {dateTime}',
         '^ (me (mojaré|voy a mojar)) *',
-        `^ (necesito | necesitaré | debo | debería | tengo que | hace falta | llevo | me llevo | me pongo | cojo
-          | voy a necesitar | es necesario) ... <weatherGear> ...`,
+        `^ (necesito | necesitaré | debo | debería | tengo que | [me] (hace | hará) falta | llevo | me llevo
+          | me pongo | cojo | voy a necesitar | es necesario) ... <weatherGear> ...`,
         '^ (qué [tipo de] [ropa] (me pongo|(debo|debería) (ponerme|usar|llevar|vestir))) $',
         '(necesitan|llevar|usar|traer|ponerme|coger) <weatherGear> -1',
         `... (~probabilidad | ~posibilidad | riesgo | ~alerta | ~aviso | ~advertencia | pulgadas

@@ -29,7 +29,8 @@ export const lexicon: Lexicon = {
       | (help | assist) me [to | by] | do me a favor [and] | (be | make) sure [to | you] | try (to | and)
       | why don't you | (tell | inform) me | do you [happen to] (know | mind) | find out | i forgot | it's time to
       | just | so | okay | ok | alright | hi | hello | yo | nimbo | alexa | siri | google | olly | assistant
-      | quick question | (i'm | i am) (wondering | curious) | any idea`,
+      | quick question | (i'm | i am) (wondering | curious) | any idea | (make it | let's (say | do) | how about
+      | maybe) !!{duration}`,
     requestRestart: `(can | could | would | will) you | please | , so | so (please | just | <delete>) | ; | . !(m | .)
       | , !!(<create> | <delete> | <stop>) | so !!(<create> (a | an | my | the))`,
     asideStart: `because | if i don't | cause | since i | so (that | i | we) | as i

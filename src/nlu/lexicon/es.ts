@@ -16,7 +16,7 @@ export const lexicon: Lexicon = {
   keywords: `alarma alarmas recordatorio recordatorios recuérdame temporizador cronómetro calendario mensaje mensajes
     volumen pronóstico temperatura linterna whatsapp establecer configurar cancelar eliminar desactiva muéstrame
     programar despiértame posponer enséñame próximo siguiente canción`,
-  distinctWords: 'cáncer mensajero mensajería',
+  distinctWords: 'cáncer mensajero mensajería despiertan recuerdan',
   createLemmatizer: createSpanishLemmatizer,
   classes: {
     courtesy: `por (favor | fa) | porfa | porfavor | [muchas] gracias | ahora [mismo] | ahorita | ya mismo | enseguida
@@ -33,7 +33,8 @@ export const lexicon: Lexicon = {
       | me (dices | das) | (hazme | déjame) saber | déjame | a ver | me pregunto | (empieza | comienza) a | hola
       | ok | okay | vale | bueno | pues | venga | solo | nimbo | alexa | siri | google | olly | asistente
       | me puede decir | (una | otra) (pregunta | duda) | (serías | eres) (capaz | tan amable) de
-      | te (pido | ruego) que | preciso | desearía | se (debe | deben) | (averigua | averíguame)`,
+      | te (pido | ruego) que | preciso | desearía | se (debe | deben) | (averigua | averíguame)
+      | (que (sea | sean | dure) | digamos | pongamos) [de] !!{duration}`,
     requestRestart: `[me] (puedes | podrías) | por favor | así que [, por favor] | ; | . !(m | .)
       | , !!(<create> | <delete> | <stop>)`,
     asideStart: `porque | si no !te | si es que | ya que | puesto que | para que (yo | pueda) | hasta que (yo | te)
@@ -53,8 +54,8 @@ export const lexicon: Lexicon = {
     want: '(quiero | quisiera | necesito | necesitamos | me gustaría | me hace falta -1 | ocupo) !que -0.6',
     delete: `~cancelar | ~eliminar | ~borrar | ~quitar | ~anular | ~remover | ~suprimir | ~descartar | ~retirar
       | ~limpiar | ~deshacer | ~olvidar | ~desechar | ~tirar | ~destruir | ~desprogramar | ~matar | ~abortar
-      | ~despejar | destruye | destruya`,
-    unwanted: '[ya] no (necesito|voy a necesitar|quiero|necesitamos|me hace falta|hace falta) !que',
+      | ~despejar | destruye | destruya | ~hacer desaparecer`,
+    unwanted: '[ya] no (necesito|necesitaré|voy a necesitar|quiero|necesitamos|me hace falta|hace falta) !que',
     stop: `para !(el | la) !(las | los) | ~parar | ~detener | ~apagar | ~desactivar | ~finalizar | ~terminar | ~cerrar
       | ~cortar | ~silenciar | ~desconectar | ~deshabilitar | ~acabar | stop | ~poner fin | ~paralizar`,
     enable: '~activar | ~encender | ~prender | ~poner | ~habilitar | ~conectar | ~usar',

@@ -1,6 +1,7 @@
 import {
   createNumber,
   createOperation,
+  findOperationWithoutRate,
   getOperator,
   listNodes,
   type ArithmeticOperator,
@@ -209,10 +210,13 @@ const BUILDER_DEFINITIONS = {
   vatRate: defineLabel('vat'),
   discountRate: defineLabel('discount'),
   increaseRate: defineLabel('increase'),
-  partOf: (part, whole) =>
-    part.type === 'fraction' || (part.type === 'number' && part.value.startsWith('0.'))
+  partOf: (part, whole) => {
+    // In "10% de propina de 50 €" the rate is the tip's own.
+    if (findOperationWithoutRate(whole)) return null;
+    return part.type === 'fraction' || (part.type === 'number' && part.value.startsWith('0.'))
       ? multiply(part, whole)
-      : takeRate(whole, part),
+      : takeRate(whole, part);
+  },
   labeledRateOf: (rate, amount) => {
     // Without a rate or a currency, "tax for 2025" is not a calculation.
     const isRateMissing = rate.type === 'rate' && rate.operands[0].type === 'invalid';

@@ -118,7 +118,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       '(~divide | (division | quotient | ratio) [of]) {a:sum} (<among> | with | and | to | <dividedBy>) {b:factor}',
     ],
     ['divide', '(halve | half) !(<sign> | a | an) {a:factor} {b=2}'],
-    ['divide', 'how many times (does | can | will | would) {b:sum} (go | fit) (into | in to | in) {a:sum}'],
+    ['divide', 'how (many times | often) (does | can | will | would) {b:sum} (go | fit) (into | in to | in) {a:sum}'],
     ['divide', 'how many ({b:numeral} [s] | <pluralNumber>) [are] [there | available] (in | go into) {a:sum}'],
     ['divide', 'the {b:denominator} [part] of {a:factor}'],
     ['divide', '(reciprocal | inverse) of {b:factor} {a=1}'],
@@ -209,6 +209,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ['subtract', '~take {b:addend} away {a:subject}'],
     ['percentChangeFrom', '[by] <whatPercent> (is {a:sum} <larger> | <larger> is {a:sum}) than {b:sum}'],
     ['percentDecreaseFrom', '[by] <whatPercent> (is {a:sum} <smaller> | <smaller> is {a:sum}) than {b:sum}'],
+    ['power', '~multiply {a:sum} by itself {b=2}'],
   ],
   infixRules: {
     clause: [

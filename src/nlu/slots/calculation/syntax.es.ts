@@ -10,7 +10,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     minus: '- | menos | quitando | quitandole | restandole',
     times: '× | x | por | veces | (~multiplicado | multiplicada) [por | x | ×]',
     dividedBy:
-      '/ | entre | sobre | de cada | (~dividido | dividida | partido) [por | entre | en | para | x] | se divide (por | entre)',
+      '/ | entre | sobre | de cada | (~dividido | dividida | partido) !((a | por) la mitad !<of>) [por | entre | en | para | x] | se divide (por | entre)',
     percent: '% | porciento | porcien | (por | x) (ciento !{_:integer} | (cien | 100) ?<of>)',
     degrees: '~grado | ° | º',
     sine: 'sen | seno | sin',
@@ -121,11 +121,11 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['split', '(~repartir | repartelo) ({a:sum} | {a:subject}) [<evenly>] <among> {b:atom} [<people>] [<evenly>]'],
     ['split', '(~dividir | ~partir) ({a:sum} | {a:subject}) [<evenly>] <among> {b:atom} <people> [<evenly>]'],
     ['split', '~dividir ?((la | una) <bill>) {a:sum} <among> {b:atom}'],
+    ['divide', '(~dividir | ~partir | partelo) ({a:sum} | {a:subject}) (a | por) la mitad !<of> {b=2}'],
     [
       'divide',
-      '(~dividir | divido | ~partir | division | cociente) ([de | entre] {a:sum} | {a:subject}) (<among> | y | <dividedBy>) {b:factor}',
+      '(~dividir | divido | ~partir | partelo | division | cociente) ([de | entre] {a:sum} | {a:subject}) (<among> | y | <dividedBy>) {b:factor}',
     ],
-    ['divide', '(~dividir | ~partir) ({a:sum} | {a:subject}) (a | por) la mitad !<of> {b=2}'],
     ['divide', 'mitad <of> {a:factor} {b=2}'],
     ['rate', '[su] mitad !<of> {a=50}'],
     ['divide', 'cuantas veces (cabe | entra | esta) {b:sum} en {a:sum}'],
@@ -216,6 +216,8 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['percentDecreaseFrom', '[en] <whatPercent> (es {a:sum} menor | es menor {a:sum}) que {b:sum}'],
     ['identity', '[si] (acerte | acierto | saco | obtuve | tuve | he (sacado | acertado)) {a:sum}'],
     ['rateOfAmount', '(y | ~sacarle | <whatIs>) ?(el | su) [su] {b:atom} (¿ | {_:end}) {a:subject}'],
+    ['add', '(sumaselo | sumalo | anadeselo) {b:subject} <to> {a:sum}'],
+    ['power', '~multiplicar ({a:sum} | {a:subject}) por si (mismo | misma) {b=2}'],
   ],
   infixRules: {
     clause: [
@@ -269,6 +271,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
         '[~unidad | ~entrada | ~hora | ~noche | ~persona] a {b:factor} (cada (uno | una) | (la | por) (unidad | hora | noche | persona))',
       ],
       ['multiply', 'por {b:factor} <people>'],
+      ['divide', '(~dividido | dividida | partido) (a | por) la mitad !<of> {b=2}'],
     ],
     factor: [
       ['power', '<raised> a la {b:ordinal} [potencia]'],
