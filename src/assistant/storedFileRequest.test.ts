@@ -63,3 +63,10 @@ it.each([
 ])('matches nothing when %s', async (_condition, preparePhone) => {
   expect(await matchRequest('play Clair de Lune', 'en', preparePhone)).toBeNull();
 });
+
+it('picks one of several files by its type', async () => {
+  const app = await startTestApp();
+  app.phone.fileSystem.replaceFiles([{ path: 'Documents/Roadmap.pdf' }, { path: 'Documents/Roadmap.pptx' }]);
+  expect((await app.submitText('open the roadmap')).kind).toBe('choice');
+  expect((await app.submitText('the slides')).resolvedSlots.path).toBe('Documents/Roadmap.pptx');
+});

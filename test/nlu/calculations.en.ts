@@ -1,6 +1,17 @@
 export const ENGLISH_CALCULATIONS = {
   locale: 'en-US',
   values: {
+    'divide 7 into 91': 13,
+    'divide 91 into 7': 13,
+    '6 multiplied by itself': 36,
+    '3 apples plus 4 apples': 7,
+    'what do I add to 38 to get 100': 62,
+    'how many fives in 45': 9,
+    'by what percent is 60 more than 48': 25,
+    'the rent went from 500 to 650, what is the percentage increase': 30,
+    'my bill is $54, what is a 20% tip': 10.8,
+    'convert 0.35 to a percentage': 35,
+    '5% interest on 2000': 100,
     'the sum of 4 and 6 divided by 2': 5,
     'the sum of 2 times 3 and 4 times 5': 26,
     'total of 12, 8 and 30 plus 10%': 55,

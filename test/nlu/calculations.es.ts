@@ -1,6 +1,14 @@
 export const SPANISH_CALCULATIONS = {
   locale: 'es-ES',
   values: {
+    'divide 90 por la mitad': 45,
+    '70 partido por la mitad': 35,
+    'cuánto son 48 y 52': 100,
+    'cuánto le falta a 35 para llegar a 90': 55,
+    'de 300 cuánto es el 7%': 21,
+    'veinte por ciento de propina de cincuenta y cinco euros': 11,
+    'un veinte por ciento menos de 65': 52,
+    'el precio pasó de 50 a 65, qué porcentaje subió': 30,
     'el producto de 3 y 4 más 5': 17,
     'quítale un tercio a 90': 60,
     'el descuento del 20% de 50': 10,
@@ -144,5 +152,11 @@ export const SPANISH_CALCULATIONS = {
     'réstaselo a 100': 58,
     'auméntalo un 50%': 63,
   },
-  rejections: ['5 km más 300 metros', '2 más 2 en binario', 'quién ganó 3-1 ayer', 'cuál es el IVA en 2025'],
+  rejections: [
+    '5 manzanas más 3 peras',
+    '5 km más 300 metros',
+    '2 más 2 en binario',
+    'quién ganó 3-1 ayer',
+    'cuál es el IVA en 2025',
+  ],
 };

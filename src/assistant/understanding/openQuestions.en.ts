@@ -74,8 +74,11 @@ export const grammar: Grammar = {
         '* (the (word|term|phrase) <featureNoun>) * +5',
         '^ (where (do|does|did)) * <featureNoun> * (come from|originate) $ +3',
         '^ (write|compose) * (note|message|text) * (in (rhyme|verse|the style of)) * +5',
-        '^ ((write|compose|draft) [me] (a|an) (funny|romantic|formal|polite|sweet|witty|professional|apology) {word}) * +5',
+        `^ ((write | compose | draft) [me] (a | an) (funny | romantic | formal | polite | sweet | witty | professional
+          | apology) {word}) * +5`,
         '^ (is it (bad|good|healthy|safe|rude|better|normal) to) * <featureNoun> * +4',
+        '(<delete>|<stop>) * (except|but|other than|apart from|besides) * +14',
+        '^ (i [just|already|accidentally] (deleted|removed|erased|missed)) ... (<featureNoun>|<event>) ... +4',
       ],
     },
   ],

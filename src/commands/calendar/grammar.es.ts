@@ -1,5 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
-import { addDueAt } from '../dueSlots';
+import { buildEventSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
@@ -21,7 +21,7 @@ export const grammar: Grammar = {
       examples: ['¿Qué tengo mañana en la agenda?', '¿Cuándo es mi próxima reunión?'],
       modifiers: `{dateTime} | <planned> | <existing> | (próximo | próxima | siguiente) {isNext=true} | todos | todas
         | algo | yo | detalles | información | luego | más tarde | importante | ~detallado | ~detallada | próximos
-        | siguientes | cosas | todo lo | vienen | [me] (queda | quedan)`,
+        | siguientes | cosas | todo lo | vienen | [me] (queda | quedan) | verdad`,
       patterns: [
         '[<ask>|<show>|cómo (está|es|va|se ve)] ... (mi (<calendar>|horario +1|programa))',
         '^ [<ask>|<show>] ([el|la] (<calendar>|horario|programa|plan)) [de <event>] $ -0.5',
@@ -78,7 +78,7 @@ export const grammar: Grammar = {
       intent: 'calendar.create',
       examples: ['Agenda una comida con Ana el viernes a las 2'],
       modifiers: '{dateTime} | (de|durante) {durationSeconds:duration} | <onCalendar>',
-      buildSlots: addDueAt,
+      buildSlots: buildEventSlots,
       patterns: [
         '(<book>|<want>) {title:phrase} <onCalendar> {title:phrase} +1',
         '{title:phrase} (<book> <onCalendar>) +1',

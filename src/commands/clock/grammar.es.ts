@@ -2,8 +2,8 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    clockWord: `actual | actualmente | exacta | exactamente | local | oficial | aquí | completa | en este momento
-      | y [la | el] (fecha | hora | día | mes | año) | esta (zona horaria | ciudad)`,
+    clockWord: `actual | actualmente | exacta | exactamente | local | oficial | verdad | aquí | completa
+      | en este momento | y [la | el] (fecha | hora | día | mes | año) | esta (zona horaria | ciudad)`,
     dateNoun: 'fecha | día [de la semana|del mes]',
     willBe: 'es | son | será | sería | (fue|era) {isPast=true} | va a ser | tenemos | tienes | estamos',
   },

@@ -1,6 +1,11 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
+  classes: {
+    removable:
+      '<alarm> {target=alarm}|<timer> {target=timer}|<reminder> {target=reminder}|<list> {target=list}|<note> {target=note}',
+    except: "(except|but|other than|apart from|besides|that (aren't|are not)) {reason=exception}",
+  },
   rules: [
     {
       intent: 'dialog.help',
@@ -53,11 +58,10 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.unsupported',
       patterns: [
-        `(<delete> | <stop>) ... (<alarm> {target=alarm} | <timer> {target=timer} | <reminder> {target=reminder}
-          | <list> {target=list} | <note> {target=note}) * (except | but | other than | apart from
-          | besides) {reason=exception} * +14`,
-        `^ (!update (<delete> | <change> | postpone | call off) !([my | the] (<alarm> | <list>))) {query:name}
-          ((<event> | (my | our) <occasion> | (from | off | on | in) [my | the] <calendar>
+        '(<delete>|<stop>) ... (!(alarm|timer|reminder|note) <removable>) * <except> * +14',
+        `(<delete>|<stop>) ((all|everything) <except>) ... <removable> * +14`,
+        `^ (!update (<delete> | <change> | postpone | call off | skip | decline) !([my | the] (<alarm> | <list>)))
+          {query:name} ((<event> | (my | our) <occasion> | (from | off | on | in) [my | the] <calendar>
           | my (<calendar> | schedule)) !<featureNoun>) {reason=eventChange} * +4`,
         `^ (hang up [the (phone | call)] | (end | answer | accept | decline | reject | pick up) [the | this] (call
           | phone)) {reason=callControl} $ +5`,

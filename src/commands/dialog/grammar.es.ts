@@ -1,6 +1,11 @@
 import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
+  classes: {
+    removable:
+      '<alarm> {target=alarm}|<timer> {target=timer}|<reminder> {target=reminder}|<list> {target=list}|<note> {target=note}',
+    except: '(excepto|salvo|menos (el|la|los|las)|pero no|que no sean) {reason=exception}',
+  },
   rules: [
     {
       intent: 'dialog.help',
@@ -56,9 +61,8 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.unsupported',
       patterns: [
-        `(<delete> | <stop>) ... (<alarm> {target=alarm} | <timer> {target=timer} | <reminder> {target=reminder}
-          | <list> {target=list} | <note> {target=note}) * (excepto | salvo | menos (el | la | los | las)
-          | pero no) {reason=exception} * +14`,
+        '(<delete>|<stop>) ... (!(alarma|temporizador|recordatorio|nota) <removable>) * <except> * +14',
+        `(<delete>|<stop>) ((todo|todos|todas) <except>) ... <removable> * +14`,
         `^ (!~actualizar (<delete> | <change> | <snooze> | ~vaciar) !([mi | el | la] (<alarm> | <list> | <notice>)))
           {query:name} (<event> | mi <occasion> | (de mi | de la | del | mi) <calendar>) {reason=eventChange} * +4`,
         `^ (~colgar [la llamada | el teléfono] | (~contestar | ~responder | ~rechazar | ~terminar

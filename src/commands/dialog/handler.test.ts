@@ -4,6 +4,7 @@ test.each([
   ['en', 'cancel all timers but the soup one', 'haven’t changed anything'],
   ['en', 'cancel my meeting tomorrow', 'calendar app'],
   ['en', 'move the dentist appointment to Friday at 3', 'calendar app'],
+  ['en', 'cancel all but the first alarm', 'haven’t changed anything'],
   ['en', 'hang up', 'call screen'],
   ['es', 'borra todas las alarmas menos la de las 7', 'no he cambiado nada'],
   ['es', 'quita la cena del viernes de mi agenda', 'app de calendario'],

@@ -97,7 +97,7 @@ export const grammar: Grammar = {
         `[<want>] {items:phrase} ([should | can | needs to | to] [be] (removed | deleted | erased | taken
           | crossed) [away | off | out] [from | of] <listOwner>) {scope=items} {listName:name} <list> ... +1`,
         '(<delete> {scope=items}|<checkItem>) {items:phrase} ((on|in) <listOwner>) {listName:name} <list> ... +2',
-        '[<show>] {listName:name} <list> ([and] <delete> [it]) {scope=list} $',
+        '[<show>|open] {listName:name} <list> ([and] <delete> [it]) {scope=list} $',
         '^ (from|on|in|open) {listName:name} <list> _ [and] _ <removeItem> {items:phrase} ?(!it {word}) +2',
         '^ [make [sure]] my {listName:name} <list> ([is|(can|should) be] (blank|empty|clear|cleared)) {scope=all} $ +2',
         '^ (move|send) {listName:name} <list> (to [the] trash) {scope=list}',

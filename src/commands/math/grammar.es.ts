@@ -12,7 +12,7 @@ export const grammar: Grammar = {
       | operación | cálculo) [de] | calculadora | matemáticas | ~comprobar | ~decir | ~obtener | ~determinar | a ver
       | entonces | exactamente | rápido | :`,
     mathLeadOut: `es | son | da | igual [a] | cuánto | cuántos | qué | = | en total | <again> | sale | serían | sería
-      | queda | exacto | aproximadamente`,
+      | queda | exacto | verdad | aproximadamente`,
   },
   rules: [
     {

@@ -5,7 +5,7 @@ import { buildOpenSlots } from './slots';
 export const grammar: Grammar = {
   classes: {
     open: `[me] (~abrir | ~lanzar | ~ejecutar | ~arrancar | ~cargar | ~acceder (a | al) | ~entrar (en | a | al)
-      | métete (en | a) | open | launch | start)`,
+      | métete (en | a) | open | launch | start) [usted]`,
     goTo: '(~ir|~llevarme|~cambiar|~pasar) (a|al)',
     popularApp: POPULAR_APPS,
     appNoun: '(app | aplicación) +2',

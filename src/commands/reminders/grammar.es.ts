@@ -19,9 +19,9 @@ export const grammar: Grammar = {
       intent: 'reminder.set',
       examples: ['Recuérdame mañana a las 9 llamar al dentista', 'Recuérdame regar las plantas cada domingo a las 10'],
       // The time of "la reunión de las 3" belongs to the text.
-      modifiers: `!{dateTime} (el | la | mi | del | al) {mentionedTime:word} de (las | la) {mentionedTime:integer}
-        [: {mentionedTime:integer} | y (media | cuarto)] [de la (mañana | tarde | noche) | (a | p) [.] m [.] | am
-        | pm] | {dateTime}`,
+      modifiers: `!!({word} de (las | la)) !({dateTime} | <remindMe> | <reminder> | antes | después | eso | alrededor
+        | cerca | partir) {mentionedTime:word} de (las | la) {mentionedTime:integer} [: {mentionedTime:integer}
+        | y (media | cuarto)] [de la (mañana | tarde | noche) | (a | p) [.] m [.] | am | pm] | {dateTime}`,
       buildSlots: addDueAt,
       patterns: [
         '^ ([me] ~recordarme [me] !me) [_ <reminderLink>] {text:phrase} +8',

@@ -35,7 +35,7 @@ export const lexicon: Lexicon = {
       | , !!(<create> | <delete> | <stop>) | so !!(<create> (a | an | my | the))`,
     asideStart: `because | if i don't | cause | since i | so (that | i | we) | as i
       | (, | .) (i | i'm | we | it's) !(mean | meant) | (until | till) i | i (don't | do not | no longer) (like
-      | need | want) (it | them) | or not !{word} | so (the | my | it | they) | [that] i (haven't | have not)`,
+      | need | want) (it | them) | or not !{word} | so (the | my | it | they)`,
     correction: `[no [,]] (i (mean | meant) [to say] | wait [,] no | make that | scratch that | or rather
       | correction ,) | no [,] (wait | sorry | actually) [[,] make (it | that)]
       | (wait no | actually | no | on second thought) [,] make (it | that) | on second thought

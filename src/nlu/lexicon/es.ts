@@ -22,8 +22,7 @@ export const lexicon: Lexicon = {
     courtesy: `por (favor | fa) | porfa | porfavor | [muchas] gracias | ahora [mismo] | ahorita | ya mismo | enseguida
       | inmediatamente | de inmediato | si (puedes | es posible | eres tan amable | no te importa) | cuando puedas
       | no no | (no | sí | bueno | perdona | mira | vale | adelante) , | oye | oiga | hey | oh | please | anda !a
-      | (verdad | cierto) !{word} | si (quieres | se puede) | amablemente | rápidamente | por favorcito
-      | porfis | usted`,
+      | , (verdad | cierto) !{word} | si (quieres | se puede) | amablemente | rápidamente | por favorcito | porfis`,
     requestFrame: `[me | te | nos | le] (puedes | puede | podrías | podría | podés | podemos | podríamos | puedo
       | quieres | sabes | sabrías) [decir | decirme | saber] | [yo] (quiero | quisiera | querría | quería | necesito
       | necesitamos | necesitaría | deseo | ocupo) [que [tú] | saber] | (me | nos) (gustaría | encantaría
@@ -39,8 +38,7 @@ export const lexicon: Lexicon = {
       | , !!(<create> | <delete> | <stop>)`,
     asideStart: `porque | si no !te | si es que | ya que | puesto que | para que (yo | pueda) | hasta que (yo | te)
       | que no se oye | [sí] o no !{word} | , (que | ya no | no !(, | mejor | perdón | perdona | espera | digo
-      | quiero decir) | estoy | tengo) | para (que no | no {word})
-      | que [ya] no (he | (necesito | quiero | uso | oigo | escucho) !que)`,
+      | quiero decir) | estoy | tengo) | para (que no | no {word}) | que no [te] (oigo | escucho)`,
     correction: `[no [,]] ([perdón | perdona] [,] (quiero | quise | quería) decir | digo | me refiero a | mejor dicho
       | o sea | es decir | más bien) | no [,] (perdón | perdona | espera | mejor) | (bueno | o) [,] mejor
       | , (mejor | perdón) | [,] (perdón | perdona) , mejor | en realidad | me equivoqué | corrijo`,
@@ -53,8 +51,8 @@ export const lexicon: Lexicon = {
       | ~montar | ~construir | ~confeccionar | ~echar a andar`,
     want: '(quiero | quisiera | necesito | necesitamos | me gustaría | me hace falta -1 | ocupo) !que -0.6',
     delete: `~cancelar | ~eliminar | ~borrar | ~quitar | ~anular | ~remover | ~suprimir | ~descartar | ~retirar
-      | ~limpiar | ~deshacer | ~olvidar | ~desechar | ~tirar | ~destruir | ~desprogramar | ~matar | ~abortar
-      | ~despejar | destruye | destruya | ~hacer desaparecer`,
+      | ~limpiar | ~deshacer | ~olvidar !<create> | ~desechar | ~tirar | ~destruir | ~desprogramar | ~matar
+      | ~abortar | ~despejar | destruye | destruya | ~hacer desaparecer`,
     unwanted: '[ya] no (necesito|necesitaré|voy a necesitar|quiero|necesitamos|me hace falta|hace falta) !que',
     stop: `para !(el | la) !(las | los) | ~parar | ~detener | ~apagar | ~desactivar | ~finalizar | ~terminar | ~cerrar
       | ~cortar | ~silenciar | ~desconectar | ~deshabilitar | ~acabar | stop | ~poner fin | ~paralizar`,
