@@ -2,7 +2,8 @@ import { foldText } from '../domain/text';
 import type { Token } from './types';
 
 const APOSTROPHE_PATTERN = /['’]/g;
-const LATIN_1_TEXT_PATTERN = /^[ -ÿ’]*$/;
+/** Precomposed Latin letters, punctuation, and currency and temperature signs. */
+const LATIN_TEXT_PATTERN = /^[ -ſ‐-‧฿₠-₿℃℉]*$/;
 
 function createTokenPattern(letters: string, marks: string, formatCharacters: string, flags: string): RegExp {
   const word = `[${letters}][${letters}${marks}]*(?:['’][${letters}${marks}]+)*`;
@@ -10,7 +11,7 @@ function createTokenPattern(letters: string, marks: string, formatCharacters: st
   return new RegExp(`(\\d+(?:[.,]\\d+)*)|(${word})|[^\\s${formatCharacters}${marks}]`, flags);
 }
 
-const latin1TokenPattern = createTokenPattern('a-zA-ZªµºÀ-ÖØ-öø-ÿ', '', '\\xad', 'g');
+const latinTokenPattern = createTokenPattern('a-zA-ZªµºÀ-ÖØ-öø-ſ', '', '\\xad', 'g');
 let unicodeTokenPattern: RegExp | undefined;
 
 /** Unicode property classes are slow to compile and to match, and English and Spanish rarely need them. */
@@ -21,9 +22,9 @@ function getUnicodeTokenPattern(): RegExp {
 /** Splits `text` into words, digit sequences with their inner separators, and single symbols. */
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
-  // Folding Latin-1 text preserves its offsets, so it is folded in one call.
-  const foldedText = LATIN_1_TEXT_PATTERN.test(text) ? foldText(text) : null;
-  const pattern = foldedText === null ? getUnicodeTokenPattern() : latin1TokenPattern;
+  // Folding Latin text preserves its offsets, so it is folded in one call.
+  const foldedText = LATIN_TEXT_PATTERN.test(text) ? foldText(text) : null;
+  const pattern = foldedText === null ? getUnicodeTokenPattern() : latinTokenPattern;
   const hasApostrophe = text.includes("'") || text.includes('’');
   for (let match = pattern.exec(foldedText ?? text); match; match = pattern.exec(match.input)) {
     const source = match[0];

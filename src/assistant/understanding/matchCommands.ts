@@ -23,5 +23,9 @@ export function loadGrammars(language: Language): Grammar[] {
 export function matchCommands(text: string, context: MatchContext): Command[] {
   const { language } = context;
   compiledGrammars[language] ??= new CompiledGrammar(LEXICONS[language], loadGrammars(language), SLOT_TYPES);
-  return matchText(compiledGrammars[language], text, context).flatMap(command => splitAlarmCommand(command, context));
+  const commands: Command[] = [];
+  matchText(compiledGrammars[language], text, context).forEach(command =>
+    commands.push(...splitAlarmCommand(command, context)),
+  );
+  return commands;
 }

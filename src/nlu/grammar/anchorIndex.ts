@@ -1,11 +1,5 @@
+import type { Anchor, AnchorFinder } from './anchorFinder';
 import type { PatternNode } from './types';
-
-const RARE_FREQUENCY = 12;
-/** Relative frequency of a function word, pronoun, auxiliary or question word. */
-const COMMON_WORD_FREQUENCY = 25;
-
-/** Which part of a sequence supplies its anchor. */
-type Selection = 'rarest' | 'first';
 
 interface IndexedPattern<Entry> {
   entry: Entry;
@@ -30,25 +24,17 @@ export class AnchorIndex<Entry> {
   /** Entries whose pattern requires no word. */
   readonly unanchoredEntries: Entry[] = [];
   private readonly postings = new Map<string, Posting<Entry>>();
-  private readonly classFrequencies = new Map<string, number>();
-  private readonly classAnchors = { rarest: new Map<string, string[]>(), first: new Map<string, string[]>() };
   private readonly requirementBits = new Map<string, bigint>();
   private readonly requirementsByNode = new Map<PatternNode, bigint>();
   private allRequirements = 0n;
 
-  constructor(
-    private readonly getClass: (name: string) => PatternNode,
-    private readonly commonWords: ReadonlySet<string>,
-  ) {}
+  constructor(private readonly finder: AnchorFinder) {}
 
   addEntry(root: PatternNode, entry: Entry): void {
-    const symbols: string[] = [];
-    if (!this.collectAnchor(root, 'rarest', symbols)) this.unanchoredEntries.push(entry);
+    const { symbols } = this.finder.findAnchor(root, 'rarest');
+    if (symbols.length === 0) this.unanchoredEntries.push(entry);
     const pattern = { entry, root, requirements: null };
-    for (let index = 0; index < symbols.length; index++) {
-      const { patterns } = this.getPosting(symbols[index]!);
-      if (!patterns.includes(pattern, -1)) patterns.push(pattern);
-    }
+    for (let index = 0; index < symbols.length; index++) this.getPosting(symbols[index]!).patterns.push(pattern);
   }
 
   /** `true` implies that a pattern contains `symbol`; `false` implies nothing. */
@@ -99,16 +85,15 @@ export class AnchorIndex<Entry> {
     if (node.type === 'group' || node.type === 'inclusion') return this.getRequirements(node.child);
     let bits = this.requirementsByNode.get(node);
     if (bits === undefined) {
-      bits = this.addRequirement(node, 'rarest');
-      if (bits && node.type !== 'word') bits |= this.addRequirement(node, 'first');
+      bits = this.addRequirement(this.finder.findAnchor(node, 'rarest'));
+      if (bits && node.type !== 'word') bits |= this.addRequirement(this.finder.findAnchor(node, 'first'));
       this.requirementsByNode.set(node, bits);
     }
     return bits;
   }
 
-  private addRequirement(node: PatternNode, selection: Selection): bigint {
-    const symbols: string[] = [];
-    if (!this.collectAnchor(node, selection, symbols)) return 0n;
+  private addRequirement({ symbols }: Anchor): bigint {
+    if (symbols.length === 0) return 0n;
     const key = symbols.join(' ');
     let bit = this.requirementBits.get(key);
     if (!bit) {
@@ -118,79 +103,5 @@ export class AnchorIndex<Entry> {
         this.getPosting(symbols[index]!).satisfiedRequirements |= bit;
     }
     return bit;
-  }
-
-  /** Searches from the end, where the noun of a request is, and stops at an anchor that is rare enough. */
-  private findRarestChild(children: readonly PatternNode[], limit: number): { child: PatternNode; frequency: number } {
-    let child = children[0]!;
-    let frequency = limit;
-    for (let index = children.length - 1; index >= 0; index--) {
-      const candidateFrequency = this.getFrequency(children[index]!, frequency);
-      if (candidateFrequency >= frequency) continue;
-      child = children[index]!;
-      frequency = candidateFrequency;
-      if (frequency <= RARE_FREQUENCY) break;
-    }
-    return { child, frequency };
-  }
-
-  /** Returns the summed frequency of the anchor of `node`, or a number of at least `limit`. */
-  private getFrequency(node: PatternNode, limit: number): number {
-    switch (node.type) {
-      case 'word':
-        return this.commonWords.has(node.symbol) ? COMMON_WORD_FREQUENCY : 1;
-      case 'class': {
-        const frequency = this.classFrequencies.get(node.name) ?? this.getFrequency(this.getClass(node.name), Infinity);
-        this.classFrequencies.set(node.name, frequency);
-        return frequency;
-      }
-      case 'choice': {
-        let sum = 0;
-        for (let index = 0; index < node.children.length && sum < limit; index++)
-          sum += this.getFrequency(node.children[index]!, limit - sum);
-        return sum;
-      }
-      case 'sequence':
-        return this.findRarestChild(node.children, limit).frequency;
-      case 'group':
-      case 'inclusion':
-        return this.getFrequency(node.child, limit);
-      case 'exclusion':
-        return node.child.type === 'exclusion' ? this.getFrequency(node.child.child, limit) : Infinity;
-      default:
-        return Infinity;
-    }
-  }
-
-  /** Appends the anchor of `node` to `symbols`, and returns whether it has one. */
-  private collectAnchor(node: PatternNode, selection: Selection, symbols: string[]): boolean {
-    switch (node.type) {
-      case 'word':
-        symbols.push(node.symbol);
-        return true;
-      case 'sequence': {
-        const child =
-          selection === 'rarest'
-            ? this.findRarestChild(node.children, Infinity).child
-            : node.children.find(candidate => this.getFrequency(candidate, Infinity) < Infinity);
-        return child !== undefined && this.collectAnchor(child, selection, symbols);
-      }
-      case 'choice':
-        return node.children.every(child => this.collectAnchor(child, selection, symbols));
-      case 'group':
-      case 'inclusion':
-        return this.collectAnchor(node.child, selection, symbols);
-      case 'class': {
-        let anchor = this.classAnchors[selection].get(node.name);
-        if (!anchor && !this.collectAnchor(this.getClass(node.name), selection, (anchor = []))) return false;
-        this.classAnchors[selection].set(node.name, anchor);
-        symbols.push(...anchor);
-        return true;
-      }
-      case 'exclusion':
-        return node.child.type === 'exclusion' && this.collectAnchor(node.child.child, selection, symbols);
-      default:
-        return false;
-    }
   }
 }

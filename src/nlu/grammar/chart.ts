@@ -1,6 +1,6 @@
 import type { MatchContext, SlotMatch, Token } from '../types';
 import type { CompiledGrammar } from './compiledGrammar';
-import type { TrieNode } from './phraseTrie';
+import type { Transitions, TrieNode } from './phraseTrie';
 import type { Capture, EngineClassName, Precondition, SlotType, Span, WordRole } from './types';
 
 // A part of a pattern begins within these many tokens of either end, which bounds the work for long dictated text.
@@ -27,7 +27,7 @@ export class Chart {
   readonly tailStartIndex: number;
   /** The token index of each of `allSymbols`. */
   private readonly tokenIndexes: number[] = [];
-  private readonly allIndexes: number[] = [];
+  private allIndexes: number[] | undefined;
   private readonly possibleClassNames: EngineClassName[];
   private readonly preconditionCache = new Map<Precondition, boolean>();
   private readonly spanCache = new Map<TrieNode, readonly Span[]>();
@@ -40,12 +40,11 @@ export class Chart {
     readonly context: MatchContext,
   ) {
     this.tailStartIndex = tokens.length - TAIL_TOKEN_COUNT;
-    const { roles, symbols, allSymbols, tokenIndexes, allIndexes } = this;
+    const { roles, symbols, allSymbols, tokenIndexes } = this;
     for (let index = 0; index < tokens.length; index++) {
       const { kind, text } = tokens[index]!;
       roles[index] = kind === 'symbol' ? 'filler' : (grammar.roles.get(text) ?? 'content');
       symbols[index] = [text];
-      allIndexes[index] = index;
       allSymbols.push(text);
       tokenIndexes.push(index);
       const lemmas = grammar.findLemmas(tokens, index);
@@ -122,12 +121,20 @@ export class Chart {
     return cached === undefined ? (matches[index] = slotType.parse(this.tokens, index, this.context)) : cached;
   }
 
+  /** Whether `root` begins with a slot whose precondition holds. */
+  canStartAnywhere(root: TrieNode): boolean {
+    const { preconditions } = root.firstSet ?? root.getFirstSet();
+    for (let index = 0; index < preconditions.length; index++) {
+      if (this.checkPrecondition(preconditions[index]!)) return true;
+    }
+    return false;
+  }
+
   /** Returns, in ascending order, the indexes at which a span of `root` may begin. */
   listStartIndexes(root: TrieNode): readonly number[] {
     const { hasSymbol, preconditions } = root.firstSet ?? root.getFirstSet();
-    for (let index = 0; index < preconditions.length; index++) {
-      if (this.checkPrecondition(preconditions[index]!)) return this.allIndexes;
-    }
+    if (preconditions.length > 0 && this.canStartAnywhere(root))
+      return (this.allIndexes ??= this.tokens.map((_, index) => index));
     // With a bound built-in as their callback, these searches execute no bytecode.
     let position = this.allSymbols.findIndex(hasSymbol);
     if (position < 0) return NO_INDEXES;
@@ -173,7 +180,7 @@ export class Chart {
     if (accepted) {
       if (!spans) return true;
       if (index > startIndex) {
-        const allCaptures = captures === NO_CAPTURES ? accepted.constants : accepted.constants.concat(captures);
+        const allCaptures = captures === NO_CAPTURES ? accepted.constants : [...accepted.constants, ...captures];
         spans.push({ startIndex, endIndex: index, score: score + accepted.score, captures: allCaptures });
       }
     }
@@ -190,7 +197,18 @@ export class Chart {
       }
     }
 
-    const { slots, guards } = transitions;
+    return transitions.hasOtherEdges && this.followOtherEdges(transitions, index, startIndex, score, captures, spans);
+  }
+
+  /** The part of `followTrie` that follows typed slots and guards. */
+  private followOtherEdges(
+    { slots, guards }: Transitions,
+    index: number,
+    startIndex: number,
+    score: number,
+    captures: readonly Capture[],
+    spans: Span[] | null,
+  ): boolean {
     for (let slotIndex = 0; slotIndex < slots.length; slotIndex++) {
       const edge = slots[slotIndex]!;
       const match = this.parseSlot(edge.slotType, index);

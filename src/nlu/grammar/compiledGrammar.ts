@@ -1,3 +1,4 @@
+import { AnchorFinder } from './anchorFinder';
 import { AnchorIndex } from './anchorIndex';
 import { foldWord, parsePattern } from './parsePattern';
 import { TrieNode, type Definitions } from './phraseTrie';
@@ -122,9 +123,10 @@ export class CompiledGrammar implements Definitions {
     this.findLemmas = lexicon.createLemmatizer(new Set(foldWord(lemmas.join('')).split('~').slice(1)));
 
     const commonWords = new Set([...this.roles.keys()].filter(word => this.roles.get(word) !== 'topic'));
-    this.engineClassIndex = new AnchorIndex(name => this.getClass(name), commonWords);
+    const finder = new AnchorFinder(name => this.getClass(name), commonWords);
+    this.engineClassIndex = new AnchorIndex(finder);
     for (const name of ENGINE_CLASS_NAMES) this.engineClassIndex.addEntry(this.getClass(name), name);
-    this.index = new AnchorIndex(name => this.getClass(name), commonWords);
+    this.index = new AnchorIndex(finder);
     let id = 0;
     for (const rule of rules) {
       for (const root of rule.patterns.map(parsePattern))

@@ -5,35 +5,17 @@ import { collectCaptures } from './collectCaptures';
 import type { Pattern } from './compiledGrammar';
 import { GapCosts } from './gapCosts';
 import type { TrieNode } from './phraseTrie';
+import { computeScoreBound, estimateMaxScore } from './scoreBounds';
 import { NO_INTENT, type Alignment, type Match, type Rule } from './types';
 
 const MIN_SCORE = 0.55;
 const SCORE_TOLERANCE = 1e-6;
 /** A match with this score is not compared with the patterns that require no word, whose slots are costly to parse. */
 const CONCLUSIVE_SCORE = 4.6;
-/** What the other parts and the modifiers of a pattern are assumed to add at most to its required parts. */
-const MAX_SCORE_PER_OTHER_TOKEN = 0.6;
-const ESTIMATE_MARGIN = 1.5;
 
 interface Candidate {
   pattern: Pattern;
   maxScore: number;
-}
-
-/** Returns an optimistic score of `pattern`, or `-Infinity` if a required part is absent. */
-function estimateMaxScore(chart: Chart, pattern: Pattern): number {
-  const { requiredParts, maxWeight } = chart.grammar.getProgram(pattern);
-  let score = maxWeight + ESTIMATE_MARGIN + MAX_SCORE_PER_OTHER_TOKEN * chart.tokens.length;
-  for (let partIndex = 0; partIndex < requiredParts.length && score > -Infinity; partIndex++) {
-    const spans = chart.getSpans(requiredParts[partIndex]!);
-    let maxGain = -Infinity;
-    for (let spanIndex = 0; spanIndex < spans.length; spanIndex++) {
-      const span = spans[spanIndex]!;
-      maxGain = Math.max(maxGain, span.score - MAX_SCORE_PER_OTHER_TOKEN * (span.endIndex - span.startIndex));
-    }
-    score += maxGain;
-  }
-  return score;
 }
 
 function meetsPreconditions(chart: Chart, pattern: Pattern): boolean {
@@ -44,8 +26,15 @@ function meetsPreconditions(chart: Chart, pattern: Pattern): boolean {
   return true;
 }
 
-function compareCandidates(left: Candidate, right: Candidate): number {
-  return right.maxScore - left.maxScore || left.pattern.id - right.pattern.id;
+/** Keeps `candidates` in descending order of `maxScore`, and then in the order of their patterns. */
+function insertCandidate(candidates: Candidate[], pattern: Pattern, maxScore: number): void {
+  let index = candidates.length;
+  for (; index > 0; index--) {
+    const previous = candidates[index - 1]!;
+    if ((previous.maxScore - maxScore || pattern.id - previous.pattern.id) > 0) break;
+    candidates[index] = previous;
+  }
+  candidates[index] = { pattern, maxScore };
 }
 
 /** Returns the patterns whose required words and parts occur in the chart, most promising first. */
@@ -55,10 +44,10 @@ function listCandidates(chart: Chart): Candidate[] {
   for (let index = 0; index < patterns.length; index++) {
     const pattern = patterns[index]!;
     if (!meetsPreconditions(chart, pattern)) continue;
-    const maxScore = estimateMaxScore(chart, pattern);
-    if (maxScore > MIN_SCORE) candidates.push({ pattern, maxScore });
+    const maxScore = estimateMaxScore(chart, pattern.program ?? chart.grammar.getProgram(pattern));
+    if (maxScore > MIN_SCORE) insertCandidate(candidates, pattern, maxScore);
   }
-  return candidates.length > 1 ? candidates.sort(compareCandidates) : candidates;
+  return candidates;
 }
 
 function createMatch(costs: GapCosts, rule: Rule, alignment: Alignment): Match | null {
@@ -81,7 +70,9 @@ export function findBestMatch(chart: Chart): Match | null {
     patternId: -1,
   };
   const tryPattern = (pattern: Pattern): void => {
-    const { steps, modifiers } = chart.grammar.getProgram(pattern);
+    const program = chart.grammar.getProgram(pattern);
+    if (best.match && computeScoreBound(chart, program) < best.score - 2 * SCORE_TOLERANCE) return;
+    const { steps, modifiers } = program;
     let costs = costsByModifiers.get(modifiers);
     if (!costs) costsByModifiers.set(modifiers, (costs = new GapCosts(chart, modifiers)));
     const minScore = best.score + (pattern.id < best.patternId ? -SCORE_TOLERANCE : SCORE_TOLERANCE);
@@ -92,7 +83,10 @@ export function findBestMatch(chart: Chart): Match | null {
   const candidates = listCandidates(chart);
   for (let index = 0; index < candidates.length && candidates[index]!.maxScore >= best.score; index++)
     tryPattern(candidates[index]!.pattern);
-  if (best.score < CONCLUSIVE_SCORE)
-    chart.grammar.index.unanchoredEntries.filter(pattern => meetsPreconditions(chart, pattern)).forEach(tryPattern);
+  if (best.score < CONCLUSIVE_SCORE) {
+    chart.grammar.index.unanchoredEntries.forEach(pattern => {
+      if (meetsPreconditions(chart, pattern)) tryPattern(pattern);
+    });
+  }
   return best.match?.rule.intent === NO_INTENT ? null : best.match;
 }

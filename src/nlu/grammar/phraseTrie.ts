@@ -24,6 +24,8 @@ export interface Transitions {
   slots: { slotName: string; slotType: SlotType; target: TrieNode }[];
   /** Each `target` continues at the same token, provided that `excluded` does not match there. */
   guards: { excluded: TrieNode; target: TrieNode }[];
+  /** Whether there are `slots` or `guards`. */
+  hasOtherEdges: boolean;
   /** The best item that is complete. */
   accepted: Item | null;
 }
@@ -55,8 +57,9 @@ export class TrieNode {
 
   getTransitions(): Transitions {
     if (this.transitions) return this.transitions;
-    const transitions: Transitions = { words: null, slots: [], guards: [], accepted: null };
-    for (const item of this.items) this.continueItem(item, transitions);
+    const transitions: Transitions = { words: null, slots: [], guards: [], hasOtherEdges: false, accepted: null };
+    for (let index = 0; index < this.items.length; index++) this.continueItem(this.items[index]!, transitions);
+    transitions.hasOtherEdges = transitions.slots.length + transitions.guards.length > 0;
     return (this.transitions = transitions);
   }
 
