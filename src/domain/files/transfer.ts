@@ -120,12 +120,21 @@ async function copyTree(
   }
 }
 
-/** Deletes only what was copied: it rejects at a file that has changed, or a directory that has a new entry. */
+/** Deletes the source of a move. It deletes nothing if `tree` has a new or changed entry, and never a changed file. */
 async function removeCopiedTree(fileSystem: FileSystemService, tree: readonly DirectoryEntry[]): Promise<void> {
-  for (const entry of tree.toReversed()) {
-    if (!entry.isDirectory && !isSameVersion(entry, await fileSystem.stat(entry.path))) {
+  const copiedEntries = new Map(tree.map(entry => [entry.path, entry]));
+
+  function assertCopied(entry: DirectoryEntry): void {
+    const copiedEntry = copiedEntries.get(entry.path);
+    if (!copiedEntry || (!entry.isDirectory && !isSameVersion(entry, copiedEntry))) {
       throw new Error(`${entry.path} changed during the move`);
     }
+  }
+
+  const currentTree = await listTree(tree.slice(0, 1), directory => fileSystem.listDirectory(directory.path));
+  currentTree.forEach(assertCopied);
+  for (const entry of currentTree.reverse()) {
+    assertCopied(await fileSystem.stat(entry.path));
     await removeEntry(fileSystem, entry);
   }
 }

@@ -55,18 +55,17 @@ export function CameraScreen(): ReactElement {
   const t = useTranslator('camera');
   const { isGranted } = usePermission('camera');
   const isLoaded = usePersisted(scanBinding) === 'loaded';
-  if (isGranted && isLoaded) {
-    return (
-      <ThemeScope name="dark" className="flex-1 bg-black">
-        <CameraContent />
-      </ThemeScope>
-    );
-  }
   return (
-    <Screen title={t('title')} isScrollable>
-      <PermissionGate permission="camera" icon={Camera}>
-        <PersistedGate binding={scanBinding}>{null}</PersistedGate>
-      </PermissionGate>
-    </Screen>
+    <ThemeScope name="dark" className="flex-1 bg-black">
+      {isGranted && isLoaded ? (
+        <CameraContent />
+      ) : (
+        <Screen title={t('title')} isScrollable>
+          <PermissionGate permission="camera" icon={Camera}>
+            <PersistedGate binding={scanBinding}>{null}</PersistedGate>
+          </PermissionGate>
+        </Screen>
+      )}
+    </ThemeScope>
   );
 }

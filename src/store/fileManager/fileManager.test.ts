@@ -128,11 +128,11 @@ describe('a move to another volume', () => {
     expect(app.getToastText()).toBe(expectedText);
   });
 
-  it.each(['Album/a.txt', 'Album/new.txt'])('keeps %s, which another app writes during the move', async path => {
+  it.each(['Album/a.txt', 'Album/new.txt'])('keeps the source if another app writes %s', async path => {
     const app = await startStorageApp(ALBUM);
     interceptCopy(app, 2, () => app.fileSystem.addFiles([{ path, content: 'edited' }]));
     await runTransfer(app, 'move', ['Album'], MEMORY_CARD_ROOT);
-    expect((await app.readTree())[path]).toBe('edited');
+    expect(await app.readTree()).toEqual({ ...ALBUM, [path]: 'edited' });
     expect(await app.readTree(MEMORY_CARD_ROOT)).toEqual(ALBUM);
   });
 });

@@ -11,6 +11,7 @@ import type { CameraCapabilities, CameraMode } from '../../../services/storage/c
 import type { ShutterState } from '../hooks/useShutter';
 
 const ZOOM_PRESETS = [1, 2, 5];
+const MAX_PRESET_COUNT = 3;
 
 interface ShutterButtonProps {
   mode: CameraMode;
@@ -44,7 +45,10 @@ export function ZoomPresets({
   onChange,
 }: CameraCapabilities & { zoom: number; onChange: (zoom: number) => void }): ReactElement {
   const { formatNumber } = useFormatter();
-  const presets = [...(minZoom < 1 ? [minZoom] : []), ...ZOOM_PRESETS.filter(preset => preset <= maxZoom)];
+  const presets = [...(minZoom < 1 ? [minZoom] : []), ...ZOOM_PRESETS.filter(preset => preset <= maxZoom)].slice(
+    0,
+    MAX_PRESET_COUNT,
+  );
   const activePreset = presets.findLast(preset => preset <= zoom);
   return (
     <View className="absolute bottom-1 flex-row gap-2 self-center">

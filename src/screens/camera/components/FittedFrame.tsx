@@ -15,6 +15,7 @@ export function FittedFrame({ proportions, className = '', children }: FittedFra
   const size = bounds && fitSize(proportions, bounds.width, bounds.height);
   return (
     <View
+      testID="fitted-frame"
       className={`flex-1 items-center justify-center ${className}`}
       onLayout={event => setBounds(event.nativeEvent.layout)}
     >

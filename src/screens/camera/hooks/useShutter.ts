@@ -24,7 +24,7 @@ interface ShutterOptions {
   onPageAdd: () => void;
 }
 
-/** `pressShutter` also stops a countdown or a recording, as hiding the screen does. A started capture is always saved. */
+/** `pressShutter` also stops a countdown or a recording, as hiding the screen does. Saving outlives the screen. */
 export function useShutter({ camera, mode, zoom, timerSeconds, onPageAdd }: ShutterOptions): {
   state: ShutterState;
   pressShutter: () => void;
