@@ -1,4 +1,3 @@
-import { createId } from '../../domain/ids';
 import type { CopyOptions, FileError, FileErrorCode, FileSystemService } from '../../services/files/fileSystem';
 import type { Spec } from '../specs/NativeFileSystem';
 
@@ -22,6 +21,8 @@ function throwFileError(cause: unknown): never {
 
 /** `nativeModule` does the long work: the library lists and hashes on the thread of all modules, and cannot stop a copy. */
 export function createFileSystemService(library: FileSystemLibrary, nativeModule: Spec): FileSystemService {
+  let copyCount = 0;
+
   /** Runs `writePath` only if `path` does not exist, and deletes what a failed `writePath` leaves there. */
   async function createExclusively(path: string, writePath: () => Promise<void>): Promise<void> {
     if (await library.exists(path)) throw new Error(`EEXIST: ${path} already exists`);
@@ -49,7 +50,7 @@ export function createFileSystemService(library: FileSystemLibrary, nativeModule
   }
 
   async function copyFile(sourcePath: string, destinationPath: string, options: CopyOptions): Promise<void> {
-    const copyId = createId();
+    const copyId = String(++copyCount);
     const cancelCopy = (): void => nativeModule.cancelCopy(copyId);
     const subscription = nativeModule.onCopyProgress(progress => {
       if (progress.copyId === copyId) options.onProgress?.(progress.copiedBytes);

@@ -6,7 +6,6 @@ import {
   ImageFormat,
   MipmapMode,
   Skia,
-  TileMode,
   type SkCanvas,
   type SkImage,
   type SkPaint,
