@@ -1,5 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
-import { buildEventSlots } from './slots';
+import { addDueAt } from '../dueSlots';
 
 export const grammar: Grammar = {
   classes: {
@@ -66,7 +66,7 @@ export const grammar: Grammar = {
       intent: 'calendar.create',
       examples: ['Schedule lunch with Ana on Friday at 1 pm'],
       modifiers: '{dateTime} | for {durationSeconds:duration} | <onCalendar>',
-      buildSlots: buildEventSlots,
+      buildSlots: addDueAt,
       patterns: [
         '<book> {title:phrase} <onCalendar> {title:phrase} +1',
         '{title:phrase} (<book> (it|this|that) <onCalendar>) +1',

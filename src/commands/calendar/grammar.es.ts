@@ -1,5 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
-import { buildEventSlots } from './slots';
+import { addDueAt } from '../dueSlots';
 
 export const grammar: Grammar = {
   classes: {
@@ -78,7 +78,7 @@ export const grammar: Grammar = {
       intent: 'calendar.create',
       examples: ['Agenda una comida con Ana el viernes a las 2'],
       modifiers: '{dateTime} | (de|durante) {durationSeconds:duration} | <onCalendar>',
-      buildSlots: buildEventSlots,
+      buildSlots: addDueAt,
       patterns: [
         '(<book>|<want>) {title:phrase} <onCalendar> {title:phrase} +1',
         '{title:phrase} (<book> <onCalendar>) +1',

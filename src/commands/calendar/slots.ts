@@ -1,6 +1,5 @@
 import type { DateTimeParts } from '../../domain/time/types';
-import type { ParseContext } from '../../nlu/types';
-import { addDueAt, type DueSlots } from '../dueSlots';
+import type { DueSlots } from '../dueSlots';
 
 /** `dueAt` is the start. A `dateTime` with a day and no time describes an all-day event. */
 export interface CalendarCreateSlots extends DueSlots {
@@ -16,9 +15,4 @@ export interface CalendarQuerySlots {
   query?: string;
   /** Only the next event is asked for. */
   isNext?: boolean;
-}
-
-/** "Dinner with Ana yesterday" is a remark, not a new event. */
-export function buildEventSlots(slots: CalendarCreateSlots, context: ParseContext): CalendarCreateSlots | null {
-  return (slots.dateTime?.day?.dayOffset ?? 0) < 0 ? null : addDueAt(slots, context);
 }

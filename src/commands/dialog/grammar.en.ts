@@ -2,8 +2,8 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    removable:
-      '<alarm> {target=alarm}|<timer> {target=timer}|<reminder> {target=reminder}|<list> {target=list}|<note> {target=note}',
+    removable: `<alarm> {target=alarm} | <timer> {target=timer} | <reminder> {target=reminder} | <list> {target=list}
+      | <note> {target=note}`,
     except: "(except|but|other than|apart from|besides|that (aren't|are not)) {reason=exception}",
   },
   rules: [
@@ -59,7 +59,7 @@ export const grammar: Grammar = {
       intent: 'dialog.unsupported',
       patterns: [
         '(<delete>|<stop>) ... (!(alarm|timer|reminder|note) <removable>) * <except> * +14',
-        `(<delete>|<stop>) ((all|everything) <except>) ... <removable> * +14`,
+        '(<delete>|<stop>) ((all|everything) <except>) ... <removable> * +14',
         `^ (!update (<delete> | <change> | postpone | call off | skip | decline) !([my | the] (<alarm> | <list>)))
           {query:name} ((<event> | (my | our) <occasion> | (from | off | on | in) [my | the] <calendar>
           | my (<calendar> | schedule)) !<featureNoun>) {reason=eventChange} * +4`,

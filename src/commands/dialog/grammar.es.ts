@@ -2,8 +2,8 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    removable:
-      '<alarm> {target=alarm}|<timer> {target=timer}|<reminder> {target=reminder}|<list> {target=list}|<note> {target=note}',
+    removable: `<alarm> {target=alarm} | <timer> {target=timer} | <reminder> {target=reminder} | <list> {target=list}
+      | <note> {target=note}`,
     except: '(excepto|salvo|menos (el|la|los|las)|pero no|que no sean) {reason=exception}',
   },
   rules: [
@@ -62,7 +62,7 @@ export const grammar: Grammar = {
       intent: 'dialog.unsupported',
       patterns: [
         '(<delete>|<stop>) ... (!(alarma|temporizador|recordatorio|nota) <removable>) * <except> * +14',
-        `(<delete>|<stop>) ((todo|todos|todas) <except>) ... <removable> * +14`,
+        '(<delete>|<stop>) ((todo|todos|todas) <except>) ... <removable> * +14',
         `^ (!~actualizar (<delete> | <change> | <snooze> | ~vaciar) !([mi | el | la] (<alarm> | <list> | <notice>)))
           {query:name} (<event> | mi <occasion> | (de mi | de la | del | mi) <calendar>) {reason=eventChange} * +4`,
         `^ (~colgar [la llamada | el teléfono] | (~contestar | ~responder | ~rechazar | ~terminar

@@ -7,8 +7,7 @@ export const grammar: Grammar = {
     bareList: 'groceries | shopping | to dos | todos | tasks | chores | errands | things to do',
     addItem: `~add | ~put | include | insert | append | place | write [down] | throw | stick | enter | save | jot down
       | note | pop | toss | tack | type | jot`,
-    removeItem: `(<delete> | take | strike | knock | cut | pull | get !rid | move) {scope=items}
-      | exclude {scope=items}`,
+    removeItem: '(<delete> | take | strike | knock | cut | pull | get !rid | move | exclude) {scope=items}',
     checkItem: '(cross|check|tick|mark|scratch) !(if|whether|to|my|the list|what|for|on) [off|out] {scope=check}',
     listOwner: "my | the | our | this | that | today's | tomorrow's",
   },

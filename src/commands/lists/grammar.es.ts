@@ -8,7 +8,7 @@ export const grammar: Grammar = {
       | (tareas | pendientes | quehaceres) {listKind=todo} | cosas (por | que) hacer {listKind=todo}`,
     addItem: `~añadir | ~agregar | ~poner | ~incluir | ~meter | ~apuntar | ~anotar | ~insertar | ~guardar | ~escribir
       | ~sumar | ~colocar | ~incorporar | ~echar | ~introducir | ~ingresar | ~registrar`,
-    removeItem: '(<delete> | ~sacar | ~excluir) {scope=items} | ~extraer | ~restar | ~omitir',
+    removeItem: '(<delete> | ~sacar | ~excluir | ~extraer | ~restar | ~omitir) {scope=items}',
     checkItem: '(~tachar|~marcar) {scope=check}',
     listOwner: 'mi | mis | la | las | el | nuestra | esta | esa | tu | una | alguna',
   },

@@ -10,10 +10,10 @@ export const grammar: Grammar = {
     pause: '~pause | hold | suspend | freeze | mute | snooze | interrupt | break | temporarily stop',
     resume: `~resume | ~continue | unpause | un pause | carry on | keep | proceed | reactivate | unfreeze | play
       | go on | restore`,
-    lengthen: `(~add | ~extend | ~increase | lengthen | prolong | tack on | plus | bump [up] | raise) {sign=1}
-      | include | delay`,
+    lengthen: `(~add | ~extend | ~increase | lengthen | prolong | tack on | plus | bump [up] | raise | include
+      | delay) {sign=1}`,
     shorten: `(~subtract | ~remove | ~reduce | ~decrease | shorten | take [away | off] | ~cut | deduct | delete
-      | minus | knock | shave | lower | drop) {sign=-1} | trim`,
+      | minus | knock | shave | lower | drop | trim) {sign=-1}`,
     timerDelta: '[another|an (additional|extra)] {deltaSeconds:duration} [more]',
     // Matches no token. It requires that the duration after it is worded like "5 more minutes".
     beforeMore: '!!({integer} (more|extra|additional))',

@@ -14,9 +14,9 @@ export const grammar: Grammar = {
     resume: `~reanudar | ~continuar | ~seguir [adelante] | ~retomar | ~reactivar | ~proseguir | ~despausar | ~volver
       | ~quitar la pausa | ~dejar (correr | que siga) | ~mantener | ~restaurar | recomienza | ~reproducir`,
     lengthen: `(~añadir | ~agregar | ~sumar | ~aumentar | ~alargar | ~extender | ~ampliar | ~prolongar | ~incrementar
-      | ~subir) {sign=1} | ~adicionar | ~incluir | ~retrasar`,
+      | ~subir | ~adicionar | ~incluir | ~retrasar) {sign=1}`,
     shorten: `(~quitar | ~restar | ~reducir | ~descontar | ~acortar | ~disminuir | ~bajar | ~recortar | ~sacar
-      | ~eliminar | ~borrar | ~sustraer | ~decrementar) {sign=-1} | ~retirar | ~remover | ~deducir | ~rebajar`,
+      | ~eliminar | ~borrar | ~sustraer | ~decrementar | ~retirar | ~remover | ~deducir | ~rebajar) {sign=-1}`,
     timerDelta: '[otros|otro|otra|otras] {deltaSeconds:duration} [más|extra|~adicional]',
     timeLeft: 'queda | quedan | falta | faltan | resta | restan | ~restante | lleva | llevo | ha pasado | transcurrido',
     howLong: 'cuánto [más] [tiempo] [más] | cuántos (minutos|segundos) [más] | cuántas horas',

@@ -138,7 +138,7 @@ export const SYNONYM_GROUPS = [
   'car, vehicle, coche, carro, auto, vehiculo',
   'manual, guide, instructions, guia, instrucciones',
   'passport, pasaporte',
-  'insurance, insurance policy, seguro, poliza, poliza de seguro, poliza del seguro',
+  'insurance, seguro, poliza de seguro, poliza del seguro',
   'recipe, receta',
   'vacation, holiday, holidays, vacaciones',
   'birthday, bday, cumpleanos, cumple',
