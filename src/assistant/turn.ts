@@ -8,6 +8,7 @@ import { selectActiveWindowId } from '../store/device/slice';
 import { getServices, waitForTimeout } from '../store/effects';
 import { getFormatter, getTranslator } from '../store/settings/localization';
 import { recognizeUtterance } from '../store/speech/sagas';
+import { requestReceived } from '../store/speech/slice';
 import { clearMatchingDraft, CLOUD_INTENT, createCloudCommand, restoreDraft } from './cloudQuestion';
 import { cancelPrompt, confirmPrompt, presentReply, undoLatestAction } from './dialog';
 import { isPromptResult, runCommands, type TurnStep } from './execution';
@@ -35,7 +36,7 @@ function* showNotice(result: CommandResult): SagaGenerator<TurnStep[]> {
   return [{ command: { intent: 'input.reject', slots: {} }, result }];
 }
 
-export function* runTextTurn(input: string): SagaGenerator<TurnStep[]> {
+export function* runTextTurn(input: string, isSpoken = false): SagaGenerator<TurnStep[]> {
   const text = input.trim();
   if (text === '') return [];
   if (text.length > MAX_TURN_TEXT_LENGTH) {
@@ -46,6 +47,7 @@ export function* runTextTurn(input: string): SagaGenerator<TurnStep[]> {
     return yield* showNotice({ kind: 'error', title: t('tooLongTitle'), text: t('tooLong', lengths) });
   }
   yield* put(phaseChanged('processing'));
+  yield* put(requestReceived({ isSpoken }));
   yield* clearMatchingDraft(text);
   return yield* routeUtterance(text);
 }
@@ -57,7 +59,7 @@ function* runVoiceTurn(isFollowUp = false): SagaGenerator<TurnStep[]> {
     if (outcome.failure === 'cancelled' || (isFollowUp && outcome.failure === 'noSpeech')) return [];
     return yield* showNotice(yield* createSpeechFailureResult(outcome.failure));
   }
-  const steps = yield* runTextTurn(outcome.transcript);
+  const steps = yield* runTextTurn(outcome.transcript, true);
   const results = steps.map(step => step.result);
   yield* speakResults(results);
   const isInForeground = (yield* select(selectActiveWindowId)) !== null;

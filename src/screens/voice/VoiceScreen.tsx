@@ -22,8 +22,8 @@ import { useVoiceSession } from './hooks/useVoiceSession';
 
 const COMPACT_ORB_SIZE = 84;
 
-/** A large orb that shrinks to make room for a card. */
-function VoiceOrb({ isCompact }: { isCompact: boolean }): ReactElement {
+/** A large orb, or the ribbon of wave mode, that shrinks to make room for a card. */
+function VoiceOrb({ isCompact, isWave }: { isCompact: boolean; isWave: boolean }): ReactElement {
   const dispatch = useDispatch();
   const frame = useSafeAreaFrame();
   const size = Math.round(Math.min(frame.width * 0.52, frame.height * 0.24));
@@ -32,7 +32,7 @@ function VoiceOrb({ isCompact }: { isCompact: boolean }): ReactElement {
   );
   const areaStyle = useAnimatedStyle(() => ({ height: size * scale.get() * (1.15 + 0.6 * scale.get()) }));
   const orbStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  if (useSelector(selectHomeMode) === 'wave') {
+  if (isWave) {
     return (
       <RibbonButton
         width={frame.width}
@@ -58,6 +58,7 @@ export function VoiceScreen(): ReactElement {
   const { goBack, windowId } = useWindow();
   const messages = useVoiceSession();
   const phase = useSelector(selectPhase);
+  const isWave = useSelector(selectHomeMode) === 'wave';
   const hasNotice = useSelector(selectNotice) !== null;
   const hasPrompt = useSelector(selectPrompt) !== null;
   const showsCard = hasNotice || hasPrompt || (phase !== 'listening' && messages.at(-1)?.role === 'assistant');
@@ -83,7 +84,7 @@ export function VoiceScreen(): ReactElement {
         >
           <LatestExchange messages={messages} />
         </ScrollView>
-        <VoiceOrb isCompact={showsCard} />
+        <VoiceOrb isCompact={showsCard} isWave={isWave} />
         <View className="flex-row items-center gap-3 px-8 pb-7 pt-2">
           <IconButton
             icon={Keyboard}
@@ -94,7 +95,7 @@ export function VoiceScreen(): ReactElement {
             onPress={() => dispatch(navigationRequested({ name: 'Chat', params: { focusesInput: true } }))}
           />
           <Text variant="footnote" tone="muted" className="flex-1 text-center">
-            {t(`orbHint.${phase}`)}
+            {t(`${isWave ? 'waveHint' : 'orbHint'}.${phase}`)}
           </Text>
           <IconButton
             icon={X}

@@ -20,6 +20,13 @@ export const assistant = {
     speaking: 'Tap the orb to stop',
     error: 'Tap the orb to talk',
   },
+  waveHint: {
+    idle: 'Tap the wave to talk',
+    listening: 'Tap the wave to finish',
+    processing: 'Thinking…',
+    speaking: 'Tap the wave to stop',
+    error: 'Tap the wave to talk',
+  },
   listeningOnDevice: 'Listening on this phone',
   listeningPrompt: 'Go ahead, I’m listening',
   emptyTitle: 'How can I help?',

@@ -16,6 +16,13 @@ export const assistant: typeof english = {
     speaking: 'Toca el orbe para parar',
     error: 'Toca el orbe para hablar',
   },
+  waveHint: {
+    idle: 'Toca la onda para hablar',
+    listening: 'Toca la onda para terminar',
+    processing: 'Pensando…',
+    speaking: 'Toca la onda para parar',
+    error: 'Toca la onda para hablar',
+  },
   listeningOnDevice: 'Escuchando en este teléfono',
   listeningPrompt: 'Dime, te escucho',
   emptyTitle: '¿En qué te ayudo?',
