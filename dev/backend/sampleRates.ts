@@ -14,6 +14,8 @@ const RATES_PER_DOLLAR = {
   PEN: 3.6, PYG: 7_400, UYU: 40, VES: 200,
 };
 
+const SOURCE_NAME = 'Sample Bank';
+
 export const SAMPLE_RATE_PATHS = ['/rates/euro.xml', '/rates/dollar.json'] as const;
 
 function getCurrentDate(): string {
@@ -25,6 +27,7 @@ export function formatEcbFeed(date: string, rates: Record<string, number | strin
   return `<?xml version="1.0" encoding="UTF-8"?>
 <gesmes:Envelope xmlns:gesmes="http://www.gesmes.org/xml/2002-08-01">
   <gesmes:subject>Sample rates</gesmes:subject>
+  <gesmes:Sender><gesmes:name>${SOURCE_NAME}</gesmes:name></gesmes:Sender>
   <Cube><Cube time='${date}'>${cubes.join('')}</Cube></Cube>
 </gesmes:Envelope>`;
 }
@@ -36,6 +39,6 @@ export function createSampleRatesRouter(): Router {
     .Router()
     .get(euroPath, (_request, response) => response.type('xml').send(formatEcbFeed(getCurrentDate(), RATES_PER_EURO)))
     .get(dollarPath, (_request, response) =>
-      response.json({ base: 'USD', date: getCurrentDate(), rates: RATES_PER_DOLLAR }),
+      response.json({ base: 'USD', date: getCurrentDate(), source: SOURCE_NAME, rates: RATES_PER_DOLLAR }),
     );
 }

@@ -14,6 +14,7 @@ function addMissingRates(merged: Rates, snapshot: Rates, sharedCode: string): Ra
     rates: { ...merged.rates, ...Object.fromEntries(missingRates) },
     fetchedAt: Math.min(merged.fetchedAt, snapshot.fetchedAt),
     publicationDate: [merged.publicationDate, snapshot.publicationDate].sort()[0]!,
+    sourceNames: [...new Set([...merged.sourceNames, ...snapshot.sourceNames])],
   };
 }
 

@@ -7,14 +7,21 @@ type PublishedRates = Omit<Rates, 'fetchedAt'>;
 
 const codeSchema = z.string().trim().toUpperCase().pipe(currencyCodeSchema);
 const rateSchema = z.union([z.number(), z.string().transform(Number)]).pipe(z.number().positive());
+const sourceNameSchema = z.string().trim().min(1).max(80);
 
 const jsonSchema = z
   .object({
     base: codeSchema,
     date: z.iso.date(),
+    source: sourceNameSchema.nullish(),
     rates: z.record(codeSchema, rateSchema).refine(rates => Object.keys(rates).length > 0, 'expected a currency'),
   })
-  .transform(({ base, date, rates }): PublishedRates => ({ base, publicationDate: date, rates }));
+  .transform(({ base, date, source, rates }): PublishedRates => ({
+    base,
+    publicationDate: date,
+    sourceNames: [source ?? null],
+    rates,
+  }));
 
 const ecbDaySchema = z.object({
   time: z.iso.date(),
@@ -22,12 +29,17 @@ const ecbDaySchema = z.object({
 });
 
 const ecbSchema = z
-  .object({ Envelope: z.object({ Cube: z.tuple([z.object({ Cube: z.array(ecbDaySchema) })]) }) })
+  .object({
+    Envelope: z.object({
+      Sender: z.object({ name: sourceNameSchema }).optional(),
+      Cube: z.tuple([z.object({ Cube: z.array(ecbDaySchema) })]),
+    }),
+  })
   .transform(({ Envelope }): PublishedRates => {
     // The history feeds list several days.
     const day = Envelope.Cube[0].Cube.reduce((a, b) => (b.time > a.time ? b : a));
     const rates = Object.fromEntries(day.Cube.map(({ currency, rate }) => [currency, rate]));
-    return { base: 'EUR', publicationDate: day.time, rates };
+    return { base: 'EUR', publicationDate: day.time, sourceNames: [Envelope.Sender?.name ?? null], rates };
   });
 
 const xmlParser = new XMLParser({

@@ -39,7 +39,13 @@ describeBackends(
       feedBody = FEED;
       await context.runJobsAfter(millisecondsInHour);
       const rates = { EUR: 1, USD: 1.25, GBP: 0.8 };
-      const expected = { base: 'EUR', rates, fetchedAt: context.now, publicationDate: '2030-03-08' };
+      const expected = {
+        base: 'EUR',
+        rates,
+        fetchedAt: context.now,
+        publicationDate: '2030-03-08',
+        sourceNames: ['Sample Bank'],
+      };
       expect(await getRates()).toEqual(expected);
 
       feedBody = FEED.slice(0, FEED.indexOf('GBP'));
@@ -55,6 +61,7 @@ describeBackends(
         rates: { ...rates, COP: 5_000 },
         fetchedAt: modifiedAt.getTime(),
         publicationDate: '2030-03-01',
+        sourceNames: ['Sample Bank', null],
       });
     });
 
