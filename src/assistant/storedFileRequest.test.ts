@@ -29,6 +29,7 @@ it.each([
   ['I want to listen to Clair de Lune', 'en', 'Clair de Lune'],
   ['show me the biology notes', 'en', 'biology notes'],
   ['abre la lista de invitados', 'es', 'lista de invitados'],
+  ['Newsletter.pdf', 'en', 'Newsletter.pdf'],
   ['quiero ver el menú', 'es', 'el menú'],
 ])('takes "%s" for a file request', async (text, language, query) => {
   expect(await matchRequest(text, language)).toEqual({

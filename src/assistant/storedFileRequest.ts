@@ -16,13 +16,17 @@ import { matchAnswer } from './understanding/matchAnswer';
 const REQUEST_PATTERNS: Record<Language, string> = {
   en: `^ ((open [up]|(pull|bring) up|show|display|find|view|see|read|get|fetch|locate
     |look (at|for)|search for|play|watch|listen to|unzip
-    |extract|put on|check|review|go to|(continue|keep) reading|<want> !to) [me]
+    |extract|put on|start|i'm looking for|check|review|go to|(continue|keep) reading|<want> !to) [me]
     | (where is|where are|where's) {asksLocation=yes}) {query:phrase} [(aloud|out loud) {isAloud=true} $] +3`,
   es: `^ ([me] (~abrir|~mostrar|~enseñar|~buscar|~encontrar|~ver|~leer|~sacar|~poner|~reproducir|~escuchar|<want>
-    |~seguir leyendo|~descomprimir|~traer|~darme|~revisar|~mirar|~consultar|~ir (a|al))
+    |~seguir leyendo|~descomprimir|~traer|~darme|~revisar|~visualizar|estoy buscando|~echar un vistazo [a]
+    |~mirar|~consultar|~ir (a|al))
     | ~leer <aloud> {isAloud=true}
     | dónde (está|están) {asksLocation=yes}) {query:phrase} [<aloud> {isAloud=true} $] +3`,
 };
+
+/** A request that is only a document's name: "timesheet.xlsx". */
+const FILE_NAME_PATTERN = /^[^\s/]+\.(?:pdf|docx?|xlsx?|pptx?|od[pst]|csv|txt|epub)$/i;
 
 /** Intents whose keyword occurs in file names: "Meeting agenda.docx", "Packing list.txt", "Volume 2.pdf". */
 const OVERLAPPING_INTENTS = [
@@ -68,6 +72,7 @@ function* namesStoredFile(query: FileQuery, asksLocation: boolean): SagaGenerato
 export function* preferStoredFile(text: string, commands: Command[], context: MatchContext): SagaGenerator<Command[]> {
   const [command] = commands;
   if (command && (commands.length > 1 || !OVERLAPPING_INTENTS.includes(command.intent))) return commands;
+  if (FILE_NAME_PATTERN.test(text)) return [{ intent: 'file.open', slots: { query: text } }];
   const { query, asksLocation, isAloud } = matchAnswer(text, REQUEST_PATTERNS[context.language], context) ?? {};
   if (typeof query !== 'string') return commands;
   const fileQuery = parseFileQuery(query, context);

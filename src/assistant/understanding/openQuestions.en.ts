@@ -79,6 +79,8 @@ export const grammar: Grammar = {
         '^ (is it (bad|good|healthy|safe|rude|better|normal) to) * <featureNoun> * +4',
         '(<delete>|<stop>) * (except|but|other than|apart from|besides) * +14',
         '^ (i [just|already|accidentally] (deleted|removed|erased|missed)) ... (<featureNoun>|<event>) ... +4',
+        '* (price of (gold|silver|oil|gas)) * +3',
+        '^ (how many {unit} (does|do|should) [a|an] !({unit}|{number}|it|i|you) {word} (sleep|live|weigh|eat|drink|need)) * +2',
       ],
     },
   ],

@@ -84,6 +84,8 @@ export const grammar: Grammar = {
         '^ ((cómo|se puede) (rastrear|terminar|grabar|bloquear|desviar|recuperar|escribir|redactar)) * +4',
         '(<delete>|<stop>) * (excepto|salvo|menos (el|la|los|las)|pero no) * +14',
         '<delete> ... <featureNoun> ... (sin querer|por (error|accidente)) $ +4',
+        '^ <open> ([el|las] [últimas] (noticias|periódico|titulares)) * +4',
+        '* (precio (del|de la) (oro|plata|petróleo|gasolina|barril)) * +3',
       ],
     },
   ],

@@ -7,7 +7,8 @@ export const grammar: Grammar = {
   classes: {
     alarm: '(alarm [clock] | alarms {all=true} | wake up (call|alarm|time) | wakeup (call|alarm)) +2.5',
     wakeMe: `(wake (me | us) [up] | (get | help) me [get | wake] up | awaken me | be (woken [up] | awakened)
-      | need waking [up]) {isWakeUp=true} | (get me out of bed | don't let me sleep (past | after)) {isWakeUp=true}`,
+      | need waking [up]) {isWakeUp=true} | (get me out of bed
+      | don't let me sleep (past | after) {dateTime:timeAnswer}) {isWakeUp=true}`,
     alarmTime: `!!(morning | afternoon | evening | night | weekend) {dateTime:timeAnswer} | weekday {isWeekdays=true}
       | !one {dateTime:timeAnswer} !!alarm`,
     change: '(change | move | reschedule | update | edit | modify | adjust | switch | shift) {isChange=true}',
@@ -59,13 +60,14 @@ export const grammar: Grammar = {
         '[(<ask>|<show>|open) ...] <alarm> [<named> {name:name} | for ...] -0.8',
         '^ (<ask>|<howLong>|[at] what time|confirm|check|verify) * <alarm> [<named> {name:name} | *] +1.5',
         '^ my <alarm> ... (when|what time) $',
-        `^ (what time | when | <howLong> (until | till | before)) ((am | do | will) i | i | will you
+        `^ (what time | when | <howLong> (until | till | before)) ((am | do | will) i | i | i'm | will you
           | are you) (~wake [me] up | ~get up) ... +4`,
         '^ (remind me (of|about|what)) alarms {all=true} ... +8',
         '<show> my ... alerts',
         '... (list of) ... alarms {all=true} ... +5',
         '^ (<howLong> can i sleep) $',
         '^ (make sure my) <alarm> (is (set|on)) $ +1',
+        '^ (alarm list) {all=true} $ +2',
       ],
     },
     {

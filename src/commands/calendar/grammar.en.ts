@@ -34,14 +34,15 @@ export const grammar: Grammar = {
         '^ (do (i|we) have) {query:name} ?(<occasion>|calls|classes) (<planned>|{dateTime})',
         "^ (when is|when's|what time is) [my] {query:name} ?(<occasion> with) +1",
         "^ ((when is|when's|what time is) my) {query:name} ?(!(birthday|anniversary) <occasion>|flight|exam) $",
-        '^ ((when|what time|where|who) (am i|do i|will i|i am) [supposed to] (~meet|~see) [with]) {query:name} +1',
+        `^ ((when | what time | where | who) (am i | do i | will i | i am) [supposed to] (~meet | see
+          | seeing) [with]) {query:name} +1`,
         '^ ((do i|am i|will i [be]|who am i +3) ~meet [with]) {query:name}',
         `((do | will) (i | we) have | have i [got] | [if | whether] i have | (are | is) there | are any | any
           | am i) ... <event> [(with | for | <about> | <named>) {query:name}]`,
         `^ [<show>] (what (do | have | did) (i | we) (have | got) | what i have
           | (do (i | we) have | have i [got | scheduled] | is there) (anything | something | plans | any plans)
-          | what (am i | are we) doing | <whatIs> my (plans | plan)) [on | to do | to] $ +1`,
-        '^ (am i (free|busy|available|booked|doing anything) | do i have [any] (free|available) time) ...',
+          | what (am i | are we) (doing | up to) | <whatIs> my (plans | plan)) [on | to do | to] $ +1`,
+        "^ ((am i|if i'm) (free|busy|available|booked|doing anything) | do i have [any] (free|available) time) ...",
         '^ (is my (day|morning|afternoon|evening|weekend|week) (clear|free|open|busy|booked)) $',
         `^ ((what does | how does | how is | how's | <whatIs>) my (day | week | weekend | morning | afternoon
           | evening) [look | looking | like]) $`,

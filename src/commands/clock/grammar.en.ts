@@ -14,7 +14,7 @@ export const grammar: Grammar = {
       examples: ['What time is it?', 'What time is it in Tokyo?'],
       modifiers: '<clockWord> | today | over there',
       patterns: [
-        `((what | which) (time | hour) (<willBe> | do you have | have you got | is now | is showing))
+        `((what | which) (time | hour) (<willBe> | do you have | have you got | is now | is showing | do you make it))
           [(in | at | on) {place:phrase} -1 | {place}] +2`,
         "^ [<whatIs>|what|how is|how's|<show>|do you have|have you got|got|say] [the] (time|hour) [is] $ +1",
         "^ [<whatIs>|what|how's|<show>] [the] (time [is]) _ (in|at) {place:name}",
@@ -23,7 +23,7 @@ export const grammar: Grammar = {
         '(in {place:name}) (what time <willBe>) +2',
         '^ ((what does|whats) the clock say) $',
         '^ (how late is it) $',
-        '^ (is it {dateTime} (yet|already)) $',
+        '^ (is it {mentionedTime} (yet|already)) $',
       ],
     },
     {
@@ -54,7 +54,7 @@ export const grammar: Grammar = {
         '^ (what will) _ {dateTime:day} _ be $',
         '^ [<whatIs>|what [will|would]|<show>] {dateTime} _ date [is|be|will be] $ +1',
         `^ [<whatIs> | what [will | would] | <show> | share | remind me of +5 | <want> +1 | do you have
-          | say] [the] <dateNoun> [is | [will | going to] be] [what] [in {place}] $ +1`,
+          | say] [the] <dateNoun> [of | is | [will | going to] be] [what] [in {place}] $ +1`,
         "^ (when is|when's|when was {isPast=true} +2|<whatIs> !(on|for)) _ {dateTime:day} $",
         '^ (is (it|today|!!tomorrow {dateTime:day})) _ {weekday:day} [(or|,) ...] $',
         '^ ({dateTime:day} is what | what {dateTime:day} is) $',

@@ -20,7 +20,7 @@ export const grammar: Grammar = {
           | (de | del) {place} ...)`,
         '^ [<whatIs>|<show>|tienes|recibir|qué] ([la] hora [que es]) $ +1',
         '^ (qué [hora] (dice|marca) el reloj) $',
-        '^ (ya (son|es) {dateTime} | son ya {dateTime} | (son|es) {dateTime} ya) $',
+        '^ ((ya (son|es)|son ya) {mentionedTime} | (son|es) {mentionedTime} ya) $',
       ],
     },
     {

@@ -44,6 +44,7 @@ export const grammar: Grammar = {
         '^ (is the {from:currency} (strong|weak|high|low) | trend (of|for) [the] {from:currency}) $',
         '^ (<whatIs>|how much is) ({money} in {place}) $ +1',
         '^ (<whatIs> the rate (between|from) {place}) ...',
+        '^ (<whatIs> [a|an|the] {from:currency} worth) ... +3',
       ],
     },
     createFollowUpRule('currency.convert', 'en'),

@@ -9,7 +9,7 @@ export const grammar: Grammar = {
       | kick) up | turned up) {action=up}`,
     lower: `(~decrease | decreased | ~lower | lowered | ~reduce | reduced | soften | drop
       | (turn | bring | put | tone | quiet | slow | pipe | dial) down | turned down) {action=down}`,
-    louder: '(up | louder | higher | high | loud | greater) {action=up}',
+    louder: '(up | louder | higher | high | loud | loudly | greater) {action=up}',
     quieter: '(down | quieter | softer | lower | low | soft | softly | quietly | less (loud|noisy)) {action=down}',
     volumeLevel: `({level:integer} [% | percent] | (max | maximum | full | highest | loudest | the top) {level=100}
       | (min | minimum | lowest) {level=5} | (half | medium | halfway) {level=50}) [level | volume]`,
@@ -38,7 +38,7 @@ export const grammar: Grammar = {
         '... (<raise>|<lower>) ... <volume> ...',
         '^ (<raise>|<lower>) $ +0.5',
         '^ (<raise>|<lower>) <sound>',
-        '^ {action=set} (set|turn|put|<raise>|<lower>) <sound> [up|down] ((to|at) <volumeLevel>) $',
+        '^ {action=set} (set|turn|put|<raise>|<lower>) <sound> [up|down] ((to|at) [level] <volumeLevel>) $',
         '... <volume> ... (<raise>|<lower>|<louder>|<quieter>) ...',
         '^ (<sound> (<louder>|<quieter>)) $',
         '^ (~speak|~talk) ... (<louder>|<quieter>) ...',
@@ -76,7 +76,7 @@ export const grammar: Grammar = {
         `^ [i (don't like | hate) this (<track> | one)] ^ ((play | hear) (something (else | different) | another)
           | skip [it] | change it) {action=next} $`,
         `^ (i (don't (like | want [to (hear | listen to)]) | hate | am tired of) this [<track>]
-          | (get rid of | i'm (sick | tired) of) this <track> | new <track>) {action=next} $`,
+          | (get rid of | i'm ((sick | tired) of | done with)) this <track> | new <track>) {action=next} $`,
         '^ (this <track>) ... next {action=next} $',
         '^ (~skip|stop|pass|end) ... (and|then) ... next {action=next} [<track>] +4',
         '^ (~skip|pass [on]|(go|move) past|change|switch|forward|advance) {action=next} ... <track> ... +1',

@@ -4,7 +4,7 @@ import { buildListSlots } from './buildListSlots';
 export const grammar: Grammar = {
   classes: {
     list: '(~list | checklist | wishlist) +2',
-    bareList: 'groceries | shopping | to dos | todos | tasks | chores | errands | things to do',
+    bareList: 'groceries | shopping | to do | todo | to dos | todos | tasks | chores | errands | things to do',
     addItem: `~add | ~put | include | insert | append | place | write [down] | throw | stick | enter | save | jot down
       | note | pop | toss | tack | type | jot`,
     removeItem: '(<delete> | take | strike | knock | cut | pull | get !rid | move | exclude) {scope=items}',
@@ -26,7 +26,7 @@ export const grammar: Grammar = {
         '^ (update|edit) {listName:name} <list>',
         '^ (on|to) {listName:name} <list> <want> {items:phrase} added +2',
         '(<want>|make sure [that]) {items:phrase} ([to be] (added|put|is|are) (to|on)) {listName:name} <list> ... +1',
-        '^ (can !(i|you)) {items:name} ((go|be (put|added)) (on|to) <listOwner>) {listName:name} <list> +1',
+        '^ ((can|could) !(i|you)) {items:name} ((go|be (put|added)) (on|to) <listOwner>) {listName:name} <list> +1',
         `^ {items:name} ((needs to | has to | should | must) (go | be) [put | added] (on | to) <listOwner>)
           {listName:name} <list> +1`,
         '^ my {listName:name} <list> (needs|should (include|have)) {items:name} [added|on it] $',

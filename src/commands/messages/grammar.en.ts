@@ -100,7 +100,7 @@ export const grammar: Grammar = {
         '^ (who [just] (texted|messaged|wrote to) [me]) $ +3',
         '^ (<open>|<show>) (my (conversation|chat|thread) with) {sender:name} +2',
         '^ (when did) {sender:name} ([last] (text|message) me) $ +3',
-        '^ (<show> [me] what) {sender:name} ((sent|texted|wrote) [me]) $',
+        '^ (<show> [me] what|<whatIs> the last thing {isLatest=true}) {sender:name} ((sent|texted|wrote) [me]) $',
         '^ (read|anything) (the|my) {sender:name} (chat|thread) $',
         '^ (anything from) {sender:name} <viaApp> $',
         '^ {dateTime} (messages|texts) $',

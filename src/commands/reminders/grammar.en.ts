@@ -69,7 +69,7 @@ export const grammar: Grammar = {
         `^ (<ask> | <show>) * (remind me (of | about | to do) | to (remember | recall) | (keep | bear) in mind
           | (forget | forgot | forgotten) [anything | something]) [again | earlier] $ +4`,
         '^ ((am i forgetting|did i forget) (anything|something)) $ +2',
-        '^ (what|were you) * (remind me|be reminded) [of|about] [something|anything] $ +6',
+        '^ (what|were you|did i ask you) * (remind me|be reminded|need reminding) [of|about] [something|anything] $ +6',
       ],
     },
     {

@@ -97,7 +97,7 @@ export const grammar: Grammar = {
       modifiers: '<position> | <existing> | <named> | time | more',
       buildSlots: buildTimerAdjustSlots,
       patterns: [
-        `(<lengthen> | <shorten>) <timerDelta> (to | on | onto | from | off [of] | of
+        `(<lengthen> | <shorten>) <timerDelta> (to | on | in | onto | from | off [of] | of
           | for) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}] {name:name} +1`,
         `(<lengthen> | <shorten>) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}]
           {name:name} ((by | with) <timerDelta>) +1`,

@@ -60,6 +60,7 @@ export const grammar: Grammar = {
         `^ ([ya] [se] (casi (termina | acaba) | terminó | terminará | acabó | acabará | sonó | sonará
           | va a (sonar | terminar | acabar) | ha (terminado | acabado | sonado)
           | sigue (corriendo | activo | en marcha))) ... <timer> ...`,
+        '<want> (el tiempo (restante|que queda)) <timer> {name:name} +1',
       ],
     },
     {
@@ -120,7 +121,7 @@ export const grammar: Grammar = {
       patterns: [
         '(<delete>|<stop>|<unwanted>|~sacar|~abandonar|~salir) <timer> {name:name} +0.2',
         '^ para <timer> {name:name} +0.8',
-        '^ (alto|basta|no más|fuera) <timer> $',
+        '^ (alto|basta|no más|fuera|haz que <stop> +1) <timer> $',
         '<timer> {name:name} (apagado|cancelado|fuera|cancelar|detener|<unneeded>) $',
       ],
     },

@@ -3,7 +3,7 @@ import type { WeatherQuerySlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    weather: '(weather | weathers | ~forecast | forecasted) +2',
+    weather: '(weather | weathers | ~forecast | forecasted | day outlook) +2',
     weatherMeasure: `~temperature | ~temp | humidity | wind (speed | chill) | (uv | heat) index | air quality
       | pollen [count] | dew point | (barometric | air) pressure | visibility | conditions | climate | precipitation
       | rainfall | snowfall | radar | doppler | uv`,

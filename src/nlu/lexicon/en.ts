@@ -22,7 +22,7 @@ export const lexicon: Lexicon = {
     requestFrame: `(can | could | would | will | won't) (you | u | ya) [possibly | maybe | mind]
       | (can | could | may | shall) (i | we) [get | have] | (i | we) [really | just | also] (want | need | wanna
       | wish | would like | would love | expect) [you | u] [to] [know] | i'd (like | love) [you] [to] [know]
-      | (i | we) (gotta | must | have to | got to) [know] | i wonder | i was wondering
+      | (i | we) (gotta | must | have to | got to) [know] | i've got to | i wonder | i was wondering
       | (i'm | i am | we're | we are) (going to | gonna | looking to | trying to | ready to)
       | you (need to | can | should | must | have to) | let's | let me [know] | let us | go ahead [and]
       | go (and | on and) | are you able to | (is it | would it be) possible to | do you think you (can | could)

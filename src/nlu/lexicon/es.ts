@@ -6,7 +6,7 @@ export const lexicon: Lexicon = {
   functionWords: `el la los las lo un una unos unas mi mis tu tus su sus nuestro nuestra nuestros nuestras este esta
     estos estas ese esa esos esas algún alguna algunos algunas de del a al en con por para sobre desde y e o también
     muy más todo toda todos todas otra otro vez`,
-  clauseWords: `yo me te se le les nos él ella que si es son está están estoy hay he ha has han tengo tiene tienes
+  clauseWords: `yo me te se le les nos ella que si es son está están estoy hay he ha has han tengo tiene tienes
     tenemos ya sea ser va voy como cuando`,
   questionWords: 'quién quiénes cuál cuáles cuánto cuánta cuántos cuántas dónde adónde',
   questionOpeners: 'qué cómo cuándo es son hay fue era están',

@@ -91,12 +91,12 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ['subtract', '(~subtract | ~deduct | take (away | off)) {b:addend} {a:subject}'],
     [
       'subtract',
-      '[if] i (have | had) {a:sum} [{_:noun}] and [i] (spend | spent | lose | lost | eat | ate | pay | paid | use | (give | gave) away) {b:sum} [{_:noun}] ' +
+      '[if] (i | you) (have | had) {a:sum} [{_:noun}] and [i | you] (spend | spent | lose | lost | eat | ate | pay | paid | use | (give | gave) away) {b:sum} [{_:noun}] ' +
         '[,] how (many | much) [{_:noun}] ((do | will | would) i have [left] | (is | are) left)',
     ],
     [
       'identity',
-      '(~take | start with | [my (score | grade | mark)] [if] i (got | get | score | scored | answered | win | won | have)) {a:sum}',
+      '(~take | start with | [my (score | grade | mark)] [if] i (got | get | score | scored | answered | pay | paid | win | won | have)) {a:sum}',
     ],
     ['difference', 'difference (between | of) {a:sum} and {b:factor}'],
     ['multiply', '(~multiply | product | multiplication) [of] [<numbers>] {a:list} [together]'],
@@ -164,6 +164,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       'price (before | without) {b:atom} (if | when) (i paid | it (is | was | ~cost) | the total is) {a:sum}',
     ],
     ['share', 'how much (does | will) each [person | one] (pay | owe | get) [if we | for | on] {a:clause}'],
+    ['share', '(each | my) [persons] share (of | if) {a:clause}'],
     ['tax', '(<tax> | vat) (on | for) {a:sum} (at | with) {b:atom}'],
     ['saving', '[the] (discount | ~saving) (if | when) (its | it is | i get) {a:sum}'],
     [
@@ -192,7 +193,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ['percentDecrease', '[by] <whatPercent> (did | does) it (go down | decrease | drop | fall) <range>'],
     ['percentDecrease', '(<whatPercent> | <percent>) [of] <decline> <range>'],
     ['percentDecrease', 'from {a:sum} to {b:sum} [,] [is] <whatPercent> <decline> [is that]'],
-    ['add', '(what (do | does) | <whatIs>) {a:numeral} and {b:numeral} (make | equal | ¿ | {_:end})'],
+    ['add', '(what (do | does) | <whatIs>) {a:numeral} and {b:numeral} (make | equal | add up to | ¿ | {_:end})'],
     ['subtract', 'how much <larger> is {a:sum} than {b:sum}'],
     ['subtract', 'how much <smaller> is {b:sum} than {a:sum}'],
     [
@@ -210,6 +211,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ['percentChangeFrom', '[by] <whatPercent> (is {a:sum} <larger> | <larger> is {a:sum}) than {b:sum}'],
     ['percentDecreaseFrom', '[by] <whatPercent> (is {a:sum} <smaller> | <smaller> is {a:sum}) than {b:sum}'],
     ['power', '~multiply {a:sum} by itself {b=2}'],
+    ['multiply', 'how (much | many) (is | are) {a:sum} (dozen | dozens) {b=12} (¿ | {_:end})'],
   ],
   infixRules: {
     clause: [
@@ -279,7 +281,10 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       ['power', '[raised] to the {b:factor} [power]'],
       ['labeledRateOf', '(of | on | for | from) {b:factor}'],
       ['power', '<times> itself {b=2}'],
-      ['partOf', '(interest | commission | deposit | down payment | cashback) (on | of) {b:factor}'],
+      [
+        'partOf',
+        '([interest | commission | deposit | down payment | cashback] on | (interest | commission) of) {b:factor}',
+      ],
     ],
     atom: [
       ['power', '(squared | square !root) {b=2} | (cubed | cube !root) {b=3}'],

@@ -79,7 +79,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['add', '<add> <to> {a:sum} !<sign> {b:addend}'],
     ['statedSum', '(<add> | suman) [de] {a:sum}'],
     ['total', '(total | precio final) [a pagar] [de | con] {a:sum}'],
-    ['identity', '[mi] <bill> (de | es [de] | son | fue de) {a:atom}'],
+    ['identity', '[mi] <bill> (de | es [de] | son | fue [de]) {a:atom}'],
     [
       'identity',
       '[si] [algo | (un | una | unos | unas | el | la | los | las) {_:noun}] [que] (cuesta | cuestan | costaba | vale | valen | valia) {a:atom}',
@@ -105,7 +105,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['subtract', '[le] <subtract> {b:addend} {a:subject}'],
     [
       'subtract',
-      '[si] (tengo | tenia) {a:sum} [{_:noun}] y [me] (gasto | gaste | pierdo | como | pago | doy | regalo | quitan | quito) {b:sum} [{_:noun}] ' +
+      '[si] (tengo | tenia) {a:sum} [{_:noun}] y [me] (gasto | gaste | pierdo | perdi | como | pago | doy | regalo | quitan | quito) {b:sum} [{_:noun}] ' +
         '[,] [¿] (~cuanto | cuantas) [{_:noun}] [me] (queda | quedan | quedara | quedaran | sobra | sobran)',
     ],
     ['difference', 'diferencia [hay] (entre | de) {a:sum} y {b:factor}'],
@@ -214,10 +214,11 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     ['decimal', '(~pasar | ~convertir | ~expresar) {a:sum} (a | en | como) ~decimal'],
     ['percentChangeFrom', '[en] <whatPercent> (es {a:sum} mayor | es mayor {a:sum}) que {b:sum}'],
     ['percentDecreaseFrom', '[en] <whatPercent> (es {a:sum} menor | es menor {a:sum}) que {b:sum}'],
-    ['identity', '[si] (acerte | acierto | saco | obtuve | tuve | he (sacado | acertado)) {a:sum}'],
+    ['identity', '[si] (pague | pago | acerte | acierto | saco | obtuve | tuve | he (sacado | acertado)) {a:sum}'],
     ['rateOfAmount', '(y | ~sacarle | <whatIs>) ?(el | su) [su] {b:atom} (¿ | {_:end}) {a:subject}'],
     ['add', '(sumaselo | sumalo | anadeselo) {b:subject} <to> {a:sum}'],
     ['power', '~multiplicar ({a:sum} | {a:subject}) por si (mismo | misma) {b=2}'],
+    ['partOf', '(comision | interes | retencion) <of> {a:atom} (<of> | sobre) {b:factor}'],
   ],
   infixRules: {
     clause: [
@@ -264,6 +265,7 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
       ['excludeRate', '(sin | antes <of>) {b:atom}'],
       ['addTo', 'mas que {b:product}'],
       ['subtractFrom', 'menos que {b:product}'],
+      ['includeRate', '[,] <add> {b:atom}'],
     ],
     product: [
       [
