@@ -211,7 +211,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ['percentChangeFrom', '[by] <whatPercent> (is {a:sum} <larger> | <larger> is {a:sum}) than {b:sum}'],
     ['percentDecreaseFrom', '[by] <whatPercent> (is {a:sum} <smaller> | <smaller> is {a:sum}) than {b:sum}'],
     ['power', '~multiply {a:sum} by itself {b=2}'],
-    ['multiply', 'how (much | many) (is | are) {a:sum} (dozen | dozens) {b=12} (¿ | {_:end})'],
+    
   ],
   infixRules: {
     clause: [

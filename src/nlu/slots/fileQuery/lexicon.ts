@@ -14,7 +14,7 @@ export const OPTIONAL_WORDS = createWordSet(`
   folder directory please thing just saved stored sent got received made took taken wrote edited modified
   as again now up copy version month year como otra vez ahora copia mes ano
   el la los las lo un una unos unas mi mis tu tus su sus nuestro nuestra este esta ese esa de del al en con para por
-  sobre y que se es he ha dentro desde archivo archivos fichero ficheros llamado llamada llama titulado titulada nombre
+  sobre y que donde se es he ha dentro desde archivo archivos fichero ficheros llamado llamada llama titulado titulada nombre
   punto guion bajo formato carpeta directorio favor tengo hay acabo guarde guardado guardada hice tome saque envio
   mando enviaron mandaron recibi edite modifique`);
 
