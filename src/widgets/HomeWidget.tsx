@@ -14,6 +14,7 @@ interface HomeWidgetProps extends Size {
   /** A hidden widget keeps its content and schedules no refresh. */
   isVisible: boolean;
   isPreview?: boolean;
+  allowsExample?: boolean;
 }
 
 const FAILURE_DEFINITION: WidgetDefinition = { icon: TriangleAlert, color: 'warning', Content: () => null };
@@ -25,6 +26,7 @@ function WidgetScope({
   height,
   isVisible,
   isPreview = false,
+  allowsExample = false,
   fallback,
 }: HomeWidgetProps & { fallback?: ReactNode }): ReactElement {
   const definition = fallback ? FAILURE_DEFINITION : loadDefinition(item.ref);
@@ -35,8 +37,8 @@ function WidgetScope({
       width: Math.floor(width - 2 * Math.max(padding, width > 90 ? 10 : 0)),
       height: Math.floor(height - 2 * padding),
     };
-    return { ...contentSize, cardSize: { width, height }, item, name, definition, isVisible, isPreview };
-  }, [definition, height, isPreview, isVisible, item, name, width]);
+    return { ...contentSize, cardSize: { width, height }, item, name, definition, isVisible, isPreview, allowsExample };
+  }, [allowsExample, definition, height, isPreview, isVisible, item, name, width]);
 
   return (
     <WidgetContext value={environment}>

@@ -18,6 +18,8 @@ export interface WidgetEnvironment extends Size {
   isVisible: boolean;
   /** A preview has no controls. */
   isPreview: boolean;
+  /** The definition's `Example` replaces any notice. */
+  allowsExample: boolean;
 }
 
 export const WidgetContext = createContext<WidgetEnvironment | null>(null);

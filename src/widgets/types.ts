@@ -12,4 +12,6 @@ export interface WidgetDefinition {
   /** `Content` is mounted once this is loaded. */
   binding?: PersistenceBinding;
   Content: ComponentType;
+  /** Replaces the empty and permission states in the picker. */
+  Example?: ComponentType;
 }

@@ -63,7 +63,7 @@ interface FigureLayoutProps extends FigureProps {
   /** Draws a square graphic. It is above the figure in a tall widget, beside it in a wide one, or else left out. */
   renderGraphic?: (size: number) => ReactNode;
   backdrop?: ReactNode;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 /** A header, one main value and a graphic. */

@@ -75,7 +75,7 @@ interface ListLayoutProps {
   title?: string;
   detail?: string;
   rows: Row[];
-  onHeaderPress: () => void;
+  onHeaderPress?: () => void;
 }
 
 /** A header above rows. The lowest widgets show one row alone. */

@@ -18,7 +18,7 @@ export interface Tile {
   label?: string;
   isChecked?: boolean;
   renderGraphic: (size: number) => ReactNode;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 /** A grid of the first tiles that fit. */

@@ -21,9 +21,28 @@ interface NoticeProps {
   onPress?: () => void;
 }
 
+function ExampleBadge(): ReactElement {
+  const t = useTranslator('widgets');
+  return (
+    <View className="absolute -top-2 right-4 rounded-full bg-violet px-2 py-px">
+      <WidgetText size={10} weight="semibold">
+        {t('example.badge')}
+      </WidgetText>
+    </View>
+  );
+}
+
 /** An empty, permission or error state. */
 export function Notice({ title, actionLabel, backdrop, onPress }: NoticeProps): ReactElement {
-  const { definition, name, width, height } = useWidget();
+  const { definition, name, width, height, allowsExample } = useWidget();
+  if (allowsExample && definition.Example) {
+    return (
+      <>
+        <definition.Example />
+        <ExampleBadge />
+      </>
+    );
+  }
   const isStacked = height >= 96;
   const badgeSize = isStacked ? Math.min(48, height * 0.3) : Math.min(36, width * 0.2);
   const hasBadge = isStacked || width >= 130;

@@ -12,6 +12,16 @@ import { Notice } from '../components/states';
 import { useRouteOpener, useWidget, useWidgetConfig } from '../context';
 import type { WidgetDefinition } from '../types';
 
+function createItemRow(key: string, title: string, isChecked: boolean): Row {
+  const icon = isChecked ? CircleCheck : CircleIcon;
+  return {
+    key,
+    title,
+    isChecked,
+    renderLeading: size => <Icon icon={icon} color={isChecked ? 'positive' : 'muted'} size={Math.min(size, 24)} />,
+  };
+}
+
 function ChecklistItems({ list }: { list: List }): ReactElement {
   const t = useTranslator('widgets');
   const dispatch = useDispatch();
@@ -26,12 +36,7 @@ function ChecklistItems({ list }: { list: List }): ReactElement {
   const getRank = ({ id, done }: ListItem): number => Number(initialStates.get(id) ?? done);
   const items = [...list.items].sort((first, second) => getRank(first) - getRank(second));
   const rows = items.slice(0, MAX_ROW_COUNT).map(({ id, text, done }): Row => ({
-    key: id,
-    title: text,
-    isChecked: done,
-    renderLeading: size => (
-      <Icon icon={done ? CircleCheck : CircleIcon} color={done ? 'positive' : 'muted'} size={Math.min(size, 24)} />
-    ),
+    ...createItemRow(id, text, done),
     onPress() {
       setInitialStates(new Map([[id, done], ...initialStates]));
       dispatch(listItemsChecked({ listId: list.id, itemIds: [id], done: !done }));
@@ -54,9 +59,17 @@ function Checklist(): ReactElement {
   );
 }
 
+function ChecklistExample(): ReactElement {
+  const t = useTranslator('widgets');
+  const texts = t('example.listItems').split('\n');
+  const rows = texts.map(text => createItemRow(text, text, text === texts.at(-1)));
+  return <ListLayout title={t('example.listName')} rows={rows} />;
+}
+
 export const checklist: WidgetDefinition = {
   icon: ListChecks,
   color: 'success',
   binding: listsBinding,
   Content: Checklist,
+  Example: ChecklistExample,
 };

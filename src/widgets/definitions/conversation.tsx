@@ -59,35 +59,27 @@ function createExchangeQuery({ id, lastMessageAt, preview }: Conversation): Widg
   };
 }
 
-function ConversationCard({ record }: { record: Conversation }): ReactElement {
+interface ExchangeCardProps extends Exchange, Pick<Conversation, 'title' | 'lastMessageAt'> {
+  onPress?: () => void;
+}
+
+function ExchangeCard({ title, lastMessageAt, question, latestText, onPress }: ExchangeCardProps): ReactElement {
   const t = useTranslator('widgets');
-  const dispatch = useDispatch();
   const { width, height } = useWidget();
   const { formatDayAndTime } = useFormatter();
   const today = useWidgetToday();
-  const openChat = useRouteOpener({ name: 'Chat' });
-  const query = useWidgetQuery(useMemo(() => createExchangeQuery(record), [record]));
-  if (!query.data) return <PendingCard {...query} />;
-
-  const { question, latestText } = query.data;
   const hasBubbles = height >= 70 && width >= 130;
   const hasFooter = height >= 150 && width >= 220;
   const size = hasFooter ? 14 : 12;
   const questionHeight =
-    hasBubbles && height >= 130 && question !== undefined && question !== record.title
+    hasBubbles && height >= 130 && question !== undefined && question !== title
       ? BUBBLE_SPACING + getLineHeight(size)
       : 0;
   const textHeight =
     height - HEADER_HEIGHT - questionHeight - (hasBubbles ? BUBBLE_SPACING : 4) - (hasFooter ? FOOTER_HEIGHT : 0);
   return (
-    <Card
-      backdrop={<Glow color="primary" />}
-      onPress={() => {
-        dispatch(conversationOpened(record.id));
-        openChat();
-      }}
-    >
-      <Header title={record.title} />
+    <Card backdrop={<Glow color="primary" />} onPress={onPress}>
+      <Header title={title} />
       {questionHeight > 0 && (
         <View className="mt-1.5 max-w-[88%] self-end rounded-2xl rounded-br-md bg-primary px-3 py-2">
           <WidgetText size={size}>{question ?? ''}</WidgetText>
@@ -103,7 +95,7 @@ function ConversationCard({ record }: { record: Conversation }): ReactElement {
       {hasFooter && (
         <View className="mt-auto flex-row items-center gap-2">
           <WidgetText size={12} tone="muted" className="flex-1">
-            {capitalizeText(formatDayAndTime(record.lastMessageAt, today))}
+            {capitalizeText(formatDayAndTime(lastMessageAt, today))}
           </WidgetText>
           <View className="h-8 justify-center rounded-full bg-primary px-3.5">
             <WidgetText size={13} weight="semibold">
@@ -114,6 +106,25 @@ function ConversationCard({ record }: { record: Conversation }): ReactElement {
       )}
     </Card>
   );
+}
+
+function ConversationCard({ record }: { record: Conversation }): ReactElement {
+  const dispatch = useDispatch();
+  const openChat = useRouteOpener({ name: 'Chat' });
+  const query = useWidgetQuery(useMemo(() => createExchangeQuery(record), [record]));
+  if (!query.data) return <PendingCard {...query} />;
+
+  function continueConversation(): void {
+    dispatch(conversationOpened(record.id));
+    openChat();
+  }
+
+  return <ExchangeCard {...record} {...query.data} onPress={continueConversation} />;
+}
+
+function ConversationExample(): ReactElement {
+  const exchange = useTranslator('widgets')('example.conversation', { returnObjects: true });
+  return <ExchangeCard {...exchange} lastMessageAt={useWidgetToday()} />;
 }
 
 function PinnedConversation(): ReactElement {
@@ -131,4 +142,5 @@ export const conversation: WidgetDefinition = {
   color: 'primary',
   binding: conversationsBinding,
   Content: PinnedConversation,
+  Example: ConversationExample,
 };

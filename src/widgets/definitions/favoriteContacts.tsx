@@ -24,6 +24,10 @@ const QUERY: WidgetQuery<number> = {
   subscribe: ({ contacts }, listener) => contacts.onChange(listener),
 };
 
+function createContactTile(key: string, name: string): Tile {
+  return { key, caption: name.split(' ')[0] ?? name, renderGraphic: size => <Avatar name={name} size={size} /> };
+}
+
 function FavoriteContacts(): ReactElement {
   const t = useTranslator('widgets');
   const { runSaga } = useRuntime();
@@ -43,13 +47,16 @@ function FavoriteContacts(): ReactElement {
     );
   }
   const tiles = contacts.slice(0, MAX_TILE_COUNT).map(({ id, name }): Tile => ({
-    key: id,
-    caption: name.split(' ')[0] ?? name,
+    ...createContactTile(id, name),
     label: t('favoriteContacts.call', { name }),
-    renderGraphic: size => <Avatar name={name} size={size} />,
     onPress: () => submitRequest({ intent: 'contact.call', slots: { contactId: id } }),
   }));
   return <TileLayout tiles={tiles} />;
+}
+
+function FavoriteContactsExample(): ReactElement {
+  const names = useTranslator('widgets')('example.contactNames').split('\n');
+  return <TileLayout tiles={names.map(name => createContactTile(name, name))} />;
 }
 
 export const favoriteContacts: WidgetDefinition = {
@@ -57,4 +64,5 @@ export const favoriteContacts: WidgetDefinition = {
   color: 'gold',
   permission: 'contacts',
   Content: FavoriteContacts,
+  Example: FavoriteContactsExample,
 };

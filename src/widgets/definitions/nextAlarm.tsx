@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { setHours } from 'date-fns/setHours';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
@@ -18,29 +20,42 @@ import type { WidgetDefinition } from '../types';
 const BELLS_PATH = 'M-43 -27A27 27 0 0 1 -24 -44M43 -27A27 27 0 0 0 24 -44';
 const LEGS_PATH = 'M-24 34L-32 45M24 34L32 45';
 
-function NextAlarm(): ReactElement {
-  const t = useTranslator('widgets');
+function AlarmFigure({ dueAt, ...figureProps }: { dueAt: number; title?: string; onPress?: () => void }): ReactElement {
   const { formatTime } = useFormatter();
-  const { formatShortDay, getTitle } = useSelector(selectScheduleWording);
+  const { formatShortDay } = useSelector(selectScheduleWording);
   const today = useWidgetToday();
-  const openSchedule = useRouteOpener({ name: 'Schedule' });
-  const alarm = useSelector(selectUpcomingItems).find(item => item.kind === 'alarm');
-  if (!alarm) return <Notice title={t('nextAlarm.empty')} actionLabel={t('nextAlarm.add')} onPress={openSchedule} />;
   return (
     <FigureLayout
-      title={getTitle(alarm)}
+      {...figureProps}
       isCaptionEssential
-      value={formatTime(alarm.dueAt)}
-      caption={capitalizeText(formatShortDay(alarm.dueAt, today))}
+      value={formatTime(dueAt)}
+      caption={capitalizeText(formatShortDay(dueAt, today))}
       renderGraphic={size => (
-        <Drawing size={size} center={<ClockFace size={size * 0.8} minutes={getMinutesOfDay(alarm.dueAt)} isLight />}>
+        <Drawing size={size} center={<ClockFace size={size * 0.8} minutes={getMinutesOfDay(dueAt)} isLight />}>
           <Path d={BELLS_PATH} stroke={ACCENTS.warning} strokeWidth={10} />
           <Path d={LEGS_PATH} stroke={ACCENTS.warning} strokeWidth={6} />
         </Drawing>
       )}
-      onPress={openSchedule}
     />
   );
 }
 
-export const nextAlarm: WidgetDefinition = { icon: AlarmClock, color: 'warning', Content: NextAlarm };
+function NextAlarm(): ReactElement {
+  const t = useTranslator('widgets');
+  const { getTitle } = useSelector(selectScheduleWording);
+  const openSchedule = useRouteOpener({ name: 'Schedule' });
+  const alarm = useSelector(selectUpcomingItems).find(item => item.kind === 'alarm');
+  if (!alarm) return <Notice title={t('nextAlarm.empty')} actionLabel={t('nextAlarm.add')} onPress={openSchedule} />;
+  return <AlarmFigure title={getTitle(alarm)} dueAt={alarm.dueAt} onPress={openSchedule} />;
+}
+
+function NextAlarmExample(): ReactElement {
+  return <AlarmFigure dueAt={setHours(addDays(useWidgetToday(), 1), 7).getTime()} />;
+}
+
+export const nextAlarm: WidgetDefinition = {
+  icon: AlarmClock,
+  color: 'warning',
+  Content: NextAlarm,
+  Example: NextAlarmExample,
+};

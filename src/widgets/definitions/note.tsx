@@ -16,23 +16,15 @@ import type { WidgetDefinition } from '../types';
 /** More than the largest widget shows. */
 const MAX_BODY_LENGTH = 2000;
 
-function NoteWidget(): ReactElement {
-  const t = useTranslator('widgets');
+function NoteCard({ title, body, onPress }: { title: string; body: string; onPress?: () => void }): ReactElement {
   const { width, height } = useWidget();
-  const { noteId } = useWidgetConfig('note');
-  const notes = useSelector(selectNotes);
-  const shownNote = notes.find(({ id }) => id === noteId) ?? notes.find(({ pinned }) => pinned) ?? notes[0];
-  const openNote = useRouteOpener({ name: 'Note', params: { noteId: shownNote?.id } });
-  if (!shownNote) return <Notice title={t('note.empty')} actionLabel={t('note.add')} onPress={openNote} />;
-
-  const title = shownNote.title.trim();
   const size = clampNumber(Math.min(width / 11, height / 4), 12, width > 240 && height > 150 ? 16 : 14);
   const lineHeight = Math.round(size * 1.5);
   const headerHeight = height >= 90 ? HEADER_HEIGHT + 6 : 0;
   const lineCount = Math.floor((height - headerHeight) / lineHeight);
   return (
     <ThemeScope name="light" className="flex-1 rounded-widget bg-[#FFEFB3]">
-      <Card isTransparent onPress={openNote}>
+      <Card isTransparent onPress={onPress}>
         {headerHeight > 0 && (
           <View style={{ height: headerHeight }}>
             <Header />
@@ -51,11 +43,32 @@ function NoteWidget(): ReactElement {
           </WidgetText>
         )}
         <WidgetText size={size} numberOfLines={Math.max(1, lineCount - (title ? 1 : 0))} style={{ lineHeight }}>
-          {truncateText(shownNote.body.trim(), MAX_BODY_LENGTH)}
+          {truncateText(body, MAX_BODY_LENGTH)}
         </WidgetText>
       </Card>
     </ThemeScope>
   );
 }
 
-export const note: WidgetDefinition = { icon: StickyNote, color: 'gold', binding: notesBinding, Content: NoteWidget };
+function NoteWidget(): ReactElement {
+  const t = useTranslator('widgets');
+  const { noteId } = useWidgetConfig('note');
+  const notes = useSelector(selectNotes);
+  const shownNote = notes.find(({ id }) => id === noteId) ?? notes.find(({ pinned }) => pinned) ?? notes[0];
+  const openNote = useRouteOpener({ name: 'Note', params: { noteId: shownNote?.id } });
+  if (!shownNote) return <Notice title={t('note.empty')} actionLabel={t('note.add')} onPress={openNote} />;
+  return <NoteCard title={shownNote.title.trim()} body={shownNote.body.trim()} onPress={openNote} />;
+}
+
+function NoteExample(): ReactElement {
+  const t = useTranslator('widgets');
+  return <NoteCard title={t('example.noteTitle')} body={t('example.noteBody')} />;
+}
+
+export const note: WidgetDefinition = {
+  icon: StickyNote,
+  color: 'gold',
+  binding: notesBinding,
+  Content: NoteWidget,
+  Example: NoteExample,
+};

@@ -3,13 +3,26 @@ import type { ReactElement } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppIcon } from '../../components/AppIcon';
 import { useTranslator } from '../../components/hooks/useLocalization';
+import type { InstalledApp } from '../../services/apps/apps';
 import { appLaunchRequested } from '../../store/apps/slice';
 import { selectMostUsedApps, selectRecentApps } from '../../store/appUsage/slice';
 import { drawerSearchRequested } from '../../store/drawer/actions';
+import { selectVisibleApps } from '../../store/drawer/slice';
 import { Notice } from '../components/states';
 import { MAX_TILE_COUNT, TileLayout, type Tile } from '../components/TileLayout';
 import { useWidgetConfig } from '../context';
 import type { WidgetDefinition } from '../types';
+
+function AppTiles({ apps }: { apps: InstalledApp[] }): ReactElement {
+  const dispatch = useDispatch();
+  const tiles = apps.slice(0, MAX_TILE_COUNT).map(({ id, label }): Tile => ({
+    key: id,
+    caption: label,
+    renderGraphic: size => <AppIcon appId={id} size={size} />,
+    onPress: () => dispatch(appLaunchRequested(id)),
+  }));
+  return <TileLayout tiles={tiles} />;
+}
 
 function RecentApps(): ReactElement {
   const t = useTranslator('widgets');
@@ -24,13 +37,16 @@ function RecentApps(): ReactElement {
       />
     );
   }
-  const tiles = apps.slice(0, MAX_TILE_COUNT).map(({ id, label }): Tile => ({
-    key: id,
-    caption: label,
-    renderGraphic: size => <AppIcon appId={id} size={size} />,
-    onPress: () => dispatch(appLaunchRequested(id)),
-  }));
-  return <TileLayout tiles={tiles} />;
+  return <AppTiles apps={apps} />;
 }
 
-export const recentApps: WidgetDefinition = { icon: LayoutGrid, color: 'primary', Content: RecentApps };
+function RecentAppsExample(): ReactElement {
+  return <AppTiles apps={useSelector(selectVisibleApps)} />;
+}
+
+export const recentApps: WidgetDefinition = {
+  icon: LayoutGrid,
+  color: 'primary',
+  Content: RecentApps,
+  Example: RecentAppsExample,
+};

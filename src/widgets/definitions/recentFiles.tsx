@@ -21,18 +21,12 @@ const QUERY: WidgetQuery<IndexedFile[]> = {
   loadData: ({ runSaga }) => runSaga(listRecentFiles, MAX_ROW_COUNT).toPromise(),
 };
 
-function RecentFiles(): ReactElement {
-  const t = useTranslator('widgets');
+function FileList({ files }: { files: Pick<IndexedFile, 'path' | 'size' | 'modifiedAt'>[] }): ReactElement {
   const dispatch = useDispatch();
   const { formatDay, formatFileSize } = useFormatter();
   const today = useWidgetToday();
   const openFiles = useRouteOpener({ name: 'Files' });
-  const query = useWidgetQuery(QUERY);
-  if (!query.data) return <PendingCard {...query} />;
-  if (query.data.length === 0)
-    return <Notice title={t('recentFiles.empty')} actionLabel={t('recentFiles.browse')} onPress={openFiles} />;
-
-  const rows = query.data.map(({ path, size: byteCount, modifiedAt }): Row => ({
+  const rows = files.map(({ path, size: byteCount, modifiedAt }): Row => ({
     key: path,
     title: getFileName(path),
     subtitle: capitalizeText(formatDay(modifiedAt, today)),
@@ -43,9 +37,25 @@ function RecentFiles(): ReactElement {
   return <ListLayout rows={rows} onHeaderPress={openFiles} />;
 }
 
+function RecentFiles(): ReactElement {
+  const t = useTranslator('widgets');
+  const openFiles = useRouteOpener({ name: 'Files' });
+  const query = useWidgetQuery(QUERY);
+  if (!query.data) return <PendingCard {...query} />;
+  if (query.data.length > 0) return <FileList files={query.data} />;
+  return <Notice title={t('recentFiles.empty')} actionLabel={t('recentFiles.browse')} onPress={openFiles} />;
+}
+
+function RecentFilesExample(): ReactElement {
+  const paths = useTranslator('widgets')('example.fileNames').split('\n');
+  const modifiedAt = useWidgetToday();
+  return <FileList files={paths.map((path, index) => ({ path, size: 48_000 * 4 ** index, modifiedAt }))} />;
+}
+
 export const recentFiles: WidgetDefinition = {
   icon: FileClock,
   color: 'primary',
   permission: 'files',
   Content: RecentFiles,
+  Example: RecentFilesExample,
 };

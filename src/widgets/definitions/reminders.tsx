@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import { setHours } from 'date-fns/setHours';
 import Bell from 'lucide-react-native/icons/bell';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
@@ -58,4 +59,17 @@ function Reminders(): ReactElement {
   return <ListLayout detail={formatNumber(items.length)} rows={rows} onHeaderPress={openSchedule} />;
 }
 
-export const reminders: WidgetDefinition = { icon: Bell, color: 'violet', Content: Reminders };
+function RemindersExample(): ReactElement {
+  const t = useTranslator('widgets');
+  const { formatDayAndTime } = useFormatter();
+  const today = useWidgetToday();
+  const caption = capitalizeText(formatDayAndTime(setHours(today, 17).getTime(), today));
+  return <FigureLayout title={t('reminders.next')} value={t('example.reminder')} caption={caption} />;
+}
+
+export const reminders: WidgetDefinition = {
+  icon: Bell,
+  color: 'violet',
+  Content: Reminders,
+  Example: RemindersExample,
+};

@@ -14,12 +14,13 @@ import { Ring } from '../graphics/Ring';
 import { useWidgetToday } from '../refresh/hooks';
 import type { WidgetDefinition } from '../types';
 
-function StepsToday(): ReactElement {
+const EXAMPLE_STEP_COUNT = 5_840;
+
+function StepFigure({ stepCount }: { stepCount: number }): ReactElement {
   const t = useTranslator('steps');
   const { height } = useWidget();
   const { formatNumber } = useFormatter();
   const goal = useSelector(selectStepGoal);
-  const stepCount = useSelectorWith(selectStepsOnDay, useWidgetToday());
   const caption = t('ofGoal', { goal: formatNumber(goal) });
   const hasRing = height >= 100;
   const bar = (
@@ -33,15 +34,22 @@ function StepsToday(): ReactElement {
     </Ring>
   );
   return (
+    <FigureLayout
+      title={t('title')}
+      value={formatNumber(stepCount)}
+      caption={caption}
+      footer={hasRing ? undefined : bar}
+      renderGraphic={hasRing ? renderRing : undefined}
+      onPress={useRouteOpener({ name: 'Steps' })}
+    />
+  );
+}
+
+function StepsToday(): ReactElement {
+  const stepCount = useSelectorWith(selectStepsOnDay, useWidgetToday());
+  return (
     <StepSensorGate>
-      <FigureLayout
-        title={t('title')}
-        value={formatNumber(stepCount)}
-        caption={caption}
-        footer={hasRing ? undefined : bar}
-        renderGraphic={hasRing ? renderRing : undefined}
-        onPress={useRouteOpener({ name: 'Steps' })}
-      />
+      <StepFigure stepCount={stepCount} />
     </StepSensorGate>
   );
 }
@@ -52,4 +60,5 @@ export const stepsToday: WidgetDefinition = {
   permission: 'activityRecognition',
   binding: stepsBinding,
   Content: StepsToday,
+  Example: () => <StepFigure stepCount={EXAMPLE_STEP_COUNT} />,
 };

@@ -15,6 +15,7 @@ import { useWidgetToday } from '../refresh/hooks';
 import type { WidgetDefinition } from '../types';
 
 const LABEL_HEIGHT = 19;
+const EXAMPLE_STEP_COUNTS = [6_400, 9_100, 4_700, 8_600, 10_300, 7_200, 5_840];
 
 function WeekBars({ days, goal, width, height }: Size & { days: StepDay[]; goal: number }): ReactElement {
   const { formatDate } = useFormatter();
@@ -44,12 +45,11 @@ function WeekBars({ days, goal, width, height }: Size & { days: StepDay[]; goal:
   );
 }
 
-function StepsWeek(): ReactElement {
+function WeekCard({ days }: { days: StepDay[] }): ReactElement {
   const t = useTranslator('widgets');
   const { name, width, height } = useWidget();
   const { formatDate, formatNumber } = useFormatter();
   const goal = useSelector(selectStepGoal);
-  const days = listStepDays(useSelector(selectStepsByDate), useWidgetToday());
   const value = formatNumber(sumSteps(days));
   const caption = t('stepsWeek.average', { steps: formatNumber(Math.round(getDailyAverage(days))) });
   const dayTexts = days.map(day => `${formatDate(day.startAt, { weekday: 'long' })}: ${formatNumber(day.steps)}`);
@@ -57,27 +57,39 @@ function StepsWeek(): ReactElement {
   const textWidth = isWide ? width * 0.36 : width;
   const figureHeight = isWide ? height - HEADER_HEIGHT : height < 130 ? 0 : Math.min(72, height * 0.3);
   return (
+    <Card
+      label={[name, value, caption, ...dayTexts].join('; ')}
+      onPress={useRouteOpener({ name: 'Steps' })}
+      className={`justify-between ${isWide ? 'flex-row' : 'flex-col'}`}
+    >
+      <View className="justify-between">
+        <Header title={t('stepsWeek.title')} detail={figureHeight > 0 ? '' : value} width={textWidth} />
+        {figureHeight > 0 && (
+          <Figure value={value} caption={caption} width={textWidth} height={Math.min(figureHeight, 72)} />
+        )}
+      </View>
+      <WeekBars
+        days={days}
+        goal={goal}
+        width={isWide ? width * 0.6 : width}
+        height={isWide ? height : height - HEADER_HEIGHT - figureHeight - 6}
+      />
+    </Card>
+  );
+}
+
+function StepsWeek(): ReactElement {
+  const days = listStepDays(useSelector(selectStepsByDate), useWidgetToday());
+  return (
     <StepSensorGate>
-      <Card
-        label={[name, value, caption, ...dayTexts].join('; ')}
-        onPress={useRouteOpener({ name: 'Steps' })}
-        className={`justify-between ${isWide ? 'flex-row' : 'flex-col'}`}
-      >
-        <View className="justify-between">
-          <Header title={t('stepsWeek.title')} detail={figureHeight > 0 ? '' : value} width={textWidth} />
-          {figureHeight > 0 && (
-            <Figure value={value} caption={caption} width={textWidth} height={Math.min(figureHeight, 72)} />
-          )}
-        </View>
-        <WeekBars
-          days={days}
-          goal={goal}
-          width={isWide ? width * 0.6 : width}
-          height={isWide ? height : height - HEADER_HEIGHT - figureHeight - 6}
-        />
-      </Card>
+      <WeekCard days={days} />
     </StepSensorGate>
   );
+}
+
+function StepsWeekExample(): ReactElement {
+  const days = listStepDays({}, useWidgetToday());
+  return <WeekCard days={days.map((day, index) => ({ ...day, steps: EXAMPLE_STEP_COUNTS[index]! }))} />;
 }
 
 export const stepsWeek: WidgetDefinition = {
@@ -86,4 +98,5 @@ export const stepsWeek: WidgetDefinition = {
   permission: 'activityRecognition',
   binding: stepsBinding,
   Content: StepsWeek,
+  Example: StepsWeekExample,
 };

@@ -60,9 +60,21 @@ function UnreadMessages(): ReactElement {
   return <ListLayout title={title} detail={countText} rows={rows} onHeaderPress={showMessages} />;
 }
 
+function UnreadMessagesExample(): ReactElement {
+  const t = useTranslator('widgets');
+  const rows = Object.values(t('example.messages', { returnObjects: true })).map(({ sender, text }): Row => ({
+    key: sender,
+    title: sender,
+    subtitle: text,
+    renderLeading: size => <Avatar name={sender} size={size} />,
+  }));
+  return <ListLayout title={t('unreadMessages.title')} rows={rows} />;
+}
+
 export const unreadMessages: WidgetDefinition = {
   icon: MessageCircle,
   color: 'success',
   permission: 'notificationAccess',
   Content: UnreadMessages,
+  Example: UnreadMessagesExample,
 };

@@ -30,7 +30,7 @@ function HostedPreview({ provider: { component, profile }, ...size }: Size & { p
 
 function LivePreview({ type, ...size }: Size & { type: WidgetType }): ReactElement {
   const item = useMemo(() => ({ id: `preview ${type}`, ref: type, config: {} }), [type]);
-  return <HomeWidget {...size} item={item} isVisible={useIsScreenVisible()} isPreview />;
+  return <HomeWidget {...size} item={item} isVisible={useIsScreenVisible()} isPreview allowsExample />;
 }
 
 /** A card of one or two widgets on Home's background. */

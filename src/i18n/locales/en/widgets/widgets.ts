@@ -93,6 +93,22 @@ export const widgets = {
     noAppsMessage: 'Widgets appear here when you install an app that has them.',
     appsFailure: 'Nimbo couldn’t list the widgets of your other apps.',
   },
+  example: {
+    badge: 'Example',
+    events: { meeting: 'Team meeting', lunch: 'Lunch with Ana', yoga: 'Yoga' },
+    reminder: 'Dentist',
+    noteTitle: 'Weekend',
+    noteBody: 'Water the plants and book the train tickets.',
+    listName: 'Shopping',
+    listItems: 'Bread\nApples\nCoffee',
+    fileNames: 'Budget.xlsx\nTickets.pdf\nRecipes.docx',
+    contactNames: 'Mom\nAna\nLeo\nSara',
+    messages: {
+      first: { sender: 'Ana', text: 'See you at eight?' },
+      second: { sender: 'Mom', text: 'Call me when you get home' },
+    },
+    conversation: { title: 'Dinner', question: 'What’s 84 divided by 3?', latestText: '84 divided by 3 is 28.' },
+  },
   settings: {
     removedTitle: 'This widget was removed',
     removedMessage: 'Press and hold the home screen to add it again.',

@@ -95,6 +95,22 @@ export const widgets: typeof english = {
     noAppsMessage: 'Aparecerán aquí cuando instales una app que tenga widgets.',
     appsFailure: 'Nimbo no pudo mostrar los widgets de tus otras apps.',
   },
+  example: {
+    badge: 'Ejemplo',
+    events: { meeting: 'Reunión de equipo', lunch: 'Comida con Ana', yoga: 'Yoga' },
+    reminder: 'Dentista',
+    noteTitle: 'Sábado',
+    noteBody: 'Regar las plantas y reservar el tren.',
+    listName: 'Compra',
+    listItems: 'Pan\nManzanas\nCafé',
+    fileNames: 'Presupuesto.xlsx\nEntradas.pdf\nRecetas.docx',
+    contactNames: 'Mamá\nAna\nLeo\nSara',
+    messages: {
+      first: { sender: 'Ana', text: '¿Nos vemos a las ocho?' },
+      second: { sender: 'Mamá', text: 'Llámame cuando llegues' },
+    },
+    conversation: { title: 'Cena', question: '¿Cuánto es 84 entre 3?', latestText: '84 entre 3 son 28.' },
+  },
   settings: {
     removedTitle: 'Este widget se quitó',
     removedMessage: 'Mantén pulsada la pantalla de inicio para añadirlo de nuevo.',
