@@ -29,7 +29,7 @@ test.each(SHAPES)('a full $columnCount × $rowCount main page fits a small phone
   expect(frames.filter(({ x, y, width, height }) => x < 0 || x + width > 360 || y < 40 || y + height > 620)).toEqual(
     [],
   );
-  expect(frames.filter(({ width, height }) => Math.min(width, height) < 40)).toEqual([]);
+  expect(frames.filter(({ width, height }) => Math.min(width, height) < 48)).toEqual([]);
   expect(geometry.iconSize).toBeGreaterThanOrEqual(40);
   expect(itemFrames.map(frame => findItemAt(geometry, items, 0, getFrameCenter(frame)))).toEqual(items);
 });

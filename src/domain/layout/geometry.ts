@@ -38,7 +38,8 @@ const INDICATOR_HEIGHT = 16;
 const ICON_HEIGHT_SHARE = 0.62;
 const MAX_ICON_SIZE = 56;
 const REMOVAL_WIDTH = 160;
-const MIN_STACKED_CELL_HEIGHT = 80;
+/** Two touch targets of 48 dp. */
+const MIN_STACKED_CELL_HEIGHT = 96;
 /** The clock's share of the main page's reserved rows. */
 const CLOCK_SHARES: Record<HomeMode, number> = {
   orb: 0.43,

@@ -54,20 +54,30 @@ export function listAreas(shape: GridShape, page: number, w = 1, h = 1): GridAre
   return areas;
 }
 
-/** Returns the free area nearest to `area` on its page, or else the first free area of a later page. */
-function findFreeArea(shape: GridShape, occupiedAreas: readonly GridArea[], area: GridArea): GridArea {
-  const getDistance = ({ x, y }: GridArea): number => Math.abs(x - area.x) + 1.5 * Math.abs(y - area.y);
+function listFreeAreas(shape: GridShape, occupiedAreas: readonly GridArea[], { page, w, h }: GridArea): GridArea[] {
+  const obstacles = occupiedAreas.filter(obstacle => obstacle.page === page);
+  return listAreas(shape, page, w, h).filter(area => !obstacles.some(obstacle => isOverlapping(obstacle, area)));
+}
+
+/** Returns the first free area in reading order from `area.page` onward. `area` must not be larger than the grid. */
+export function findFirstFreeArea(shape: GridShape, occupiedAreas: readonly GridArea[], area: GridArea): GridArea {
   for (let page = Math.max(area.page, MAIN_PAGE); ; page++) {
-    const obstacles = occupiedAreas.filter(obstacle => obstacle.page === page);
-    const freeAreas = listAreas(shape, page, area.w, area.h).filter(
-      candidate => !obstacles.some(obstacle => isOverlapping(obstacle, candidate)),
-    );
-    if (page === area.page) freeAreas.sort((first, second) => getDistance(first) - getDistance(second));
-    if (freeAreas[0]) return freeAreas[0];
+    const [freeArea] = listFreeAreas(shape, occupiedAreas, { ...area, page });
+    if (freeArea) return freeArea;
   }
 }
 
-function clampItemSize(item: HomeItem, { columnCount, rowCount }: GridSize): HomeItem {
+/** Returns the free area nearest to `area` on its page, or else the first free area of a later page. */
+function findNearestFreeArea(shape: GridShape, occupiedAreas: readonly GridArea[], area: GridArea): GridArea {
+  const getDistance = ({ x, y }: GridArea): number => Math.abs(x - area.x) + 1.5 * Math.abs(y - area.y);
+  const freeAreas = area.page === DOCK_PAGE ? [] : listFreeAreas(shape, occupiedAreas, area);
+  return (
+    freeAreas.sort((first, second) => getDistance(first) - getDistance(second))[0] ??
+    findFirstFreeArea(shape, occupiedAreas, { ...area, page: area.page + 1 })
+  );
+}
+
+export function clampItemSize(item: HomeItem, { columnCount, rowCount }: GridSize): HomeItem {
   if (item.w <= columnCount && item.h <= rowCount) return item;
   return { ...item, w: Math.min(item.w, columnCount), h: Math.min(item.h, rowCount) };
 }
@@ -90,7 +100,7 @@ export function reflowLayout(layout: HomeLayout): HomeLayout {
     (isFree ? items : displacedItems).push(item);
   }
   for (const item of displacedItems.sort(compareReadingOrder)) {
-    items.push({ ...item, ...findFreeArea(layout, items, item) });
+    items.push({ ...item, ...findNearestFreeArea(layout, items, item) });
   }
   return { ...layout, items, pageCount: Math.max(layout.pageCount, ...items.map(item => item.page + 1)) };
 }

@@ -1,4 +1,4 @@
-import { isInsidePage, listPageItems, reflowLayout } from './grid';
+import { clampItemSize, findFirstFreeArea, isInsidePage, listPageItems, reflowLayout } from './grid';
 import {
   DOCK_CAPACITY,
   DOCK_PAGE,
@@ -34,6 +34,12 @@ export function addItems(layout: HomeLayout, newItems: HomeItem[]): HomeLayout {
   return items === layout.items ? layout : reflowLayout({ ...layout, items });
 }
 
+/** Puts `item` in the first free area, in reading order, of its page, of a later page or of a new page. */
+export function appendItem(layout: HomeLayout, item: HomeItem): HomeLayout {
+  const clampedItem = { ...clampItemSize(item, layout), page: Math.min(item.page, layout.pageCount) };
+  return addItems(layout, [{ ...clampedItem, ...findFirstFreeArea(layout, layout.items, clampedItem) }]);
+}
+
 export function removeItem(layout: HomeLayout, id: string): HomeLayout {
   return reflowLayout({ ...layout, items: layout.items.filter(item => item.id !== id) });
 }
@@ -59,7 +65,10 @@ export function moveItem(layout: HomeLayout, { id, position }: { id: string; pos
 export function moveItemToPage(layout: HomeLayout, { id, page }: { id: string; page: number }): HomeLayout {
   const item = findItem(layout, id);
   if (!item || !canMoveItem(layout, item, { page, x: 0, y: 0 })) return layout;
-  return addItems(removeItem(layout, id), [{ ...item, page, x: page === DOCK_PAGE ? DOCK_CAPACITY : 0, y: 0 }]);
+  const remainingLayout = removeItem(layout, id);
+  return page === DOCK_PAGE
+    ? addItems(remainingLayout, [{ ...item, page, x: DOCK_CAPACITY, y: 0 }])
+    : appendItem(remainingLayout, { ...item, page });
 }
 
 export function resizeWidget(layout: HomeLayout, { id, area }: { id: string; area: GridArea }): HomeLayout {

@@ -13,6 +13,7 @@ import type { StoreModule } from '../types';
 import { runDeviceAction } from './deviceAction';
 import { releaseShortcuts } from './shortcutRelease';
 import {
+  itemAppended,
   itemRemoved,
   itemsAdded,
   layoutBinding,
@@ -43,7 +44,7 @@ export function* openStoredApp(appId: string): SagaGenerator<void> {
 /** Adds `item` and reports the page that it is on. */
 export function* addItemToHome(item: HomeItem, name: string): SagaGenerator<void> {
   const t = yield* getTranslator('home');
-  yield* put(itemsAdded([item]));
+  yield* put(itemAppended(item));
   const page = findItem(yield* select(selectHomeLayout), item.id)?.page ?? MAIN_PAGE;
   const text = page > MAIN_PAGE ? t('addedToPage', { name, number: page + 1 }) : t('added', { name });
   yield* showUndoToast(text, itemRemoved(item.id));

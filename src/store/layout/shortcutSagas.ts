@@ -11,7 +11,7 @@ import type { StoreModule } from '../types';
 import { runDeviceAction } from './deviceAction';
 import { addItemToHome } from './sagas';
 import { isShortcutOnHome } from './shortcutRelease';
-import { itemsAdded, layoutBinding } from './slice';
+import { itemAppended, layoutBinding } from './slice';
 
 function createShortcutItem({ appId, shortcutId, label, iconUri }: AppShortcut, page: number): HomeItem {
   return { ...FIRST_CELL, page, id: createId(), type: 'shortcut', ref: appId, shortcutId, label, iconUri, config: {} };
@@ -35,7 +35,7 @@ function* importPendingShortcuts(): SagaGenerator<void> {
     const { appId, shortcutId } = shortcut;
     yield* loadPersisted(layoutBinding);
     if (!(yield* isShortcutOnHome(appId, shortcutId)))
-      yield* put(itemsAdded([createShortcutItem(shortcut, MAIN_PAGE)]));
+      yield* put(itemAppended(createShortcutItem(shortcut, MAIN_PAGE)));
     yield* flushPersisted();
     yield* call(shortcuts.removePendingShortcut, appId, shortcutId);
   }

@@ -158,6 +158,14 @@ test('a widget that is too tall for the main page gets a new page', () => {
   expect(layout).toMatchObject({ pageCount: 2, items: [{ page: 1, x: 0, y: 0, w: 4, h: 4 }] });
 });
 
+test('added widgets and apps fill a page in reading order', () => {
+  const layout = applyActions(
+    ...['left', 'right'].map(id => slice.widgetAdded({ id, ref: 'battery', w: 2, h: 1, config: {}, pageIndex: 0 })),
+    ...['a', 'b', 'c', 'd', 'e'].map(name => slice.itemAppended(createApp(name, 0, 0))),
+  );
+  expect(layout.items.map(({ x, y }) => `${x},${y}`)).toEqual(['0,0', '2,0', '0,1', '1,1', '2,1', '3,1', '0,2']);
+});
+
 test('an app folder with one app left becomes that app', () => {
   const layout = applyActions(
     slice.itemsAdded([createApp('a', 0, 0), createApp('b', 0, 3)]),

@@ -11,6 +11,7 @@ import { isAppOfPackage, type RemovedPackage } from '../../domain/layout/appIds'
 import { reflowLayout } from '../../domain/layout/grid';
 import {
   addItems,
+  appendItem,
   deletePage,
   insertPage,
   moveItem,
@@ -58,6 +59,7 @@ export const layoutSlice = createSlice({
   reducers: {
     appearanceChanged: editStored((layout, changes: Partial<Appearance>) => ({ ...layout, ...changes })),
     itemsAdded: editDisplayed(addItems),
+    itemAppended: editDisplayed(appendItem),
     itemMoved: editDisplayed(moveItem),
     itemMovedToPage: editDisplayed(moveItemToPage),
     itemRemoved: editDisplayed(removeItem),
@@ -68,9 +70,8 @@ export const layoutSlice = createSlice({
     folderRenamed: editStored(renameFolder),
     pageInserted: editDisplayed(insertPage),
     pageDeleted: editDisplayed(deletePage),
-    /** Uses the first free area of `pageIndex`, of a later page or of a new page. */
     widgetAdded: editDisplayed((layout, { pageIndex, ...widget }: NewWidget) =>
-      addItems(layout, [{ ...widget, type: 'widget', page: Math.min(pageIndex, layout.pageCount), x: 0, y: 0 }]),
+      appendItem(layout, { ...widget, type: 'widget', page: pageIndex, x: 0, y: 0 }),
     ),
     /** Replaces the whole `config`. */
     widgetConfigured: editStored((layout, { id, config }: Pick<HomeItem, 'id' | 'config'>) => ({
@@ -99,6 +100,7 @@ export const layoutSlice = createSlice({
 export const {
   appearanceChanged,
   itemsAdded,
+  itemAppended,
   itemMoved,
   itemMovedToPage,
   itemRemoved,
