@@ -20,3 +20,10 @@ test('token ranges are non-empty, ordered and disjoint', () => {
     { seed: 1 },
   );
 });
+
+test('splits text alike with and without a character that requires the Unicode pattern', () => {
+  for (let code = 0x20; code < 0x2110; code++) {
+    const text = `A${String.fromCharCode(code)}b 1${String.fromCharCode(code)} c`;
+    expect(JSON.stringify(tokenizeText(text))).toBe(JSON.stringify(tokenizeText(`${text}\u200b`)));
+  }
+});

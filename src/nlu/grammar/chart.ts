@@ -28,6 +28,7 @@ export class Chart {
   /** The token index of each of `allSymbols`. */
   private readonly tokenIndexes: number[] = [];
   private allIndexes: number[] | undefined;
+  private readonly hasNegation: boolean;
   private readonly possibleClassNames: EngineClassName[];
   private readonly preconditionCache = new Map<Precondition, boolean>();
   private readonly spanCache = new Map<TrieNode, readonly Span[]>();
@@ -51,6 +52,7 @@ export class Chart {
       for (let lemmaIndex = 0; lemmaIndex < lemmas.length; lemmaIndex++)
         this.addSymbol(index, grammar.getLemmaSymbol(lemmas[lemmaIndex]!));
     }
+    this.hasNegation = roles.includes('negation');
     const { engineClassIndex } = grammar;
     this.possibleClassNames = engineClassIndex.findEntries(allSymbols);
     this.possibleClassNames.push(...engineClassIndex.unanchoredEntries);
@@ -96,6 +98,7 @@ export class Chart {
 
   /** Returns whether a negation governs the token at `index`, as in "I don't want to delete". */
   isNegated(index: number): boolean {
+    if (!this.hasNegation) return false;
     for (let previous = index - 1; previous >= Math.max(index - NEGATION_SCOPE, 0); previous--) {
       if (
         this.roles[previous] === 'filler' ||

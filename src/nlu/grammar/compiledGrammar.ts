@@ -32,7 +32,7 @@ export interface Pattern {
   id: number;
   rule: Rule;
   root: PatternNode;
-  /** Those of the slot types that every match contains. */
+  /** That of the rule, and those of the slot types that every match contains. */
   preconditions: readonly Precondition[] | null;
   program: Program | null;
 }
@@ -177,8 +177,16 @@ export class CompiledGrammar implements Definitions {
     return root;
   }
 
+  getPreconditions(pattern: Pattern): readonly Precondition[] {
+    const { rule, root } = pattern;
+    return (pattern.preconditions ??= [
+      ...(rule.precondition ? [rule.precondition] : []),
+      ...this.listPreconditions(root),
+    ]);
+  }
+
   /** Returns the preconditions of the typed slots that every match of `node` contains. */
-  listPreconditions(node: PatternNode): readonly Precondition[] {
+  private listPreconditions(node: PatternNode): readonly Precondition[] {
     switch (node.type) {
       case 'slot': {
         const { precondition } = this.getSlotType(node.typeName);

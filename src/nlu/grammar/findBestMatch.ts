@@ -19,7 +19,7 @@ interface Candidate {
 }
 
 function meetsPreconditions(chart: Chart, pattern: Pattern): boolean {
-  const preconditions = (pattern.preconditions ??= chart.grammar.listPreconditions(pattern.root));
+  const preconditions = pattern.preconditions ?? chart.grammar.getPreconditions(pattern);
   for (let index = 0; index < preconditions.length; index++) {
     if (!chart.checkPrecondition(preconditions[index]!)) return false;
   }

@@ -3,7 +3,7 @@ import type { TrieNode } from './phraseTrie';
 import type { GapKind, Span, WordRole } from './types';
 
 const NEVER = 100;
-/** No cost in `TOKEN_COSTS` is below the negative of this. */
+/** The reward for a token of a modifier. No other cost in `TOKEN_COSTS` may be negative. */
 export const MAX_TOKEN_REWARD = 0.3;
 
 /** Cost of one token in a gap. A negative cost is a reward. */

@@ -29,7 +29,7 @@ export function estimateMaxScore(chart: Chart, { requiredParts, maxWeight }: Pro
   return score;
 }
 
-function sumMaxGain(chart: Chart, steps: readonly Step[]): number {
+function sumMaxGain(chart: Chart, steps: readonly Step[], tokenReward: number): number {
   let sum = 0;
   for (let index = 0; index < steps.length; index++) {
     const step = steps[index]!;
@@ -37,10 +37,10 @@ function sumMaxGain(chart: Chart, steps: readonly Step[]): number {
     if (type === 'part') {
       // Parsing the slot at every token would cost more than the alignment.
       if (chart.canStartAnywhere(step.root)) return Infinity;
-      sum += getMaxGain(chart.getSpans(step.root), MAX_TOKEN_REWARD);
+      sum += getMaxGain(chart.getSpans(step.root), tokenReward);
     } else if (type === 'weight') sum += step.score;
     else if (type === 'branch')
-      sum += Math.max(...step.alternatives.map(alternative => sumMaxGain(chart, alternative)));
+      sum += Math.max(...step.alternatives.map(alternative => sumMaxGain(chart, alternative, tokenReward)));
     else continue;
     if (!Number.isFinite(sum)) break;
   }
@@ -48,6 +48,7 @@ function sumMaxGain(chart: Chart, steps: readonly Step[]): number {
 }
 
 /** Returns a score that no alignment of `program` exceeds. */
-export function computeScoreBound(chart: Chart, { steps }: Program): number {
-  return sumMaxGain(chart, steps) + MAX_TOKEN_REWARD * chart.tokens.length;
+export function computeScoreBound(chart: Chart, { steps, modifiers }: Program): number {
+  const tokenReward = modifiers ? MAX_TOKEN_REWARD : 0;
+  return sumMaxGain(chart, steps, tokenReward) + tokenReward * chart.tokens.length;
 }

@@ -20,6 +20,8 @@ export interface Rule {
   modifiers?: string;
   /** Whether a conjunction followed by any command ends a `phrase` slot. */
   endsAtConjunction?: boolean;
+  /** If it fails, the rule's patterns are skipped. */
+  precondition?: Precondition;
   /** Converts the captured values to the intent's slots. `null` rejects the match. */
   buildSlots?: (captures: never, context: MatchContext) => object | null;
 }
@@ -71,12 +73,12 @@ export type EngineClassName = (typeof ENGINE_CLASS_NAMES)[number];
 
 export type Lemmatizer = (tokens: readonly Token[], index: number) => readonly string[];
 
-/** Returns `false` only if `tokens` contain no value of a slot type at any index. */
+/** A quick check, evaluated once per utterance. It may return `false` only if no match is possible. */
 export type Precondition = (tokens: readonly Token[], context: MatchContext) => boolean;
 
 export interface SlotType {
   parse: (tokens: readonly Token[], startIndex: number, context: MatchContext) => SlotMatch<unknown> | null;
-  /** Evaluated once per utterance. If it fails, `parse` is not called and patterns that require the slot are skipped. */
+  /** If it fails, `parse` is not called and patterns that require the slot are skipped. */
   precondition?: Precondition;
   /** Whether the slot's value is the text in the user's spelling instead of the parsed value. */
   capturesText?: boolean;

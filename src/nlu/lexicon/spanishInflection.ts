@@ -103,20 +103,30 @@ export function listRequestForms(infinitive: string): string[] {
  */
 export function createSpanishLemmatizer(lemmas: ReadonlySet<string>): Lemmatizer {
   const nounsByForm = new Map<string, string>();
-  const infinitives = new Set<string>();
+  const unconjugatedByInitial = new Map<string, string[]>();
+  const infinitivesByForm = new Map<string, string>();
+  const conjugateVerb = (infinitive: string): void =>
+    listRequestForms(infinitive).forEach(form => infinitivesByForm.set(form, infinitive));
   for (const lemma of lemmas) {
     const infinitive = LEMMA_PATTERN.exec(lemma)?.[1];
-    if (infinitive) infinitives.add(infinitive);
-    else nounsByForm.set(lemma, lemma).set(lemma + (/[aeiou]$/.test(lemma) ? 's' : 'es'), lemma);
-  }
-  const infinitivesByForm = new Map<string, string>();
-  for (const infinitive of infinitives) {
-    for (const form of listRequestForms(infinitive)) infinitivesByForm.set(form, infinitive);
+    if (!infinitive) nounsByForm.set(lemma, lemma).set(lemma + (/[aeiou]$/.test(lemma) ? 's' : 'es'), lemma);
+    // The forms of every other verb keep its initial, so it is conjugated when a word with that initial first occurs.
+    else if (infinitive === 'ir') conjugateVerb(infinitive);
+    else {
+      const infinitives = unconjugatedByInitial.get(lemma[0]!);
+      if (!infinitives) unconjugatedByInitial.set(lemma[0]!, [infinitive]);
+      else if (!infinitives.includes(infinitive)) infinitives.push(infinitive);
+    }
   }
 
   return (tokens, index) => {
     const { text } = tokens[index]!;
     if (PREPOSITIONS.has(text)) return NO_LEMMAS;
+    const unconjugated = unconjugatedByInitial.get(text[0]!);
+    if (unconjugated) {
+      unconjugated.forEach(conjugateVerb);
+      unconjugatedByInitial.delete(text[0]!);
+    }
     const noun = nounsByForm.get(text);
     const mayHaveEnclitic = text.length > 3 && ENCLITIC_ENDINGS.has(text.slice(-2)) && !infinitivesByForm.has(text);
     const parts = mayHaveEnclitic ? ENCLITIC_PATTERN.exec(text) : null;

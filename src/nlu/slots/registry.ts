@@ -18,7 +18,7 @@ function deferPrecondition(loadPrecondition: () => Precondition): Precondition {
 }
 
 const mayContainAppLabel = deferPrecondition(() => require('./appLabel').mayContainAppLabel);
-const mayContainCalculation = deferPrecondition(() => require('./calculation').mayContainCalculation);
+const mayContainCalculation = deferPrecondition(() => require('./calculation/operands').mayContainCalculation);
 const mayContainCurrency = deferPrecondition(() => require('./conversion/currency').mayContainCurrency);
 const mayContainDateTime = deferPrecondition(() => require('./dateTime').mayContainDateTime);
 const mayContainDuration = deferPrecondition(() => require('./duration').mayContainDuration);

@@ -1,25 +1,20 @@
 import { listNodes, MAX_NODE_COUNT, type Calculation, type Expression } from '../../../domain/arithmetic/calculation';
 import { getTokenText, isAttachedToken, tokenizeText } from '../../tokenizer';
-import type { MatchContext, ParseContext, SlotMatch, SlotParser, Token } from '../../types';
+import type { SlotMatch, SlotParser, Token } from '../../types';
 import { DETERMINER_PATTERN } from '../conversion/soleAmount';
 import { readUnit } from '../conversion/unit';
 import { parseNumeral } from '../number';
-import { getNumberLexicon, type NumberWord } from '../number/lexicon';
+import { getNumberLexicon } from '../number/lexicon';
 import { expandFraction } from './builders';
 import { ExpressionParser, ParseLimitError, type ExpressionMatch } from './expressionParser';
+import { hasNumericValue, hasOperand, MAX_PREAMBLE_LENGTH, type CalculationContext } from './operands';
 import { PRECEDENCES } from './syntax';
 
-export type CalculationContext = ParseContext & Partial<Pick<MatchContext, 'previousValue' | 'previousIntent'>>;
+export type { CalculationContext };
 
 const TOO_LONG: Calculation = { type: 'invalid', errorCode: 'tooLong' };
-const MAX_PREAMBLE_LENGTH = 16;
-const CONSTANT_NAMES = new Set(['pi', 'π', 'e']);
 const DATE_PATTERN = /^[0-3]?\d([/-])[0-3]?\d\1(?:19|20)\d\d$/;
 const VALUE_INTENT_PATTERN = /^(?:math|unit|currency|random|dialog)\./;
-
-function hasNumericValue(word: NumberWord | undefined): boolean {
-  return (word?.cardinal ?? word?.scale ?? word?.denominator) !== undefined;
-}
 
 function isOperation(expression: Expression): boolean {
   return expression.type === 'operation' && (expression.operator !== 'negate' || expression.operands.some(isOperation));
@@ -113,19 +108,6 @@ function isComplete(parser: ExpressionParser, startIndex: number, endIndex: numb
   );
 }
 
-/** Whether a number follows closely, so that a request without one is rejected before the syntax is compiled. */
-function hasOperand(tokens: readonly Token[], startIndex: number, context: CalculationContext): boolean {
-  if (context.previousValue) return true;
-  const lexicon = getNumberLexicon(context.language);
-  for (let index = startIndex; index < startIndex + MAX_PREAMBLE_LENGTH; index += 1) {
-    const token = tokens[index];
-    if (!token) break;
-    if (token.kind === 'number' || hasNumericValue(lexicon.get(token.text)) || CONSTANT_NAMES.has(token.text))
-      return true;
-  }
-  return false;
-}
-
 function createParser(tokens: readonly Token[], context: CalculationContext): ExpressionParser {
   const { previousValue, previousIntent } = context;
   const parser = new ExpressionParser(tokens, context, previousValue ? { type: 'number', value: previousValue } : null);
@@ -169,11 +151,4 @@ export function parseCalculationText(text: string, context: CalculationContext):
     if (match && endIndex !== null) return match.value;
   }
   return null;
-}
-
-export function mayContainCalculation(tokens: readonly Token[], context: CalculationContext): boolean {
-  for (let index = 0; index < tokens.length; index += MAX_PREAMBLE_LENGTH) {
-    if (hasOperand(tokens, index, context)) return true;
-  }
-  return false;
 }
