@@ -1,6 +1,7 @@
 import type { ClockService } from '../../../src/services/core/clock';
 import { createEmitter, type FakeDevice } from '../device';
 
+const TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone;
 const MAX_NATIVE_TIMEOUT_MS = 2 ** 31 - 1;
 
 export interface FakeClock extends ClockService {
@@ -48,7 +49,7 @@ export function createFakeClock(device: FakeDevice, frozenAt?: number): FakeCloc
 
   return {
     getNow,
-    getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getTimeZone: () => TIME_ZONE,
     scheduleTimeout(callback, delayMs) {
       const timeout = { dueAt: getNow() + delayMs, callback };
       timeouts.add(timeout);
