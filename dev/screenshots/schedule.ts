@@ -27,6 +27,13 @@ async function openEditor(driver: PhoneDriver): Promise<void> {
   await driver.pressButton(driver.getTranslator('common')('add'));
 }
 
+async function openPicker(driver: PhoneDriver, mode: 'date' | 'time'): Promise<void> {
+  const name = driver.getTranslator('schedule')(`editor.${mode}`);
+  await openEditor(driver);
+  await driver.page.getByRole('dialog').getByRole('button', { name }).click();
+  await driver.page.getByRole('heading', { name, exact: true }).waitFor();
+}
+
 async function advanceClock(driver: PhoneDriver, minutes: number): Promise<void> {
   await driver.page.evaluate(durationMs => window.phone.clock.advanceBy(durationMs), minutes * 60_000);
 }
@@ -57,6 +64,8 @@ export const scheduleScenarios: Scenario[] = [
     await openEditor(driver);
     await driver.page.getByRole('radio', { name: driver.getTranslator('schedule')('timer.name') }).click();
   }),
+  createScenario('schedule-date-picker', [], driver => openPicker(driver, 'date')),
+  createScenario('schedule-time-picker', [], driver => openPicker(driver, 'time')),
   createScenario('schedule-notification', [REMINDER_REQUEST], driver => advanceClock(driver, 20)),
   createScenario('ringing-alarm', [ALARM_REQUEST], driver => ringFullScreen(driver, 34)),
   createScenario('ringing-timer', [TIMER_REQUEST], driver => ringFullScreen(driver, 8.2)),

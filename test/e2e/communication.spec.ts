@@ -82,7 +82,7 @@ test('replies to a message and edits a new one, in Spanish', async ({ driver, pa
   await page.getByTestId('card-confirmation').getByRole('button', { name: 'Enviar' }).click();
   await expect(page.getByTestId('external-screen')).toContainText('Llego a las diez');
   await driver.pressBack();
-  await expect(page.getByText('está abierto como borrador')).toBeVisible();
+  await expect(page.getByText('He abierto el borrador')).toBeVisible();
 });
 
 test('adds, edits, deletes and clears facts on the Memory screen', async ({ driver, page }) => {

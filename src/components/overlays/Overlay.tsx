@@ -26,6 +26,8 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
   return (
     <Modal
       aria-label={label}
+      // react-native-web clears `role` while another modal is on top, and then falls back to this prop.
+      accessibilityRole="dialog"
       animationType={useReducedMotion() ? 'none' : 'fade'}
       navigationBarTranslucent
       onRequestClose={onClose}

@@ -11,7 +11,7 @@ export const messages: typeof english = {
   appUnsupported: 'Puedo escribir por SMS, WhatsApp, Telegram y Signal. Este iría por SMS.',
   appNotInstalled: '{{app}} no está instalado. Este iría por SMS.',
   draftTitle: 'Borrador listo',
-  draftOpened: 'Tu mensaje de {{app}} para {{name}} está abierto como borrador. Pulsa enviar allí.',
+  draftOpened: 'He abierto el borrador para {{name}}. Solo falta que lo envíes por {{app}}.',
   draftCopied: 'He abierto tu chat de {{app}} con {{name}} y he copiado el mensaje. Pégalo y pulsa enviar.',
   draftFailed: 'No he podido abrir {{app}}. No se ha enviado nada.',
   numberInvalid: '{{app}} necesita un número completo con prefijo de país, y {{number}} no lo es.',
