@@ -2,18 +2,15 @@ import { NO_INTENT, type Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    openTopic: `news | ~headline | ~recipe | lyrics | ~stock | ~share price | ~calorie | definition | meaning
-      | synonym | wikipedia | ~joke | ~poem | essay | ~story | history | population | season | ~movie | ~film
-      | invented | discovered | ~idea | ~tip | advice | ~fact | cook | bake | oven | fridge | ever | planet | mars
-      | moon | in the world | on earth | in space | of the sun | ~email | ip address | is it true
-      | (average | typical | what (kind | type) of) climate | climate change | (body | boiling | melting | internal
-      | room) (temperature | temp)`,
-    fixture: `door | doors | ~window | garage | trunk | gate | ~blind | ~curtain | car | engine
-      | [bank | new] account !app | bottle | jar`,
-    featureNoun: '~alarm | ~timer | stopwatch | ~reminder | ~note | ~calendar | volume | ~list | snooze',
-    essayTopic: `benefits | advantages | disadvantages | pros | purpose | point | origin | history | types | kinds
-      | examples | tips | advice | ideas | facts | ~joke | poem | story | ways | steps | effects
-      | importance | science`,
+    openTopic: `news|~headline|~recipe|lyrics|~stock|~share price|~calorie|definition|meaning|synonym|wikipedia|~joke
+      |~poem|essay|~story|history|population|season|~movie|~film|invented|discovered|~idea|~tip|advice|~fact|cook
+      |bake|oven|fridge|ever|planet|mars|moon|in the world|on earth|in space|of the sun|~email|ip address|is it true
+      |(average|typical|what (kind|type) of) climate|climate change
+      |(body|boiling|melting|internal|room) (temperature|temp)`,
+    fixture: 'door|doors|~window|garage|trunk|gate|~blind|~curtain|car|engine|[bank|new] account !app|bottle|jar',
+    featureNoun: '~alarm|~timer|stopwatch|~reminder|~note|~calendar|volume|~list|snooze',
+    essayTopic: `benefits|advantages|disadvantages|pros|purpose|point|origin|history|types|kinds|examples|tips|advice
+      |ideas|facts|~joke|poem|story|ways|steps|effects|importance|science`,
     newsTopic: 'economy|economic|~election|market|sales|~stock|summit|agreement|damage|victims|death toll',
     food: 'chicken|turkey|pork|beef|steak|fish|salmon|meat|~egg|rice|pizza|bread|wine|milk|oil|eat|drink',
     planet: 'mars|venus|mercury|jupiter|saturn|uranus|neptune|pluto|the (moon|sun)',
@@ -25,62 +22,65 @@ export const grammar: Grammar = {
         '* <openTopic> * +2.5',
         "^ (who|who's|whose|why|define|explain|translate|recommend|suggest|compare|teach) * +3.5",
         '^ (how (do|does|did|can|could|would|should|to)) * +2',
-        `^ (when (did | was | were) | where (did | does | do | was) | what (causes | caused | happened | happens
-          | makes) | what (kind | type | kinds | types) of) * +1.5`,
+        `^ (when (did|was|were)|where (did|does|do|was)|what (causes|caused|happened|happens|makes)
+          |what (kind|type|kinds|types) of) * +1.5`,
         "^ ((what is|what's) (a|an)) * +2",
         '^ (what (does|do) !(i|we)) * (mean|stand for|do) $ +3',
         '^ (write|compose|draft|make up) * (about|on how) * +2.5',
         '^ (<open>|start) ... <fixture> $ +3',
-        '^ (what temperature (should|do|does)) * +1',
-        `* ((alert | notify | tell | update | send) me | let me know | ~notification | ~alert) * (news | ~stock
-          | ~headline | ~update | price | prices) * +7`,
-        '* (<event>|<weather>|<precipitation>) * (news|~headline|economy|~affect) * +4',
-        '* (<weather>|<precipitation>) * <newsTopic> * +3',
-        '* <newsTopic> * (<weather>|<precipitation>) * +3',
-        '* ((temperature|temp) ... <food>|<food> (hot|cold)|(hot|cold) <food>) * +2',
-        `^ [<whatIs> | <show>] ((current | latest | world | recent | historical | major) events
-          | [the] (highest | lowest | hottest | coldest) temperature (ever | recorded)) * +4`,
+        `* ((alert|notify|tell|update|send) me|let me know|~notification|~alert) * (news|~stock|~headline|~update
+          |price|prices) * +7`,
         '^ (book|reserve) ([a|an|me a] (table|flight|hotel|room|ticket|taxi|cab|ride|car)) * +4',
-        '^ (set|<raise>|<lower>|change|turn) ([the] (temperature|heat|thermostat)) * +2',
-        '* ((car|smoke|fire|burglar|security|house) ~alarm) * +1',
         '^ (how (do|does) !(i|you|my|it)) * (work|~affect|form) * +5',
         '* (difference between) * +2',
-
-        `^ (who | why | define | explain | recommend | (how much | what) (is | does) (a | an)
-          | where (can i | to) buy) * <featureNoun> * +6`,
-        '^ (how (to|(do|does) !(i|you|my|it|the|{dateTime}))) * <featureNoun> * +6',
-        '* ((best|loudest|cheapest) [{word}] <featureNoun>) * +6',
-        `^ (translate | how ((do | would | can) (you | i | they) | to) (say | spell | pronounce)
-          | <whatIs> the [{word}] word for | (spanish | french | german | italian) for) * +10`,
+        `^ (translate|how ((do|would|can) (you|i|they)|to) (say|spell|pronounce)|<whatIs> the [{word}] word for
+          |(spanish|french|german|italian) for) * +10`,
         '* ((on|of) <planet>) * +3',
-        '* (<weather>|time|day) * (on <planet>) * +5',
-        `* (meaning | definition | singer | release date | explained | recommendations | reviews | origin
-          | pros and cons | in (rhyme | verse)) $ +4`,
+        `* (meaning|definition|singer|release date|explained|recommendations|reviews|origin|pros and cons
+          |in (rhyme|verse)) $ +4`,
         '^ (open (heart|source|ended|relationship|world|water|mic|house|minded)) * +1',
-        '^ (<whatIs> the climate of | what (temp|temperature) (for|to)) ... +1',
         '* (list of [the] (best|top|greatest|most|largest|famous)) * +4',
         '^ (open (a|an) !(web|new) {word} {word}) * -0.6',
         '^ ((write|compose|draft) [me] (a|an) !note [{word}] (email|letter|poem|essay|story|speech)) * +8',
         '^ ((what|when|who) (was|sent|made) the (first|longest|earliest) !(<event>|alarm|reminder|note)) * +4',
-        `^ ([when | where] (do | does | did | are | were | can | is) [a | an] <featureNoun> !(set | on | running
-          | active | scheduled | going | still)) * +4`,
-        '^ ([<whatIs>|tell [me]|give me] [the|a|some] <essayTopic> (of|about|for|to|on) !my) * <featureNoun> * +6',
-        '^ ((show|teach|tell) me how (to|you) !(<convert>|calculate|solve)) * [<featureNoun>] * +7',
         '* (~calorie|carbs|protein) * ({from:unitName} of {word}) * +5',
         '^ (how much is (a|an) !({currency}|{unit}) {word} in) * -0.5',
         '^ (<show> [me] the [latest] (report|statement|article) (about|on)) * +1',
-        '^ ((launch|opening) (date|of|hours)|phone with|ring of) * +2',
-        '^ (what is (daylight [saving|savings]|screen|prime|half|real|space|quality) time) $',
+        '^ ((launch|opening) (date|of|hours)) * +2',
+        '^ (what is (daylight [saving|savings]|screen|prime|half|real|space) time) $',
+        '^ (write|compose) * (note|message|text) * (in (rhyme|verse|the style of)) * +5',
+        `^ ((write|compose|draft) [me] (a|an) (funny|romantic|formal|polite|sweet|witty|professional
+          |apology) {word}) * +5`,
+        '* (price of (gold|silver|oil|gas)) * +3',
+        `^ (how many {unit} (does|do|should) [a|an] !({unit}|{number}|it|i|you) {word} (sleep|live|weigh|eat
+          |drink|need)) * +2`,
+        // Questions about alarms, lists and the like in general, not about the user's own.
+        '* ((car|smoke|fire|burglar|security|house) ~alarm) * +1',
+        `^ (who|why|define|explain|recommend|(how much|what) (is|does) (a|an)|where (can i|to) buy) *
+          <featureNoun> * +6`,
+        '^ (how (to|(do|does) !(i|you|my|it|the|{dateTime}))) * <featureNoun> * +6',
+        '* ((best|loudest|cheapest) [{word}] <featureNoun>) * +6',
+        `^ ([when|where] (do|does|did|are|were|can|is) [a|an] <featureNoun> !(set|on|running|active|scheduled|going
+          |still)) * +4`,
+        '^ ([<whatIs>|tell [me]|give me] [the|a|some] <essayTopic> (of|about|for|to|on) !my) * <featureNoun> * +6',
+        '^ ((show|teach|tell) me how (to|you) !(<convert>|calculate|solve)) * [<featureNoun>] * +7',
         '* (the (word|term|phrase) <featureNoun>) * +5',
         '^ (where (do|does|did)) * <featureNoun> * (come from|originate) $ +3',
-        '^ (write|compose) * (note|message|text) * (in (rhyme|verse|the style of)) * +5',
-        `^ ((write | compose | draft) [me] (a | an) (funny | romantic | formal | polite | sweet | witty | professional
-          | apology) {word}) * +5`,
         '^ (is it (bad|good|healthy|safe|rude|better|normal) to) * <featureNoun> * +4',
+        // Other senses of weather words.
+        '^ (what temperature (should|do|does)) * +1',
+        '* (<event>|<weather>|<precipitation>) * (news|~headline|economy|~affect) * +4',
+        '* (<weather>|<precipitation>) * <newsTopic> * +3',
+        '* <newsTopic> * (<weather>|<precipitation>) * +3',
+        '* ((temperature|temp) ... <food>|<food> (hot|cold)|(hot|cold) <food>) * +2',
+        `^ [<whatIs>|<show>] ((current|latest|world|recent|historical|major) events
+          |[the] (highest|lowest|hottest|coldest) temperature (ever|recorded)) * +4`,
+        '^ (set|<raise>|<lower>|change|turn) ([the] (temperature|heat|thermostat)) * +2',
+        '* (<weather>|time|day) * (on <planet>) * +5',
+        '^ (<whatIs> the climate of|what (temp|temperature) (for|to)) ... +1',
+        // Remarks and qualified requests, which must not delete anything.
         '(<delete>|<stop>) * (except|but|other than|apart from|besides) * +14',
         '^ (i [just|already|accidentally] (deleted|removed|erased|missed)) ... (<featureNoun>|<event>) ... +4',
-        '* (price of (gold|silver|oil|gas)) * +3',
-        '^ (how many {unit} (does|do|should) [a|an] !({unit}|{number}|it|i|you) {word} (sleep|live|weigh|eat|drink|need)) * +2',
       ],
     },
   ],

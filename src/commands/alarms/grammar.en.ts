@@ -5,26 +5,26 @@ const SELECTION = '<all> | <position> | <existing> | <named> | {dateTime} | repe
 
 export const grammar: Grammar = {
   classes: {
-    alarm: '(alarm [clock] | alarms {all=true} | wake up (call|alarm|time) | wakeup (call|alarm)) +2.5',
-    wakeMe: `(wake (me | us) [up] | (get | help) me [get | wake] up | awaken me | be (woken [up] | awakened)
-      | need waking [up]) {isWakeUp=true} | (get me out of bed
-      | don't let me sleep (past | after) {dateTime:timeAnswer}) {isWakeUp=true}`,
-    alarmTime: `!!(morning | afternoon | evening | night | weekend) {dateTime:timeAnswer} | weekday {isWeekdays=true}
-      | !one {dateTime:timeAnswer} !!alarm`,
-    change: '(change | move | reschedule | update | edit | modify | adjust | switch | shift) {isChange=true}',
-    snooze: '(~snooze | snoozed | doze) +3',
+    alarm: '(alarm [clock]|alarms {all=true}|wake up (call|alarm|time)|wakeup (call|alarm)) +2.5',
+    wakeMe: `(wake (me|us) [up]|(get|help) me [get|wake] up|awaken me|be (woken [up]|awakened)
+      |need waking [up]) {isWakeUp=true} | (get me out of bed|don't let me sleep (past|after) {dateTime:timeAnswer})
+      {isWakeUp=true}`,
+    alarmTime: `!!(morning|afternoon|evening|night|weekend) {dateTime:timeAnswer}|weekday {isWeekdays=true}
+      |!one {dateTime:timeAnswer} !!alarm`,
+    change: '(change|move|reschedule|update|edit|modify|adjust|switch|shift) {isChange=true}',
+    snooze: '(~snooze|snoozed|doze) +3',
   },
   rules: [
     {
       intent: 'alarm.set',
       examples: ['Wake me up at 6:30', 'Set an alarm for 7 am on weekdays'],
-      modifiers: `{dateTime} | and [another [one] | one] {nextDateTime:timeAnswer} | [for] {seconds:duration}
-        | <named> | [to | that [will]] (<ring> | ~repeat | ~start) | [to | and] <wakeMe> | new | another
-        | (one | second) !!alarm | set [up] | recurring | repeating`,
+      modifiers: `{dateTime}|and [another [one]|one] {nextDateTime:timeAnswer}|[for] {seconds:duration}|<named>
+        |[to|that [will]] (<ring>|~repeat|~start)|[to|and] <wakeMe>|new|another|(one|second) !!alarm|set [up]
+        |recurring|repeating`,
       buildSlots: buildAlarmSetSlots,
       patterns: [
-        `(<create> | <want> | <enable> | give me | get (me | an) | sound | play | ring | <change>
-          | repeat) {name:name} (<alarm> [[to | for] {dateTime:timeAnswer}]) {name:phrase} +0.3`,
+        `(<create>|<want>|<enable>|give me|get (me|an)|sound|play|ring|<change>
+          |repeat) {name:name} (<alarm> [[to|for] {dateTime:timeAnswer}]) {name:phrase} +0.3`,
         '... (<create> (an|another|a new) <alarm>) {name:phrase} +0.5',
         '^ ((have|let) !(i|you|me)) <alarm> (<ring>|<wakeMe>|set) {name:phrase} +1.5',
         '^ <alarm> ((needs to|should|must) be set)',
@@ -33,8 +33,8 @@ export const grammar: Grammar = {
         '<create> {name:name} (alert|clock|buzzer) _ {dateTime} $',
         '^ ({dateTime} alarm) $ +2.5',
         '^ {dateTime} _ (wake up|get up|be up) {isWakeUp=true} $',
-        `^ (wake up | get up | be up | be awake | wake | make sure (i'm | i am) (up | awake)
-          | make sure i (wake | get) up) {isWakeUp=true} _ {dateTime} ...`,
+        `^ (wake up|get up|be up|be awake|wake|make sure (i'm|i am) (up|awake)|make sure i (wake|get) up)
+          {isWakeUp=true} _ {dateTime} ...`,
         '^ {name:name} ([wake up] (alarm|alarms !!((for|at) {integer})) [set] {dateTime:timeAnswer}) {name:name} +2',
         '... <wakeMe> ... +2',
         '(<create>|<want>) (<alarm> (for|at) {dateTime:hour} and {nextDateTime:timeAnswer}) +1',
@@ -47,21 +47,21 @@ export const grammar: Grammar = {
       intent: 'alarm.set',
       buildSlots: buildAlarmSetSlots,
       patterns: [
-        `(<change> | (reset | push [back]) {isChange=true}) [{previousDateTime:timeAnswer}] {name:name} <alarm>
-          [(from | at | for) {previousDateTime:hour}] ((to | for | until) {dateTime:timeAnswer}) +3`,
+        `(<change>|(reset|push [back]) {isChange=true}) [{previousDateTime:timeAnswer}] {name:name} <alarm>
+          [(from|at|for) {previousDateTime:hour}] ((to|for|until) {dateTime:timeAnswer}) +3`,
       ],
     },
     {
       intent: 'alarm.query',
       buildSlots: buildAlarmSelection,
       examples: ['What alarms do I have?'],
-      modifiers: `${SELECTION} | <timeLeft> | <ring> | ~time | until | till | before`,
+      modifiers: `${SELECTION}|<timeLeft>|<ring>|~time|until|till|before`,
       patterns: [
-        '[(<ask>|<show>|open) ...] <alarm> [<named> {name:name} | for ...] -0.8',
-        '^ (<ask>|<howLong>|[at] what time|confirm|check|verify) * <alarm> [<named> {name:name} | *] +1.5',
+        '[(<ask>|<show>|open) ...] <alarm> [<named> {name:name}|for ...] -0.8',
+        '^ (<ask>|<howLong>|[at] what time|confirm|check|verify) * <alarm> [<named> {name:name}|*] +1.5',
         '^ my <alarm> ... (when|what time) $',
-        `^ (what time | when | <howLong> (until | till | before)) ((am | do | will) i | i | i'm | will you
-          | are you) (~wake [me] up | ~get up) ... +4`,
+        `^ (what time|when|<howLong> (until|till|before)) ((am|do|will) i|i|i'm|will you|are you) (~wake [me] up
+          |~get up) ... +4`,
         '^ (remind me (of|about|what)) alarms {all=true} ... +8',
         '<show> my ... alerts',
         '... (list of) ... alarms {all=true} ... +5',
@@ -73,7 +73,7 @@ export const grammar: Grammar = {
     {
       intent: 'alarm.snooze',
       examples: ['Snooze for 5 minutes'],
-      modifiers: '[another] {durationSeconds:duration} | <alarm> | <existing> | more',
+      modifiers: '[another] {durationSeconds:duration}|<alarm>|<existing>|more',
       patterns: [
         '[hit|press|<create>|<enable>] <snooze> ...',
         '... <snooze> ... <alarm> ...',
@@ -83,8 +83,8 @@ export const grammar: Grammar = {
         '^ (let me sleep [a (bit|little)] (longer|more)) $',
         '^ add {durationSeconds:duration} to <alarm> +1',
         'reset <alarm> (for (<beforeMore>|another) {durationSeconds:duration}) $ +6',
-        '^ (let me (sleep|rest) | (ring|wake me [up]|go off) again) [in|for] [another] {durationSeconds:duration} +3',
-        '^ [give me] (<beforeMore> {durationSeconds:duration} | {durationSeconds:duration} more) [of sleep] $',
+        '^ (let me (sleep|rest)|(ring|wake me [up]|go off) again) [in|for] [another] {durationSeconds:duration} +3',
+        '^ [give me] (<beforeMore> {durationSeconds:duration}|{durationSeconds:duration} more) [of sleep] $',
         '(delay|postpone|pause|push [back]|extend|defer|suspend|hold) ... <alarm> ...',
       ],
     },
@@ -94,12 +94,11 @@ export const grammar: Grammar = {
       examples: ['Cancel my 7 am alarm'],
       modifiers: SELECTION,
       patterns: [
-        `(<delete> | (<stop> | mute) {isStop=true} | <unwanted> | skip {isSkip=true} | reset | ignore {isStop=true})
-          {name:name} <alarm> {name:name} +0.6`,
-        `[turn | shut | switch | take | <want>] {name:name} <alarm> [needs to be | should be
-          | to be] _ (off {isStop=true} | <delete> | stop | cancelled | canceled | deleted | removed | silenced
-          | turned off | disabled | gone | <unneeded>) $`,
-        "^ (no [more] | don't (ring|sound) (the|my)) _ <alarm> $ +1",
+        `(<delete>|(<stop>|mute) {isStop=true}|<unwanted>|skip {isSkip=true}|reset|ignore {isStop=true}) {name:name}
+          <alarm> {name:name} +0.6`,
+        `[turn|shut|switch|take|<want>] {name:name} <alarm> [needs to be|should be|to be] _ (off {isStop=true}
+          |<delete>|stop|cancelled|canceled|deleted|removed|silenced|turned off|disabled|gone|<unneeded>) $`,
+        "^ (no [more]|don't (ring|sound) (the|my)) _ <alarm> $ +1",
         "^ ((don't|do not|no need to) wake me [up]) $ +2",
       ],
     },

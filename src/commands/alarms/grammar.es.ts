@@ -5,28 +5,28 @@ const SELECTION = '<all> | <position> | <existing> | <named> | {dateTime} | ~rec
 
 export const grammar: Grammar = {
   classes: {
-    alarm: '(alarma | despertador | (alarmas|despertadores) {all=true}) +2.5',
-    wakeMe: `(~despertarme | ~levantarme) {isWakeUp=true} | (~hacerme (levantar | despertar)
-      | ser (despertado | despertada)) {isWakeUp=true}`,
-    change: '(~cambiar | ~mover | ~reprogramar | ~modificar | ~adelantar | ~actualizar | ~editar) {isChange=true}',
-    snooze: '~posponer | ~aplazar | ~retrasar | ~postergar | ~atrasar | ~demorar | ~dormitar | snooze',
+    alarm: '(alarma|despertador|(alarmas|despertadores) {all=true}) +2.5',
+    wakeMe: `(~despertarme|~levantarme) {isWakeUp=true} | (~hacerme (levantar|despertar)|ser (despertado|despertada))
+      {isWakeUp=true}`,
+    change: '(~cambiar|~mover|~reprogramar|~modificar|~adelantar|~actualizar|~editar) {isChange=true}',
+    snooze: '~posponer|~aplazar|~retrasar|~postergar|~atrasar|~demorar|~dormitar|snooze',
   },
   rules: [
     {
       intent: 'alarm.set',
       examples: ['Despiértame a las 6:30', 'Pon una alarma a las 7 de lunes a viernes'],
-      modifiers: `{dateTime} | y [otra] {nextDateTime:dateTime} | [de | por | para] {seconds:duration} | <named>
-        | [para] [que] (<ring> | se repita) | [para | y] <wakeMe> | nueva | otra | más | recurrente | despertador`,
+      modifiers: `{dateTime}|y [otra] {nextDateTime:dateTime}|[de|por|para] {seconds:duration}|<named>
+        |[para] [que] (<ring>|se repita)|[para|y] <wakeMe>|nueva|otra|más|recurrente|despertador`,
       buildSlots: buildAlarmSetSlots,
       patterns: [
-        `(<create> | <want> | <enable> | <change> | ~sonar | ~instalar | ~marcar | ~seleccionar | ~reservar
-          | ~disparar | ~dejar !!([la] <alarm> (puesta | programada))
-          | ~darme una) (<alarm> [{dateTime:timeAnswer}]) {name:phrase} +0.3`,
+        `(<create>|<want>|<enable>|<change>|~sonar|~instalar|~marcar|~seleccionar|~reservar|~disparar
+          |~dejar !!([la] <alarm> (puesta|programada))|~darme una) (<alarm> [{dateTime:timeAnswer}])
+          {name:phrase} +0.3`,
         '... (<create> (una|otra) [nueva] <alarm>) {name:phrase} +0.5',
         '~repetir <alarm> {dateTime}',
         '<create> alerta _ {dateTime} $',
-        `^ [tengo que | debo] (despertar | levantar | estar (despierto | despierta | levantado | levantada | en pie
-          | arriba)) {isWakeUp=true} _ {dateTime} ...`,
+        `^ [tengo que|debo] (despertar|levantar|estar (despierto|despierta|levantado|levantada|en pie|arriba))
+          {isWakeUp=true} _ {dateTime} ...`,
         '^ ([haz|has] que) <alarm> <ring> +1',
         '^ ([una] (alarma|despertador)) {name:name} {dateTime:timeAnswer} {name:name} +2',
         '... <wakeMe> ... +2',
@@ -41,21 +41,20 @@ export const grammar: Grammar = {
       intent: 'alarm.set',
       buildSlots: buildAlarmSetSlots,
       patterns: [
-        `(<change> | (~retrasar | ~atrasar | ~pasar) {isChange=true}) <alarm> ((de [la | las] {previousDateTime:hour})
-          | {name:name}) (!!(a | al | para) {dateTime}) +3`,
+        `(<change>|(~retrasar|~atrasar|~pasar) {isChange=true}) <alarm> ((de [la|las] {previousDateTime:hour})
+          |{name:name}) (!!(a|al|para) {dateTime}) +3`,
       ],
     },
     {
       intent: 'alarm.query',
       examples: ['¿Qué alarmas tengo?'],
-      modifiers: `${SELECTION} | <timeLeft> | <ring> | ~hora | tiempo | hasta | antes`,
+      modifiers: `${SELECTION}|<timeLeft>|<ring>|~hora|tiempo|hasta|antes`,
       patterns: [
-        '[(<ask>|<show>|~abrir|lista) ...] <alarm> [<named> {name:name} | (para|de|del|que) ...] -0.8',
-        `^ ([a | para | en | de] (<ask> | <howLong>) | ~confirmar | ~comprobar | ~verificar) * <alarm>
-          [<named> {name:name} | *] +1.5`,
+        '[(<ask>|<show>|~abrir|lista) ...] <alarm> [<named> {name:name}|(para|de|del|que) ...] -0.8',
+        '^ ([a|para|en|de] (<ask>|<howLong>)|~confirmar|~comprobar|~verificar) * <alarm> [<named> {name:name}|*] +1.5',
         '^ ~recordarme (mis|las|qué) alarmas {all=true} ... +9',
-        `^ ((a qué hora | cuándo) (me (despierto | despertarás | levanto | (vas a | tengo que) (despertar | levantar))
-          | tengo que <wakeMe>)) ... +3`,
+        `^ ((a qué hora|cuándo) (me (despierto|despertarás|levanto|(vas a|tengo que) (despertar|levantar))
+          |tengo que <wakeMe>)) ... +3`,
         '^ (<didCreate>|<want> ([todas] mis|<show>)|no (tengo|hay) ninguna) <alarm> $ +1',
         '... (lista de) ... alarmas {all=true} ... +5',
         '^ (<howLong> puedo dormir) $',
@@ -64,22 +63,22 @@ export const grammar: Grammar = {
     {
       intent: 'alarm.snooze',
       examples: ['Pospón la alarma 10 minutos'],
-      modifiers: '[por|durante|para|en|cada] [otros] {durationSeconds:duration} | <all> | <existing> | más | de sueño',
+      modifiers: '[por|durante|para|en|cada] [otros] {durationSeconds:duration}|<all>|<existing>|más|de sueño',
       patterns: [
-        `... (<snooze> | ~pausar | ~suspender | ~extender | ~alargar | a dormir | repetición | ~adormecer | ~prolongar
-          | duerme | ~diferir) ... <alarm> ... +1.5`,
+        `... (<snooze>|~pausar|~suspender|~extender|~alargar|a dormir|repetición|~adormecer|~prolongar|duerme
+          |~diferir) ... <alarm> ... +1.5`,
         '[<create>] <alarm> (en [modo [de]] (pausa|espera|repetición|snooze)|para <snooze>) +1',
         '^ <create> (repetición|<snooze>) {durationSeconds:duration}',
         '^ [~pulsar|~presionar|dale] [botón] <snooze> [un (rato|poco)] $ +1',
         '^ (dormir [un (poco|rato)] más) $',
-        '^ [dame] ({durationSeconds:duration} más | otros {durationSeconds:duration}) $',
+        '^ [dame] ({durationSeconds:duration} más|otros {durationSeconds:duration}) $',
         '^ ((<change> [la|mi] <alarm>|<wakeMe>) [en] {durationSeconds:duration} más) $ +2',
         '^ (~añadir|~agregar|~sumar) {durationSeconds:duration} <alarm> ...',
         '(<stop>|para|~repetir|~dormir) <alarm> ([por|durante|en] [otros] {durationSeconds:duration}) +1.5',
         '^ (~repetir|siesta) ([en|de|por] {durationSeconds:duration}) $',
         '~repetir <alarm> $',
-        `^ (~dejarme (dormir | descansar) | dormir | [que] (~sonar | ~despertarme) <again>
-          | [que la <alarm>] ~volver a (sonar | despertarme)) {durationSeconds:duration} +3`,
+        `^ (~dejarme (dormir|descansar)|dormir|[que] (~sonar|~despertarme) <again>|[que la <alarm>] ~volver a (sonar
+          |despertarme)) {durationSeconds:duration} +3`,
       ],
     },
     {
@@ -87,13 +86,13 @@ export const grammar: Grammar = {
       examples: ['Cancela la alarma de las 7'],
       modifiers: SELECTION,
       patterns: [
-        `(<delete> | <stop> {isStop=true} | <unwanted> | ~sacar | (~saltar | ~omitir) {isSkip=true} | cancelación
-          | (~ignorar | ~callar | [que] se apague | ~dejar de sonar) {isStop=true}) <alarm> {name:name} +0.6`,
+        `(<delete>|<stop> {isStop=true}|<unwanted>|~sacar|(~saltar|~omitir) {isSkip=true}|cancelación
+          |(~ignorar|~callar|[que] se apague|~dejar de sonar) {isStop=true}) <alarm> {name:name} +0.6`,
         '^ para {isStop=true} <alarm> {name:name} +0.8',
         '<alarm> {name:name} (cancélala|bórrala|elimínala|quítala|apágala|cancélalas|bórralas|quítalas) $',
         '^ (sin|que no suene|no quiero que suene|no más|fuera) <alarm> $ +1',
-        `<alarm> ([debe ser] (~cancelada | ~eliminada | ~borrada | apagada | apagadas | desactivada | desactivadas
-          | silenciada | fuera) | sea (cancelada | eliminada) | apagar | cancelar | borrar | <unneeded>) $`,
+        `<alarm> ([debe ser] (~cancelada|~eliminada|~borrada|apagada|apagadas|desactivada|desactivadas|silenciada
+          |fuera)|sea (cancelada|eliminada)|apagar|cancelar|borrar|<unneeded>) $`,
         '^ (no [(hace falta|necesito|quiero) que] me despiertes) $ +2',
       ],
     },

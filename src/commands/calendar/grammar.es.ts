@@ -3,60 +3,57 @@ import { addDueAt } from '../dueSlots';
 
 export const grammar: Grammar = {
   classes: {
-    calendar: '(~calendario | agenda) +2 | itinerario +2',
-    event: '(~reunión | ~cita | ~evento | ~compromiso | ~junta | turno | quedada | actividades) +1',
-    occasion: `comida | almuerzo | cena | desayuno | brunch | café | fiesta | entrevista | conferencia | charla
-      | llamada | clase | entrenamiento | práctica | cumpleaños | aniversario | boda | visita | sesión | revisión
-      | partido | concierto | viaje | reserva | examen | encuentro | dentista | médico | peluquería | actuación
-      | vuelo | función`,
-    planned: `~programado | ~programada | ~planeado | ~planeada | ~previsto | ~prevista | ~agendado | ~agendada
-      | planificado | apuntado | anotado | reservado | marcado`,
-    onCalendar: '(a|al|en) [mi|el|la|nuestro] <calendar> | (a|en) mis (citas|eventos)',
-    book: `<create> | ~reservar | ~planear | ~planificar | ~marcar | ~apuntar | ~anotar | ~guardar | ~incluir
-      | ~concertar | ~bloquear | ~insertar | ~convocar | ~introducir | ~arreglar | ~coordinar | ~ingresar`,
+    calendar: '(~calendario|agenda) +2 | itinerario +2',
+    event: '(~reunión|~cita|~evento|~compromiso|~junta|turno|quedada|actividades) +1',
+    occasion: `comida|almuerzo|cena|desayuno|brunch|café|fiesta|entrevista|conferencia|charla|llamada|clase
+      |entrenamiento|práctica|cumpleaños|aniversario|boda|visita|sesión|revisión|partido|concierto|viaje|reserva
+      |examen|encuentro|dentista|médico|peluquería|actuación|vuelo|función`,
+    planned: `~programado|~programada|~planeado|~planeada|~previsto|~prevista|~agendado|~agendada|planificado|apuntado
+      |anotado|reservado|marcado`,
+    onCalendar: '(a|al|en) [mi|el|la|nuestro] <calendar>|(a|en) mis (citas|eventos)',
+    book: `<create>|~reservar|~planear|~planificar|~marcar|~apuntar|~anotar|~guardar|~incluir|~concertar|~bloquear
+      |~insertar|~convocar|~introducir|~arreglar|~coordinar|~ingresar`,
   },
   rules: [
     {
       intent: 'calendar.query',
       examples: ['¿Qué tengo mañana en la agenda?', '¿Cuándo es mi próxima reunión?'],
-      modifiers: `{dateTime} | <planned> | <existing> | (próximo | próxima | siguiente) {isNext=true} | todos | todas
-        | algo | yo | detalles | información | luego | más tarde | importante | ~detallado | ~detallada | próximos
-        | siguientes | cosas | todo lo | vienen | [me] (queda | quedan) | verdad`,
+      modifiers: `{dateTime}|<planned>|<existing>|(próximo|próxima|siguiente) {isNext=true}|todos|todas|algo|yo
+        |detalles|información|luego|más tarde|importante|~detallado|~detallada|próximos|siguientes|cosas|todo lo
+        |vienen|[me] (queda|quedan)|verdad`,
       patterns: [
         '[<ask>|<show>|cómo (está|es|va|se ve)] ... (mi (<calendar>|horario +1|programa))',
         '^ [<ask>|<show>] ([el|la] (<calendar>|horario|programa|plan)) [de <event>] $ -0.5',
         '^ (<ask>|<show>) ... <event> ... (tengo|tenemos|tuve|tendré) ... +1',
         '^ ([yo] (tengo|tenemos|hay|tendré|si tengo|si hay|algún|alguna)) <event> [(con|de|para|<about>) {query:name}]',
         '^ ([yo] (tengo|tenemos) (un|una|algún|alguna)) {query:name} {dateTime} $ -1',
-        '^ (tengo {dateTime} (libre|ocupado|ocupada) | está mi (día|mañana|tarde|noche) (libre|ocupado|ocupada)) $',
-        '^ ((estoy|estaré) (libre|ocupado|ocupada|disponible) | tengo (tiempo [libre] !!{dateTime}|hueco|libre)) ...',
-        `^ ((cuándo | a qué hora | qué día | dónde) (es | será | empieza | comienza) | es {dateTime}
-          | tengo) {query:name} ?(<occasion> (con | de mi))`,
-        `^ ((cuándo | a qué hora | qué día | dónde) (es | será | empieza | comienza | termina | acaba) | es {dateTime}
-          | hay | tengo) {query:name} ?<occasion> _ {dateTime}`,
+        '^ (tengo {dateTime} (libre|ocupado|ocupada)|está mi (día|mañana|tarde|noche) (libre|ocupado|ocupada)) $',
+        '^ ((estoy|estaré) (libre|ocupado|ocupada|disponible)|tengo (tiempo [libre] !!{dateTime}|hueco|libre)) ...',
+        `^ ((cuándo|a qué hora|qué día|dónde) (es|será|empieza|comienza)|es {dateTime}
+          |tengo) {query:name} ?(<occasion> (con|de mi))`,
+        `^ ((cuándo|a qué hora|qué día|dónde) (es|será|empieza|comienza|termina|acaba)|es {dateTime}|hay
+          |tengo) {query:name} ?<occasion> _ {dateTime}`,
         '^ ((cuándo|a qué hora|qué día|dónde) (es|será|empieza|comienza|sale) (mi|nuestro|nuestra)) {query:name}',
-        `^ ([a | para | en] (<whatIs> | cuándo | dónde | qué (~hora | día) | cuánto dura | con quién) | <show>
-          | háblame) [es | tengo | empieza | comienza | termina | será] <event> [(con | de | del | para
-          | <about>) {query:name}] -0.7`,
-        `^ (<ask> | <show> | quién | háblame | [a | en | de | para] (qué | cuándo)) * ((el | del | al | este | ese
-          | mi | próximo) evento | (la | mi | esta | próxima) (reunión | cita)
-          | (mis | próximos | próximas) <event>) [(con | de | del) {query:name}] +1.5`,
+        `^ ([a|para|en] (<whatIs>|cuándo|dónde|qué (~hora|día)|cuánto dura|con quién)|<show>|háblame) [es|tengo
+          |empieza|comienza|termina|será] <event> [(con|de|del|para|<about>) {query:name}] -0.7`,
+        `^ (<ask>|<show>|quién|háblame|[a|en|de|para] (qué|cuándo)) * ((el|del|al|este|ese|mi|próximo) evento
+          |(la|mi|esta|próxima) (reunión|cita)|(mis|próximos|próximas) <event>) [(con|de|del) {query:name}] +1.5`,
         '^ [qué|cuántas|cuántos|mis|mi|todos los|todas las|detalles (de|del) [la]] _ <event> [con {query:name}] $ -0.3',
-        `^ [<want> | <show>] ((más información | información | detalles) (de | del | sobre) [los | el] [próximo
-          | próximos] ~evento) [(con | de | del) {query:name}]`,
+        `^ [<want>|<show>] ((más información|información|detalles) (de|del|sobre) [los|el] [próximo|próximos] ~evento)
+          [(con|de|del) {query:name}]`,
         '^ (me reúno con) {query:name}',
-        `^ ((cuándo | a qué hora | dónde | con quién +3) (me reúno | he quedado | quedé | voy a (quedar | reunirme))
-          [con]) {query:name} +1`,
+        `^ ((cuándo|a qué hora|dónde|con quién +3) (me reúno|he quedado|quedé|voy a (quedar|reunirme)) [con])
+          {query:name} +1`,
         '^ ((cuándo|a qué hora|dónde) se supone que) {query:phrase} -1',
-        `^ (cuándo | a qué hora | qué día | dónde) ([se supone que] (tengo [que] | tenemos [que] | debo | me toca
-          | voy a)) {query:phrase} -1`,
-        `^ [<show>] (qué (tengo | tenemos | planes (tengo | hay | tenemos) | me toca)
-          | (tengo | tenemos) (algo [que hacer] | planes | algún plan) | <whatIs> mis planes) $ +1`,
-        `^ ((qué | hay) [algo] (pasa | está pasando | ocurre | sucede | toca | [se supone que] debo hacer | algo)
-          | pasa algo | tengo que hacer algo | tengo que (ir | estar) (a | en) algún (sitio | lado | lugar)) _
-          ({dateTime} | luego | más tarde) $`,
+        `^ (cuándo|a qué hora|qué día|dónde) ([se supone que] (tengo [que]|tenemos [que]|debo|me toca|voy a))
+          {query:phrase} -1`,
+        `^ [<show>] (qué (tengo|tenemos|planes (tengo|hay|tenemos)|me toca)|(tengo|tenemos) (algo [que hacer]|planes
+          |algún plan)|<whatIs> mis planes) $ +1`,
+        `^ ((qué|hay) [algo] (pasa|está pasando|ocurre|sucede|toca|[se supone que] debo hacer|algo)|pasa algo
+          |tengo que hacer algo|tengo que (ir|estar) (a|en) algún (sitio|lado|lugar)) _ ({dateTime}|luego
+          |más tarde) $`,
         '^ (qué [está|hay|ha sido]|hay algo) <planned> $ +1',
-        '^ (qué hay | hay algo) <planned> $',
+        '^ (qué hay|hay algo) <planned> $',
         '^ (qué hay para|qué [se supone que] hago|qué [tipo de] cosas tengo +2|qué voy a hacer) _ {dateTime} $',
         '^ (lista de|sigue en pie|se (ha cancelado|canceló)|<ask>) <event> [hay] {dateTime}',
         '^ (mi <event>) ... -1',
@@ -65,7 +62,7 @@ export const grammar: Grammar = {
         '^ ((<show>|<summarize>) mi (día|semana)) $ +2',
         '^ ((cómo (es|está|va|viene|pinta) (mi|la)|cómo tengo (el|la|mi)|qué tal mi) (día|semana|mañana|tarde)) $',
         '^ (cuándo tengo) {query:name} +1',
-        '^ (qué me espera | algo para | mis planes | <show> todo lo) _ {dateTime} $',
+        '^ (qué me espera|algo para|mis planes|<show> todo lo) _ {dateTime} $',
         '^ (qué (viene|sigue|toca) (después|ahora|luego)) $',
         '^ (quién (va|viene|asiste|asistirá|estará|irá)) (a|al|en) <event> ... +4',
         '^ ((hora|lugar|ubicación|dirección|fecha|duración) (de (la|mi)|del) <event>) ...',
@@ -77,7 +74,7 @@ export const grammar: Grammar = {
     {
       intent: 'calendar.create',
       examples: ['Agenda una comida con Ana el viernes a las 2'],
-      modifiers: '{dateTime} | (de|durante) {durationSeconds:duration} | <onCalendar>',
+      modifiers: '{dateTime}|(de|durante) {durationSeconds:duration}|<onCalendar>',
       buildSlots: addDueAt,
       patterns: [
         '(<book>|<want>) {title:phrase} <onCalendar> {title:phrase} +1',
@@ -91,13 +88,13 @@ export const grammar: Grammar = {
         '^ (~agendar !(de|del|para|{dateTime}) [un|una]) {title:phrase} ?{word}',
         '^ (~actualizar|~marcar|~configurar|~programar) ((mi|el|la) <calendar>) (con|para) {title:phrase} +1',
         '^ (~añadir|~agregar|~apuntar|~anotar|~programar|~marcar) {title:name} {dateTime} {title:name} -0.5',
-        `^ (~marcar | ~poner | ~establecer | ~fijar | ~guardar | ~reservar | ~crear | ~configurar) {title:name}
-          {dateTime:day} {title:name} -1`,
+        `^ (~marcar|~poner|~establecer|~fijar|~guardar|~reservar|~crear|~configurar) {title:name} {dateTime:day}
+          {title:name} -1`,
         '(<book>|<want> un) ([nuevo] (evento|(entrada|nota) de calendario)) [_ (<named>|para|de)] {title:phrase} +4',
-        `^ [tengo | quiero] {title:phrase} {dateTime} {title:phrase} (apúntalo | anótalo | agéndalo | añádelo
-          | agrégalo | prográmalo | guárdalo) $`,
-        `^ (tengo [un | una]) {title:phrase} ?<event> (apúntala | apúntalo | anótala | anótalo | agéndala | agéndalo
-          | añádela | añádelo | ponla | ponlo) $ +3`,
+        `^ [tengo|quiero] {title:phrase} {dateTime} {title:phrase} (apúntalo|anótalo|agéndalo|añádelo|agrégalo
+          |prográmalo|guárdalo) $`,
+        `^ (tengo [un|una]) {title:phrase} ?<event> (apúntala|apúntalo|anótala|anótalo|agéndala|agéndalo|añádela
+          |añádelo|ponla|ponlo) $ +3`,
         '^ ((el|este) evento (se repita|sea (recurrente|repetitivo))) ... +1',
         '^ (~planificar|~planear|~organizar|tener (un|una) !!<event>) {title:name} {dateTime} {title:name}',
         '^ (<open> [el|mi] <calendar> y <book>) {title:phrase} +5',

@@ -4,15 +4,14 @@ import { buildCurrencySlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    exchangeRate: `((exchange | conversion | currency | forex | fx) ~rate | ~rate of exchange
-      | (currency | foreign | money) (exchange | conversion) | forex) +2`,
-    sourceCurrency: '{money} | {from:currency}',
-    currencyWord: `<conversionWord> | ~exchange | ~rate | worth | value | price | cost | today | today's | current
-      | currently | going | get | buy | trade | trading | currency | difference | doing | latest | strong | weak
-      | ~compare | exchanged | valued | money | <ask> | <show> | right | these days | take | foreign
-      | market | trend`,
-    comparedWith: `(compared | compare | compares | relative) (to | with) | against | versus | vs
-      | (stronger | weaker | higher | lower | more | less | better) than`,
+    exchangeRate: `((exchange|conversion|currency|forex|fx) ~rate|~rate of exchange|(currency|foreign|money) (exchange
+      |conversion)|forex) +2`,
+    sourceCurrency: '{money}|{from:currency}',
+    currencyWord: `<conversionWord>|~exchange|~rate|worth|value|price|cost|today|today's|current|currently|going|get
+      |buy|trade|trading|currency|difference|doing|latest|strong|weak|~compare|exchanged|valued|money|<ask>|<show>
+      |right|these days|take|foreign|market|trend`,
+    comparedWith: `(compared|compare|compares|relative) (to|with)|against|versus|vs|(stronger|weaker|higher|lower|more
+      |less|better) than`,
   },
   rules: [
     {
@@ -35,13 +34,13 @@ export const grammar: Grammar = {
         '^ <whatIs> {from:currency} at $',
         '[<ask>] (value|price|rate|worth|exchange) {from:currency} [and ...] -0.5',
         '(value|price|rate|worth|cost) {money} [in ...]',
-        `[<ask>] {from:currency} (value | price | rate | worth | doing | trading | [gone] (up | down) | risen | fallen
-          | rising | falling | stronger | weaker) ... -0.5`,
+        `[<ask>] {from:currency} (value|price|rate|worth|doing|trading|[gone] (up|down)|risen|fallen|rising|falling
+          |stronger|weaker) ... -0.5`,
         '<sourceCurrency> (and|with|or|<comparedWith>|against|over) ... {to:currency} -0.5',
         '^ how many ... ((in|is|for|per) [a|one] <sourceCurrency>) $ -1.5',
         '^ (convert|exchange) (currency|currencies|money) ...',
         '^ ({from:currency} [/|-] {to:currency}) $',
-        '^ (is the {from:currency} (strong|weak|high|low) | trend (of|for) [the] {from:currency}) $',
+        '^ (is the {from:currency} (strong|weak|high|low)|trend (of|for) [the] {from:currency}) $',
         '^ (<whatIs>|how much is) ({money} in {place}) $ +1',
         '^ (<whatIs> the rate (between|from) {place}) ...',
         '^ (<whatIs> [a|an|the] {from:currency} worth) ... +3',

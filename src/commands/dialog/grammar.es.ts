@@ -11,37 +11,36 @@ export const grammar: Grammar = {
       intent: 'dialog.help',
       examples: ['¿Qué puedes hacer?'],
       patterns: [
-        '^ (ayuda | ayúdame | comandos [de voz]) $',
-        `^ (<show> [los | tus | algunos | la] (comandos | ejemplos | ayuda) | qué comandos (hay | tienes | conoces)
-          | en qué [me] puedes (ayudar | ayudarme)) $`,
-        `^ (qué [más | cosas] ((puedes | sabes | podés) hacer | [te] puedo (decir | decirte | pedir | pedirte
-          | preguntar | preguntarte) | haces) | cómo (funcionas | funciona esto)) $ +4`,
+        '^ (ayuda|ayúdame|comandos [de voz]) $',
+        `^ (<show> [los|tus|algunos|la] (comandos|ejemplos|ayuda)|qué comandos (hay|tienes|conoces)
+          |en qué [me] puedes (ayudar|ayudarme)) $`,
+        `^ (qué [más|cosas] ((puedes|sabes|podés) hacer|[te] puedo (decir|decirte|pedir|pedirte|preguntar|preguntarte)
+          |haces)|cómo (funcionas|funciona esto)) $ +4`,
       ],
     },
     {
       intent: 'dialog.repeat',
       examples: ['Repite eso'],
       patterns: [
-        '^ (~repetir [eso|lo último|la respuesta] [<again>] | [dilo] <again>) $',
-        `^ (qué (has dicho | dijiste | dijo) | cómo (dices | dijiste) | no [te | lo] (he oído | oí | escuché
-          | he entendido | entendí)) $`,
+        '^ (~repetir [eso|lo último|la respuesta] [<again>]|[dilo] <again>) $',
+        '^ (qué (has dicho|dijiste|dijo)|cómo (dices|dijiste)|no [te|lo] (he oído|oí|escuché|he entendido|entendí)) $',
       ],
     },
     {
       intent: 'dialog.undo',
       examples: ['Deshaz eso'],
       patterns: [
-        `^ ((~deshacer | ~revertir) [eso | esto | lo último | lo anterior | la última acción | el último cambio]
-          | déjalo como estaba) $`,
+        `^ ((~deshacer|~revertir) [eso|esto|lo último|lo anterior|la última acción|el último cambio]
+          |déjalo como estaba) $`,
       ],
     },
     {
       intent: 'dialog.yes',
       patterns: [
-        `^ (sí | claro [que sí] | vale | ok | okay | de acuerdo | correcto | exacto | eso es | así es | por supuesto
-          | está bien | perfecto | venga | bueno) $ +1`,
-        `^ [sí | claro] ^ (~confirmar | confirmo | confirmado | adelante | dale | hazlo
-          | (envíalo | mándalo | envía | enviar) {action=send}) $ +2`,
+        `^ (sí|claro [que sí]|vale|ok|okay|de acuerdo|correcto|exacto|eso es|así es|por supuesto|está bien|perfecto
+          |venga|bueno) $ +1`,
+        `^ [sí|claro] ^ (~confirmar|confirmo|confirmado|adelante|dale|hazlo
+          |(envíalo|mándalo|envía|enviar) {action=send}) $ +2`,
         '^ sí _ ((~llamar {action=call}|~borrar|~eliminar|~cancelar|~olvidar) [todo|todos|todas]) $ +3',
         '^ (llámala|llámalo|llámale) {action=call} $ +3',
       ],
@@ -53,8 +52,8 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.cancel',
       patterns: [
-        `^ [no] ^ ((~cancelar | ~anular) [eso | esto] | déjalo [así] | olvídalo | da igual | no importa | nada
-          | basta [ya] | para [ya] | párate | detente | alto) $ +2`,
+        `^ [no] ^ ((~cancelar|~anular) [eso|esto]|déjalo [así]|olvídalo|da igual|no importa|nada|basta [ya]|para [ya]
+          |párate|detente|alto) $ +2`,
         '^ (no [lo|la|le] (envíes|mandes|hagas|llames|borres) [nada]) $',
       ],
     },
@@ -63,10 +62,10 @@ export const grammar: Grammar = {
       patterns: [
         '(<delete>|<stop>) ... (!(alarma|temporizador|recordatorio|nota) <removable>) * <except> * +14',
         '(<delete>|<stop>) ((todo|todos|todas) <except>) ... <removable> * +14',
-        `^ (!~actualizar (<delete> | <change> | <snooze> | ~vaciar) !([mi | el | la] (<alarm> | <list> | <notice>)))
-          {query:name} (<event> | mi <occasion> | (de mi | de la | del | mi) <calendar>) {reason=eventChange} * +4`,
-        `^ (~colgar [la llamada | el teléfono] | (~contestar | ~responder | ~rechazar | ~terminar
-          | ~finalizar) [a] la llamada) {reason=callControl} $ +6`,
+        `^ (!~actualizar (<delete>|<change>|<snooze>|~vaciar) !([mi|el|la] (<alarm>|<list>|<notice>))) {query:name}
+          (<event>|mi <occasion>|(de mi|de la|del|mi) <calendar>) {reason=eventChange} * +4`,
+        `^ (~colgar [la llamada|el teléfono]|(~contestar|~responder|~rechazar|~terminar|~finalizar) [a] la llamada)
+          {reason=callControl} $ +6`,
       ],
     },
     { intent: 'dialog.greet', patterns: ['^ (hola | buenas [tardes|noches] | buenos días | buen día) $'] },

@@ -13,7 +13,7 @@ export const grammar: Grammar = {
         '^ read {query:name} ?<documentNoun> (to me) $ +2',
         '^ (read [me]) {query:name} ?<documentNoun> (aloud|out loud) $ +4',
         '^ (read [me]) {query:name} (aloud|out loud) $',
-        '^ (read (aloud|out loud) | narrate) {query:name}',
+        '^ (read (aloud|out loud)|narrate) {query:name}',
         '^ (read [me] (the|my)) {query:name} ?(essay|story|poem|recipe|book|report) (aloud|out loud) $ +1',
       ],
     },
@@ -21,7 +21,7 @@ export const grammar: Grammar = {
       intent: 'document.summarize',
       examples: ['Summarize the rental agreement'],
       patterns: [
-        '^ (<summarize> <openDocument> | <whatIs> <openDocument> about) $ +4',
+        '^ (<summarize> <openDocument>|<whatIs> <openDocument> about) $ +4',
         '^ (<summarize> my) {query:name} +1',
         '^ <summarize> {query:name} ?<documentNoun> +2',
       ],

@@ -10,8 +10,8 @@ export const grammar: Grammar = {
       patterns: [
         '^ ([me] ~leer [<aloud>]) _ <openDocument> [<aloud>] $ +4',
         '^ ([me] ~leer) {query:name} <aloud> $ -1',
-        '^ ([me] ~leer <aloud> | ~narrar) {query:name} -0.3',
-        '^ ([me] ~leer) (<aloud> {query:name} ?<documentNoun> | {query:name} ?<documentNoun> <aloud> $) +4',
+        '^ ([me] ~leer <aloud>|~narrar) {query:name} -0.3',
+        '^ ([me] ~leer) (<aloud> {query:name} ?<documentNoun>|{query:name} ?<documentNoun> <aloud> $) +4',
         '^ ([me] ~leerme) {query:name} ?<documentNoun> +2',
         '^ ([me] ~leer (el|la|mi)) {query:name} ?(redacción|cuento|poema|receta|libro|informe) <aloud> $ +1',
       ],
@@ -20,7 +20,7 @@ export const grammar: Grammar = {
       intent: 'document.summarize',
       examples: ['Resume el contrato de alquiler'],
       patterns: [
-        '^ (<summarize> <openDocument> | de qué (trata|va) <openDocument>) $ +4',
+        '^ (<summarize> <openDocument>|de qué (trata|va) <openDocument>) $ +4',
         '^ <summarize> {query:name} ?<documentNoun> +2',
         '^ (<summarize> (mi|mis)) {query:name} +1',
       ],

@@ -3,14 +3,14 @@ import { buildListSlots } from './buildListSlots';
 
 export const grammar: Grammar = {
   classes: {
-    list: '(~lista | listado -1) +2',
-    bareList: `(compra | compras | comestibles | súper | supermercado) {listKind=shopping}
-      | (tareas | pendientes | quehaceres) {listKind=todo} | cosas (por | que) hacer {listKind=todo}`,
-    addItem: `~añadir | ~agregar | ~poner | ~incluir | ~meter | ~apuntar | ~anotar | ~insertar | ~guardar | ~escribir
-      | ~sumar | ~colocar | ~incorporar | ~echar | ~introducir | ~ingresar | ~registrar`,
-    removeItem: '(<delete> | ~sacar | ~excluir | ~extraer | ~restar | ~omitir) {scope=items}',
+    list: '(~lista|listado -1) +2',
+    bareList: `(compra|compras|comestibles|súper|supermercado) {listKind=shopping}
+      |(tareas|pendientes|quehaceres) {listKind=todo}|cosas (por|que) hacer {listKind=todo}`,
+    addItem: `~añadir|~agregar|~poner|~incluir|~meter|~apuntar|~anotar|~insertar|~guardar|~escribir|~sumar|~colocar
+      |~incorporar|~echar|~introducir|~ingresar|~registrar`,
+    removeItem: '(<delete>|~sacar|~excluir|~extraer|~restar|~omitir) {scope=items}',
     checkItem: '(~tachar|~marcar) {scope=check}',
-    listOwner: 'mi | mis | la | las | el | nuestra | esta | esa | tu | una | alguna',
+    listOwner: 'mi|mis|la|las|el|nuestra|esta|esa|tu|una|alguna',
   },
   rules: [
     {
@@ -26,11 +26,11 @@ export const grammar: Grammar = {
         '^ (~actualizar|~editar) <list> {listName:name}',
         '^ {items:name} ((tiene que|debe) (ir|estar) en <listOwner> <list>) {listName:name} +1',
         '^ (<want> !(mi|la|una|ver|saber|todo|lo)) {items:name} (en <listOwner> <list>) {listName:name} +2',
-        `^ (no (queda | quedan | hay | tengo | tenemos) | falta | faltan) {items:name} (<addItem> (a
-          | en) <listOwner> <list>) {listName:name} +3`,
-        `^ (se (ha | han) acabado | se [nos | me] (acabó | acabaron) | nos hemos quedado sin | me quedé sin
-          | (hay que | necesito | necesitamos) comprar -1) {items:name} {listKind=shopping}`,
-        '^ <addItem> ([nuevo] (elemento|artículo|ítem) | [nueva] tarea {listKind=todo}) $',
+        `^ (no (queda|quedan|hay|tengo|tenemos)|falta|faltan) {items:name} (<addItem> (a|en) <listOwner> <list>)
+          {listName:name} +3`,
+        `^ (se (ha|han) acabado|se [nos|me] (acabó|acabaron)|nos hemos quedado sin|me quedé sin
+          |(hay que|necesito|necesitamos) comprar -1) {items:name} {listKind=shopping}`,
+        '^ <addItem> ([nuevo] (elemento|artículo|ítem)|[nueva] tarea {listKind=todo}) $',
         '^ (no olvides <addItem>) {items:phrase} ((a|en) <listOwner> <list>) {listName:name} +5',
         '^ {items:name} (a la <list>) {listName:name} -1.2',
         '^ (<want>|quiero que) {items:name} ((esté|estén) en <listOwner> <list>) {listName:name}',
@@ -40,8 +40,8 @@ export const grammar: Grammar = {
     {
       intent: 'list.query',
       examples: ['¿Qué hay en la lista de la compra?'],
-      modifiers: `<aloud> | <existing> | {dateTime} | todas | todo | ~elemento | ~artículo | algo | ~nombre
-        | contenido | más | siguiente | primero | ~disponible`,
+      modifiers: `<aloud>|<existing>|{dateTime}|todas|todo|~elemento|~artículo|algo|~nombre|contenido|más|siguiente
+        |primero|~disponible`,
       buildSlots: buildListSlots,
       patterns: [
         '^ (<ask>|<show>|lo que|~abrir|<want>) * ((mi|mis|nuestra|tu) <list>) {listName:name}',
@@ -50,16 +50,16 @@ export const grammar: Grammar = {
         '^ [<show>] [la] <list> {listName:name} ?<bareList>',
         '^ (tengo (una|alguna) <list>) {listName:name}',
         '^ ((hice|creé|he (hecho|creado)) (una|alguna) <list>) {listName:name} +1',
-        `^ ([me] <ask> | <show> | lo que) * ((en | de | contiene | tiene | incluye | dice) (la | las | esta | esa
-          | alguna) <list>) {listName:name} -1`,
+        `^ ([me] <ask>|<show>|lo que) * ((en|de|contiene|tiene|incluye|dice) (la|las|esta|esa|alguna) <list>)
+          {listName:name} -1`,
         '[<ask>|<show>] ((la|esta|esa) <list>) $ -1.5',
         '(<show>|~abrir|<whatIs>|~sacar) ([la|esta|esa] <list>) $',
         '(<show>|<whatIs>|~sacar) _ ([la] <list> [de|del|de la] !ingredientes {listName:word}) $ -2',
         '(<ask>|<show>|~sacar) ... listas * +3',
         '^ (<ask>|<show>) * (mis (tareas|pendientes|quehaceres)) {listKind=todo} $',
         '^ (<whatIs>|<show>|qué|tengo) ((~tarea|quehaceres|pendientes|recados) {listKind=todo}) $',
-        `^ (qué [más] (tengo que | necesito | hay que | debo | me falta | falta | [me] (queda | falta) por)
-          (hacer {listKind=todo} | comprar {listKind=shopping})) [en (el (súper | supermercado) | la tienda)] $ +1`,
+        `^ (qué [más] (tengo que|necesito|hay que|debo|me falta|falta|[me] (queda|falta) por) (hacer {listKind=todo}
+          |comprar {listKind=shopping})) [en (el (súper|supermercado)|la tienda)] $ +1`,
         '^ (está|están|tengo|hay|puse|añadí) {items:phrase} (en <listOwner> <list>) {listName:name} +2',
         '(~leer|~abrir|~revisar|~comprobar|~repasar) _ ([la] <list>) {listName:name} -1',
         '^ [mi|mis|la|las] <list> $',
@@ -76,8 +76,8 @@ export const grammar: Grammar = {
       modifiers: 'nueva | vacía | en blanco | para mí !{word}',
       buildSlots: buildListSlots,
       patterns: [
-        `(<create> [a crear] | ~escribir | ~elaborar | ~redactar | (<want> | ~abrir | <show>) una (nueva
-          | !!(lista (nueva | en blanco | vacía)))) <list> [_ <named>] {listName:name} +1.5`,
+        `(<create> [a crear]|~escribir|~elaborar|~redactar|(<want>|~abrir|<show>) una (nueva
+          |!!(lista (nueva|en blanco|vacía)))) <list> [_ <named>] {listName:name} +1.5`,
         '^ (lista nueva) {listName:name} +2',
         '... (~crear [una] [nueva] <list>) {listName:phrase}',
         '^ (<create> una [nueva] <list>) {listName:name} con {items:phrase} +3',
@@ -88,7 +88,7 @@ export const grammar: Grammar = {
     {
       intent: 'list.remove',
       examples: ['Quita la leche de la lista de la compra'],
-      modifiers: '<existing> | <position> | entera | completa | toda | por completo',
+      modifiers: '<existing>|<position>|entera|completa|toda|por completo',
       buildSlots: buildListSlots,
       patterns: [
         '(<removeItem>|<checkItem>) {items:phrase} ((de|en) [<listOwner>] <list>) {listName:name} +2',
@@ -96,14 +96,14 @@ export const grammar: Grammar = {
         '<unwanted> {items:name} (<removeItem> de [<listOwner>] <list>) {listName:name} +2',
         '(~deshacer de) {scope=list} <list> {listName:name} +2.5',
         '[<show>] <list> {listName:name} ([y] <delete> [la]) {scope=list} $',
-        `^ [esta | la | mi] <list> {listName:name} (debe (ser (eliminada | borrada) | eliminarse | borrarse)
-          | <unneeded>) {scope=list} $`,
-        `{items:phrase} ((eliminarse | borrarse | quitarse | fuera | [debe ser] (~eliminado | ~eliminada | ~borrado
-          | ~borrada)) de <listOwner> <list>) {scope=items} {listName:name}`,
-        `(~mover | ~enviar | ~mandar | ~tirar) {items:phrase} (a la (basura | papelera)) (de [<listOwner>] <list>)
+        `^ [esta|la|mi] <list> {listName:name} (debe (ser (eliminada|borrada)|eliminarse|borrarse)
+          |<unneeded>) {scope=list} $`,
+        `{items:phrase} ((eliminarse|borrarse|quitarse|fuera|[debe ser] (~eliminado|~eliminada|~borrado|~borrada)) de
+          <listOwner> <list>) {scope=items} {listName:name}`,
+        `(~mover|~enviar|~mandar|~tirar) {items:phrase} (a la (basura|papelera)) (de [<listOwner>] <list>)
           {scope=items} {listName:name}`,
-        `((~vaciar | ~limpiar | ~despejar | ~reiniciar) {scope=all} +0.1 | (<delete> | <unwanted>) {scope=list})
-          <list> [_ <named>] {listName:name} +1`,
+        `((~vaciar|~limpiar|~despejar|~reiniciar) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list}) <list>
+          [_ <named>] {listName:name} +1`,
         '^ ~tachar {scope=check} {items:name} +1',
         '^ ~marcar {items:name} (como (~hecho|~hecha|~comprado|~comprada|completado|completada)) {scope=check} $ +1',
         '^ <removeItem> ([este|ese|el|un] (elemento|artículo)) -0.5',

@@ -2,17 +2,16 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    mathLeadIn: `<whatIs> [igual a] | [a] (cuánto | cuántos) [me] [es | son | da | dan | sería | serían | hace | hacen
-      | suman | vale | sale | equivale | asciende | representa | viene (siendo | a ser) | supone | será | queda
-      | quedan] [si | al | después de] | qué da | lo que (es | son | da) | ~calcular | ~resolver | ~hallar | ~sacar
-      | ~averiguar | ~encontrar | dame | haz | con | qué número es | cómo [se] | en cuánto [se] (queda | sale)
-      | ~responder | si | ayúdame | esto | este | [el | la] (resultado | valor | respuesta | solución | total) [de
-      | a | para] | el | la [cuenta | operación | ecuación] | y | luego | (qué | cuánto) [me | te | nos] (da | sale
-      | resulta | obtengo | tengo | queda | es) [si | de | al | cuando] | (~hacer | ~echar | ~sacar) [la | esta
-      | una] (cuenta | operación | cálculo) [de] | calculadora | matemáticas | ~comprobar | ~decir | ~obtener
-      | ~determinar | a ver | entonces | exactamente | rápido | :`,
-    mathLeadOut: `es | son | da | igual [a] | cuánto | cuántos | qué | = | en total | <again> | sale | serían | sería
-      | queda | exacto | verdad | aproximadamente`,
+    mathLeadIn: `<whatIs> [igual a]|[a] (cuánto|cuántos) [me] [es|son|da|dan|sería|serían|hace|hacen|suman|vale|sale
+      |equivale|asciende|representa|viene (siendo|a ser)|supone|será|queda|quedan] [si|al|después de]|qué da
+      |lo que (es|son|da)|~calcular|~resolver|~hallar|~sacar|~averiguar|~encontrar|dame|haz|con|qué número es
+      |cómo [se]|en cuánto [se] (queda|sale)|~responder|si|ayúdame|esto|este|[el|la] (resultado|valor|respuesta
+      |solución|total) [de|a|para]|el|la [cuenta|operación|ecuación]|y|luego|(qué|cuánto) [me|te|nos] (da|sale
+      |resulta|obtengo|tengo|queda|es) [si|de|al|cuando]|(~hacer|~echar|~sacar) [la|esta|una] (cuenta|operación
+      |cálculo) [de]|calculadora|matemáticas|~comprobar|~decir|~obtener|~determinar|a ver|entonces
+      |exactamente|rápido|:`,
+    mathLeadOut: `es|son|da|igual [a]|cuánto|cuántos|qué|=|en total|<again>|sale|serían|sería|queda|exacto|verdad
+      |aproximadamente`,
   },
   rules: [
     {
@@ -25,14 +24,14 @@ export const grammar: Grammar = {
         'Raíz cuadrada de 729',
         '¿Qué porcentaje de 250 es 40?',
       ],
-      modifiers: '<mathLeadIn> | <mathLeadOut>',
+      modifiers: '<mathLeadIn>|<mathLeadOut>',
       patterns: ['^ {calculation} $ +4', '* (cuánto (es|son|da|sería)|~calcular) _ {calculation} $ +2'],
     },
     {
       intent: 'math.calculate',
       patterns: [
-        `^ ((~ayudar con | ~hacer | ~resolver) [un | una | unas | las] (cuenta | cuentas | cálculo | operación
-          | [problema de] (matemáticas | mates))) $`,
+        `^ ((~ayudar con|~hacer|~resolver) [un|una|unas|las] (cuenta|cuentas|cálculo|operación
+          |[problema de] (matemáticas|mates))) $`,
         '^ (~resolver|~calcular|cuánto (es|son)) _ ({operand:number} [[y] {operand:number}]) $',
         '^ ~calcular [algo] $',
       ],

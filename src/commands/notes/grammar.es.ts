@@ -2,12 +2,11 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    note: `(nota | notita | note | memo | memorándum | apunte | anotación | post it | postit | pósit
-      | (notas | notes | memos | anotaciones | post its | pósits) {all=true}) +2`,
-    noteWord: `nueva | nuevo | rápida | ~personal | ~privada | ~compartida | ~compartido | ~adhesiva | [tipo] post it
-      | (en | de | del | usando) [mi | el | la] (móvil | teléfono | celular | iphone | ipad | tablet | ordenador
-      | portátil | [google] keep | onenote | evernote | outlook | notes) | de voz
-      | (en | con) (mi | el | la) (mac | pc | samsung | android | computadora | laptop)`,
+    note: `(nota|notita|note|memo|memorándum|apunte|anotación|post it|postit|pósit
+      |(notas|notes|memos|anotaciones|post its|pósits) {all=true}) +2`,
+    noteWord: `nueva|nuevo|rápida|~personal|~privada|~compartida|~compartido|~adhesiva|[tipo] post it
+      |(en|de|del|usando) [mi|el|la] (móvil|teléfono|celular|iphone|ipad|tablet|ordenador|portátil|[google] keep
+      |onenote|evernote|outlook|notes)|de voz|(en|con) (mi|el|la) (mac|pc|samsung|android|computadora|laptop)`,
   },
   rules: [
     {
@@ -15,14 +14,13 @@ export const grammar: Grammar = {
       examples: ['Anota que el código del portal es 4417'],
       modifiers: '<noteWord>',
       patterns: [
-        `(<create> | ~escribir | ~tomar | ~dejar | ~redactar | ~guardar | ~grabar | ~apuntar | ~anotar | ~dictar
-          | <want> (un | una)) (!(notas | memos) <note>) [<named> {title:name}] [(diciendo
-          | que (diga | ponga | dice) | [de] que | : | con el texto) {text:text} +5]`,
-        `... (<create> | make | create | write | ~mandar | ~compartir | ~escribir | ~tomar | ~dejar | ~redactar
-          | ~guardar | ~grabar | ~apuntar | ~anotar | ~dictar | <want> (un | una)) (!(notas | memos) <note>) ($ +0.5
-          | {text:phrase}) +2.5`,
-        `^ (~añadir | ~agregar | ~poner | ~guardar | ~escribir | ~apuntar | ~anotar) {text:text} ((a | en | como) [mis
-          | una | las] [nueva] ~nota) $ +3`,
+        `(<create>|~escribir|~tomar|~dejar|~redactar|~guardar|~grabar|~apuntar|~anotar|~dictar
+          |<want> (un|una)) (!(notas|memos) <note>) [<named> {title:name}] [(diciendo|que (diga|ponga|dice)|[de] que
+          |:|con el texto) {text:text} +5]`,
+        `... (<create>|make|create|write|~mandar|~compartir|~escribir|~tomar|~dejar|~redactar|~guardar|~grabar
+          |~apuntar|~anotar|~dictar|<want> (un|una)) (!(notas|memos) <note>) ($ +0.5|{text:phrase}) +2.5`,
+        `^ (~añadir|~agregar|~poner|~guardar|~escribir|~apuntar|~anotar) {text:text} ((a|en|como) [mis|una
+          |las] [nueva] ~nota) $ +3`,
         '^ (~anotar|~apuntar) {text:text}',
         '^ ((~anotar|~apuntar) (que|esto|lo siguiente|:)) {text:text} +3',
         '^ (nota (nueva|para|:)) {text:phrase} +1.5',
@@ -36,16 +34,15 @@ export const grammar: Grammar = {
     {
       intent: 'note.query',
       examples: ['Lee mi última nota'],
-      modifiers: `<noteWord> | <all> | <position> | <existing> | <aloud> | {dateTime} | que (escribí | tomé | guardé)
-        | ~creada | en [la] pantalla`,
+      modifiers: `<noteWord>|<all>|<position>|<existing>|<aloud>|{dateTime}|que (escribí|tomé|guardé)|~creada
+        |en [la] pantalla`,
       patterns: [
-        `(<show> | <whatIs> (mi | mis | las | la <position> | la !!(nota <position>))
-          | qué (pone | dice | hay | dicen) | lo que (pone | dice) | tengo | hay | show | read | get | display
-          | find | open | ~cargar | dónde (está | están) | qué (escribí | puse) en +3
-          | (<want> | ~poner | ~sacar) [en pantalla] (la | las | mi | mis) | ~reproducir | ~acceder | ~ir a
-          | ~visionar) ... <note> [(<about> | <named> | de | del | para | con | que (diga | dice | ponga | pone))
-          {query:phrase} | ...] +2`,
-        '^ ([me] ~abrir) (!notas <note>) [(<about>|<named>|de|del|para) {query:name} | ...] +1',
+        `(<show>|<whatIs> (mi|mis|las|la <position>|la !!(nota <position>))|qué (pone|dice|hay|dicen)
+          |lo que (pone|dice)|tengo|hay|show|read|get|display|find|open|~cargar|dónde (está|están)
+          |qué (escribí|puse) en +3|(<want>|~poner|~sacar) [en pantalla] (la|las|mi|mis)|~reproducir|~acceder|~ir a
+          |~visionar) ... <note> [(<about>|<named>|de|del|para|con|que (diga|dice|ponga|pone))
+          {query:phrase}|...] +2`,
+        '^ ([me] ~abrir) (!notas <note>) [(<about>|<named>|de|del|para) {query:name}|...] +1',
         '^ ~abrir <note> (<about>|<named>) {query:name} +1',
         '^ [mis|la] <note> [(<about>|<named>) {query:name}] $ -1',
         '^ (qué (apunté|anoté)) [<about>|de] {query:name}',
@@ -66,7 +63,7 @@ export const grammar: Grammar = {
     {
       intent: 'note.delete',
       examples: ['Borra mi última nota'],
-      modifiers: '<noteWord> | <all> | <position> | <existing> | {dateTime}',
+      modifiers: '<noteWord>|<all>|<position>|<existing>|{dateTime}',
       patterns: ['^ <delete> <note> [(<about>|<named>|de|del) {query:name}] $ +1'],
     },
   ],

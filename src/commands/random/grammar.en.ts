@@ -4,14 +4,14 @@ export const grammar: Grammar = {
   classes: {
     coin: '(~coin|dime|quarter|penny|nickel) {kind=coin}',
     dice: '(dice|die|dices|bones) {kind=dice}',
-    toss: '~flip | flipped | ~toss | tossed | ~throw | thrown | ~spin | ~flick',
-    roll: '~roll | rolled | ~throw | thrown | ~toss | ~cast | shake',
+    toss: '~flip|flipped|~toss|tossed|~throw|thrown|~spin|~flick',
+    roll: '~roll|rolled|~throw|thrown|~toss|~cast|shake',
   },
   rules: [
     {
       intent: 'random.generate',
       examples: ['Flip a coin'],
-      modifiers: 'heads | tails | virtual | fair | {count:integer} times',
+      modifiers: 'heads|tails|virtual|fair|{count:integer} times',
       patterns: [
         '... <toss> ([{count:integer}] <coin>) ... +2',
         '... <coin> <toss> ... +2',
@@ -23,8 +23,8 @@ export const grammar: Grammar = {
     {
       intent: 'random.generate',
       examples: ['Roll two dice'],
-      modifiers: `{sideCount:integer} (sided | sides | side | faces) | virtual | fair | {count:integer} times
-        | pair of {count=2} | (what | how much) [do] you get [when | if]`,
+      modifiers: `{sideCount:integer} (sided|sides|side|faces)|virtual|fair|{count:integer} times|pair of {count=2}
+        |(what|how much) [do] you get [when|if]`,
       patterns: [
         '... <roll> ([{count:integer} [{sideCount:integer} sided]] <dice>) ... +2',
         '<roll> ([{count:integer}] d {sideCount:integer}) {kind=dice} +2',

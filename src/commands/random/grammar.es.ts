@@ -2,7 +2,7 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    toss: '~lanzar | ~tirar | ~echar | ~arrojar | ~girar | ~rodar | rueda | avienta | lanzamiento de | tirada de',
+    toss: '~lanzar|~tirar|~echar|~arrojar|~girar|~rodar|rueda|avienta|lanzamiento de|tirada de',
   },
   rules: [
     {
@@ -11,7 +11,7 @@ export const grammar: Grammar = {
       modifiers: 'al aire | {count:integer} veces',
       patterns: [
         '<toss> ([{count:integer}] (~moneda|volado)) {kind=coin} ... +2',
-        '(cara o (cruz|sello|ceca) | águila o sol) {kind=coin} +2',
+        '(cara o (cruz|sello|ceca)|águila o sol) {kind=coin} +2',
       ],
     },
     {
@@ -26,8 +26,8 @@ export const grammar: Grammar = {
     {
       intent: 'random.generate',
       examples: ['Elige un número entre 1 y 50'],
-      modifiers: `(entre | del | de) [el] {minimum:integer} (y | al | a | hasta) [el] {maximum:integer}
-        | hasta [el] {maximum:integer} | aleatorio | al azar | cualquiera`,
+      modifiers: `(entre|del|de) [el] {minimum:integer} (y|al|a|hasta) [el] {maximum:integer}
+        |hasta [el] {maximum:integer}|aleatorio|al azar|cualquiera`,
       patterns: [
         '^ (~elegir|~escoger|~generar|~darme|~decir|~sacar|piensa [en]) número {kind=number} $ +2',
         '(número (aleatorio|al azar)) {kind=number} $ +1',

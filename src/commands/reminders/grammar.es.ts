@@ -5,23 +5,23 @@ const SELECTION = '<all> | <position> | <existing> | {dateTime}';
 
 export const grammar: Grammar = {
   classes: {
-    reminder: '(recordatorio | recordatorios {all=true}) +2.5',
-    notice: 'aviso | alerta | notificación',
-    remindMe: `~recordarme | acuérdate de avisarme | ~acordarme | ~hacerme (acordar | acuerdo | recordar)
-      | [que] no (me dejes (olvidar | olvidarme) | se me olvide | dejes que (olvide | me olvide | se me olvide)
-      | [te] olvides | olvidar) | que no se me pase | no quiero (olvidar | olvidarme)
-      | ser (recordado | recordada | avisado | notificado) | me recordaran`,
-    reminderLink: `que | de [que] | del | para [que] | <about> | diciendo | que diga | <named>
-      | (para | que) ~recordarme [que] | que me recuerde`,
+    reminder: '(recordatorio|recordatorios {all=true}) +2.5',
+    notice: 'aviso|alerta|notificación',
+    remindMe: `~recordarme | acuérdate de avisarme | ~acordarme | ~hacerme (acordar|acuerdo|recordar)
+      | [que] no (me dejes (olvidar|olvidarme)|se me olvide|dejes que (olvide|me olvide|se me olvide)|[te] olvides
+      |olvidar) | que no se me pase | no quiero (olvidar|olvidarme) | ser (recordado|recordada|avisado|notificado)
+      | me recordaran`,
+    reminderLink: `que|de [que]|del|para [que]|<about>|diciendo|que diga|<named>|(para|que) ~recordarme [que]
+      |que me recuerde`,
   },
   rules: [
     {
       intent: 'reminder.set',
       examples: ['Recuérdame mañana a las 9 llamar al dentista', 'Recuérdame regar las plantas cada domingo a las 10'],
       // The time of "la reunión de las 3" belongs to the text.
-      modifiers: `!!({word} de (las | la)) !({dateTime} | <remindMe> | <reminder> | antes | después | eso | alrededor
-        | cerca | partir) {mentionedTime:word} de (las | la) {mentionedTime:integer} [: {mentionedTime:integer}
-        | y (media | cuarto)] [de la (mañana | tarde | noche) | (a | p) [.] m [.] | am | pm] | {dateTime}`,
+      modifiers: `!!({word} de (las|la)) !({dateTime}|<remindMe>|<reminder>|antes|después|eso|alrededor|cerca
+        |partir) {mentionedTime:word} de (las|la) {mentionedTime:integer} [: {mentionedTime:integer}
+        |y (media|cuarto)] [de la (mañana|tarde|noche)|(a|p) [.] m [.]|am|pm]|{dateTime}`,
       buildSlots: addDueAt,
       patterns: [
         '^ ([me] ~recordarme [me] !me) [_ <reminderLink>] {text:phrase} +8',
@@ -33,8 +33,8 @@ export const grammar: Grammar = {
         '^ (<create> [un|otro] [nuevo] recordatorio) _ <reminderLink> {text:phrase} +10',
         '^ (tengo|tenemos) {text:phrase} (<create> un recordatorio) $ +6',
         '(<create>|<want>|~enviarme|~mandarme|~darme) <notice> [_ <reminderLink>] {text:phrase} +1',
-        `(<create> | <want> | ~activar | ~darme un | ~enviar | ~mandar | ~escribir | ~guardar | ~anotar | ~apuntar
-          | ~dejar) ~recordatorio [_ <reminderLink>] {text:phrase} +5`,
+        `(<create>|<want>|~activar|~darme un|~enviar|~mandar|~escribir|~guardar|~anotar|~apuntar|~dejar) ~recordatorio
+          [_ <reminderLink>] {text:phrase} +5`,
         '(~añadir|~agregar|~poner|~apuntar) {text:phrase} ((a|en) [mis|los|mi lista de|la lista de] <reminder>) +1',
         '{text:phrase} (recuérdamelo|recordármelo|recuérdame|avísame) $ +4',
         '^ (avisa|notifica) _ (de|del|el|la|sobre) {text:phrase}',
@@ -46,8 +46,8 @@ export const grammar: Grammar = {
       intent: 'reminder.set',
       buildSlots: addDueAt,
       patterns: [
-        `(<change> | (<snooze> | ~pasar) {isChange=true}) recordatorio [_ <reminderLink>] {text:phrase} (!!(a | al
-          | para) [a] {dateTime}) $ +6`,
+        `(<change>|(<snooze>|~pasar) {isChange=true}) recordatorio [_ <reminderLink>] {text:phrase}
+          (!!(a|al|para) [a] {dateTime}) $ +6`,
       ],
     },
     {
@@ -55,17 +55,17 @@ export const grammar: Grammar = {
       examples: ['¿Qué recordatorios tengo mañana?'],
       modifiers: SELECTION,
       patterns: [
-        '[lista de] <reminder> [_ <reminderLink> {query:phrase} | ...] -0.6',
-        '^ ([a|de|para|yo] <ask>) * <reminder> [_ <reminderLink> {query:phrase} | *] +3',
-        `(<show> | ~abrir | lista | ~recordarme mis +4 | <want> [todos] (mis | los)) ... ([lista de] <reminder>)
-          [_ <reminderLink> {query:phrase} | ...] +2.6`,
+        '[lista de] <reminder> [_ <reminderLink> {query:phrase}|...] -0.6',
+        '^ ([a|de|para|yo] <ask>) * <reminder> [_ <reminderLink> {query:phrase}|*] +3',
+        `(<show>|~abrir|lista|~recordarme mis +4|<want> [todos] (mis|los)) ... ([lista de] <reminder>)
+          [_ <reminderLink> {query:phrase}|...] +2.6`,
         '^ (<ask>|<show> mis) (avisos|alertas) $',
-        `^ (qué | <show> lo que) * ((quería | tenía que | tengo que | debía | debo | te pedí que) (recordar
-          | me recordaras | me recuerdes)) * +3`,
+        `^ (qué|<show> lo que) * ((quería|tenía que|tengo que|debía|debo|te pedí que) (recordar|me recordaras
+          |me recuerdes)) * +3`,
         '^ ([de] qué me (tienes|tenías|tengo|tenía) que (recordar|acordar)) $ +6',
         '^ <didCreate> <reminder> [_ <reminderLink> {query:phrase}] +10',
         '^ (recuérdame (a qué hora|cuál|cuáles|cuándo es|dónde es)) * +8',
-        '^ (se me olvida algo | me (ibas a|tenías que) recordar algo | hay algo que (deba|tenga que) recordar) $ +6',
+        '^ (se me olvida algo|me (ibas a|tenías que) recordar algo|hay algo que (deba|tenga que) recordar) $ +6',
         '^ ((a qué hora|cuándo) me (vas a recordar|recordarás)) [_ <reminderLink>] {query:phrase} +6',
       ],
     },
@@ -74,12 +74,12 @@ export const grammar: Grammar = {
       examples: ['Borra el recordatorio del dentista'],
       modifiers: SELECTION,
       patterns: [
-        `(<delete> | <stop> | <unwanted> | ~suspender | ~sacar !me | ~vaciar | no más) ([lista de] <reminder>
-          | <notice> -1) [_ <reminderLink>] {query:phrase} +3`,
-        `^ (el | los) <reminder> [_ <reminderLink>] {query:phrase} (bórralo | cancélalo | elimínalo | quítalo
-          | bórralos | cancélalos | <unneeded>) $ +3`,
-        `... ([ya] no (me (recuerdes | avises) | (necesito | quiero | hace falta) que me [lo] recuerdes)
-          | deja de recordarme) [_ <reminderLink>] {query:phrase} +4`,
+        `(<delete>|<stop>|<unwanted>|~suspender|~sacar !me|~vaciar|no más) ([lista de] <reminder>
+          |<notice> -1) [_ <reminderLink>] {query:phrase} +3`,
+        `^ (el|los) <reminder> [_ <reminderLink>] {query:phrase} (bórralo|cancélalo|elimínalo|quítalo|bórralos
+          |cancélalos|<unneeded>) $ +3`,
+        `... ([ya] no (me (recuerdes|avises)|(necesito|quiero|hace falta) que me [lo] recuerdes)
+          |deja de recordarme) [_ <reminderLink>] {query:phrase} +4`,
         '* (<delete> (ese|este|el) recordatorio) $ +3',
       ],
     },

@@ -2,9 +2,9 @@ import type { Grammar } from '../../nlu/grammar/types';
 
 export const grammar: Grammar = {
   classes: {
-    screen: `[lo que (hay | pone | dice | aparece | sale) en | el texto de] [la | mi | esta] (pantalla
-      | página) [actual] | este artículo`,
-    summarize: '[me] (~resumir | ~sintetizar | [~hacer|~dar|~escribir|<want>] [un|el] [breve] resumen (de|del))',
+    screen: `[lo que (hay|pone|dice|aparece|sale) en|el texto de] [la|mi|esta] (pantalla|página) [actual]
+      | este artículo`,
+    summarize: '[me] (~resumir|~sintetizar|[~hacer|~dar|~escribir|<want>] [un|el] [breve] resumen (de|del))',
   },
   rules: [
     {
@@ -26,16 +26,16 @@ export const grammar: Grammar = {
       intent: 'screen.back',
       examples: ['Vuelve atrás'],
       patterns: [
-        `^ ([~ir | ~volver | ~regresar] [hacia | para] atrás | ~volver | ~regresar | ~retroceder
-          | [(~ir | ~volver | ~regresar) a la] (pantalla | página) anterior) $ +1`,
+        `^ ([~ir|~volver|~regresar] [hacia|para] atrás|~volver|~regresar|~retroceder
+          |[(~ir|~volver|~regresar) a la] (pantalla|página) anterior) $ +1`,
       ],
     },
     {
       intent: 'screen.recents',
       examples: ['Muestra las apps recientes'],
       patterns: [
-        `^ [<show> | <open>] ([las | mis] ([apps | aplicaciones] recientes | (apps | aplicaciones) abiertas
-          | multitarea) | ~cambiar de (app | aplicación)) $ +3`,
+        `^ [<show>|<open>] ([las|mis] ([apps|aplicaciones] recientes|(apps|aplicaciones) abiertas|multitarea)
+          |~cambiar de (app|aplicación)) $ +3`,
       ],
     },
     {
@@ -49,9 +49,7 @@ export const grammar: Grammar = {
     {
       intent: 'screen.lock',
       examples: ['Bloquea la pantalla'],
-      patterns: [
-        '^ (~bloquear [[la|el|mi] (pantalla|móvil|teléfono|celular|dispositivo)] | ~apagar [la] pantalla) $ +2',
-      ],
+      patterns: ['^ (~bloquear [[la|el|mi] (pantalla|móvil|teléfono|celular|dispositivo)]|~apagar [la] pantalla) $ +2'],
     },
   ],
 };

@@ -10,8 +10,8 @@ export const grammar: Grammar = {
       modifiers: 'since {since:day} | !since {dateTime} | so far | total | daily | current',
       patterns: [
         '^ (how many steps) [(have|did|do) i|i] [take|taken|took|walk|walked|do|done|have|get|got] $ +2',
-        `^ (how (far | much) (have | did) i (walk | walked) | (did | have) i (reach | reached | hit | meet
-          | met) my (step | steps) goal) $ +1`,
+        `^ (how (far|much) (have|did) i (walk|walked)|(did|have) i (reach|reached|hit|meet|met) my (step
+          |steps) goal) $ +1`,
         '^ [<whatIs>|<show>] ([my] (steps|step (count|total|goal|progress))) $ +1',
       ],
     },

@@ -5,32 +5,29 @@ const SELECTION = '<all> | <position> | <existing> | <named> | {durationSeconds:
 
 export const grammar: Grammar = {
   classes: {
-    timer: '(timer | timers {all=true} | countdown [timer] | count down | stopwatch | stop watch) +2.5',
-    ring: '(go|goes|going) off | ~ring | ~sound | ~beep | ~buzz',
-    pause: '~pause | hold | suspend | freeze | mute | snooze | interrupt | break | temporarily stop',
-    resume: `~resume | ~continue | unpause | un pause | carry on | keep | proceed | reactivate | unfreeze | play
-      | go on | restore`,
-    lengthen: `(~add | ~extend | ~increase | lengthen | prolong | tack on | plus | bump [up] | raise | include
-      | delay) {sign=1}`,
-    shorten: `(~subtract | ~remove | ~reduce | ~decrease | shorten | take [away | off] | ~cut | deduct | delete
-      | minus | knock | shave | lower | drop | trim) {sign=-1}`,
+    timer: '(timer|timers {all=true}|countdown [timer]|count down|stopwatch|stop watch) +2.5',
+    ring: '(go|goes|going) off|~ring|~sound|~beep|~buzz',
+    pause: '~pause|hold|suspend|freeze|mute|snooze|interrupt|break|temporarily stop',
+    resume: '~resume|~continue|unpause|un pause|carry on|keep|proceed|reactivate|unfreeze|play|go on|restore',
+    lengthen: '(~add|~extend|~increase|lengthen|prolong|tack on|plus|bump [up]|raise|include|delay) {sign=1}',
+    shorten: `(~subtract|~remove|~reduce|~decrease|shorten|take [away|off]|~cut|deduct|delete|minus|knock|shave|lower
+      |drop|trim) {sign=-1}`,
     timerDelta: '[another|an (additional|extra)] {deltaSeconds:duration} [more]',
     // Matches no token. It requires that the duration after it is worded like "5 more minutes".
     beforeMore: '!!({integer} (more|extra|additional))',
     moreTime: '<beforeMore> {deltaSeconds:duration}',
-    timeLeft: 'left | remaining | remains | remain | to go | elapsed | passed | gone by',
+    timeLeft: 'left|remaining|remains|remain|to go|elapsed|passed|gone by',
     howLong: 'how (long|much [more] time|much [longer|more]|many [more] (minutes|seconds|hours))',
   },
   rules: [
     {
       intent: 'timer.set',
       examples: ['Set a 10 minute timer', 'Start a pasta timer for 8 minutes'],
-      modifiers: `[for | to | of | in | at] {durationSeconds:duration} [from now | long] | <named>
-        | (to | that [will]) (<ring> | ~last | ~run | ~end) | new | another | going | set`,
+      modifiers: `[for|to|of|in|at] {durationSeconds:duration} [from now|long]|<named>|(to|that [will]) (<ring>|~last
+        |~run|~end)|new|another|going|set`,
       patterns: [
-        `(<create> | <want> | <enable> | run | get [me] a | give me | do | introduce | launch
-          | fire up +2) {name:name} (timer | countdown [timer] | count down | stopwatch
-          | stop watch) {name:name} +2.5`,
+        `(<create>|<want>|<enable>|run|get [me] a|give me|do|introduce|launch|fire up +2) {name:name} (timer
+          |countdown [timer]|count down|stopwatch|stop watch) {name:name} +2.5`,
         '^ (<create>|<want>) {name:name} timers {name:name} +2.5',
         '^ [a] ({durationSeconds:duration}) {name:name} <timer> {name:name}',
         '^ {name:name} <timer> ([for|of|to|in] {durationSeconds:duration}) {name:name} -1',
@@ -44,25 +41,25 @@ export const grammar: Grammar = {
         '^ (set|count|track|keep time|beep|start [the|a] (clock|count)) {durationSeconds:duration} $',
         '^ (put|give me) {durationSeconds:duration} (on the clock) +1',
         '^ ((let me know|tell me) in {durationSeconds:duration}) $',
-        `(tell me | let me know | alert me | notify me) (when | after | once) [it's been
-          | it has been] {durationSeconds:duration} [passed | up | over | elapsed | gone by] +2`,
+        `(tell me|let me know|alert me|notify me) (when|after|once) [it's been|it has been] {durationSeconds:duration}
+          [passed|up|over|elapsed|gone by] +2`,
         '[start|begin] (~count down|countdown) [from] {durationSeconds:duration} +2',
-        '^ ((start|begin) (timing|counting) | time (me|my|this|us)) {name:name} +1',
+        '^ ((start|begin) (timing|counting)|time (me|my|this|us)) {name:name} +1',
         '^ timer {name:name} {durationSeconds:duration} $ +1.5',
       ],
     },
     {
       intent: 'timer.query',
       examples: ['How much time is left on my timer?'],
-      modifiers: `${SELECTION} | <timeLeft> | <ring> | <howLong> | time | until | till | before | status`,
+      modifiers: `${SELECTION}|<timeLeft>|<ring>|<howLong>|time|until|till|before|status`,
       patterns: [
-        '[(<ask>|<show>|open|put up) ...] [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | ...] -0.8',
-        '^ (<ask>|<howLong>|how|hows|update me) * [(the|my) {name:name}] <timer> [(for|<named>) {name:name} | *] +0.5',
+        '[(<ask>|<show>|open|put up) ...] [(the|my) {name:name}] <timer> [(for|<named>) {name:name}|...] -0.8',
+        '^ (<ask>|<howLong>|how|hows|update me) * [(the|my) {name:name}] <timer> [(for|<named>) {name:name}|*] +0.5',
         '^ [<show>] (<howLong>|[the] time) <timeLeft> [((on|for) (my|the)) {name:name} -1]',
         '^ (how much (longer|[more] time) (on|for) (the|my)) {name:name} -2',
-        `^ [<whatIs> | <show>] (how much longer | [the] remaining time | (minutes | seconds) <timeLeft>
-          | how long have i got | is there [still | any] time left | is [the] time up | am i [almost] out of time
-          | <howLong> (until | till) it <ring>) [(on | for) {name:name}] $ +1`,
+        `^ [<whatIs>|<show>] (how much longer|[the] remaining time|(minutes|seconds) <timeLeft>|how long have i got
+          |is there [still|any] time left|is [the] time up|am i [almost] out of time
+          |<howLong> (until|till) it <ring>) [(on|for) {name:name}] $ +1`,
         '^ (<howLong> (until|till|before) (the|my)) {name:name} ((is|are) (done|ready|up|finished)) $',
         '^ (<howLong> do i have) $',
         '^ (<howLong> (has it been|have i been (~run|going))) $',
@@ -75,45 +72,45 @@ export const grammar: Grammar = {
       patterns: [
         '<pause> {name:name} <timer> {name:name}',
         '[put|set] {name:name} <timer> ([on|to] <pause>)',
-        '<stop> {name:name} <timer> (for (now|a (moment|bit|while|second|sec|minute)) | temporarily)',
+        '<stop> {name:name} <timer> (for (now|a (moment|bit|while|second|sec|minute))|temporarily)',
         '^ (<pause>|stop|quit) ([the] (time|timing|counting|clock)) $',
       ],
     },
     {
       intent: 'timer.resume',
       examples: ['Resume the timer'],
-      modifiers: `${SELECTION} | paused | stopped | going | with`,
+      modifiers: `${SELECTION}|paused|stopped|going|with`,
       patterns: [
         '(<resume>|(restart|reset) {restarts=true}) {name:name} (<timer>|timing|counting) {name:name}',
         '^ [let] <timer> (<resume>|run)',
-        `(start | begin | turn | run | get | pick | take) {name:name} <timer> (again | back [on | up]
-          | over {restarts=true} | where it (left off | stopped) | off (pause | hold) +1)`,
+        `(start|begin|turn|run|get|pick|take) {name:name} <timer> (again|back [on|up]|over {restarts=true}
+          |where it (left off|stopped)|off (pause|hold) +1)`,
         '(start|begin) (paused|stopped) <timer>',
       ],
     },
     {
       intent: 'timer.adjust',
       examples: ['Add 2 minutes to the timer'],
-      modifiers: '<position> | <existing> | <named> | time | more',
+      modifiers: '<position>|<existing>|<named>|time|more',
       buildSlots: buildTimerAdjustSlots,
       patterns: [
-        `(<lengthen> | <shorten>) <timerDelta> (to | on | in | onto | from | off [of] | of
-          | for) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}] {name:name} +1`,
-        `(<lengthen> | <shorten>) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}]
-          {name:name} ((by | with) <timerDelta>) +1`,
+        `(<lengthen>|<shorten>) <timerDelta> (to|on|in|onto|from|off [of]|of|for) [{durationSeconds:duration}]
+          {name:name} <timer> [for {durationSeconds:duration}] {name:name} +1`,
+        `(<lengthen>|<shorten>) [{durationSeconds:duration}] {name:name} <timer> [for {durationSeconds:duration}]
+          {name:name} ((by|with) <timerDelta>) +1`,
         '^ <timer> (<lengthen>|<shorten>) <timerDelta>',
         '^ (<lengthen>|<shorten>) [it] [by] <timerDelta> [to it|off] $',
-        `(add (to | time | more time) {sign=1} | !add <lengthen> | !(<delete> | take | cut) <shorten>
-          | <shorten> [some] time) {name:name} <timer> {name:name} [<timerDelta>] +0.5`,
-        `[make | change | modify | update | adjust | edit] {name:name} <timer> ((longer | shorter {sign=-1}
-          | [by] (<lengthen> | <shorten>)) [by] <timerDelta> | <timerDelta> (longer | shorter {sign=-1}))`,
+        `(add (to|time|more time) {sign=1}|!add <lengthen>|!(<delete>|take|cut) <shorten>|<shorten> [some] time)
+          {name:name} <timer> {name:name} [<timerDelta>] +0.5`,
+        `[make|change|modify|update|adjust|edit] {name:name} <timer> ((longer|shorter {sign=-1}
+          |[by] (<lengthen>|<shorten>)) [by] <timerDelta>|<timerDelta> (longer|shorter {sign=-1}))`,
         '(change|modify|update|adjust|edit) {name:name} <timer>',
-        `(change | modify | update | adjust | edit | reset | reduce | increase | extend | shorten) {name:name} <timer>
+        `(change|modify|update|adjust|edit|reset|reduce|increase|extend|shorten) {name:name} <timer>
           (to [<ring> in] {remainingSeconds:duration}) +1`,
         '^ give {name:name} <timer> <timerDelta> +1',
         '^ (<moreTime>|{deltaSeconds:duration} more) {name:name} <timer> +2',
-        `(put | give [me] | <want>) ((another | an (extra | additional)) {deltaSeconds:duration}
-          | {deltaSeconds:duration} more | <moreTime>) {name:name} <timer> +1.5`,
+        `(put|give [me]|<want>) ((another|an (extra|additional)) {deltaSeconds:duration}|{deltaSeconds:duration} more
+          |<moreTime>) {name:name} <timer> +1.5`,
         '(put|give [me]|<want>) ([some] more time) <timer> +1',
         '^ (give it (<moreTime>|another {deltaSeconds:duration})) $',
         '^ ({deltaSeconds:duration} less) {sign=-1} {name:name} <timer> +1',
@@ -125,8 +122,8 @@ export const grammar: Grammar = {
       examples: ['Cancel all timers'],
       modifiers: SELECTION,
       patterns: [
-        `(<delete> | <stop> | <unwanted> | exit | never mind | (done | finished | enough) with | no more) {name:name}
-          <timer> {name:name} +0.2`,
+        `(<delete>|<stop>|<unwanted>|exit|never mind|(done|finished|enough) with|no more) {name:name} <timer>
+          {name:name} +0.2`,
         '[turn|shut|switch|make] {name:name} <timer> _ (off|<unneeded>|<delete>|stop|end) $',
       ],
     },

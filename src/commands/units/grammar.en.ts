@@ -4,14 +4,13 @@ import { buildUnitSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    convert: '~convert | converted | conversion | change | turn | switch | express | translate',
-    convertTo: 'to | in | into | as | in terms of | equals | equal to | =',
+    convert: '~convert|converted|conversion|change|turn|switch|express|translate',
+    convertTo: 'to|in|into|as|in terms of|equals|equal to|=',
     howMany: 'how (many|much) | what (amount|number) of | the (amount|number) of',
-    conversionWord: `<whatIs> | what [would | does] | how (much | many | long | far | heavy | tall | big | hot | cold
-      | fast) | how (do | does | can | would | are | is | to) [i | you | one | we] | <convert> | ~equal | equivalent
-      | equivalence | same | ~make [up] | fit | go | between | per | need | had | understand | formula | ratio
-      | exactly | measure | way | metric | multiply`,
-    sourceUnit: '{quantity} | {from:unitName}',
+    conversionWord: `<whatIs>|what [would|does]|how (much|many|long|far|heavy|tall|big|hot|cold|fast)
+      |how (do|does|can|would|are|is|to) [i|you|one|we]|<convert>|~equal|equivalent|equivalence|same|~make [up]|fit
+      |go|between|per|need|had|understand|formula|ratio|exactly|measure|way|metric|multiply`,
+    sourceUnit: '{quantity}|{from:unitName}',
   },
   rules: [
     {
@@ -31,7 +30,7 @@ export const grammar: Grammar = {
         '^ (convert [that|it|this] (to|into) {to:unit}) $ +1',
         '(difference between) {from:unitName} and {to:unitName} $ +1',
         '^ ({to:unitName} per {from:unitName}) $',
-        `^ <sourceUnit> ((compare | compares) (to | with) | (more | less | bigger | smaller | longer) than [a | an])
+        `^ <sourceUnit> ((compare|compares) (to|with)|(more|less|bigger|smaller|longer) than [a|an])
           {to:unitName} $ +2`,
       ],
     },

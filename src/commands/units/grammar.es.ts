@@ -4,13 +4,12 @@ import { buildUnitSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    convert: '~convertir | convierto | convierten | conversión | ~pasar | paso | ~cambiar | ~transformar | ~expresar',
-    convertTo: 'a | al | en | =',
-    howMany: 'cuánto | cuánta | cuántos | cuántas | qué cantidad de',
-    conversionWord: `<whatIs> | <howMany> | cómo [se | puedo] | <convert> | equivale | equivalen | equivalente
-      | equivalencia | igual | hay | son | es | caben | hacen | serían | sería | mide | pesa | entre | cada
-      | ~calcular | necesito`,
-    sourceUnit: '{quantity} | {from:unitName}',
+    convert: '~convertir|convierto|convierten|conversión|~pasar|paso|~cambiar|~transformar|~expresar',
+    convertTo: 'a|al|en|=',
+    howMany: 'cuánto|cuánta|cuántos|cuántas|qué cantidad de',
+    conversionWord: `<whatIs>|<howMany>|cómo [se|puedo]|<convert>|equivale|equivalen|equivalente|equivalencia|igual
+      |hay|son|es|caben|hacen|serían|sería|mide|pesa|entre|cada|~calcular|necesito`,
+    sourceUnit: '{quantity}|{from:unitName}',
   },
   rules: [
     {
