@@ -1,3 +1,4 @@
+import { previewPhotoModule } from '../../store/background/previewPhoto';
 import { backgroundModule } from '../../store/background/sagas';
 import type { SceneId } from '../../store/background/sceneIds';
 import type { BackgroundPhoto } from '../../store/background/slice';
@@ -11,7 +12,7 @@ declare module '../../store/navigation/routes' {
 }
 
 export const scenesFeature: Feature = {
-  storeModules: [backgroundModule],
+  storeModules: [backgroundModule, previewPhotoModule],
   screens: {
     Backgrounds: { getComponent: () => require('../../screens/backgrounds/BackgroundsScreen').BackgroundsScreen },
     ScenePreview: {

@@ -10,14 +10,8 @@ import { Dialog } from '../../components/overlays/Dialog';
 import { Slider } from '../../components/Slider';
 import { PhotoView } from '../../scenes/components/PhotoView';
 import { panFraming, zoomFraming } from '../../scenes/coverLayout';
-import {
-  MAX_DIMMING,
-  MAX_ZOOM,
-  photoPreviewClosed,
-  photoRemoved,
-  photoSelected,
-  selectSavedPhoto,
-} from '../../store/background/slice';
+import { photoPreviewClosed } from '../../store/background/previewPhoto';
+import { MAX_DIMMING, MAX_ZOOM, photoRemoved, photoSelected, selectSavedPhoto } from '../../store/background/slice';
 import { PhotoDragArea } from './components/PhotoDragArea';
 import { PreviewLayout } from './components/PreviewLayout';
 

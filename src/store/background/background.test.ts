@@ -1,11 +1,12 @@
 import { startTestApp } from '../../../test/support/testApp';
+import { preloadRequested } from '../speech/slice';
 import { selectToast } from '../toasts/slice';
+import { importPreviewPhoto, photoPreviewClosed } from './previewPhoto';
 import {
   backgroundRestored,
   backgroundSchema,
   DEFAULT_FRAMING,
   lockScreenToggled,
-  photoPreviewClosed,
   photoRemoved,
   photoSelected,
   sceneSelected,
@@ -13,7 +14,7 @@ import {
 } from './slice';
 
 async function applyPhoto(app) {
-  const photo = { ...(await app.phone.photoPicker.pickPhoto()), framing: DEFAULT_FRAMING };
+  const photo = { ...(await app.runSaga(importPreviewPhoto)), framing: DEFAULT_FRAMING };
   await app.dispatch(photoSelected(photo));
   await app.dispatch(photoPreviewClosed(photo.uri));
   return photo;
@@ -36,6 +37,16 @@ test('the lock screen follows the background only while the setting is on', asyn
     { sceneId: 'rain' },
     null,
   ]);
+});
+
+test('a restart deletes the copy of an interrupted preview and keeps the saved photo', async () => {
+  let app = await startTestApp();
+  for (const importPhoto of [applyPhoto, () => app.runSaga(importPreviewPhoto)]) {
+    await importPhoto(app);
+    app = await app.restartApp();
+    await app.dispatch(preloadRequested());
+    expect(app.phone.photoPicker.storedIds.get()).toEqual([1]);
+  }
 });
 
 test('a restart keeps the background and does not set the lock screen again', async () => {

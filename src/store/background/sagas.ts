@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { buffers } from 'redux-saga';
-import { actionChannel, call, put, select, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
+import { actionChannel, call, put, select, take, type SagaGenerator } from 'typed-redux-saga';
 import { getServices } from '../effects';
 import { persistValue } from '../persistence/bindings';
 import { getTranslator } from '../settings/localization';
@@ -13,7 +13,6 @@ import {
   backgroundSlice,
   lockScreenToggled,
   lockScreenUpdateFailed,
-  photoPreviewClosed,
   photoRemoved,
   photoSelected,
   restoredPhotoRejected,
@@ -30,11 +29,6 @@ function* rejectMissingPhoto(previousPhoto: BackgroundPhoto | null): SagaGenerat
   const photo = yield* select(selectSavedPhoto);
   if (!photo || photo.uri === previousPhoto?.uri) return;
   if (!(yield* call(photoPicker.hasPhoto, photo.uri))) yield* put(restoredPhotoRejected(previousPhoto));
-}
-
-function* deleteUnsavedPhoto({ payload: uri }: ReturnType<typeof photoPreviewClosed>): SagaGenerator<void> {
-  const { photoPicker } = yield* getServices();
-  if ((yield* select(selectSavedPhoto))?.uri !== uri) yield* call(photoPicker.deletePhoto, uri);
 }
 
 /** Resolves to whether the lock screen now shows `image`. */
@@ -59,7 +53,6 @@ function* watchBackground(): SagaGenerator<void> {
   const { photoPicker } = yield* getServices();
   const isChange = isAnyOf(sceneSelected, photoSelected, photoRemoved, lockScreenToggled, backgroundRestored);
   const changes = yield* actionChannel(isChange, buffers.sliding(1));
-  yield* takeEvery(photoPreviewClosed.match, deleteUnsavedPhoto);
   let previousPhoto = yield* select(selectSavedPhoto);
   let previousImage = yield* select(selectLockScreenImage);
   while (true) {

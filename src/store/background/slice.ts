@@ -1,4 +1,4 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { PhotoFraming } from '../../services/scenes/wallpaper';
 import { getActionTimestamp } from '../timestamps';
@@ -39,9 +39,6 @@ const initialState: Background = {
   isOnLockScreen: false,
   updatedAt: 0,
 };
-
-/** Deletes the copy at the payload's URI, unless it has become the saved photo. */
-export const photoPreviewClosed = createAction<string>('background/photoPreviewClosed');
 
 export const backgroundSlice = createSlice({
   name: 'background',

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAppNavigation } from '../../../components/hooks/useAppNavigation';
 import { useTranslator } from '../../../components/hooks/useLocalization';
-import { useServices } from '../../../components/hooks/useRuntime';
-import { DEFAULT_FRAMING, photoPreviewClosed } from '../../../store/background/slice';
+import { useRuntime } from '../../../components/hooks/useRuntime';
+import { importPreviewPhoto, photoPreviewClosed } from '../../../store/background/previewPhoto';
+import { DEFAULT_FRAMING } from '../../../store/background/slice';
 import { toastShown } from '../../../store/toasts/slice';
 
 /** Opens the system's photo picker, then the preview of the chosen photo. */
@@ -11,14 +12,14 @@ export function usePhotoImport(): { isImporting: boolean; importPhoto: () => voi
   const t = useTranslator('backgrounds');
   const dispatch = useDispatch();
   const navigation = useAppNavigation();
-  const { photoPicker, logger } = useServices();
+  const { runSaga, services } = useRuntime();
   const [isImporting, setIsImporting] = useState(false);
 
   function importPhoto(): void {
     if (isImporting) return;
     setIsImporting(true);
-    photoPicker
-      .pickPhoto()
+    runSaga(importPreviewPhoto)
+      .toPromise()
       .then(photo => {
         if (!photo) return;
         if (navigation.isFocused())
@@ -26,7 +27,7 @@ export function usePhotoImport(): { isImporting: boolean; importPhoto: () => voi
         else dispatch(photoPreviewClosed(photo.uri));
       })
       .catch((error: unknown) => {
-        logger.logError('importPhoto', error);
+        services.logger.logError('importPhoto', error);
         dispatch(toastShown({ text: t('photo.importFailure') }));
       })
       .finally(() => setIsImporting(false));
