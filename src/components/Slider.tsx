@@ -1,9 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
+import { getSliderProps } from './sliderProps';
 import { Text } from './Text';
 
 const THUMB_SIZE = 24;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_COUNT = 10;
 
 interface SliderProps {
@@ -47,20 +47,15 @@ export function Slider({ label, value, valueText, min, max, step, onChange }: Sl
         <Text tone="muted">{valueText}</Text>
       </View>
       <View
-        accessible
-        role="slider"
+        {...getSliderProps(direction =>
+          changeValue(value + direction * Math.max(step, (max - min) / ACCESSIBILITY_STEP_COUNT)),
+        )}
         aria-label={label}
         // Android's range values are integers.
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(fraction * 100)}
         aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          changeValue(
-            value + Math.max(step, (max - min) / ACCESSIBILITY_STEP_COUNT) * (actionName === 'increment' ? 1 : -1),
-          )
-        }
         onLayout={({ nativeEvent }) => setTrackWidth(Math.max(1, nativeEvent.layout.width - THUMB_SIZE))}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}

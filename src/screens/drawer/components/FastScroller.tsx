@@ -5,6 +5,7 @@ import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTranslator } from '../../../components/hooks/useLocalization';
 import { useServices } from '../../../components/hooks/useRuntime';
+import { getSliderProps } from '../../../components/sliderProps';
 import { Text } from '../../../components/Text';
 
 const MAX_LETTER_HEIGHT = 26;
@@ -59,17 +60,12 @@ export function FastScroller({
     >
       <GestureDetector gesture={gesture}>
         <View
-          accessible
-          role="slider"
+          {...getSliderProps(direction => selectIndex(selectedIndex + direction))}
           aria-label={t('index')}
           aria-valuemin={0}
           aria-valuemax={lastIndex}
           aria-valuenow={selectedIndex}
           aria-valuetext={letters[selectedIndex]}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
         >
           {letters.map(letter => (
             <Text

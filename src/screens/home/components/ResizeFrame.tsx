@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useDispatch } from 'react-redux';
 import { useTranslator } from '../../../components/hooks/useLocalization';
 import { useBackHandler } from '../../../components/hooks/useWindow';
+import { getSliderProps } from '../../../components/sliderProps';
 import { getAreaFrame, WIDGET_MARGIN, type Frame, type HomeGeometry } from '../../../domain/layout/geometry';
 import { moveEdge, type Edge } from '../../../domain/layout/resizing';
 import type { GridArea, WidgetItem } from '../../../domain/layout/schemas';
@@ -61,16 +62,11 @@ function ResizeHandle({ edge, area, geometry, onMove }: ResizeHandleProps): Reac
     <View style={getFrameStyle(getHandleFrame(getAreaFrame(geometry, area), edge))}>
       <GestureDetector gesture={gesture}>
         <View
-          accessible
-          role="slider"
+          {...getSliderProps(direction => onMove(direction * growthOffset, true))}
           aria-label={t(`resize.${edge}`)}
           aria-valuemin={1}
           aria-valuemax={isHorizontal ? geometry.columnCount : geometry.rowCount}
           aria-valuenow={isHorizontal ? area.w : area.h}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            onMove(nativeEvent.actionName === 'increment' ? growthOffset : -growthOffset, true)
-          }
           className="flex-1 items-center justify-center"
         >
           <View className={`rounded-full border-2 border-cyan bg-white ${isHorizontal ? 'h-8 w-3' : 'h-3 w-8'}`} />
