@@ -6,6 +6,7 @@ import { createFakePhone, type FakePhone } from './fakes';
 import { startHeadlessRuntime } from './headlessRuntime';
 import { applySetup, type SetupName } from './samples/setup';
 import { BrowserDisk } from './web/browserDisk';
+import { emulateTouchCancellation } from './web/touchCancellation';
 
 /** Defined by the canvaskit.js script element. */
 declare function CanvasKitInit(): Promise<unknown>;
@@ -33,6 +34,7 @@ async function createPhone(parameters: URLSearchParams): Promise<FakePhone> {
 }
 
 async function startPhone(): Promise<void> {
+  emulateTouchCancellation();
   setWasmUrl('/dotlottie-player.wasm');
   Object.assign(globalThis, { CanvasKit: await CanvasKitInit() });
   // Skia reads the CanvasKit global when it is imported.

@@ -12,6 +12,7 @@ import {
   swipeScreen,
 } from '../web/homeGestures';
 import type { PhoneDriver } from '../web/phoneDriver';
+import { waitForWidgets } from '../web/widgetsDriver';
 import type { Scenario } from './scenario';
 
 type Step = (driver: PhoneDriver) => Promise<unknown>;
@@ -22,6 +23,7 @@ function createScenario(name: string, steps: Step[], setup?: Scenario['setup']):
     setup,
     async prepareScreen(driver) {
       for (const runStep of steps) await runStep(driver);
+      await waitForWidgets(driver);
     },
   };
 }
@@ -51,12 +53,10 @@ export const launcherScenarios: Scenario[] = [
     'new',
   ),
   createScenario('home-empty', [], 'empty'),
-  ...HOME_MODES.flatMap(mode => [
+  ...HOME_MODES.map(mode =>
     createScenario(`home-mode-${mode}`, [driver => driver.dispatchAction(appearanceChanged({ mode }))]),
-    createScenario(`home-dense-${mode}`, [
-      driver => driver.dispatchAction(appearanceChanged({ mode, columnCount: 6, rowCount: 7 })),
-    ]),
-  ]),
+  ),
+  createScenario('home-dense', [driver => driver.dispatchAction(appearanceChanged({ columnCount: 6, rowCount: 7 }))]),
   createScenario('home-conversation-answer', [
     driver => driver.dispatchAction(appearanceChanged({ mode: 'conversation' })),
     driver => driver.pressButton(driver.getTranslator('assistant')('suggestions.percentage')),

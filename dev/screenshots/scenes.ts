@@ -1,5 +1,4 @@
 import { DEFAULT_SCENE_ID } from '../../src/store/background/sceneIds';
-import { sceneSelected } from '../../src/store/background/slice';
 import type { PhoneDriver } from '../web/phoneDriver';
 import type { Scenario } from './scenario';
 
@@ -36,13 +35,6 @@ export const scenesScenarios: Scenario[] = [
       await driver.pressButton(driver.getTranslator('backgrounds')('apply'));
       await driver.page.getByRole('switch').click();
       await driver.page.getByText(driver.getTranslator('backgrounds')('lockScreen.confirmTitle')).waitFor();
-    },
-  },
-  {
-    name: 'backgrounds-home',
-    async prepareScreen(driver) {
-      await driver.dispatchAction(sceneSelected('dunes'));
-      await waitForImages(driver, 'img[src$="dunes.webp"]');
     },
   },
 ];

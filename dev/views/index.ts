@@ -7,7 +7,6 @@ import { createToolViews } from './tools';
 import { createStorageViews } from './storage';
 import { createSceneViews } from './scenes';
 import { createWidgetViews } from './widgets';
-import { createLauncherViews } from './launcher';
 
 /** Completes `phone` with the browser's stand-ins for native views. */
 export function addFakeViews(phone: FakePhone): FakePhone & Services {
@@ -20,6 +19,5 @@ export function addFakeViews(phone: FakePhone): FakePhone & Services {
     ...createStorageViews(phone),
     ...createSceneViews(phone),
     ...createWidgetViews(phone),
-    ...createLauncherViews(phone),
   };
 }

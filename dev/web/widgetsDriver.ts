@@ -20,6 +20,15 @@ export function createWidgetItem(
   return { id: type, type: 'widget', ref: type, page: 1, x: 0, y: 0, w, h, config: {}, ...fields };
 }
 
+/** Waits until the first screen is mounted, and each widget has its data. */
+export async function waitForWidgets({ page }: PhoneDriver): Promise<void> {
+  await page
+    .getByTestId(/^(home|onboarding)-screen$/)
+    .first()
+    .waitFor({ state: 'attached' });
+  await page.getByTestId('pending-widget').first().waitFor({ state: 'detached' });
+}
+
 async function swipeToSecondPage({ page }: PhoneDriver): Promise<void> {
   await page.getByTestId('home-screen').waitFor();
   await swipeScreen(page, 'right');
@@ -45,7 +54,7 @@ export async function showWidgets(
   const layout = addItems({ ...DEFAULT_LAYOUT, ...gridSize, items: dockItems, updatedAt: 1 }, items);
   await driver.dispatchAction(layoutRestored(layout));
   await swipeToSecondPage(driver);
-  await driver.page.getByTestId('pending-widget').first().waitFor({ state: 'detached' });
+  await waitForWidgets(driver);
   return layout;
 }
 
