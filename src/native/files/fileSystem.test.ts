@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { createFileSystemService } from './fileSystem';
 
 /** Behaves as the library does on shared storage: it ignores case and overwrites silently. */
@@ -7,11 +8,17 @@ function createService(initialPaths, overrides = () => ({})) {
   const library = {
     exists: async path => findPath(path) !== undefined,
     unlink: async path => paths.delete(findPath(path)),
-    writeFile: async path => paths.add(path),
-    moveFile: async (sourcePath, path) => paths.delete(findPath(sourcePath)) && paths.add(path),
+    writeFile: async uri => paths.add(fileURLToPath(uri)),
     ...overrides(paths),
   };
-  return { paths, service: createFileSystemService(library, {}) };
+  const nativeModule = {
+    async movePath(sourcePath, path) {
+      if (findPath(path)) throw Object.assign(new Error(path), { code: 'FileAlreadyExistsException' });
+      paths.delete(findPath(sourcePath));
+      paths.add(path);
+    },
+  };
+  return { paths, service: createFileSystemService(library, nativeModule) };
 }
 
 it.each([
@@ -23,15 +30,36 @@ it.each([
   expect([...paths]).toEqual(['/a', '/b']);
 });
 
-it('keeps the source and removes the partial destination when the disk fills during a move', async () => {
+it.each([
+  ['writeFile', ['/b', '', 'utf8'], ['/a', '/b']],
+  ['movePath', ['/a', '/b'], ['/b']],
+])('the second of two concurrent %s calls fails and keeps the file', async (method, methodArguments, expectedPaths) => {
+  const { paths, service } = createService(['/a']);
+  const results = await Promise.allSettled([service[method](...methodArguments), service[method](...methodArguments)]);
+  expect(results).toMatchObject([{ status: 'fulfilled' }, { reason: { code: 'alreadyExists' } }]);
+  expect([...paths]).toEqual(expectedPaths);
+});
+
+it('removes the partial file when the disk fills during a write', async () => {
   const { paths, service } = createService(['/a'], paths => ({
-    async moveFile(_sourcePath, path) {
-      paths.add(path);
+    async writeFile(uri) {
+      paths.add(fileURLToPath(uri));
       throw new Error('write failed: ENOSPC (No space left on device)');
     },
   }));
-  await expect(service.movePath('/a', '/sd/a')).rejects.toMatchObject({ code: 'diskFull' });
+  await expect(service.writeFile('/b', '', 'utf8')).rejects.toMatchObject({ code: 'diskFull' });
   expect([...paths]).toEqual(['/a']);
+});
+
+it.each([
+  ['appendFile', 'appendFile'],
+  ['readChunk', 'read'],
+  ['readFile', 'readFile'],
+  ['writeFile', 'writeFile'],
+])('%s encodes the URI delimiters in a file name', async (method, libraryMethod) => {
+  const openFile = jest.fn().mockResolvedValue('');
+  await createService([], () => ({ [libraryMethod]: openFile })).service[method]('/cache/10:30 #1 50%?.txt');
+  expect(openFile.mock.calls[0][0]).toBe('file:/cache/10%3A30%20%231%2050%25%3F.txt');
 });
 
 it('changes only the case of a name', async () => {
@@ -54,6 +82,8 @@ it('reads the errno inside an ENOENT message', async () => {
 it.each([
   ['NoSuchFileException', '/a', 'notFound'],
   ['AccessDeniedException', '/a', 'permissionDenied'],
+  ['FileSystemException', '/a -> /b: Operation not permitted', 'permissionDenied'],
+  ['FileSystemException', '/a -> /b: Read-only file system', 'permissionDenied'],
   ['FileAlreadyExistsException', '/a', 'alreadyExists'],
   ['IOException', 'write failed: ENOSPC (No space left on device)', 'diskFull'],
   ['DirectoryNotEmptyException', '/a', 'failed'],

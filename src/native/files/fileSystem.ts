@@ -1,4 +1,10 @@
-import type { CopyOptions, FileError, FileErrorCode, FileSystemService } from '../../services/files/fileSystem';
+import type {
+  CopyOptions,
+  FileEncoding,
+  FileError,
+  FileErrorCode,
+  FileSystemService,
+} from '../../services/files/fileSystem';
 import type { Spec } from '../specs/NativeFileSystem';
 
 export type FileSystemLibrary = typeof import('@dr.pogodin/react-native-fs');
@@ -8,7 +14,7 @@ export type FileSystemLibrary = typeof import('@dr.pogodin/react-native-fs');
 const ERROR_PATTERNS: [FileErrorCode, RegExp][] = [
   ['alreadyExists', /^FileAlreadyExistsException|EEXIST/],
   ['diskFull', /ENOSPC|EDQUOT|No space left on device/],
-  ['permissionDenied', /^AccessDeniedException|EACCES|EPERM|EROFS/],
+  ['permissionDenied', /^AccessDeniedException|EACCES|EPERM|EROFS|Operation not permitted|Read-only file system/],
   ['notFound', /^NoSuchFileException|ENOENT|does not exist/],
 ];
 
@@ -19,25 +25,37 @@ function throwFileError(cause: unknown): never {
   throw Object.assign(new Error(message, { cause }), { code }) satisfies FileError;
 }
 
-/** `nativeModule` does the long work: the library lists and hashes on the thread of all modules, and cannot stop a copy. */
+/** The library opens a stream with `Uri.parse(path)`, which takes the text before any colon as a scheme. */
+function toFileUri(path: string): string {
+  // With two slashes, the library would remove the scheme.
+  return `file:${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+/**
+ * `nativeModule` lists, hashes, copies and moves: the library works on the thread of all modules, cannot stop a copy,
+ * and its move overwrites the destination and deletes the source of an unflushed copy.
+ */
 export function createFileSystemService(library: FileSystemLibrary, nativeModule: Spec): FileSystemService {
   let copyCount = 0;
+  const pendingWritePaths = new Set<string>();
 
-  /** Runs `writePath` only if `path` does not exist, and deletes what a failed `writePath` leaves there. */
-  async function createExclusively(path: string, writePath: () => Promise<void>): Promise<void> {
-    if (await library.exists(path)) throw new Error(`EEXIST: ${path} already exists`);
+  async function writeFile(path: string, content: string, encoding: FileEncoding): Promise<void> {
+    if (pendingWritePaths.has(path)) throw new Error(`EEXIST: ${path} is being written`);
+    pendingWritePaths.add(path);
     try {
-      await writePath();
-    } catch (error) {
-      if (await library.exists(path)) await library.unlink(path);
-      throw error;
+      if (await library.exists(path)) throw new Error(`EEXIST: ${path} already exists`);
+      await library.writeFile(toFileUri(path), content, encoding).catch(async (error: unknown) => {
+        if (await library.exists(path)) await library.unlink(path);
+        throw error;
+      });
+    } finally {
+      pendingWritePaths.delete(path);
     }
   }
 
   async function movePath(sourcePath: string, destinationPath: string): Promise<void> {
-    if (sourcePath.toLowerCase() !== destinationPath.toLowerCase()) {
-      return createExclusively(destinationPath, () => library.moveFile(sourcePath, destinationPath));
-    }
+    if (sourcePath.toLowerCase() !== destinationPath.toLowerCase())
+      return nativeModule.movePath(sourcePath, destinationPath);
     // Shared storage ignores case, so a change of case needs an intermediate name.
     const intermediatePath = `${sourcePath}.${Date.now()}`;
     await movePath(sourcePath, intermediatePath);
@@ -80,11 +98,11 @@ export function createFileSystemService(library: FileSystemLibrary, nativeModule
     listDirectory: path => nativeModule.listDirectory(path).catch(throwFileError),
     stat: path => nativeModule.readEntry(path).catch(throwFileError),
     exists: path => library.exists(path).catch(throwFileError),
-    readFile: (path, encoding) => library.readFile(path, encoding).catch(throwFileError),
-    readChunk: (path, offset, length) => library.read(path, length, offset, 'base64').catch(throwFileError),
-    writeFile: (path, content, encoding) =>
-      createExclusively(path, () => library.writeFile(path, content, encoding)).catch(throwFileError),
-    appendFile: (path, content, encoding) => library.appendFile(path, content, encoding).catch(throwFileError),
+    readFile: (path, encoding) => library.readFile(toFileUri(path), encoding).catch(throwFileError),
+    readChunk: (path, offset, length) => library.read(toFileUri(path), length, offset, 'base64').catch(throwFileError),
+    writeFile: (path, content, encoding) => writeFile(path, content, encoding).catch(throwFileError),
+    appendFile: (path, content, encoding) =>
+      library.appendFile(toFileUri(path), content, encoding).catch(throwFileError),
     copyFile: (sourcePath, destinationPath, options = {}) =>
       copyFile(sourcePath, destinationPath, options).catch(throwFileError),
     movePath: (sourcePath, destinationPath) => movePath(sourcePath, destinationPath).catch(throwFileError),

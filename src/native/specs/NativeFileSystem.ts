@@ -28,6 +28,7 @@ export interface Spec extends TurboModule {
   hashFile: (path: string) => Promise<string>;
   copyFile: (copyId: string, sourcePath: string, destinationPath: string) => Promise<void>;
   cancelCopy: (copyId: string) => void;
+  movePath: (sourcePath: string, destinationPath: string) => Promise<void>;
   removeEmptyDirectory: (path: string) => Promise<void>;
   readonly onCopyProgress: CodegenTypes.EventEmitter<CopyProgress>;
 }
