@@ -1,6 +1,7 @@
 import { call, select, type SagaGenerator } from 'typed-redux-saga';
 import type { CommandResult } from '../commands/types';
 import type { Command, ResultOption } from '../domain/assistantResult';
+import { foldText } from '../domain/text';
 import type { MatchContext } from '../nlu/types';
 import { selectAppLabels } from '../store/apps/slice';
 import { appendMessage } from '../store/conversations/sessionSagas';
@@ -14,6 +15,11 @@ import { selectPrompt, type Prompt } from './slice';
 /** After these delays, "yes" no longer accepts a confirmation and "undo" no longer reverts an action. */
 const CONFIRMATION_TIMEOUT_MS = 2 * 60_000;
 const UNDO_TIMEOUT_MS = 10 * 60_000;
+
+const MESSAGE_INTENTS = ['message.send', 'message.reply'];
+/** Begins an answer to a choice or confirmation. If the rest is not understood, it is not a question for the cloud AI. */
+const ANSWER_START_PATTERN =
+  /^(?:(?:yes|yeah|ok|okay|si|vale),? (?:but|pero)|no(?=,)|not|the other|(?:el|la|al|a la) otr[oa])\b[^?]*$/;
 
 function* loadUnderstanding(): SagaGenerator<typeof import('./understanding')> {
   return yield* call(() => import('./understanding'));
@@ -63,6 +69,33 @@ function acceptsPrompt(prompt: Prompt, text: string, command: Command | undefine
   return !action || (action === 'call' ? isCallPrompt : prompt.intent.startsWith('message.'));
 }
 
+/** Returns the prompt's result with the text as it was edited on its card. */
+function restatePrompt({ result, editedText }: Prompt): CommandResult {
+  if (result.kind !== 'confirmation' || !result.editableSlot || editedText === null) return result;
+  // `text` and `speech` quote the unedited text.
+  const question = result.options[0]?.question;
+  const text = (result.options.length === 1 && question) || result.text;
+  return { ...result, text, speech: question, editableSlot: { ...result.editableSlot, text: editedText } };
+}
+
+/** Returns the command for "no, send it to Ana" or "by WhatsApp", which keeps the rest of the pending message. */
+function* matchCorrection(
+  { result, selectedIndex, editedText }: Prompt,
+  text: string,
+  request: Command | undefined,
+  context: MatchContext,
+): SagaGenerator<Command | null> {
+  if (result.kind !== 'confirmation' || result.editableSlot?.slotName !== 'body') return null;
+  if (request && (!MESSAGE_INTENTS.includes(request.intent) || (request.slots.recipient && request.slots.body)))
+    return null;
+  const { matchAnswer } = yield* loadUnderstanding();
+  const { CORRECTION_PATTERNS, createCorrectedCommand } = yield* call(() => import('../commands/messages/correction'));
+  const correction = matchAnswer(text, CORRECTION_PATTERNS[context.language], context);
+  const option = result.options[selectedIndex];
+  if (!option || !(correction?.recipient ?? correction?.app ?? correction?.body)) return null;
+  return createCorrectedCommand(option, editedText ?? result.editableSlot.text, correction);
+}
+
 /** Treats `text` as the answer to `prompt`. Returns `null` when it is a new request instead. */
 function* answerPrompt(
   prompt: Prompt,
@@ -76,7 +109,7 @@ function* answerPrompt(
   // "No" is a valid text for a message.
   const isDictating = result.kind === 'question' && result.slotName === 'body';
   if (intent === 'dialog.cancel' || (intent === 'dialog.no' && !isDictating)) return yield* cancelPrompt(prompt);
-  if (intent === 'dialog.repeat') return yield* presentReply(prompt.intent, result, queuedCommands);
+  if (intent === 'dialog.repeat') return yield* presentReply(prompt.intent, restatePrompt(prompt), queuedCommands);
   if (result.kind === 'question') {
     const command = matchSlotAnswer(text, result.command, result.slotName, context);
     return command && (yield* runCommands([command, ...queuedCommands]));
@@ -88,23 +121,24 @@ function* answerPrompt(
       ? yield* confirmPrompt(prompt, result)
       : null;
   }
+  const correction = yield* matchCorrection(prompt, text, request, context);
   const isOnlyOptionAccepted = isAccepted && result.options.length === 1;
   const option =
     result.options[isOnlyOptionAccepted ? 0 : (matchOption(text, result.options.map(getOptionText), context) ?? -1)] ??
     (request ? undefined : yield* findFileOption(result, text, context));
-  if (!option) return null;
+  if (correction && (!option || result.options.length === 1))
+    return yield* runCommands([correction, ...queuedCommands]);
+  if (!option) {
+    const isUnclearAnswer = !request && ANSWER_START_PATTERN.test(foldText(text));
+    return isUnclearAnswer ? yield* presentReply(prompt.intent, restatePrompt(prompt), queuedCommands) : null;
+  }
   if (result.kind === 'choice') return yield* runCommands([option.command, ...queuedCommands]);
   // Selecting a recipient is not yet the confirmation.
-  const editableSlot = result.editableSlot && {
-    ...result.editableSlot,
-    text: prompt.editedText ?? result.editableSlot.text,
-  };
   const narrowedResult = {
-    ...result,
+    ...restatePrompt(prompt),
     text: option.question ?? option.label,
     speech: undefined,
     options: [option],
-    editableSlot,
     resolvedSlots: { ...result.resolvedSlots, ...(option.icon?.type === 'person' && { contactName: option.label }) },
   };
   return yield* presentReply(prompt.intent, narrowedResult, queuedCommands);

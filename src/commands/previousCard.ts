@@ -2,6 +2,11 @@ import { select, type SagaGenerator } from 'typed-redux-saga';
 import type { CalculationCardProps, ConversionRequest } from '../domain/calculationCards';
 import { selectMessages } from '../store/conversations/sessionSlice';
 
+/** Returns the latest request as the user worded it. */
+export function* getRequestText(): SagaGenerator<string> {
+  return (yield* select(selectMessages)).findLast(({ role }) => role === 'user')?.text ?? '';
+}
+
 /** Returns the body props of the conversation's last reply if its body has `bodyType`, for a follow-up request. */
 export function* getPreviousCardProps<Props>(bodyType: string): SagaGenerator<Props | undefined> {
   const body = (yield* select(selectMessages)).findLast(({ role }) => role === 'assistant')?.result?.body;

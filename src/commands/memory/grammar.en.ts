@@ -16,7 +16,7 @@ export const grammar: Grammar = {
         '^ (<memorize> (my|our|the)) {key:name} (is|are) [_ (called|named)] {value:text} +5',
         '^ <memorize> {value:name} ((is|are) (my|our)) {key:name} +5',
         '^ my {key:name} ((is|are) (called|named)) {value:name} +1',
-        '^ my {key:name} ?<factNoun> _ is {value:name} +1',
+        '^ my {key:name} ?<factNoun> _ is {value:name} {isBare=true} +1',
         '^ my {key:name} ?<relation> _ is {value:name} {isPerson=true} +1',
         '^ {value:name} (is my) {key:name} ?<relation> $ {isPerson=true} +1',
         '^ (call me !(a|an|at|in|back|when|later|tomorrow|maybe)) {value:name} {key=name} {isPerson=true}',

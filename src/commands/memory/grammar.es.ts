@@ -15,7 +15,7 @@ export const grammar: Grammar = {
       patterns: [
         '^ (<memorize> que (mi|mis|el|la|nuestro|nuestra)) {key:name} (es|son|se llama|está|están) {value:text} +6',
         '^ (<memorize> que) {value:name} (es mi) {key:name} +6',
-        '^ mi {key:name} ?<factNoun> es {value:name} +1',
+        '^ mi {key:name} ?<factNoun> es {value:name} {isBare=true} +1',
         '^ mi {key:name} ?<factNoun> (es !!el) {value:phrase} +1',
         '^ mi {key:name} (se llama) {value:name} +1',
         '^ mi {key:name} ?<relation> _ es {value:name} {isPerson=true} +1',

@@ -102,3 +102,15 @@ describe('memory', () => {
     expect(await listValues()).toEqual([]);
   });
 });
+
+it.each([
+  ['en', 'my phone number is 5550100', 'my phone number is blocked'],
+  ['en', 'my code is 5550100', 'my code is broken, can you help'],
+  ['es', 'mi contraseña es 5550100', 'mi contraseña es incorrecta'],
+  ['es', 'mi código es 5550100', 'mi código es muy lento, ayúdame'],
+])('keeps (%s) "%s" after the remark "%s"', async (language, statement, remark) => {
+  app = await startTestApp({ language });
+  await app.submitText(statement);
+  await app.submitText(remark);
+  expect(await listValues()).toEqual(['5550100']);
+});

@@ -234,3 +234,34 @@ describe('announcements', () => {
     expect(listSpokenTexts()).toEqual(['Ana, on SMS: First.', 'Ana, on SMS: Second.']);
   });
 });
+
+describe('answers that neither accept nor cancel a message', () => {
+  it.each([
+    ['en', 'no, send it to Priya', 'Priya Raman', 'SMS', 'Edited'],
+    ['en', 'no, to Priya', 'Priya Raman', 'SMS', 'Edited'],
+    ['en', 'send it to Priya instead', 'Priya Raman', 'SMS', 'Edited'],
+    ['en', 'send it on WhatsApp instead', 'Jimena Ortiz', 'WhatsApp', 'Edited'],
+    ['en', 'change it to on my way', 'Jimena Ortiz', 'SMS', 'On my way'],
+    ['en', 'yes but make it friendlier', 'Jimena Ortiz', 'SMS', 'Edited'],
+    ['en', 'say that again', 'Jimena Ortiz', 'SMS', 'Edited'],
+    ['en', 'text Priya good night', 'Priya Raman', 'SMS', 'Good night'],
+    ['es', 'no, mándaselo a Priya', 'Priya Raman', 'SMS', 'Edited'],
+    ['es', 'mejor por WhatsApp', 'Jimena Ortiz', 'WhatsApp', 'Edited'],
+    ['es', 'no, dile que llego tarde', 'Jimena Ortiz', 'SMS', 'Llego tarde'],
+  ])('(%s) "%s" asks again for %s by %s with the text "%s"', async (language, answer, label, appLabel, text) => {
+    app = await startTestApp({ language });
+    await app.submitText(language === 'en' ? 'text Jimena hello' : 'dile a Jimena que hola');
+    await app.dispatch(promptEdited({ editedText: 'Edited' }));
+    expect(await app.submitText(answer)).toMatchObject({
+      options: [{ label, detail: expect.stringContaining(appLabel) }],
+      editableSlot: { text },
+    });
+    expect(listOutgoingMessages()).toEqual([]);
+  });
+
+  it('changes the text of a reply in the same thread', async () => {
+    await receiveMessage('Priya Raman', 'Lunch?');
+    for (const text of ['reply sure', 'change it to not today', 'yes']) await app.submitText(text);
+    expect(app.listCalls('notificationListener.sendReply')).toMatchObject([{ text: 'Not today' }]);
+  });
+});

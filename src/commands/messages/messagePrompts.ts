@@ -4,10 +4,10 @@ import type { Person } from '../../domain/contacts/personIndex';
 import type { RecipientResolver } from '../../domain/contacts/recipients';
 import type { RecipientNoteProps } from '../../domain/messaging/cards';
 import { capitalizeText } from '../../domain/text';
-import { selectMessages } from '../../store/conversations/sessionSlice';
 import { getTranslator } from '../../store/settings/localization';
 import { selectLanguage } from '../../store/settings/slice';
 import { createRecipientConfirmation } from '../contacts/confirmation';
+import { getRequestText } from '../previousCard';
 import type { CommandResult } from '../types';
 import { listRecipientSplits } from './buildMessageSlots';
 import type { MessageSendSlots } from './slots';
@@ -18,7 +18,7 @@ const SURNAME_PATTERN = /^\p{Lu}\p{Ll}/u;
 
 /** Returns the request from `recipient` on, or `undefined` if the slots do not come from the latest request. */
 function* findRequestTail({ recipient = '', body = '' }: MessageSendSlots): SagaGenerator<string | undefined> {
-  const request = (yield* select(selectMessages)).findLast(({ role }) => role === 'user')?.text ?? '';
+  const request = yield* getRequestText();
   const offset = request.indexOf(` ${recipient}`);
   const tail = request.slice(offset + 1);
   return offset >= 0 && tail.includes(body) ? tail : undefined;

@@ -68,3 +68,47 @@ test.each([[['call the vet', 'at 5']], [['call the vet at 5']], [['at 5', 'call 
     ]);
   },
 );
+
+test.each([
+  'remind me every day at 8 until Friday to stretch',
+  'remind me every day at 8 for a week to stretch',
+  'remind me to stretch every day at 8 for the next 5 days',
+  'remind me to stretch every day until Friday',
+  'wake me at 7 every day next week',
+  'wake me at 7 for the next 3 days',
+])('refuses the end date in "%s"', async text => {
+  expect((await app.submitText(text)).text).toContain('can’t end a repeat');
+  expect(app.listItems()).toEqual([]);
+});
+
+test.each([
+  'wake me at 7 from Monday until Friday',
+  'remind me every day at 8 to stretch for 10 minutes',
+  'remind me tomorrow at 9 that the shop is open until Friday',
+  'remind me tomorrow at 9 that the trains leave at 10 and at 11',
+])('sets one item for "%s"', async text => {
+  await app.submitText(text);
+  expect(app.listItems()).toHaveLength(1);
+});
+
+test.each([
+  [['remind me tomorrow at 9 and at 5 to stretch'], [9, 17], 0],
+  [['remind me to stretch at 9 am and 1 pm every day'], [9, 13], 7],
+  [['remind me tomorrow at 8 am, at 2 pm and at 8 pm to stretch'], [8, 14, 20], 0],
+  [['remind me tomorrow at 9 and at 5', 'stretch'], [9, 17], 0],
+])('%j sets a reminder for each time, and Undo cancels all', async (texts, hours, weekdayCount) => {
+  await app.submitTexts(...texts);
+  expect(app.listItems().map(({ text, dueAt, weekdays }) => [text, dueAt, weekdays.length])).toEqual(
+    hours.map(hour => ['stretch', createMarchTime(11, hour), weekdayCount]),
+  );
+  await app.submitText('undo');
+  expect(app.listPendingTimes()).toEqual([]);
+});
+
+test('splits times and refuses an end date in Spanish', async () => {
+  app = await startScheduleApp({ language: 'es' });
+  await app.submitText('despiértame a las 7 todos los días durante una semana');
+  await app.submitText('recuérdame todos los días a las 8 hasta el viernes estirar');
+  await app.submitText('recuérdame mañana a las 9 y a las 5 estirar');
+  expect(app.listItems()).toMatchObject([9, 17].map(hour => ({ text: 'estirar', dueAt: createMarchTime(11, hour) })));
+});

@@ -7,6 +7,8 @@ export interface ReminderSetSlots extends DueSlots, ChangeSlots {
   text?: string;
   /** `text` was dictated before any time was given. */
   mayEndWithTime?: boolean;
+  /** A request with several times, kept while its text is asked for. */
+  request?: string;
 }
 
 /** Slots of `reminder.cancel` and `reminder.query`. */

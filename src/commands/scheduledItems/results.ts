@@ -15,6 +15,11 @@ export function createRestoreCommand(kind: ItemKind, items: ScheduledItem[]): Co
   return { intent: `${kind}.restore`, slots: { items } };
 }
 
+/** Returns the command that undoes the creation of `items`. */
+export function createCancelCommand(kind: ItemKind, items: ScheduledItem[]): Command {
+  return { intent: `${kind}.cancelConfirmed`, slots: { itemIds: items.map(item => item.id), isUndo: true } };
+}
+
 export function* createShowAllAction(): SagaGenerator<CardAction> {
   const { t } = yield* getScheduleWording();
   return createNavigationAction(t('showAll'), { name: 'Schedule' });
@@ -27,7 +32,7 @@ export function createSetResult(
 ): CommandResult {
   const undoCommand = previousItems
     ? createRestoreCommand(item.kind, previousItems)
-    : { intent: `${item.kind}.cancelConfirmed`, slots: { itemIds: [item.id], isUndo: true } };
+    : createCancelCommand(item.kind, [item]);
   return { kind: 'done', title, text, body: createItemsBody([item], text), undoCommand };
 }
 

@@ -2,16 +2,18 @@ import type { SagaGenerator } from 'typed-redux-saga';
 import { isPending, isRepeating, type ScheduledItem } from '../../domain/schedule/item';
 import { findOccurrence, matchItems, resolveNamedDays } from '../../domain/schedule/matching';
 import { resolveTiming } from '../../domain/schedule/spokenTiming';
-import type { Timing } from '../../domain/schedule/transitions';
+import { resolveFirstDueAt, type Timing } from '../../domain/schedule/transitions';
 import { listCandidateDays } from '../../domain/time/resolveDay';
 import { readClock } from '../../store/schedule/currentItems';
 import { createItem, requireAlertPermissions } from '../../store/schedule/sagas';
 import { getScheduleWording } from '../../store/schedule/wording';
-import { getTranslator } from '../../store/settings/localization';
+import { getFormatter, getTranslator } from '../../store/settings/localization';
 import type { DueSlots } from '../dueSlots';
+import { getRequestText } from '../previousCard';
 import type { CommandResult } from '../types';
 import { createNotFoundResult, findItems, type ItemSlots } from './lookup';
-import { createItemsBody, createSetResult, createShowAllAction } from './results';
+import { hasRepeatLimit } from './repeatLimit';
+import { createCancelCommand, createItemsBody, createSetResult, createShowAllAction } from './results';
 
 const MAX_SPOKEN_ITEM_COUNT = 5;
 
@@ -21,7 +23,9 @@ export type TimedKind = 'alarm' | 'reminder';
 export function* obtainTiming(kind: TimedKind, slots: DueSlots): SagaGenerator<Timing | CommandResult> {
   const t = yield* getTranslator('scheduleReplies');
   const reading = yield* readClock();
-  const timing = resolveTiming(slots, reading);
+  const timing = hasRepeatLimit(yield* getRequestText(), slots.dateTime)
+    ? 'unsupportedRepeatLimit'
+    : resolveTiming(slots, reading);
   if (typeof timing !== 'string') return timing;
   if (timing !== 'missingTime') return { kind: 'error', text: t(timing) };
   const day = slots.dateTime?.day;
@@ -52,6 +56,20 @@ export function* setTimedItem(
 ): SagaGenerator<CommandResult> {
   const item = yield* createItem({ id: previousItem?.id, kind, text, ...timing });
   return yield* reportTimedItem(kind, item, previousItem && [previousItem]);
+}
+
+/** Schedules an item for each of `timings`, or none if one of them is in the past, and reports them together. */
+export function* setTimedItems(kind: TimedKind, text: string, timings: Timing[]): SagaGenerator<CommandResult> {
+  const t = yield* getTranslator('scheduleReplies');
+  const { describeSchedule } = yield* getScheduleWording();
+  const reading = yield* readClock();
+  for (const timing of timings) resolveFirstDueAt(timing, reading);
+  const items: ScheduledItem[] = [];
+  for (const timing of timings) items.push(yield* createItem({ kind, text, ...timing }));
+  const when = (yield* getFormatter()).formatList(items.map(item => describeSchedule(item, item.createdAt)));
+  const reply = t(`${kind}.setNamed`, { text, when });
+  const undoCommand = createCancelCommand(kind, items);
+  return { kind: 'done', title: t(`${kind}.setTitle`), text: reply, body: createItemsBody(items, reply), undoCommand };
 }
 
 export function* queryTimedItems(kind: TimedKind, slots: ItemSlots): SagaGenerator<CommandResult> {

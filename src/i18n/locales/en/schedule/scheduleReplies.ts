@@ -18,6 +18,8 @@ export const scheduleReplies = {
   total: 'You have {{target}}.',
   totalAndList: 'You have {{target}}: {{list}}.',
   unsupportedRepeat: 'I can only repeat things every day or on certain days of the week, so I didn’t set that.',
+  unsupportedRepeatLimit:
+    'I can’t end a repeat on a set date, so I didn’t set that. Ask again without the end, and cancel it when you’re done.',
   reminder: {
     askText: 'What should I remind you about?',
     askWhen: 'When should I remind you?',

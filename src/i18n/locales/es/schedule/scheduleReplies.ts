@@ -21,6 +21,8 @@ export const scheduleReplies: typeof english = {
   totalAndList: 'Tienes {{target}}: {{list}}.',
   unsupportedRepeat:
     'Solo puedo repetir avisos todos los días o ciertos días de la semana, así que no lo he programado.',
+  unsupportedRepeatLimit:
+    'No puedo poner fecha de fin a una repetición, así que no lo he programado. Pídemelo sin ella y cancélalo cuando termines.',
   reminder: {
     askText: '¿Qué quieres que te recuerde?',
     askWhen: '¿Cuándo te lo recuerdo?',
