@@ -30,7 +30,7 @@ export function createFollowUpRule(intent: keyof typeof CAPTURES, language: Lang
   return {
     intent,
     patterns: PATTERN_BUILDERS[language](CAPTURES[intent]).map(pattern => `^ (${pattern}) $ +4`),
-    buildSlots: (captures: object, { previousIntent }) =>
-      previousIntent === intent ? { ...buildCurrencySlots(captures), isFollowUp: true } : null,
+    precondition: (_, { previousIntent }) => previousIntent === intent,
+    buildSlots: (captures: object) => ({ ...buildCurrencySlots(captures), isFollowUp: true }),
   };
 }
