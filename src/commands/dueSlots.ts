@@ -14,6 +14,8 @@ export interface ChangeSlots {
   isChange?: boolean;
   /** Selects that item: "7 am" in "change my 7 am alarm to 8". */
   previousDateTime?: DateTimeParts;
+  /** Selects the item of the last reply: "make it 8". */
+  isFollowUp?: boolean;
 }
 
 export function addDueAt<IntentSlots extends DueSlots>(slots: IntentSlots, { now }: ParseContext): IntentSlots {

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { createCorrectionRule } from '../scheduledItems/correctionRule';
 import { buildAlarmSelection, buildAlarmSetSlots } from './slots';
 
 const SELECTION = '<all> | <position> | <existing> | <named> | {dateTime} | repeating | recurring | <alarmTime>';
@@ -51,6 +52,7 @@ export const grammar: Grammar = {
           [(from|at|for) {previousDateTime:hour}] ((to|for|until) {dateTime:timeAnswer}) +3`,
       ],
     },
+    createCorrectionRule('alarm.set', 'en', buildAlarmSetSlots),
     {
       intent: 'alarm.query',
       buildSlots: buildAlarmSelection,

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { createCorrectionRule } from '../scheduledItems/correctionRule';
 import { buildAlarmSetSlots } from './slots';
 
 const SELECTION = '<all> | <position> | <existing> | <named> | {dateTime} | ~recurrente';
@@ -45,6 +46,7 @@ export const grammar: Grammar = {
           |{name:name}) (!!(a|al|para) {dateTime}) +3`,
       ],
     },
+    createCorrectionRule('alarm.set', 'es', buildAlarmSetSlots),
     {
       intent: 'alarm.query',
       examples: ['¿Qué alarmas tengo?'],

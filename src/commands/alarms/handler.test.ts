@@ -97,3 +97,8 @@ test('lists alarms in Spanish', async () => {
   );
   expect(result.speech).toBe('Tienes 2 alarmas: mañana a las 06:30; los martes y sábados a las 09:00.');
 });
+
+test('"make it 8" moves the alarm that was just set', async () => {
+  await app.submitTexts('wake me up at 6', 'wake me up at 7', 'no, make it 8');
+  expect(app.listPendingTimes()).toEqual([createMarchTime(11, 6), createMarchTime(11, 8)]);
+});

@@ -1,5 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
 import { addDueAt } from '../dueSlots';
+import { createCorrectionRule } from '../scheduledItems/correctionRule';
 
 const SELECTION = '<all> | <position> | <existing> | {dateTime}';
 
@@ -49,6 +50,7 @@ export const grammar: Grammar = {
           ((to|for|until) {dateTime:timeAnswer}) $ +6`,
       ],
     },
+    createCorrectionRule('reminder.set', 'en'),
     {
       intent: 'reminder.query',
       examples: ['What are my reminders for tomorrow?'],

@@ -1,5 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
 import { addDueAt } from '../dueSlots';
+import { createCorrectionRule } from '../scheduledItems/correctionRule';
 
 const SELECTION = '<all> | <position> | <existing> | {dateTime}';
 
@@ -50,6 +51,7 @@ export const grammar: Grammar = {
           (!!(a|al|para) [a] {dateTime}) $ +6`,
       ],
     },
+    createCorrectionRule('reminder.set', 'es'),
     {
       intent: 'reminder.query',
       examples: ['¿Qué recordatorios tengo mañana?'],

@@ -112,3 +112,9 @@ test('splits times and refuses an end date in Spanish', async () => {
   await app.submitText('recuérdame mañana a las 9 y a las 5 estirar');
   expect(app.listItems()).toMatchObject([9, 17].map(hour => ({ text: 'estirar', dueAt: createMarchTime(11, hour) })));
 });
+
+test('"mejor a las 6" moves the reminder that was just set', async () => {
+  app = await startScheduleApp({ language: 'es' });
+  await app.submitTexts('recuérdame regar mañana a las 5', 'mejor a las 6');
+  expect(app.listPendingTimes()).toEqual([createMarchTime(11, 18)]);
+});

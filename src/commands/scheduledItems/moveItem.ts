@@ -9,6 +9,7 @@ import { cancelItem, skipOccurrences, type Timing } from '../../domain/schedule/
 import { readClock } from '../../store/schedule/currentItems';
 import { changeItems, createItem } from '../../store/schedule/sagas';
 import type { ChangeSlots, DueSlots } from '../dueSlots';
+import { getPreviousCardProps } from '../previousCard';
 import type { CommandResult } from '../types';
 import { createItemChoice, createNotFoundResult, findItems } from './lookup';
 import { obtainTiming, reportTimedItem, setTimedItem, type TimedKind } from './timedItems';
@@ -45,7 +46,12 @@ function* moveOccurrence(
 
 /** Gives the item that `name` and `slots` select a new time. */
 export function* moveItem(kind: TimedKind, slots: MoveSlots, name?: string): SagaGenerator<CommandResult> {
-  const items = yield* findItems(kind, { itemId: slots.itemId, name, dateTime: slots.previousDateTime });
+  const previousCard = slots.isFollowUp
+    ? yield* getPreviousCardProps<{ itemIds: string[] }>('scheduledItems')
+    : undefined;
+  const itemId = slots.itemId ?? previousCard?.itemIds.at(-1);
+  if (slots.isFollowUp && itemId === undefined) return yield* createNotFoundResult(kind);
+  const items = yield* findItems(kind, { itemId, name, dateTime: slots.previousDateTime });
   const [item] = items;
   if (!item) return yield* createNotFoundResult(kind);
   if (items.length > 1) return yield* createItemChoice(kind, items, { intent: `${kind}.set`, slots: { ...slots } });
@@ -53,7 +59,7 @@ export function* moveItem(kind: TimedKind, slots: MoveSlots, name?: string): Sag
   // In "move it 30 minutes", the duration counts from the old time in an unknown direction, so the time is asked for.
   const timeSlots: MoveSlots =
     slots.isAnswer || !slots.dateTime?.offset?.seconds ? slots : { ...slots, dateTime: undefined, dueAt: undefined };
-  const questionSlots: MoveSlots = { ...timeSlots, isAnswer: true };
+  const questionSlots: MoveSlots = { ...timeSlots, itemId, isAnswer: true };
   const reading = yield* readClock();
   const occurrenceAt = findNamedOccurrence(item, slots, reading);
   const source = occurrenceAt
