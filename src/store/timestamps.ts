@@ -11,7 +11,8 @@ export function getActionTimestamp(action: Action & { timestamp?: number }): num
   return action.timestamp ?? 0;
 }
 
-/** Copies property descriptors because redux-saga marks the actions that it dispatches with a non-enumerable key. */
+/** Modifies `action` if it can, because a copy would lose the non-enumerable key with which redux-saga marks it. */
 function addTimestamp(action: Action, timestamp: number): unknown {
-  return Object.defineProperties({}, { ...Object.getOwnPropertyDescriptors(action), timestamp: { value: timestamp } });
+  const target = Object.isExtensible(action) ? action : { ...action };
+  return Object.defineProperty(target, 'timestamp', { value: timestamp, configurable: true });
 }
