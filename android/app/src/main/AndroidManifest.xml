@@ -17,7 +17,10 @@
   <uses-permission android:name="android.permission.VIBRATE" />
   <uses-permission android:name="android.permission.WAKE_LOCK" />
   <uses-permission android:name="android.permission.WRITE_CALENDAR" />
-  <!-- Declared by react-native-fs. It grants nothing since Android 11. -->
+  <!-- react-native-fs declares the write permission, from which the manifest merger derives the read permission. -->
+  <uses-permission
+    android:name="android.permission.READ_EXTERNAL_STORAGE"
+    tools:node="remove" />
   <uses-permission
     android:name="android.permission.WRITE_EXTERNAL_STORAGE"
     tools:node="remove" />
@@ -86,10 +89,11 @@
     android:usesCleartextTraffic="${usesCleartextTraffic}"
     tools:replace="android:allowBackup,android:supportsRtl">
 
+    <!-- Without assetsPaths, mcc and mnc, a new wallpaper or SIM card recreates a window and resets its navigation. -->
     <activity
       android:name=".windows.HomeActivity"
       android:clearTaskOnLaunch="true"
-      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:configChanges="assetsPaths|keyboard|keyboardHidden|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:excludeFromRecents="true"
       android:exported="true"
       android:launchMode="singleTask"
@@ -139,7 +143,7 @@
 
     <activity
       android:name=".alerts.RingingActivity"
-      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:configChanges="assetsPaths|keyboard|keyboardHidden|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:excludeFromRecents="true"
       android:exported="false"
       android:launchMode="singleTask"
@@ -151,7 +155,7 @@
 
     <activity
       android:name=".alerts.ScheduleActivity"
-      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:configChanges="assetsPaths|keyboard|keyboardHidden|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:excludeFromRecents="true"
       android:exported="false"
       android:launchMode="singleTask"
@@ -187,7 +191,7 @@
 
     <activity
       android:name=".screenaccess.AssistActivity"
-      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:configChanges="assetsPaths|keyboard|keyboardHidden|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:excludeFromRecents="true"
       android:exported="false"
       android:taskAffinity="${applicationId}.assist"
@@ -232,7 +236,7 @@
     <activity
       android:name=".viewer.ViewerActivity"
       android:autoRemoveFromRecents="true"
-      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+      android:configChanges="assetsPaths|keyboard|keyboardHidden|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:documentLaunchMode="always"
       android:exported="true"
       android:maxRecents="5"
