@@ -130,10 +130,25 @@ describe('outcomes', () => {
     expect(await recognizeWithResults([])).toEqual({ failure: 'recognizerError' });
   });
 
-  test('retries a busy recognizer once', async () => {
-    const busy = { errorCode: ERROR.busy };
-    expect(await recognizeWithResults([busy, { transcript: 'hola' }])).toEqual({ transcript: 'hola' });
-    expect(await recognizeWithResults([busy, busy])).toEqual({ failure: 'recognizerError' });
+  test.each([
+    [{ transcript: 'hola' }, { transcript: 'hola' }],
+    [{ errorCode: ERROR.busy }, { failure: 'recognizerError' }],
+  ])('retries a busy recognizer once after a delay, and maps %j to %j', async (retryResult, expectedOutcome) => {
+    const { outcome } = await startRecognition();
+    await deliverResult({ errorCode: ERROR.busy });
+    expect(recognizer.startListening).toHaveBeenCalledTimes(1);
+    await jest.runOnlyPendingTimersAsync();
+    await deliverResult(retryResult);
+    expect(await outcome).toEqual(expectedOutcome);
+  });
+
+  test('does not open the microphone for a retry that was cancelled during its delay', async () => {
+    const { outcome } = await startRecognition();
+    await deliverResult({ errorCode: ERROR.busy });
+    service.cancelListening();
+    await jest.runOnlyPendingTimersAsync();
+    expect(await outcome).toEqual({ failure: 'cancelled' });
+    expect(recognizer.startListening).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -28,6 +28,7 @@ const FAILURES: Partial<Record<number, RecognitionFailure>> = {
 };
 /** CLIENT, RECOGNIZER_BUSY and SERVER_DISCONNECTED, which occur while the previous session is still closing. */
 const TRANSIENT_ERROR_CODES = [5, 8, 11];
+const RETRY_DELAY_MS = 250;
 
 interface Session {
   request: RecognitionRequest;
@@ -69,7 +70,8 @@ export function createSpeechRecognizerService(recognizer: Spec): SpeechRecognize
     const phrases = limitBiasingPhrases(session.request.biasingPhrases);
     let result = await recognizer.startListening(tag, phrases);
     if (TRANSIENT_ERROR_CODES.includes(result.errorCode) && session.partialTranscript === '' && canListen(session)) {
-      result = await recognizer.startListening(tag, phrases);
+      await new Promise<void>(resolve => setTimeout(resolve, RETRY_DELAY_MS));
+      if (canListen(session)) result = await recognizer.startListening(tag, phrases);
     }
     const wasStoppedByUser = session.finalResultTimeoutId !== undefined;
     const failure = FAILURES[result.errorCode] ?? (wasStoppedByUser ? 'noSpeech' : 'recognizerError');
