@@ -10,6 +10,7 @@ import { createWindowService } from './windows';
 
 export function createCoreServices(): CoreServices & CoreViews {
   const { appVersion, backendUrl } = NativeSystem.getBuildSettings();
+  const windows = createWindowService();
   return {
     clock: createClockService(NativeSystem),
     logger: createLoggerService(console.error),
@@ -19,6 +20,7 @@ export function createCoreServices(): CoreServices & CoreViews {
         require('react-native-permissions') as typeof import('react-native-permissions'),
         (require('../specs/NativeSpecialPermissions') as typeof import('../specs/NativeSpecialPermissions'))
           .NativeSpecialPermissions,
+        windows,
       ),
     ),
     storage: createStorageService(),
@@ -26,7 +28,7 @@ export function createCoreServices(): CoreServices & CoreViews {
     tokenStore: deferService(() =>
       (require('./tokenStore') as typeof import('./tokenStore')).createTokenStoreService(),
     ),
-    windows: createWindowService(),
+    windows,
     SafeAreaProvider,
   };
 }

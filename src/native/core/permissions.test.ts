@@ -1,4 +1,15 @@
+import { createFakeWindows } from '../../../dev/fakes/core/windows';
 import { createPermissionService } from './permissions';
+
+/** Only the camera is granted, and only the notification dialog reports a result. */
+function createLibrary() {
+  return {
+    checkMultiple: async ([name]) => ({ [name]: name.endsWith('CAMERA') ? 'granted' : 'denied' }),
+    checkNotifications: async () => ({ status: 'denied' }),
+    requestMultiple: jest.fn(() => new Promise(() => undefined)),
+    requestNotifications: jest.fn().mockResolvedValue({ status: 'granted' }),
+  };
+}
 
 test('a permission is granted only when all of its manifest permissions are', async () => {
   const checkMultiple = async names =>
@@ -10,11 +21,9 @@ test('a permission is granted only when all of its manifest permissions are', as
 
 test('shows one dialog at a time, and continues after a failed request', async () => {
   let rejectFirstRequest;
-  const library = {
-    requestMultiple: () => new Promise((_resolve, reject) => (rejectFirstRequest = reject)),
-    requestNotifications: jest.fn().mockResolvedValue({ status: 'granted' }),
-  };
-  const service = createPermissionService(library, {});
+  const library = createLibrary();
+  library.requestMultiple.mockReturnValue(new Promise((_resolve, reject) => (rejectFirstRequest = reject)));
+  const service = createPermissionService(library, {}, createFakeWindows());
   const firstRequest = service.requestPermission('microphone');
   const secondRequest = service.requestPermission('notifications');
   await new Promise(setImmediate);
@@ -25,9 +34,26 @@ test('shows one dialog at a time, and continues after a failed request', async (
   expect(await secondRequest).toBe(true);
 });
 
+test('a dialog whose result is lost does not block later requests', async () => {
+  const windows = createFakeWindows();
+  const service = createPermissionService(createLibrary(), {}, windows);
+  const onResult = jest.fn();
+  void service.requestPermission('contacts').then(onResult);
+  await new Promise(setImmediate);
+  windows.openWindow({ name: 'Assist' });
+  windows.openExternalScreen({ title: 'Permission dialog' });
+  expect(await service.requestPermission('camera')).toBe(true);
+  await new Promise(setImmediate);
+  expect(onResult).not.toHaveBeenCalled();
+
+  windows.pressHome();
+  expect(await service.requestPermission('notifications')).toBe(true);
+  expect(onResult.mock.calls).toEqual([[false]]);
+});
+
 test('requesting a special permission reports its state without opening settings', async () => {
   const specialPermissions = { checkPermission: async name => name === 'files', openPermissionSettings: jest.fn() };
-  const service = createPermissionService({}, specialPermissions);
+  const service = createPermissionService({}, specialPermissions, createFakeWindows());
   expect(await service.requestPermission('files')).toBe(true);
   expect(await service.requestPermission('accessibility')).toBe(false);
   expect(specialPermissions.openPermissionSettings).not.toHaveBeenCalled();

@@ -1,5 +1,6 @@
 import type * as PermissionLibrary from 'react-native-permissions';
 import type { Permission, PermissionService, RuntimePermission } from '../../services/core/permissions';
+import type { WindowService } from '../../services/core/windows';
 import type { Spec } from '../specs/NativeSpecialPermissions';
 
 /** `notifications` has no manifest permission before Android 13, so the library has separate functions for it. */
@@ -25,6 +26,7 @@ function areAllGranted(statuses: Record<string, PermissionLibrary.PermissionStat
 export function createPermissionService(
   library: typeof PermissionLibrary,
   specialPermissions: Spec,
+  windows: WindowService,
 ): PermissionService {
   let previousRequest: Promise<unknown> = Promise.resolve();
 
@@ -42,11 +44,28 @@ export function createPermissionService(
     return checkPermission(permission);
   }
 
+  /** Android drops the result if the requesting window closes, so a return to any window also ends the request. */
+  function waitForDialog(permission: Permission): Promise<boolean> {
+    return new Promise((resolve, reject) => {
+      let wasPaused = false;
+      const unsubscribe = windows.onActiveWindowChange(windowId => {
+        if (windowId === null) {
+          wasPaused = true;
+        } else if (wasPaused) {
+          unsubscribe();
+          resolve(checkPermission(permission));
+        }
+      });
+      showPermissionDialog(permission).finally(unsubscribe).then(resolve, reject);
+    });
+  }
+
   return {
     checkPermission,
-    requestPermission(permission) {
+    async requestPermission(permission) {
+      if (await checkPermission(permission)) return true;
       // Android denies a request that is made while another permission dialog is open.
-      const request = previousRequest.then(() => showPermissionDialog(permission));
+      const request = previousRequest.then(() => waitForDialog(permission));
       previousRequest = request.catch(() => undefined);
       return request;
     },

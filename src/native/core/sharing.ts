@@ -1,8 +1,10 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import Share from 'react-native-share';
 
+/** Android derives no MIME type from a URL with one of the characters that `encodeURIComponent` leaves unescaped. */
 function toFileUrl(path: string): string {
-  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+  const encodedPath = path.split('/').map(encodeURIComponent).join('/');
+  return `file://${encodedPath.replace(/[!'*~]/g, character => `%${character.charCodeAt(0).toString(16)}`)}`;
 }
 
 export function copyText(text: string): void {
