@@ -17,6 +17,7 @@ export function DocumentView({ path, ref, onLoad, onMessage, onCrash }: Document
   }, [path]);
   return (
     <WebView
+      key={path}
       ref={webViewRef}
       source={SOURCE}
       style={{ backgroundColor: 'transparent' }}
