@@ -51,6 +51,22 @@ test('a dialog whose result is lost does not block later requests', async () => 
   expect(onResult.mock.calls).toEqual([[false]]);
 });
 
+test('reports a grant only after the window is active again', async () => {
+  const windows = createFakeWindows();
+  const library = createLibrary();
+  library.requestNotifications.mockImplementation(() => {
+    windows.openExternalScreen({ title: 'Permission dialog' });
+    library.checkNotifications = async () => ({ status: 'granted' });
+    return library.checkNotifications();
+  });
+  const request = createPermissionService(library, {}, windows)
+    .requestPermission('notifications')
+    .then(isGranted => [isGranted, windows.getActiveWindowId()]);
+  await new Promise(setImmediate);
+  windows.pressBack();
+  expect(await request).toEqual([true, 'home']);
+});
+
 test('requesting a special permission reports its state without opening settings', async () => {
   const specialPermissions = { checkPermission: async name => name === 'files', openPermissionSettings: jest.fn() };
   const service = createPermissionService({}, specialPermissions, createFakeWindows());

@@ -44,9 +44,12 @@ export function createPermissionService(
     return checkPermission(permission);
   }
 
-  /** Android drops the result if the requesting window closes, so a return to any window also ends the request. */
+  /**
+   * A dialog pauses the window, and its request ends when any window is resumed. The library's result precedes that
+   * event, and is lost if the requesting window closes.
+   */
   function waitForDialog(permission: Permission): Promise<boolean> {
-    return new Promise((resolve, reject) => {
+    return new Promise(resolve => {
       let wasPaused = false;
       const unsubscribe = windows.onActiveWindowChange(windowId => {
         if (windowId === null) {
@@ -56,7 +59,13 @@ export function createPermissionService(
           resolve(checkPermission(permission));
         }
       });
-      showPermissionDialog(permission).finally(unsubscribe).then(resolve, reject);
+      const result = showPermissionDialog(permission);
+      function settleWithoutDialog(): void {
+        if (wasPaused) return;
+        unsubscribe();
+        resolve(result);
+      }
+      result.then(settleWithoutDialog, settleWithoutDialog);
     });
   }
 
