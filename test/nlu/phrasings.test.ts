@@ -56,6 +56,8 @@ test.each([
   ['en', 'I deleted the list by mistake'],
   ['es', 'borra las alarmas que no uso'],
   ['es', 'para qué sirve un temporizador'],
+  ['es', 'cena con pollo para esta noche'],
+  ['es', 'cuánto falta para el estreno'],
   ['es', 'ventajas de hacer una lista de tareas'],
   ['es', 'cuál fue el primer mensaje de texto'],
   ['es', 'enséñame a abrir un archivo zip'],

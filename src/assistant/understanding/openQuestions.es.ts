@@ -27,7 +27,7 @@ export const grammar: Grammar = {
         '^ (~escribir|~redactar|~inventar) * (sobre|acerca de) * +2.5',
         '^ (<open> [el|la|las|mi] <fixture>) * +3',
         `* (~avisarme|~notificarme|~alertarme|~notificación|~alerta|~aviso) * (~noticia|acciones|titulares|novedades
-          |precio) * +8`,
+          |precio|elecciones|pasa algo) * +8`,
         `* (eventos (actuales|históricos|mundiales|recientes)|(alta|baja) [jamás] registrada|(de|en el) horno
           |de cocción) * +3`,
         '^ (~reservar [un|una] (mesa|vuelo|hotel|habitación|billete|taxi|coche)) * +4',
@@ -35,6 +35,9 @@ export const grammar: Grammar = {
         '^ (cuánto tiempo (lleva|tarda|se tarda|toma|dura|duró|vive|estuvo|hace que) !(el|mi|la)) * +2',
         '^ (cuántos|cuántas) * (hubo|tuvo|ganó|murieron|duró|tarda|tardan) * +2',
         '* (diferencia entre) * +2',
+        '^ ((~preparar|~hacer) [un|una|el|la] (cena|comida|almuerzo|desayuno) !con|<create> un menú|<occasion> con <food>) * +2',
+        '* (lista de ingredientes|vídeo (de|sobre) cómo) * +4',
+        '^ (<howLong> <timeLeft> (para|desde|de) [el|la|los|las] !(el|la|mi|mis|que|este|ese|{dateTime}|<timer>) {word}) ... -1',
         '^ (~traducir|cómo se (dice|escribe|pronuncia)|qué (significa|quiere decir)) * +10',
         '* ((en|de) <planet>) * +3',
         `^ ((cuándo|dónde|en qué año) (se (celebró|firmó|creó|fundó|inventó)|fue|tuvo lugar|ocurrió|empezó|comenzó
@@ -52,11 +55,12 @@ export const grammar: Grammar = {
         `^ ((~escribir|~redactar) (un|una) {word} (gracioso|divertido|romántico|formal|bonito|original
           |de disculpa)) * +6`,
         '^ ((cómo|se puede) (rastrear|terminar|grabar|bloquear|desviar|recuperar|escribir|redactar)) * +4',
-        '^ <open> ([el|las] [últimas] (noticias|periódico|titulares)) * +4',
+        '^ <open> ([el|la|las|mis] [últimas] (noticias|periódico|titulares|bolsa|acciones)) * +4',
         '* (precio (del|de la) (oro|plata|petróleo|gasolina|barril)) * +3',
         // Questions about alarms, lists and the like in general, not about the user's own.
-        `^ (quién|por qué|desde cuándo (existe|existen)|para qué (sirve|sirven)|qué (significa|es (un|una))|define
-          |~explicar|cuánto (cuesta|vale)|dónde (comprar|compro|venden)) * <featureNoun> * +6`,
+        `^ (quién|por qué|desde cuándo (existe|existen)|para qué (sirve|sirven)|qué (significa|es (un|una))
+          |describe (un|una)|define|~explicar|cuánto (cuesta|vale)|dónde (comprar|compro|venden)) *
+          <featureNoun> * +6`,
         '^ (cómo (funciona|funcionan|se (usa|pone|hace|calcula|mide)|poner|hacer|usar|calcular)) * <featureNoun> * +6',
         '* ((mejor|mejores) [(app|aplicación) de] <featureNoun>) * +5',
         '^ ((los|las|un|una) <featureNoun> (son|es|pueden|puede|causan|sirven) !(para|a|de)) * +3',
@@ -68,7 +72,7 @@ export const grammar: Grammar = {
         '* (~alarma (de|del|contra) (humo|~incendio|coche|robo|seguridad)) * +3',
         '^ ((es|son) (~malo|~mala|~bueno|~buena|~útil|~peligroso|~sano)) * <featureNoun> * +4',
         // Other senses of weather words.
-        '^ (a qué temperatura !(estamos|está)) * +1',
+        '^ (a qué temperatura !(estamos|está)|<whatIs> la temperatura para (freír|asar|cocer)) * +1',
         '* (<event>|<weather>|<precipitation>) * (~noticia|titulares|economía|acciones) * +5',
         '* (<weather>|<precipitation>) * <newsTopic> * +3',
         '* <newsTopic> * (<precipitation>|clima) * +3',
