@@ -1,7 +1,7 @@
 import type { Step } from './compiledGrammar';
 import { MAX_TOKEN_REWARD, type GapCosts } from './gapCosts';
 import type { TrieNode } from './phraseTrie';
-import type { Alignment, Capture, Gap, Span } from './types';
+import type { Alignment, Gap, Span } from './types';
 
 /** An alignment that falls to this score is abandoned. */
 const MIN_PARTIAL_SCORE = -5;
