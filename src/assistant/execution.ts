@@ -11,7 +11,7 @@ import { PermissionDeniedError } from '../store/permissions/sagas';
 import { getTranslator } from '../store/settings/localization';
 import { askCloud, CLOUD_INTENT } from './cloudQuestion';
 import { createPermissionResult } from './permissionFlow';
-import { blockedCommandChanged, promptChanged } from './slice';
+import { blockedCommandChanged, listeningRequested, promptChanged } from './slice';
 import { downloadSpeechLanguage } from './speechFailures';
 
 /** A command of a turn and its reply. */
@@ -22,6 +22,11 @@ export interface TurnStep {
 
 function* openRoute({ route }: { route: Route }): SagaGenerator<null> {
   yield* put(navigationRequested(route));
+  return null;
+}
+
+function* openMicrophone(): SagaGenerator<null> {
+  yield* put(listeningRequested());
   return null;
 }
 
@@ -40,6 +45,7 @@ function* openPermissionSettings({ permission }: { permission: Permission }): Sa
 /** Intents without a grammar that belong to no command domain. */
 const BUILT_IN_HANDLERS = new Map<string, CommandHandler>([
   [CLOUD_INTENT, askCloud],
+  ['link.microphone', openMicrophone],
   ['link.permissionSettings', openPermissionSettings],
   ['link.route', openRoute],
   ['link.systemSettings', openSystemSettings],

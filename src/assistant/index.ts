@@ -11,6 +11,7 @@ import { executeCommand } from './execution';
 import { resumeBlockedCommand } from './permissionFlow';
 import { preloadGrammar } from './routing';
 import {
+  assistantDismissed,
   assistantOpened,
   assistantSlice,
   commandRequested,
@@ -28,7 +29,7 @@ import { runTurn } from './turn';
 const CONVERSATION_IDLE_TIMEOUT_MS = 30 * 60_000;
 const PRELOAD_DELAY_MS = 2_000;
 
-/** A link only opens a screen, so it neither cancels the running turn nor discards the dialog state. */
+/** A link only opens something, so it is not a turn and keeps the dialog state. */
 function isLinkRequest(action: unknown): action is ReturnType<typeof commandRequested> {
   return commandRequested.match(action) && action.payload.intent.startsWith('link.');
 }
@@ -78,7 +79,7 @@ function* stopListeningInBackground({ payload }: ReturnType<typeof activeWindowC
 }
 
 /** Stops listening or speaking, and lets a request that is being answered finish. */
-export function* stopAudio(): SagaGenerator<void> {
+function* stopAudio(): SagaGenerator<void> {
   const phase = yield* select(selectPhase);
   if (phase === 'listening' || phase === 'speaking') yield* put(turnCancelled());
 }
@@ -92,7 +93,7 @@ export const assistantModule: StoreModule = {
     yield* takeEvery(assistantOpened, closeIdleConversation);
     yield* takeEvery(permissionChecked, resumeBlockedCommand);
     yield* takeEvery(activeWindowChanged, stopListeningInBackground);
-    yield* takeEvery(homePressed, stopAudio);
+    yield* takeEvery([assistantDismissed, homePressed], stopAudio);
     yield* takeEvery(preloadRequested, preloadGrammar);
     yield* waitForTimeout(PRELOAD_DELAY_MS);
     yield* put(preloadRequested());

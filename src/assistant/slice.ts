@@ -3,6 +3,7 @@ import type { CommandResult } from '../commands/types';
 import type { Command } from '../domain/assistantResult';
 import type { Permission } from '../services/core/permissions';
 import { conversationOpened } from '../store/conversations/sessionSlice';
+import { homePressed } from '../store/device/slice';
 import { getActionTimestamp } from '../store/timestamps';
 
 export type AssistantPhase = 'idle' | 'listening' | 'processing' | 'speaking' | 'error';
@@ -35,6 +36,8 @@ interface AssistantState {
   blockedCommand: BlockedCommand | null;
   /** The question of the running `/ai/turn` request. */
   cloudQuestion: string | null;
+  /** Whether the assistant's screen was left after listening began. */
+  isDismissed: boolean;
 }
 
 const initialState: AssistantState = {
@@ -44,10 +47,13 @@ const initialState: AssistantState = {
   notice: null,
   blockedCommand: null,
   cloudQuestion: null,
+  isDismissed: false,
 };
 
 /** The user entered the assistant from outside it. A conversation that has been idle for long is not continued. */
 export const assistantOpened = createAction('assistant/assistantOpened');
+/** The assistant's screen was covered or removed. */
+export const assistantDismissed = createAction('assistant/assistantDismissed');
 /** Starts listening, ends the utterance, or interrupts speech, depending on the phase. */
 export const orbPressed = createAction('assistant/orbPressed');
 export const listeningRequested = createAction('assistant/listeningRequested');
@@ -88,6 +94,12 @@ export const assistantSlice = createSlice({
   },
   extraReducers: builder =>
     builder
+      .addCase(listeningRequested, state => {
+        state.isDismissed = false;
+      })
+      .addMatcher(isAnyOf(assistantDismissed, homePressed), state => {
+        state.isDismissed = true;
+      })
       .addMatcher(isAnyOf(assistantOpened, conversationOpened), state => {
         state.prompt = null;
       })
@@ -114,6 +126,7 @@ export const assistantSlice = createSlice({
     selectNotice: state => state.notice,
     selectBlockedCommand: state => state.blockedCommand,
     selectCloudQuestion: state => state.cloudQuestion,
+    selectIsDismissed: state => state.isDismissed,
   },
 });
 
@@ -134,4 +147,5 @@ export const {
   selectNotice,
   selectBlockedCommand,
   selectCloudQuestion,
+  selectIsDismissed,
 } = assistantSlice.selectors;

@@ -6,8 +6,6 @@ import { getServices } from '../store/effects';
 import { getParseContext, getTranslator } from '../store/settings/localization';
 import { createPermissionResult } from './permissionFlow';
 
-export const LISTEN_INTENT = 'speech.listen';
-
 export function* createSpeechFailureResult(
   failure: Exclude<RecognitionFailure, 'cancelled'>,
 ): SagaGenerator<CommandResult> {
@@ -18,7 +16,7 @@ export function* createSpeechFailureResult(
     const result = yield* createPermissionResult('microphone');
     return { ...result, actions: result.actions?.concat(typingAction) };
   }
-  const retryAction = { label: tCommon('retry'), command: { intent: LISTEN_INTENT, slots: {} } };
+  const retryAction = { label: tCommon('retry'), command: { intent: 'link.microphone', slots: {} } };
   const recoveryActions = {
     languageNotDownloaded: [{ label: t('speech.download'), command: { intent: 'speech.download', slots: {} } }],
     languageUnsupported: [createSystemSettingsAction(t('speech.openSettings'), 'speechInput')],

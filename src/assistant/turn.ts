@@ -21,12 +21,13 @@ import {
   phaseChanged,
   promptAnswered,
   selectCloudQuestion,
+  selectIsDismissed,
   selectPrompt,
   textSubmitted,
   transcriptUpdated,
   undoRequested,
 } from './slice';
-import { createSpeechFailureResult, LISTEN_INTENT } from './speechFailures';
+import { createSpeechFailureResult } from './speechFailures';
 import { speakResults } from './spokenReply';
 
 const ERROR_PHASE_DURATION_MS = 1_500;
@@ -60,14 +61,15 @@ function* runVoiceTurn(isFollowUp = false): SagaGenerator<TurnStep[]> {
     return yield* showNotice(yield* createSpeechFailureResult(outcome.failure));
   }
   const steps = yield* runTextTurn(outcome.transcript, true);
-  const results = steps.map(step => step.result);
+  const isDismissed = yield* select(selectIsDismissed);
+  // Without its screen, the assistant only confirms an action: it neither reads an answer nor opens the microphone.
+  const results = steps.map(step => step.result).filter(({ kind }) => !isDismissed || kind === 'done');
   yield* speakResults(results);
   const isInForeground = (yield* select(selectActiveWindowId)) !== null;
   return isInForeground && results.some(isPromptResult) ? yield* runVoiceTurn(true) : steps;
 }
 
 function* runCardCommand(command: Command): SagaGenerator<TurnStep[]> {
-  if (command.intent === LISTEN_INTENT) return yield* runVoiceTurn();
   const prompt = yield* select(selectPrompt);
   const answersPrompt =
     prompt?.result.kind === 'choice' && prompt.result.options.some(option => option.command === command);

@@ -63,6 +63,26 @@ describe('a voice turn', () => {
     expect([app.select(selectPhase), app.select(selectNotice)]).toEqual(['idle', null]);
   });
 
+  it('neither speaks a prompt nor listens again once its screen is gone', async () => {
+    const app = await startTestApp();
+    const unsubscribe = app.runtime.store.subscribe(() => {
+      if (app.select(selectPhase) !== 'processing') return;
+      unsubscribe();
+      app.phone.windows.pressHome();
+    });
+    await speakPhrase(app, 'open the budget');
+    expect(app.select(selectMessages).at(-1).result.kind).toBe('choice');
+    expect([app.select(selectPhase), app.listCalls(SPEECH_CALL)]).toEqual(['idle', []]);
+  });
+
+  it('listens again from the retry button of a failure card', async () => {
+    const app = await startTestApp();
+    await app.dispatch(orbPressed());
+    await app.dispatch(orbPressed());
+    await app.dispatch(commandRequested(app.select(selectNotice).actions[0].command));
+    expect([app.select(selectPhase), app.select(selectNotice)]).toEqual(['listening', null]);
+  });
+
   it('closes the microphone when the app leaves the foreground', async () => {
     const app = await startTestApp();
     await app.dispatch(orbPressed());

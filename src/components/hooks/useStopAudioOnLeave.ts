@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
-import { stopAudio } from '../../assistant';
+import { useDispatch } from 'react-redux';
+import { assistantDismissed } from '../../assistant/slice';
 import { useAppNavigation } from './useAppNavigation';
-import { useRuntime } from './useRuntime';
 
 /** Closes the microphone and stops speech when the calling assistant screen is covered or removed. */
 export function useStopAudioOnLeave(): void {
   const navigation = useAppNavigation();
-  const { runSaga } = useRuntime();
+  const dispatch = useDispatch();
   useEffect(() => {
     const unsubscribers = (['blur', 'beforeRemove'] as const).map(event =>
-      navigation.addListener(event, () => runSaga(stopAudio)),
+      navigation.addListener(event, () => dispatch(assistantDismissed())),
     );
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
-  }, [navigation, runSaga]);
+  }, [dispatch, navigation]);
 }

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectToast, TOAST_DURATION_MS, toastDismissed } from '../../store/toasts/slice';
+import { selectToast, TOAST_DURATION_MS, toastDismissed, type Toast } from '../../store/toasts/slice';
 import { Button } from '../Button';
 import { useServices } from '../hooks/useRuntime';
 import { useIsWindowActive } from '../hooks/useWindow';
@@ -12,24 +12,19 @@ import { ThemeScope } from '../theme/theme';
 /** Clears an input bar or a floating button. */
 const BOTTOM_OFFSET = 76;
 
-export function ToastHost(): ReactElement | null {
-  const { clock } = useServices();
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});
+
+function ToastBar({ toast }: { toast: Toast }): ReactElement {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const toast = useSelector(selectToast);
-  const isWindowActive = useIsWindowActive();
-
-  useEffect(() => {
-    if (toast) return clock.scheduleTimeout(() => dispatch(toastDismissed(toast)), TOAST_DURATION_MS);
-  }, [clock, dispatch, toast]);
-
-  if (!toast || !isWindowActive) return null;
   const { text, button } = toast;
   return (
     <ThemeScope
       name="dark"
-      className="absolute inset-x-4"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: button ? 'auto' : 'none' }}
+      className="mx-4"
+      style={{ marginBottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: button ? 'auto' : 'none' }}
     >
       <View
         role="status"
@@ -51,5 +46,23 @@ export function ToastHost(): ReactElement | null {
         )}
       </View>
     </ThemeScope>
+  );
+}
+
+export function ToastHost(): ReactElement {
+  const { clock } = useServices();
+  const dispatch = useDispatch();
+  const toast = useSelector(selectToast);
+  const isWindowActive = useIsWindowActive();
+
+  useEffect(() => {
+    if (toast) return clock.scheduleTimeout(() => dispatch(toastDismissed(toast)), TOAST_DURATION_MS);
+  }, [clock, dispatch, toast]);
+
+  // The layer stays mounted, because it learns of the keyboard only from show and hide events.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      {toast && isWindowActive && <ToastBar toast={toast} />}
+    </KeyboardAvoidingView>
   );
 }
