@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import type { Plugin } from 'esbuild';
 
 export const VIEWER_OUTPUT_DIRECTORY = 'build/viewer-assets/viewer';
 
@@ -44,22 +45,44 @@ function computeFingerprint(): string {
   return hash.digest('hex');
 }
 
+/**
+ * Writes one self-contained bundle for each of `entryPaths`, and for each module that viewer/ imports dynamically.
+ * With esbuild's own splitting, an Office file needs 50 requests before parsing starts. Bundles share no module state.
+ */
+async function buildBundles(entryPaths: string[]): Promise<void> {
+  const { build } = await import('esbuild');
+  const pathsByName = new Map(entryPaths.map(path => [basename(path, '.ts'), path]));
+  const dynamicImportPlugin: Plugin = {
+    name: 'dynamic-imports',
+    setup: plugin =>
+      plugin.onResolve({ filter: /./ }, async ({ path, kind, importer, resolveDir }) => {
+        if (kind !== 'dynamic-import' || importer.includes('node_modules')) return undefined;
+        const name = `${path.startsWith('.') ? '' : 'library-'}${basename(path)}`;
+        pathsByName.set(name, (await plugin.resolve(path, { kind: 'import-statement', resolveDir })).path);
+        return { path: `./${name}.js`, external: true };
+      }),
+  };
+  // The iteration also visits the entries that the plugin adds.
+  for (const [name, path] of pathsByName) {
+    await build({
+      entryPoints: { [name]: path },
+      outdir: VIEWER_OUTPUT_DIRECTORY,
+      bundle: true,
+      format: 'esm',
+      logLevel: 'error',
+      minify: true,
+      plugins: [dynamicImportPlugin],
+      target: 'chrome125',
+    });
+  }
+}
+
 /** Bundles the viewer page into `VIEWER_OUTPUT_DIRECTORY`, unless its inputs are unchanged. */
 export async function buildViewerAssets(): Promise<void> {
   const fingerprint = computeFingerprint();
   if (existsSync(FINGERPRINT_PATH) && readFileSync(FINGERPRINT_PATH, 'utf8') === fingerprint) return;
-  const { build } = await import('esbuild');
   rmSync(VIEWER_OUTPUT_DIRECTORY, { recursive: true, force: true });
-  await build({
-    entryPoints: { main: 'viewer/main.ts', tableWorker: 'viewer/tables/tableWorker.ts' },
-    outdir: VIEWER_OUTPUT_DIRECTORY,
-    bundle: true,
-    format: 'esm',
-    logLevel: 'error',
-    minify: true,
-    splitting: true,
-    target: 'chrome125',
-  });
+  await buildBundles(['viewer/main.ts', 'viewer/tables/tableWorker.ts']);
   for (const path of COPIED_PATHS) cpSync(path, join(VIEWER_OUTPUT_DIRECTORY, basename(path)), { recursive: true });
   writeFileSync(FINGERPRINT_PATH, fingerprint);
 }

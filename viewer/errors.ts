@@ -9,3 +9,8 @@ export class DocumentError extends Error {
     this.failure = failure;
   }
 }
+
+/** Each bundle has its own copy of `DocumentError`, so `instanceof` does not identify one. */
+export function getFailure(error: unknown): DocumentFailure | undefined {
+  return (error as Partial<DocumentError> | null)?.failure;
+}

@@ -1,6 +1,6 @@
 import type { Appearance, HostMessage, PageReply, Position } from '../contracts/viewer';
 import { INTERNAL_LINK_EVENT } from './dom';
-import { DocumentError } from './errors';
+import { getFailure } from './errors';
 import { postToHost, subscribeToHost } from './host';
 import { ViewerSession } from './session';
 
@@ -46,7 +46,7 @@ async function handleMessage(message: HostMessage): Promise<void> {
 subscribeToHost(message => {
   handleMessage(message).catch((error: unknown) => {
     console.warn(`${message.type} failed`, error);
-    postToHost({ type: 'failed', failure: error instanceof DocumentError ? error.failure : 'corrupt' });
+    postToHost({ type: 'failed', failure: getFailure(error) ?? 'corrupt' });
   });
 });
 document.addEventListener(

@@ -1,7 +1,7 @@
 import type { OpenRequest, PageReply, Position, SentenceStep } from '../contracts/viewer';
 import { createElement } from './dom';
-import { detectFormat } from './formats/detectFormat';
-import { RENDERER_LOADERS } from './formats/registry';
+import { detectFormat, getLabelledFormat } from './formats/detectFormat';
+import { loadRenderer } from './formats/registry';
 import { loadSource } from './formats/source';
 import { postToHost } from './host';
 import { collectText } from './text/documentText';
@@ -29,6 +29,9 @@ export class ViewerSession {
   async openDocument(request: OpenRequest): Promise<void> {
     document.documentElement.lang = request.locale;
     this.isReadingView = request.isReadingView ?? false;
+    const labelledFormat = getLabelledFormat(request.fileName, request.mimeType);
+    // The likely renderer loads while the file is read.
+    if (labelledFormat && labelledFormat !== 'zip') loadRenderer(labelledFormat).catch(console.warn);
     const source = await loadSource(request);
     const format = await detectFormat(source);
     if (format === 'zip') return postToHost({ type: 'archiveListed', entries: (await source.getArchive()).entries });
@@ -39,7 +42,7 @@ export class ViewerSession {
       await this.showView(model, (hasUserMoved ? this.view?.getPosition() : null) ?? request.position);
       postToHost({ type: 'opened', layout: model.layout });
     };
-    const renderDocument = await RENDERER_LOADERS[format]();
+    const renderDocument = await loadRenderer(format);
     const model = await renderDocument(source, showModel);
     await showModel(model);
     this.loading.resolve(model);
@@ -98,7 +101,7 @@ export class ViewerSession {
     const requestNumber = ++this.sentenceRequestCount;
     const model = await this.loading.promise;
     const documentStart = { sectionIndex: 0, start: 0 };
-    const origin = this.sentence ?? this.view?.navigation?.getFirstVisiblePoint() ?? documentStart;
+    const origin = this.sentence ?? (await this.view?.navigation?.getFirstVisiblePoint()) ?? documentStart;
     let sentence = await findSentence(model, origin, step);
     if (!sentence && step < 1) sentence = await findSentence(model, documentStart, 0);
     if (requestNumber === this.sentenceRequestCount) {

@@ -49,7 +49,7 @@ export interface DocumentView {
 export interface ViewNavigation {
   getIndicator: () => Indicator | null;
   goToNumber: (number: number) => Promise<void>;
-  getFirstVisiblePoint: () => TextPoint;
+  getFirstVisiblePoint: () => Promise<TextPoint> | TextPoint;
   /** `ranges` are in document order. */
   setHighlights: (kind: HighlightKind, ranges: TextRange[]) => void;
   revealRange: (range: TextRange) => Promise<void>;

@@ -7,6 +7,11 @@ import { createDocx, createPptx, createXlsx } from '../../dev/samples/documents/
 import { createOdfPackage, createOdt } from '../../dev/samples/documents/openDocument';
 import { createPdf } from '../../dev/samples/documents/pdf';
 import { startViewerServer, ViewerDriver } from '../../dev/web/viewerDriver';
+import { encryptOfficeFile } from '../support/encryptOfficeFile';
+
+/** 8 × 4 red pixels, compressed with LZW. */
+const TIFF_BASE64 =
+  'SUkqACAAAACAP8AQOCQWDQeBwKEQuEQqGQ+ExCJQEAAQAAABAwABAAAACAAAAAEBAwABAAAABAAAAAIBAwADAAAA5gAAAAMBAwABAAAABQAAAAYBAwABAAAAAgAAAAoBAwABAAAAAQAAABEBBAABAAAACAAAABIBAwABAAAAAQAAABUBAwABAAAAAwAAABYBAwABAAAABAAAABcBBAABAAAAFwAAABwBAwABAAAAAQAAACkBAwACAAAAAAABAD0BAwABAAAAAgAAAD4BBQACAAAAHAEAAD8BBQAGAAAA7AAAAAAAAAAIAAgACACF61EAAACAAMP1qAAAAAACzcxMAAAAAAHNzEwAAACAAM3MTAAAAAACj8L1AAAAABA3GqAAAAAAAiuHCgAAACAA';
 
 const test = base.extend({
   hasTouch: true,
@@ -62,6 +67,33 @@ test('extracts and highlights the text of each paged and flowing format @viewer'
           .join(),
       );
     await expect.poll(readVisibleMatch).toBe(query);
+  }
+});
+
+test('shows Markdown and TIFF @viewer', async ({ viewer, page }) => {
+  const markdown =
+    '\ufeff# Trip\r\n\r\n- [x] **Tent**\r\n- [ ] Stove\r\n\r\n## Costs\r\n\r\n| Item | € |\r\n|-|-|\r\n| Bus | 12 |';
+  expect((await loadFile(viewer, 'trip.md', markdown)).outline.map(({ title }) => title)).toEqual(['Trip', 'Costs']);
+  expect(await viewer.readText()).toBe('Trip\n☑ Tent\n☐ Stove\nCosts\nItem\t€\nBus\t12');
+  await loadFile(viewer, 'scan.tif', Buffer.from(TIFF_BASE64, 'base64'));
+  await expect(page.getByRole('img')).toHaveJSProperty('naturalWidth', 8);
+});
+
+test('asks for the password of an Office file until it is right @viewer', async ({ viewer }) => {
+  for (const [name, text] of [
+    ['Kickoff.docx', 'Test the scanners'],
+    ['Product.pptx', 'Two more cities'],
+    ['Budget_2027.xlsx', 'Rent'],
+  ]) {
+    await viewer.openFile({ name, content: encryptOfficeFile(await createSampleBytes(name, 0), 'año') });
+    for (const [isRetry, password] of [
+      [false, 'ano'],
+      [true, 'año'],
+    ]) {
+      expect(await viewer.takeMessage('passwordRequired')).toMatchObject({ isRetry });
+      await viewer.postMessage({ type: 'submitPassword', password });
+    }
+    expect(await viewer.readText()).toContain(text);
   }
 });
 

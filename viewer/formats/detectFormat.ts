@@ -66,14 +66,19 @@ async function detectPackageFormat(archive: Archive): Promise<Format> {
   return matchRules(PACKAGE_RULES, [declaredType, ...archive.entries.map(({ path }) => path)]) ?? 'zip';
 }
 
+/** Returns the format that the extension or else the MIME type claims. */
+export function getLabelledFormat(fileName: string, mimeType = ''): Format | undefined {
+  const extension = /\.([^./]+)$/.exec(fileName)?.[1] ?? '';
+  return matchRules(LABEL_RULES, [extension.toLowerCase(), mimeType.replace(/;.*/, '').toLowerCase()]);
+}
+
 /** The content decides, then the extension, then the MIME type: senders often get the last two wrong. */
-export async function detectFormat({ bytes, fileName, mimeType = '', getArchive }: DocumentSource): Promise<Format> {
+export async function detectFormat({ bytes, fileName, mimeType, getArchive }: DocumentSource): Promise<Format> {
   const header = String.fromCharCode(...bytes.subarray(0, HEADER_LENGTH));
   if (ZIP_SIGNATURES.includes(header.slice(0, 4))) return detectPackageFormat(await getArchive());
   if (header.startsWith('{\\rtf')) throw new DocumentError('unsupported', 'RTF has no renderer');
 
-  const extension = /\.([^./]+)$/.exec(fileName)?.[1] ?? '';
-  const labelledFormat = matchRules(LABEL_RULES, [extension.toLowerCase(), mimeType.replace(/;.*/, '').toLowerCase()]);
+  const labelledFormat = getLabelledFormat(fileName, mimeType);
   // A compound file is an encrypted Office document or one from before 2007, of which only workbooks are readable.
   if (header.startsWith(COMPOUND_FILE_SIGNATURE)) return labelledFormat ?? 'workbook';
   return (

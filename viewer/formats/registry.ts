@@ -1,4 +1,5 @@
 import type { Renderer } from '../types';
+import { getAssetUrl, memoize } from '../utilities';
 
 export type RenderedFormat =
   | 'csv'
@@ -17,8 +18,15 @@ export type RenderedFormat =
   | 'workbook'
   | 'xlsx';
 
-/** Each renderer and its libraries are a separate chunk of the bundle. */
-export const RENDERER_LOADERS: Record<RenderedFormat, () => Promise<Renderer>> = {
+/** Starts the worker first, so that its script loads at the same time as the renderer's. */
+async function loadPdfRenderer(): Promise<Renderer> {
+  const worker = new Worker(getAssetUrl('pdf.worker.min.mjs'), { type: 'module' });
+  const { renderPdf } = await import('../renderers/pdf');
+  return source => renderPdf(source, worker);
+}
+
+/** Each renderer and its libraries are a separate bundle. */
+const RENDERER_LOADERS: Record<RenderedFormat, () => Promise<Renderer>> = {
   csv: async () => (await import('../renderers/table')).renderCsv,
   docx: async () => (await import('../renderers/docx')).renderDocx,
   epub: async () => (await import('../renderers/epub')).renderEpub,
@@ -29,9 +37,11 @@ export const RENDERER_LOADERS: Record<RenderedFormat, () => Promise<Renderer>> =
   odp: async () => (await import('../renderers/odp')).renderOdp,
   ods: async () => (await import('../renderers/ods')).renderOds,
   odt: async () => (await import('../renderers/odt')).renderOdt,
-  pdf: async () => (await import('../renderers/pdf')).renderPdf,
+  pdf: loadPdfRenderer,
   pptx: async () => (await import('../renderers/pptx')).renderPptx,
   text: async () => (await import('../renderers/text')).renderText,
   workbook: async () => (await import('../renderers/table')).renderWorkbook,
   xlsx: async () => (await import('../renderers/xlsx')).renderXlsx,
 };
+
+export const loadRenderer = memoize((format: RenderedFormat) => RENDERER_LOADERS[format]());

@@ -1,5 +1,6 @@
 import { createElement, parseXml, setBox, type Box } from '../dom';
 import { sanitizeHtml } from '../html/sanitizeHtml';
+import { createChart } from './chart';
 import { deferContent, type OdfContext } from './context';
 import { applyCss, FLEX_ALIGNMENTS, getBoxCss, getTextCss, type Css } from './css';
 import { convertTransform, readGeometry, readShapeBox } from './geometry';
@@ -38,7 +39,7 @@ async function createObject(object: Element | undefined, box: Box, context: OdfC
   if (!directory || !context.archive.hasEntry(`${directory}content.xml`)) return null;
   const root = parseXml(await context.archive.readText(`${directory}content.xml`)).documentElement;
   if (root.localName === 'math') return createElement('div', '', await sanitizeHtml(root));
-  return root.querySelector('body > chart') ? (await import('./chart')).createChart(directory, box, context) : null;
+  return root.querySelector('body > chart') ? createChart(directory, box, context) : null;
 }
 
 /** Returns a shape, frame or group at its absolute position. */

@@ -28,6 +28,8 @@ export function renderHtml({ bytes }: DocumentSource): DocumentModel {
 }
 
 export async function renderMarkdown({ bytes }: DocumentSource): Promise<DocumentModel> {
-  const { marked } = await import('marked');
-  return createHtmlModel(await marked(decodeText(bytes)));
+  const { Marked } = await import('marked');
+  // Form controls are dropped from markup, so a task's state is written as text.
+  const marked = new Marked({ renderer: { checkbox: ({ checked }) => (checked ? '☑ ' : '☐ ') } });
+  return createHtmlModel(await marked.parse(decodeText(bytes)));
 }

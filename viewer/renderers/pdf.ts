@@ -72,8 +72,8 @@ async function createLinks(pdf: PDFDocumentProxy, page: PDFPageProxy): Promise<H
     });
 }
 
-function loadPdf(bytes: Uint8Array): Promise<PDFDocumentProxy> {
-  GlobalWorkerOptions.workerSrc = getAssetUrl('pdf.worker.min.mjs');
+function loadPdf(bytes: Uint8Array, worker: Worker): Promise<PDFDocumentProxy> {
+  GlobalWorkerOptions.workerPort = worker;
   const loadingTask = getDocument({
     data: bytes,
     cMapUrl: getAssetUrl('cmaps/'),
@@ -86,8 +86,8 @@ function loadPdf(bytes: Uint8Array): Promise<PDFDocumentProxy> {
   return loadingTask.promise;
 }
 
-export async function renderPdf({ bytes }: DocumentSource): Promise<DocumentModel> {
-  const pdf = await loadPdf(bytes);
+export async function renderPdf({ bytes }: DocumentSource, worker: Worker): Promise<DocumentModel> {
+  const pdf = await loadPdf(bytes, worker);
   const pageSizes: PageSize[] = [(await pdf.getPage(1)).getViewport({ scale: 1 })];
 
   async function readParagraphs(pageIndex: number): Promise<Paragraph[]> {
@@ -101,11 +101,13 @@ export async function renderPdf({ bytes }: DocumentSource): Promise<DocumentMode
     getPageSize: pageIndex => pageSizes[pageIndex] ?? pageSizes[0]!,
     getParagraphs: memoize((pageIndex: number) => readParagraphs(pageIndex).catch(() => [])),
     getOutline: async () => flattenOutline(pdf, (await pdf.getOutline()) ?? [], 0),
+    async measurePage(pageIndex) {
+      pageSizes[pageIndex] = (await pdf.getPage(pageIndex + 1)).getViewport({ scale: 1 });
+    },
     async createLayer(pageIndex) {
       const page = await pdf.getPage(pageIndex + 1);
       const viewport = page.getViewport({ scale: 1 });
       const container = createElement('div', 'layer pdf-text');
-      pageSizes[pageIndex] = viewport;
       await new TextLayer({ textContentSource: await page.getTextContent(), container, viewport }).render();
       return createElement('div', 'layer', container, ...(await createLinks(pdf, page)));
     },

@@ -2,6 +2,7 @@ import JSZip from 'jszip';
 import type { Archive } from '../formats/archive';
 import { postToHost } from '../host';
 import type { DocumentModel, DocumentSource, Renderer } from '../types';
+import { renderStyledXlsx } from './styledXlsx';
 import { parseTable } from './table';
 
 const WORKSHEET_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
@@ -41,8 +42,8 @@ async function renderLargeWorkbook(
   }, PROGRESS_INTERVAL_MS);
   try {
     const bytes = await createPreviewWorkbook(await source.getArchive());
-    await parseTable({ format: 'workbook', bytes }).then(showPreview, console.warn);
-    return await parseTable({ format: 'workbook', bytes: source.bytes });
+    await parseTable({ format: 'workbook', bytes, locale: source.locale }).then(showPreview, console.warn);
+    return await parseTable({ format: 'workbook', bytes: source.bytes, locale: source.locale });
   } finally {
     clearInterval(intervalId);
   }
@@ -58,7 +59,6 @@ export const renderXlsx: Renderer = async (source, showPreview) => {
     (total, { path, size }) => total + (WORKSHEET_PATTERN.test(path) ? size : 0),
     0,
   );
-  const styledModel =
-    worksheetBytes <= MAX_STYLED_WORKSHEET_BYTES && (await (await import('./styledXlsx')).renderStyledXlsx(source));
+  const styledModel = worksheetBytes <= MAX_STYLED_WORKSHEET_BYTES && (await renderStyledXlsx(source));
   return styledModel || renderLargeWorkbook(source, showPreview, worksheetBytes);
 };

@@ -20,18 +20,25 @@ export class SheetPacker {
   private readonly blocks: string[] = [];
   private readonly columnLengths: number[] = [];
   private pendingRows: string[][] = [];
+  private addedRowCount = 0;
   private rowCount = 0;
 
   addRow(row: string[]): void {
     this.pendingRows.push(row);
+    this.addedRowCount++;
     for (let column = 0; column < row.length; column++) {
       const { length } = row[column]!;
-      if (length > 0) this.rowCount = this.blocks.length * ROWS_PER_BLOCK + this.pendingRows.length;
+      if (length > 0) this.rowCount = this.addedRowCount;
       if (length > (this.columnLengths[column] ?? 0)) this.columnLengths[column] = length;
     }
     if (this.pendingRows.length < ROWS_PER_BLOCK) return;
     this.blocks.push(JSON.stringify(this.pendingRows));
     this.pendingRows = [];
+  }
+
+  /** Removes and returns the complete blocks. `getSheet` then has only the blocks that follow them. */
+  takeBlocks(): string[] {
+    return this.blocks.splice(0);
   }
 
   /** Omits the empty rows and columns at the end. */

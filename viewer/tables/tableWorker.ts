@@ -1,5 +1,5 @@
 import type { DocumentFailure } from '../../contracts/viewer';
-import { DocumentError } from '../errors';
+import { getFailure } from '../errors';
 import { decodeText } from '../text/decodeText';
 import { parseCsv } from './csv';
 import { SheetPacker, type PackedSheet } from './packedSheet';
@@ -7,10 +7,12 @@ import { SheetPacker, type PackedSheet } from './packedSheet';
 export interface TableRequest {
   format: 'csv' | 'workbook';
   bytes: Uint8Array<ArrayBuffer>;
+  locale: string;
 }
 
 export type TableEvent =
-  | { type: 'progress'; progress: number }
+  /** `blocks` precede those of the result's only sheet. Sending them early keeps one copy of the rows in memory. */
+  | { type: 'progress'; progress: number; blocks: string[] }
   | { type: 'preview' | 'result'; sheets: PackedSheet[] }
   | { type: 'failure'; failure: DocumentFailure; message: string };
 
@@ -18,35 +20,27 @@ function postEvent(event: TableEvent): void {
   postMessage(event);
 }
 
-function readCsv(bytes: Uint8Array): PackedSheet[] {
+function readCsv(bytes: Uint8Array<ArrayBuffer>): PackedSheet[] {
   const packer = new SheetPacker();
+  const text = decodeText(bytes);
+  // Frees the bytes without waiting for garbage collection.
+  bytes.buffer.transfer(0);
   let chunkCount = 0;
-  parseCsv(decodeText(bytes), (rows, progress) => {
+  parseCsv(text, (rows, progress) => {
     for (const row of rows) packer.addRow(row);
     if (chunkCount++ === 0 && progress < 0.5) postEvent({ type: 'preview', sheets: [packer.getSheet('')] });
-    postEvent({ type: 'progress', progress });
+    postEvent({ type: 'progress', progress, blocks: packer.takeBlocks() });
   });
   return [packer.getSheet('')];
 }
 
-async function readWorkbook(bytes: Uint8Array): Promise<PackedSheet[]> {
-  const { read, utils } = await import('@e965/xlsx');
-  const workbook = read(bytes, { dense: true, cellFormula: false, cellHTML: false });
-  return workbook.SheetNames.map(name => {
-    const packer = new SheetPacker();
-    for (const cells of workbook.Sheets[name]?.['!data'] ?? []) {
-      packer.addRow(Array.from(cells ?? [], cell => (cell ? utils.format_cell(cell) : '')));
-    }
-    return packer.getSheet(name);
-  });
-}
-
-onmessage = async ({ data: { format, bytes } }: MessageEvent<TableRequest>) => {
+onmessage = async ({ data: { format, bytes, locale } }: MessageEvent<TableRequest>) => {
   try {
-    postEvent({ type: 'result', sheets: format === 'csv' ? readCsv(bytes) : await readWorkbook(bytes) });
+    const sheets = format === 'csv' ? readCsv(bytes) : (await import('./workbook')).readWorkbook(bytes, locale);
+    postEvent({ type: 'result', sheets });
   } catch (error) {
     const message = String(error);
     const libraryFailure = /password|encrypt/i.test(message) ? 'encrypted' : 'unsupported';
-    postEvent({ type: 'failure', failure: error instanceof DocumentError ? error.failure : libraryFailure, message });
+    postEvent({ type: 'failure', failure: getFailure(error) ?? libraryFailure, message });
   }
 };

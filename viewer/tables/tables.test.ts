@@ -6,8 +6,13 @@ import { SheetPacker, unpackSheet } from './packedSheet';
 
 function readSheet(text) {
   const packer = new SheetPacker();
-  parseCsv(text, rows => rows.forEach(row => packer.addRow(row)));
-  return unpackSheet(packer.getSheet(''));
+  const blocks = [];
+  parseCsv(text, rows => {
+    rows.forEach(row => packer.addRow(row));
+    blocks.push(...packer.takeBlocks());
+  });
+  const sheet = packer.getSheet('');
+  return unpackSheet({ ...sheet, blocks: [...blocks, ...sheet.blocks] });
 }
 
 function readRows(text) {

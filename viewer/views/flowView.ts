@@ -33,7 +33,7 @@ export function createFlowList(
       signal.addEventListener('abort', () => (element.style.height = `${element.getBoundingClientRect().height}px`));
       element.replaceChildren(content);
       element.style.height = '';
-      return content.shadowRoot ?? content;
+      return { root: content.shadowRoot ?? content };
     },
   });
 

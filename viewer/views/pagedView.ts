@@ -2,7 +2,7 @@ import { createElement } from '../dom';
 import type { DocumentModel, DocumentView } from '../types';
 import { clamp } from '../utilities';
 import { addPinchGesture } from './pinchGesture';
-import { SectionList } from './sectionList';
+import { SectionList, type SectionContent } from './sectionList';
 
 const MAX_ZOOM = 8;
 const DOUBLE_TAP_ZOOM = 2.5;
@@ -17,8 +17,9 @@ export interface PageSize {
 export interface PagedContent extends Pick<DocumentModel, 'sectionCount' | 'getParagraphs' | 'getOutline'> {
   /** `null` for a picture, which has no margin or indicator. */
   unit: 'page' | 'slide' | null;
-  /** May be an estimate until `createLayer` has resolved for that page. */
+  /** May be an estimate until `measurePage` has resolved for that page. */
   getPageSize: (pageIndex: number) => PageSize;
+  measurePage?: (pageIndex: number) => Promise<void>;
   /** Returns the page's elements at its own size: the whole page, or the transparent text over its canvas. */
   createLayer: (pageIndex: number) => Promise<HTMLElement> | HTMLElement;
   paintCanvas?: (
@@ -40,14 +41,16 @@ function createPagedView(content: PagedContent, container: HTMLElement, onMove: 
     element.style.aspectRatio = `${width} / ${height}`;
   }
 
-  async function mountSection(element: HTMLElement, pageIndex: number, signal: AbortSignal): Promise<HTMLElement> {
-    const page = createElement('div', 'page', await content.createLayer(pageIndex));
+  async function mountSection(element: HTMLElement, pageIndex: number, signal: AbortSignal): Promise<SectionContent> {
+    const page = createElement('div', 'page');
+    const addLayer = async (): Promise<void> => page.append(await content.createLayer(pageIndex));
+    await (paintCanvas ? content.measurePage?.(pageIndex) : addLayer());
     signal.throwIfAborted();
     const { width, height } = getPageSize(pageIndex);
     page.style.cssText = `width: ${width}px; height: ${height}px; scale: calc(var(--page-width) / ${width})`;
     sizePlaceholder(element, pageIndex);
     element.replaceChildren(page);
-    if (!paintCanvas) return page;
+    if (!paintCanvas) return { root: page };
 
     let requestedWidth = 0;
     const repaintPage = async (): Promise<void> => {
@@ -64,7 +67,7 @@ function createPagedView(content: PagedContent, container: HTMLElement, onMove: 
     repaintCallbacks.add(repaintPage);
     signal.addEventListener('abort', () => repaintCallbacks.delete(repaintPage));
     await repaintPage();
-    return page;
+    return { root: page, addText: addLayer };
   }
 
   const list = new SectionList(container, {

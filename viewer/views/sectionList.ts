@@ -8,18 +8,28 @@ import { highlightStyleSheet } from './highlightStyles';
 /** Keeps a revealed range clear of the position indicator, which the app draws over the page. */
 const BOTTOM_MARGIN = 64;
 
+export interface SectionContent {
+  /** The node that contains the text. */
+  root: ParentNode;
+  /** Adds invisible text to `root`. It is called after the section is shown. */
+  addText?: () => Promise<void>;
+}
+
 interface SectionListOptions {
   className: string;
   sectionCount: number;
   /** Sizes the element of a section that has no content. */
   sizePlaceholder: (element: HTMLElement, sectionIndex: number) => void;
-  /** Fills `element` and returns the node that contains the text. `signal` aborts when the section is unmounted. */
-  mountSection: (element: HTMLElement, sectionIndex: number, signal: AbortSignal) => Promise<ParentNode>;
+  /** Fills `element`. `signal` aborts when the section is unmounted. */
+  mountSection: (element: HTMLElement, sectionIndex: number, signal: AbortSignal) => Promise<SectionContent>;
   onMove: () => void;
 }
 
 interface MountedSection {
   controller: AbortController;
+  /** Settles once the section is drawn. */
+  drawing: Promise<SectionContent>;
+  /** Resolves once its text is present too. */
   completion: Promise<void>;
   root?: ParentNode;
   textIndex?: TextNodeIndex;
@@ -70,7 +80,7 @@ export class SectionList {
     };
     scrollToFraction();
     const section = this.mountSection(sectionIndex);
-    await section.completion;
+    await Promise.allSettled([anchor ? section.completion : section.drawing]);
     const anchorElement = anchor ? section.root?.querySelector(`#${CSS.escape(anchor)}`) : null;
     if (anchorElement) this.scroller.scrollTop += anchorElement.getBoundingClientRect().top;
     else if (!section.controller.signal.aborted) scrollToFraction();
@@ -133,14 +143,16 @@ export class SectionList {
     return Math.abs(this.elements[position.sectionIndex]!.getBoundingClientRect().top - top) < 2 ? position : null;
   }
 
-  private getFirstVisiblePoint(): TextPoint {
+  private async getFirstVisiblePoint(): Promise<TextPoint> {
     const { sectionIndex } = this.getPosition();
+    await this.mountedSections.get(sectionIndex)?.completion;
     return { sectionIndex, start: this.getTextIndex(sectionIndex)?.findFirstVisibleOffset() ?? 0 };
   }
 
   private async revealRange(range: TextRange): Promise<void> {
     const { sectionIndex } = range;
-    if (!this.getTextIndex(sectionIndex)) await this.setPosition({ sectionIndex, fraction: 0 });
+    if (!this.mountedSections.has(sectionIndex)) await this.setPosition({ sectionIndex, fraction: 0 });
+    await this.mountedSections.get(sectionIndex)?.completion;
     const target = this.getTextIndex(sectionIndex)?.createRange(range) ?? this.elements[sectionIndex]!;
     const { top, bottom, left, right } = target.getBoundingClientRect();
     const { clientWidth, clientHeight } = this.scroller;
@@ -160,18 +172,18 @@ export class SectionList {
     const existingSection = this.mountedSections.get(sectionIndex);
     if (existingSection) return existingSection;
     const controller = new AbortController();
-    const section: MountedSection = {
-      controller,
-      completion: this.options.mountSection(this.elements[sectionIndex]!, sectionIndex, controller.signal).then(
-        root => {
-          if (controller.signal.aborted) return;
-          section.root = root;
-          this.paintHighlights();
-        },
-        // A damaged section stays blank, and the others remain readable.
-        (error: unknown) => void (controller.signal.aborted || console.warn(`section ${sectionIndex} failed`, error)),
-      ),
-    };
+    const { signal } = controller;
+    const drawing = this.options.mountSection(this.elements[sectionIndex]!, sectionIndex, signal);
+    const completion = drawing
+      .then(async ({ root, addText }) => {
+        if (addText) await new Promise(resolve => setTimeout(resolve)).then(addText);
+        signal.throwIfAborted();
+        section.root = root;
+        this.paintHighlights();
+      })
+      // A damaged section stays blank, and the others remain readable.
+      .catch((error: unknown) => void (signal.aborted || console.warn(`section ${sectionIndex} failed`, error)));
+    const section: MountedSection = { controller, drawing, completion };
     this.mountedSections.set(sectionIndex, section);
     return section;
   }
