@@ -49,7 +49,10 @@ test('a shared DOCX opens in its own window and is summarized @acceptance-10', a
   expect(requests).toHaveLength(3);
 });
 
-test('reads aloud by voice, with highlight, pause, skip and speed @viewer', async ({ driver, page }) => {
+test('reads aloud by voice but not by typing, with highlight, pause, skip and speed @viewer', async ({
+  driver,
+  page,
+}) => {
   const getSpokenText = () => page.evaluate(() => window.phone.speechSynthesizer.spokenText.get());
   const sentences = ['First', 'Second'].map(word => `${word}${' sentence'.repeat(40)}.`);
   await driver.startApp({ setup: 'sample' });
@@ -65,12 +68,18 @@ test('reads aloud by voice, with highlight, pause, skip and speed @viewer', asyn
   expect([await getSpokenText(), await readHighlight(driver, 'sentence')]).toEqual([null, sentences[1]]);
 
   await driver.pressButton('Speed: 1×');
-  await driver.pressButton('Resume');
+  await driver.pressButton('Play');
   await expect
     .poll(async () => (await driver.listCalls('speechSynthesizer.speakText')).at(-1))
     .toMatchObject({ text: sentences[1], rate: 1.25 });
   await driver.pressHome();
   await expect.poll(getSpokenText).toBeNull();
+
+  await driver.submitText('read the warranty aloud');
+  await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeVisible();
+  expect(await getSpokenText()).toBeNull();
+  await driver.pressButton('Play');
+  await expect.poll(getSpokenText).toBe(sentences[0]);
 });
 
 test('finds, jumps, reflows and remembers the position in a PDF @viewer', async ({ driver, page }) => {
@@ -141,8 +150,10 @@ test('explains bad files with Share, and survives a renderer crash @viewer', asy
     await expect(page.getByRole('heading', { name: 'Can’t open this file' })).toBeVisible();
     await expect(page.getByText(message)).toBeVisible();
     if (file.name !== 'film.mp4') await driver.pressButton('Share');
+    if (file.name === 'data.bin') await driver.pressButton('Open with another app');
     await driver.pressHome();
   }
+  expect(await driver.listCalls('mediaLibrary.openInOtherApp')).toEqual([expect.stringContaining('data.bin')]);
   expect(await driver.listCalls('system.shareFiles')).toEqual(
     ['cut.pdf', 'nothing.docx', 'data.bin'].map(name => [expect.stringContaining(name)]),
   );

@@ -23,6 +23,11 @@ test.each([
   expect(app.openedParams).toEqual([{ path: `/storage/emulated/0/Documents/${name}`, action }]);
 });
 
+test('a typed request to read says that the player waits', async () => {
+  const app = await startApp();
+  expect((await app.submitText('read my resume aloud')).text).toContain('Tap Play to listen.');
+});
+
 test('keeps the action through a choice between files', async () => {
   const app = await startApp();
   expect((await app.submitText('summarize my budget')).kind).toBe('choice');

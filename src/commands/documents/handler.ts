@@ -6,6 +6,7 @@ import { selectCurrentDocument, type DocumentLocator } from '../../store/documen
 import { getServices } from '../../store/effects';
 import { navigationRequested } from '../../store/navigation/routes';
 import { getTranslator } from '../../store/settings/localization';
+import { selectIsRequestSpoken } from '../../store/speech/slice';
 import { createNavigationAction } from '../cardActions';
 import { getSpokenFileName, resolveFile, type FileSlots } from '../open/resolveFile';
 import type { CommandHandlers, CommandResult } from '../types';
@@ -18,7 +19,8 @@ function* startAction(action: DocumentAction, locator: DocumentLocator): SagaGen
   const t = yield* getTranslator('viewer');
   const name = getDocumentName(locator);
   const hasText = !CATEGORIES_WITHOUT_TEXT.includes(getFileCategory(name));
-  const replyKey = `reply.${hasText ? action : 'noText'}` as const;
+  const isPaused = action === 'readAloud' && !(yield* select(selectIsRequestSpoken));
+  const replyKey = hasText ? (`reply.${isPaused ? 'readyToRead' : action}` as const) : 'reply.noText';
   if (hasText) yield* put(navigationRequested({ name: 'Viewer', params: { ...locator, action } }));
   return {
     kind: hasText ? 'done' : 'error',

@@ -31,7 +31,7 @@ export function PlayerBar({ readAloud }: { readAloud: ReadAloud }): ReactElement
         <IconButton
           variant="primary"
           icon={isPlaying ? Pause : Play}
-          label={t(isPlaying ? 'speech.pause' : 'speech.resume')}
+          label={t(isPlaying ? 'speech.pause' : 'speech.play')}
           onPress={isPlaying ? pauseReading : () => startReading(0)}
         />
         <IconButton icon={SkipForward} label={t('speech.next')} onPress={() => startReading(1)} />

@@ -18,6 +18,8 @@ export interface ReadAloud {
   rate: number;
   /** Reads on from the sentence `step` away from the current one. */
   startReading: (step: SentenceStep) => void;
+  /** Shows the player, paused. */
+  prepareReading: () => void;
   pauseReading: () => void;
   stopReading: () => void;
   cycleRate: () => void;
@@ -64,6 +66,10 @@ export function useReadAloud(connection: PageConnection): ReadAloud {
     status,
     rate: speechRate,
     startReading,
+    prepareReading() {
+      cancelTask();
+      setStatus('paused');
+    },
     pauseReading,
     stopReading() {
       cancelTask();

@@ -1,4 +1,5 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Search from 'lucide-react-native/icons/search';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -16,6 +17,7 @@ import { LoadingState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { getDocumentName, openOtherApp, pickAndOpenDocument, type ViewerFailure } from '../../../store/documents/sagas';
 import { documentClosed, documentOpened, type DocumentLocator } from '../../../store/documents/slice';
+import { openFileInOtherApp, shareFiles } from '../../../store/fileManager/sagas';
 import { FindBar } from '../components/FindBar';
 import { PasswordForm } from '../components/PasswordForm';
 import { PositionIndicator } from '../components/PositionIndicator';
@@ -37,6 +39,7 @@ interface DocumentReaderProps {
 export function DocumentReader({ locator, size, request, onFailure }: DocumentReaderProps): ReactElement {
   const t = useTranslator('viewer');
   const tCommon = useTranslator('common');
+  const tFiles = useTranslator('files');
   const dispatch = useDispatch();
   const { runSaga, services } = useRuntime();
   const { DocumentView, system } = services;
@@ -110,8 +113,9 @@ export function DocumentReader({ locator, size, request, onFailure }: DocumentRe
             {
               label: locator.entryPaths ? t('archive.share') : tCommon('share'),
               icon: Share2,
-              onPress: () => runSaga(openOtherApp, () => system.shareFiles([locator.path])),
+              onPress: () => runSaga(shareFiles, [locator.path]),
             },
+            { label: tFiles('openWith'), icon: ExternalLink, onPress: () => runSaga(openFileInOtherApp, locator.path) },
             { label: t('openAnother'), icon: FolderOpen, onPress: () => runSaga(pickAndOpenDocument) },
           ]}
         />

@@ -7,11 +7,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useTranslator } from '../../../components/hooks/useLocalization';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { RouteParams } from '../../../store/navigation/routes';
+import { selectIsRequestSpoken } from '../../../store/speech/slice';
 import { toastShown } from '../../../store/toasts/slice';
 import { Bar } from '../components/Bar';
 import { ContentsSheet } from '../components/ContentsSheet';
@@ -57,6 +58,7 @@ interface ReaderToolsProps {
 export function ReaderTools({ page, request, isToolbarHidden }: ReaderToolsProps): ReactElement {
   const t = useTranslator('viewer');
   const dispatch = useDispatch();
+  const isRequestSpoken = useSelector(selectIsRequestSpoken);
   const { connection, isReadingView } = page;
   const { layout, outline = [] } = page.state;
   const readAloud = useReadAloud(connection);
@@ -75,9 +77,11 @@ export function ReaderTools({ page, request, isToolbarHidden }: ReaderToolsProps
     else page.setReadingView(!isReadingView);
   }
 
-  const runRequest = useEffectEvent(({ action }: ActionRequest) =>
-    action === 'summarize' ? showSummary() : readAloud.startReading(0),
-  );
+  const runRequest = useEffectEvent(({ action }: ActionRequest) => {
+    if (action === 'summarize') showSummary();
+    else if (isRequestSpoken) readAloud.startReading(0);
+    else readAloud.prepareReading();
+  });
   useEffect(() => {
     if (request) runRequest(request);
   }, [request]);

@@ -38,7 +38,7 @@ export const viewer = {
   speech: {
     readAloud: 'Read aloud',
     pause: 'Pause',
-    resume: 'Resume',
+    play: 'Play',
     stop: 'Stop reading',
     previous: 'Previous sentence',
     next: 'Next sentence',
@@ -89,6 +89,7 @@ export const viewer = {
   },
   reply: {
     readAloud: 'Reading {{name}} aloud.',
+    readyToRead: 'Opening {{name}}. Tap Play to listen.',
     summarize: 'Opening {{name}} to summarize it.',
     noText: '{{name}} has no text to read or summarize.',
     whichDocument: 'Which document?',

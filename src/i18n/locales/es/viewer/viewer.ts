@@ -40,7 +40,7 @@ export const viewer: typeof english = {
   speech: {
     readAloud: 'Leer en voz alta',
     pause: 'Pausar',
-    resume: 'Continuar',
+    play: 'Reproducir',
     stop: 'Dejar de leer',
     previous: 'Frase anterior',
     next: 'Frase siguiente',
@@ -92,6 +92,7 @@ export const viewer: typeof english = {
   },
   reply: {
     readAloud: 'Leyendo {{name}} en voz alta.',
+    readyToRead: 'Abriendo {{name}}. Toca Reproducir para escucharlo.',
     summarize: 'Abriendo {{name}} para resumirlo.',
     noText: '{{name}} no tiene texto que leer o resumir.',
     whichDocument: '¿Qué documento?',
