@@ -55,6 +55,11 @@ it.each([
 it.each([
   ['Lease 1.2', 'a.PDF', 'Lease 1.2.PDF'],
   ['b.md', 'a.txt', 'b.md'],
+  ['Dr.Smith', 'a.pdf', 'Dr.Smith.pdf'],
+  ['CV.v2', 'a.docx', 'CV.v2.docx'],
+  ['b.gpx', 'a.gpx', 'b.gpx'],
+  ['a.bak', 'a.txt', 'a.bak'],
+  ['a.txt.bak', 'a.txt', 'a.txt.bak'],
   ['b', 'a.old/', 'b'],
 ])('completes %s as the new name of %s', (typedName, name, expectedName) => {
   expect(completeName(typedName, createEntry(name))).toBe(expectedName);

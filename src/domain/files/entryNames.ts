@@ -1,5 +1,6 @@
 import type { DirectoryEntry } from '../../services/files/fileSystem';
 import { truncateText } from '../text';
+import { getFileCategory } from './categories';
 import { getExtension, getFileStem } from './paths';
 
 export const MAX_NAME_BYTES = 255;
@@ -38,9 +39,17 @@ export function findNameProblem(
   return takenNames?.has(name.toLowerCase()) ? 'taken' : null;
 }
 
-/** Returns `typedName`, with the extension of `entry` if it has none of its own. */
+/**
+ * Returns `typedName`, with the extension of `entry` if it has none of its own. An unknown ending, as in "Dr.Smith",
+ * is an extension only if the user edited nothing else.
+ */
 export function completeName(typedName: string, { name, isDirectory }: NamedEntry): string {
-  return isDirectory || getExtension(typedName) ? typedName : typedName + name.slice(getFileStem(name).length);
+  const extension = getExtension(typedName);
+  const hasExtension =
+    getFileCategory(typedName) !== 'other' ||
+    extension === getExtension(name) ||
+    (extension !== '' && [name, getFileStem(name)].includes(getFileStem(typedName)));
+  return isDirectory || hasExtension ? typedName : typedName + name.slice(getFileStem(name).length);
 }
 
 /** Returns the first of "a.txt", "a (1).txt", "a (2).txt" and so on that is not in the lowercase `takenNames`. */
