@@ -1,18 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { PersistedGate } from '../../components/Gates';
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { useNow } from '../../components/hooks/useNow';
-import { SectionHeading } from '../../components/List';
 import { TextDialog } from '../../components/overlays/Dialog';
 import { Screen } from '../../components/Screen';
-import { EmptyState, LoadingState } from '../../components/States';
-import { SearchField } from '../../components/TextField';
+import { SearchableList } from '../../components/SearchableList';
+import { EmptyState } from '../../components/States';
 import { MAX_TITLE_LENGTH, type Conversation } from '../../store/conversations/schemas';
 import { conversationOpened } from '../../store/conversations/sessionSlice';
 import { conversationRenamed, conversationsBinding } from '../../store/conversations/slice';
@@ -44,41 +40,19 @@ function ConversationList(): ReactElement {
   }
   return (
     <>
-      <View className="px-4 pb-1 pt-4">
-        <SearchField label={t('searchLabel')} value={query} onChangeText={setQuery} />
-      </View>
-      <FlashList
-        data={conversations}
-        keyExtractor={conversation => conversation.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: 16 }}
-        ListEmptyComponent={
-          isSearching ? (
-            <LoadingState />
-          ) : (
-            <EmptyState
-              icon={Search}
-              iconColor="graphite"
-              title={t('noResultsTitle')}
-              message={t('noResultsMessage', { query })}
-            />
-          )
-        }
-        renderItem={({ item: conversation, index }) => (
-          <View className="gap-2 px-4 pt-2">
-            {conversation.pinned !== conversations[index - 1]?.pinned && (
-              <View className="pt-2">
-                <SectionHeading title={t(conversation.pinned ? 'pinnedHeading' : 'recentHeading')} />
-              </View>
-            )}
-            <ConversationRow
-              conversation={conversation}
-              now={now}
-              onOpen={() => openConversation(conversation.id)}
-              onShowOptions={() => setOptionsTarget(conversation)}
-            />
-          </View>
+      <SearchableList
+        namespace="conversations"
+        items={conversations}
+        query={query}
+        isSearching={isSearching}
+        onQueryChange={setQuery}
+        renderItem={conversation => (
+          <ConversationRow
+            conversation={conversation}
+            now={now}
+            onOpen={() => openConversation(conversation.id)}
+            onShowOptions={() => setOptionsTarget(conversation)}
+          />
         )}
       />
       {optionsTarget && (

@@ -1,19 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, FloatingButton } from '../../components/Button';
 import { PersistedGate } from '../../components/Gates';
 import { useAppNavigation } from '../../components/hooks/useAppNavigation';
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { useNow } from '../../components/hooks/useNow';
-import { SectionHeading } from '../../components/List';
 import { Screen } from '../../components/Screen';
+import { SearchableList } from '../../components/SearchableList';
 import { EmptyState } from '../../components/States';
-import { SearchField } from '../../components/TextField';
 import type { Note } from '../../domain/notes';
 import { searchNotes } from '../../domain/noteSearch';
 import { notesBinding, selectNotes } from '../../store/notes/slice';
@@ -39,38 +35,20 @@ function NoteList(): ReactElement {
   }
   return (
     <>
-      <View className="px-4 pb-1 pt-4">
-        <SearchField label={t('searchLabel')} value={query} onChangeText={setQuery} />
-      </View>
-      <FlashList
-        data={notes}
-        keyExtractor={note => note.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: 96 }}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Search}
-            iconColor="graphite"
-            title={t('noResultsTitle')}
-            message={t('noResultsMessage', { query })}
+      <SearchableList
+        namespace="notes"
+        items={notes}
+        query={query}
+        hasFloatingButton
+        onQueryChange={setQuery}
+        renderItem={note => (
+          <NoteCard
+            note={note}
+            query={query}
+            now={now}
+            onOpen={() => navigation.navigate('Note', { noteId: note.id })}
+            onShowOptions={() => setOptionsTarget(note)}
           />
-        }
-        renderItem={({ item: note, index }) => (
-          <View className="gap-2 px-4 pt-2">
-            {note.pinned !== notes[index - 1]?.pinned && (
-              <View className="pt-2">
-                <SectionHeading title={t(note.pinned ? 'pinnedHeading' : 'recentHeading')} />
-              </View>
-            )}
-            <NoteCard
-              note={note}
-              query={query}
-              now={now}
-              onOpen={() => navigation.navigate('Note', { noteId: note.id })}
-              onShowOptions={() => setOptionsTarget(note)}
-            />
-          </View>
         )}
       />
       <FloatingButton icon={Plus} label={t('newNote')} onPress={createNote} />

@@ -5,45 +5,14 @@ import { memo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/Button';
+import { MAIN_KEY_ROWS, useCalculatorKeys } from '../../../components/hooks/useCalculatorKeys';
 import { useTranslator } from '../../../components/hooks/useLocalization';
-import { useNumberLocale } from '../../../components/hooks/useNumberLocale';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { getNumberSeparators } from '../../../domain/arithmetic/separators';
 import type { KeypadKey } from '../../../store/calculator/keypad';
 
 const FUNCTION_ROW: KeypadKey[] = ['√', 'π', '^', '!'];
 const SCIENTIFIC_ROW: KeypadKey[] = ['sin', 'cos', 'tan', 'ln', 'log', 'e'];
-const MAIN_ROWS: KeypadKey[][] = [
-  ['clear', '()', '%', '÷'],
-  ['7', '8', '9', '×'],
-  ['4', '5', '6', '−'],
-  ['1', '2', '3', '+'],
-  ['0', '.', 'backspace', '='],
-];
-
-const KEY_NAMES = {
-  clear: 'clear',
-  backspace: 'backspace',
-  '()': 'parentheses',
-  '%': 'percent',
-  '÷': 'divide',
-  '×': 'multiply',
-  '−': 'subtract',
-  '+': 'add',
-  '=': 'equals',
-  '.': 'decimal',
-  '√': 'root',
-  π: 'pi',
-  '^': 'power',
-  '!': 'factorial',
-  sin: 'sin',
-  cos: 'cos',
-  tan: 'tan',
-  ln: 'ln',
-  log: 'log',
-  e: 'euler',
-} as const;
 
 const KEY_STYLES = {
   digit: { background: 'bg-card', tone: 'foreground', size: 'text-[26px]' },
@@ -60,7 +29,7 @@ function getKeyStyle(key: KeypadKey): (typeof KEY_STYLES)[keyof typeof KEY_STYLE
   if (key === '=') return KEY_STYLES.equals;
   if ('÷×−+'.includes(key)) return KEY_STYLES.operator;
   if (FUNCTION_ROW.includes(key) || SCIENTIFIC_ROW.includes(key)) return KEY_STYLES.function;
-  return MAIN_ROWS[0]?.includes(key) ? KEY_STYLES.command : KEY_STYLES.digit;
+  return MAIN_KEY_ROWS[0]?.includes(key) ? KEY_STYLES.command : KEY_STYLES.digit;
 }
 
 export const CalculatorKeypad = memo(function CalculatorKeypad({
@@ -69,15 +38,9 @@ export const CalculatorKeypad = memo(function CalculatorKeypad({
   onKeyPress: (key: KeypadKey) => void;
 }): ReactElement {
   const t = useTranslator('calculator');
-  const { region } = useNumberLocale();
+  const { getKeyLabel, getKeySymbol } = useCalculatorKeys();
   const { height } = useSafeAreaFrame();
   const [isExpanded, setIsExpanded] = useState(false);
-  const symbols: Partial<Record<KeypadKey, string>> = {
-    clear: 'AC',
-    '()': '( )',
-    '.': getNumberSeparators(region).decimal,
-    sin: t('sineSymbol'),
-  };
 
   function renderKey(key: KeypadKey): ReactElement {
     const { background, tone, size } = getKeyStyle(key);
@@ -86,7 +49,7 @@ export const CalculatorKeypad = memo(function CalculatorKeypad({
         key={key}
         role="button"
         testID={`key-${key}`}
-        aria-label={key in KEY_NAMES ? t(`key.${KEY_NAMES[key as keyof typeof KEY_NAMES]}`) : key}
+        aria-label={getKeyLabel(key)}
         onPress={() => onKeyPress(key)}
         onLongPress={key === 'backspace' ? () => onKeyPress('clear') : undefined}
         className={`min-h-12 flex-1 items-center justify-center rounded-widget active:opacity-60 ${background}`}
@@ -95,7 +58,7 @@ export const CalculatorKeypad = memo(function CalculatorKeypad({
           <Icon icon={Delete} size={26} />
         ) : (
           <Text variant="custom" weight="medium" tone={tone} maxFontSizeMultiplier={1.2} className={size}>
-            {symbols[key] ?? key}
+            {getKeySymbol(key)}
           </Text>
         )}
       </Pressable>
@@ -115,7 +78,7 @@ export const CalculatorKeypad = memo(function CalculatorKeypad({
       </View>
       {isExpanded && <View className="flex-row">{SCIENTIFIC_ROW.map(renderKey)}</View>}
       <View className="gap-2">
-        {MAIN_ROWS.map((row, index) => (
+        {MAIN_KEY_ROWS.map((row, index) => (
           <View key={index} className="flex-row gap-2" style={{ minHeight: height * ROW_HEIGHT_RATIO }}>
             {row.map(renderKey)}
           </View>
