@@ -1,5 +1,6 @@
 import { dictatePhrase, pressCalculatorKeys } from '../../dev/web/toolsDriver';
 import { reviewableBytesCounted } from '../../src/store/cleaner/slice';
+import { listsRestored } from '../../src/store/lists/slice';
 import { expect, test } from './fixtures';
 
 test('the Tools page shows live figures, opens each tool and toggles battery saver @tools', async ({
@@ -147,6 +148,21 @@ test('a note survives text past its limit and a failed write @tools', async ({ d
   await expect(page.getByTestId('note-card')).toContainText('Keep this');
 });
 
+test('dragging an item to the edge scrolls the list @tools', async ({ driver, page }) => {
+  const items = Array.from({ length: 60 }, (_, index) => ({ id: `${index}`, text: `Item ${index}`, done: false }));
+  await driver.startApp();
+  await driver.openRoute({ name: 'Lists' });
+  await page.getByText('No lists yet').waitFor();
+  await driver.dispatchAction(listsRestored([{ id: 'long', name: 'Long', items, createdAt: 0 }]));
+  await driver.openRoute({ name: 'List', params: { listId: 'long' } });
+  await page.getByTestId('drag-handle').first().hover();
+  await page.mouse.down();
+  await page.mouse.move(300, page.viewportSize().height - 70, { steps: 8 });
+  await expect(page.getByText('Item 59')).toBeInViewport({ ratio: 1, timeout: 30_000 });
+  await page.mouse.up();
+  await expect(page.getByTestId('list-item').last()).toHaveText('Item 0');
+});
+
 test('list items are added, reordered, checked, cleared and restored @tools', async ({ driver, page }) => {
   await driver.startApp();
   await driver.openRoute({ name: 'Lists' });
@@ -218,7 +234,7 @@ test('the converter converts units, and currencies once it has rates @tools', as
   await page.getByRole('textbox', { name: 'Search' }).fill('colom');
   await page.getByRole('radio', { name: 'Colombian peso' }).click();
   await expect(result).toHaveText('440,000 COP');
-  await expect(page.getByText('European Central Bank')).toBeVisible();
+  await expect(page.getByText('Source: Sample Bank.')).toBeVisible();
 
   await page.evaluate(() => {
     window.phone.network.isOnline.set(false);

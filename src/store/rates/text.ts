@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Rates } from '../../../contracts/rates';
+import { ECB_SOURCE_NAME, type Rates } from '../../../contracts/rates';
 import { areRatesStale, getPublicationTimestamp } from '../../domain/exchangeRates';
 import type { Formatter } from '../../i18n/formatter';
 
@@ -14,4 +14,16 @@ export function formatStaleRatesNotice(
   return t('staleRates', {
     date: formatDate(getPublicationTimestamp(rates), { day: 'numeric', month: 'short', year: 'numeric' }),
   });
+}
+
+/** Returns "Source: European Central Bank." */
+export function formatRateSources(
+  { sourceNames }: Rates,
+  t: TFunction<'converter'>,
+  { formatList }: Formatter,
+): string {
+  const names = [...new Set(sourceNames)].map(name =>
+    name === ECB_SOURCE_NAME ? t('centralBank') : (name ?? t('unnamedSource')),
+  );
+  return t('sources', { count: names.length, names: formatList(names) });
 }

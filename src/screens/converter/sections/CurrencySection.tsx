@@ -24,7 +24,7 @@ import {
 import { capitalizeText } from '../../../domain/text';
 import { converterPairSelected, selectConverterPair } from '../../../store/converter/slice';
 import { selectIsOnline } from '../../../store/device/slice';
-import { formatStaleRatesNotice } from '../../../store/rates/text';
+import { formatRateSources, formatStaleRatesNotice } from '../../../store/rates/text';
 import { ConversionCard, type AmountFieldProps } from '../components/ConversionCard';
 import { SheetSelector } from '../components/SheetSelector';
 
@@ -92,7 +92,10 @@ export function CurrencySection(amountField: AmountFieldProps): ReactElement {
           {hasFailed && isOnline && <Button label={t('refresh')} variant="plain" onPress={retryRefresh} />}
         </View>
       </View>
-      <ListSection title={t('otherCurrencies')} footer={t('attribution')}>
+      <ListSection
+        title={t('otherCurrencies')}
+        footer={`${formatRateSources(rates, t, formatter)} ${t('attribution')}`}
+      >
         {otherCodes.slice(0, OTHER_CURRENCY_COUNT).map(code => (
           <ListRow
             key={code}

@@ -10,8 +10,9 @@ import { useTranslator } from '../../../components/hooks/useLocalization';
 import { Icon } from '../../../components/Icon';
 import { ListItemCheckbox } from '../../../components/ListItemCheckbox';
 import type { ListItem } from '../../../domain/lists';
+import type { ItemReordering } from '../hooks/useItemReordering';
 
-interface ItemRowProps {
+interface ItemRowProps extends Pick<ItemReordering, 'onDrag' | 'onDrop' | 'onMeasure' | 'scrolledDistance'> {
   listId: string;
   item: ListItem;
   isFirst: boolean;
@@ -19,9 +20,6 @@ interface ItemRowProps {
   isDragged: boolean;
   /** Vertical displacement that makes room for the dragged row. */
   offsetY: number;
-  onDrag: (itemId: string, translationY: number) => void;
-  onDrop: (itemId: string, translationY: number) => void;
-  onMeasure: (itemId: string, height: number) => void;
   onShowOptions: (item: ListItem) => void;
 }
 
@@ -32,6 +30,7 @@ export const ItemRow = memo(function ItemRow({
   isLast,
   isDragged,
   offsetY,
+  scrolledDistance,
   onDrag,
   onDrop,
   onMeasure,
@@ -46,15 +45,15 @@ export const ItemRow = memo(function ItemRow({
     onUpdate: event => {
       'worklet';
       translationY.set(event.translationY);
-      scheduleOnRN(onDrag, itemId, event.translationY);
+      scheduleOnRN(onDrag, itemId, event.translationY, event.absoluteY);
     },
     onDeactivate: event => {
       'worklet';
-      scheduleOnRN(onDrop, itemId, event.canceled ? 0 : event.translationY);
+      scheduleOnRN(onDrop, itemId, event.canceled ? null : event.translationY);
     },
   });
   const style = useAnimatedStyle(
-    () => ({ transform: [{ translateY: isDragged ? translationY.get() : offsetY }] }),
+    () => ({ transform: [{ translateY: isDragged ? translationY.get() + scrolledDistance.get() : offsetY }] }),
     [isDragged, offsetY],
   );
   const shape = `${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`;

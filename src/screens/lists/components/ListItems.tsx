@@ -15,6 +15,8 @@ import { useItemReordering } from '../hooks/useItemReordering';
 import { ItemOptions } from './ItemOptions';
 import { ItemRow } from './ItemRow';
 
+const MIN_ROWS_PER_SCREEN = 4;
+
 const DraggedIndexContext = createContext<number | undefined>(undefined);
 
 /** Raises the dragged row above the cells that follow it. */
@@ -41,8 +43,9 @@ export function ListItems({ list }: { list: List }): ReactElement {
   const openItems = getOpenItems(list);
   const completedItems = getCompletedItems(list);
   const items = [...openItems, ...completedItems];
-  const { draggedIndex, getRowOffset, ...dragCallbacks } = useItemReordering(list.id, openItems);
   const listView = useRef<FlatList<ListItem>>(null);
+  const { drag, getRowOffset, onScroll, viewportRef, ...dragProps } = useItemReordering(list.id, openItems, listView);
+  const draggedRowCount = drag ? Math.abs(drag.targetIndex - drag.sourceIndex) : 0;
   const displayedItemCount = useRef(items.length);
 
   function revealAddedItem(): void {
@@ -55,57 +58,64 @@ export function ListItems({ list }: { list: List }): ReactElement {
   if (items.length === 0)
     return <EmptyState icon={ListPlus} iconColor="success" title={t('noItemsTitle')} message={t('noItemsMessage')} />;
   return (
-    <DraggedIndexContext value={draggedIndex}>
-      <FlatList
-        ref={listView}
-        data={items}
-        keyExtractor={item => item.id}
-        initialNumToRender={16}
-        windowSize={5}
-        removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ padding: 16 }}
-        CellRendererComponent={ItemCell}
-        onContentSizeChange={revealAddedItem}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listView.current?.scrollToOffset({ offset: index * averageItemLength })
-        }
-        ListHeaderComponent={
-          <View className="gap-2 pb-4">
-            <SectionHeading title={openItems.length > 0 ? t('openCount', { count: openItems.length }) : t('allDone')} />
-            <ProgressBar
-              label={t('progress', { name: list.name })}
-              progress={completedItems.length / items.length}
-              color="success"
-            />
-          </View>
-        }
-        renderItem={({ item, index }) => (
-          <>
-            {index === openItems.length && (
-              <View className="flex-row flex-wrap items-center justify-between pt-2">
-                <SectionHeading title={t('completedHeading', { count: completedItems.length })} />
-                <Button
-                  label={t('clearCompleted')}
-                  variant="plain"
-                  onPress={() => removeItems(completedItems)}
-                  className="-mx-4"
-                />
-              </View>
-            )}
-            <ItemRow
-              {...dragCallbacks}
-              listId={list.id}
-              item={item}
-              isFirst={item.done !== items[index - 1]?.done}
-              isLast={item.done !== items[index + 1]?.done}
-              isDragged={index === draggedIndex}
-              offsetY={getRowOffset(index)}
-              onShowOptions={setOptionsTarget}
-            />
-          </>
-        )}
-      />
+    <DraggedIndexContext value={drag?.sourceIndex}>
+      <View ref={viewportRef} collapsable={false} className="flex-1">
+        <FlatList
+          ref={listView}
+          data={items}
+          keyExtractor={item => item.id}
+          initialNumToRender={16}
+          // The window grows with a drag, which would end if its row were unmounted.
+          windowSize={5 + 2 * Math.ceil(draggedRowCount / MIN_ROWS_PER_SCREEN)}
+          scrollEventThrottle={16}
+          onScroll={onScroll}
+          removeClippedSubviews={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ padding: 16 }}
+          CellRendererComponent={ItemCell}
+          onContentSizeChange={revealAddedItem}
+          onScrollToIndexFailed={({ index, averageItemLength }) =>
+            listView.current?.scrollToOffset({ offset: index * averageItemLength })
+          }
+          ListHeaderComponent={
+            <View className="gap-2 pb-4">
+              <SectionHeading
+                title={openItems.length > 0 ? t('openCount', { count: openItems.length }) : t('allDone')}
+              />
+              <ProgressBar
+                label={t('progress', { name: list.name })}
+                progress={completedItems.length / items.length}
+                color="success"
+              />
+            </View>
+          }
+          renderItem={({ item, index }) => (
+            <>
+              {index === openItems.length && (
+                <View className="flex-row flex-wrap items-center justify-between pt-2">
+                  <SectionHeading title={t('completedHeading', { count: completedItems.length })} />
+                  <Button
+                    label={t('clearCompleted')}
+                    variant="plain"
+                    onPress={() => removeItems(completedItems)}
+                    className="-mx-4"
+                  />
+                </View>
+              )}
+              <ItemRow
+                {...dragProps}
+                listId={list.id}
+                item={item}
+                isFirst={item.done !== items[index - 1]?.done}
+                isLast={item.done !== items[index + 1]?.done}
+                isDragged={index === drag?.sourceIndex}
+                offsetY={getRowOffset(index)}
+                onShowOptions={setOptionsTarget}
+              />
+            </>
+          )}
+        />
+      </View>
       {optionsTarget && (
         <ItemOptions
           list={list}

@@ -18,9 +18,12 @@ export const converter = {
   noRatesOffline: 'Connect to the internet to get exchange rates. After that, conversions work offline too.',
   noRatesOnline: 'Exchange rates aren’t available right now. Try again in a moment.',
   missingRate: 'There’s no exchange rate for {{currency}}.',
-  attribution:
-    'Source: European Central Bank reference rates, and other sources for currencies it doesn’t publish. Nimbo calculates the cross rates. Your bank’s rate may differ.',
-  shortAttribution: 'Calculated from European Central Bank and other reference rates.',
+  sources_one: 'Source: {{names}}.',
+  sources: 'Sources: {{names}}.',
+  centralBank: 'European Central Bank',
+  unnamedSource: 'public reference rates',
+  attribution: 'Nimbo calculates conversions from reference rates. Your bank’s rate may differ.',
+  shortAttribution: 'Calculated from reference rates.',
   whichSource: 'From which currency?',
   whichTarget: 'Convert {{currency}} to which currency?',
 };

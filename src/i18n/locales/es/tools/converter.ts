@@ -20,9 +20,12 @@ export const converter: typeof english = {
   noRatesOffline: 'Conéctate a internet para obtener los tipos de cambio. Después podrás convertir sin conexión.',
   noRatesOnline: 'Los tipos de cambio no están disponibles ahora. Vuelve a intentarlo en un momento.',
   missingRate: 'No hay tipo de cambio para {{currency}}.',
-  attribution:
-    'Fuente: tipos de referencia del Banco Central Europeo y otras fuentes para las divisas que no publica. Nimbo calcula los tipos cruzados. El de tu banco puede variar.',
-  shortAttribution: 'Calculado con tipos de referencia del Banco Central Europeo y otras fuentes.',
+  sources_one: 'Fuente: {{names}}.',
+  sources: 'Fuentes: {{names}}.',
+  centralBank: 'Banco Central Europeo',
+  unnamedSource: 'tipos de referencia públicos',
+  attribution: 'Nimbo calcula las conversiones con tipos de referencia. El de tu banco puede variar.',
+  shortAttribution: 'Calculado con tipos de referencia.',
   whichSource: '¿Desde qué moneda?',
   whichTarget: '¿A qué moneda convierto {{currency}}?',
 };
