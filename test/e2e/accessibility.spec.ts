@@ -1,7 +1,27 @@
 import AxeBuilder from '@axe-core/playwright';
 import { SCENARIOS } from '../../dev/screenshots';
 import { showScenario } from '../../dev/screenshots/scenario';
-import { expect, test } from './fixtures';
+import { PHONE_CONTEXT_OPTIONS } from '../../dev/web/phoneDriver';
+import { test as base, expect } from './fixtures';
+
+// One page per worker keeps the compiled bundle and WebAssembly cached. Each scenario still erases the phone.
+const test = base.extend({
+  sharedPage: [
+    async ({ browser, stack }, use) => {
+      const context = await browser.newContext({ ...PHONE_CONTEXT_OPTIONS, baseURL: stack.url });
+      await use(await context.newPage());
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
+  async page({ sharedPage }, use) {
+    await sharedPage.emulateMedia({ colorScheme: 'light' });
+    await use(sharedPage);
+    await sharedPage.mouse.up();
+    await sharedPage.unrouteAll();
+    sharedPage.removeAllListeners('console').removeAllListeners('pageerror');
+  },
+});
 
 test.describe.configure({ mode: 'parallel' });
 
