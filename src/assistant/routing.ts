@@ -35,10 +35,11 @@ function* getMatchContext(): SagaGenerator<MatchContext> {
   };
 }
 
-/** Compiles the grammar of the active language ahead of the first request. */
+/** Compiles the grammar of the active language, and loads the number and date parsers, ahead of the first request. */
 export function* preloadGrammar(): SagaGenerator<void> {
   const { matchCommands } = yield* loadUnderstanding();
-  matchCommands('1 + 1', yield* getMatchContext());
+  const context = yield* getMatchContext();
+  for (const text of ['1 + 1', 'alarm 7:30', 'alarma 7:30']) matchCommands(text, context);
 }
 
 function getOptionText({ label, detail = '' }: ResultOption): string {

@@ -1,7 +1,6 @@
+import { assertValueSizes } from '../../../src/native/core/storageLimits';
 import type { StorageService, TokenStoreService } from '../../../src/services/core/storage';
 import { convertToAsync, createState, type FakeDevice, type FakeState } from '../device';
-
-const MAX_VALUE_BYTE_COUNT = 2_000_000;
 
 export interface FakeStorage extends StorageService {
   failure: FakeState<'none' | 'read' | 'write'>;
@@ -27,10 +26,8 @@ export function createFakeStorage({ disk }: FakeDevice): FakeStorage {
     }),
     setItems: convertToAsync((partition, items) => {
       const prefix = getKeyPrefix(partition, 'write');
-      const entries = Object.entries(items);
-      const oversizedEntry = entries.find(([, value]) => new TextEncoder().encode(value).length > MAX_VALUE_BYTE_COUNT);
-      if (oversizedEntry) throw new RangeError(`value of ${oversizedEntry[0]} exceeds ${MAX_VALUE_BYTE_COUNT} bytes`);
-      entries.forEach(([key, value]) => disk.set(prefix + key, value));
+      assertValueSizes(items);
+      Object.entries(items).forEach(([key, value]) => disk.set(prefix + key, value));
     }),
     removeItems: convertToAsync((partition, keys) => {
       const prefix = getKeyPrefix(partition, 'write');

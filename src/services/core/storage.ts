@@ -1,4 +1,4 @@
-/** Key-value storage in named partitions. A value is limited to 2 MB, and each call is one transaction. */
+/** Key-value storage in named partitions. A value is limited to 2 MB, and each `setItems` call is one transaction. */
 export interface StorageService {
   listKeys: (partition: string) => Promise<string[]>;
   getItems: (partition: string, keys: string[]) => Promise<Record<string, string | null>>;
