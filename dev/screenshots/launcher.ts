@@ -64,10 +64,8 @@ export const launcherScenarios: Scenario[] = [
   ]),
   createScenario('home-second-page', [openSecondPage]),
   createScenario('home-folder', [openSecondPage, ({ page }) => page.getByTestId('home-item-folder').click()]),
-  createScenario('home-tools', [({ page }) => swipeScreen(page, 'left')]),
   createScenario('home-edit', [({ page }) => startEditMode(page)]),
   createScenario('home-app-menu', [({ page }) => openItemMenu(page, page.getByTestId('home-item-app').first())]),
-  createScenario('home-widget-menu', [openWidgetMenu]),
   createScenario('home-widget-resize', [
     openWidgetMenu,
     driver => driver.pressButton(driver.getTranslator('home')('menu.resize')),
@@ -97,7 +95,7 @@ export const launcherScenarios: Scenario[] = [
   ]),
   createScenario('settings-main', [openSettings]),
   createScenario('settings-without-home-role', [openSettings], 'empty'),
-  ...(['language', 'voice', 'homeMode', 'grid', 'iconPack', 'theme'] as const).map(name =>
+  ...(['voice', 'homeMode', 'grid', 'iconPack', 'theme'] as const).map(name =>
     createScenario(`settings-${name.replace(/[A-Z]/, '-$&').toLowerCase()}`, [
       openSettings,
       driver =>

@@ -2,7 +2,7 @@ import type { WidgetType } from '../../src/domain/widgets/catalog';
 import { widgetAdded } from '../../src/store/layout/slice';
 import { itemCreationRequested } from '../../src/store/schedule/slice';
 import type { PhoneDriver } from '../web/phoneDriver';
-import { createWidgetItem, showWidgets } from '../web/widgetsDriver';
+import { createWidgetItem, showWidgets, waitForWidgets } from '../web/widgetsDriver';
 import type { Scenario } from './scenario';
 
 /** Each list fills one page. */
@@ -29,10 +29,12 @@ const SETTINGS_TYPES: WidgetType[] = [
 function createPickerScenario(name: string, prepareState?: (driver: PhoneDriver) => Promise<void>): Scenario {
   return {
     name,
+    setup: 'empty',
     async prepareScreen(driver) {
       await driver.openRoute({ name: 'WidgetPicker', params: { pageIndex: 0 } });
       await driver.page.getByTestId('preview-analogClock').waitFor();
       await prepareState?.(driver);
+      await waitForWidgets(driver);
     },
   };
 }
@@ -81,6 +83,10 @@ export const widgetsScenarios: Scenario[] = [
     },
   },
   createPickerScenario('widget-picker'),
+  createPickerScenario('widget-picker-examples', async driver => {
+    await driver.page.getByRole('checkbox', { name: driver.getTranslator('widgets')('category.planning') }).click();
+    await driver.page.getByTestId('preview-agenda').waitFor();
+  }),
   createPickerScenario('widget-picker-apps', async driver => {
     await driver.page.getByRole('checkbox', { name: driver.getTranslator('widgets')('category.apps') }).click();
     await driver.page.getByText('4 × 1').waitFor();

@@ -56,3 +56,13 @@ export async function startEditMode(page: Page): Promise<void> {
   await holdPointer(page, await getScreenPoint(page, 0.015, 0.5), page.getByTestId('edit-toolbar'));
   await page.mouse.up();
 }
+
+/** Opens the resize frame of `widget` and drags its bottom edge by `offsetY`. The phone must be in English. */
+export async function dragBottomEdge(page: Page, widget: Locator, offsetY: number): Promise<void> {
+  await openItemMenu(page, widget);
+  await page.getByRole('button', { name: 'Resize' }).click();
+  const { x, y } = await getCenter(page.getByRole('slider', { name: 'Bottom edge' }));
+  await page.mouse.down();
+  await movePointer(page, { x, y: y + offsetY });
+  await page.mouse.up();
+}

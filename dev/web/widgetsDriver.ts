@@ -1,4 +1,4 @@
-import { addItems } from '../../src/domain/layout/operations';
+import { appendItem } from '../../src/domain/layout/operations';
 import {
   DEFAULT_LAYOUT,
   DOCK_PAGE,
@@ -51,7 +51,7 @@ export async function showWidgets(
     () => (window.runtime.store.getState() as { layout: HomeLayout }).layout.items,
   );
   const dockItems = storedItems.filter(item => item.page === DOCK_PAGE);
-  const layout = addItems({ ...DEFAULT_LAYOUT, ...gridSize, items: dockItems, updatedAt: 1 }, items);
+  const layout = items.reduce(appendItem, { ...DEFAULT_LAYOUT, ...gridSize, items: dockItems, updatedAt: 1 });
   await driver.dispatchAction(layoutRestored(layout));
   await swipeToSecondPage(driver);
   await waitForWidgets(driver);

@@ -8,19 +8,19 @@ import { RuntimeContext } from '../components/hooks/useRuntime';
 import { WIDGET_TYPES } from '../domain/widgets/catalog';
 import { HomeWidget } from './HomeWidget';
 
-async function renderWidgets(refs, preparePhone) {
+async function renderWidgets(refs, preparePhone, { setup = 'sample', ...widgetProps } = {}) {
   const phone = createFakePhone({ frozenAt: TEST_NOW });
   phone.network.isOnline.set(false);
   preparePhone?.(phone);
   const runtime = getRuntime(phone);
   await runtime.startup;
-  await runtime.runSaga(applySetup, phone, 'sample').toPromise();
+  await runtime.runSaga(applySetup, phone, setup).toPromise();
   const items = refs.map(ref => ({ id: ref, ref, config: {} }));
   const createTree = (width, height) => (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
         {items.map(item => (
-          <HomeWidget key={item.id} item={item} width={width} height={height} isVisible />
+          <HomeWidget key={item.id} item={item} width={width} height={height} isVisible {...widgetProps} />
         ))}
       </Provider>
     </RuntimeContext>
@@ -37,6 +37,16 @@ test('every widget renders and resizes as Android views', async () => {
   expect(screen.getAllByTestId(/^widget-/)).toHaveLength(34);
   expect(screen.queryAllByText('Couldn’t load')).toEqual([]);
   expect(screen.queryAllByTestId('pending-widget')).toEqual([]);
+});
+
+test('no preview in the picker is empty or asks for a permission on a new phone', async () => {
+  await renderWidgets(WIDGET_TYPES, phone => phone.permissions.setStatus('files', 'denied'), {
+    setup: 'new',
+    isPreview: true,
+    allowsExample: true,
+  });
+  expect(screen.getAllByText('Example')).toHaveLength(12);
+  expect(screen.queryAllByText(/^(Allow$|No (?!rates))/)).toEqual([]);
 });
 
 test('a widget that throws, fails to load or is unknown leaves the others working', async () => {

@@ -1,5 +1,5 @@
 import { getSampleAppId } from '../../dev/samples/apps';
-import { getCenter, getScreenPoint, openItemMenu, startEditMode, swipeScreen } from '../../dev/web/homeGestures';
+import { getCenter, getScreenPoint, openItemMenu, swipeScreen } from '../../dev/web/homeGestures';
 import { expect, test } from './fixtures';
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -40,8 +40,7 @@ test('a fresh install ends on an empty single page', { tag: '@acceptance-01' }, 
 test('a declined home role can be set later', async ({ driver, page }) => {
   await driver.startApp({ setup: 'new' });
   for (const name of ['Continue', 'Not now', 'Go to my home screen']) await driver.pressButton(name);
-  await getButton(page, 'All apps').waitFor();
-  await startEditMode(page);
+  await driver.pressButton('Make it yours Touch and hold');
   await driver.pressButton('Settings');
   await driver.pressButton('Set as home app');
   await expect(page.getByRole('button', { name: 'Default home app Nimbo' })).toBeVisible();

@@ -1,9 +1,9 @@
 import {
+  dragBottomEdge,
   getCenter,
   getScreenPoint,
   holdPointer,
   movePointer,
-  openItemMenu,
   startEditMode,
   swipeScreen,
 } from '../../dev/web/homeGestures';
@@ -94,12 +94,7 @@ test('widgets are resized, and pages and the grid are edited', async ({ driver, 
   await driver.startApp({ setup: 'sample' });
   const widget = page.getByTestId('home-item-widget').first();
   const { height } = await widget.boundingBox();
-  await openItemMenu(page, widget);
-  await driver.pressButton('Resize');
-  const handleCenter = await getCenter(page.getByRole('slider', { name: 'Bottom edge' }));
-  await page.mouse.down();
-  await movePointer(page, { ...handleCenter, y: handleCenter.y + height });
-  await page.mouse.up();
+  await dragBottomEdge(page, widget, height);
   await expect.poll(async () => (await widget.boundingBox()).height).toBeCloseTo(2 * height, 0);
   await driver.pressBack();
 

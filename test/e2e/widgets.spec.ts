@@ -1,4 +1,4 @@
-import { openItemMenu, startEditMode } from '../../dev/web/homeGestures';
+import { dragBottomEdge, openItemMenu, startEditMode } from '../../dev/web/homeGestures';
 import { createWidgetItem, listLayoutFaults, showWidgets } from '../../dev/web/widgetsDriver';
 import { DEFAULT_LAYOUT } from '../../src/domain/layout/schemas';
 import { WIDGET_CATALOG, WIDGET_TYPES } from '../../src/domain/widgets/catalog';
@@ -61,7 +61,7 @@ test.describe('widgets', { tag: '@personalization' }, () => {
     await startEditMode(page);
     await driver.pressButton('Widgets');
     await page.getByRole('checkbox', { name: 'Planning' }).click();
-    await expect(page.getByTestId('preview-agenda')).toBeVisible();
+    await expect(page.getByTestId('preview-agenda')).toContainText(/Team meeting.*Example/);
     await page.getByRole('textbox', { name: 'Search widgets' }).fill('CITIES');
     await expect(page.getByTestId(/^preview-/)).toHaveCount(1);
     await driver.pressButton('Add World clock');
@@ -171,7 +171,9 @@ test.describe('widgets', { tag: '@personalization' }, () => {
     await showWidgets(driver, [createWidgetItem('analogClock', { config: { showsSeconds: true } }), 'quickToggles']);
     const countMutations = () =>
       getWidget(page, 'analogClock').evaluate(async element => {
-        const waitForRender = () => new Promise(resolve => setTimeout(resolve, 200));
+        const waitForRender = async () => {
+          for (let index = 0; index < 5; index++) await new Promise(requestAnimationFrame);
+        };
         const { clock } = window.phone;
         clock.advanceBy(60_000 - (clock.getNow() % 60_000));
         await waitForRender();
@@ -188,13 +190,13 @@ test.describe('widgets', { tag: '@personalization' }, () => {
     await expect.poll(countMutations).toBeGreaterThan(0);
 
     await page.evaluate(() => window.phone.windows.openExternalScreen({ title: 'Maps' }));
-    expect(await countMutations()).toBe(0);
+    await expect.poll(countMutations).toBe(0);
     await driver.pressBack();
     await page.getByRole('checkbox', { name: 'Battery saver' }).click();
-    expect(await countMutations()).toBe(0);
+    await expect.poll(countMutations).toBe(0);
   });
 
-  test('another app’s widget is cancelled, added, configured, removed and bound after a restore', async ({
+  test('another app’s widget is cancelled, added, configured, resized, removed and bound after a restore', async ({
     driver,
     page,
   }) => {
@@ -216,6 +218,13 @@ test.describe('widgets', { tag: '@personalization' }, () => {
     const { items } = await page.evaluate(() => window.runtime.store.getState().layout);
 
     await expect(hostedView).toBeVisible();
+    const { width, height } = await hostedView.boundingBox();
+    await dragBottomEdge(page, hostedView, height);
+    await expect.poll(async () => (await hostedView.boundingBox()).height).toBeGreaterThan(2 * height);
+    await page.getByRole('slider', { name: 'Right edge' }).press('ArrowLeft');
+    await expect.poll(async () => (await hostedView.boundingBox()).width).toBeLessThan(0.75 * width);
+    await driver.pressBack();
+
     await openItemMenu(page, hostedView);
     await driver.pressButton('Remove');
     await expect(getWidget(page, 'hosted')).toHaveCount(0);

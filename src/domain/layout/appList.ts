@@ -4,6 +4,7 @@ import { foldText } from '../text';
 
 const LEADING_SYMBOLS_PATTERN = /^[^\p{L}\p{N}]+/u;
 const MAX_MATCH_COUNT = 16;
+const SUGGESTED_APP_COUNT = 4;
 
 export type AppSearch = (query: string) => NameMatch<InstalledApp>[];
 
@@ -23,6 +24,13 @@ export function getIndexLetter(label: string, language: string): string {
   const letter = foldText(initial).toUpperCase();
   if (/^[A-Z]$/.test(letter)) return letter;
   return /^\d?$/.test(letter) ? '#' : '…';
+}
+
+/** Returns the personal apps of `defaultPackages`. Other apps replace those that are missing. */
+export function suggestDockApps(apps: readonly InstalledApp[], defaultPackages: readonly string[]): InstalledApp[] {
+  const personalApps = apps.filter(app => app.profile === 'personal');
+  const defaultApps = defaultPackages.flatMap(name => personalApps.find(app => app.packageName === name) ?? []);
+  return [...new Set([...defaultApps, ...personalApps])].slice(0, SUGGESTED_APP_COUNT);
 }
 
 export function createAppSearch(apps: readonly InstalledApp[]): AppSearch {

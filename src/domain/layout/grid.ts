@@ -37,7 +37,7 @@ export function isInsidePage(shape: GridShape, { page, x, y, w, h }: GridArea): 
   );
 }
 
-export function compareReadingOrder(first: GridArea, second: GridArea): number {
+function compareReadingOrder(first: GridArea, second: GridArea): number {
   return first.page - second.page || first.y - second.y || first.x - second.x;
 }
 

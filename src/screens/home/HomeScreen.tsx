@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
-import { select, take, type SagaGenerator } from 'typed-redux-saga';
+import { select, type SagaGenerator } from 'typed-redux-saga';
 import { useServices } from '../../components/hooks/useRuntime';
 import { useSagaTask } from '../../components/hooks/useSagaTask';
 import { useIsScreenVisible, useStatusBarStyle } from '../../components/hooks/useWindow';
@@ -12,8 +12,8 @@ import { ThemeScope } from '../../components/theme/theme';
 import { useAppThemeName } from '../../components/theme/useAppThemeName';
 import { HomeBackground } from '../../scenes/HomeBackground';
 import { selectAppSearch } from '../../store/drawer/selectors';
+import { waitForTimeout } from '../../store/effects';
 import { selectHomeItems } from '../../store/layout/slice';
-import { preloadRequested } from '../../store/speech/slice';
 import { EditControls } from './components/EditControls';
 import { ItemOverlay } from './components/ItemOverlay';
 import { Scrim } from './components/Scrim';
@@ -23,12 +23,15 @@ import { TOOLS_PAGE, useHomeNavigation } from './hooks/useHomeNavigation';
 import { ItemOverlayContext, type ItemOverlayState } from './hooks/useItemOverlay';
 import { loadDrawer, loadToolsPage } from './registry';
 
-/** Evaluates the modules and builds the search index after start-up, so that the first swipe only has to mount. */
+const PRELOAD_DELAY_MS = 1_000;
+
+/** Evaluates the modules and runs one search, so that the first swipe and the first keystroke only have to render. */
 function* preloadHiddenLayers(): SagaGenerator<void> {
-  yield* take(preloadRequested);
+  yield* waitForTimeout(PRELOAD_DELAY_MS);
   loadDrawer();
   loadToolsPage();
-  yield* select(selectAppSearch);
+  const searchApps = yield* select(selectAppSearch);
+  searchApps('a');
 }
 
 export function HomeScreen(): ReactElement {

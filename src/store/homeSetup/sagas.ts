@@ -1,9 +1,8 @@
-import { call, put, select, type SagaGenerator } from 'typed-redux-saga';
+import { call, put, type SagaGenerator } from 'typed-redux-saga';
 import { createId } from '../../domain/ids';
 import { createAppItem } from '../../domain/layout/operations';
 import { DOCK_PAGE } from '../../domain/layout/schemas';
-import { getInstalledApps } from '../apps/sagas';
-import { selectVisibleApps } from '../drawer/slice';
+import type { InstalledApp } from '../../services/apps/apps';
 import { getServices } from '../effects';
 import { runDeviceAction } from '../layout/deviceAction';
 import { itemsAdded } from '../layout/slice';
@@ -11,7 +10,6 @@ import { dockSuggestionDismissed, homeRoleChecked } from './slice';
 
 /** After "Don't ask again", Android refuses without showing the chooser. A faster refusal was not the user's. */
 const MIN_CHOOSER_DURATION_MS = 400;
-const SUGGESTED_APP_COUNT = 4;
 
 export function* checkHomeRole(): SagaGenerator<void> {
   const { homeRole } = yield* getServices();
@@ -28,21 +26,10 @@ export function* requestHomeRole(): SagaGenerator<void> {
   yield* checkHomeRole();
 }
 
-/** Puts the default phone, messaging, browser and camera apps in the dock. Other apps replace missing defaults. */
-function* fillDock(): SagaGenerator<void> {
-  const { appManager } = yield* getServices();
-  yield* getInstalledApps();
-  const apps = (yield* select(selectVisibleApps)).filter(app => app.profile === 'personal');
-  const defaultApps = (yield* call(appManager.listDefaultPackages)).flatMap(
-    packageName => apps.find(app => app.packageName === packageName) ?? [],
+export function* acceptDockSuggestion(apps: InstalledApp[]): SagaGenerator<void> {
+  const items = apps.map(({ id: appId, label }, x) =>
+    createAppItem(createId(), { appId, label }, { page: DOCK_PAGE, x, y: 0 }),
   );
-  const items = [...new Set([...defaultApps, ...apps])]
-    .slice(0, SUGGESTED_APP_COUNT)
-    .map(({ id: appId, label }, x) => createAppItem(createId(), { appId, label }, { page: DOCK_PAGE, x, y: 0 }));
-  yield* put(itemsAdded(items));
-}
-
-export function* acceptDockSuggestion(): SagaGenerator<void> {
   yield* put(dockSuggestionDismissed(true));
-  yield* fillDock();
+  yield* put(itemsAdded(items));
 }

@@ -20,3 +20,8 @@ export function* runDeviceAction(
     return false;
   }
 }
+
+export function* openStorePage(packageName: string): SagaGenerator<void> {
+  const url = `market://details?id=${encodeURIComponent(packageName)}`;
+  yield* runDeviceAction('open a store page', ({ system }) => system.openUrl(url));
+}

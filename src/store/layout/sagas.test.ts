@@ -4,6 +4,7 @@ import { getSampleAppId } from '../../../dev/samples/apps';
 import { addLauncherSamples } from '../../../dev/samples/setup/launcher';
 import { flushPromises, startTestApp, TEST_NOW } from '../../../test/support/testApp';
 import { createRuntime } from '../../app/runtime';
+import { suggestDockApps } from '../../domain/layout/appList';
 import { appLaunched, selectApps, selectAreAppsLoaded } from '../apps/slice';
 import { selectMostUsedApps, selectRecentApps } from '../appUsage/slice';
 import { hideApp, unhideApp } from '../drawer/sagas';
@@ -147,7 +148,8 @@ test('a removed shortcut is unpinned unless the removal is undone', async () => 
 
 test('the dock suggestion adds the default apps in order', async () => {
   const app = await startTestApp();
-  await app.runSaga(acceptDockSuggestion);
+  const defaultPackages = await app.phone.appManager.listDefaultPackages();
+  await app.runSaga(acceptDockSuggestion, suggestDockApps(app.select(selectApps), defaultPackages));
   expect(app.select(selectHomeItems).map(item => item.label)).toEqual(['Phone', 'Messages', 'Browser', 'Camera']);
 });
 

@@ -10,7 +10,7 @@ import { appLaunchRequested, packageUninstalled, selectAreAppsLoaded } from '../
 import { getTranslator } from '../settings/localization';
 import { toastShown, type Toast } from '../toasts/slice';
 import type { StoreModule } from '../types';
-import { runDeviceAction } from './deviceAction';
+import { openStorePage } from './deviceAction';
 import { releaseShortcuts } from './shortcutRelease';
 import {
   itemAppended,
@@ -37,8 +37,7 @@ export function* openStoredApp(appId: string): SagaGenerator<void> {
     yield* put(appLaunchRequested(app?.id ?? appId));
     return;
   }
-  const url = `market://details?id=${encodeURIComponent(getPackageName(appId))}`;
-  yield* runDeviceAction('open a store page', ({ system }) => system.openUrl(url));
+  yield* openStorePage(getPackageName(appId));
 }
 
 /** Adds `item` and reports the page that it is on. */

@@ -72,7 +72,7 @@ function ExchangeCard({ title, lastMessageAt, question, latestText, onPress }: E
   const hasFooter = height >= 150 && width >= 220;
   const size = hasFooter ? 14 : 12;
   const questionHeight =
-    hasBubbles && height >= 130 && question !== undefined && question !== title
+    hasBubbles && height >= 100 && question !== undefined && question !== title
       ? BUBBLE_SPACING + getLineHeight(size)
       : 0;
   const textHeight =

@@ -10,7 +10,7 @@ import { getProviderKey, parseHostedConfig } from '../../domain/widgets/hosted';
 import type { Services } from '../../services';
 import type { Unsubscribe } from '../../services/subscription';
 import type { WidgetProvider } from '../../services/widgets';
-import { runDeviceAction } from '../../store/layout/deviceAction';
+import { openStorePage } from '../../store/layout/deviceAction';
 import { bindHostedWidget } from '../../store/widgets/hostedSagas';
 import { selectIsBindingPending, selectWidgetRecord, widgetRecordsBinding } from '../../store/widgets/slice';
 import { Notice, PendingCard } from '../components/states';
@@ -42,11 +42,10 @@ function UnboundWidget(): ReactElement {
   const provider = query.data.find(candidate => getProviderKey(candidate) === getProviderKey(config));
   if (provider)
     return <Notice actionLabel={t('state.setUp')} onPress={() => runSaga(bindHostedWidget, item.id, provider)} />;
-  const url = `market://details?id=${encodeURIComponent(getPackageName(config.component))}`;
   return (
     <Notice
       actionLabel={t('hosted.install')}
-      onPress={() => runSaga(runDeviceAction, 'open a store page', ({ system }: Services) => system.openUrl(url))}
+      onPress={() => runSaga(openStorePage, getPackageName(config.component))}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../services/subscription';
 import type { Runtime } from '../../store/runtime';
 import type { RefreshScheduler } from './scheduler';
 
-export const BATTERY_SAVER_INTERVAL_MS = 30 * 60_000;
+const BATTERY_SAVER_INTERVAL_MS = 30 * 60_000;
 
 /** Data from outside the store. It is polled at `intervalMs`, or read again when `subscribe` reports a change. */
 export type WidgetQuery<Data> = { key: string; loadData: (runtime: Runtime) => Promise<Data> } & (

@@ -14,6 +14,8 @@ import { parseCalculationText } from '../../../nlu/slots/calculation';
 import { selectDeviceLocale } from '../../../store/device/slice';
 import { selectLanguage } from '../../../store/settings/slice';
 
+const MIN_CALCULATION_LENGTH = 2;
+
 /** Returns `null` unless `query` is a calculation that has a value. Parsing follows the render of the keystroke. */
 export function useCalculation(query: string): CalculationCardProps | null {
   const t = useTranslator('math');
@@ -23,7 +25,7 @@ export function useCalculation(query: string): CalculationCardProps | null {
   const text = useDeferredValue(query, '');
   return useMemo(() => {
     const context = { language, region, now: clock.getNow() };
-    const calculation = text === '' ? null : parseCalculationText(text, context);
+    const calculation = text.length < MIN_CALCULATION_LENGTH ? null : parseCalculationText(text, context);
     if (!calculation || calculation.type === 'number' || calculation.type === 'comparison') return null;
     const outcome = evaluateCalculation(calculation);
     if ('errorCode' in outcome) return null;

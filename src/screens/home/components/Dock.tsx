@@ -2,27 +2,47 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { AppIcon } from '../../../components/AppIcon';
 import { Button, IconButton } from '../../../components/Button';
 import { useTranslator } from '../../../components/hooks/useLocalization';
 import { useRuntime } from '../../../components/hooks/useRuntime';
-import { Text } from '../../../components/Text';
+import { useServiceQuery } from '../../../components/hooks/useServiceQuery';
+import { suggestDockApps } from '../../../domain/layout/appList';
 import type { HomeGeometry } from '../../../domain/layout/geometry';
 import { DOCK_PAGE } from '../../../domain/layout/schemas';
+import type { Services } from '../../../services';
+import { selectVisibleApps } from '../../../store/drawer/slice';
 import { acceptDockSuggestion } from '../../../store/homeSetup/sagas';
 import { dockSuggestionDismissed, selectIsDockSuggestionDismissed } from '../../../store/homeSetup/slice';
 import { selectHomeItems } from '../../../store/layout/slice';
 import { PageItems } from './PageItems';
 
-function DockSuggestion(): ReactElement {
+function listDefaultPackages({ appManager }: Services): Promise<string[]> {
+  return appManager.listDefaultPackages();
+}
+
+function DockSuggestion({ iconSize }: { iconSize: number }): ReactElement | null {
   const t = useTranslator('home');
   const dispatch = useDispatch();
   const { runSaga } = useRuntime();
+  const { data: defaultPackages, hasFailed } = useServiceQuery(listDefaultPackages);
+  const apps = suggestDockApps(useSelector(selectVisibleApps), defaultPackages ?? []);
+  if (apps.length === 0 || !(defaultPackages || hasFailed)) return null;
   return (
-    <View className="flex-1 flex-row items-center pl-5 pr-1">
-      <Text variant="footnote" weight="medium" numberOfLines={3} maxFontSizeMultiplier={1.2} className="flex-1 pr-2">
-        {t('dockSuggestion.message')}
-      </Text>
-      <Button label={t('dockSuggestion.accept')} onPress={() => runSaga(acceptDockSuggestion)} />
+    <View className="flex-1 flex-row items-center pl-3.5 pr-1">
+      <View
+        accessible
+        role="img"
+        aria-label={t('dockSuggestion.message', { names: apps.map(app => app.label).join(', ') })}
+        className="flex-1 flex-row overflow-hidden"
+      >
+        {apps.map(({ id }) => (
+          <View key={id} className="-mr-2.5 rounded-full border-2 border-[#141734]">
+            <AppIcon appId={id} size={iconSize} />
+          </View>
+        ))}
+      </View>
+      <Button label={t('dockSuggestion.accept')} onPress={() => runSaga(acceptDockSuggestion, apps)} />
       <IconButton
         icon={X}
         size={18}
@@ -52,7 +72,7 @@ export function Dock({
         <View
           className={`flex-1 border-separator ${isBare ? 'mx-6 border-t' : 'mx-4 rounded-[32px] border bg-[#14173499]'}`}
         >
-          {showsSuggestion && <DockSuggestion />}
+          {showsSuggestion && <DockSuggestion iconSize={geometry.width < 380 ? 36 : 44} />}
         </View>
       )}
       <PageItems

@@ -1,17 +1,17 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import House from 'lucide-react-native/icons/house';
-import Pointer from 'lucide-react-native/icons/pointer';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Palette from 'lucide-react-native/icons/palette';
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button } from '../../../components/Button';
 import { useIsHomeRoleHeld } from '../../../components/hooks/useHomeRole';
 import { useTranslator } from '../../../components/hooks/useLocalization';
 import { useRuntime } from '../../../components/hooks/useRuntime';
-import { Icon } from '../../../components/Icon';
+import { Icon, IconBadge } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { getAreaFrame, type HomeGeometry } from '../../../domain/layout/geometry';
+import { getAreaFrame, WIDGET_MARGIN, type HomeGeometry } from '../../../domain/layout/geometry';
 import { getPageRowCount } from '../../../domain/layout/grid';
 import { FIRST_CELL } from '../../../domain/layout/operations';
 import { DOCK_PAGE, MAIN_PAGE } from '../../../domain/layout/schemas';
@@ -19,33 +19,39 @@ import { selectRecentApps } from '../../../store/appUsage/slice';
 import { requestHomeRole } from '../../../store/homeSetup/sagas';
 import { selectHomeItems } from '../../../store/layout/slice';
 import { getFrameStyle } from '../frameStyle';
+import { TOOLS_PAGE, type HomeControls } from '../hooks/useHomeNavigation';
 
-const TIPS = [
-  ['drawer', ArrowUp],
-  ['tools', ArrowLeft],
-  ['edit', Pointer],
-] as const;
 const EXPERIENCED_APP_COUNT = 5;
-const MIN_HEIGHT = 120;
-const MIN_HEIGHT_WITH_BUTTON = 190;
+const MIN_HEIGHT = 140;
+const MIN_HEIGHT_WITH_ROLE_ROW = 190;
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
 
-function HomeRoleButton(): ReactElement | null {
+function HomeRoleRow(): ReactElement | null {
   const t = useTranslator('settings');
   const { runSaga } = useRuntime();
   if (useIsHomeRoleHeld() !== false) return null;
   return (
-    <Button
-      icon={House}
-      label={t('homeRole.request')}
-      variant="surface"
-      className="mt-2 border border-track"
+    <Pressable
+      role="button"
       onPress={() => runSaga(requestHomeRole)}
-    />
+      className="h-12 flex-row items-center gap-2.5 border-t border-separator px-5 active:opacity-60"
+    >
+      <Icon icon={House} color="link" size={18} />
+      <Text {...TEXT_PROPS} weight="medium" className="flex-1">
+        {t('homeRole.request')}
+      </Text>
+      <Icon icon={ChevronRight} color="muted" size={18} />
+    </Pressable>
   );
 }
 
+interface GestureTipsProps {
+  geometry: HomeGeometry;
+  controls: HomeControls;
+}
+
 /** Explains the gestures on an empty home screen, until the user has placed an item or opened several apps. */
-export function GestureTips({ geometry }: { geometry: HomeGeometry }): ReactElement | null {
+export function GestureTips({ geometry, controls }: GestureTipsProps): ReactElement | null {
   const t = useTranslator('home');
   const hasItems = useSelector(selectHomeItems).some(item => item.page !== DOCK_PAGE);
   const launchedAppCount = useSelector(selectRecentApps).length;
@@ -55,17 +61,35 @@ export function GestureTips({ geometry }: { geometry: HomeGeometry }): ReactElem
     h: getPageRowCount(geometry, MAIN_PAGE),
   });
   if (hasItems || launchedAppCount >= EXPERIENCED_APP_COUNT || frame.height < MIN_HEIGHT) return null;
+
+  const tips = [
+    ['drawer', LayoutGrid, 'primary', () => controls.setDrawerOpen(true)],
+    ['tools', Wrench, 'teal', () => controls.showPage(TOOLS_PAGE)],
+    ['edit', Palette, 'pink', () => controls.setEditing(true)],
+  ] as const;
   return (
-    <View className="items-center justify-center gap-2" style={getFrameStyle(frame)}>
-      {TIPS.map(([name, icon]) => (
-        <View key={name} className="flex-row items-center gap-2 rounded-full bg-[#0B0D2680] py-2 pl-3 pr-4">
-          <Icon icon={icon} color="link" size={15} />
-          <Text variant="footnote" maxFontSizeMultiplier={1.25}>
-            {t(`tips.${name}`)}
-          </Text>
+    <View style={getFrameStyle(frame, WIDGET_MARGIN)}>
+      <View className="rounded-widget border border-separator bg-card">
+        <View className="flex-row">
+          {tips.map(([name, icon, color, onPress]) => (
+            <Pressable
+              key={name}
+              role="button"
+              onPress={onPress}
+              className="flex-1 items-center py-4 active:opacity-60"
+            >
+              <IconBadge icon={icon} color={color} size={44} />
+              <Text {...TEXT_PROPS} variant="footnote" weight="semibold" className="pt-2.5">
+                {t(`tips.${name}.title`)}
+              </Text>
+              <Text {...TEXT_PROPS} variant="caption" tone="muted">
+                {t(`tips.${name}.gesture`)}
+              </Text>
+            </Pressable>
+          ))}
         </View>
-      ))}
-      {frame.height >= MIN_HEIGHT_WITH_BUTTON && <HomeRoleButton />}
+        {frame.height >= MIN_HEIGHT_WITH_ROLE_ROW && <HomeRoleRow />}
+      </View>
     </View>
   );
 }

@@ -71,7 +71,7 @@ export const HomePage = memo(function HomePage({
         {page === MAIN_PAGE && (
           <>
             <ModeContent geometry={geometry} isPaused={!isVisible} onOpenDrawer={() => controls.setDrawerOpen(true)} />
-            {!isEditing && <GestureTips geometry={geometry} />}
+            {!isEditing && !draggedItemId && <GestureTips geometry={geometry} controls={controls} />}
           </>
         )}
         <PageItems page={page} geometry={geometry} isVisible={isVisible} draggedItemId={draggedItemId} />

@@ -170,6 +170,7 @@ export function CountdownSection({ config, onChange }: SectionProps<'countdown'>
     <>
       <TextField
         label={t('countdown.event')}
+        placeholder={t('countdown.eventHint')}
         defaultValue={config.title}
         maxLength={MAX_EVENT_TITLE_LENGTH}
         onChangeText={title => onChange({ title })}

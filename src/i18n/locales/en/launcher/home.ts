@@ -38,12 +38,12 @@ export const home = {
     moveDown: 'Move down',
   },
   tips: {
-    drawer: 'Swipe up for your apps',
-    tools: 'Swipe left for Tools',
-    edit: 'Touch and hold to make it yours',
+    drawer: { title: 'Your apps', gesture: 'Swipe up' },
+    tools: { title: 'Tools', gesture: 'Swipe left' },
+    edit: { title: 'Make it yours', gesture: 'Touch and hold' },
   },
   dockSuggestion: {
-    message: 'Keep your everyday apps here?',
+    message: 'Suggested for the dock: {{names}}',
     accept: 'Fill dock',
     dismiss: 'No, thanks',
   },

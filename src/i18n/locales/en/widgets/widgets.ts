@@ -111,7 +111,7 @@ export const widgets = {
   },
   settings: {
     removedTitle: 'This widget was removed',
-    removedMessage: 'Press and hold the home screen to add it again.',
+    removedMessage: 'Touch and hold the home screen to add it again.',
     card: 'Show a background',
     remove: 'Remove {{name}}',
   },
@@ -149,6 +149,7 @@ export const widgets = {
     daysAgo_one: '{{count}} day ago',
     daysAgo: '{{count}} days ago',
     event: 'Event name',
+    eventHint: 'A trip, a birthday…',
     date: 'Date',
     chooseDate: 'Choose',
   },

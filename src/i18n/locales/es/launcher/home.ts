@@ -40,12 +40,12 @@ export const home: typeof english = {
     moveDown: 'Mover abajo',
   },
   tips: {
-    drawer: 'Desliza hacia arriba: tus apps',
-    tools: 'Desliza a la izquierda: Herramientas',
-    edit: 'Mantén pulsado para personalizar',
+    drawer: { title: 'Tus apps', gesture: 'Desliza ↑' },
+    tools: { title: 'Herramientas', gesture: 'Desliza ←' },
+    edit: { title: 'Personalizar', gesture: 'Mantén pulsado' },
   },
   dockSuggestion: {
-    message: '¿Pongo aquí tus apps de cada día?',
+    message: 'Sugerencias para el dock: {{names}}',
     accept: 'Añadirlas',
     dismiss: 'No, gracias',
   },
@@ -72,7 +72,7 @@ export const home: typeof english = {
     name: 'Nombre de la carpeta',
     create: 'Nueva carpeta',
     moveOut: 'Sacar de la carpeta',
-    hint: 'Mantén pulsada una app para ordenarla o sacarla',
+    hint: 'Mantén pulsada una app para moverla',
   },
   edit: {
     widgets: 'Widgets',

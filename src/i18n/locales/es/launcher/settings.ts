@@ -30,7 +30,7 @@ export const settings: typeof english = {
     detail: 'Solo cuando preguntas con la voz',
     paused: 'En pausa por el ahorro de batería',
   },
-  announceMessages: { title: 'Anunciar mensajes', detail: 'Lee en voz alta los mensajes nuevos' },
+  announceMessages: { title: 'Anunciar mensajes', detail: 'Los lee en voz alta al llegar' },
   needsNotificationAccess: 'Necesita acceso a las notificaciones',
   voice: {
     title: 'Voz',
@@ -105,7 +105,7 @@ export const settings: typeof english = {
   },
   readScreen: {
     title: 'Leer la pantalla',
-    detail: 'Lee en voz alta o resume lo que ves',
+    detail: 'Te lee o resume lo que ves',
     footer:
       'El texto de la pantalla nunca se guarda y se olvida a los 10 minutos. Solo sale de tu teléfono si pides un resumen.',
   },
@@ -126,7 +126,7 @@ export const settings: typeof english = {
     title: 'Privacidad',
     detail: 'Qué sale de tu teléfono',
     headline: 'Qué sale de tu teléfono',
-    introduction: 'Muy poco, y solo hacia el servidor de Nimbo. No hay anuncios y no se vende nada.',
+    introduction: 'Muy poco, y solo hacia el servidor de Nimbo. Sin anuncios ni venta de datos.',
     local: 'Se queda en este teléfono',
     remote: 'Se envía cuando lo usas',
     topic: {

@@ -11,9 +11,9 @@ export const backgrounds: typeof english = {
   batterySaverNote: 'Con el ahorro de batería, las escenas no se mueven.',
   lockScreen: {
     title: 'Pantalla de bloqueo',
-    subtitle: 'Muestra una imagen fija de tu fondo',
+    subtitle: 'Una imagen fija de tu fondo',
     confirmTitle: '¿Cambiar la imagen de la pantalla de bloqueo?',
-    confirmMessage: 'Seguirá a tu fondo de Nimbo. Si lo desactivas, no volverá la imagen anterior.',
+    confirmMessage: 'Mostrará tu fondo de Nimbo. Si lo desactivas, no volverá la imagen anterior.',
     confirm: 'Cambiar',
     failure: 'Tu teléfono no dejó que Nimbo cambiara la pantalla de bloqueo.',
   },

@@ -159,6 +159,7 @@ export const widgets: typeof english = {
     daysAgo_one: 'Hace {{count}} día',
     daysAgo: 'Hace {{count}} días',
     event: 'Nombre del evento',
+    eventHint: 'Un viaje, un cumpleaños…',
     date: 'Fecha',
     chooseDate: 'Elegir',
   },
