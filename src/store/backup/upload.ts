@@ -61,13 +61,15 @@ export function* listChangedRecords(): SagaGenerator<LocalRecord[]> {
 }
 
 /** Returns the records that bring a conversation's messages up to date, and its ledger entry after their upload. */
-function* diffMessages({ id, content, updatedAt }: BackupRecord): SagaGenerator<[BackupRecord[], string[]]> {
+function* diffMessages(
+  { id, content, updatedAt }: BackupRecord,
+  uploadedFingerprints: Set<string>,
+): SagaGenerator<[BackupRecord[], string[]]> {
   const collection = MESSAGE_COLLECTION_PREFIX + id;
   if (content === null) return [[{ collection, id: COLLECTION_TOMBSTONE_ID, updatedAt, content }], []];
 
   const services = yield* getServices();
   const messages = yield* call(getMessageRepository(services).readMessages, id);
-  const uploadedFingerprints = new Set((yield* readLedger(MESSAGE_LEDGER, [id])).get(id));
   const records = messages
     .filter(message => !uploadedFingerprints.has(getMessageFingerprint(message)))
     .filter(message => checkRestorable(messageSchema, message, services.logger))
@@ -87,6 +89,8 @@ function* diffMessages({ id, content, updatedAt }: BackupRecord): SagaGenerator<
 export function* uploadChanges(generation: number, clockOffsetMs: number): SagaGenerator<number> {
   const { clock } = yield* getServices();
   const changes = yield* listChangedRecords();
+  const conversationIds = changes.filter(({ binding }) => binding === conversationsBinding).map(({ id }) => id);
+  const messageLedger = yield* readLedger(MESSAGE_LEDGER, conversationIds);
   const records: BackupRecord[] = [];
   const recordEntries: [string, RecordEntry][] = [];
   const messageEntries: [string, string[]][] = [];
@@ -118,7 +122,7 @@ export function* uploadChanges(generation: number, clockOffsetMs: number): SagaG
     const content = data.deletedAt === undefined ? encodeRecord(binding, data) : null;
     const record = { collection, id, updatedAt, content };
     if (binding === conversationsBinding) {
-      const [messageRecords, fingerprints] = yield* diffMessages(record);
+      const [messageRecords, fingerprints] = yield* diffMessages(record, new Set(messageLedger.get(id)));
       yield* addRecords([record, ...messageRecords]);
       messageEntries.push([id, fingerprints]);
     } else {
