@@ -1,10 +1,7 @@
 import { z } from 'zod';
-import { timeZoneSchema } from './ai';
 
 export const planSchema = z.enum(['free', 'monthly', 'yearly', 'lifetime']);
 export type Plan = z.infer<typeof planSchema>;
-
-export const accountQuerySchema = z.object({ timeZone: timeZoneSchema.optional() });
 
 /** Timestamps are epoch milliseconds. */
 export const accountSchema = z.object({

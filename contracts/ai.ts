@@ -3,7 +3,7 @@ import { languageSchema } from './language';
 import { MAX_ANSWER_LENGTH, MAX_HISTORY_EXCHANGE_COUNT, MAX_SUMMARY_TEXT_LENGTH, MAX_TURN_TEXT_LENGTH } from './limits';
 
 /** IANA time zone identifier, such as `Europe/Madrid`. */
-export const timeZoneSchema = z.string().min(1).max(64);
+const timeZoneSchema = z.string().min(1).max(64);
 
 const questionSchema = z.string().trim().min(1).max(MAX_TURN_TEXT_LENGTH);
 

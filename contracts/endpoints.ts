@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { accountQuerySchema, accountSchema } from './account';
+import { accountSchema } from './account';
 import { aiResponseSchema, reportRequestSchema, summaryRequestSchema, turnRequestSchema } from './ai';
 import { codeRequestSchema, sessionChangeSchema, sessionResponseSchema, signInRequestSchema } from './auth';
 import {
@@ -37,7 +37,6 @@ export const ENDPOINTS = {
     path: '/account',
     summary: 'Get the plan and the remaining AI turns',
     access: 'device',
-    request: accountQuerySchema,
     response: accountSchema,
   },
   deleteAccount: {

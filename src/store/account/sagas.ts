@@ -21,7 +21,7 @@ export function* storeAccount(account: Account): SagaGenerator<void> {
 export function* refreshAccount(): SagaGenerator<void> {
   yield* loadPersisted(accountBinding);
   const before = yield* select(selectAccount);
-  const account = yield* requestEndpoint('getAccount', {});
+  const account = yield* requestEndpoint('getAccount');
   const after = yield* select(selectAccount);
   // A sign-in or a purchase that finished during the request has stored a newer account.
   if (after?.userId === before?.userId && after?.plan === before?.plan) yield* storeAccount(account);

@@ -33,7 +33,7 @@ function* verifyPurchases(purchases: Purchase[]): SagaGenerator<PurchaseOutcome>
 
 export function* buyPlan(store: PurchaseService, plan: PaidPlan): SagaGenerator<PurchaseOutcome | 'cancelled'> {
   // The user is charged only if the server is reachable, the session is valid and the account lacks the plan.
-  const account = yield* requestEndpoint('getAccount', {});
+  const account = yield* requestEndpoint('getAccount');
   yield* storeAccount(account);
   if (account.email === null) return 'cancelled';
   if (account.plan === plan || account.plan === 'lifetime') return 'active';
