@@ -34,6 +34,13 @@ async function signInOnNewPhone(driver: PhoneDriver): Promise<void> {
   await switchPhone(driver, email, MISSING_PACKAGE_NAMES);
 }
 
+async function restoreOnNewPhone(driver: PhoneDriver): Promise<void> {
+  const t = driver.getTranslator('backup');
+  await signInOnNewPhone(driver);
+  await driver.pressButton(t('restore'));
+  await driver.page.getByText(t('restored')).waitFor();
+}
+
 export const premiumScenarios: Scenario[] = [
   {
     name: 'premium-plans',
@@ -93,10 +100,20 @@ export const premiumScenarios: Scenario[] = [
     name: 'premium-missing-apps',
     async prepareScreen(driver) {
       const t = driver.getTranslator('backup');
-      await signInOnNewPhone(driver);
-      await driver.pressButton(t('restore'));
+      await restoreOnNewPhone(driver);
       await driver.page.getByRole('button', { name: t('missingApps.title') }).click();
       await driver.page.getByText(t('missingApps.preinstalled')).waitFor();
+    },
+  },
+  {
+    name: 'premium-restored-home',
+    async prepareScreen(driver) {
+      await restoreOnNewPhone(driver);
+      await driver.pressHome();
+      await driver.page
+        .getByRole('button', { name: driver.getTranslator('home')('missingApp', { name: '' }) })
+        .first()
+        .waitFor();
     },
   },
   {

@@ -14,7 +14,8 @@ export async function requestCode(driver: PhoneDriver, email: string): Promise<s
   await driver.page.getByRole('textbox', { name: t('email.label') }).fill(email);
   await driver.pressButton(t('email.submit'));
   await driver.page.getByText(t('code.heading')).waitFor();
-  const [mail] = (await (await driver.page.request.get('/api/dev/mail')).json()) as Mail[];
+  const inbox = (await (await driver.page.request.get('/api/dev/mail')).json()) as Mail[];
+  const mail = inbox.find(({ to }) => to === email.trim().toLowerCase());
   return /\d+/.exec(mail!.subject)![0];
 }
 

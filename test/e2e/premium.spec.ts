@@ -33,6 +33,9 @@ test('restores conversations and lists missing apps on a new phone @acceptance-1
   expect(await driver.listCalls('system.openUrl')).toEqual(['market://details?id=org.example.chess']);
 
   await driver.restartApp();
+  await page.getByRole('button', { name: 'Maps, not installed' }).click();
+  await expect.poll(() => driver.listCalls('system.openUrl')).toEqual(['market://details?id=org.example.maps']);
+  await driver.pressHome();
   await driver.openRoute({ name: 'Conversations' });
   await page.getByText('What is 15% of 80').click();
   await expect(page.getByText('12', { exact: true })).toBeVisible();
