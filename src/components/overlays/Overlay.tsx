@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,18 +16,37 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** The `isCovered` setters of the visible overlays, topmost last. */
+const overlayStack: ((isCovered: boolean) => void)[] = [];
+
+/** Returns whether another overlay is on top of the calling one. */
+function useIsCovered(isVisible: boolean): boolean {
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    const updateStack = (): void => overlayStack.forEach(setter => setter(setter !== overlayStack.at(-1)));
+    overlayStack.push(setIsCovered);
+    updateStack();
+    return () => {
+      overlayStack.splice(overlayStack.indexOf(setIsCovered), 1);
+      updateStack();
+    };
+  }, [isVisible]);
+  return isCovered;
+}
+
 /** A modal layer in the app's theme. It is open while it is mounted; Back, Home and a tap outside call `onClose`. */
 export function Overlay({ label, onClose, className, children }: OverlayProps): ReactElement {
   const { windows } = useServices();
   const themeName = useAppThemeName();
   const isFocused = useIsFocused();
+  const isCovered = useIsCovered(isFocused);
   useBackHandler(true, onClose);
   useEffect(() => windows.onHomePress(onClose), [onClose, windows]);
   return (
     <Modal
       aria-label={label}
-      // react-native-web clears `role` while another modal is on top, and then falls back to this prop.
-      accessibilityRole="dialog"
+      aria-hidden={isCovered}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       navigationBarTranslucent
       onRequestClose={onClose}
