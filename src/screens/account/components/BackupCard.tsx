@@ -64,7 +64,9 @@ export function BackupCard({ account: { email, lastBackupAt } }: { account: Acco
       {...BADGES[failure ? 'failed' : state]}
       title={t(`states.${state}`)}
       message={
-        lastBackupAt === null ? t('neverBackedUp') : t('lastBackup', { time: formatDayAndTime(lastBackupAt, now) })
+        lastBackupAt === null
+          ? t('neverBackedUp')
+          : t('lastBackup', { time: formatDayAndTime(Math.min(lastBackupAt, now), now) })
       }
     >
       {conflict && (

@@ -46,7 +46,7 @@ export const backup: typeof english = {
   backedUp: 'Copia completada',
   restored: 'Restauración completada',
   setupChoice: {
-    title: '¿Qué pantalla de inicio y ajustes?',
+    title: 'Elige tu inicio y tus ajustes',
     message:
       'Los cambiaste en este teléfono después de tu última copia. Las conversaciones y la memoria se combinan en ambos casos.',
     backup: 'Usar los de mi copia',
