@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { codegenConfig } from '../../package.json';
 import { readSourceFiles, type SourceFiles } from './kotlinSource';
 
-export function runNodeScript(scriptPath: string, ...options: string[]): void {
+function runNodeScript(scriptPath: string, ...options: string[]): void {
   execFileSync(process.execPath, [join('node_modules', scriptPath), ...options], { stdio: 'inherit' });
 }
 
