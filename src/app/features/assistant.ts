@@ -1,4 +1,5 @@
 import { assistantModule } from '../../assistant';
+import { historyPreloadModule } from '../../assistant/historyPreload';
 import { quotaModule } from '../../store/cloud/slice';
 import { conversationsModule } from '../../store/conversations/sagas';
 import { sessionModule } from '../../store/conversations/sessionSagas';
@@ -6,7 +7,14 @@ import { speechSlice } from '../../store/speech/slice';
 import type { Feature } from './types';
 
 export const assistantFeature: Feature = {
-  storeModules: [assistantModule, conversationsModule, sessionModule, quotaModule, { slice: speechSlice }],
+  storeModules: [
+    assistantModule,
+    historyPreloadModule,
+    conversationsModule,
+    sessionModule,
+    quotaModule,
+    { slice: speechSlice },
+  ],
   screens: {
     Voice: {
       getComponent: () => require('../../screens/voice/VoiceScreen').VoiceScreen,
