@@ -8,8 +8,8 @@ import { loadFacts } from '../store/memory/sagas';
 import { matchAnswer } from './understanding/matchAnswer';
 
 const QUESTION_PATTERNS: Record<Language, string> = {
-  en: `^ (<whatIs> | (when|where|who) (is|are) | when's | where's | who's | tell me | where did i (put|leave)) {key:phrase} +3`,
-  es: '^ (<whatIs> | (cuándo|quién) es | dónde (está|están|dejé|puse) | dime) {key:phrase} +3',
+  en: `^ (<whatIs> | (when|where|who) (is|are) | when's | where's | who's | tell me | i forgot | where did i (put|leave)) {key:phrase} +3`,
+  es: '^ (<whatIs> | (cuándo|quién) es | dónde (está|están|dejé|puse) | dime | olvidé | he olvidado | se me (olvidó|ha olvidado)) {key:phrase} +3',
 };
 
 /** "When is the anniversary?" also reads as a question about the calendar. */

@@ -6,12 +6,16 @@ import { CompiledGrammar } from '../../nlu/grammar/compiledGrammar';
 import { matchText } from '../../nlu/grammar/matchText';
 import type { Grammar } from '../../nlu/grammar/types';
 import { LEXICONS } from '../../nlu/lexicon';
+import { startsInPastTense } from '../../nlu/lexicon/pastTense';
 import { SLOT_TYPES } from '../../nlu/slots/registry';
 import type { MatchContext } from '../../nlu/types';
 import { grammar as en } from './openQuestions.en';
 import { grammar as es } from './openQuestions.es';
 
 const OPEN_QUESTIONS: Record<Language, Grammar> = { en, es };
+
+/** Intents that a statement such as "I deleted the list" must not run. */
+const ACTION_INTENT_PATTERN = /^(?!dialog|math|memory\.save).+\.(?!query|convert|check|read|open)/;
 
 const compiledGrammars: Partial<Record<Language, CompiledGrammar>> = {};
 
@@ -27,5 +31,9 @@ export function matchCommands(text: string, context: MatchContext): Command[] {
   matchText(compiledGrammars[language], text, context).forEach(command =>
     commands.push(...splitAlarmCommand(command, context)),
   );
-  return commands;
+  const isStatement =
+    ACTION_INTENT_PATTERN.test(commands[0]?.intent ?? '') &&
+    startsInPastTense(text, language, compiledGrammars[language].findLemmas);
+  if (!isStatement) return commands;
+  return text.includes(',') ? matchCommands(text.slice(text.indexOf(',') + 1).trim(), context) : [];
 }
