@@ -17,7 +17,7 @@ import { createCancellationHandlers } from '../scheduledItems/cancellation';
 import { getActiveItems } from '../scheduledItems/lookup';
 import { moveItem } from '../scheduledItems/moveItem';
 import { createItemsBody, explainScheduleErrors } from '../scheduledItems/results';
-import { obtainTiming, queryTimedItems, setTimedItem } from '../scheduledItems/timedItems';
+import { obtainTimings, queryTimedItems, setTimedItem, setTimedItems } from '../scheduledItems/timedItems';
 import type { CommandHandlers, CommandResult } from '../types';
 import type { AlarmSelection, AlarmSetSlots, AlarmSnoozeSlots } from './slots';
 
@@ -51,8 +51,10 @@ function* setAlarm(slots: AlarmSetSlots): SagaGenerator<CommandResult> {
   if (isChange && (yield* getActiveItems('alarm')).length > 0) return yield* moveItem('alarm', slots, name);
   const result = name && !dateTime ? yield* switchNamedAlarmOn(name) : null;
   if (result) return result;
-  const timing = yield* obtainTiming('alarm', slots);
-  if ('kind' in timing) return timing;
+  const timings = yield* obtainTimings('alarm', slots);
+  if ('kind' in timings) return timings;
+  if (timings.length > 1) return yield* setTimedItems('alarm', name ?? '', timings);
+  const timing = timings[0]!;
   const equalAlarm = yield* findEqualAlarm(timing, name);
   return yield* setTimedItem('alarm', name ?? equalAlarm?.text ?? '', timing, equalAlarm);
 }

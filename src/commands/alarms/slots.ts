@@ -1,4 +1,5 @@
 import type { Command } from '../../domain/assistantResult';
+import { completeMoments, joinWeekdayLists } from '../../domain/time/listedMoments';
 import { resolveDueAt } from '../../domain/time/resolveDueAt';
 import type { DateTimeParts } from '../../domain/time/types';
 import type { ParseContext } from '../../nlu/types';
@@ -55,9 +56,9 @@ export function buildAlarmSetSlots(
 export function splitAlarmCommand(command: Command, context: ParseContext): Command[] {
   const { nextDateTime, ...slots }: AlarmSetSlots & { nextDateTime?: DateTimeParts } = command.slots;
   if (!nextDateTime) return [command];
-  const { day, time, recurrence } = { ...nextDateTime, ...slots.dateTime };
-  return (slots.dateTime ? [slots.dateTime, nextDateTime] : [nextDateTime]).map(parts => ({
+  const joinedParts = slots.dateTime ? joinWeekdayLists(slots.dateTime, nextDateTime) : nextDateTime;
+  return (joinedParts ? [joinedParts] : completeMoments([slots.dateTime ?? {}, nextDateTime])).map(dateTime => ({
     intent: command.intent,
-    slots: { ...buildAlarmSetSlots({ ...slots, dateTime: { day, time, recurrence, ...parts } }, context) },
+    slots: { ...buildAlarmSetSlots({ ...slots, dateTime }, context) },
   }));
 }

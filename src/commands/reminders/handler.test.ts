@@ -118,3 +118,36 @@ test('"mejor a las 6" moves the reminder that was just set', async () => {
   await app.submitTexts('recuérdame regar mañana a las 5', 'mejor a las 6');
   expect(app.listPendingTimes()).toEqual([createMarchTime(11, 18)]);
 });
+
+test.each([
+  ['en', ['remind me on Monday and Thursday at 9 am to run'], false],
+  ['en', ['remind me to run', 'Monday and Thursday', '9 am'], false],
+  ['en', ['set an alarm for 9 am on Monday and Thursday'], false],
+  ['es', ['recuérdame el lunes y el jueves a las 9 correr'], false],
+  ['es', ['pon una alarma para el lunes y el jueves a las 9'], false],
+  ['en', ['remind me every Monday and Thursday at 9 am to run'], true],
+  ['en', ['remind me on Mondays and Thursdays at 9 am to run'], true],
+  ['en', ['wake me at 9 on Monday and Thursday every week'], true],
+  ['en', ['set an alarm for 9 am every Monday and Thursday'], true],
+  ['en', ['set an alarm for every Monday and Thursday at 9 am'], true],
+  ['es', ['pon una alarma a las 9 todos los lunes y jueves'], true],
+  ['en', ['set a recurring alarm for 9 am on Monday and Thursday'], true],
+  ['es', ['recuérdame los lunes y jueves a las 9 correr'], true],
+])('(%s) %j repeats: %s', async (language, texts, isRepeating) => {
+  app = await startScheduleApp({ language });
+  await app.submitTexts(...texts);
+  expect(app.listItems()).toMatchObject(
+    (isRepeating ? [11] : [11, 15]).map(day => ({
+      dueAt: createMarchTime(day, 9),
+      weekdays: isRepeating ? [1, 4] : [],
+    })),
+  );
+});
+
+test('a second time keeps its own day', async () => {
+  await app.submitText('set an alarm for 7 am on weekdays and 9 am on Saturday');
+  expect(app.listItems()).toMatchObject([
+    { dueAt: createMarchTime(11, 7), weekdays: [1, 2, 3, 4, 5] },
+    { dueAt: createMarchTime(13, 9), weekdays: [] },
+  ]);
+});

@@ -1,3 +1,4 @@
+import { completeMoments } from '../../domain/time/listedMoments';
 import type { DateTimeParts } from '../../domain/time/types';
 import { parseDateTime } from '../../nlu/slots/dateTime';
 import { tokenizeText } from '../../nlu/tokenizer';
@@ -35,12 +36,8 @@ export function splitTimes(slots: ReminderSetSlots, request: string, context: Pa
     if (addedTimes.length === 0) continue;
     const addedText = request.slice(addedTokens[0]!.startOffset, addedTokens.at(-1)!.endOffset);
     const sharedText = text.replace(addedText, '').trim().replace(LEADING_LINK_PATTERN, '');
-    const { day = addedTimes.at(-1)?.day, recurrence = addedTimes.at(-1)?.recurrence } = dateTime;
-    return [dateTime, ...addedTimes].map(parts =>
-      addDueAt(
-        { text: sharedText, dateTime: { ...parts, day: parts.day ?? day, recurrence: parts.recurrence ?? recurrence } },
-        context,
-      ),
+    return completeMoments([dateTime, ...addedTimes]).map(parts =>
+      addDueAt({ text: sharedText, dateTime: parts }, context),
     );
   }
   return [slots];

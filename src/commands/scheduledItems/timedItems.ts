@@ -1,7 +1,7 @@
 import type { SagaGenerator } from 'typed-redux-saga';
 import { isPending, isRepeating, type ScheduledItem } from '../../domain/schedule/item';
 import { findOccurrence, matchItems, resolveNamedDays } from '../../domain/schedule/matching';
-import { resolveTiming } from '../../domain/schedule/spokenTiming';
+import { resolveTiming, splitSingleWeek } from '../../domain/schedule/spokenTiming';
 import { resolveFirstDueAt, type Timing } from '../../domain/schedule/transitions';
 import { listCandidateDays } from '../../domain/time/resolveDay';
 import { readClock } from '../../store/schedule/currentItems';
@@ -16,6 +16,8 @@ import { hasRepeatLimit } from './repeatLimit';
 import { createCancelCommand, createItemsBody, createSetResult, createShowAllAction } from './results';
 
 const MAX_SPOKEN_ITEM_COUNT = 5;
+/** Asks for a repetition from outside the date phrase: "a recurring alarm for Monday and Thursday". */
+const REPEAT_WORD_PATTERN = /\b(?:recurr|repeat|weekly|every week|rep[ií]t|semanal|cada semana)/i;
 
 export type TimedKind = 'alarm' | 'reminder';
 
@@ -32,6 +34,13 @@ export function* obtainTiming(kind: TimedKind, slots: DueSlots): SagaGenerator<T
   const partialKey = day && listCandidateDays(day, reading.now).length === 0 ? 'askDay' : 'askTime';
   const text = t(slots.dateTime ? partialKey : `${kind}.askWhen`);
   return { kind: 'question', text, command: { intent: `${kind}.set`, slots: { ...slots } }, slotName: 'dueAt' };
+}
+
+/** Like `obtainTiming`, for new items, of which one request can name several. */
+export function* obtainTimings(kind: TimedKind, slots: DueSlots): SagaGenerator<Timing[] | CommandResult> {
+  const timing = yield* obtainTiming(kind, slots);
+  if ('kind' in timing) return timing;
+  return REPEAT_WORD_PATTERN.test(yield* getRequestText()) ? [timing] : splitSingleWeek(timing, slots.dateTime);
 }
 
 /** Undo restores `previousItems`, or else cancels `item`. */
@@ -67,7 +76,7 @@ export function* setTimedItems(kind: TimedKind, text: string, timings: Timing[])
   const items: ScheduledItem[] = [];
   for (const timing of timings) items.push(yield* createItem({ kind, text, ...timing }));
   const when = (yield* getFormatter()).formatList(items.map(item => describeSchedule(item, item.createdAt)));
-  const reply = t(`${kind}.setNamed`, { text, when });
+  const reply = t(text ? `${kind}.setNamed` : 'alarm.set', { text, when });
   const undoCommand = createCancelCommand(kind, items);
   return { kind: 'done', title: t(`${kind}.setTitle`), text: reply, body: createItemsBody(items, reply), undoCommand };
 }

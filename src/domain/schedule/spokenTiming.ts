@@ -33,6 +33,15 @@ export function resolveTiming(
   return { dueAt: isElapsedTime && dueAt <= now ? (resolveDueAt(dateTime, now) ?? dueAt) : dueAt };
 }
 
+/** Returns a timing that does not repeat for each weekday of "on Monday and Thursday", and otherwise `timing` alone. */
+export function splitSingleWeek(timing: Timing, { recurrence }: DateTimeParts = {}): Timing[] {
+  const { wallClock, weekdays = [] } = timing;
+  if (recurrence?.kind !== 'weekly' || !recurrence.isSingleWeek || wallClock === undefined) return [timing];
+  return Array.from({ length: 7 }, (_, dayIndex) => ({ wallClock: wallClock + dayIndex * DAY_MS })).filter(day =>
+    weekdays.includes(new Date(day.wallClock).getUTCDay()),
+  );
+}
+
 /**
  * Returns the timing of `item` with only its time of day, or only its day, replaced by `parts`. An ambiguous hour is
  * the one nearer to the old time. Returns `null` when `parts` is a whole new timing.

@@ -46,7 +46,9 @@ export interface DayParts {
   unitOffset?: number;
 }
 
-export type Recurrence = { kind: 'weekly'; weekdays: Weekday[] } | { kind: 'interval'; interval: TimeSpan };
+/** With `isSingleWeek`, each weekday is meant once: "on Monday and Thursday". */
+export type Recurrence =
+  { kind: 'weekly'; weekdays: Weekday[]; isSingleWeek?: boolean } | { kind: 'interval'; interval: TimeSpan };
 
 /** A date and time as it was said, before it is resolved against the current time. JSON-serializable. */
 export interface DateTimeParts {

@@ -16,6 +16,8 @@ export interface Fields extends DayParts, Partial<TimeOfDay> {
   /** `ahead` counts from now, `after` and `before` from the named day or time, and a window is a range from today. */
   spanRole?: 'ahead' | 'after' | 'before' | 'nextWindow' | 'pastWindow' | 'interval';
   isRecurring?: boolean;
+  /** `weekdays` were listed without "every". */
+  isSingleWeek?: boolean;
   weekdays?: Weekday[];
   excludedWeekdays?: Weekday[];
   /** Ends a run of weekdays that starts at `weekday`. */
@@ -96,7 +98,8 @@ function buildRecurrence(fields: Fields): Recurrence | undefined {
     weekday =>
       (namedWeekdays.length === 0 || namedWeekdays.includes(weekday)) && !fields.excludedWeekdays?.includes(weekday),
   );
-  return { kind: 'weekly', weekdays };
+  const isSingleWeek = fields.isSingleWeek && !fields.isRecurring && !interval;
+  return { kind: 'weekly', weekdays, ...(isSingleWeek && { isSingleWeek }) };
 }
 
 /** Reads the first or last day of a unit other than a month: "the end of next week", "el último día de este año". */

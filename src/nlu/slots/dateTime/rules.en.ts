@@ -215,7 +215,10 @@ function createRecurrenceRules(): RuleTable {
       ['weeknights', { weekdays: WORKING_WEEKDAYS, period: 'night' }],
       ['weekends', { weekdays: WEEKEND_WEEKDAYS }],
     ],
-    listedWeekday: [...defineWeekdays(WEEKDAYS, weekday => ({ weekdays: [weekday] })), '<pluralWeekday>'],
+    listedWeekday: [
+      ...defineWeekdays(WEEKDAYS, weekday => ({ weekdays: [weekday] })),
+      ['<pluralWeekday>', { isRecurring: true }],
+    ],
     nextWeekday: [',|and|,_and|&|/? <listedWeekday>'],
     excludedWeekday: [
       ...[WEEKDAYS, PLURAL_WEEKDAYS].flatMap(names =>
@@ -227,7 +230,8 @@ function createRecurrenceRules(): RuleTable {
     repeatedDay: ['<weekday>', '<period>', '<nthWeekday> of_the_month?', '<date>', '<dayOrdinal>'],
     recurrence: [
       ['every|each <repeatedDay>', { isRecurring: true }],
-      'every|each|all? <weekdayList>',
+      'every|each|all <weekdayList>',
+      ['this? <weekdayList>', { isSingleWeek: true }],
       'every|all|the? <pluralWeekday>',
       `every|each|from? <weekday> ${UNTIL} <lastWeekday>`,
       ['every|each weekday|week_day|workday|work_day|working_day|business_day', { weekdays: WORKING_WEEKDAYS }],

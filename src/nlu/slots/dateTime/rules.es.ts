@@ -237,7 +237,8 @@ function createRecurrenceRules(): RuleTable {
       ['cada <repeatedDay>', { isRecurring: true }],
       ['todas_las|por_las|en_las|a_las <pluralPeriod>', { isRecurring: true }],
       'cada|los|todos_los|los_dias|todos_los_dias <listedWeekday>',
-      'cada|el|los|todos_los|los_dias? <weekdayList>',
+      ['el|este <weekdayList>', { isSingleWeek: true }],
+      'cada|los|todos_los|los_dias? <weekdayList>',
       `de|desde_el? <weekday> ${UNTIL} el? <lastWeekday>`,
       [
         'todos? los? dias laborables|laborales|habiles|de_semana|de_diario|de_trabajo|entre_semana',
