@@ -7,8 +7,8 @@ import { assistantOpened } from './slice';
 /** Reads the conversation list while the user speaks or types, so that the first reply does not wait for it. */
 export const historyPreloadModule: StoreModule = {
   *saga() {
-    const { loadBinding } = yield* getPersister();
+    const { loadBindings } = yield* getPersister();
     // After a failure, the turn reads again and reports it.
-    yield* takeLeading(assistantOpened, () => loadBinding(conversationsBinding).catch(() => null));
+    yield* takeLeading(assistantOpened, () => loadBindings([conversationsBinding]).catch(() => null));
   },
 };

@@ -12,8 +12,8 @@ function* showFailureToast(key: 'loadFailed' | 'saveFailed'): SagaGenerator<void
 }
 
 export function* loadStartupBindings(): SagaGenerator<void> {
-  const { bindings, loadBinding } = yield* getPersister();
-  yield* call(() => Promise.allSettled(bindings.filter(binding => binding.loadsAtStartup).map(loadBinding)));
+  const { bindings, loadBindings } = yield* getPersister();
+  yield* call(() => loadBindings(bindings.filter(binding => binding.loadsAtStartup)).catch(() => null));
   if (yield* select(selectHasLoadFailure)) yield* showFailureToast('loadFailed');
 }
 

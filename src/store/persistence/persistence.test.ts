@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { createFakePhone } from '../../../dev/fakes';
 import { flushPromises, startTestApp } from '../../../test/support/testApp';
+import { selectIsOnboardingComplete } from '../onboarding/slice';
 import { selectSettings, settingsChanged } from '../settings/slice';
 import { selectToast } from '../toasts/slice';
 import { QUARANTINE_PARTITION, readRecords } from './recordStorage';
+import { selectLoadStatus } from './slice';
 
 describe('persistence', () => {
   it('restores a changed value after a restart', async () => {
@@ -27,6 +29,20 @@ describe('persistence', () => {
     const quarantinedItems = await app.phone.storage.getItems(QUARANTINE_PARTITION, await app.listQuarantinedKeys());
     expect(Object.values(quarantinedItems)).toEqual([json]);
     expect(app.select(selectSettings).language).toBe('en');
+  });
+
+  it('reads all start-up values at once, and loads them although another one fails', async () => {
+    const { phone, select } = await startTestApp({
+      async preparePhone({ storage }) {
+        await storage.setItems('values', { settings: '{', isOnboardingComplete: '{"version":1,"data":true}' });
+        storage.failure.set('write');
+        jest.spyOn(storage, 'getItems');
+      },
+    });
+    const expectedKeys = expect.arrayContaining(['settings', 'isOnboardingComplete', 'appCache']);
+    expect(phone.storage.getItems).toHaveBeenCalledWith('values', expectedKeys);
+    expect(select(selectLoadStatus, 'settings')).toBe('failed');
+    expect(select(selectIsOnboardingComplete)).toBe(true);
   });
 
   it('writes nothing over data that it could not read', async () => {

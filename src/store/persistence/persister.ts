@@ -2,15 +2,15 @@ import type { Store } from '@reduxjs/toolkit';
 import type { CoreServices } from '../../services/core';
 import type { Unsubscribe } from '../../services/subscription';
 import type { PersistenceBinding } from './bindings';
-import { readRecords, writeRecords } from './recordStorage';
-import { loadStatusChanged, saveFailed } from './slice';
+import { decodeRecords, writeRecords } from './recordStorage';
+import { loadStatusesChanged, saveFailed, type LoadStatus } from './slice';
 
 const RETRY_DELAY_MS = 5_000;
 
 export interface Persister {
   bindings: PersistenceBinding[];
-  /** Reads `binding` into the store once. After a rejection, the next call reads again. */
-  loadBinding: (binding: PersistenceBinding) => Promise<void>;
+  /** Reads each binding into the store once. Rejects when one fails; the next call reads that one again. */
+  loadBindings: (bindings: PersistenceBinding[]) => Promise<void>;
   /** Resolves when the current state is in storage, and rejects when a write fails. */
   flushChanges: () => Promise<void>;
 }
@@ -22,9 +22,12 @@ interface BindingState {
   isLoaded: boolean;
 }
 
+type BindingEntry = [PersistenceBinding, BindingState];
+type StoredItems = Record<string, string | null>;
+
 export function createPersister(services: CoreServices, store: Store, bindings: PersistenceBinding[]): Persister {
   const bindingStates = new Map(
-    bindings.map((binding): [PersistenceBinding, BindingState] => [
+    bindings.map((binding): BindingEntry => [
       binding,
       {
         savedSource: binding.selectSource(store.getState()),
@@ -38,9 +41,15 @@ export function createPersister(services: CoreServices, store: Store, bindings: 
   let queuedFlush: Promise<void> | null = null;
   let cancelRetry: Unsubscribe | null = null;
 
-  async function readBinding(binding: PersistenceBinding, bindingState: BindingState): Promise<void> {
-    const keys = binding.fixedKeys ?? (await services.storage.listKeys(binding.partition));
-    const records = await readRecords(services, binding.partition, keys, binding);
+  async function readPartition(partition: string, entries: BindingEntry[]): Promise<StoredItems> {
+    const fixedKeys = entries.flatMap(([binding]) => (binding.partition === partition && binding.fixedKeys) || []);
+    const keys = fixedKeys.length > 0 ? fixedKeys : await services.storage.listKeys(partition);
+    return services.storage.getItems(partition, keys);
+  }
+
+  async function restoreBinding([binding, bindingState]: BindingEntry, partitionItems: StoredItems): Promise<void> {
+    const items = Object.entries(partitionItems).filter(([key]) => binding.fixedKeys?.includes(key) ?? true);
+    const records = await decodeRecords(services, binding.partition, items, binding);
     if (!binding.fixedKeys) {
       // A record that changed in memory before the read is newer than its stored version.
       for (const [key, data] of binding.selectRecords(store.getState())) {
@@ -50,24 +59,49 @@ export function createPersister(services: CoreServices, store: Store, bindings: 
     records.forEach((data, key) => bindingState.savedRecords.set(key, data));
     if (records.size > 0) store.dispatch(binding.createRestoreAction([...records.values()]));
     bindingState.isLoaded = true;
-    store.dispatch(loadStatusChanged({ bindingName: binding.name, status: 'loaded' }));
   }
 
-  function loadBinding(binding: PersistenceBinding): Promise<void> {
-    const bindingState = bindingStates.get(binding);
-    if (!bindingState) throw new Error(`binding ${binding.name} is not registered in a store module`);
-    bindingState.loadPromise ??= readBinding(binding, bindingState).catch((error: unknown) => {
-      bindingState.loadPromise = null;
-      services.logger.logError(`load ${binding.name}`, error);
-      store.dispatch(loadStatusChanged({ bindingName: binding.name, status: 'failed' }));
-      throw error;
+  /** Reads each partition of `entries` once, and reports all statuses in one action. Sets every `loadPromise`. */
+  function startLoading(entries: BindingEntry[]): void {
+    const reads = new Map<string, Promise<StoredItems>>();
+    const restorations = entries.map(async entry => {
+      const [{ name, partition }] = entry;
+      const read = reads.get(partition) ?? readPartition(partition, entries);
+      reads.set(partition, read);
+      try {
+        await restoreBinding(entry, await read);
+      } catch (error) {
+        services.logger.logError(`load ${name}`, error);
+        throw error;
+      }
     });
-    return bindingState.loadPromise;
+    const completion = Promise.allSettled(restorations).then(() => {
+      const statuses: Record<string, LoadStatus> = {};
+      for (const [{ name }, bindingState] of entries) {
+        statuses[name] = bindingState.isLoaded ? 'loaded' : 'failed';
+        if (!bindingState.isLoaded) bindingState.loadPromise = null;
+      }
+      store.dispatch(loadStatusesChanged(statuses));
+    });
+    entries.forEach(([, bindingState], index) => {
+      bindingState.loadPromise = completion.then(() => restorations[index]);
+    });
   }
 
-  async function writeBinding([binding, bindingState]: [PersistenceBinding, BindingState]): Promise<void> {
+  async function loadBindings(requestedBindings: PersistenceBinding[]): Promise<void> {
+    const entries = [...new Set(requestedBindings)].map((binding): BindingEntry => {
+      const bindingState = bindingStates.get(binding);
+      if (!bindingState) throw new Error(`binding ${binding.name} is not registered in a store module`);
+      return [binding, bindingState];
+    });
+    const unreadEntries = entries.filter(([, { loadPromise }]) => !loadPromise);
+    if (unreadEntries.length > 0) startLoading(unreadEntries);
+    await Promise.all(entries.flatMap(([, { loadPromise }]) => loadPromise ?? []));
+  }
+
+  async function writeBinding([binding, bindingState]: BindingEntry): Promise<void> {
     // Writing before a successful read could replace stored data with defaults.
-    if (!bindingState.isLoaded) await loadBinding(binding);
+    if (!bindingState.isLoaded) await loadBindings([binding]);
     const source = binding.selectSource(store.getState());
     const records = new Map(binding.selectRecords(store.getState()));
     const changedRecords = [...records].filter(([key, data]) => data !== bindingState.savedRecords.get(key));
@@ -78,7 +112,7 @@ export function createPersister(services: CoreServices, store: Store, bindings: 
     bindingState.savedRecords = records;
   }
 
-  function listChangedBindings(): [PersistenceBinding, BindingState][] {
+  function listChangedBindings(): BindingEntry[] {
     const state: unknown = store.getState();
     return [...bindingStates].filter(([binding, { savedSource }]) => binding.selectSource(state) !== savedSource);
   }
@@ -110,5 +144,5 @@ export function createPersister(services: CoreServices, store: Store, bindings: 
     if (!queuedFlush && !cancelRetry && listChangedBindings().length > 0) void flushChanges();
   });
 
-  return { bindings, loadBinding, flushChanges };
+  return { bindings, loadBindings, flushChanges };
 }

@@ -31,15 +31,15 @@ export function decodeRecord<Data>(format: RecordFormat<Data>, json: string): Da
   return format.schema.parse(pendingMigrations.reduce((migratedData, migrate) => migrate(migratedData), data));
 }
 
-/** Reads the records at `keys`. An unreadable record is moved to the quarantine partition and left out. */
-export async function readRecords<Data>(
+/** Decodes `items` of `partition`. An unreadable record is moved to the quarantine partition and left out. */
+export async function decodeRecords<Data>(
   { clock, logger, storage }: StorageServices,
   partition: string,
-  keys: string[],
+  items: [key: string, json: string | null][],
   format: RecordFormat<Data>,
 ): Promise<Map<string, Data>> {
   const records = new Map<string, Data>();
-  for (const [key, json] of Object.entries(await storage.getItems(partition, keys))) {
+  for (const [key, json] of items) {
     if (json === null) continue;
     try {
       records.set(key, decodeRecord(format, json));
@@ -50,6 +50,15 @@ export async function readRecords<Data>(
     }
   }
   return records;
+}
+
+export async function readRecords<Data>(
+  services: StorageServices,
+  partition: string,
+  keys: string[],
+  format: RecordFormat<Data>,
+): Promise<Map<string, Data>> {
+  return decodeRecords(services, partition, Object.entries(await services.storage.getItems(partition, keys)), format);
 }
 
 /** Writes `records` in one transaction. */

@@ -1,4 +1,4 @@
-import { all, call, getContext, type SagaGenerator } from 'typed-redux-saga';
+import { call, getContext, type SagaGenerator } from 'typed-redux-saga';
 import type { PersistenceBinding } from './bindings';
 import type { Persister } from './persister';
 
@@ -8,8 +8,8 @@ export function* getPersister(): SagaGenerator<Persister> {
 
 /** Returns once the records of `bindings` are in the store. Throws when storage cannot be read. */
 export function* loadPersisted(...bindings: PersistenceBinding[]): SagaGenerator<void> {
-  const { loadBinding } = yield* getPersister();
-  yield* all(bindings.map(binding => call(loadBinding, binding)));
+  const { loadBindings } = yield* getPersister();
+  yield* call(loadBindings, bindings);
 }
 
 /** Returns once the current state is in storage. Throws when a write fails. */

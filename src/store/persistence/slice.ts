@@ -8,9 +8,8 @@ export const persistenceSlice = createSlice({
   name: 'persistence',
   initialState,
   reducers: {
-    loadStatusChanged(state, { payload }: PayloadAction<{ bindingName: string; status: LoadStatus }>) {
-      state[payload.bindingName] = payload.status;
-    },
+    /** The payload holds statuses by binding name. */
+    loadStatusesChanged: (state, { payload }: PayloadAction<typeof initialState>) => ({ ...state, ...payload }),
   },
   selectors: {
     selectLoadStatus: (state, bindingName: string): LoadStatus => state[bindingName] ?? 'loading',
@@ -18,7 +17,7 @@ export const persistenceSlice = createSlice({
   },
 });
 
-export const { loadStatusChanged } = persistenceSlice.actions;
+export const { loadStatusesChanged } = persistenceSlice.actions;
 export const { selectLoadStatus, selectHasLoadFailure } = persistenceSlice.selectors;
 
 export const saveFailed = createAction('persistence/saveFailed');
