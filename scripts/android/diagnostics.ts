@@ -31,7 +31,10 @@ export function filterDiagnostics(compilerLog: string, sources: SourceFiles): st
     const unresolvedName = /^unresolved reference '(\w+)'/i.exec(message)?.[1];
     const file = files.find(entry => entry.path === path);
     if (unresolvedName && file) {
-      const linePrefix = sources[path]?.split('\n')[Number(line) - 1]?.slice(0, Number(column) - 1) ?? '';
+      const sourceLine = sources[path]?.split('\n')[Number(line) - 1] ?? '';
+      // An inferred type, such as that of `it`, is reported at an expression that does not name it.
+      if (!sourceLine.startsWith(unresolvedName, Number(column) - 1)) return [];
+      const linePrefix = sourceLine.slice(0, Number(column) - 1);
       const isMissing =
         !linePrefix.startsWith('import ') && lacksImport(unresolvedName, /(\.|::)$/.test(linePrefix), file, files);
       return isMissing ? [`${path}:${line}:${column}: error: ${unresolvedName} is neither imported nor qualified`] : [];

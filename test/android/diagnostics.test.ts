@@ -35,3 +35,8 @@ test('keeps only the errors that do not involve an unresolved type', () => {
   const mismatch = "A.kt:2:1: error: [RETURN_TYPE_MISMATCH] Expected 'String', actual '??? (Unknown type)'.";
   expect(filterDiagnostics(`${reassignment}\n${mismatch}`, {})).toEqual([reassignment]);
 });
+
+test('ignores the inferred type of a lambda parameter', () => {
+  const compilerLog = "A.kt:2:9: error: [UNRESOLVED_REFERENCE] Unresolved reference 'Uri'.";
+  expect(filterDiagnostics(compilerLog, { 'A.kt': 'package app.nimbo\nobserve { emit() }' })).toEqual([]);
+});
