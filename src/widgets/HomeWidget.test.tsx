@@ -1,20 +1,13 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { createFakePhone } from '../../dev/fakes';
-import { applySetup } from '../../dev/samples/setup';
-import { flushPromises, TEST_NOW } from '../../test/support/testApp';
-import { getRuntime } from '../app/runtime';
+import { startRenderRuntime } from '../../test/support/renderApp';
+import { flushPromises } from '../../test/support/testApp';
 import { RuntimeContext } from '../components/hooks/useRuntime';
 import { WIDGET_TYPES } from '../domain/widgets/catalog';
 import { HomeWidget } from './HomeWidget';
 
-async function renderWidgets(refs, preparePhone, { setup = 'sample', ...widgetProps } = {}) {
-  const phone = createFakePhone({ frozenAt: TEST_NOW });
-  phone.network.isOnline.set(false);
-  preparePhone?.(phone);
-  const runtime = getRuntime(phone);
-  await runtime.startup;
-  await runtime.runSaga(applySetup, phone, setup).toPromise();
+async function renderWidgets(refs, preparePhone, { setup, ...widgetProps } = {}) {
+  const { phone, runtime } = await startRenderRuntime({ preparePhone, setup });
   const items = refs.map(ref => ({ id: ref, ref, config: {} }));
   const createTree = (width, height) => (
     <RuntimeContext value={runtime}>

@@ -1,26 +1,16 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createFakePhone } from '../../../dev/fakes';
-import { applySetup } from '../../../dev/samples/setup';
-import { SafeAreaProvider } from '../../../dev/views/SafeAreaProvider';
-import { TEST_NOW } from '../../../test/support/testApp';
-import { App } from '../../app/App';
-import { getRuntime } from '../../app/runtime';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../../../test/support/renderApp';
 import { HOME_MODES } from '../../domain/layout/schemas';
 import { appearanceChanged, selectHomeItems } from '../../store/layout/slice';
 
 const getPageIndicator = () => screen.getByTestId('page-indicator');
 
 async function renderHome() {
-  const services = { ...createFakePhone({ frozenAt: TEST_NOW }), SafeAreaProvider };
-  const { runSaga, startup, store } = getRuntime(services);
-  await startup;
-  await runSaga(applySetup, services, 'sample').toPromise();
-  render(<App services={services} />);
-  await act(() => startup);
+  const { phone, store } = await renderApp();
   return {
     store,
     findItem: label => selectHomeItems(store.getState()).find(item => item.label === label),
-    pressBack: () => act(async () => services.windows.pressBack()),
+    pressBack: () => act(async () => phone.windows.pressBack()),
   };
 }
 
