@@ -20,9 +20,13 @@ test('restores conversations and lists missing apps on a new phone @acceptance-1
   await driver.startApp({ setup: 'sample' });
   await driver.submitText('What is 15% of 80');
   await signIn(driver, email);
-  await subscribe(driver);
+  await page.getByRole('button', { name: 'Subscribe for' }).evaluate(button => {
+    button.click();
+    button.click();
+  });
   await expect(page.getByText('Premium · Yearly')).toBeVisible();
   await waitForBackup(driver);
+  expect(await driver.listCalls('purchases.buyProduct')).toHaveLength(1);
 
   await switchPhone(driver, email, ['org.example.chess', 'org.example.maps']);
   await driver.pressButton('Restore');
