@@ -93,7 +93,6 @@ export const storageScenarios: Scenario[] = [
     confirmCopy,
   ),
   defineScenario('cleaner', CLEANER),
-  defineScenario('cleaner-permission', CLEANER, denyPermission('files')),
   defineScenario('cleaner-scanning', CLEANER, slowStorage, startScan, waitForProgress),
   defineScenario('cleaner-results', CLEANER, startScan, ({ page }) => page.getByRole('checkbox').first().waitFor()),
   defineScenario(

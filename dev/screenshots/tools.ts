@@ -40,7 +40,6 @@ export const toolsScenarios: Scenario[] = [
   createScenario('tools', { name: 'Tools' }),
   createScenario('tools-new-phone', { name: 'Tools' }, undefined, 'empty'),
   createScenario('steps', { name: 'Steps' }),
-  createScenario('steps-permission', { name: 'Steps' }, undefined, 'empty'),
   createScenario('steps-no-sensor', { name: 'Steps' }, ({ page }) =>
     page.evaluate(() => {
       window.phone.stepCounter.sensorState.set('missing');
@@ -61,7 +60,6 @@ export const toolsScenarios: Scenario[] = [
   createScenario('notes-empty', { name: 'Notes' }, undefined, 'empty'),
   createScenario('notes-editor', { name: 'Notes' }, ({ page }) => page.getByTestId('note-card').nth(2).click()),
   createScenario('lists', { name: 'Lists' }),
-  createScenario('lists-empty', { name: 'Lists' }, undefined, 'empty'),
   createScenario('lists-items', { name: 'Lists' }, ({ page }) =>
     page.getByTestId('list-card').getByRole('button').first().click(),
   ),

@@ -126,6 +126,16 @@ test('a note is saved as it is typed or dictated, and can be found, shared and r
   await card.click();
   await driver.pressButton('Share');
   expect(await driver.listCalls('system.shareText')).toEqual(['Café\n\nOpens at nine. Closed on Mondays']);
+
+  await driver.pressHome();
+  await driver.openRoute({ name: 'Notes' });
+  await driver.pressButton('New note');
+  await driver.pressButton(driver.getTranslator('notes')('dictate'));
+  await page.waitForFunction(() => window.phone.speechRecognizer.isListening.get());
+  await page.evaluate(() => window.phone.speechRecognizer.emitPartialTranscript('call the plumber'));
+  await expect(page.getByTestId('note-status')).toHaveText('call the plumber');
+  await driver.pressBack();
+  await expect(card.filter({ hasText: 'Call the plumber' })).toBeVisible();
 });
 
 test('a note survives text past its limit and a failed write @tools', async ({ driver, page }) => {

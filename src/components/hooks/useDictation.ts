@@ -15,7 +15,7 @@ export interface Dictation {
   toggleDictation: () => void;
 }
 
-/** On-device dictation outside the assistant. A failure is shown as a toast. */
+/** On-device dictation outside the assistant. A failure is shown as a toast, and an interruption keeps the words heard. */
 export function useDictation(onTranscript: (transcript: string) => void): Dictation {
   const { speechRecognizer } = useServices();
   const { startTask, cancelTask } = useSagaTask();
@@ -33,9 +33,13 @@ export function useDictation(onTranscript: (transcript: string) => void): Dictat
 
   function startDictation(): void {
     startTask(function* () {
+      let heardText = '';
       try {
-        const outcome = yield* recognizeUtterance(transcript => call(setPartialTranscript, transcript));
-        if ('transcript' in outcome) return latestOnTranscript.current(outcome.transcript);
+        const outcome = yield* recognizeUtterance(transcript => call(setPartialTranscript, (heardText = transcript)));
+        if ('transcript' in outcome) {
+          heardText = outcome.transcript;
+          return;
+        }
         if (outcome.failure === 'cancelled') return;
         const { text, actions } = yield* createSpeechFailureResult(outcome.failure);
         const action = actions?.find(
@@ -46,6 +50,7 @@ export function useDictation(onTranscript: (transcript: string) => void): Dictat
         );
       } finally {
         setPartialTranscript(null);
+        if (heardText !== '') latestOnTranscript.current(heardText);
       }
     });
   }

@@ -33,6 +33,7 @@ export function UnitSection({
   const isBelowAbsoluteZero = typedAmount !== null && Number(convertUnit(typedAmount, from, 'kelvin')) < 0;
   const amount = isBelowAbsoluteZero ? null : typedAmount;
   const value = amount && convertUnit(amount, from, to);
+  const mixedUnits = value && formatMixedUnits(value, to, locale);
   const errorText = isBelowAbsoluteZero ? t('belowAbsoluteZero') : tUnits('undefinedResult');
   const otherAmounts = unitIds.flatMap(unitId => {
     const otherAmount = unitId !== from && unitId !== to && amount && convertUnit(amount, from, unitId);
@@ -55,7 +56,10 @@ export function UnitSection({
               }
         }
         errorText={typedAmount !== null && value === null ? errorText : undefined}
-        captions={[formatConversionRate(from, to, locale), value && formatMixedUnits(value, to, locale)]}
+        captions={[
+          formatConversionRate(from, to, locale),
+          amount && mixedUnits && `${formatQuantity(amount, from, locale)} = ${mixedUnits}`,
+        ]}
       />
       {otherAmounts.length > 0 && (
         <ListSection title={t('otherUnits')}>

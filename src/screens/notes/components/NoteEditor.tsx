@@ -41,7 +41,7 @@ export function NoteEditor({ noteId }: { noteId: string }): ReactElement {
   });
 
   const deleteBlankNote = useEffectEvent(() => {
-    if (!note || !isNoteBlank(note)) return;
+    if (!note || !isNoteBlank(note) || dictation.partialTranscript) return;
     if (initialNote) dispatchUndoable(notesDeleted([noteId]), notesRestored([initialNote]), t('deleted'));
     else dispatch(notesDeleted([noteId]));
   });

@@ -79,7 +79,7 @@ export const files = {
   confirmDestination: { copy: 'Copy here', move: 'Move here' },
   conflictTitle: '“{{name}}” is already here',
   existingVersion: 'Already here',
-  incomingVersion: 'New',
+  incomingVersion: 'The one you selected',
   applyToAll: 'Do the same for the rest',
   resolution: { keepBoth: 'Keep both', merge: 'Merge folders', replace: 'Replace', skip: 'Skip' },
   running: { copy: 'Copying', move: 'Moving', delete: 'Deleting' },

@@ -41,7 +41,7 @@ export const camera: typeof english = {
   filter: { original: 'Original', contrast: 'Contraste', monochrome: 'Blanco y negro' },
   corners: 'Esquinas',
   rotate: 'Girar',
-  moveEarlier: 'Adelantar',
+  moveEarlier: 'Anteponer',
   addPage: 'Añadir página',
   pageLimit: 'Un escaneo admite hasta {{count}} páginas. Guarda este para empezar otro.',
   deletePageTitle: '¿Eliminar la página {{number}}?',

@@ -81,7 +81,7 @@ export const files: typeof english = {
   confirmDestination: { copy: 'Copiar aquí', move: 'Mover aquí' },
   conflictTitle: '«{{name}}» ya existe aquí',
   existingVersion: 'El que ya existe',
-  incomingVersion: 'El nuevo',
+  incomingVersion: 'El que seleccionaste',
   applyToAll: 'Hacer lo mismo con el resto',
   resolution: { keepBoth: 'Conservar ambos', merge: 'Combinar carpetas', replace: 'Reemplazar', skip: 'Omitir' },
   running: { copy: 'Copiando', move: 'Moviendo', delete: 'Eliminando' },

@@ -3,8 +3,8 @@ import type { converter as english } from '../../en/tools/converter';
 export const converter: typeof english = {
   title: 'Conversor',
   currencyCategory: 'Divisas',
-  from: 'De',
-  to: 'A',
+  from: 'Convertir de',
+  to: 'Convertir a',
   amountLabel: 'Cantidad',
   swap: 'Intercambiar',
   otherUnits: 'En otras unidades',
