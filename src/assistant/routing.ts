@@ -16,6 +16,7 @@ import { selectPrompt, type Prompt } from './slice';
 const CONFIRMATION_TIMEOUT_MS = 2 * 60_000;
 const UNDO_TIMEOUT_MS = 10 * 60_000;
 
+const REJECTED_OPTION_PATTERN = /^(?:no,? )?(?:the other(?: one)?|(?:el|la|al|a la) otr[oa]|not (.+))\.?$/;
 const MESSAGE_INTENTS = ['message.send', 'message.reply'];
 /** Begins an answer to a choice or confirmation. If the rest is not understood, it is not a question for the cloud AI. */
 const ANSWER_START_PATTERN =
@@ -57,6 +58,20 @@ function* findFileOption(
   const { narrowFileChoice } = yield* call(() => import('./storedFileRequest'));
   const path = yield* narrowFileChoice(query, text, context);
   return result.options.find(({ command }) => command.slots.path === path);
+}
+
+/** Of a confirmation's two options, selects the one that "the other one" or "not Vidal" leaves. */
+function* findOtherOption(
+  { result, selectedIndex }: Prompt,
+  text: string,
+  context: MatchContext,
+): SagaGenerator<ResultOption | undefined> {
+  const { matchOption } = yield* loadUnderstanding();
+  const options = result.kind === 'confirmation' ? result.options : [];
+  const match = options.length === 2 && REJECTED_OPTION_PATTERN.exec(foldText(text));
+  if (!match) return undefined;
+  const rejectedIndex = match[1] ? matchOption(match[1], options.map(getOptionText), context) : selectedIndex;
+  return rejectedIndex === null ? undefined : options[1 - rejectedIndex];
 }
 
 /** A verb confirms only its own action: "call her" does not send a pending message. */
@@ -126,7 +141,9 @@ function* answerPrompt(
   const isOnlyOptionAccepted = isAccepted && result.options.length === 1;
   const option =
     result.options[isOnlyOptionAccepted ? 0 : (matchOption(text, result.options.map(getOptionText), context) ?? -1)] ??
-    (request ? undefined : yield* findFileOption(result, text, context));
+    (request
+      ? undefined
+      : ((yield* findOtherOption(prompt, text, context)) ?? (yield* findFileOption(result, text, context))));
   if (correction && (!option || result.options.length === 1))
     return yield* runCommands([correction, ...queuedCommands]);
   if (!option) {

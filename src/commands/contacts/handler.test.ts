@@ -133,3 +133,14 @@ describe('the address book', () => {
     expect([app.select(selectContactNames), app.select(selectFavoriteContacts)]).toEqual([[], []]);
   });
 });
+
+it.each([
+  ['en', ['call Laura', 'no, the other one', 'yes']],
+  ['en', ['call Laura', 'not Vidal', 'yes']],
+  ['es', ['llama a Laura', 'la otra', 'sí']],
+])('(%s) %j calls the contact that was not preselected', async (language, texts) => {
+  const { submitText } = await startTestApp({ language });
+  let result;
+  for (const text of texts) result = await submitText(text);
+  expect(result).toMatchObject({ kind: 'done', text: expect.stringContaining('Laura Chen') });
+});
