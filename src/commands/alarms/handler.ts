@@ -53,7 +53,11 @@ function* setAlarm(slots: AlarmSetSlots): SagaGenerator<CommandResult> {
   if (result) return result;
   const timings = yield* obtainTimings('alarm', slots);
   if ('kind' in timings) return timings;
-  if (timings.length > 1) return yield* setTimedItems('alarm', name ?? '', timings);
+  if (timings.length > 1)
+    return yield* setTimedItems(
+      'alarm',
+      timings.map(timing => ({ ...timing, text: name })),
+    );
   const timing = timings[0]!;
   const equalAlarm = yield* findEqualAlarm(timing, name);
   return yield* setTimedItem('alarm', name ?? equalAlarm?.text ?? '', timing, equalAlarm);

@@ -13,6 +13,8 @@ export const grammar: Grammar = {
       | i (don't want to|must not|can't) forget | help me not [to] forget | keep me reminded | make me remember`,
     notifyMe: `(alert|notify|ping|nudge|warn|prompt|buzz) me|(let me know|tell me) !!({duration} before
       |when (its|it is) {dateTime})|(send|give) me (a|an) (reminder|notification|alert|notice|nudge|heads up)`,
+    possessiveDay: `(today's|tonight's|tomorrow's|monday's|tuesday's|wednesday's|thursday's|friday's|saturday's
+      |sunday's) !(at|and|to|that|about|in|on|around|{dateTime}) {word}`,
     reminderLink: 'to|that|of|for|<about>|saying|that says|<named>|(to remind|reminding) me [to|that|of|about]',
   },
   rules: [
@@ -21,7 +23,7 @@ export const grammar: Grammar = {
       examples: ['Remind me tomorrow at 9 about the dentist', 'Remind me to water the plants every Sunday at 10'],
       // The time of "the 3 pm meeting" and the "on" of "turn the oven on at 5" belong to the text.
       modifiers: `(the|my|our) !!({integer} (:|am|pm|a|p|oclock)) {mentionedTime}
-        |!((on|in) (at|on|in|tomorrow|today|tonight)) {dateTime}`,
+        |!((on|in) (at|on|in|tomorrow|today|tonight)|<possessiveDay>) {dateTime}`,
       buildSlots: addDueAt,
       patterns: [
         '^ <remindMe> _ (to|that) {text:phrase} +10',

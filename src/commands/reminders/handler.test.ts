@@ -75,6 +75,8 @@ test.each([
   'remind me to stretch every day at 8 for the next 5 days',
   'remind me to stretch every day until Friday',
   'wake me at 7 every day next week',
+  'remind me every day at 8 to stretch for two weeks',
+  'wake me at 7 on weekdays until March 26',
   'wake me at 7 for the next 3 days',
 ])('refuses the end date in "%s"', async text => {
   expect((await app.submitText(text)).text).toContain('can’t end a repeat');
@@ -83,6 +85,8 @@ test.each([
 
 test.each([
   'wake me at 7 from Monday until Friday',
+  'remind me every Sunday at 6 pm to plan for next week',
+  'remind me every day at 8 pm to stir until smooth',
   'remind me every day at 8 to stretch for 10 minutes',
   'remind me tomorrow at 9 that the shop is open until Friday',
   'remind me tomorrow at 9 that the trains leave at 10 and at 11',
@@ -120,7 +124,7 @@ test('"mejor a las 6" moves the reminder that was just set', async () => {
 });
 
 test.each([
-  ['en', ['remind me on Monday and Thursday at 9 am to run'], false],
+  ['en', ['remind me on Monday and Thursday at 9 am to repeat the test'], false],
   ['en', ['remind me to run', 'Monday and Thursday', '9 am'], false],
   ['en', ['set an alarm for 9 am on Monday and Thursday'], false],
   ['es', ['recuérdame el lunes y el jueves a las 9 correr'], false],
@@ -150,4 +154,34 @@ test('a second time keeps its own day', async () => {
     { dueAt: createMarchTime(11, 7), weekdays: [1, 2, 3, 4, 5] },
     { dueAt: createMarchTime(13, 9), weekdays: [] },
   ]);
+});
+
+test.each(['remind me at 5 to call Ana and at 6 to leave', 'remind me to call Ana at 5 and at 6 to leave'])(
+  '"%s" gives each time its own text',
+  async text => {
+    await app.submitText(text);
+    expect(app.listItems()).toMatchObject([
+      { text: 'call Ana', dueAt: createMarchTime(10, 17) },
+      { text: 'leave', dueAt: createMarchTime(10, 18) },
+    ]);
+  },
+);
+
+test('a second day shares the time', async () => {
+  await app.submitText('remind me to run tomorrow at 9 and on Friday');
+  expect(app.listItems()).toMatchObject([11, 12].map(day => ({ text: 'run', dueAt: createMarchTime(day, 9) })));
+});
+
+test.each([
+  ['remind me at 5 about Friday’s meeting', 'Friday’s meeting'],
+  ["remind me at 5 to prepare Monday's slides", "prepare Monday's slides"],
+  ["remind me to pack for tomorrow's trip at 5", "pack for tomorrow's trip"],
+])('"%s" keeps the possessive day in its text', async (request, text) => {
+  await app.submitText(request);
+  expect(app.listItems()).toMatchObject([{ text, dueAt: createMarchTime(10, 17), weekdays: [] }]);
+});
+
+test('cancelling "Thursday\'s alarm" keeps the rest of its series', async () => {
+  await app.submitTexts('wake me at 7 on weekdays', "cancel Thursday's alarm");
+  expect(app.listItems()).toMatchObject([{ state: 'scheduled', dueAt: createMarchTime(12, 7) }]);
 });

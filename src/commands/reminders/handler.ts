@@ -25,17 +25,16 @@ function* setReminder(matchedSlots: ReminderSetSlots): SagaGenerator<CommandResu
   if (!slots.text && !slots.dateTime) return yield* askForText({ mayEndWithTime: true });
   const request = slots.request ?? (yield* getRequestText());
   const reminders = splitTimes(slots, request, context);
-  const timings: Timing[] = [];
+  const drafts: (Timing & { text?: string })[] = [];
   for (const reminder of reminders) {
     const result = yield* obtainTimings('reminder', reminder);
     if ('kind' in result) return result;
-    timings.push(...result);
+    drafts.push(...result.map(timing => ({ ...timing, text: reminder.text })));
   }
-  const text = reminders[0]?.text;
-  if (text) return yield* setTimedItems('reminder', text, timings);
+  if (drafts[0]?.text) return yield* setTimedItems('reminder', drafts);
 
   // A past time is refused before the text is asked for.
-  resolveFirstDueAt(timings[0]!, yield* readClock());
+  resolveFirstDueAt(drafts[0]!, yield* readClock());
   return yield* askForText(reminders.length > 1 ? { ...slots, text: undefined, request } : slots);
 }
 

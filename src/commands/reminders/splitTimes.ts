@@ -18,26 +18,33 @@ function parseAddedTimes(
   let index = startIndex;
   while (CONJUNCTIONS.has(tokens[index]?.text ?? '')) index++;
   const match = index > startIndex ? parseDateTime(tokens, index, context) : null;
-  if (!match?.value.time) return [[], startIndex];
+  if (!match || !(match.value.time ?? match.value.day)) return [[], startIndex];
   const [laterTimes, endIndex] = parseAddedTimes(tokens, match.endIndex, context);
   return [[match.value, ...laterTimes], endIndex];
 }
 
-/** Returns one reminder for each time of "at 9 and at 5" in `request`. They share the text, day and recurrence. */
+/** Returns one reminder for each time in `request`: "at 9 and at 5 to stretch", "at 5 to call Ana and at 6 to leave". */
 export function splitTimes(slots: ReminderSetSlots, request: string, context: ParseContext): ReminderSetSlots[] {
   const { dateTime, text = '' } = slots;
   if (!dateTime?.time) return [slots];
   const tokens = tokenizeText(request);
+  const hoursByEndIndex = new Map<number, number>();
   for (const index of tokens.keys()) {
-    const first = parseDateTime(tokens, index, context);
-    if (first?.value.time?.hour !== dateTime.time.hour) continue;
-    const [addedTimes, endIndex] = parseAddedTimes(tokens, first.endIndex, context);
-    const addedTokens = tokens.slice(first.endIndex, endIndex).filter(token => token.text !== ',');
+    const match = parseDateTime(tokens, index, context);
+    if (match?.value.time && !hoursByEndIndex.has(match.endIndex))
+      hoursByEndIndex.set(match.endIndex, match.value.time.hour);
+    const [addedTimes, endIndex] = parseAddedTimes(tokens, index, context);
     if (addedTimes.length === 0) continue;
-    const addedText = request.slice(addedTokens[0]!.startOffset, addedTokens.at(-1)!.endOffset);
-    const sharedText = text.replace(addedText, '').trim().replace(LEADING_LINK_PATTERN, '');
-    return completeMoments([dateTime, ...addedTimes]).map(parts =>
-      addDueAt({ text: sharedText, dateTime: parts }, context),
+
+    const addedTokens = tokens.slice(index, endIndex).filter(token => token.text !== ',');
+    const addedPhrase = request.slice(addedTokens[0]!.startOffset, addedTokens.at(-1)!.endOffset);
+    const [firstText = '', remainder = ''] = text.split(addedPhrase).map(part => part.trim());
+    // After another time, as in "that trains leave at 10 and at 11", the phrase belongs to the text.
+    const precedingHour = hoursByEndIndex.get(index);
+    if (precedingHour === undefined ? !remainder.startsWith('to ') : precedingHour !== dateTime.time.hour) continue;
+    const laterText = remainder.replace(LEADING_LINK_PATTERN, '') || firstText;
+    return completeMoments([dateTime, ...addedTimes]).map((parts, momentIndex) =>
+      addDueAt({ text: (momentIndex === 0 && firstText) || laterText, dateTime: parts }, context),
     );
   }
   return [slots];

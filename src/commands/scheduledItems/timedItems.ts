@@ -2,12 +2,12 @@ import type { SagaGenerator } from 'typed-redux-saga';
 import { isPending, isRepeating, type ScheduledItem } from '../../domain/schedule/item';
 import { findOccurrence, matchItems, resolveNamedDays } from '../../domain/schedule/matching';
 import { resolveTiming, splitSingleWeek } from '../../domain/schedule/spokenTiming';
-import { resolveFirstDueAt, type Timing } from '../../domain/schedule/transitions';
+import { buildItem, type Timing } from '../../domain/schedule/transitions';
 import { listCandidateDays } from '../../domain/time/resolveDay';
 import { readClock } from '../../store/schedule/currentItems';
 import { createItem, requireAlertPermissions } from '../../store/schedule/sagas';
 import { getScheduleWording } from '../../store/schedule/wording';
-import { getFormatter, getTranslator } from '../../store/settings/localization';
+import { getParseContext, getTranslator } from '../../store/settings/localization';
 import type { DueSlots } from '../dueSlots';
 import { getRequestText } from '../previousCard';
 import type { CommandResult } from '../types';
@@ -25,7 +25,7 @@ export type TimedKind = 'alarm' | 'reminder';
 export function* obtainTiming(kind: TimedKind, slots: DueSlots): SagaGenerator<Timing | CommandResult> {
   const t = yield* getTranslator('scheduleReplies');
   const reading = yield* readClock();
-  const timing = hasRepeatLimit(yield* getRequestText(), slots.dateTime)
+  const timing = hasRepeatLimit(yield* getRequestText(), slots.dateTime, yield* getParseContext())
     ? 'unsupportedRepeatLimit'
     : resolveTiming(slots, reading);
   if (typeof timing !== 'string') return timing;
@@ -37,10 +37,14 @@ export function* obtainTiming(kind: TimedKind, slots: DueSlots): SagaGenerator<T
 }
 
 /** Like `obtainTiming`, for new items, of which one request can name several. */
-export function* obtainTimings(kind: TimedKind, slots: DueSlots): SagaGenerator<Timing[] | CommandResult> {
+export function* obtainTimings(
+  kind: TimedKind,
+  slots: DueSlots & { text?: string },
+): SagaGenerator<Timing[] | CommandResult> {
   const timing = yield* obtainTiming(kind, slots);
   if ('kind' in timing) return timing;
-  return REPEAT_WORD_PATTERN.test(yield* getRequestText()) ? [timing] : splitSingleWeek(timing, slots.dateTime);
+  const requestWithoutText = (yield* getRequestText()).replace(slots.text ?? '', '');
+  return REPEAT_WORD_PATTERN.test(requestWithoutText) ? [timing] : splitSingleWeek(timing, slots.dateTime);
 }
 
 /** Undo restores `previousItems`, or else cancels `item`. */
@@ -67,16 +71,19 @@ export function* setTimedItem(
   return yield* reportTimedItem(kind, item, previousItem && [previousItem]);
 }
 
-/** Schedules an item for each of `timings`, or none if one of them is in the past, and reports them together. */
-export function* setTimedItems(kind: TimedKind, text: string, timings: Timing[]): SagaGenerator<CommandResult> {
+/** Schedules each of `drafts`, or none if one of them is invalid, and reports them together. */
+export function* setTimedItems(kind: TimedKind, drafts: (Timing & { text?: string })[]): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('scheduleReplies');
-  const { describeSchedule } = yield* getScheduleWording();
   const reading = yield* readClock();
-  for (const timing of timings) resolveFirstDueAt(timing, reading);
+  for (const draft of drafts) buildItem({ kind, ...draft }, reading);
   const items: ScheduledItem[] = [];
-  for (const timing of timings) items.push(yield* createItem({ kind, text, ...timing }));
-  const when = (yield* getFormatter()).formatList(items.map(item => describeSchedule(item, item.createdAt)));
-  const reply = t(text ? `${kind}.setNamed` : 'alarm.set', { text, when });
+  const sentences: string[] = [];
+  for (const draft of drafts) {
+    const item = yield* createItem({ kind, ...draft });
+    items.push(item);
+    sentences.push((yield* reportTimedItem(kind, item)).text);
+  }
+  const reply = sentences.join(' ');
   const undoCommand = createCancelCommand(kind, items);
   return { kind: 'done', title: t(`${kind}.setTitle`), text: reply, body: createItemsBody(items, reply), undoCommand };
 }

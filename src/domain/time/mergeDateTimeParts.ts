@@ -16,6 +16,9 @@ function isElapsedTime(parts: DateTimeParts): boolean {
 /** Returns whether `mergeDateTimeParts` would keep every value of both arguments. */
 export function canCombineDateTimeParts(first: DateTimeParts, second: DateTimeParts): boolean {
   if (isElapsedTime(first) || isElapsedTime(second)) return false;
+  // In "every Sunday, plan for next week", the week belongs to the text.
+  if (first.recurrence?.kind === 'weekly' && first.recurrence.weekdays.length === 1 && second.day?.unit === 'week')
+    return false;
   if (first.day && second.day && !canCombineDays(first.day, second.day)) return false;
   if ((first.offset && second.day) || (first.day && second.offset)) return false;
   return (['time', 'period', 'offset', 'recurrence'] as const).every(key => !first[key] || !second[key]);

@@ -24,6 +24,7 @@ interface Phrase extends SlotMatch<Fields> {
 const MAX_PHRASE_COUNT = 6;
 const MAX_CONNECTOR_COUNT = 2;
 const MAX_FUNCTION_WORD_COUNT = 4;
+const POSSESSIVE_DAY_PATTERN = /(?:day|morrow|night)s$/;
 const LANGUAGE_RULES = { en: englishRules, es: spanishRules };
 
 const ruleSources = new WeakMap<readonly Token[], RuleSource>();
@@ -69,6 +70,17 @@ function findLongestMatch(source: RuleSource, symbolName: string, index: number)
   return longest;
 }
 
+/** In "Friday's meeting", the day dates the noun alone. Its token is that of "Fridays", with a longer source. */
+function endsWithPossessive(source: RuleSource, endIndex: number): boolean {
+  const { text, startOffset, endOffset } = source.tokens[endIndex - 1]!;
+  return (
+    endOffset - startOffset > text.length &&
+    POSSESSIVE_DAY_PATTERN.test(text) &&
+    !isClauseBoundary(source, endIndex) &&
+    source.tokens[endIndex]?.text !== 'at'
+  );
+}
+
 /** Returns the phrases that start at `startIndex` or after the connectors there, longest first. */
 function listPhrases(source: RuleSource, startIndex: number, connectorName: string): Phrase[] {
   const phrases: Phrase[] = [];
@@ -76,7 +88,11 @@ function listPhrases(source: RuleSource, startIndex: number, connectorName: stri
   for (let connectorCount = 0; index !== undefined && connectorCount <= MAX_CONNECTOR_COUNT; connectorCount++) {
     const hasPreposition = connectorCount > 0 && source.tokens[index - 1]?.kind === 'word';
     const matches = canStartDateTime(source.tokens, index, source.context) ? matchSymbol(source, 'phrase', index) : [];
-    for (const { value, endIndex } of matches) phrases.push({ value, endIndex, hasPreposition });
+    for (const { value, endIndex } of matches) {
+      if (!endsWithPossessive(source, endIndex)) phrases.push({ value, endIndex, hasPreposition });
+      else if (connectorName === 'preposition' && connectorCount === 0 && (value.weekdays?.length ?? 1) === 1)
+        phrases.push({ value: value.weekdays ? { weekday: value.weekdays[0] } : value, endIndex, hasPreposition });
+    }
     index = findLongestMatch(source, connectorName, index)?.endIndex;
   }
   return phrases.sort((first, second) => second.endIndex - first.endIndex);
