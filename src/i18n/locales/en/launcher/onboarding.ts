@@ -14,7 +14,7 @@ export const onboarding = {
   },
   permissions: {
     title: 'What may I use?',
-    message: 'All optional. Skip any, and I’ll ask when you need it.',
+    message: 'All optional. I’ll ask later if you need one.',
     granted: 'Allowed',
     name: {
       microphone: 'Microphone',
