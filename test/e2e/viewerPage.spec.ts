@@ -97,6 +97,13 @@ test('asks for the password of an Office file until it is right @viewer', async 
   }
 });
 
+test('shows the first page of a long DOCX before the rest is parsed @viewer', async ({ viewer, page }) => {
+  const blocks = Array.from({ length: 6000 }, (_, index) => `Entry ${index} of the maintenance log`);
+  await viewer.openFile({ name: 'log.docx', content: await createDocx({ title: 'Log', subtitle: '', blocks }) });
+  expect((await viewer.takeMessage('positionChanged')).indicator.count).toBeLessThanOrEqual(2);
+  await expect(page.locator('.page').first()).toContainText('Entry 0 of the maintenance log');
+});
+
 test('extracts right-to-left text in reading order @viewer', async ({ viewer }) => {
   const title = 'هذا عقد إيجار جديد';
   for (const content of [createDocx({ title, subtitle: '', blocks: [] }), createPptx([[title]])]) {

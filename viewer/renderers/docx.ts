@@ -2,9 +2,10 @@ import { buildDocxTextLayer, DocxDocument, type DocxTextRunInfo, type HyperlinkT
 import { createElement, followLink } from '../dom';
 import { SOFT_HYPHEN } from '../text/documentText';
 import { findSourceText, getChartParagraphs, groupAdjacent, sortLogically, splitParagraphs } from '../text/runs';
-import type { DocumentModel, Paragraph, Renderer } from '../types';
+import type { DocumentModel, DocumentSource, Paragraph, Renderer } from '../types';
 import { memoize } from '../utilities';
 import { createPagedModel, type PageSize } from '../views/pagedView';
+import { createPreviewDocument } from './docxPreview';
 import { loadOoxml } from './ooxml';
 
 const PIXELS_PER_POINT = 4 / 3;
@@ -99,11 +100,28 @@ function createModel(docx: DocxDocument): DocumentModel {
   });
 }
 
-export const renderDocx: Renderer = async (source, showPreview) => {
-  const docx = await loadOoxml(source, 'docx', (buffer, options) =>
+function loadDocx(source: DocumentSource): Promise<DocxDocument> {
+  return loadOoxml(source, 'docx', (buffer, options) =>
     DocxDocument.load(buffer, { ...options, progressiveLayout: true }),
   );
-  if (!docx.layoutComplete) await showPreview(createModel(docx));
+}
+
+/** The library parses a whole document before it lays out the first page, so a long one first shows a short copy. */
+async function showFirstPages(
+  source: DocumentSource,
+  showPreview: Parameters<Renderer>[1],
+): Promise<DocxDocument | null> {
+  const bytes = await createPreviewDocument(source);
+  const preview = bytes && (await loadDocx({ ...source, bytes }));
+  if (preview) await showPreview(createModel(preview));
+  return preview;
+}
+
+export const renderDocx: Renderer = async (source, showPreview) => {
+  const preview = await showFirstPages(source, showPreview).catch(console.warn);
+  const docx = await loadDocx(source);
+  if (preview || !docx.layoutComplete) await showPreview(createModel(docx));
+  preview?.destroy();
   await docx.waitUntilLayoutComplete();
   return createModel(docx);
 };

@@ -4,7 +4,6 @@ import Papa from 'papaparse';
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 64_000;
 const SAMPLE_ROW_COUNT = 200;
-const CHUNK_LENGTH = 500_000;
 const QUOTED_FIELD_PATTERN = /(?<=^|[\n\t;,|])"(?:[^"]|"")*"(?=$|[\n\t;,|])/g;
 /** Excel's first line that names the delimiter. */
 const DELIMITER_HINT_PATTERN = /^"?sep=(.)"?\n/i;
@@ -28,15 +27,46 @@ function scoreDelimiter(sample: string, delimiter: string): number {
   return lengths.length + findCommonLength(lengths).frequency;
 }
 
-/** Passes the rows of `text` to `handleRows` in chunks. Every value stays as it was typed. */
-export function parseCsv(text: string, handleRows: (rows: string[][], progress: number) => void): void {
-  const [hint = '', hintedDelimiter] = DELIMITER_HINT_PATTERN.exec(text) ?? [];
-  const scores = DELIMITERS.map(candidate => scoreDelimiter(text.slice(0, SAMPLE_LENGTH), candidate));
-  const delimiter = hintedDelimiter ?? DELIMITERS[scores.indexOf(Math.max(...scores))];
-  Papa.parse<string[]>(text.slice(hint.length), {
+function detectDelimiter(sample: string): string {
+  const scores = DELIMITERS.map(candidate => scoreDelimiter(sample, candidate));
+  return DELIMITERS[scores.indexOf(Math.max(...scores))]!;
+}
+
+function parseRows(text: string, delimiter?: string): { rows: string[][]; lastRowOffset: number } {
+  const rows: string[][] = [];
+  let [lastRowOffset, endOffset] = [0, 0];
+  Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    chunkSize: CHUNK_LENGTH,
-    chunk: ({ data, meta }: Papa.ParseResult<string[]>) => handleRows(data, meta.cursor / text.length),
-  } as Papa.ParseConfig<string[]>);
+    step({ data, meta }) {
+      rows.push(data);
+      lastRowOffset = endOffset;
+      endOffset = meta.cursor;
+    },
+  });
+  return { rows, lastRowOffset };
+}
+
+/** Yields rows in batches as `chunks` complete them. The first chunk decides the delimiter. Values stay as typed. */
+export function* parseCsv(chunks: Iterable<string>): Generator<string[][]> {
+  let delimiter: string | undefined;
+  let text = '';
+  let carriedLength = 0;
+  for (const chunk of chunks) {
+    text += chunk;
+    if (delimiter === undefined) {
+      const [hint = '', hintedDelimiter] = DELIMITER_HINT_PATTERN.exec(text) ?? [];
+      delimiter = hintedDelimiter ?? detectDelimiter(text.slice(0, SAMPLE_LENGTH));
+      text = text.slice(hint.length);
+    }
+    // Waiting for the text to double keeps the time linear when one row spans many chunks.
+    if (text.length < 2 * carriedLength) continue;
+    // Papa Parse drops a leading BOM, which would shift its offsets.
+    text = text.replace(/^\ufeff+/, '');
+    const { rows, lastRowOffset } = parseRows(text, delimiter);
+    text = text.slice(lastRowOffset);
+    carriedLength = text.length;
+    yield rows.slice(0, -1);
+  }
+  yield parseRows(text, delimiter).rows;
 }

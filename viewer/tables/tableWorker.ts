@@ -1,6 +1,6 @@
 import type { DocumentFailure } from '../../contracts/viewer';
 import { getFailure } from '../errors';
-import { decodeText } from '../text/decodeText';
+import { CHUNK_BYTES, decodeTextChunks } from '../text/decodeText';
 import { parseCsv } from './csv';
 import { SheetPacker, type PackedSheet } from './packedSheet';
 
@@ -20,17 +20,15 @@ function postEvent(event: TableEvent): void {
   postMessage(event);
 }
 
-function readCsv(bytes: Uint8Array<ArrayBuffer>): PackedSheet[] {
+function readCsv(bytes: Uint8Array): PackedSheet[] {
   const packer = new SheetPacker();
-  const text = decodeText(bytes);
-  // Frees the bytes without waiting for garbage collection.
-  bytes.buffer.transfer(0);
-  let chunkCount = 0;
-  parseCsv(text, (rows, progress) => {
+  let batchCount = 0;
+  for (const rows of parseCsv(decodeTextChunks(bytes))) {
     for (const row of rows) packer.addRow(row);
-    if (chunkCount++ === 0 && progress < 0.5) postEvent({ type: 'preview', sheets: [packer.getSheet('')] });
+    const progress = Math.min(1, (++batchCount * CHUNK_BYTES) / bytes.length);
+    if (batchCount === 1 && progress < 0.5) postEvent({ type: 'preview', sheets: [packer.getSheet('')] });
     postEvent({ type: 'progress', progress, blocks: packer.takeBlocks() });
-  });
+  }
   return [packer.getSheet('')];
 }
 

@@ -1,22 +1,23 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { decodeTextChunks } from '../text/decodeText';
 import { formatCellReference, parseCellReference } from './cellReference';
 import { parseCsv } from './csv';
 import { SheetPacker, unpackSheet } from './packedSheet';
 
-function readSheet(text) {
+function readSheet(text, chunkByteCount) {
   const packer = new SheetPacker();
   const blocks = [];
-  parseCsv(text, rows => {
+  for (const rows of parseCsv(decodeTextChunks(Buffer.from(`\ufeff${text}`), chunkByteCount))) {
     rows.forEach(row => packer.addRow(row));
     blocks.push(...packer.takeBlocks());
-  });
+  }
   const sheet = packer.getSheet('');
   return unpackSheet({ ...sheet, blocks: [...blocks, ...sheet.blocks] });
 }
 
-function readRows(text) {
-  const { rowCount, getRow } = readSheet(text);
+function readRows(text, chunkByteCount) {
+  const { rowCount, getRow } = readSheet(text, chunkByteCount);
   return Array.from({ length: rowCount }, (_, index) => getRow(index));
 }
 
@@ -46,15 +47,19 @@ test('fixes the header row below title rows', () => {
   expect(readSheet('Report,,\n,,\nItem,Qty,Price\nNails,4,2\n').headerRows).toEqual([2]);
 });
 
-test('reads any table that a spreadsheet exports', () => {
+test('reads any table that a spreadsheet exports, wherever its chunks end', () => {
   const value = fc.string({ unit: fc.constantFrom(...'ab1 ,;"\nñ'), minLength: 1 });
   fc.assert(
     fc.property(
       fc.array(fc.tuple(value, value, value), { minLength: 1 }),
       fc.constantFrom(',', ';', '\t'),
-      (body, delimiter) => {
+      fc.constantFrom('\n', '\r\n'),
+      fc.integer({ min: 10, max: 60 }),
+      (body, delimiter, newline, chunkByteCount) => {
         const rows = [['Name', 'Note', 'Amount'], ...body];
-        expect(readRows(Papa.unparse(rows, { delimiter, newline: '\n' }))).toEqual(rows);
+        const text = Papa.unparse(rows, { delimiter, newline });
+        expect(readRows(text)).toEqual(rows);
+        expect(readRows(`sep=${delimiter}${newline}${text}`, chunkByteCount)).toEqual(rows);
       },
     ),
     { seed: 6, numRuns: 300 },

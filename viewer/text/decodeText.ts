@@ -2,6 +2,7 @@ import { analyse } from 'chardet';
 import { DocumentError } from '../errors';
 
 const SAMPLE_LENGTH = 8192;
+export const CHUNK_BYTES = 500_000;
 const MIN_CONFIDENCE = 50;
 /** chardet confuses the Latin code pages in short files, and `TextDecoder` has no UTF-32. */
 const IGNORED_ENCODING_PATTERN = /^(?:ISO-8859-[129]|windows-125[02478]|UTF-32.*)$/;
@@ -17,15 +18,30 @@ function selectSample(bytes: Uint8Array): Uint8Array {
   return bytes.subarray(start, start + 2 * SAMPLE_LENGTH);
 }
 
-/** Returns the text of a file with LF line endings. Throws for binary data and for a blank file. */
-export function decodeText(bytes: Uint8Array): string {
+function assertNotBinary(sample: string): void {
+  if ((sample.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0) > sample.length * MAX_CONTROL_CHARACTER_RATIO)
+    throw new DocumentError('unsupported', 'file is not text');
+}
+
+/** Yields the text of a file in chunks, with LF line endings. Throws for binary data and for a blank file. */
+export function* decodeTextChunks(bytes: Uint8Array, chunkByteCount = CHUNK_BYTES): Generator<string> {
   const match = analyse(selectSample(bytes)).find(
     ({ name, confidence }) => confidence >= MIN_CONFIDENCE && !IGNORED_ENCODING_PATTERN.test(name),
   );
-  const text = new TextDecoder(match?.name ?? 'windows-1252').decode(bytes);
-  const head = text.slice(0, SAMPLE_LENGTH);
-  if ((head.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0) > head.length * MAX_CONTROL_CHARACTER_RATIO)
-    throw new DocumentError('unsupported', 'file is not text');
-  if (!/\S/.test(text)) throw new DocumentError('empty', 'file has only whitespace');
-  return text.replace(/\r\n?/g, '\n');
+  const decoder = new TextDecoder(match?.name ?? 'windows-1252');
+  let isBlank = true;
+  let followsCarriageReturn = false;
+  for (let start = 0; start < bytes.length; start += chunkByteCount) {
+    const end = start + chunkByteCount;
+    const text = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
+    if (start === 0) assertNotBinary(text.slice(0, SAMPLE_LENGTH));
+    isBlank &&= !/\S/.test(text);
+    yield (followsCarriageReturn ? text.replace(/^\n/, '') : text).replace(/\r\n?/g, '\n');
+    followsCarriageReturn = text.endsWith('\r');
+  }
+  if (isBlank) throw new DocumentError('empty', 'file has only whitespace');
+}
+
+export function decodeText(bytes: Uint8Array): string {
+  return [...decodeTextChunks(bytes)].join('');
 }
