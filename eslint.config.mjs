@@ -46,13 +46,14 @@ export default defineConfig(
       'no-restricted-globals': [
         'error',
         ...['Buffer', 'crypto', 'document', 'FinalizationRegistry', 'ReadableStream']
-          .concat('structuredClone', 'TextDecoder', 'WebAssembly')
+          .concat('Atomics', 'Iterator', 'SharedArrayBuffer', 'structuredClone', 'TextDecoder', 'WebAssembly')
           .map(name => ({ name, message: HERMES_MESSAGE })),
       ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: HERMES_MESSAGE },
         { property: 'formatRange', message: HERMES_MESSAGE },
+        { property: 'throwIfAborted', message: HERMES_MESSAGE },
         { object: 'AbortSignal', message: HERMES_MESSAGE },
         { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message: HERMES_MESSAGE },
       ],
@@ -68,9 +69,9 @@ export default defineConfig(
         {
           name: 'lucide-react-native',
           allowTypeImports: true,
-          message: 'Import lucide-react-native/icons/<name>: Metro bundles every export of the root module.',
+          message: 'Import lucide-react-native/icons/<name>: Metro transforms every export of the root module.',
         },
-        { name: 'date-fns', message: 'Import date-fns/<function>: Metro bundles every export of the root module.' },
+        { name: 'date-fns', message: 'Import date-fns/<function>: Metro transforms every export of the root module.' },
         {
           name: 'react-native',
           importNames: ['Alert', 'Dimensions', 'Platform', 'useWindowDimensions'],
