@@ -185,3 +185,11 @@ test('cancelling "Thursday\'s alarm" keeps the rest of its series', async () => 
   await app.submitTexts('wake me at 7 on weekdays', "cancel Thursday's alarm");
   expect(app.listItems()).toMatchObject([{ state: 'scheduled', dueAt: createMarchTime(12, 7) }]);
 });
+
+test.each([
+  ['en', 'remind me twice a day to stretch'],
+  ['es', 'recuérdame estirar 3 veces al día'],
+])('(%s) "%s" is refused instead of being set once', async (language, text) => {
+  app = await startScheduleApp({ language });
+  expect((await app.submitText(text)).text).toMatch(/only repeat|Solo puedo repetir/);
+});

@@ -245,6 +245,8 @@ function createRecurrenceRules(): RuleTable {
       ['every|each minute', createInterval({ seconds: 60 })],
       ['hourly|every_hour|each_hour|once_an_hour', createInterval({ seconds: 3600 })],
       ['daily|everyday|every_day|each_day|every_single_day|once_a_day of_the_week?', createInterval({ days: 1 })],
+      ['twice|two_times|2_times a_day|daily', createInterval({ seconds: 12 * 3600 })],
+      ['three_times|3_times a_day|daily', createInterval({ seconds: 8 * 3600 })],
       ['every_other_day|every_second_day', createInterval({ days: 2 })],
       ['weekly|every_week|each_week|once_a_week', createInterval({ days: 7 })],
       ['biweekly|fortnightly|every_fortnight|every_other_week', createInterval({ days: 14 })],

@@ -250,6 +250,8 @@ function createRecurrenceRules(): RuleTable {
       ['cada minuto', createInterval({ seconds: 60 })],
       ['cada_hora|todas_las_horas', createInterval({ seconds: 3600 })],
       ['todos_los_dias|cada_dia|a_diario|diariamente|diaria|una_vez_al_dia de_la_semana?', createInterval({ days: 1 })],
+      ['dos|2 veces al|por dia', createInterval({ seconds: 12 * 3600 })],
+      ['tres|3 veces al|por dia', createInterval({ seconds: 8 * 3600 })],
       ['dia_por_medio|un_dia_si_y_otro_no|cada_tercer_dia', createInterval({ days: 2 })],
       [
         'cada_semana|todas_las_semanas|semanalmente|una_vez_a_la_semana|una_vez_por_semana',
