@@ -37,7 +37,7 @@ export function ListItemCheckbox({
       <CheckIndicator isChecked={done} />
       <Text
         tone={done || isDisabled ? 'muted' : 'foreground'}
-        className={`flex-1 ${done ? 'line-through' : 'no-underline'}`}
+        className={`min-w-0 flex-1 ${done ? 'line-through' : 'no-underline'}`}
       >
         {text}
       </Text>

@@ -3,7 +3,12 @@ import { decodeText } from '../text/decodeText';
 import type { DocumentModel, DocumentSource } from '../types';
 import { createFlowModel } from '../views/flowView';
 
-function createHtmlModel(html: string): DocumentModel {
+const MARKDOWN_CSS = `
+  blockquote { margin-inline: 0; padding-inline-start: 1em; border-inline-start: 3px solid var(--link) }
+  code { font-size: 0.85em }
+  pre { padding: 0.75em; border: 1px solid var(--separator); border-radius: 12px }`;
+
+function createHtmlModel(html: string, styleSheets: string[] = []): DocumentModel {
   const page = new DOMParser().parseFromString(html, 'text/html');
   const outline = Array.from(page.querySelectorAll('h1, h2, h3'), (heading, index) => ({
     title: heading.textContent.trim(),
@@ -15,11 +20,15 @@ function createHtmlModel(html: string): DocumentModel {
     getOutline: () => outline,
     getParagraphs: () => getChapterParagraphs(page),
     createSection: () =>
-      createChapter(page, {
-        resolveImage: () => Promise.resolve(null),
-        resolveLink: reference =>
-          reference.startsWith('#') ? { sectionIndex: 0, fraction: 0, anchor: reference.slice(1) } : null,
-      }),
+      createChapter(
+        page,
+        {
+          resolveImage: () => Promise.resolve(null),
+          resolveLink: reference =>
+            reference.startsWith('#') ? { sectionIndex: 0, fraction: 0, anchor: reference.slice(1) } : null,
+        },
+        styleSheets,
+      ),
   });
 }
 
@@ -31,5 +40,5 @@ export async function renderMarkdown({ bytes }: DocumentSource): Promise<Documen
   const { Marked } = await import('marked');
   // Form controls are dropped from markup, so a task's state is written as text.
   const marked = new Marked({ renderer: { checkbox: ({ checked }) => (checked ? '☑ ' : '☐ ') } });
-  return createHtmlModel(await marked.parse(decodeText(bytes)));
+  return createHtmlModel(await marked.parse(decodeText(bytes)), [MARKDOWN_CSS]);
 }
