@@ -1,6 +1,6 @@
 import type { FrameLocator } from '@playwright/test';
 import { STORAGE_ROOT } from '../fakes/files/fileTree';
-import { loadSampleBytes } from '../samples/files';
+import { createSampleBytes } from '../samples/documents';
 import type { PhoneDriver } from '../web/phoneDriver';
 import type { Scenario } from './scenario';
 
@@ -80,7 +80,7 @@ export const viewerScenarios: Scenario[] = [
   {
     name: 'viewer-password',
     async prepareScreen(driver) {
-      await shareFile(driver, 'Payslip.pdf', await loadSampleBytes('Payslip 1234.pdf', 0));
+      await shareFile(driver, 'Payslip.pdf', await createSampleBytes('Payslip 1234.pdf', 0));
       await driver.page.getByLabel(driver.getTranslator('viewer')('password.label')).fill('4321');
       await driver.page.keyboard.press('Enter');
       await driver.page.getByRole('alert').waitFor();
