@@ -4,7 +4,6 @@ import { languageSchema } from './language';
 import { SIGN_IN_CODE_LENGTH } from './limits';
 
 export const sessionResponseSchema = z.object({ token: z.string().min(1) });
-export type SessionResponse = z.infer<typeof sessionResponseSchema>;
 
 /** The session that replaces the calling one. */
 export const sessionChangeSchema = sessionResponseSchema.extend({ account: accountSchema });
@@ -27,7 +26,5 @@ export const signInCodeSchema = z
   .pipe(z.string().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/));
 
 export const codeRequestSchema = z.object({ email: emailSchema, language: languageSchema });
-export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export const signInRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
-export type SignInRequest = z.infer<typeof signInRequestSchema>;

@@ -38,7 +38,6 @@ export const backupUploadSchema = z.object({
 export type BackupUpload = z.infer<typeof backupUploadSchema>;
 
 export const backupReceiptSchema = z.object({ mergedAt: z.number() });
-export type BackupReceipt = z.infer<typeof backupReceiptSchema>;
 
 export const backupPageQuerySchema = z.object({ cursor: z.base64url().max(4_000).optional() });
 
@@ -48,7 +47,6 @@ export const backupPageSchema = z.object({
   /** `null` on the last page. */
   nextCursor: z.string().nullable(),
 });
-export type BackupPage = z.infer<typeof backupPageSchema>;
 
 export const backupStatusSchema = z.object({
   userId: z.string(),

@@ -6,7 +6,7 @@ import {
   openSignIn,
   requestCode,
   signIn,
-  subscribe,
+  buySubscription,
   switchPhone,
   waitForBackup,
 } from '../web/premiumDriver';
@@ -23,7 +23,7 @@ function generateEmail(): string {
 
 async function createPremiumAccount(driver: PhoneDriver, email = generateEmail()): Promise<void> {
   await signIn(driver, email);
-  await subscribe(driver);
+  await buySubscription(driver);
   await waitForBackup(driver);
   await driver.page.evaluate(durationMs => window.phone.clock.advanceBy(durationMs), TOAST_DURATION_MS);
 }

@@ -50,12 +50,12 @@ function createBuildOptions(mode: BuildMode, onBuildEnd?: () => void): BuildOpti
       workletsPlugin,
       {
         name: 'styles',
-        setup({ onStart, onEnd }) {
+        setup(pluginBuild) {
           let stylesBuild: Promise<void>;
-          onStart(() => {
+          pluginBuild.onStart(() => {
             stylesBuild = buildStyles(mode);
           });
-          onEnd(() => stylesBuild.then(onBuildEnd));
+          pluginBuild.onEnd(() => stylesBuild.then(onBuildEnd));
         },
       },
     ],

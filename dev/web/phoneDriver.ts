@@ -28,7 +28,7 @@ export class PhoneDriver {
   }
 
   getTranslator<Namespace extends FlatNamespace>(namespace: Namespace): TFunction<Namespace> {
-    return i18n.getFixedT(this.language, namespace) as TFunction<Namespace>;
+    return i18n.getFixedT(this.language, namespace);
   }
 
   /** Returns the text in the phone's language. */

@@ -30,7 +30,7 @@ export async function signIn(driver: PhoneDriver, email: string): Promise<void> 
 }
 
 /** Buys the plan that is selected by default. */
-export async function subscribe(driver: PhoneDriver): Promise<void> {
+export async function buySubscription(driver: PhoneDriver): Promise<void> {
   await driver.page.getByRole('button', { name: driver.selectText('Subscribe for', 'Suscribirme por') }).click();
 }
 

@@ -45,6 +45,12 @@ describe('a confirmation', () => {
     expect(app.listCalls(LAUNCH_CALL)).toEqual([]);
   });
 
+  it.each(['yes no wait', 'yeah hang on a sec'])('is asked again after the unclear answer "%s"', async text => {
+    const app = await startWithConfirmation();
+    expect((await app.submitText(text)).kind).toBe('confirmation');
+    expect(app.listCalls(LAUNCH_CALL)).toEqual([]);
+  });
+
   it('asks again after an option is selected by voice', async () => {
     const app = await startWithConfirmation({ options: [createOption('Maps'), createOption('Music')] });
     expect((await app.submitText('the second one')).options).toEqual([createOption('Music')]);

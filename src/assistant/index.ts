@@ -9,7 +9,6 @@ import { preloadRequested } from '../store/speech/slice';
 import type { StoreModule } from '../store/types';
 import { executeCommand } from './execution';
 import { resumeBlockedCommand } from './permissionFlow';
-import { preloadGrammar } from './routing';
 import {
   assistantDismissed,
   assistantOpened,
@@ -24,7 +23,7 @@ import {
   turnCancelled,
   undoRequested,
 } from './slice';
-import { runTurn } from './turn';
+import { loadRouting, runTurn } from './turn';
 
 const CONVERSATION_IDLE_TIMEOUT_MS = 30 * 60_000;
 const PRELOAD_DELAY_MS = 2_000;
@@ -57,6 +56,11 @@ function* watchTurns(): SagaGenerator<void> {
     if (turnTask) yield* cancel(turnTask);
     turnTask = yield* fork(runTurn, action);
   }
+}
+
+function* preloadRouting(): SagaGenerator<void> {
+  const { preloadGrammar } = yield* loadRouting();
+  yield* preloadGrammar();
 }
 
 function* handleOrbPress(): SagaGenerator<void> {
@@ -94,7 +98,7 @@ export const assistantModule: StoreModule = {
     yield* takeEvery(permissionChecked, resumeBlockedCommand);
     yield* takeEvery(activeWindowChanged, stopListeningInBackground);
     yield* takeEvery([assistantDismissed, homePressed], stopAudio);
-    yield* takeEvery(preloadRequested, preloadGrammar);
+    yield* takeEvery(preloadRequested, preloadRouting);
     yield* waitForTimeout(PRELOAD_DELAY_MS);
     yield* put(preloadRequested());
   },

@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { put, select, type SagaGenerator } from 'typed-redux-saga';
+import { call, put, select, type SagaGenerator } from 'typed-redux-saga';
 import { MAX_TURN_TEXT_LENGTH } from '../../contracts/limits';
 import type { CommandResult } from '../commands/types';
 import type { Command } from '../domain/assistantResult';
@@ -12,7 +12,6 @@ import { requestReceived } from '../store/speech/slice';
 import { clearMatchingDraft, CLOUD_INTENT, createCloudCommand, restoreDraft } from './cloudQuestion';
 import { cancelPrompt, confirmPrompt, presentReply, undoLatestAction } from './dialog';
 import { isPromptResult, runCommands, type TurnStep } from './execution';
-import { routeUtterance } from './routing';
 import {
   commandRequested,
   cloudQuestionChanged,
@@ -32,6 +31,11 @@ import { speakResults } from './spokenReply';
 
 const ERROR_PHASE_DURATION_MS = 1_500;
 
+/** The grammar is not evaluated before Home's first frame. */
+export function* loadRouting(): SagaGenerator<typeof import('./routing')> {
+  return yield* call(() => import('./routing'));
+}
+
 function* showNotice(result: CommandResult): SagaGenerator<TurnStep[]> {
   yield* put(noticeShown(result));
   return [{ command: { intent: 'input.reject', slots: {} }, result }];
@@ -50,6 +54,7 @@ export function* runTextTurn(input: string, isSpoken = false): SagaGenerator<Tur
   yield* put(phaseChanged('processing'));
   yield* put(requestReceived({ isSpoken }));
   yield* clearMatchingDraft(text);
+  const { routeUtterance } = yield* loadRouting();
   return yield* routeUtterance(text);
 }
 

@@ -39,7 +39,7 @@ export function* callCancellable<Result>(
   operation: () => Promise<Result>,
   cancelOperation: () => void,
 ): SagaGenerator<Result> {
-  return (yield* call((): Promise<Result> => Object.assign(operation(), { [CANCEL]: cancelOperation }))) as Result;
+  return yield* call((): Promise<Result> => Object.assign(operation(), { [CANCEL]: cancelOperation }));
 }
 
 /** Calls `operation` with a signal that is aborted when the calling saga is cancelled. */

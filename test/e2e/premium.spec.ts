@@ -4,7 +4,7 @@ import {
   openSignIn,
   requestCode,
   signIn,
-  subscribe,
+  buySubscription,
   switchPhone,
   waitForBackup,
 } from '../../dev/web/premiumDriver';
@@ -78,14 +78,14 @@ test('handles a pending payment, a plan change, a failed backup and deletion @pr
   await signIn(driver, generateEmail());
   await page.evaluate(() => window.phone.purchases.paymentResult.set('pending'));
   await page.getByRole('radio', { name: 'Monthly' }).click();
-  await subscribe(driver);
+  await buySubscription(driver);
   await expect(page.getByText('Premium starts as soon as')).toBeVisible();
   await page.evaluate(() => window.phone.purchases.updateLatestPurchase({ state: 'active' }));
   await waitForBackup(driver);
 
   await page.evaluate(() => window.phone.purchases.paymentResult.set('approved'));
   await driver.pressButton('Change plan');
-  await subscribe(driver);
+  await buySubscription(driver);
   await expect(page.getByText('Premium · Yearly')).toBeVisible();
 
   await setBackendFault('refuse');

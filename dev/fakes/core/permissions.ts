@@ -47,13 +47,17 @@ export function createFakePermissions(device: FakeDevice, windows: FakeWindows):
       windows.pressBack();
     },
     checkPermission: convertToAsync(isGranted),
-    requestPermission: convertToAsync(permission => {
+    async requestPermission(permission) {
       if (statuses.get()[permission] === 'requestable') {
         device.logCall('permissions.requestPermission', permission);
+        // Android pauses the window while its dialog is open.
+        windows.openExternalScreen({ title: 'Permission', permission });
         grantPermissions([permission]);
+        await Promise.resolve();
+        windows.pressBack();
       }
       return isGranted(permission);
-    }),
+    },
     openPermissionSettings: convertToAsync(permission => {
       device.logCall('permissions.openPermissionSettings', permission);
       windows.openExternalScreen({ title: 'Settings', permission });

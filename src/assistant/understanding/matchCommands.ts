@@ -1,5 +1,5 @@
 import type { Language } from '../../../contracts/language';
-import { splitAlarmCommand } from '../../commands/alarms/slots';
+import { splitCommandByTime } from '../../commands/alarms/slots';
 import { COMMAND_DOMAINS } from '../../commands/registry';
 import type { Command } from '../../domain/assistantResult';
 import { CompiledGrammar } from '../../nlu/grammar/compiledGrammar';
@@ -29,7 +29,7 @@ export function matchCommands(text: string, context: MatchContext): Command[] {
   compiledGrammars[language] ??= new CompiledGrammar(LEXICONS[language], loadGrammars(language), SLOT_TYPES);
   const commands: Command[] = [];
   matchText(compiledGrammars[language], text, context).forEach(command =>
-    commands.push(...splitAlarmCommand(command, context)),
+    commands.push(...splitCommandByTime(command, context)),
   );
   const isStatement =
     ACTION_INTENT_PATTERN.test(commands[0]?.intent ?? '') &&

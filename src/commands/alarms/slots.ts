@@ -53,7 +53,7 @@ export function buildAlarmSetSlots(
 }
 
 /** "Alarms for 7 and 7:30 tomorrow" gives two commands, which share the day. Any other command is returned as it is. */
-export function splitAlarmCommand(command: Command, context: ParseContext): Command[] {
+export function splitCommandByTime(command: Command, context: ParseContext): Command[] {
   const { nextDateTime, ...slots }: AlarmSetSlots & { nextDateTime?: DateTimeParts } = command.slots;
   if (!nextDateTime) return [command];
   const joinedParts = slots.dateTime ? joinWeekdayLists(slots.dateTime, nextDateTime) : nextDateTime;

@@ -8,7 +8,7 @@ import { selectLanguage } from '../../store/settings/slice';
 
 export function useTranslator<Namespace extends FlatNamespace>(namespace: Namespace): TFunction<Namespace> {
   const language = useSelector(selectLanguage);
-  return useMemo(() => i18n.getFixedT(language, namespace) as TFunction<Namespace>, [language, namespace]);
+  return useMemo(() => i18n.getFixedT(language, namespace), [language, namespace]);
 }
 
 export function useFormatter(): Formatter {

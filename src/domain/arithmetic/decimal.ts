@@ -14,7 +14,7 @@ export function toDecimalString(value: Decimal): string {
 }
 
 /** Inverts `toDecimalString`: a rounded repeating decimal regains its guard digits. */
-export function fromDecimalString(text: string): Decimal {
+export function parseDecimal(text: string): Decimal {
   const value = new Decimal(text);
   if (value.decimalPlaces() < RESULT_PRECISION - 4) return value;
   const [numerator = value, denominator = 1] = value.toFraction(MAX_RESTORED_DENOMINATOR);

@@ -8,7 +8,7 @@ import {
   type Expression,
   type Operator,
 } from './calculation';
-import { Decimal, fromDecimalString, toDecimalString } from './decimal';
+import { Decimal, parseDecimal, toDecimalString } from './decimal';
 import {
   CalculationError,
   checkRange,
@@ -59,7 +59,7 @@ const DISTANCE_KINDS: Partial<Record<Operator, ByProductKind>> = {
 function evaluateExpression(expression: Expression): Decimal {
   switch (expression.type) {
     case 'number':
-      return checkRange(fromDecimalString(expression.value));
+      return checkRange(parseDecimal(expression.value));
     case 'fraction':
       return OPERATIONS.divide(new Decimal(expression.numerator), new Decimal(expression.denominator)).plus(
         expression.whole ?? 0,

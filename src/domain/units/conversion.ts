@@ -1,4 +1,4 @@
-import { Decimal, fromDecimalString, toDecimalString } from '../arithmetic/decimal';
+import { Decimal, parseDecimal, toDecimalString } from '../arithmetic/decimal';
 import { UNITS, type UnitId } from './definitions';
 
 /** Distance from absolute zero to the scale's zero, in the scale's own degrees. */
@@ -35,7 +35,7 @@ export function convertUnit(amount: string, from: UnitId, to: UnitId): string | 
   if (!areUnitsCompatible(from, to)) return null;
   const [fromNumerator, fromDenominator] = getFactorTerms(from);
   const [toNumerator, toDenominator] = getFactorTerms(to);
-  const value = fromDecimalString(amount)
+  const value = parseDecimal(amount)
     .plus(OFFSETS[from] ?? 0)
     .pow(from === RECIPROCAL_UNIT_ID ? -1 : 1)
     .times(fromNumerator)

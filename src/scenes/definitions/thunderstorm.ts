@@ -23,14 +23,14 @@ function drawBolt(stage: Stage, start: Point, end: Point, phase: number): Shape[
       ),
     );
   const bolt = createPolygon(channel, false);
-  const flashOpacity = (peak: number): Motion<number> => pulseOpacity(peak, [STRIKE_COUNT, phase], 0.2, 0.08);
+  const createFlashOpacity = (peak: number): Motion<number> => pulseOpacity(peak, [STRIKE_COUNT, phase], 0.2, 0.08);
   const createPaint = (color: string): Paint => createVerticalGradient(start[1], start[1] + 45, `${color}00 ${color}`);
   return [
-    drawOvalGlow([(start[0] + end[0]) / 2, 540], 80, 210, '#9C8CFF', flashOpacity(40)),
-    drawOvalGlow(end, 90, 26, '#C8BCFF', flashOpacity(80)),
-    drawStroke(bolt, createPaint('#B0A0FF'), 5.5, flashOpacity(26)),
-    drawStroke(forks, createPaint('#D8D0FF'), 0.7, flashOpacity(75)),
-    drawStroke(bolt, createPaint('#FFFFFF'), 1.8, flashOpacity(100)),
+    drawOvalGlow([(start[0] + end[0]) / 2, 540], 80, 210, '#9C8CFF', createFlashOpacity(40)),
+    drawOvalGlow(end, 90, 26, '#C8BCFF', createFlashOpacity(80)),
+    drawStroke(bolt, createPaint('#B0A0FF'), 5.5, createFlashOpacity(26)),
+    drawStroke(forks, createPaint('#D8D0FF'), 0.7, createFlashOpacity(75)),
+    drawStroke(bolt, createPaint('#FFFFFF'), 1.8, createFlashOpacity(100)),
   ];
 }
 

@@ -29,7 +29,6 @@ export const appsSlice = createSlice({
 export const { appsListed } = appsSlice.actions;
 export const { selectApps, selectAreAppsLoaded } = appsSlice.selectors;
 
-export const selectAppsById = createSelector([selectApps], apps => new Map(apps.map(app => [app.id, app])));
 export const selectAppLabels = createSelector([selectApps], apps => apps.map(app => app.label));
 
 /** The payload of both actions is the app id. */

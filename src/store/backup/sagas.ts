@@ -41,17 +41,20 @@ function* runExclusively<Result>(
   operation: () => SagaGenerator<Result>,
 ): SagaGenerator<Result> {
   const id = createId();
-  try {
-    while (true) {
-      yield* put(operationStarted({ id, phase }));
-      if ((yield* select(selectBackupOperation))?.id === id) break;
-      yield* take(operationEnded);
+  return yield* call(function* () {
+    try {
+      while (true) {
+        yield* put(operationStarted({ id, phase }));
+        if ((yield* select(selectBackupOperation))?.id === id) break;
+        yield* take(operationEnded);
+      }
+      yield* loadPersisted(accountBinding, backupSettingsBinding, appListBinding);
+      return yield* operation();
+    } finally {
+      // eslint-disable-next-line no-restricted-syntax -- call() runs this generator as a task, so it has no yield* caller.
+      yield* put(operationEnded(id));
     }
-    yield* loadPersisted(accountBinding, backupSettingsBinding, appListBinding);
-    return yield* operation();
-  } finally {
-    yield* put(operationEnded(id));
-  }
+  });
 }
 
 /** Returns `undefined` if the user cancels or the account changes first. */

@@ -56,7 +56,7 @@ function createMessageRepository(services: CoreServices): MessageRepository {
   let keysByConversation: Map<string, string[]> | null = null;
   let cache: { conversationId: string; chunks: Chunks } | null = null;
 
-  function enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const result = queue.then(operation);
     queue = result.catch(() => null);
     return result;
@@ -85,12 +85,12 @@ function createMessageRepository(services: CoreServices): MessageRepository {
 
   return {
     readMessages: conversationId =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const chunks = await readChunks(conversationId);
         return [...chunks.values()].flat().sort((first, second) => first.createdAt - second.createdAt);
       }),
     saveMessages: (conversationId, messages) =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const chunks = await readChunks(conversationId);
         const changedChunks = upsertMessages(conversationId, chunks, messages);
         await writeRecords(services, PARTITION, [...changedChunks], messageChunkFormat);
@@ -98,7 +98,7 @@ function createMessageRepository(services: CoreServices): MessageRepository {
         (await getKeyIndex()).set(conversationId, [...chunks.keys()]);
       }),
     deleteMessages: conversationId =>
-      enqueue(async () => {
+      enqueueOperation(async () => {
         const keyIndex = await getKeyIndex();
         await services.storage.removeItems(PARTITION, keyIndex.get(conversationId) ?? []);
         keyIndex.delete(conversationId);

@@ -13,7 +13,7 @@ export const selectFormatter = createSelector([selectLanguage, selectDeviceLocal
 export function* getTranslator<Namespace extends FlatNamespace>(
   namespace: Namespace,
 ): SagaGenerator<TFunction<Namespace>> {
-  return i18n.getFixedT(yield* select(selectLanguage), namespace) as TFunction<Namespace>;
+  return i18n.getFixedT(yield* select(selectLanguage), namespace);
 }
 
 export function* getFormatter(): SagaGenerator<Formatter> {
