@@ -1,6 +1,6 @@
 import type { Language } from '../../../contracts/language';
-import { splitCommandByTime } from '../../commands/alarms/slots';
 import { COMMAND_DOMAINS } from '../../commands/registry';
+import { splitCommandByTime } from '../../commands/splitCommandByTime';
 import type { Command } from '../../domain/assistantResult';
 import { CompiledGrammar } from '../../nlu/grammar/compiledGrammar';
 import { matchText } from '../../nlu/grammar/matchText';

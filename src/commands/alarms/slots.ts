@@ -1,5 +1,3 @@
-import type { Command } from '../../domain/assistantResult';
-import { completeMoments, joinWeekdayLists } from '../../domain/time/listedMoments';
 import { resolveDueAt } from '../../domain/time/resolveDueAt';
 import type { DateTimeParts } from '../../domain/time/types';
 import type { ParseContext } from '../../nlu/types';
@@ -50,15 +48,4 @@ export function buildAlarmSetSlots(
   const dateTime = captures.dateTime ?? (seconds ? { offset: { months: 0, days: 0, seconds } } : undefined);
   const options = { prefersMorning: captures.isWakeUp, prefersMorningOnLaterDay: true };
   return { ...captures, dateTime, dueAt: (dateTime && resolveDueAt(dateTime, now, options)) ?? undefined };
-}
-
-/** "Alarms for 7 and 7:30 tomorrow" gives two commands, which share the day. Any other command is returned as it is. */
-export function splitCommandByTime(command: Command, context: ParseContext): Command[] {
-  const { nextDateTime, ...slots }: AlarmSetSlots & { nextDateTime?: DateTimeParts } = command.slots;
-  if (!nextDateTime) return [command];
-  const joinedParts = slots.dateTime ? joinWeekdayLists(slots.dateTime, nextDateTime) : nextDateTime;
-  return (joinedParts ? [joinedParts] : completeMoments([slots.dateTime ?? {}, nextDateTime])).map(dateTime => ({
-    intent: command.intent,
-    slots: { ...buildAlarmSetSlots({ ...slots, dateTime }, context) },
-  }));
 }

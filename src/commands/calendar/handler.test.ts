@@ -63,3 +63,11 @@ test.each([
   expect(await app.submitText(text)).toMatchObject({ kind: 'error', text: expect.stringContaining(explanation) });
   expect(app.phone.calendar.events.get()).toEqual([]);
 });
+
+test('creates one event for each listed time', async () => {
+  app.phone.calendar.events.set([]);
+  await app.submitText('add physio to my calendar tomorrow at 9 and at 5');
+  expect(app.phone.calendar.events.get()).toMatchObject(
+    [9, 17].map(hour => ({ title: 'Physio', startAt: createMarchTime(11, hour) })),
+  );
+});
