@@ -63,6 +63,10 @@ export default defineConfig(
           selector: 'TryStatement > BlockStatement.finalizer YieldExpression',
           message: 'After a yield in finally, a cancelled saga resumes the callers that reached it through yield*.',
         },
+        {
+          selector: 'ImportDeclaration[source.value="zod"] > ImportSpecifier[imported.name="z"]',
+          message: 'Use `import * as z`: the `z` export keeps all of zod in the release bundle.',
+        },
       ],
       'no-restricted-imports': [
         'error',

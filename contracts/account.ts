@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const planSchema = z.enum(['free', 'monthly', 'yearly', 'lifetime']);
 export type Plan = z.infer<typeof planSchema>;

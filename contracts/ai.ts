@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { languageSchema } from './language';
 import { MAX_ANSWER_LENGTH, MAX_HISTORY_EXCHANGE_COUNT, MAX_SUMMARY_TEXT_LENGTH, MAX_TURN_TEXT_LENGTH } from './limits';
 

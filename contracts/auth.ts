@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { accountSchema } from './account';
 import { languageSchema } from './language';
 import { SIGN_IN_CODE_LENGTH } from './limits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_BACKUP_BATCH_RECORD_COUNT, MAX_BACKUP_CONTENT_LENGTH, MAX_BACKUP_ID_LENGTH } from './limits';
 
 /** A deleted record with this id also deletes every record of its collection that is not newer than it. */

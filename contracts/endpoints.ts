@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { accountSchema } from './account';
 import { aiResponseSchema, reportRequestSchema, summaryRequestSchema, turnRequestSchema } from './ai';
 import { codeRequestSchema, sessionChangeSchema, sessionResponseSchema, signInRequestSchema } from './auth';

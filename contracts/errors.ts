@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Body of every non-2xx response. `code` is a string so that an older app accepts codes added later. */
 export const errorResponseSchema = z.object({

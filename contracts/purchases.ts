@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { accountSchema, planSchema } from './account';
 
 export const paidPlanSchema = planSchema.exclude(['free']);

@@ -1,4 +1,4 @@
-export function clamp(value: number, minimum: number, maximum: number): number {
+export function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.max(minimum, Math.min(value, maximum));
 }
 
@@ -15,7 +15,7 @@ export function findFirstIndex(count: number, predicate: (index: number) => bool
 }
 
 /** Caches the results of `compute` for the last `capacity` distinct keys. */
-export function memoize<Key, Value>(compute: (key: Key) => Value, capacity = Infinity): (key: Key) => Value {
+export function memoizeByKey<Key, Value>(compute: (key: Key) => Value, capacity = Infinity): (key: Key) => Value {
   const values = new Map<Key, Value>();
   return key => {
     if (!values.has(key)) {

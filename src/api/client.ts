@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { QueryClient } from '@tanstack/react-query';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { sessionResponseSchema } from '../../contracts/auth';
 import { errorResponseSchema } from '../../contracts/errors';
 import type { CoreServices } from '../services/core';

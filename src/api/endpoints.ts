@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { ENDPOINTS, type Endpoint, type EndpointName } from '../../contracts/endpoints';
 import type { CoreServices } from '../services/core';
 import { getBackendClient, type BackendRequest } from './client';

@@ -48,6 +48,9 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   return (
-    <NativeText {...textProps} className={`${VARIANTS[variant].size} ${WEIGHTS[weight]} ${TONES[tone]} ${className}`} />
+    <NativeText
+      {...textProps}
+      className={`min-w-0 ${VARIANTS[variant].size} ${WEIGHTS[weight]} ${TONES[tone]} ${className}`}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const slotsSchema = z.record(z.string(), z.unknown());
 /** JSON-serializable arguments of a command. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** With these limits a list stays below the 2 MB limit of a record. */
 export const MAX_LIST_ITEM_COUNT = 500;

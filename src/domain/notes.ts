@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { capitalizeText, truncateText } from './text';
 
 /** UTF-16 code units. JSON takes at most 6 bytes for each, so a note stays below the 2 MB limit of a record. */

@@ -1,12 +1,12 @@
 import { loadImage } from '../images';
-import { memoize } from '../utilities';
+import { memoizeByKey } from '../utilities';
 import type { Archive } from './archive';
 
 /** Resolves to the object URL of a picture, or to `null` if it is missing or cannot be decoded. */
 export type ImageResolver = (path: string) => Promise<string | null>;
 
 export function createImageResolver(archive: Archive): ImageResolver {
-  return memoize((path: string) =>
+  return memoizeByKey((path: string) =>
     archive
       .readBytes(path)
       .then(loadImage)

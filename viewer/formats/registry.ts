@@ -1,5 +1,5 @@
 import type { Renderer } from '../types';
-import { getAssetUrl, memoize } from '../utilities';
+import { getAssetUrl, memoizeByKey } from '../utilities';
 
 export type RenderedFormat =
   | 'csv'
@@ -44,4 +44,4 @@ const RENDERER_LOADERS: Record<RenderedFormat, () => Promise<Renderer>> = {
   xlsx: async () => (await import('../renderers/xlsx')).renderXlsx,
 };
 
-export const loadRenderer = memoize((format: RenderedFormat) => RENDERER_LOADERS[format]());
+export const loadRenderer = memoizeByKey((format: RenderedFormat) => RENDERER_LOADERS[format]());

@@ -1,4 +1,4 @@
-import { memoize } from '../utilities';
+import { memoizeByKey } from '../utilities';
 import { parseLength } from './xml';
 
 /** Attribute values by local name. */
@@ -73,7 +73,7 @@ export function createStyleResolver(containers: (Element | undefined)[]): StyleR
       style.listStyle;
   }
 
-  const resolveStyle = memoize((key: string): Style => {
+  const resolveStyle = memoizeByKey((key: string): Style => {
     const family = key.slice(0, key.indexOf('/'));
     // Iterating a set visits each added parent once, even if the chain is circular.
     const chain = new Set([definitions.get(key)]);

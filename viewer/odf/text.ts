@@ -1,5 +1,5 @@
 import { createElement, followLink } from '../dom';
-import { clamp } from '../utilities';
+import { clampNumber } from '../utilities';
 import type { OdfContext } from './context';
 import { applyCss, getBoxCss, getParagraphCss, getTextCss } from './css';
 import { createListLabel, indentListParagraph, type ListLevel } from './listMarker';
@@ -135,7 +135,7 @@ function createTables(source: Element, context: OdfContext): HTMLElement[] {
   const { table: properties, masterPageName } = getStyle('table', source.getAttribute('table:style-name'));
   const widths = listTableParts(source, 'column').flatMap(column => {
     const style = getStyle('table-column', column.getAttribute('table:style-name'))['table-column'];
-    const count = clamp(readCount(column, 'table:number-columns-repeated'), 1, MAX_REPETITION_COUNT);
+    const count = clampNumber(readCount(column, 'table:number-columns-repeated'), 1, MAX_REPETITION_COUNT);
     return Array<number>(count).fill(
       parseLength(style['column-width']) ?? (parseFloat(style['rel-column-width'] ?? '') || 1),
     );

@@ -3,7 +3,7 @@ import { createElement, followLink } from '../dom';
 import { SOFT_HYPHEN } from '../text/documentText';
 import { findSourceText, getChartParagraphs, groupAdjacent, sortLogically, splitParagraphs } from '../text/runs';
 import type { DocumentModel, DocumentSource, Paragraph, Renderer } from '../types';
-import { memoize } from '../utilities';
+import { memoizeByKey } from '../utilities';
 import { createPagedModel, type PageSize } from '../views/pagedView';
 import { createPreviewDocument } from './docxPreview';
 import { loadOoxml } from './ooxml';
@@ -82,7 +82,7 @@ function createModel(docx: DocxDocument): DocumentModel {
     unit: 'page',
     sectionCount: docx.pageCount,
     getPageSize,
-    getParagraphs: memoize(readParagraphs),
+    getParagraphs: memoizeByKey(readParagraphs),
     getOutline: async () =>
       (await docx.getOutline()).flatMap(({ text: title, level, pageIndex: sectionIndex }) =>
         sectionIndex === undefined ? [] : { title, level, position: { sectionIndex, fraction: 0 } },

@@ -5,7 +5,7 @@ import type { Archive } from '../formats/archive';
 import { createImageResolver } from '../formats/archiveImages';
 import { createChapter, getChapterParagraphs } from '../html/chapter';
 import type { DocumentModel, DocumentSource } from '../types';
-import { memoize } from '../utilities';
+import { memoizeByKey } from '../utilities';
 import { createFlowModel } from '../views/flowView';
 
 const ARCHIVE_URL = 'https://book.invalid/';
@@ -100,7 +100,7 @@ export async function renderEpub({ getArchive }: DocumentSource): Promise<Docume
   return createFlowModel({
     sectionWeights: chapterPaths.map(archive.getSize),
     getOutline,
-    getParagraphs: memoize(async (index: number) =>
+    getParagraphs: memoizeByKey(async (index: number) =>
       getChapterParagraphs(await readMarkup(archive, chapterPaths[index]!)),
     ),
     async createSection(chapterIndex) {

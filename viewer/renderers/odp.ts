@@ -9,7 +9,7 @@ import { layOutTabs } from '../odf/tabStops';
 import { findChild, parseLength } from '../odf/xml';
 import { extractParagraphs } from '../text/domText';
 import type { DocumentModel, DocumentSource, Paragraph } from '../types';
-import { memoize } from '../utilities';
+import { memoizeByKey } from '../utilities';
 import { createPagedModel } from '../views/pagedView';
 
 const MIN_TEXT_PERCENT = 30;
@@ -111,7 +111,7 @@ export async function renderOdp({ getArchive }: DocumentSource): Promise<Documen
     unit: body.localName === 'presentation' ? 'slide' : 'page',
     sectionCount: slides.length,
     getPageSize: () => size,
-    getParagraphs: memoize(readParagraphs),
+    getParagraphs: memoizeByKey(readParagraphs),
     createLayer: slideIndex => loadDeferredContent(shrinkOverflowingText(layOutTabs(createSlide(slideIndex)))),
     getOutline: () =>
       slides

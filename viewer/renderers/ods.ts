@@ -8,7 +8,7 @@ import type { Style } from '../odf/styles';
 import { findChild, listTableParts, parseLength, readCount } from '../odf/xml';
 import type { GridSheet } from '../tables/types';
 import type { Renderer } from '../types';
-import { accumulateSizes, memoize } from '../utilities';
+import { accumulateSizes, memoizeByKey } from '../utilities';
 import { createGridModel } from '../views/gridSurface';
 import { renderWorkbook } from './table';
 
@@ -22,7 +22,7 @@ const MIN_COLUMN_COUNT = 12;
 const MAX_FROZEN_ROW_COUNT = 6;
 const FROZEN_SPLIT_MODE = '2';
 
-const getStyleCss = memoize((style: Style): Css => {
+const getStyleCss = memoizeByKey((style: Style): Css => {
   const cell = style['table-cell'];
   const visibleBoxCss = Object.entries(getBoxCss(cell)).filter(
     ([, value]) => value !== 'none' && value !== 'transparent',
@@ -61,7 +61,7 @@ function createSheet(table: OdfTable, frozenRowCount: number, context: OdfContex
       { length: frozenRowCount <= MAX_FROZEN_ROW_COUNT ? frozenRowCount : 0 },
       (_, index) => index,
     ),
-    getRow: memoize((rowIndex: number) => rows[rowIndex]?.cells.map(getCellText) ?? [], 1000),
+    getRow: memoizeByKey((rowIndex: number) => rows[rowIndex]?.cells.map(getCellText) ?? [], 1000),
     formatting: {
       rowHeights,
       mergedRanges,

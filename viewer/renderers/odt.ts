@@ -9,7 +9,7 @@ import { createBlocks } from '../odf/text';
 import { findChild, parseLength, readCount } from '../odf/xml';
 import { extractParagraphs } from '../text/domText';
 import type { DocumentModel, DocumentSource } from '../types';
-import { memoize } from '../utilities';
+import { memoizeByKey } from '../utilities';
 import { createPagedModel, type PageSize } from '../views/pagedView';
 
 const A4_SIZE = { width: 794, height: 1123 };
@@ -99,7 +99,7 @@ export async function renderOdt({ getArchive }: DocumentSource): Promise<Documen
   const pages = blockGroups.flatMap(blocks => paginateBlocks(blocks, odf, context));
   const pageShapes = listShapes(odf.body);
 
-  const getPageElement = memoize((pageIndex: number) => {
+  const getPageElement = memoizeByKey((pageIndex: number) => {
     const { masterPageName, blocks, notes } = pages[pageIndex]!;
     const fields = new Map([
       ['text:page-number', String(pageIndex + 1)],

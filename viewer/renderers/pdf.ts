@@ -11,7 +11,7 @@ import { createElement, followLink, setBox } from '../dom';
 import { requestPassword } from '../host';
 import { groupPdfParagraphs } from '../text/pdfParagraphs';
 import type { DocumentModel, DocumentSource, Paragraph } from '../types';
-import { clamp, getAssetUrl, memoize } from '../utilities';
+import { clampNumber, getAssetUrl, memoizeByKey } from '../utilities';
 import { createPagedModel, type PageSize } from '../views/pagedView';
 
 type Destination = string | unknown[] | null | undefined;
@@ -38,7 +38,7 @@ async function resolveDestination(pdf: PDFDocumentProxy, destination: Destinatio
   const viewport = (await pdf.getPage(sectionIndex + 1)).getViewport({ scale: 1 });
   return {
     sectionIndex,
-    fraction: clamp((viewport.convertToViewportPoint(0, top)[1] as number) / viewport.height, 0, 1),
+    fraction: clampNumber((viewport.convertToViewportPoint(0, top)[1] as number) / viewport.height, 0, 1),
   };
 }
 
@@ -99,7 +99,7 @@ export async function renderPdf({ bytes }: DocumentSource, worker: Worker): Prom
     unit: 'page',
     sectionCount: pdf.numPages,
     getPageSize: pageIndex => pageSizes[pageIndex] ?? pageSizes[0]!,
-    getParagraphs: memoize((pageIndex: number) => readParagraphs(pageIndex).catch(() => [])),
+    getParagraphs: memoizeByKey((pageIndex: number) => readParagraphs(pageIndex).catch(() => [])),
     getOutline: async () => flattenOutline(pdf, (await pdf.getOutline()) ?? [], 0),
     async measurePage(pageIndex) {
       pageSizes[pageIndex] = (await pdf.getPage(pageIndex + 1)).getViewport({ scale: 1 });

@@ -2,7 +2,7 @@ import { buildPptxTextLayer, PptxPresentation, type HyperlinkTarget, type PptxTe
 import { createElement, followLink } from '../dom';
 import { findSourceText, getChartParagraphs, groupAdjacent, sortLogically, splitParagraphs } from '../text/runs';
 import type { DocumentModel, DocumentSource, Paragraph } from '../types';
-import { memoize } from '../utilities';
+import { memoizeByKey } from '../utilities';
 import { createPagedModel } from '../views/pagedView';
 import { loadOoxml } from './ooxml';
 
@@ -66,7 +66,7 @@ export async function renderPptx(source: DocumentSource): Promise<DocumentModel>
     unit: 'slide',
     sectionCount: presentation.slideCount,
     getPageSize: () => slideSize,
-    getParagraphs: memoize(readParagraphs),
+    getParagraphs: memoizeByKey(readParagraphs),
     async createLayer(slideIndex) {
       const layer = createElement('div', 'layer');
       buildPptxTextLayer(layer, await collectRuns(slideIndex), slideSize.width, slideSize.height, target =>

@@ -3,7 +3,7 @@ import { createElement, followLink } from '../dom';
 import { formatCellReference } from '../tables/cellReference';
 import type { Sheet, SheetSurface } from '../tables/types';
 import type { DocumentModel, DocumentSource } from '../types';
-import { clamp, findFirstIndex } from '../utilities';
+import { clampNumber, findFirstIndex } from '../utilities';
 import { createSheetModel, MAX_SHEET_ZOOM, MIN_SHEET_ZOOM, STYLED_SHEET_ZOOM } from '../views/sheetView';
 import { getOoxmlErrorCode, loadOoxml } from './ooxml';
 
@@ -77,7 +77,7 @@ function createSurface(
     },
     zoomBy(factor, focalX, focalY) {
       const [previousScale, { x, y }] = [viewer.getScale(), viewer.getViewportOffset()];
-      viewer.setScale((zoom = clamp(zoom * factor, MIN_SHEET_ZOOM, MAX_SHEET_ZOOM)));
+      viewer.setScale((zoom = clampNumber(zoom * factor, MIN_SHEET_ZOOM, MAX_SHEET_ZOOM)));
       const ratio = viewer.getScale() / previousScale;
       void viewer.setViewportOffset({ x: (x + focalX) * ratio - focalX, y: (y + focalY) * ratio - focalY });
     },

@@ -1,4 +1,4 @@
-import { clamp, memoize } from '../utilities';
+import { clampNumber, memoizeByKey } from '../utilities';
 import { findCommonLength } from './csv';
 import { ROWS_PER_BLOCK, type GridSheet } from './types';
 
@@ -59,14 +59,14 @@ function findHeaderRow(rows: string[][]): number {
 }
 
 export function unpackSheet({ name, rowCount, columnLengths, blocks }: PackedSheet): GridSheet {
-  const getBlock = memoize((blockIndex: number) => JSON.parse(blocks[blockIndex] ?? '[]') as string[][], 8);
+  const getBlock = memoizeByKey((blockIndex: number) => JSON.parse(blocks[blockIndex] ?? '[]') as string[][], 8);
   return {
     name,
     rowCount,
     getRow: rowIndex => getBlock(Math.floor(rowIndex / ROWS_PER_BLOCK))[rowIndex % ROWS_PER_BLOCK] ?? [],
     headerRows: [findHeaderRow(getBlock(0))],
     columnWidths: Array.from(columnLengths, (length = 0) =>
-      clamp(length * CHARACTER_WIDTH + CELL_PADDING, MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH),
+      clampNumber(length * CHARACTER_WIDTH + CELL_PADDING, MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH),
     ),
   };
 }

@@ -1,11 +1,11 @@
 import { MAX_MATCH_COUNT } from '../../contracts/viewerLimits';
 import type { TextRange, TextSource } from '../types';
-import { memoize } from '../utilities';
+import { memoizeByKey } from '../utilities';
 import { countNonWhitespace, getSectionText, SOFT_HYPHEN } from './documentText';
 
 const MAX_BLOCKING_DURATION_MS = 30;
 
-const foldCharacter = memoize((character: string): string => {
+const foldCharacter = memoizeByKey((character: string): string => {
   const baseCharacter = character.normalize('NFD').replace(/\p{M}/gu, '').replace(/[‘’]/, "'").replace(/[“”]/, '"');
   return baseCharacter.length === 1 ? baseCharacter : character;
 });

@@ -1,7 +1,7 @@
 import type { Language } from '../../contracts/language';
 import type { SentenceStep } from '../../contracts/viewer';
 import type { TextPoint, TextRange, TextSource } from '../types';
-import { memoize } from '../utilities';
+import { memoizeByKey } from '../utilities';
 import { countNonWhitespace, getSectionText, SOFT_HYPHEN } from './documentText';
 
 export interface Sentence extends TextRange {
@@ -27,7 +27,7 @@ function detectLanguage(text: string): Language | undefined {
   return spanishCount > 2 * englishCount + 1 ? 'es' : undefined;
 }
 
-const splitSentences = memoize((sectionText: string): Omit<Sentence, 'sectionIndex'>[] => {
+const splitSentences = memoizeByKey((sectionText: string): Omit<Sentence, 'sectionIndex'>[] => {
   const segments: string[] = [];
   let continuesSentence = false;
   for (const { segment } of segmenter.segment(sectionText)) {

@@ -1,7 +1,7 @@
 import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '../../contracts/viewerLimits';
 import { postToHost } from '../host';
 import type { DocumentModel, DocumentView } from '../types';
-import { accumulateSizes, clamp, findFirstIndex } from '../utilities';
+import { accumulateSizes, clampNumber, findFirstIndex } from '../utilities';
 import { addPinchGesture } from './pinchGesture';
 import { SectionList } from './sectionList';
 
@@ -42,7 +42,7 @@ export function createFlowList(
   addPinchGesture(list.scroller, {
     onChange(factor) {
       const position = list.getPosition();
-      style.setProperty('--text-scale', String(clamp(getTextScale() * factor, MIN_TEXT_SCALE, MAX_TEXT_SCALE)));
+      style.setProperty('--text-scale', String(clampNumber(getTextScale() * factor, MIN_TEXT_SCALE, MAX_TEXT_SCALE)));
       void list.setPosition(position);
     },
     onEnd: () => postToHost({ type: 'textScaleChanged', textScale: getTextScale() }),

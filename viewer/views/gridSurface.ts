@@ -2,7 +2,7 @@ import { createElement, setBox, type Box } from '../dom';
 import { formatColumnName } from '../tables/cellReference';
 import type { CellAddress, GridSheet, MergedRange, SheetSurface } from '../tables/types';
 import type { DocumentModel } from '../types';
-import { clamp } from '../utilities';
+import { clampNumber } from '../utilities';
 import { createGridAxis } from './gridAxis';
 import { createSheetModel, MAX_SHEET_ZOOM, MIN_SHEET_ZOOM, STYLED_SHEET_ZOOM } from './sheetView';
 
@@ -186,7 +186,7 @@ function createGridSurface(sheets: GridSheet[], container: HTMLElement, onMove: 
     },
     zoomBy(factor, focalX, focalY) {
       const [sheetX, sheetY] = [getScrollX() + focalX / zoom, getScrollY() + focalY / zoom];
-      zoom = clamp(zoom * factor, MIN_SHEET_ZOOM, MAX_SHEET_ZOOM);
+      zoom = clampNumber(zoom * factor, MIN_SHEET_ZOOM, MAX_SHEET_ZOOM);
       layOutGrid(sheetX - focalX / zoom, sheetY - focalY / zoom);
     },
     destroy: () => resizeObserver.disconnect(),

@@ -1,6 +1,6 @@
 import { createElement } from '../dom';
 import type { DocumentModel, DocumentView } from '../types';
-import { clamp } from '../utilities';
+import { clampNumber } from '../utilities';
 import { addPinchGesture } from './pinchGesture';
 import { SectionList, type SectionContent } from './sectionList';
 
@@ -91,7 +91,7 @@ function createPagedView(content: PagedContent, container: HTMLElement, onMove: 
     const fittedWidth = getFittedWidth();
     const anchor = scroller.children[list.getPosition(focalY).sectionIndex]!;
     const before = anchor.getBoundingClientRect();
-    zoom = clamp(zoom * factor, 1, (MAX_ZOOM * container.clientWidth) / fittedWidth);
+    zoom = clampNumber(zoom * factor, 1, (MAX_ZOOM * container.clientWidth) / fittedWidth);
     pageWidth = fittedWidth * zoom;
     scroller.style.setProperty('--page-width', String(pageWidth));
     const after = anchor.getBoundingClientRect();

@@ -2,7 +2,7 @@ import type { Position } from '../../contracts/viewer';
 import { createElement } from '../dom';
 import { TextNodeIndex } from '../text/domText';
 import type { DocumentView, HighlightKind, TextPoint, TextRange, ViewNavigation } from '../types';
-import { clamp, findFirstIndex } from '../utilities';
+import { clampNumber, findFirstIndex } from '../utilities';
 import { highlightStyleSheet } from './highlightStyles';
 
 /** Keeps a revealed range clear of the position indicator, which the app draws over the page. */
@@ -69,7 +69,7 @@ export class SectionList {
     const getBounds = (index: number): DOMRect => this.elements[index]!.getBoundingClientRect();
     const sectionIndex = findFirstIndex(this.elements.length, index => getBounds(index).bottom > viewportY + 1);
     const { top, height } = getBounds(sectionIndex);
-    return { sectionIndex, fraction: clamp((viewportY - top) / height || 0, 0, 1) };
+    return { sectionIndex, fraction: clampNumber((viewportY - top) / height || 0, 0, 1) };
   }
 
   async setPosition({ sectionIndex, fraction, anchor }: Position): Promise<void> {
@@ -94,7 +94,7 @@ export class SectionList {
   /** From 0 at the top of the list to 1 at its end. */
   getScrollProgress(): number {
     const { scrollTop, scrollHeight, clientHeight } = this.scroller;
-    return clamp(scrollTop / (scrollHeight - clientHeight - 1) || 0, 0, 1);
+    return clampNumber(scrollTop / (scrollHeight - clientHeight - 1) || 0, 0, 1);
   }
 
   createView(navigation: Pick<ViewNavigation, 'getIndicator' | 'goToNumber'>): DocumentView {

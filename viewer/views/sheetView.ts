@@ -4,7 +4,7 @@ import { formatCellReference } from '../tables/cellReference';
 import { ROWS_PER_BLOCK, type CellAddress, type Sheet, type SheetSurface } from '../tables/types';
 import { countNonWhitespace } from '../text/documentText';
 import type { DocumentModel, DocumentView, HighlightKind, TextRange } from '../types';
-import { memoize } from '../utilities';
+import { memoizeByKey } from '../utilities';
 import { HIGHLIGHT_COLORS } from './highlightStyles';
 import { addPinchGesture } from './pinchGesture';
 
@@ -44,7 +44,7 @@ function createSheetView(
     onMove();
   });
 
-  const listCells = memoize((sectionIndex: number) => {
+  const listCells = memoizeByKey((sectionIndex: number) => {
     const section = sections[sectionIndex]!;
     let end = 0;
     return listRows(sheets, section).flatMap((values, index) =>

@@ -1,6 +1,6 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import type { SagaGenerator } from 'typed-redux-saga';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   isRepeating,
   isRinging,

@@ -32,7 +32,7 @@ function ToastBar({ toast }: { toast: Toast }): ReactElement {
         testID="toast"
         className="min-h-12 flex-row items-center rounded-card border border-track bg-card shadow-lg"
       >
-        <Text className="min-w-0 flex-1 px-4 py-3">{text}</Text>
+        <Text className="flex-1 px-4 py-3">{text}</Text>
         {button && (
           <Button
             label={button.label}

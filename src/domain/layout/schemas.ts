@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const HOME_MODES = ['orb', 'orbit', 'conversation', 'wave', 'minimal'] as const;
 export const COLUMN_COUNTS = [4, 5, 6];

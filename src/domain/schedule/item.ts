@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const MAX_TIMER_SECONDS = 24 * 3_600;
 export const MAX_SNOOZE_SECONDS = 12 * 3_600;

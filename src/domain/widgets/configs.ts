@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { WidgetType } from './catalog';
 
 export const MAX_PLACE_COUNT = 4;

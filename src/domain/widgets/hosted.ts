@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ProviderExtent, ProviderId, WidgetProvider } from '../../services/widgets';
 import type { WidgetSize } from './catalog';
 import { clampNumber } from './fitting';

@@ -1,5 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { isAppOfPackage, resolveApps, type AppResolver } from '../../domain/layout/appIds';
 import type { InstalledApp } from '../../services/apps/apps';
 import { appLaunched } from '../apps/slice';

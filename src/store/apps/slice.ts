@@ -1,5 +1,5 @@
 import { createAction, createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AppsChange, InstalledApp } from '../../services/apps/apps';
 import { persistValue } from '../persistence/bindings';
 

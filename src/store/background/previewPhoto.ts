@@ -1,6 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { call, put, select, takeEvery, type SagaGenerator } from 'typed-redux-saga';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { StoredPhoto } from '../../services/scenes/photoPicker';
 import { getServices } from '../effects';
 import { persistValue } from '../persistence/bindings';

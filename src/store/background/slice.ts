@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { PhotoFraming } from '../../services/scenes/wallpaper';
 import { getActionTimestamp } from '../timestamps';
 import { DEFAULT_SCENE_ID, SCENE_IDS, type SceneId } from './sceneIds';

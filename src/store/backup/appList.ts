@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { put, select, type SagaGenerator } from 'typed-redux-saga';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getInstalledApps } from '../apps/sagas';
 import { selectApps } from '../apps/slice';
 import { getServices } from '../effects';

@@ -1,5 +1,5 @@
 import { call, put, select, type SagaGenerator } from 'typed-redux-saga';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Message } from '../conversations/schemas';
 import { getServices } from '../effects';
 import { readRecords, writeRecords, type RecordFormat } from '../persistence/recordStorage';

@@ -1,5 +1,5 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { BackupStatus } from '../../../contracts/backup';
 import { sessionChanged } from '../account/slice';
 import { persistValue } from '../persistence/bindings';

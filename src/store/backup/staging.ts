@@ -1,5 +1,5 @@
 import { call, put, type SagaGenerator } from 'typed-redux-saga';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { BackupRecord, BackupStatus } from '../../../contracts/backup';
 import { requestEndpoint } from '../account/requests';
 import { messageChunkFormat } from '../conversations/messageRepository';

@@ -1,5 +1,5 @@
 import { call, put, type SagaGenerator } from 'typed-redux-saga';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { COLLECTION_TOMBSTONE_ID, type BackupRecord } from '../../../contracts/backup';
 import { MAX_BACKUP_BATCH_RECORD_COUNT } from '../../../contracts/limits';
 import type { LoggerService } from '../../services/core/system';

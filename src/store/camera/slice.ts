@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { DirectoryEntry } from '../../services/files/fileSystem';
 import { persistValue } from '../persistence/bindings';
 

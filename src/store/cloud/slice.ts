@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { formatISO } from 'date-fns/formatISO';
-import { z } from 'zod';
+import * as z from 'zod';
 import { FREE_DAILY_TURN_LIMIT } from '../../../contracts/limits';
 import { accountReceived, selectIsPremium } from '../account/slice';
 import { persistValue } from '../persistence/bindings';

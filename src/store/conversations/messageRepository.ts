@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { CoreServices } from '../../services/core';
 import { readRecords, writeRecords, type RecordFormat } from '../persistence/recordStorage';
 import { messageSchema, type Message } from './schemas';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { RouteParams } from '../navigation/routes';
 import { persistValue } from '../persistence/bindings';
 import { getActionTimestamp } from '../timestamps';

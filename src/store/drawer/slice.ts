@@ -1,5 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { resolveApps } from '../../domain/layout/appIds';
 import { selectApps } from '../apps/slice';
 import { selectAppResolver } from '../layout/storedApps';

@@ -1,5 +1,5 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { SORT_ORDERS } from '../../domain/files/entries';
 import type { TransferKind } from '../../domain/files/transfer';
 import type { DirectoryEntry } from '../../services/files/fileSystem';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { persistValue } from '../persistence/bindings';
 import type { StoreModule } from '../types';
 

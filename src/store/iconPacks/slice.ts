@@ -1,5 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { selectIconPack } from '../layout/slice';
 import { persistValue } from '../persistence/bindings';
 

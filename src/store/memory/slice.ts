@@ -1,5 +1,5 @@
 import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { getFactIdentity, type FactContent } from '../../domain/memory/facts';
 import { persistCollection, syncFields } from '../persistence/bindings';
 import { getActionTimestamp } from '../timestamps';

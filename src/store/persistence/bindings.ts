@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { RecordFormat } from './recordStorage';
 
 /** Fields of a backed-up record. A deleted record stays as a tombstone with `deletedAt` set. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { createFakePhone } from '../../../dev/fakes';
 import { flushPromises, startTestApp } from '../../../test/support/testApp';
 import { selectIsOnboardingComplete } from '../onboarding/slice';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { languageSchema } from '../../../contracts/language';
 import { persistValue } from '../persistence/bindings';
 import { getActionTimestamp } from '../timestamps';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { DEFAULT_STEP_GOAL, distributeSteps, getDateKey, isNewerSample } from '../../domain/steps';
 import type { StepSample } from '../../services/tools/stepCounter';
 import { persistValue } from '../persistence/bindings';

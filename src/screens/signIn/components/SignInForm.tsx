@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { Button } from '../../../components/Button';
 import { useRequestErrorFormatter } from '../../../components/hooks/useRequestErrorFormatter';
 import type { useSagaMutation } from '../../../components/hooks/useSagaMutation';
