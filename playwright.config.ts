@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/web/chromium';
 import { PHONE_CONTEXT_OPTIONS } from './dev/web/phoneDriver';
@@ -7,6 +8,7 @@ export default defineConfig({
   globalSetup: './test/e2e/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  workers: availableParallelism() > 2 ? 3 : 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {

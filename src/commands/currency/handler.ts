@@ -9,7 +9,7 @@ import { getServices, waitForTimeout } from '../../store/effects';
 import { loadPersisted } from '../../store/persistence/sagas';
 import { refreshRates } from '../../store/rates/sagas';
 import { ratesBinding, selectRates } from '../../store/rates/slice';
-import { formatStaleRatesNotice } from '../../store/rates/text';
+import { formatRateSources, formatStaleRatesNotice } from '../../store/rates/text';
 import { getFormatter, getParseContext, getTranslator } from '../../store/settings/localization';
 import { getPreviousConversion } from '../previousCard';
 import type { CommandHandlers, CommandResult } from '../types';
@@ -53,7 +53,8 @@ function* answerConversion(conversion: ConversionRequest): SagaGenerator<Command
     };
   }
   const { value, text: result, clipboardText } = formatMoney(exactValue, to, context);
-  const staleNotice = formatStaleRatesNotice(rates, context.now, t, yield* getFormatter());
+  const formatter = yield* getFormatter();
+  const staleNotice = formatStaleRatesNotice(rates, context.now, t, formatter);
   const amounts = {
     source: `${formatAmount(amount, context)} ${getCurrencyName(from, language, amount)}`,
     target: `${result} ${getCurrencyName(to, language, value)}`,
@@ -64,7 +65,7 @@ function* answerConversion(conversion: ConversionRequest): SagaGenerator<Command
     unit: to,
     chips: [formatExchangeRate(from, to, rates, context), staleNotice].filter(chip => chip !== null),
     clipboardText,
-    footnote: t('shortAttribution'),
+    footnote: `${t('shortAttribution')} ${formatRateSources(rates, t, formatter)}`,
     conversion,
   };
   return {
