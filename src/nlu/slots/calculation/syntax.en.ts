@@ -211,7 +211,6 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
     ['percentChangeFrom', '[by] <whatPercent> (is {a:sum} <larger> | <larger> is {a:sum}) than {b:sum}'],
     ['percentDecreaseFrom', '[by] <whatPercent> (is {a:sum} <smaller> | <smaller> is {a:sum}) than {b:sum}'],
     ['power', '~multiply {a:sum} by itself {b=2}'],
-    
   ],
   infixRules: {
     clause: [
