@@ -3,16 +3,24 @@ import { COMMAND_DOMAINS } from '../../commands/registry';
 import { splitCommandByTime } from '../../commands/splitCommandByTime';
 import type { Command } from '../../domain/assistantResult';
 import { CompiledGrammar } from '../../nlu/grammar/compiledGrammar';
+import { measureSources, type GrammarIndex } from '../../nlu/grammar/grammarIndex';
 import { matchText } from '../../nlu/grammar/matchText';
 import type { Grammar } from '../../nlu/grammar/types';
 import { LEXICONS } from '../../nlu/lexicon';
 import { startsInPastTense } from '../../nlu/lexicon/pastTense';
 import { SLOT_TYPES } from '../../nlu/slots/registry';
 import type { MatchContext } from '../../nlu/types';
-import { grammar as en } from './openQuestions.en';
-import { grammar as es } from './openQuestions.es';
 
-const OPEN_QUESTIONS: Record<Language, Grammar> = { en, es };
+const OPEN_QUESTION_LOADERS: Record<Language, () => Grammar> = {
+  en: () => require('./openQuestions.en').grammar,
+  es: () => require('./openQuestions.es').grammar,
+};
+
+/** `npm run generate:grammar-index` writes these files. */
+const INDEX_LOADERS: Record<Language, () => GrammarIndex> = {
+  en: () => require('./generated/grammarIndex.en.json'),
+  es: () => require('./generated/grammarIndex.es.json'),
+};
 
 /** Intents that a statement such as "I deleted the list" must not run. */
 const ACTION_INTENT_PATTERN = /^(?!dialog|math|memory\.save).+\.(?!query|convert|check|read|open)/;
@@ -20,13 +28,24 @@ const ACTION_INTENT_PATTERN = /^(?!dialog|math|memory\.save).+\.(?!query|convert
 const compiledGrammars: Partial<Record<Language, CompiledGrammar>> = {};
 
 export function loadGrammars(language: Language): Grammar[] {
-  return [...Object.values(COMMAND_DOMAINS).map(domain => domain.loadGrammar[language]()), OPEN_QUESTIONS[language]];
+  return [
+    ...Object.values(COMMAND_DOMAINS).map(domain => domain.loadGrammar[language]()),
+    OPEN_QUESTION_LOADERS[language](),
+  ];
+}
+
+function compileGrammar(language: Language): CompiledGrammar {
+  const grammars = loadGrammars(language);
+  const index = INDEX_LOADERS[language]();
+  // While a grammar is being edited, the generated index is stale, and one is built in memory.
+  const isCurrent = index.sourceLength === measureSources(LEXICONS[language], grammars);
+  return new CompiledGrammar(LEXICONS[language], grammars, SLOT_TYPES, isCurrent ? index : undefined);
 }
 
 /** Returns one command, two joined commands, or none if `text` is a request for the cloud AI. */
 export function matchCommands(text: string, context: MatchContext): Command[] {
   const { language } = context;
-  compiledGrammars[language] ??= new CompiledGrammar(LEXICONS[language], loadGrammars(language), SLOT_TYPES);
+  compiledGrammars[language] ??= compileGrammar(language);
   const commands: Command[] = [];
   matchText(compiledGrammars[language], text, context).forEach(command =>
     commands.push(...splitCommandByTime(command, context)),

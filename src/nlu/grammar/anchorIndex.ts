@@ -1,107 +1,89 @@
-import type { Anchor, AnchorFinder } from './anchorFinder';
-import type { PatternNode } from './types';
-
-interface IndexedPattern<Entry> {
-  entry: Entry;
-  root: PatternNode;
-  /** One bit for each set of words of which every match contains one. `null` until the anchor first occurs. */
-  requirements: bigint | null;
-}
-
-interface Posting<Entry> {
-  /** The patterns whose anchor contains the symbol. */
-  patterns: IndexedPattern<Entry>[];
-  /** Whether the `requirements` of all `patterns` are computed. */
-  isPrepared: boolean;
-  satisfiedRequirements: bigint;
-}
-
 /**
- * Indexes patterns by their anchor: the rarest set of words of which every match contains one. The other such sets of a
- * pattern are its requirements, which one bitwise operation checks.
+ * A requirement is a set of symbols of which every match of a pattern contains one. The rarest is the pattern's anchor.
+ * Each string is a list with spaces between its elements, which loads much faster than an array literal.
  */
-export class AnchorIndex<Entry> {
-  /** Entries whose pattern requires no word. */
-  readonly unanchoredEntries: Entry[] = [];
-  private readonly postings = new Map<string, Posting<Entry>>();
-  private readonly requirementBits = new Map<string, bigint>();
-  private readonly requirementsByNode = new Map<PatternNode, bigint>();
-  private allRequirements = 0n;
+export interface AnchorTable {
+  /** By `getBucketKey`: each symbol, followed by its `Posting` as JSON. */
+  buckets: Record<string, string>;
+  /** For each pattern, as JSON: the IDs of its requirements. */
+  requirements: string;
+  requirementCount: number;
+  /** The IDs of the patterns that require no word. */
+  unanchoredIds: string;
+}
 
-  constructor(private readonly finder: AnchorFinder) {}
+/** The requirements that contain a symbol, and the patterns whose anchor contains it. */
+export type Posting = [requirementIds: number[], patternIds: number[]];
 
-  addEntry(root: PatternNode, entry: Entry): void {
-    const { symbols } = this.finder.findAnchor(root, 'rarest');
-    if (symbols.length === 0) this.unanchoredEntries.push(entry);
-    const pattern = { entry, root, requirements: null };
-    for (let index = 0; index < symbols.length; index++) this.getPosting(symbols[index]!).patterns.push(pattern);
+export function getBucketKey(symbol: string): string {
+  return symbol.slice(0, 2);
+}
+
+/** Finds patterns by their words without parsing them. A row of the table is decoded when its symbol first occurs. */
+export class AnchorIndex {
+  readonly unanchoredIds: readonly number[];
+  private readonly unloadedBuckets: Map<string, string>;
+  // A string in these two fields is a row that is not decoded yet.
+  private readonly requirementRows: (number[] | string)[];
+  private readonly postings = new Map<string, Posting | string>();
+  /** For each requirement, the `searchCount` of the last search that satisfied it. */
+  private readonly lastSatisfiedCounts: Uint32Array;
+  private searchCount = 0;
+
+  constructor(table: AnchorTable) {
+    this.unanchoredIds = table.unanchoredIds.split(' ').filter(Boolean).map(Number);
+    this.unloadedBuckets = new Map(Object.entries(table.buckets));
+    this.requirementRows = table.requirements.split(' ');
+    this.lastSatisfiedCounts = new Uint32Array(table.requirementCount);
   }
 
   /** `true` implies that a pattern contains `symbol`; `false` implies nothing. */
   hasSymbol(symbol: string): boolean {
-    return this.postings.has(symbol);
+    return this.postings.has(symbol) || this.loadBucket(symbol) !== undefined;
   }
 
-  /** Returns the entries whose anchor and requirements all occur in `symbols`. */
-  findEntries(symbols: readonly string[]): Entry[] {
-    const postings: Posting<Entry>[] = [];
-    let satisfied = 0n;
-    let isStale = false;
+  /** Returns the IDs of the patterns whose anchor and requirements all occur in `symbols`. */
+  findPatternIds(symbols: readonly string[]): number[] {
+    const { lastSatisfiedCounts } = this;
+    const searchCount = ++this.searchCount;
+    const postings: Posting[] = [];
     for (let index = 0; index < symbols.length; index++) {
-      const posting = this.postings.get(symbols[index]!);
+      let posting = this.postings.get(symbols[index]!) ?? this.loadBucket(symbols[index]!);
       if (!posting) continue;
-      if (!posting.isPrepared) {
-        this.preparePosting(posting);
-        isStale = true;
+      if (typeof posting === 'string') this.postings.set(symbols[index]!, (posting = JSON.parse(posting) as Posting));
+      const requirementIds = posting[0];
+      for (let position = 0; position < requirementIds.length; position++)
+        lastSatisfiedCounts[requirementIds[position]!] = searchCount;
+      postings.push(posting);
+    }
+
+    const ids: number[] = [];
+    for (let index = 0; index < postings.length; index++) {
+      const patternIds = postings[index]![1];
+      for (let position = 0; position < patternIds.length; position++) {
+        const id = patternIds[position]!;
+        if (this.isSatisfied(id) && !ids.includes(id)) ids.push(id);
       }
-      satisfied |= posting.satisfiedRequirements;
-      if (posting.patterns.length > 0) postings.push(posting);
     }
-    // Preparing a posting adds requirements to those that were already read.
-    if (isStale) return this.findEntries(symbols);
-
-    const unsatisfied = this.allRequirements ^ satisfied;
-    const entries: Entry[] = [];
-    const addIfSatisfied = (pattern: IndexedPattern<Entry>): void => {
-      if (!(pattern.requirements! & unsatisfied) && !entries.includes(pattern.entry)) entries.push(pattern.entry);
-    };
-    for (let index = 0; index < postings.length; index++) postings[index]!.patterns.forEach(addIfSatisfied);
-    return entries;
+    return ids;
   }
 
-  private getPosting(symbol: string): Posting<Entry> {
-    let posting = this.postings.get(symbol);
-    if (!posting) this.postings.set(symbol, (posting = { patterns: [], isPrepared: false, satisfiedRequirements: 0n }));
-    return posting;
-  }
-
-  private preparePosting(posting: Posting<Entry>): void {
-    for (const pattern of posting.patterns) pattern.requirements ??= this.getRequirements(pattern.root);
-    posting.isPrepared = true;
-  }
-
-  private getRequirements(node: PatternNode): bigint {
-    if (node.type === 'sequence') return node.children.reduce((bits, child) => bits | this.getRequirements(child), 0n);
-    if (node.type === 'group' || node.type === 'inclusion') return this.getRequirements(node.child);
-    let bits = this.requirementsByNode.get(node);
-    if (bits === undefined) {
-      bits = this.addRequirement(this.finder.findAnchor(node, 'rarest'));
-      if (bits && node.type !== 'word') bits |= this.addRequirement(this.finder.findAnchor(node, 'first'));
-      this.requirementsByNode.set(node, bits);
+  private isSatisfied(patternId: number): boolean {
+    let ids = this.requirementRows[patternId]!;
+    if (typeof ids === 'string') ids = this.requirementRows[patternId] = JSON.parse(ids) as number[];
+    for (let index = 0; index < ids.length; index++) {
+      if (this.lastSatisfiedCounts[ids[index]!] !== this.searchCount) return false;
     }
-    return bits;
+    return true;
   }
 
-  private addRequirement({ symbols }: Anchor): bigint {
-    if (symbols.length === 0) return 0n;
-    const key = symbols.join(' ');
-    let bit = this.requirementBits.get(key);
-    if (!bit) {
-      this.requirementBits.set(key, (bit = this.allRequirements + 1n));
-      this.allRequirements |= bit;
-      for (let index = 0; index < symbols.length; index++)
-        this.getPosting(symbols[index]!).satisfiedRequirements |= bit;
-    }
-    return bit;
+  /** Returns the row of `symbol`, if its bucket was not loaded yet. */
+  private loadBucket(symbol: string): Posting | string | undefined {
+    const key = getBucketKey(symbol);
+    const fields = this.unloadedBuckets.get(key)?.split(' ');
+    if (!fields) return undefined;
+    this.unloadedBuckets.delete(key);
+    for (let index = 0; index < fields.length; index += 2) this.postings.set(fields[index]!, fields[index + 1]!);
+    return this.postings.get(symbol);
   }
 }

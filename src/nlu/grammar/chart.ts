@@ -1,6 +1,7 @@
 import type { MatchContext, SlotMatch, Token } from '../types';
 import type { CompiledGrammar } from './compiledGrammar';
 import type { Transitions, TrieNode } from './phraseTrie';
+import { ENGINE_CLASS_NAMES } from './types';
 import type { Capture, EngineClassName, Precondition, SlotType, Span, WordRole } from './types';
 
 // A part of a pattern begins within these many tokens of either end, which bounds the work for long dictated text.
@@ -29,7 +30,8 @@ export class Chart {
   private readonly tokenIndexes: number[] = [];
   private allIndexes: number[] | undefined;
   private readonly hasNegation: boolean;
-  private readonly possibleClassNames: EngineClassName[];
+  /** Indexes into `ENGINE_CLASS_NAMES`. */
+  private readonly possibleClassIds: number[];
   private readonly preconditionCache = new Map<Precondition, boolean>();
   private readonly spanCache = new Map<TrieNode, readonly Span[]>();
   private readonly slotCache = new Map<SlotType['parse'], SlotMatches>();
@@ -54,8 +56,8 @@ export class Chart {
     }
     this.hasNegation = roles.includes('negation');
     const { engineClassIndex } = grammar;
-    this.possibleClassNames = engineClassIndex.findEntries(allSymbols);
-    this.possibleClassNames.push(...engineClassIndex.unanchoredEntries);
+    this.possibleClassIds = engineClassIndex.findPatternIds(allSymbols);
+    this.possibleClassIds.push(...engineClassIndex.unanchoredIds);
   }
 
   /** Makes the token at `index` match `symbol`. */
@@ -84,7 +86,7 @@ export class Chart {
 
   /** Returns the leftmost longest spans of a class, without overlaps. */
   findClassSpans(name: EngineClassName): readonly Span[] {
-    if (!this.possibleClassNames.includes(name)) return NO_SPANS;
+    if (!this.possibleClassIds.includes(ENGINE_CLASS_NAMES.indexOf(name))) return NO_SPANS;
     const allSpans = this.findSpans(this.grammar.getTrie(this.grammar.getClass(name)));
     if (allSpans.length < 2) return allSpans;
     const spans: Span[] = [];

@@ -1,10 +1,9 @@
-import { AnchorFinder } from './anchorFinder';
 import { AnchorIndex } from './anchorIndex';
-import { foldWord, parsePattern } from './parsePattern';
+import { buildGrammarIndex, type GrammarIndex } from './grammarIndex';
+import { assignRoles, createClassGetter, splitWords } from './grammarSources';
+import { parsePattern } from './parsePattern';
 import { TrieNode, type Definitions } from './phraseTrie';
-import { ENGINE_CLASS_NAMES } from './types';
 import type {
-  EngineClassName,
   Gap,
   Grammar,
   Lemmatizer,
@@ -19,7 +18,6 @@ import type {
 
 const CONTENT_WORD_SCORE = 1;
 const MINOR_WORD_SCORE = 0.4;
-const LEMMA_PATTERN = /~[^\s|)\]]+/g;
 
 export type Step =
   | Gap
@@ -33,7 +31,7 @@ export interface Pattern {
   rule: Rule;
   root: PatternNode;
   /** That of the rule, and those of the slot types that every match contains. */
-  preconditions: readonly Precondition[] | null;
+  preconditions: readonly Precondition[];
   program: Program | null;
 }
 
@@ -43,10 +41,6 @@ export interface Program {
   requiredParts: TrieNode[];
   maxWeight: number;
   modifiers: TrieNode | null;
-}
-
-function splitWords(list: string): string[] {
-  return foldWord(list).trim().split(/\s+/);
 }
 
 function containsGap(node: PatternNode): boolean {
@@ -79,69 +73,53 @@ function selectCheapParts(parts: readonly TrieNode[]): TrieNode[] {
     .sort((left, right) => getCost(left) - getCost(right));
 }
 
-/** The grammars of one language, indexed by word. A pattern is compiled when an utterance first contains its anchor. */
+/** The grammars of one language, indexed by word. A pattern is parsed when an utterance first contains its words. */
 export class CompiledGrammar implements Definitions {
-  readonly index: AnchorIndex<Pattern>;
-  readonly engineClassIndex: AnchorIndex<EngineClassName>;
-  readonly roles = new Map<string, WordRole>();
+  readonly index: AnchorIndex;
+  readonly engineClassIndex: AnchorIndex;
+  readonly roles: ReadonlyMap<string, WordRole>;
   readonly hesitations: ReadonlySet<string>;
   readonly questionOpeners: ReadonlySet<string>;
   readonly keywordsByInitial = new Map<string, string[]>();
   readonly findLemmas: Lemmatizer;
-  private readonly classSources = new Map<string, string>();
-  private readonly classes = new Map<string, PatternNode>();
+  readonly getClass: (name: string) => PatternNode;
+  /** The rule of each pattern, by pattern ID. */
+  private readonly patternRules: Rule[] = [];
+  private readonly patterns: (Pattern | null)[];
   private readonly tries = new Map<string | PatternNode, TrieNode>();
   private readonly lemmaSymbols = new Map<string, string>();
-  private readonly sourceText: string;
-  private vocabulary: ReadonlySet<string> | null = null;
+  private readonly vocabulary: string;
 
-  /** Class names share one namespace. */
+  /** `grammarIndex` must have been built from `lexicon` and `grammars`. */
   constructor(
     lexicon: Lexicon,
     grammars: readonly Grammar[],
     private readonly slotTypes: SlotTypes,
+    grammarIndex: GrammarIndex = buildGrammarIndex(lexicon, grammars),
   ) {
-    for (const [name, source] of [lexicon, ...grammars].flatMap(({ classes = {} }) => Object.entries(classes))) {
-      if (this.classSources.has(name)) throw new SyntaxError(`Class <${name}> is defined twice`);
-      this.classSources.set(name, source);
-    }
-    for (const word of splitWords(lexicon.functionWords)) this.roles.set(word, 'function');
-    for (const word of splitWords(lexicon.clauseWords)) this.roles.set(word, 'clause');
-    for (const word of splitWords(lexicon.questionWords)) this.roles.set(word, 'question');
-    for (const word of splitWords(lexicon.topicWords)) this.roles.set(word, 'topic');
-    for (const word of splitWords(lexicon.negations)) this.roles.set(word, 'negation');
+    this.getClass = createClassGetter(lexicon, grammars);
+    this.roles = assignRoles(lexicon);
     this.hesitations = new Set(splitWords(lexicon.hesitations));
     this.questionOpeners = new Set(splitWords(lexicon.questionOpeners));
     for (const word of splitWords(lexicon.keywords)) {
       this.keywordsByInitial.set(word[0]!, [...(this.keywordsByInitial.get(word[0]!) ?? []), word]);
     }
 
-    const rules = grammars.flatMap(grammar => grammar.rules);
-    const ruleSources = rules.flatMap(({ patterns, modifiers = '' }) => [...patterns, modifiers]);
-    this.sourceText = [lexicon.distinctWords, ...this.classSources.values(), ...ruleSources].join(' ');
-    const lemmas = [...new Set(this.sourceText.match(LEMMA_PATTERN))];
-    this.findLemmas = lexicon.createLemmatizer(new Set(foldWord(lemmas.join('')).split('~').slice(1)));
-
-    const commonWords = new Set([...this.roles.keys()].filter(word => this.roles.get(word) !== 'topic'));
-    const finder = new AnchorFinder(name => this.getClass(name), commonWords);
-    this.engineClassIndex = new AnchorIndex(finder);
-    for (const name of ENGINE_CLASS_NAMES) this.engineClassIndex.addEntry(this.getClass(name), name);
-    this.index = new AnchorIndex(finder);
-    let id = 0;
-    for (const rule of rules) {
-      for (const root of rule.patterns.map(parsePattern))
-        this.index.addEntry(root, { id: id++, rule, root, preconditions: null, program: null });
-    }
+    this.vocabulary = grammarIndex.vocabulary;
+    this.findLemmas = lexicon.createLemmatizer(new Set(grammarIndex.lemmas.split(' ')));
+    this.engineClassIndex = new AnchorIndex(grammarIndex.engineClasses);
+    this.index = new AnchorIndex(grammarIndex.patterns);
+    for (const { rules } of grammars) rules.forEach(rule => rule.patterns.forEach(() => this.patternRules.push(rule)));
+    this.patterns = new Array<null>(this.patternRules.length).fill(null);
   }
 
-  getClass(name: string): PatternNode {
-    let node = this.classes.get(name);
-    if (!node) {
-      const source = this.classSources.get(name);
-      if (source === undefined) throw new ReferenceError(`Class <${name}> is not defined`);
-      this.classes.set(name, (node = parsePattern(source)));
-    }
-    return node;
+  getPattern(id: number): Pattern {
+    const pattern = this.patterns[id];
+    if (pattern) return pattern;
+    const rule = this.patternRules[id]!;
+    const root = parsePattern(rule.patterns[id - this.patternRules.indexOf(rule)]!);
+    const preconditions = [...(rule.precondition ? [rule.precondition] : []), ...this.listPreconditions(root)];
+    return (this.patterns[id] = { id, rule, root, preconditions, program: null });
   }
 
   getSlotType(name: string): SlotType {
@@ -163,8 +141,7 @@ export class CompiledGrammar implements Definitions {
   }
 
   hasWord(word: string): boolean {
-    this.vocabulary ??= new Set(foldWord(this.sourceText).split(/[^a-z]+/));
-    return this.vocabulary.has(word) || this.roles.has(word);
+    return this.roles.has(word) || this.vocabulary.includes(` ${word} `);
   }
 
   /** `pattern` is a pattern without gaps, as source text or parsed. */
@@ -175,14 +152,6 @@ export class CompiledGrammar implements Definitions {
       this.tries.set(pattern, root);
     }
     return root;
-  }
-
-  getPreconditions(pattern: Pattern): readonly Precondition[] {
-    const { rule, root } = pattern;
-    return (pattern.preconditions ??= [
-      ...(rule.precondition ? [rule.precondition] : []),
-      ...this.listPreconditions(root),
-    ]);
   }
 
   /** Returns the preconditions of the typed slots that every match of `node` contains. */

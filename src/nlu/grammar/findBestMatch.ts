@@ -18,8 +18,7 @@ interface Candidate {
   maxScore: number;
 }
 
-function meetsPreconditions(chart: Chart, pattern: Pattern): boolean {
-  const preconditions = pattern.preconditions ?? chart.grammar.getPreconditions(pattern);
+function meetsPreconditions(chart: Chart, { preconditions }: Pattern): boolean {
   for (let index = 0; index < preconditions.length; index++) {
     if (!chart.checkPrecondition(preconditions[index]!)) return false;
   }
@@ -39,10 +38,10 @@ function insertCandidate(candidates: Candidate[], pattern: Pattern, maxScore: nu
 
 /** Returns the patterns whose required words and parts occur in the chart, most promising first. */
 function listCandidates(chart: Chart): Candidate[] {
-  const patterns = chart.grammar.index.findEntries(chart.allSymbols);
+  const patternIds = chart.grammar.index.findPatternIds(chart.allSymbols);
   const candidates: Candidate[] = [];
-  for (let index = 0; index < patterns.length; index++) {
-    const pattern = patterns[index]!;
+  for (let index = 0; index < patternIds.length; index++) {
+    const pattern = chart.grammar.getPattern(patternIds[index]!);
     if (!meetsPreconditions(chart, pattern)) continue;
     const maxScore = estimateMaxScore(chart, pattern.program ?? chart.grammar.getProgram(pattern));
     if (maxScore > MIN_SCORE) insertCandidate(candidates, pattern, maxScore);
@@ -84,7 +83,8 @@ export function findBestMatch(chart: Chart): Match | null {
   for (let index = 0; index < candidates.length && candidates[index]!.maxScore >= best.score; index++)
     tryPattern(candidates[index]!.pattern);
   if (best.score < CONCLUSIVE_SCORE) {
-    chart.grammar.index.unanchoredEntries.forEach(pattern => {
+    chart.grammar.index.unanchoredIds.forEach(id => {
+      const pattern = chart.grammar.getPattern(id);
       if (meetsPreconditions(chart, pattern)) tryPattern(pattern);
     });
   }

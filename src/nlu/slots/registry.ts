@@ -1,9 +1,13 @@
+import type { Language } from '../../../contracts/language';
 import { canCombineDateTimeParts, mergeDateTimeParts } from '../../domain/time/mergeDateTimeParts';
 import type { DateTimeParts } from '../../domain/time/types';
 import type { Precondition, SlotType, SlotTypes } from '../grammar/types';
+import type { Token } from '../types';
+import TRIGGER_WORDS from './generated/triggerWords.json';
 
 type Parser = SlotType['parse'];
 
+const CURRENCY_CODE_LENGTH = 3;
 const RANGE_WORDS = new Set(['to', 'until', 'and', 'a', 'para']);
 
 /** Defers the evaluation of a parser's module, with its word tables, until a pattern needs the parser. */
@@ -17,13 +21,35 @@ function deferPrecondition(loadPrecondition: () => Precondition): Precondition {
   return (tokens, context) => (precondition ??= loadPrecondition())(tokens, context);
 }
 
+/** Returns a precondition that holds if a token is one of the trigger words of `name`. It loads no parser. */
+function createTriggerCheck(name: keyof typeof TRIGGER_WORDS.en): Precondition {
+  const wordSets: Partial<Record<Language, ReadonlySet<string>>> = {};
+  return (tokens, { language }) => {
+    const words = (wordSets[language] ??= new Set(TRIGGER_WORDS[language][name].split(' ')));
+    return tokens.some(token => words.has(token.text));
+  };
+}
+
+function maySpellCurrencyCode(tokens: readonly Token[]): boolean {
+  return tokens.filter(({ kind, text }) => text.length === 1 && kind === 'word').length >= CURRENCY_CODE_LENGTH;
+}
+
+const hasCurrencyTrigger = createTriggerCheck('currency');
+const hasDateTimeTrigger = createTriggerCheck('dateTime');
+const hasUnitTrigger = createTriggerCheck('unit');
+const containsCurrency = deferPrecondition(() => require('./conversion/currency').containsCurrency);
+const containsUnit = deferPrecondition(() => require('./conversion/quantity').containsUnit);
+
 const mayContainAppLabel = deferPrecondition(() => require('./appLabel').mayContainAppLabel);
 const mayContainCalculation = deferPrecondition(() => require('./calculation/operands').mayContainCalculation);
-const mayContainCurrency = deferPrecondition(() => require('./conversion/currency').mayContainCurrency);
-const mayContainDateTime = deferPrecondition(() => require('./dateTime').mayContainDateTime);
 const mayContainDuration = deferPrecondition(() => require('./duration').mayContainDuration);
 const mayContainNumber = deferPrecondition(() => require('./number').mayContainNumber);
-const mayContainUnit = deferPrecondition(() => require('./conversion/quantity').mayContainUnit);
+const mayContainCurrency: Precondition = (tokens, context) =>
+  (hasCurrencyTrigger(tokens, context) || maySpellCurrencyCode(tokens)) && containsCurrency(tokens, context);
+const mayContainDateTime: Precondition = (tokens, context) =>
+  hasDateTimeTrigger(tokens, context) || mayContainNumber(tokens, context) || mayContainDuration(tokens, context);
+const mayContainUnit: Precondition = (tokens, context) =>
+  hasUnitTrigger(tokens, context) && containsUnit(tokens, context);
 
 const parseDateTime = deferParser(() => require('./dateTime').parseDateTime);
 const parseDateTimeAnswer = deferParser(() => require('./dateTime').parseDateTimeAnswer);

@@ -105,7 +105,12 @@ export const readCurrency: SlotParser<string> = (tokens, startIndex, context) =>
   return currency ? { value: currency.code, endIndex: match.endIndex } : null;
 };
 
-export function mayContainCurrency(tokens: readonly Token[], context: ParseContext): boolean {
+/** Returns the first token of every spelling. A code that is spelled out letter by letter has none of them. */
+export function listCurrencyTriggers(language: Language): string[] {
+  return [...getCurrencyTable(language).children!.keys()];
+}
+
+export function containsCurrency(tokens: readonly Token[], context: ParseContext): boolean {
   const firstWords = getCurrencyTable(context.language).children!;
   return tokens.some(
     ({ text }, index) => (text.length === 1 || firstWords.has(text)) && readCurrency(tokens, index, context),

@@ -1,3 +1,4 @@
+import type { Language } from '../../../../contracts/language';
 import { Decimal, toDecimalString } from '../../../domain/arithmetic/decimal';
 import { convertUnit, type UnitId } from '../../../domain/units';
 import { getTokenText, isAttachedToken } from '../../tokenizer';
@@ -112,7 +113,12 @@ export const readQuantity: SlotParser<Quantity> = (tokens, startIndex, context) 
     : match;
 };
 
-export function mayContainUnit(tokens: readonly Token[], context: ParseContext): boolean {
+/** Returns the first token of every spelling. */
+export function listUnitTriggers(language: Language): string[] {
+  return [...getUnitTable(language).children!.keys(), ...PRIME_UNITS.keys()];
+}
+
+export function containsUnit(tokens: readonly Token[], context: ParseContext): boolean {
   const firstWords = getUnitTable(context.language).children!;
   return tokens.some(
     ({ text }, index) => (firstWords.has(text) && readUnit(tokens, index, context)) || PRIME_UNITS.has(text),

@@ -1,8 +1,7 @@
+import type { Language } from '../../../../contracts/language';
 import { canCombineDateTimeParts } from '../../../domain/time/mergeDateTimeParts';
 import type { DateTimeParts } from '../../../domain/time/types';
 import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
-import { mayContainDuration } from '../duration';
-import { mayContainNumber } from '../number';
 import { memoizeByLanguage } from '../number/lexicon';
 import { buildDateTimeParts, unifyFields, type Fields } from './fields';
 import {
@@ -40,15 +39,10 @@ const getRules = memoizeByLanguage(language => {
   };
 });
 
-const getAnchorWords = memoizeByLanguage(language => {
+/** Returns words of which every date or time contains one, unless it contains a number or a duration. */
+export function listDateTimeTriggers(language: Language): string[] {
   const { table, functionWords } = getRules(language);
-  return new Set(listAnchorWords(table, 'phrase', functionWords));
-});
-
-export function mayContainDateTime(tokens: readonly Token[], context: ParseContext): boolean {
-  if (mayContainNumber(tokens, context) || mayContainDuration(tokens, context)) return true;
-  const anchorWords = getAnchorWords(context.language);
-  return tokens.some(token => anchorWords.has(token.text));
+  return [...new Set(listAnchorWords(table, 'phrase', functionWords))];
 }
 
 /** Rejects most positions before any rule runs: the first word after articles and prepositions must occur in a rule. */
