@@ -1,4 +1,5 @@
 import { NO_INTENT, type Grammar } from '../../nlu/grammar/types';
+import { requireHistoricalYear } from './openQuestions.slots';
 
 export const grammar: Grammar = {
   classes: {
@@ -11,9 +12,17 @@ export const grammar: Grammar = {
     featureNoun: '~alarm|~timer|stopwatch|~reminder|~note|~calendar|volume|~list|snooze',
     essayTopic: `benefits|advantages|disadvantages|pros|purpose|point|origin|history|types|kinds|examples|tips|advice
       |ideas|facts|~joke|poem|story|ways|steps|effects|importance|science`,
-    newsTopic: 'economy|economic|~election|market|sales|~stock|summit|agreement|damage|victims|death toll',
+    newsTopic: 'economy|economic|~election|market|shares|sales|~stock|summit|agreement|damage|victims|death toll',
     food: 'chicken|turkey|pork|beef|steak|fish|salmon|meat|~egg|rice|pizza|bread|wine|milk|oil|eat|drink',
     planet: 'mars|venus|mercury|jupiter|saturn|uranus|neptune|pluto|the (moon|sun)',
+    triviaNoun: `~actor|actress|~character|~singer|band|~album|~song|~movie|~film|~episode|~season|~book|novel|genre
+      |~country|continent|~team|~player|~president|king|~animal|organ|instrument|layer|~factor|process|law|century
+      |decade|war|language|company|state|city`,
+    triviaVerb: `caused|destroyed|triggered|led to|occurred|died|born|founded|released|filmed|published|sings|sang
+      |sung|starred|aired|determines|influences|regulates|measures|represents|symbolizes|originate|originated|invent`,
+    questionStart: '[in|on|at] (what|which|when|where|how [many|much])',
+    ownItemAhead: `[{word} [{word} [{word} [{word}]]]] (my|our|me|i|we|<event>|(the|this) [{word}] (list|alarm|timer
+      |reminder|calendar))`,
   },
   rules: [
     {
@@ -37,8 +46,8 @@ export const grammar: Grammar = {
         `^ (translate|how ((do|would|can) (you|i|they)|to) (say|spell|pronounce)|<whatIs> the [{word}] word for
           |(spanish|french|german|italian) for) * +10`,
         '* ((on|of) <planet>) * +3',
-        `* (meaning|definition|singer|release date|explained|recommendations|reviews|origin|pros and cons
-          |in (rhyme|verse)) $ +4`,
+        `* (meaning|definition|singer|actors|founders|release date|explained|recommendations|reviews|origin
+          |pros and cons|in (rhyme|verse)) $ +4`,
         '^ (open (heart|source|ended|relationship|world|water|mic|house|minded)) * +1',
         '* (list of [the] (best|top|greatest|most|largest|famous)) * +4',
         '^ (open (a|an) !(web|new) {word} {word}) * -0.6',
@@ -55,6 +64,24 @@ export const grammar: Grammar = {
         '* (price of (gold|silver|oil|gas)) * +3',
         `^ (how many {unit} (does|do|should) [a|an] !({unit}|{number}|it|i|you) {word} (sleep|live|weigh|eat
           |drink|need)) * +2`,
+        // Trivia, in which a title or a term may contain the words of a command.
+        '^ (<questionStart> <triviaNoun> !<ownItemAhead>) * +8',
+        '^ <questionStart> * (<triviaVerb> !<ownItemAhead>) * +5',
+        '^ (which of the following|[<whatIs> the] story behind) * +7',
+        '^ ((how much (is|does)|<whatIs> the price of) a pound of {word}) [cost] $',
+        '^ <questionStart> * ((nato|un|opec|fed|g {integer}|ufc|wwe|senate) <event>) $ +2',
+        '^ ([in] what year !(is (it|this)|will it|<ownItemAhead>) {word}) * +7',
+        `^ ([<whatIs>|where is] [the] (cast|characters|author|director|origin|plot|chords|function|purpose|causes
+          |effects|examples) of !<ownItemAhead>) * +7`,
+        '^ ([<whatIs>] [the] (odds|probability|~chance)) * (die|dice|~coin) * +6',
+        `^ [<whatIs>|<show>] ([the|a|an] (definition|meaning|synonym|antonym|opposite|plural|formula) (of|for)|spell
+          |what (rhymes with|do you call)) * +9`,
+        `^ (<questionStart> !<ownItemAhead>) * (musical ~note|~note (on|in|of) (a|an) [{word}] (guitar|piano|scale
+          |chord|octave)) * +6`,
+        // Requests for news and recipes.
+        `^ [<show>|<want>] ([any|the] [latest] (news|articles|updates|headlines) (on|about) !(<ownItemAhead>
+          |<messagingApp>|[{word}] (<weather>|<precipitation>))) * +8`,
+        '^ (is there (gluten|dairy|sugar|caffeine|alcohol) in) * +2',
         // Questions about alarms, lists and the like in general, not about the user's own.
         '* ((car|smoke|fire|burglar|security|house) ~alarm) * +1',
         `^ (who|why|define|explain|recommend|(how much|what) (is|does) (a|an)|where (can i|to) buy) *
@@ -79,10 +106,17 @@ export const grammar: Grammar = {
         '^ (set|<raise>|<lower>|change|turn) ([the] (temperature|heat|thermostat)) * +2',
         '* (<weather>|time|day) * (on <planet>) * +5',
         '^ (<whatIs> the climate of|what (temp|temperature) (for|to)) ... +1',
+        '* ((ideal|proper|safe|recommended) (temperature|temp|humidity)|wind (power|energy|~turbine)|solar wind) * +4',
+        '* <precipitation> * ((per|each) year|in history) * +5',
         // Remarks and qualified requests, which must not delete anything.
         '(<delete>|<stop>) * (except|but|other than|apart from|besides) * +14',
         '^ (i [just|already|accidentally] (deleted|removed|erased|missed)) ... (<featureNoun>|<event>) ... +4',
       ],
+    },
+    {
+      intent: NO_INTENT,
+      buildSlots: requireHistoricalYear,
+      patterns: ['* (<precipitation>|<weather>|temperature|<event>|lists|value|worth) * (in {year:integer}) $ +5'],
     },
   ],
 };

@@ -1,4 +1,5 @@
 import { NO_INTENT, type Grammar } from '../../nlu/grammar/types';
+import { requireHistoricalYear, requirePreteriteVerb } from './openQuestions.slots';
 
 export const grammar: Grammar = {
   classes: {
@@ -11,9 +12,22 @@ export const grammar: Grammar = {
       |volumen|~lista`,
     essayTopic: `ventajas|beneficios|desventajas|propósito|origen|historia|tipos|ejemplos|consejos|trucos|ideas
       |curiosidades|~chiste|poema|cuento|formas|pasos|efectos|importancia`,
-    newsTopic: 'economía|económica|económico|elecciones|mercado|ventas|acciones|cumbre|acuerdo|daños|víctimas|muertos',
-    food: 'pollo|pavo|cerdo|carne|filete|pescado|salmón|~huevo|arroz|pizza|pan|vino|leche|aceite|chocolate|sopa',
+    newsTopic: `economía|económica|económico|elecciones|mercado|ventas|acciones|cumbre|acuerdo|daños|víctimas|muertos
+      |ibex|nasdaq|bolsa|cáncer|enfermedad`,
+    food: `pollo|pavo|cerdo|carne|filete|pescado|salmón|~huevo|arroz|pizza|pan|vino|leche|aceite|chocolate|sopa|postre
+      |~galleta|tarta|pastel|salsa|queso|mantequilla`,
     planet: 'marte|venus|mercurio|júpiter|saturno|urano|neptuno|plutón|la luna',
+    triviaNoun: `~actor|actriz|~personaje|~cantante|banda|álbum|disco|~canción|~película|~serie|~episodio|~capítulo
+      |~temporada|~libro|novela|género|~país|continente|~equipo|~jugador|~presidente|rey|~animal|órgano|instrumento
+      |aparato|capa|~factor|proceso|ley|siglo|época|década|guerra|idioma|distancia|edad|puesto|empresa
+      |~zona !horaria`,
+    triviaVerb: `causó|provocó|ganó|golpeó|azotó|destruyó|desencadenó|murió|murieron|nació|fundó|estrenó|estrena|filmó
+      |rodó|se grabó|publicó|lanzó|compuso|canta|cantó|cantaba|interpreta|protagoniza|emite|emiten|determina
+      |determinan|regula|representa|simboliza|transmite|originó|se (mide|forma|forman|produce|producen|considera)`,
+    questionStart: '[a|de|en|con|para|desde] (qué|cuál|cuáles|cuándo|dónde|cómo|cuánto|cuánta|cuántos|cuántas)',
+    ownItemAhead: `[{word} [{word} [{word} [{word}]]]] (mi|mis|me|tengo|tenemos|{quantity}|de <messagingApp>
+      |(el|la|del|este|esta|<position>) (lista|alarma|temporizador|recordatorio|<calendar>|<event>))`,
+    newsOutlet: 'cnn|bbc|fox news|nbc|cbs|npr|reuters|rtve|r . t . v . e',
   },
   rules: [
     {
@@ -32,12 +46,15 @@ export const grammar: Grammar = {
           |de cocción) * +3`,
         '^ (~reservar [un|una] (mesa|vuelo|hotel|habitación|billete|taxi|coche)) * +4',
         '^ (cómo (funciona|funcionan)|qué es (un|una)) * +4',
-        '^ (cuánto tiempo (lleva|tarda|se tarda|toma|dura|duró|vive|estuvo|hace que) !(el|mi|la)) * +2',
+        `^ (<howLong> (lleva|tarda|se tarda|toma|dura|duró|vive|estuvo|hace que) !(mi
+          |[el|la|este] (<timer>|<event>|<precipitation>))) * +1.5`,
         '^ (cuántos|cuántas) * (hubo|tuvo|ganó|murieron|duró|tarda|tardan) * +2',
         '* (diferencia entre) * +2',
-        '^ ((~preparar|~hacer) [un|una|el|la] (cena|comida|almuerzo|desayuno) !con|<create> un menú|<occasion> con <food>) * +2',
+        `^ ((~preparar|~hacer) [un|una|el|la] (cena|comida|almuerzo|desayuno) !con|<create> un menú
+          |<occasion> con <food>) * +2`,
         '* (lista de ingredientes|vídeo (de|sobre) cómo) * +4',
-        '^ (<howLong> <timeLeft> (para|desde|de) [el|la|los|las] !(el|la|mi|mis|que|este|ese|{dateTime}|<timer>) {word}) ... -1',
+        `^ (<howLong> <timeLeft> (para|desde|de) [el|la|los|las] !(el|la|mi|mis|que|este|ese|{dateTime}
+          |<timer>) {word}) ... -1`,
         '^ (~traducir|cómo se (dice|escribe|pronuncia)|qué (significa|quiere decir)) * +10',
         '* ((en|de) <planet>) * +3',
         `^ ((cuándo|dónde|en qué año) (se (celebró|firmó|creó|fundó|inventó)|fue|tuvo lugar|ocurrió|empezó|comenzó
@@ -57,6 +74,41 @@ export const grammar: Grammar = {
         '^ ((cómo|se puede) (rastrear|terminar|grabar|bloquear|desviar|recuperar|escribir|redactar)) * +4',
         '^ <open> ([el|la|las|mis] [últimas] (noticias|periódico|titulares|bolsa|acciones)) * +4',
         '* (precio (del|de la) (oro|plata|petróleo|gasolina|barril)) * +3',
+        // Trivia, in which a title or a term may contain the words of a command.
+        '^ (<questionStart> <triviaNoun> !(siguiente|anterior|<ownItemAhead>)) * +8',
+        '^ <questionStart> * (<triviaVerb> !<ownItemAhead>) * +5',
+        `^ ((en qué año !(estamos|es)|de qué año|en qué (consiste|se basa)|para qué se (usa|utiliza)
+          |desde cuándo existe|(cuál|cuáles) de (los|las) siguientes|de qué (trata|va|está hecho) !(este|esta|esto
+          |(el|la) (<documentNoun>|página|pantalla))|dónde (ver|transcurre)|qué le (pasa|ocurre))
+          !<ownItemAhead>) * +7`,
+        `^ ([<whatIs>] [el|la|los|las] (reparto|elenco|actores|personajes|autor|cantante|director|origen|trama|acordes
+          |función|propósito|características|causas|consecuencias|efectos|ejemplos) (de|del) !<ownItemAhead>) * +7`,
+        '^ ([<whatIs>] [la] ~probabilidad) * (~dado|~moneda) * +6',
+        `^ ((cuántos|cuántas) !({unit}|{currency}|<featureNoun>|<event>|<message>|elementos|artículos|cosas|productos
+          |tareas|grados) {word} (tiene|tienen) !<ownItemAhead>) * +4`,
+        `* ((precio|valor) (de|del) !([el|la|un|una] ({currency}|{money}|moneda|divisa|cambio|compra|venta)) {word})
+          ... (en {currency}) $`,
+        '^ (<questionStart>|<show>) * ((precio de|cuesta|vale) una libra de !({place}|{dateTime}) {word}) $',
+        '* (quién (la|lo) (canta|escribió|dirigió)) $ +6',
+        '^ <questionStart> * (<event> (de|del) [la] (otan|onu|opep|fed|g {integer}|ufc|wwe|senado)) $ +3',
+        '^ ((carga|lanza) (de|del) !(nuevo|una vez)) * +1',
+        '^ ((qué|cuánto) (hace|gana|mide|pesa) (un|una) !{unit} {word}) * +1',
+        `^ [<whatIs>|<show>] _ ([el|la|un] (definición|significado|sinónimo|antónimo|plural|etimología|fórmula) (de
+          |del) !([{word} [{word}]] (mi|mis))|cómo (se deletrea|llaman)|qué nombre recibe) * +9`,
+        '^ (qué es|define) _ ([el|la|un|una] (<featureNoun>|<exchangeRate>|humedad|memorándum|agenda)) $ +4',
+        `^ ((cómo se (llama|llaman|llamaba)|[<whatIs> el] nombre (de|del)) !([el|la|las|esta] (<featureNoun>
+          |<position>|<event>)|<ownItemAhead>)) * +3`,
+        `^ (<questionStart> !<ownItemAhead>) * (notas musicales|~nota (de|del) [la|un|una] (guitarra|piano|escala
+          |acorde|corte)|~lista de (éxitos|billboard|forbes)|estado de alarma) * +6`,
+        // Requests for news and recipes.
+        `^ [<show>|<want>|hay] ([las|los|más] [últimas|últimos] (~noticia|artículos|~reportaje|titulares
+          |novedades) (<about>|de|del) !(<list>|<calendar>|<ownItemAhead>|tiempo|clima)) * +8`,
+        `^ ((qué (se sabe|dice la prensa)|hay algo nuevo|ponme al (día|corriente)|<show> lo último) (<about>|de
+          |del) !(<ownItemAhead>|<messagingApp>|<calendar>|[el] (tiempo|clima))) * +8`,
+        '^ (<goTo>|<create> una (notificación|alerta) +3) ... <newsOutlet> * +1',
+        '^ <questionStart> * (están listas) * +4',
+        '* ((de|la) última hora|(palabra|frase|~tema|santo|foto) del día) $ +2',
+        '^ (es saludable|tiene gluten|qué lleva|ingredientes (de|del|para)) * +1',
         // Questions about alarms, lists and the like in general, not about the user's own.
         `^ (quién|por qué|desde cuándo (existe|existen)|para qué (sirve|sirven)|qué (significa|es (un|una))
           |describe (un|una)|define|~explicar|cuánto (cuesta|vale)|dónde (comprar|compro|venden)) *
@@ -84,9 +136,33 @@ export const grammar: Grammar = {
         `^ (<whatIs> el clima (de (la|los|las)|del) !({dateTime}|semana|día|fin|tarde|noche|mañana|ciudad|próxima
           |próximos)) ... +1`,
         '* (temperatura ... <food>|<food> (caliente|frío|fría)) * +2',
+        `* ((temperatura|humedad|clima) (ideal|normal (de|del) !{dateTime}|adecuada|óptima|correcta|recomendada|segura
+          |predominante|típico|tropical|mediterráneo|polar|[media] anual)|viento solar) * +4`,
+        '^ [<whatIs>|<show>] ([la] temperatura de (un|una) !(día|semana) {word}) * +1',
+        `^ <questionStart> * (<precipitationVerb>|<precipitation>) * ((al|por|cada) año|por (última|primera) vez
+          |de la historia) * +4`,
+        '* ((mejor|peor) tiempo en los|tiempo (extra|verbal|récord|de (vuelo|viaje|vida|espera|gestación))) * +2',
+        '* ((el|del) huracán !({dateTime}|en|a|llegará|viene|va) {word}) * +1',
+        '^ (dónde (está|están|queda|se encuentra)) * (<weatherState>|<weatherMeasure>|sol) * +1',
         // Remarks and qualified requests, which must not delete anything.
         '(<delete>|<stop>) * (excepto|salvo|menos (el|la|los|las)|pero no) * +14',
         '<delete> ... <featureNoun> ... (sin querer|por (error|accidente)) $ +4',
+      ],
+    },
+    {
+      intent: NO_INTENT,
+      buildSlots: requirePreteriteVerb,
+      patterns: [
+        `^ ((cuándo|dónde) [se] !(<precipitationVerb>|sonó|cayó) {verb:word} !(<ownItemAhead>
+          |[el|la|este|esta] [<position>] (<featureNoun>|<timer>|<message>|<documentNoun>))) * +3`,
+      ],
+    },
+    {
+      intent: NO_INTENT,
+      buildSlots: requireHistoricalYear,
+      patterns: [
+        `* (<precipitation>|<precipitationVerb>|<weather>|temperatura|<event>|listas|valor
+          |valía) * (en [el año] {year:integer}) $ +5`,
       ],
     },
   ],

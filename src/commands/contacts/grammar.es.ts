@@ -19,7 +19,7 @@ export const grammar: Grammar = {
         |por teléfono|~usar <messagingApp> para|<again>`,
       patterns: [
         '^ ([sí] [me|le] !llámame <callVerb> [ya|ahora|de vuelta|<again>] (a|al|con)) {recipient:name} +2.5',
-        '^ ([me|le] !(llámame|marca) <callVerb> !(de|del|la|el|en)) {recipient:name} +0.3',
+        '^ ([me|le] !(llámame|marca) <callVerb> !(de|del|la|el|en|y)) {recipient:name} +0.3',
         '^ <callNoun> (a|al|con|para) {recipient:name}',
         '^ videollamada {recipient:name} {isVideo=true}',
         '^ ((~poner|~conseguir|~localizar) a) {recipient:name} ((al|por) teléfono) $',
