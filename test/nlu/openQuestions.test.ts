@@ -31,6 +31,10 @@ test.each([
   ['a climate statistic', 'en', 'how much does it rain each year in bergen'],
   ['a climate statistic', 'es', 'cuánto nieva al año en Oslo'],
   ['another sense of "tiempo"', 'es', 'tiempo de vuelo de quito a roma'],
+  ['an evaluation', 'en', 'which timer app is better'],
+  ['an evaluation', 'es', 'qué despertador es mejor para niños'],
+  ['a place to exchange money', 'en', 'where can i exchange yen in lima'],
+  ['a recollection', 'es', 'recuerdas la final de 2010'],
   ['a noun spelled like a verb', 'es', 'carga del protón'],
   ['a noun spelled like a verb', 'es', 'calles famosas en lisboa'],
 ])('%s is no command: %s "%s"', (_kind, language, text) => {

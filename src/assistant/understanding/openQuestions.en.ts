@@ -59,8 +59,8 @@ export const grammar: Grammar = {
         '^ ((launch|opening) (date|of|hours)) * +2',
         '^ (what is (daylight [saving|savings]|screen|prime|half|real|space) time) $',
         '^ (write|compose) * (note|message|text) * (in (rhyme|verse|the style of)) * +5',
-        `^ ((write|compose|draft) [me] (a|an) (funny|romantic|formal|polite|sweet|witty|professional
-          |apology) {word}) * +5`,
+        `^ ((write|compose|draft) [me] (a|an) (funny|romantic|formal|polite|sweet|witty|professional|apology|sympathy
+          |condolence) {word}) * +5`,
         '* (price of (gold|silver|oil|gas)) * +3',
         `^ (how many {unit} (does|do|should) [a|an] !({unit}|{number}|it|i|you) {word} (sleep|live|weigh|eat
           |drink|need)) * +2`,
@@ -70,6 +70,7 @@ export const grammar: Grammar = {
         '^ (which of the following|[<whatIs> the] story behind) * +7',
         '^ ((how much (is|does)|<whatIs> the price of) a pound of {word}) [cost] $',
         '^ <questionStart> * ((nato|un|opec|fed|g {integer}|ufc|wwe|senate) <event>) $ +2',
+        '^ (where (to|can i) (exchange|buy|sell) {currency}) * +1',
         '^ ([in] what year !(is (it|this)|will it|<ownItemAhead>) {word}) * +7',
         `^ ([<whatIs>|where is] [the] (cast|characters|author|director|origin|plot|chords|function|purpose|causes
           |effects|examples) of !<ownItemAhead>) * +7`,
@@ -95,8 +96,10 @@ export const grammar: Grammar = {
         '* (the (word|term|phrase) <featureNoun>) * +5',
         '^ (where (do|does|did)) * <featureNoun> * (come from|originate) $ +3',
         '^ (is it (bad|good|healthy|safe|rude|better|normal) to) * <featureNoun> * +4',
+        `^ ((which|what|is|are) [a|an] (<featureNoun>|snoozing) [{word}] [is|are] [the] (best|better|bad
+          |healthy)) * +4`,
         // Other senses of weather words.
-        '^ (what temperature (should|do|does)) * +1',
+        '^ (what temperature (should|do|does|is (a|an))) * +1',
         '* (<event>|<weather>|<precipitation>) * (news|~headline|economy|~affect) * +4',
         '* (<weather>|<precipitation>) * <newsTopic> * +3',
         '* <newsTopic> * (<weather>|<precipitation>) * +3',

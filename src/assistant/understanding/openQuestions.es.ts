@@ -91,6 +91,7 @@ export const grammar: Grammar = {
         '^ (<questionStart>|<show>) * ((precio de|cuesta|vale) una libra de !({place}|{dateTime}) {word}) $',
         '* (quién (la|lo) (canta|escribió|dirigió)) $ +6',
         '^ <questionStart> * (<event> (de|del) [la] (otan|onu|opep|fed|g {integer}|ufc|wwe|senado)) $ +3',
+        '^ (recuerdas (el|la|los|las) !<ownItemAhead>) * +7',
         '^ ((carga|lanza) (de|del) !(nuevo|una vez)) * +1',
         '^ ((qué|cuánto) (hace|gana|mide|pesa) (un|una) !{unit} {word}) * +1',
         `^ [<whatIs>|<show>] _ ([el|la|un] (definición|significado|sinónimo|antónimo|plural|etimología|fórmula) (de
@@ -123,6 +124,7 @@ export const grammar: Grammar = {
         '^ (de dónde (viene|vienen|proviene)) * <featureNoun> * +3',
         '* (~alarma (de|del|contra) (humo|~incendio|coche|robo|seguridad)) * +3',
         '^ ((es|son) (~malo|~mala|~bueno|~buena|~útil|~peligroso|~sano)) * <featureNoun> * +4',
+        '^ (qué <featureNoun> es [el|la] mejor) * +4',
         // Other senses of weather words.
         '^ (a qué temperatura !(estamos|está)|<whatIs> la temperatura para (freír|asar|cocer)) * +1',
         '* (<event>|<weather>|<precipitation>) * (~noticia|titulares|economía|acciones) * +5',
