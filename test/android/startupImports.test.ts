@@ -7,7 +7,6 @@ const DEFERRED_LIBRARIES = [
   'react-native-keychain',
   'react-native-modal-datetime-picker',
   'react-native-share',
-  'react-native-view-shot',
   'react-native-vision-camera',
   'react-native-webview',
 ];

@@ -15,14 +15,15 @@ const DEFERRED_PATH_PATTERNS = [
   /^src\/(scenes|widgets)\/definitions\//,
   /node_modules\/(@shopify\/flash-list|@tanstack|decimal\.js|jszip|lottie-react-native|marked)\//,
   /node_modules\/(@dr\.pogodin|@react-native-documents)\//,
-  /node_modules\/react-native-(keychain|marked|modal-datetime-picker|share|view-shot|vision-camera|webview)\//,
+  /node_modules\/react-native-(keychain|marked|modal-datetime-picker|share|vision-camera|webview)\//,
 ];
 
 /** Returns the source files of the functions that ran. */
 function listEvaluatedPaths(code, sourceMap, functions) {
   const lineOffsets = [0, ...[...code.matchAll(/\n/g)].map(match => match.index + 1)];
   const paths = functions.flatMap(({ ranges: [{ count, startOffset, endOffset }] }) => {
-    if (count === 0) return [];
+    // The script and the bundle's outer function span all modules.
+    if (count === 0 || endOffset - startOffset > code.length / 2) return [];
     // The start of a module's wrapper function maps to the previous module.
     const offset = Math.floor((startOffset + endOffset) / 2);
     const lineIndex = lineOffsets.findLastIndex(lineOffset => lineOffset <= offset);
