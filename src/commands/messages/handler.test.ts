@@ -55,6 +55,17 @@ describe('new messages', () => {
   });
 
   it.each([
+    ['en', 'tell mom dinner is ready on WhatsApp', 'WhatsApp', 'dinner is ready'],
+    ['en', 'tell mom that I sent the photos on WhatsApp', 'SMS', 'I sent the photos on WhatsApp'],
+    ['es', 'dile a mamá que llego tarde por Telegram', 'Telegram', 'llego tarde'],
+    ['es', 'dile a mamá que hablamos por Telegram', 'SMS', 'hablamos por Telegram'],
+  ])('reads the app at the end of (%s) "%s"', async (language, text, appLabel, body) => {
+    await app.dispatch(settingsChanged({ language }));
+    const { options, resolvedSlots } = await app.submitText(text);
+    expect([options[0].detail, resolvedSlots.body]).toEqual([expect.stringContaining(appLabel), body]);
+  });
+
+  it.each([
     ['SMS', 'smsto:+12025550155', null],
     ['WhatsApp', 'https://wa.me/12025550155?text=A%26b%3D%23%C3%B1%20%7B%7Bx%7D%7D', 'com.whatsapp'],
     ['Telegram', 'tg://resolve?phone=12025550155&text=A%26b%3D%23%C3%B1%20%7B%7Bx%7D%7D', 'org.telegram.messenger'],

@@ -23,6 +23,7 @@ import {
 import type { CommandResult } from '../types';
 import { askForBody, confirmMessage, createSendFailure, splitRecipient } from './messagePrompts';
 import type { MessageSendSlots, MessagingApp } from './slots';
+import { extractTrailingApp } from './trailingApp';
 
 interface DraftSlots extends Destination {
   /** Absent for SMS. */
@@ -57,7 +58,9 @@ function* confirmDraft(
 
 export function* requestMessage(request: MessageSendSlots & RecipientSlots): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('messages');
-  const slots = request.recipient ? yield* splitRecipient(request, yield* createContactResolver()) : request;
+  const slots = extractTrailingApp(
+    request.recipient ? yield* splitRecipient(request, yield* createContactResolver()) : request,
+  );
   const { body } = slots;
   const command = { intent: 'message.send', slots: { ...slots } };
   const lookup: DestinationList | CommandResult =
