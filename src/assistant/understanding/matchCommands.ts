@@ -3,24 +3,14 @@ import { COMMAND_DOMAINS } from '../../commands/registry';
 import { splitCommandByTime } from '../../commands/splitCommandByTime';
 import type { Command } from '../../domain/assistantResult';
 import { CompiledGrammar } from '../../nlu/grammar/compiledGrammar';
-import { measureSources, type GrammarIndex } from '../../nlu/grammar/grammarIndex';
+import { measureSources } from '../../nlu/grammar/grammarIndex';
 import { matchText } from '../../nlu/grammar/matchText';
 import type { Grammar } from '../../nlu/grammar/types';
 import { LEXICONS } from '../../nlu/lexicon';
 import { startsInPastTense } from '../../nlu/lexicon/pastTense';
 import { SLOT_TYPES } from '../../nlu/slots/registry';
 import type { MatchContext } from '../../nlu/types';
-
-const OPEN_QUESTION_LOADERS: Record<Language, () => Grammar> = {
-  en: () => require('./openQuestions.en').grammar,
-  es: () => require('./openQuestions.es').grammar,
-};
-
-/** `npm run generate:grammar-index` writes these files. */
-const INDEX_LOADERS: Record<Language, () => GrammarIndex> = {
-  en: () => require('./generated/grammarIndex.en.json'),
-  es: () => require('./generated/grammarIndex.es.json'),
-};
+import { INDEX_LOADERS, OPEN_QUESTION_LOADERS } from './registry';
 
 /** Intents that a statement such as "I deleted the list" must not run. */
 const ACTION_INTENT_PATTERN = /^(?!dialog|math|memory\.save).+\.(?!query|convert|check|read|open)/;

@@ -1,4 +1,3 @@
-import { distance } from 'fastest-levenshtein';
 import { tokenizeText } from '../tokenizer';
 import type { MatchContext, Token } from '../types';
 import { Chart } from './chart';
@@ -6,28 +5,8 @@ import type { CompiledGrammar } from './compiledGrammar';
 import { IGNORABLE_SYMBOL, type EngineClassName, type WordRole } from './types';
 
 const MIN_MISSPELLED_LENGTH = 5;
-const MIN_LENGTH_FOR_TWO_EDITS = 10;
 const MAX_REPETITION_LENGTH = 3;
 const MIN_CLAUSE_LENGTH = 2;
-
-function sortLetters(word: string): string {
-  return [...word].sort().join('');
-}
-
-function isMisspelling(word: string, keyword: string): boolean {
-  if (Math.abs(word.length - keyword.length) > 1) return false;
-  const isLong = keyword.length >= MIN_LENGTH_FOR_TWO_EDITS;
-  if (!isLong && word[1] !== keyword[1] && word.at(-1) !== keyword.at(-1)) return false;
-  const editCount = distance(word, keyword);
-  if (editCount !== 2) return editCount < 2;
-  return isLong || sortLetters(word) === sortLetters(keyword);
-}
-
-function findSimilarKeyword(grammar: CompiledGrammar, word: string): string | undefined {
-  const keywords = grammar.keywordsByInitial.get(word[0]!);
-  if (!keywords || grammar.index.hasSymbol(word) || keywords.includes(word)) return undefined;
-  return keywords.find(keyword => isMisspelling(word, keyword));
-}
 
 function isKnownWord(grammar: CompiledGrammar, tokens: readonly Token[], index: number): boolean {
   return grammar.findLemmas(tokens, index).length > 0 || grammar.hasWord(tokens[index]!.text);
@@ -38,7 +17,7 @@ export function readTokens(grammar: CompiledGrammar, text: string): Token[] {
   const tokens = tokenizeText(text).filter(token => !grammar.hesitations.has(token.text));
   for (let index = 0; index < tokens.length; index++) {
     const token = tokens[index]!;
-    const keyword = token.text.length >= MIN_MISSPELLED_LENGTH && findSimilarKeyword(grammar, token.text);
+    const keyword = token.text.length >= MIN_MISSPELLED_LENGTH && grammar.findSimilarKeyword(token.text);
     if (keyword && !isKnownWord(grammar, tokens, index)) token.text = keyword;
   }
   return tokens;
@@ -53,12 +32,13 @@ function markClass(chart: Chart, name: EngineClassName, role: WordRole): void {
 }
 
 /** Marks the first copy of a stutter, such as "open my open my notes". */
-function markRepetitions({ grammar, tokens, roles, allSymbols }: Chart): void {
-  if (new Set(allSymbols).size === allSymbols.length) return;
+function markRepetitions({ grammar, tokens, roles }: Chart): void {
   for (let index = 0; index < tokens.length; index++) {
-    for (let length = 1; length <= MAX_REPETITION_LENGTH; length++) {
-      let count = 0;
-      while (count < length && tokens[index + count]?.text === (tokens[index + length + count]?.text ?? '')) count++;
+    const { text } = tokens[index]!;
+    for (let length = 1; length <= MAX_REPETITION_LENGTH && index + 2 * length <= tokens.length; length++) {
+      if (tokens[index + length]!.text !== text) continue;
+      let count = 1;
+      while (count < length && tokens[index + count]!.text === tokens[index + length + count]!.text) count++;
       if (count === length && roles[index] !== 'negation' && isKnownWord(grammar, tokens, index)) {
         roles.fill('filler', index, index + length);
       }

@@ -1,89 +1,74 @@
-/**
- * A requirement is a set of symbols of which every match of a pattern contains one. The rarest is the pattern's anchor.
- * Each string is a list with spaces between its elements, which loads much faster than an array literal.
- */
-export interface AnchorTable {
-  /** By `getBucketKey`: each symbol, followed by its `Posting` as JSON. */
-  buckets: Record<string, string>;
-  /** For each pattern, as JSON: the IDs of its requirements. */
-  requirements: string;
-  requirementCount: number;
-  /** The IDs of the patterns that require no word. */
-  unanchoredIds: string;
+import { memoizeByWord } from '../memoizeByWord';
+import { decodeIds, decodePatterns, findRequirementIds, type AnchorTable } from './anchorTable';
+
+interface IndexedPattern {
+  id: number;
+  /** One bit per requirement. */
+  requirements: bigint;
 }
 
-/** The requirements that contain a symbol, and the patterns whose anchor contains it. */
-export type Posting = [requirementIds: number[], patternIds: number[]];
-
-export function getBucketKey(symbol: string): string {
-  return symbol.slice(0, 2);
+interface Posting {
+  /** The patterns whose anchor contains the symbol. */
+  patterns: IndexedPattern[];
+  satisfiedRequirements: bigint;
 }
 
-/** Finds patterns by their words without parsing them. A row of the table is decoded when its symbol first occurs. */
+function setBit(mask: bigint, bitIndex: number): bigint {
+  return mask | (1n << BigInt(bitIndex));
+}
+
+/** Finds patterns by their words without parsing them. Each entry of the table is decoded on its first use. */
 export class AnchorIndex {
   readonly unanchoredIds: readonly number[];
-  private readonly unloadedBuckets: Map<string, string>;
-  // A string in these two fields is a row that is not decoded yet.
-  private readonly requirementRows: (number[] | string)[];
-  private readonly postings = new Map<string, Posting | string>();
-  /** For each requirement, the `searchCount` of the last search that satisfied it. */
-  private readonly lastSatisfiedCounts: Uint32Array;
-  private searchCount = 0;
+  private readonly getPosting = memoizeByWord(symbol => this.decodePosting(symbol));
+  /** By requirement ID. A string is not decoded yet. */
+  private readonly anchoredPatterns: (IndexedPattern[] | string)[];
+  private readonly allRequirements: bigint;
 
-  constructor(table: AnchorTable) {
-    this.unanchoredIds = table.unanchoredIds.split(' ').filter(Boolean).map(Number);
-    this.unloadedBuckets = new Map(Object.entries(table.buckets));
-    this.requirementRows = table.requirements.split(' ');
-    this.lastSatisfiedCounts = new Uint32Array(table.requirementCount);
+  constructor(private readonly table: AnchorTable) {
+    this.unanchoredIds = decodeIds(table.unanchoredIds);
+    this.anchoredPatterns = table.anchoredPatterns.split('|');
+    this.allRequirements = setBit(0n, this.anchoredPatterns.length) - 1n;
   }
 
-  /** `true` implies that a pattern contains `symbol`; `false` implies nothing. */
   hasSymbol(symbol: string): boolean {
-    return this.postings.has(symbol) || this.loadBucket(symbol) !== undefined;
+    return this.getPosting(symbol) !== null;
   }
 
-  /** Returns the IDs of the patterns whose anchor and requirements all occur in `symbols`. */
+  /** Returns the IDs of the patterns whose anchor and other requirements all occur in `symbols`. */
   findPatternIds(symbols: readonly string[]): number[] {
-    const { lastSatisfiedCounts } = this;
-    const searchCount = ++this.searchCount;
     const postings: Posting[] = [];
+    let satisfied = 0n;
     for (let index = 0; index < symbols.length; index++) {
-      let posting = this.postings.get(symbols[index]!) ?? this.loadBucket(symbols[index]!);
+      const posting = this.getPosting(symbols[index]!);
       if (!posting) continue;
-      if (typeof posting === 'string') this.postings.set(symbols[index]!, (posting = JSON.parse(posting) as Posting));
-      const requirementIds = posting[0];
-      for (let position = 0; position < requirementIds.length; position++)
-        lastSatisfiedCounts[requirementIds[position]!] = searchCount;
-      postings.push(posting);
+      satisfied |= posting.satisfiedRequirements;
+      if (posting.patterns.length > 0) postings.push(posting);
     }
 
+    const unsatisfied = this.allRequirements ^ satisfied;
     const ids: number[] = [];
-    for (let index = 0; index < postings.length; index++) {
-      const patternIds = postings[index]![1];
-      for (let position = 0; position < patternIds.length; position++) {
-        const id = patternIds[position]!;
-        if (this.isSatisfied(id) && !ids.includes(id)) ids.push(id);
-      }
-    }
+    const addIfSatisfied = (pattern: IndexedPattern): void => {
+      if (!(pattern.requirements & unsatisfied) && !ids.includes(pattern.id)) ids.push(pattern.id);
+    };
+    for (let index = 0; index < postings.length; index++) postings[index]!.patterns.forEach(addIfSatisfied);
     return ids;
   }
 
-  private isSatisfied(patternId: number): boolean {
-    let ids = this.requirementRows[patternId]!;
-    if (typeof ids === 'string') ids = this.requirementRows[patternId] = JSON.parse(ids) as number[];
-    for (let index = 0; index < ids.length; index++) {
-      if (this.lastSatisfiedCounts[ids[index]!] !== this.searchCount) return false;
-    }
-    return true;
+  private decodePosting(symbol: string): Posting | null {
+    const ids = findRequirementIds(this.table, symbol);
+    if (!ids) return null;
+    const patterns: IndexedPattern[] = [];
+    ids.forEach(id => this.anchoredPatterns[id] && patterns.push(...this.getAnchoredPatterns(id)));
+    return { patterns, satisfiedRequirements: ids.reduce(setBit, 0n) };
   }
 
-  /** Returns the row of `symbol`, if its bucket was not loaded yet. */
-  private loadBucket(symbol: string): Posting | string | undefined {
-    const key = getBucketKey(symbol);
-    const fields = this.unloadedBuckets.get(key)?.split(' ');
-    if (!fields) return undefined;
-    this.unloadedBuckets.delete(key);
-    for (let index = 0; index < fields.length; index += 2) this.postings.set(fields[index]!, fields[index + 1]!);
-    return this.postings.get(symbol);
+  private getAnchoredPatterns(anchorId: number): IndexedPattern[] {
+    const entry = this.anchoredPatterns[anchorId]!;
+    if (typeof entry !== 'string') return entry;
+    return (this.anchoredPatterns[anchorId] = decodePatterns(entry).map(({ id, requirementIds }) => ({
+      id,
+      requirements: requirementIds.reduce(setBit, 0n),
+    })));
   }
 }

@@ -24,14 +24,14 @@ export class Chart {
   readonly symbols: string[][] = [];
   /** The elements of `symbols` in token order, followed by those that `addSymbol` added after construction. */
   readonly allSymbols: string[] = [];
+  /** The anchored patterns and engine classes whose required words occur. */
+  readonly patternIds: readonly number[];
   readonly headEndIndex = HEAD_TOKEN_COUNT;
   readonly tailStartIndex: number;
   /** The token index of each of `allSymbols`. */
   private readonly tokenIndexes: number[] = [];
   private allIndexes: number[] | undefined;
   private readonly hasNegation: boolean;
-  /** Indexes into `ENGINE_CLASS_NAMES`. */
-  private readonly possibleClassIds: number[];
   private readonly preconditionCache = new Map<Precondition, boolean>();
   private readonly spanCache = new Map<TrieNode, readonly Span[]>();
   private readonly slotCache = new Map<SlotType['parse'], SlotMatches>();
@@ -55,9 +55,7 @@ export class Chart {
         this.addSymbol(index, grammar.getLemmaSymbol(lemmas[lemmaIndex]!));
     }
     this.hasNegation = roles.includes('negation');
-    const { engineClassIndex } = grammar;
-    this.possibleClassIds = engineClassIndex.findPatternIds(allSymbols);
-    this.possibleClassIds.push(...engineClassIndex.unanchoredIds);
+    this.patternIds = grammar.index.findPatternIds(allSymbols);
   }
 
   /** Makes the token at `index` match `symbol`. */
@@ -86,7 +84,8 @@ export class Chart {
 
   /** Returns the leftmost longest spans of a class, without overlaps. */
   findClassSpans(name: EngineClassName): readonly Span[] {
-    if (!this.possibleClassIds.includes(ENGINE_CLASS_NAMES.indexOf(name))) return NO_SPANS;
+    const id = ENGINE_CLASS_NAMES.indexOf(name);
+    if (!this.patternIds.includes(id) && !this.grammar.index.unanchoredIds.includes(id)) return NO_SPANS;
     const allSpans = this.findSpans(this.grammar.getTrie(this.grammar.getClass(name)));
     if (allSpans.length < 2) return allSpans;
     const spans: Span[] = [];

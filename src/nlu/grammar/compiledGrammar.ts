@@ -1,8 +1,10 @@
 import { AnchorIndex } from './anchorIndex';
 import { buildGrammarIndex, type GrammarIndex } from './grammarIndex';
 import { assignRoles, createClassGetter, splitWords } from './grammarSources';
+import { createKeywordFinder } from './misspellings';
 import { parsePattern } from './parsePattern';
 import { TrieNode, type Definitions } from './phraseTrie';
+import { ENGINE_CLASS_NAMES } from './types';
 import type {
   Gap,
   Grammar,
@@ -18,6 +20,7 @@ import type {
 
 const CONTENT_WORD_SCORE = 1;
 const MINOR_WORD_SCORE = 0.4;
+const WORD_PATTERN = /^[a-z]+$/;
 
 export type Step =
   | Gap
@@ -76,19 +79,17 @@ function selectCheapParts(parts: readonly TrieNode[]): TrieNode[] {
 /** The grammars of one language, indexed by word. A pattern is parsed when an utterance first contains its words. */
 export class CompiledGrammar implements Definitions {
   readonly index: AnchorIndex;
-  readonly engineClassIndex: AnchorIndex;
   readonly roles: ReadonlyMap<string, WordRole>;
   readonly hesitations: ReadonlySet<string>;
   readonly questionOpeners: ReadonlySet<string>;
-  readonly keywordsByInitial = new Map<string, string[]>();
+  readonly findSimilarKeyword: (word: string) => string | null;
   readonly findLemmas: Lemmatizer;
   readonly getClass: (name: string) => PatternNode;
-  /** The rule of each pattern, by pattern ID. */
-  private readonly patternRules: Rule[] = [];
+  /** The rule of each pattern, by pattern ID. An engine class has none. */
+  private readonly patternRules: (Rule | null)[] = ENGINE_CLASS_NAMES.map(() => null);
   private readonly patterns: (Pattern | null)[];
   private readonly tries = new Map<string | PatternNode, TrieNode>();
   private readonly lemmaSymbols = new Map<string, string>();
-  private readonly vocabulary: string;
 
   /** `grammarIndex` must have been built from `lexicon` and `grammars`. */
   constructor(
@@ -101,22 +102,19 @@ export class CompiledGrammar implements Definitions {
     this.roles = assignRoles(lexicon);
     this.hesitations = new Set(splitWords(lexicon.hesitations));
     this.questionOpeners = new Set(splitWords(lexicon.questionOpeners));
-    for (const word of splitWords(lexicon.keywords)) {
-      this.keywordsByInitial.set(word[0]!, [...(this.keywordsByInitial.get(word[0]!) ?? []), word]);
-    }
-
-    this.vocabulary = grammarIndex.vocabulary;
+    this.findSimilarKeyword = createKeywordFinder(splitWords(lexicon.keywords));
     this.findLemmas = lexicon.createLemmatizer(new Set(grammarIndex.lemmas.split(' ')));
-    this.engineClassIndex = new AnchorIndex(grammarIndex.engineClasses);
-    this.index = new AnchorIndex(grammarIndex.patterns);
+    this.index = new AnchorIndex(grammarIndex.anchors);
     for (const { rules } of grammars) rules.forEach(rule => rule.patterns.forEach(() => this.patternRules.push(rule)));
     this.patterns = new Array<null>(this.patternRules.length).fill(null);
   }
 
-  getPattern(id: number): Pattern {
+  /** Returns `null` if `id` is that of an engine class. */
+  getPattern(id: number): Pattern | null {
     const pattern = this.patterns[id];
     if (pattern) return pattern;
-    const rule = this.patternRules[id]!;
+    const rule = this.patternRules[id];
+    if (!rule) return null;
     const root = parsePattern(rule.patterns[id - this.patternRules.indexOf(rule)]!);
     const preconditions = [...(rule.precondition ? [rule.precondition] : []), ...this.listPreconditions(root)];
     return (this.patterns[id] = { id, rule, root, preconditions, program: null });
@@ -141,7 +139,7 @@ export class CompiledGrammar implements Definitions {
   }
 
   hasWord(word: string): boolean {
-    return this.roles.has(word) || this.vocabulary.includes(` ${word} `);
+    return this.roles.has(word) || (WORD_PATTERN.test(word) && this.index.hasSymbol(word));
   }
 
   /** `pattern` is a pattern without gaps, as source text or parsed. */

@@ -38,11 +38,11 @@ function insertCandidate(candidates: Candidate[], pattern: Pattern, maxScore: nu
 
 /** Returns the patterns whose required words and parts occur in the chart, most promising first. */
 function listCandidates(chart: Chart): Candidate[] {
-  const patternIds = chart.grammar.index.findPatternIds(chart.allSymbols);
+  const { patternIds } = chart;
   const candidates: Candidate[] = [];
   for (let index = 0; index < patternIds.length; index++) {
     const pattern = chart.grammar.getPattern(patternIds[index]!);
-    if (!meetsPreconditions(chart, pattern)) continue;
+    if (!pattern || !meetsPreconditions(chart, pattern)) continue;
     const maxScore = estimateMaxScore(chart, pattern.program ?? chart.grammar.getProgram(pattern));
     if (maxScore > MIN_SCORE) insertCandidate(candidates, pattern, maxScore);
   }
@@ -85,7 +85,7 @@ export function findBestMatch(chart: Chart): Match | null {
   if (best.score < CONCLUSIVE_SCORE) {
     chart.grammar.index.unanchoredIds.forEach(id => {
       const pattern = chart.grammar.getPattern(id);
-      if (meetsPreconditions(chart, pattern)) tryPattern(pattern);
+      if (pattern && meetsPreconditions(chart, pattern)) tryPattern(pattern);
     });
   }
   return best.match?.rule.intent === NO_INTENT ? null : best.match;

@@ -1,8 +1,8 @@
-import { AnchorFinder } from './anchorFinder';
-import { getBucketKey, type AnchorTable, type Posting } from './anchorIndex';
+import { encodeBuckets, encodeIds, encodePatterns, type AnchoredPattern, type AnchorTable } from './anchorTable';
 import { assignRoles, createClassGetter } from './grammarSources';
 import { foldWord, parsePattern } from './parsePattern';
-import { ENGINE_CLASS_NAMES, type Grammar, type Lexicon, type PatternNode } from './types';
+import { createRequirementLister, type Requirement } from './requirements';
+import { ENGINE_CLASS_NAMES, type Grammar, type Lexicon } from './types';
 
 /** What can be derived only by reading every pattern of a language. It is serializable, to be built ahead of time. */
 export interface GrammarIndex {
@@ -10,12 +10,8 @@ export interface GrammarIndex {
   sourceLength: number;
   /** Separated by spaces. */
   lemmas: string;
-  /** Every word of the sources, with a space before and after it. */
-  vocabulary: string;
-  /** An ID is an index into `ENGINE_CLASS_NAMES`. */
-  engineClasses: AnchorTable;
-  /** IDs count the patterns of all rules in order. */
-  patterns: AnchorTable;
+  /** Pattern IDs count `ENGINE_CLASS_NAMES` and then the patterns of all rules. It has every word of the sources. */
+  anchors: AnchorTable;
 }
 
 function listSources(lexicon: Lexicon, grammars: readonly Grammar[]): string[] {
@@ -30,68 +26,43 @@ export function measureSources(lexicon: Lexicon, grammars: readonly Grammar[]): 
   return listSources(lexicon, grammars).reduce((length, source) => length + source.length, 0);
 }
 
-/** Returns sets of symbols of which every match of `node` contains one. */
-function listRequirements(finder: AnchorFinder, node: PatternNode): (readonly string[])[] {
-  if (node.type === 'sequence') return node.children.flatMap(child => listRequirements(finder, child));
-  if (node.type === 'group' || node.type === 'inclusion') return listRequirements(finder, node.child);
-  const { symbols } = finder.findAnchor(node, 'rarest');
-  return symbols.length === 0 ? [] : [symbols, finder.findAnchor(node, 'first').symbols];
-}
-
-function encodePostings(postings: ReadonlyMap<string, Posting>): AnchorTable['buckets'] {
-  const buckets: AnchorTable['buckets'] = {};
-  for (const symbol of [...postings.keys()].sort()) {
-    const key = getBucketKey(symbol);
-    buckets[key] = `${buckets[key] ?? ''} ${symbol} ${JSON.stringify(postings.get(symbol))}`.trimStart();
-  }
-  return buckets;
-}
-
-function buildAnchorTable(finder: AnchorFinder, roots: readonly PatternNode[]): AnchorTable {
-  const postings = new Map<string, Posting>();
-  const requirementIds = new Map<string, number>();
+function buildAnchorTable(requirementsByPattern: readonly Requirement[][], vocabulary: readonly string[]): AnchorTable {
+  const idsBySymbol = new Map<string, number[]>(vocabulary.map(word => [word, []]));
+  const idsByRequirement = new Map<string, number>();
+  const anchoredPatterns: AnchoredPattern[][] = [];
   const unanchoredIds: number[] = [];
 
-  function listPostings(symbols: readonly string[]): Posting[] {
-    return [...new Set(symbols)].map(symbol => postings.get(symbol) ?? postings.set(symbol, [[], []]).get(symbol)!);
-  }
-
-  function getRequirementId(symbols: readonly string[]): number {
-    const key = [...new Set(symbols)].sort().join(' ');
-    if (!requirementIds.has(key)) {
-      for (const [ids] of listPostings(symbols)) ids.push(requirementIds.size);
-      requirementIds.set(key, requirementIds.size);
+  function getRequirementId(symbols: Requirement): number {
+    let id = idsByRequirement.get(symbols.join(' '));
+    if (id === undefined) {
+      idsByRequirement.set(symbols.join(' '), (id = anchoredPatterns.length));
+      anchoredPatterns.push([]);
+      for (const symbol of symbols) idsBySymbol.set(symbol, [...(idsBySymbol.get(symbol) ?? []), id]);
     }
-    return requirementIds.get(key)!;
+    return id;
   }
 
-  const requirements = roots.map((root, patternId) => {
-    const { symbols } = finder.findAnchor(root, 'rarest');
-    if (symbols.length === 0) unanchoredIds.push(patternId);
-    for (const [, patternIds] of listPostings(symbols)) patternIds.push(patternId);
-    // The anchor implies each of its supersets.
-    const others = listRequirements(finder, root).filter(other => symbols.some(symbol => !other.includes(symbol)));
-    return [...new Set(others.map(getRequirementId))];
+  requirementsByPattern.forEach((requirements, id) => {
+    const [anchorId, ...requirementIds] = requirements.map(getRequirementId);
+    if (anchorId === undefined) unanchoredIds.push(id);
+    else anchoredPatterns[anchorId]!.push({ id, requirementIds });
   });
   return {
-    buckets: encodePostings(postings),
-    requirements: requirements.map(row => JSON.stringify(row)).join(' '),
-    requirementCount: requirementIds.size,
-    unanchoredIds: unanchoredIds.join(' '),
+    buckets: encodeBuckets(idsBySymbol),
+    anchoredPatterns: anchoredPatterns.map(encodePatterns).join('|'),
+    unanchoredIds: encodeIds(unanchoredIds),
   };
 }
 
 export function buildGrammarIndex(lexicon: Lexicon, grammars: readonly Grammar[]): GrammarIndex {
   const sourceText = foldWord(listSources(lexicon, grammars).join(' '));
   const getClass = createClassGetter(lexicon, grammars);
-  const commonWords = [...assignRoles(lexicon)].flatMap(([word, role]) => (role === 'topic' ? [] : word));
-  const finder = new AnchorFinder(getClass, new Set(commonWords));
+  const listRequirements = createRequirementLister(getClass, assignRoles(lexicon));
   const patterns = grammars.flatMap(({ rules }) => rules.flatMap(rule => rule.patterns));
+  const roots = [...ENGINE_CLASS_NAMES.map(getClass), ...patterns.map(parsePattern)];
   return {
     sourceLength: measureSources(lexicon, grammars),
     lemmas: [...new Set(sourceText.match(/~[^\s|)\]]+/g))].join(' ').replaceAll('~', ''),
-    vocabulary: ` ${[...new Set(sourceText.match(/[a-z]+/g))].join(' ')} `,
-    engineClasses: buildAnchorTable(finder, ENGINE_CLASS_NAMES.map(getClass)),
-    patterns: buildAnchorTable(finder, patterns.map(parsePattern)),
+    anchors: buildAnchorTable(roots.map(listRequirements), sourceText.match(/[a-z]+/g) ?? []),
   };
 }

@@ -1,4 +1,13 @@
 import type { Lemmatizer } from '../grammar/types';
+import { memoizeByWord } from '../memoizeByWord';
+
+/** What a word is, apart from its neighbors. */
+interface WordAnalysis {
+  lemmas: readonly string[];
+  infinitive: string | undefined;
+  /** That of its enclitic. */
+  person: string | undefined;
+}
 
 /** Stems of the present tense that differ from the infinitive's, by the ending of the infinitive. */
 const STEM_CHANGES = Object.entries({
@@ -58,7 +67,7 @@ const PERSON_BY_PRONOUN = new Map<string | undefined, string>([
 ]);
 /** Verb forms that are far more often a preposition. They count as verbs only with an enclitic. */
 const PREPOSITIONS = new Set(['de', 'para', 'entre']);
-const NO_LEMMAS: readonly string[] = [];
+const NO_ANALYSIS: WordAnalysis = { lemmas: [], infinitive: undefined, person: undefined };
 
 function getSubjunctive(stem: string, isFirstConjugation: boolean): string {
   return isFirstConjugation
@@ -119,9 +128,8 @@ export function createSpanishLemmatizer(lemmas: ReadonlySet<string>): Lemmatizer
     }
   }
 
-  return (tokens, index) => {
-    const { text } = tokens[index]!;
-    if (PREPOSITIONS.has(text)) return NO_LEMMAS;
+  const analyzeWord = memoizeByWord((text): WordAnalysis => {
+    if (PREPOSITIONS.has(text)) return NO_ANALYSIS;
     const unconjugated = unconjugatedByInitial.get(text[0]!);
     if (unconjugated) {
       unconjugated.forEach(conjugateVerb);
@@ -131,15 +139,18 @@ export function createSpanishLemmatizer(lemmas: ReadonlySet<string>): Lemmatizer
     const mayHaveEnclitic = text.length > 3 && ENCLITIC_ENDINGS.has(text.slice(-2)) && !infinitivesByForm.has(text);
     const parts = mayHaveEnclitic ? ENCLITIC_PATTERN.exec(text) : null;
     const infinitive = infinitivesByForm.get(parts?.[1] ?? text);
-    if (!infinitive) return noun ? [noun] : NO_LEMMAS;
+    const wordLemmas = [infinitive, noun].filter(lemma => lemma !== undefined);
+    return { lemmas: wordLemmas, infinitive, person: PERSON_BY_PRONOUN.get(parts?.[2]) };
+  });
 
+  return (tokens, index) => {
+    const word = analyzeWord(tokens[index]!.text);
+    if (!word.infinitive) return word.lemmas;
     const person =
-      PERSON_BY_PRONOUN.get(parts?.[2]) ??
+      word.person ??
       PERSON_BY_PRONOUN.get(tokens[index - 1]?.text) ??
       PERSON_BY_PRONOUN.get(tokens[index + 1]?.text) ??
       PERSON_BY_PRONOUN.get(tokens[index - 2]?.text);
-    const tokenLemmas = person ? [infinitive, infinitive + person] : [infinitive];
-    if (noun) tokenLemmas.push(noun);
-    return tokenLemmas;
+    return person ? [word.infinitive, word.infinitive + person, ...word.lemmas.slice(1)] : word.lemmas;
   };
 }

@@ -1,13 +1,10 @@
-import type { Language } from '../../../contracts/language';
 import { canCombineDateTimeParts, mergeDateTimeParts } from '../../domain/time/mergeDateTimeParts';
 import type { DateTimeParts } from '../../domain/time/types';
 import type { Precondition, SlotType, SlotTypes } from '../grammar/types';
-import type { Token } from '../types';
-import TRIGGER_WORDS from './generated/triggerWords.json';
+import { hasCurrencyTrigger, hasDateTimeTrigger, hasUnitTrigger, maySpellCurrencyCode } from './triggers';
 
 type Parser = SlotType['parse'];
 
-const CURRENCY_CODE_LENGTH = 3;
 const RANGE_WORDS = new Set(['to', 'until', 'and', 'a', 'para']);
 
 /** Defers the evaluation of a parser's module, with its word tables, until a pattern needs the parser. */
@@ -21,22 +18,6 @@ function deferPrecondition(loadPrecondition: () => Precondition): Precondition {
   return (tokens, context) => (precondition ??= loadPrecondition())(tokens, context);
 }
 
-/** Returns a precondition that holds if a token is one of the trigger words of `name`. It loads no parser. */
-function createTriggerCheck(name: keyof typeof TRIGGER_WORDS.en): Precondition {
-  const wordSets: Partial<Record<Language, ReadonlySet<string>>> = {};
-  return (tokens, { language }) => {
-    const words = (wordSets[language] ??= new Set(TRIGGER_WORDS[language][name].split(' ')));
-    return tokens.some(token => words.has(token.text));
-  };
-}
-
-function maySpellCurrencyCode(tokens: readonly Token[]): boolean {
-  return tokens.filter(({ kind, text }) => text.length === 1 && kind === 'word').length >= CURRENCY_CODE_LENGTH;
-}
-
-const hasCurrencyTrigger = createTriggerCheck('currency');
-const hasDateTimeTrigger = createTriggerCheck('dateTime');
-const hasUnitTrigger = createTriggerCheck('unit');
 const containsCurrency = deferPrecondition(() => require('./conversion/currency').containsCurrency);
 const containsUnit = deferPrecondition(() => require('./conversion/quantity').containsUnit);
 
