@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { clampNumber } from '../domain/numbers';
 import { Icon } from './Icon';
 import { ACCENTS, type AccentName } from './theme/theme';
 
@@ -40,7 +41,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, progress, color = 'primary' }: ProgressBarProps): ReactElement {
-  const percent = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
+  const percent = Math.round(clampNumber(progress || 0, 0, 1) * 100);
   return (
     <View
       role="progressbar"

@@ -1,3 +1,4 @@
+import { clampNumber } from '../numbers';
 import { clampItemSize, findFirstFreeArea, isInsidePage, listPageItems, reflowLayout } from './grid';
 import {
   DOCK_CAPACITY,
@@ -83,7 +84,7 @@ function shiftPages(items: HomeItem[], firstPage: number, offset: number): HomeI
 }
 
 export function insertPage(layout: HomeLayout, { page, items }: { page: number; items: HomeItem[] }): HomeLayout {
-  const newPage = Math.min(Math.max(page, MAIN_PAGE + 1), layout.pageCount);
+  const newPage = clampNumber(page, MAIN_PAGE + 1, layout.pageCount);
   return addItems(
     { ...layout, pageCount: layout.pageCount + 1, items: shiftPages(layout.items, newPage, 1) },
     items.map(item => ({ ...item, page: newPage })),

@@ -1,3 +1,4 @@
+import { clampNumber } from '../numbers';
 import { getPageRowCount, type GridShape } from './grid';
 import type { GridArea } from './schemas';
 
@@ -20,9 +21,9 @@ export function moveEdge(
 ): GridArea {
   const { page, x, y, w, h } = area;
   const clampWidth = (width: number, availableCount: number): number =>
-    Math.min(Math.max(width, limits.minW), limits.maxW, availableCount);
+    clampNumber(width, limits.minW, Math.min(limits.maxW, availableCount));
   const clampHeight = (height: number, availableCount: number): number =>
-    Math.min(Math.max(height, limits.minH), limits.maxH, availableCount);
+    clampNumber(height, limits.minH, Math.min(limits.maxH, availableCount));
   switch (edge) {
     case 'right':
       return { page, x, y, w: clampWidth(w + cellOffset, shape.columnCount - x), h };

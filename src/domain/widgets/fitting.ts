@@ -11,10 +11,6 @@ const LOWERCASE_WIDTH = 0.63;
 const DIGIT_WIDTH = 0.66;
 const DEFAULT_WIDTH = 0.76;
 
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Returns the width of `text` in em. Unlike a measurement, the estimate is available before the first layout. */
 export function estimateTextWidth(text: string): number {
   let width = 0;

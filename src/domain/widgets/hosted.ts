@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { ProviderExtent, ProviderId, WidgetProvider } from '../../services/widgets';
 import type { WidgetSize } from './catalog';
-import { clampNumber } from './fitting';
+import { clampNumber } from '../numbers';
 
 const MAX_SPAN = 7;
 const spanSchema = z.int().min(1).max(MAX_SPAN);

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TextTone } from '../../components/Text';
-import { clampNumber, type Size } from '../../domain/widgets/fitting';
+import { clampNumber } from '../../domain/numbers';
+import { type Size } from '../../domain/widgets/fitting';
 import { useWidget } from '../context';
 import { Card, PressArea, RoundButton, type WidgetAction } from './frame';
 import { WidgetText } from './WidgetText';

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TextTone } from '../../components/Text';
-import { clampNumber, fitFontSize, type Size } from '../../domain/widgets/fitting';
+import { clampNumber } from '../../domain/numbers';
+import { fitFontSize, type Size } from '../../domain/widgets/fitting';
 import { useWidget } from '../context';
 import { Card, Header, HEADER_HEIGHT } from './frame';
 import { getLineHeight, WidgetText } from './WidgetText';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { clampNumber, fitGrid } from '../../domain/widgets/fitting';
+import { clampNumber } from '../../domain/numbers';
+import { fitGrid } from '../../domain/widgets/fitting';
 import { useWidget } from '../context';
 import { Card, PressArea } from './frame';
 import { WidgetText } from './WidgetText';

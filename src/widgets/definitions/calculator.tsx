@@ -6,7 +6,8 @@ import { MAIN_KEY_ROWS, useCalculatorKeys } from '../../components/hooks/useCalc
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { useNumberLocale } from '../../components/hooks/useNumberLocale';
 import { Icon } from '../../components/Icon';
-import { clampNumber, truncateStart } from '../../domain/widgets/fitting';
+import { clampNumber } from '../../domain/numbers';
+import { truncateStart } from '../../domain/widgets/fitting';
 import { EMPTY_KEYPAD, formatKeypad, pressKey, type KeypadKey } from '../../store/calculator/keypad';
 import { Card, PressArea, TOUCH_TARGET_SIZE } from '../components/frame';
 import { getLineHeight, WidgetText } from '../components/WidgetText';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormatter } from '../../components/hooks/useLocalization';
 import { TEXT_SHADOW } from '../../components/launcher/Tile';
 import { capitalizeText } from '../../domain/text';
-import { clampNumber } from '../../domain/widgets/fitting';
+import { clampNumber } from '../../domain/numbers';
 import { Card } from '../components/frame';
 import { getLineHeight, WidgetText } from '../components/WidgetText';
 import { useRouteOpener, useWidget, useWidgetConfig } from '../context';

@@ -12,7 +12,7 @@ import { usePermission } from '../../components/hooks/usePermission';
 import { useRuntime } from '../../components/hooks/useRuntime';
 import { Icon } from '../../components/Icon';
 import { ACCENTS, type ColorName } from '../../components/theme/theme';
-import { clampNumber } from '../../domain/widgets/fitting';
+import { clampNumber } from '../../domain/numbers';
 import type { Services } from '../../services';
 import type { MediaKey } from '../../services/schedule/deviceControls';
 import { runDeviceAction } from '../../store/layout/deviceAction';

@@ -14,7 +14,8 @@ import { useFormatter, useTranslator } from '../../components/hooks/useLocalizat
 import { useNumberLocale } from '../../components/hooks/useNumberLocale';
 import { usePermission } from '../../components/hooks/usePermission';
 import { capitalizeText } from '../../domain/text';
-import { clampNumber, type Size } from '../../domain/widgets/fitting';
+import { clampNumber } from '../../domain/numbers';
+import { type Size } from '../../domain/widgets/fitting';
 import { getFirstWeekday } from '../../domain/widgets/regions';
 import { DayNumber, useCalendarOpener } from '../components/calendar';
 import { Card, HEADER_HEIGHT, PressArea, RoundButton } from '../components/frame';

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { ThemeScope } from '../../components/theme/theme';
 import { truncateText } from '../../domain/text';
-import { clampNumber } from '../../domain/widgets/fitting';
+import { clampNumber } from '../../domain/numbers';
 import { notesBinding, selectNotes } from '../../store/notes/slice';
 import { Card, Header, HEADER_HEIGHT } from '../components/frame';
 import { Notice } from '../components/states';

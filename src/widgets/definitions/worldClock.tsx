@@ -5,7 +5,8 @@ import { useFormatter, useTranslator } from '../../components/hooks/useLocalizat
 import { capitalizeText } from '../../domain/text';
 import { getPlaceLabel } from '../../domain/time/places';
 import { getUtcOffsetMinutes, getZonedDate } from '../../domain/time/zonedTime';
-import { clampNumber, type Size } from '../../domain/widgets/fitting';
+import { clampNumber } from '../../domain/numbers';
+import { type Size } from '../../domain/widgets/fitting';
 import { resolvePlaces } from '../../domain/widgets/places';
 import { Card } from '../components/frame';
 import { Notice } from '../components/states';

@@ -1,5 +1,6 @@
 import { useId, type ReactElement } from 'react';
 import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { clampNumber } from '../../domain/numbers';
 import { createRayPath, Drawing } from './Drawing';
 
 const RADIUS = 46;
@@ -46,7 +47,7 @@ const SHADOW_OFFSETS = [-6, -4, -2, 0, 2, 4];
 /** Returns the unlit part of a waxing moon. `angle` is from 0 (new) to 180 (full). */
 function createShadowPath(angle: number): string {
   const radius = RADIUS + 0.3;
-  const terminatorRadius = radius * Math.cos((Math.min(Math.max(angle, 0), 180) * Math.PI) / 180);
+  const terminatorRadius = radius * Math.cos((clampNumber(angle, 0, 180) * Math.PI) / 180);
   const terminator = `A${Math.abs(terminatorRadius).toFixed(2)} ${radius} 0 0 ${Number(terminatorRadius < 0)} 0 ${-radius}`;
   return `M0 ${-radius}A${radius} ${radius} 0 0 0 0 ${radius}${terminator}Z`;
 }

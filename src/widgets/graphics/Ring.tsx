@@ -1,6 +1,6 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { clampNumber } from '../../domain/widgets/fitting';
+import { clampNumber } from '../../domain/numbers';
 import { Drawing, formatPolarPoint } from './Drawing';
 
 const GRADIENTS = {
