@@ -1,5 +1,6 @@
 import { generateJavaSpecs } from '../../scripts/android/codegen';
 import { checkImports } from '../../scripts/android/contracts/imports';
+import { checkJniSymbols } from '../../scripts/android/contracts/jni';
 import { checkComponents, checkPermissions } from '../../scripts/android/contracts/manifest';
 import { loadAndroidProject, MAIN_DIRECTORY } from '../../scripts/android/contracts/project';
 import { checkResources, checkStrings } from '../../scripts/android/contracts/resources';
@@ -29,6 +30,7 @@ test.each([
   ['every referenced resource exists', checkResources],
   ['every string is valid and translated', checkStrings],
   ['every import resolves', checkImports],
+  ['every external function has a JNI symbol', checkJniSymbols],
 ])('%s', (_description, check) => {
   expect(check(project)).toEqual([]);
 });
@@ -73,6 +75,8 @@ describe('fault injection', () => {
     ['import com.swmansion.rnscreens.RNScreensFragmentFactory has no', checkImports, 'WindowActivity.kt', 'fragment.restoration.', ''],
     ['import app.nimbo.system.toWritableMap has no', checkImports, 'AppsModule.kt', 'bridge.toWritableMap', 'system.toWritableMap'],
     ['import androidx.core.content.FileProvider has no', checkImports, 'build.gradle', 'androidx.core:', 'androidx.media:'],
+    ['exports Java_app_nimbo_system_SystemModule_resetCache', checkJniSymbols, 'SystemModule.kt', 'external fun resetHermesTimeZoneCache', 'external fun resetCache'],
+    ['no source in CMakeLists.txt exports', checkJniSymbols, 'CMakeLists.txt', 'system/TimeZoneCache.cpp', ''],
   ])('reports "%s"', (expectedMessage, check, fileName, searchText, replacement) => {
     expect(check(editSource(project, fileName, searchText, replacement))).toContainEqual(expect.stringContaining(expectedMessage));
   });

@@ -21,7 +21,7 @@ export function loadAndroidProject(): AndroidProject {
   ];
   return {
     sources: {
-      ...readSourceFiles(MAIN_DIRECTORY, /\.(kt|xml)$|\/res\/.+\./),
+      ...readSourceFiles(MAIN_DIRECTORY, /\.(kt|xml)$|\/(jni|res)\/.+\./),
       ...readSourceFiles('src/native', /(?<!\.test)\.tsx?$/),
       [GRADLE_PATH]: readFileSync(GRADLE_PATH, 'utf8'),
     },

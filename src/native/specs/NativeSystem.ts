@@ -16,6 +16,11 @@ export interface Spec extends TurboModule {
   getBuildSettings: () => BuildSettings;
   getLocale: () => SystemLocale;
   getTimeZone: () => string;
+  /**
+   * Makes `Date` use the current time zone. Returns `false` unless the engine is Hermes. It must run on the JavaScript
+   * thread, which a `void` method does not.
+   */
+  resetTimeZoneCache: () => boolean;
   playHaptic: (effect: string) => void;
   readonly onClockChange: CodegenTypes.EventEmitter<void>;
 }
