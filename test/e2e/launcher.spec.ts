@@ -37,6 +37,19 @@ test('a fresh install ends on an empty single page', { tag: '@acceptance-01' }, 
   await expect(getButton(page, 'All apps')).toBeVisible();
 });
 
+test('onboarding resumes at the same step and language after process death', async ({ driver, page }) => {
+  await driver.startApp({ setup: 'new' });
+  await page.getByRole('radio', { name: 'Español' }).click();
+  for (const [button, progress] of [
+    ['Continuar', 'Paso 2 de 3'],
+    ['Ahora no', 'Paso 3 de 3'],
+  ]) {
+    await driver.pressButton(button);
+    await driver.restartApp();
+    await expect(page.getByRole('img', { name: progress })).toBeVisible();
+  }
+});
+
 test('a declined home role can be set later', async ({ driver, page }) => {
   await driver.startApp({ setup: 'new' });
   for (const name of ['Continue', 'Not now', 'Go to my home screen']) await driver.pressButton(name);

@@ -7,7 +7,7 @@ export const ONBOARDING_STEPS = ['language', 'homeRole', 'permissions'] as const
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
 interface HomeSetupState {
-  /** In the store because Android can start a new home activity when it grants the role. */
+  /** Persisted because Android can end the process when the home role or a permission changes. */
   onboardingStep: OnboardingStep;
   /** `null` until the first check. */
   isHomeRoleHeld: boolean | null;
@@ -50,6 +50,13 @@ export const { selectOnboardingStep, selectIsHomeRoleHeld, selectIsDockSuggestio
 export const homeSetupModule: StoreModule = {
   slice: homeSetupSlice,
   persistence: [
+    persistValue({
+      name: 'onboardingStep',
+      schema: z.enum(ONBOARDING_STEPS),
+      select: selectOnboardingStep,
+      restore: onboardingStepOpened,
+      loadsAtStartup: true,
+    }),
     persistValue({
       name: 'isDockSuggestionDismissed',
       schema: z.boolean(),
