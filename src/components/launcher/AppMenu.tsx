@@ -11,10 +11,9 @@ import { IconButton } from '../Button';
 import { useTranslator } from '../hooks/useLocalization';
 import { useRuntime } from '../hooks/useRuntime';
 import { useServiceQuery } from '../hooks/useServiceQuery';
-import { Icon } from '../Icon';
 import { ListRow, ListSection } from '../List';
 import { Sheet, type SheetAction } from '../overlays/Sheet';
-import { Text } from '../Text';
+import { ActionLabel } from '../Toolbar';
 import { ShortcutIcon } from './ShortcutIcon';
 
 export interface MenuAction extends SheetAction {
@@ -100,25 +99,17 @@ export function AppMenu({ title, app, page, actions, onClose }: AppMenuProps): R
     <Sheet title={title} onClose={onClose}>
       {app && <ShortcutList appId={app.id} page={page} onClose={onClose} />}
       <View className="flex-row flex-wrap gap-2">
-        {allActions.map(({ label, icon, isDestructive, opensSubmenu, onPress }) => (
+        {allActions.map(action => (
           <Pressable
-            key={label}
+            key={action.label}
             role="button"
             onPress={() => {
-              if (!opensSubmenu) onClose();
-              onPress();
+              if (!action.opensSubmenu) onClose();
+              action.onPress();
             }}
             className={`min-h-[76px] grow items-center justify-center gap-1.5 rounded-card bg-card px-1 py-2 active:opacity-60 ${allActions.length === 4 ? 'basis-[45%]' : 'basis-[30%]'}`}
           >
-            <Icon icon={icon} color={isDestructive ? 'critical' : 'link'} />
-            <Text
-              variant="caption"
-              weight="medium"
-              tone={isDestructive ? 'critical' : 'foreground'}
-              className="text-center"
-            >
-              {label}
-            </Text>
+            <ActionLabel action={action} iconColor="link" />
           </Pressable>
         ))}
       </View>

@@ -4,10 +4,11 @@ import { getServices } from '../effects';
 import { getTranslator } from '../settings/localization';
 import { toastShown } from '../toasts/slice';
 
-/** Returns whether `action` succeeded. A failure is logged as `operation` and shown as a toast. */
+/** Returns whether `action` succeeded. A failure is logged as `operation` and shown as a toast with `failureText`. */
 export function* runDeviceAction(
   operation: string,
   action: (services: Services) => Promise<unknown>,
+  failureText?: string,
 ): SagaGenerator<boolean> {
   const services = yield* getServices();
   try {
@@ -16,12 +17,16 @@ export function* runDeviceAction(
   } catch (error) {
     services.logger.logError(operation, error);
     const t = yield* getTranslator('home');
-    yield* put(toastShown({ text: t('actionFailed') }));
+    yield* put(toastShown({ text: failureText ?? t('actionFailed') }));
     return false;
   }
 }
 
+export function* openStoreUrl(url: string): SagaGenerator<void> {
+  const t = yield* getTranslator('common');
+  yield* runDeviceAction('open a store page', ({ system }) => system.openUrl(url), t('storeMissing'));
+}
+
 export function* openStorePage(packageName: string): SagaGenerator<void> {
-  const url = `market://details?id=${encodeURIComponent(packageName)}`;
-  yield* runDeviceAction('open a store page', ({ system }) => system.openUrl(url));
+  yield* openStoreUrl(`market://details?id=${encodeURIComponent(packageName)}`);
 }

@@ -20,6 +20,11 @@ export const common = {
   share: 'Share',
   undo: 'Undo',
 
+  discard: 'Discard',
+  discardTitle: 'Discard your changes?',
+  draftRestored: 'You left this unsaved earlier.',
+  keepEditing: 'Keep editing',
+
   today: 'today',
   tomorrow: 'tomorrow',
   yesterday: 'yesterday',
@@ -33,6 +38,7 @@ export const common = {
   seconds: '{{count}} seconds',
 
   appUnavailable: 'That app isn’t available right now.',
+  storeMissing: 'This phone has no app that can open Google Play.',
   loadFailed: 'Nimbo couldn’t read some of your data. Nothing was deleted.',
   saveFailed: 'Your latest changes aren’t saved yet. Free up some storage; Nimbo keeps trying.',
   errorTitle: 'Something went wrong',

@@ -22,6 +22,11 @@ export const common: typeof english = {
   share: 'Compartir',
   undo: 'Deshacer',
 
+  discard: 'Descartar',
+  discardTitle: '¿Descartar los cambios?',
+  draftRestored: 'Habías dejado esto sin guardar.',
+  keepEditing: 'Seguir editando',
+
   today: 'hoy',
   tomorrow: 'mañana',
   yesterday: 'ayer',
@@ -35,6 +40,7 @@ export const common: typeof english = {
   seconds: '{{count}} segundos',
 
   appUnavailable: 'Esa app no está disponible ahora.',
+  storeMissing: 'Este teléfono no tiene ninguna app que pueda abrir Google Play.',
   loadFailed: 'Nimbo no pudo leer algunos de tus datos. No se ha borrado nada.',
   saveFailed: 'Tus últimos cambios aún no se han guardado. Libera espacio; Nimbo lo sigue intentando.',
   errorTitle: 'Algo salió mal',
