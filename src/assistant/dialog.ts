@@ -45,7 +45,7 @@ export function* confirmPrompt(prompt: Prompt, confirmation: ResultOfKind<'confi
   return yield* runCommands([{ intent: option.command.intent, slots }, ...prompt.queuedCommands]);
 }
 
-function* getDisplayedResult(message: Message): SagaGenerator<AssistantResult | undefined> {
+export function* getDisplayedResult(message: Message): SagaGenerator<AssistantResult | undefined> {
   return (yield* select(selectPrivateResult, message.id))?.result ?? message.result;
 }
 

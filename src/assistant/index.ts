@@ -9,6 +9,7 @@ import { preloadRequested } from '../store/speech/slice';
 import type { StoreModule } from '../store/types';
 import { executeCommand } from './execution';
 import { resumeBlockedCommand } from './permissionFlow';
+import { storeEditedText } from './promptText';
 import {
   assistantDismissed,
   assistantOpened,
@@ -17,6 +18,7 @@ import {
   listeningRequested,
   orbPressed,
   promptAnswered,
+  promptEdited,
   selectMessagePrompt,
   selectPhase,
   textSubmitted,
@@ -94,6 +96,7 @@ export const assistantModule: StoreModule = {
     yield* fork(watchTurns);
     yield* takeEvery(isLinkRequest, ({ payload }) => executeCommand(payload));
     yield* takeEvery(orbPressed, handleOrbPress);
+    yield* takeEvery(promptEdited, storeEditedText);
     yield* takeEvery(assistantOpened, closeIdleConversation);
     yield* takeEvery(permissionChecked, resumeBlockedCommand);
     yield* takeEvery(activeWindowChanged, stopListeningInBackground);
