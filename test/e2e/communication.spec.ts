@@ -97,7 +97,7 @@ test('adds, edits, deletes and clears facts on the Memory screen', async ({ driv
   await valueField.fill('2580');
   await driver.pressBack();
   await expect(page.getByRole('heading', { name: 'Discard your changes?' })).toBeVisible();
-  await driver.pressButton('Cancel');
+  await driver.pressButton('Keep editing');
   await driver.pressButton('Save');
 
   await rows.getByText('2580').click();

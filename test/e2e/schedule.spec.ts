@@ -95,7 +95,7 @@ test('adds, cancels and restores a reminder on the schedule screen', async ({ dr
   await driver.pressButton('OK');
   await driver.pressButton('Close');
   await expect(page.getByText('Discard your changes?')).toBeVisible();
-  await driver.pressButton('Cancel');
+  await driver.pressButton('Keep editing');
   await driver.pressButton('Save');
   await expect(page.getByRole('alert')).toContainText('needs permission to set alarms');
   await page.evaluate(() => window.phone.permissions.setStatus('exactAlarms', 'granted'));

@@ -1,6 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type InputModeOptions } from 'react-native';
 import { Button } from '../Button';
+import { useDraft, type DraftControls } from '../hooks/useDraft';
 import { useTranslator } from '../hooks/useLocalization';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
@@ -10,11 +12,14 @@ interface DialogProps {
   title: string;
   message?: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
   onConfirm: () => void;
   /** Called on cancel, and before `onConfirm`. */
   onClose: () => void;
+  /** Replaces `onClose` for Back, Home and a tap outside. */
+  onDismiss?: () => void;
   children?: ReactNode;
 }
 
@@ -23,15 +28,17 @@ export function Dialog({
   title,
   message,
   confirmLabel,
+  cancelLabel,
   isDestructive,
   isConfirmDisabled,
   onConfirm,
   onClose,
+  onDismiss = onClose,
   children,
 }: DialogProps): ReactElement {
   const t = useTranslator('common');
   return (
-    <Overlay label={title} onClose={onClose} className="items-center justify-center p-6">
+    <Overlay label={title} onClose={onDismiss} className="items-center justify-center p-6">
       <View className="w-full max-w-sm shrink gap-5 rounded-[28px] bg-card p-5">
         <ScrollView contentContainerClassName="gap-3" keyboardShouldPersistTaps="handled">
           <Text role="heading" variant="header">
@@ -41,7 +48,7 @@ export function Dialog({
           {children}
         </ScrollView>
         <View className="flex-row flex-wrap-reverse gap-2">
-          <Button label={t('cancel')} variant="secondary" onPress={onClose} className="grow" />
+          <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={onClose} className="grow" />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -55,6 +62,30 @@ export function Dialog({
         </View>
       </View>
     </Overlay>
+  );
+}
+
+/** Goes inside an editor that uses `useDraft`. It labels a restored draft, and asks before one is discarded. */
+export function DraftGuard({ draft }: { draft: DraftControls }): ReactElement {
+  const t = useTranslator('common');
+  return (
+    <>
+      {draft.isRestored && (
+        <Text role="status" variant="footnote" tone="muted">
+          {t('draftRestored')}
+        </Text>
+      )}
+      {draft.isClosePending && (
+        <Dialog
+          isDestructive
+          title={t('discardTitle')}
+          confirmLabel={t('discard')}
+          cancelLabel={t('keepEditing')}
+          onConfirm={draft.closeEditor}
+          onClose={draft.cancelClose}
+        />
+      )}
+    </>
   );
 }
 
@@ -81,14 +112,20 @@ export function TextDialog({
   onClose,
 }: TextDialogProps): ReactElement {
   const t = useTranslator('common');
-  const [input, setInput] = useState(initialText);
-  const text = input.trim();
+  const route = useRoute();
+  const draft = useDraft({
+    key: JSON.stringify([route.name, title, fieldLabel, initialText]),
+    initialValue: initialText,
+    hasChanges: (value, initialValue) => !['', initialValue.trim()].includes(value.trim()),
+    onClose,
+  });
+  const text = draft.value.trim();
   const error = text === '' ? null : validateText?.(text);
   const isValid = text !== '' && !error;
 
   function submitFromKeyboard(): void {
     if (!isValid) return;
-    onClose();
+    draft.closeEditor();
     onSubmit(text);
   }
 
@@ -98,19 +135,21 @@ export function TextDialog({
       confirmLabel={t('save')}
       isConfirmDisabled={!isValid}
       onConfirm={() => onSubmit(text)}
-      onClose={onClose}
+      onClose={draft.closeEditor}
+      onDismiss={draft.requestClose}
     >
       <TextField
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={!draft.isRestored}
         label={fieldLabel}
-        value={input}
+        value={draft.value}
         error={error}
         inputMode={inputMode}
         maxLength={maxLength}
-        onChangeText={setInput}
+        onChangeText={draft.setValue}
         onSubmitEditing={submitFromKeyboard}
       />
+      <DraftGuard draft={draft} />
     </Dialog>
   );
 }

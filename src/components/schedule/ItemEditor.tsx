@@ -18,9 +18,10 @@ import { createItem } from '../../store/schedule/sagas';
 import { itemActionRequested } from '../../store/schedule/slice';
 import type { Toast } from '../../store/toasts/slice';
 import { Button, IconButton } from '../Button';
+import { useDraft } from '../hooks/useDraft';
 import { useTranslator } from '../hooks/useLocalization';
 import { useRuntime } from '../hooks/useRuntime';
-import { Dialog } from '../overlays/Dialog';
+import { DraftGuard } from '../overlays/Dialog';
 import { Sheet } from '../overlays/Sheet';
 import { SegmentedControl } from '../SegmentedControl';
 import { Text } from '../Text';
@@ -43,7 +44,7 @@ function createFormValues(item: ScheduledItem | undefined, { now, timeZone }: Cl
   return { kind, text, wallClock, weekdays, hasFixedDate, ...toDurationValues(durationSeconds) };
 }
 
-function toDraft(values: FormValues, { now, timeZone }: ClockReading): ItemDraft {
+function toItemDraft(values: FormValues, { now, timeZone }: ClockReading): ItemDraft {
   const { kind, text, weekdays } = values;
   return kind === 'timer'
     ? { kind, text, durationSeconds: parseDurationValues(values) }
@@ -59,12 +60,15 @@ export function ItemEditor({ item, onClose }: { item?: ScheduledItem; onClose: (
     runSaga,
     services: { clock },
   } = useRuntime();
-  const [values, setValues] = useState(() =>
-    createFormValues(item, { now: clock.getNow(), timeZone: clock.getTimeZone() }),
-  );
+  const draft = useDraft({
+    key: `scheduledItem/${item?.id ?? 'new'}`,
+    initialValue: createFormValues(item, { now: clock.getNow(), timeZone: clock.getTimeZone() }),
+    hasChanges: (value, initialValue) => value.text.trim() !== initialValue.text,
+    onClose,
+  });
+  const { value: values, setValue: setValues } = draft;
   const [failure, setFailure] = useState<(Toast & { concernsText: boolean }) | null>(null);
   const [isSaving, setIsSaving] = useState(false);
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const { kind, text } = values;
   const failureButton = failure?.button;
 
@@ -77,8 +81,8 @@ export function ItemEditor({ item, onClose }: { item?: ScheduledItem; onClose: (
     setIsSaving(true);
     runSaga(function* () {
       try {
-        yield* createItem({ ...toDraft(values, yield* readClock()), id: item?.id });
-        onClose();
+        yield* createItem({ ...toItemDraft(values, yield* readClock()), id: item?.id });
+        draft.closeEditor();
       } catch (error) {
         const concernsText = error instanceof ScheduleError && ['textLength', 'textMissing'].includes(error.code);
         setFailure({ ...(yield* describeFailure(error)), concernsText });
@@ -106,7 +110,7 @@ export function ItemEditor({ item, onClose }: { item?: ScheduledItem; onClose: (
             color="critical"
             label={tCommon('delete')}
             onPress={() => {
-              onClose();
+              draft.closeEditor();
               dispatch(itemActionRequested({ id: item.id, action: 'cancel' }));
             }}
           />
@@ -121,11 +125,7 @@ export function ItemEditor({ item, onClose }: { item?: ScheduledItem; onClose: (
     </>
   );
   return (
-    <Sheet
-      title={t(`${kind}.${item ? 'edit' : 'add'}`)}
-      footer={footer}
-      onClose={text.trim() === (item?.text ?? '') ? onClose : () => setIsDiscarding(true)}
-    >
+    <Sheet title={t(`${kind}.${item ? 'edit' : 'add'}`)} footer={footer} onClose={draft.requestClose}>
       {!item && (
         <SegmentedControl
           label={t('editor.kind')}
@@ -140,19 +140,11 @@ export function ItemEditor({ item, onClose }: { item?: ScheduledItem; onClose: (
         error={failure?.concernsText ? failure.text : null}
         onChangeText={value => changeValues({ text: value })}
       />
+      <DraftGuard draft={draft} />
       {kind === 'timer' ? (
         <DurationFields values={values} onChange={changeValues} />
       ) : (
         <TimingFields values={values} onChange={changeValues} />
-      )}
-      {isDiscarding && (
-        <Dialog
-          isDestructive
-          title={t('editor.discardTitle')}
-          confirmLabel={t('editor.discard')}
-          onConfirm={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
       )}
     </Sheet>
   );

@@ -35,8 +35,6 @@ export const memory = {
   valuePlaceholder: 'Laura, 2580…',
   valueRequired: 'Enter what Nimbo should remember.',
   replacesFact: 'Saving replaces “{{value}}”, which has the same topic.',
-  discardTitle: 'Discard your changes?',
-  discard: 'Discard',
   clearAll: 'Clear all',
   clearTitle: 'Forget everything?',
   clearMessage_one: 'This deletes the one fact that Nimbo remembers.',

@@ -71,8 +71,6 @@ export const schedule = {
     minutes: 'Minutes',
     seconds: 'Seconds',
     preset: '{{minutes}} min',
-    discardTitle: 'Discard your changes?',
-    discard: 'Discard',
   },
   warning: {
     notifications: 'Nothing will ring: notifications are off.',

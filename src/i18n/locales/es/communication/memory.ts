@@ -37,8 +37,6 @@ export const memory: typeof english = {
   valuePlaceholder: 'Laura, 2580…',
   valueRequired: 'Escribe lo que Nimbo debe recordar.',
   replacesFact: 'Al guardar se sustituye «{{value}}», que tiene el mismo tema.',
-  discardTitle: '¿Descartar los cambios?',
-  discard: 'Descartar',
   clearAll: 'Borrar todo',
   clearTitle: '¿Olvidarlo todo?',
   clearMessage_one: 'Se eliminará el único dato que Nimbo recuerda.',

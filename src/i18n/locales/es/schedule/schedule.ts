@@ -78,8 +78,6 @@ export const schedule: typeof english = {
     minutes: 'Minutos',
     seconds: 'Segundos',
     preset: '{{minutes}} min',
-    discardTitle: '¿Descartar los cambios?',
-    discard: 'Descartar',
   },
   warning: {
     notifications: 'No sonará nada: las notificaciones están desactivadas.',
