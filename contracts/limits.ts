@@ -15,6 +15,7 @@ export const MAX_BACKUP_BATCH_RECORD_COUNT = 2_000;
 export const MAX_BACKUP_BATCH_BYTES = 4 * 1024 * 1024;
 export const MAX_BACKUP_ID_LENGTH = 400;
 export const MAX_BACKUP_CONTENT_LENGTH = 1_000_000;
-export const MAX_BACKUP_BYTES = 256 * 1024 * 1024;
+export const MAX_BACKUP_MEGABYTES = 512;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 /** Days for which a backup is kept after the plan lapses. */
 export const BACKUP_RETENTION_DAYS = 90;

@@ -14,6 +14,8 @@ export interface Dependencies {
   play: PlayClient | null;
   /** URLs or file paths, in order of precedence. */
   rateSources: string[];
+  /** The size limit of one account's backup. */
+  maxBackupBytes: number;
   logger: Logger;
   /** Epoch milliseconds. */
   getNow: () => number;

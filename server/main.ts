@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
-import { AI_TIMEOUT_MS } from '../contracts/limits';
+import { AI_TIMEOUT_MS, MAX_BACKUP_BYTES } from '../contracts/limits';
 import { createModelClient } from './ai/modelClient';
 import { createApp } from './app';
 import { createSmtpMailer } from './auth/mailer';
@@ -65,6 +65,7 @@ runProgram(async () => {
       client: config.CLIENT_LIMIT_MULTIPLIER,
     }),
     rateSources: config.RATES_SOURCES,
+    maxBackupBytes: MAX_BACKUP_BYTES,
     logger,
     getNow: Date.now,
   };

@@ -1,4 +1,5 @@
 import express from 'express';
+import { MAX_BACKUP_BYTES } from '../../contracts/limits';
 import { createModelClient } from '../../server/ai/modelClient';
 import { createApp } from '../../server/app';
 import { createSmtpMailer } from '../../server/auth/mailer';
@@ -70,6 +71,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     mailer: createSmtpMailer(inbox.smtpUrl, 'no-reply@nimbo.example'),
     play: connectFakePlay(upstream.url),
     rateSources: SAMPLE_RATE_PATHS.map(ratePath => upstream.url + ratePath),
+    maxBackupBytes: MAX_BACKUP_BYTES,
     logger,
     getNow,
     ...overrides,

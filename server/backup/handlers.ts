@@ -1,8 +1,10 @@
 import { backupKeySchema, type BackupKey } from '../../contracts/backup';
-import { MAX_BACKUP_BYTES } from '../../contracts/limits';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/errors';
 import type { Handlers } from '../http/routes';
+
+/** A tombstone takes space too, so a batch of deletions may exceed the limit by this factor. */
+const DELETION_LIMIT_FACTOR = 1.25;
 
 function encodeCursor({ collection, id }: BackupKey): string {
   return Buffer.from(JSON.stringify({ collection, id })).toString('base64url');
@@ -19,6 +21,7 @@ function decodeCursor(cursor: string): BackupKey {
 export function createBackupHandlers({
   repositories: { backups },
   enforceRateLimit,
+  maxBackupBytes,
   getNow,
 }: Dependencies): Handlers<'getBackupStatus' | 'uploadBackup' | 'downloadBackup' | 'deleteBackup'> {
   return {
@@ -38,12 +41,14 @@ export function createBackupHandlers({
       const now = getNow();
       // A timestamp from a clock that runs ahead would otherwise win against every later edit.
       const records = input.records.map(record => (record.updatedAt > now ? { ...record, updatedAt: now } : record));
-      const outcome = await backups.mergeRecords(user.id, { ...input, records }, MAX_BACKUP_BYTES, now);
+      const maxByteCount =
+        maxBackupBytes * (records.every(({ content }) => content === null) ? DELETION_LIMIT_FACTOR : 1);
+      const outcome = await backups.mergeRecords(user.id, { ...input, records }, maxByteCount, now);
       if (outcome === 'staleGeneration') {
         throw new ApiError('backup_deleted', `Generation ${input.generation} is not the backup's current generation.`);
       }
       if (outcome === 'full') {
-        throw new ApiError('backup_full', `The backup would exceed ${MAX_BACKUP_BYTES} bytes.`);
+        throw new ApiError('backup_full', `The backup would exceed ${maxBackupBytes} bytes.`);
       }
       return { mergedAt: now };
     },
