@@ -12,12 +12,15 @@ export class BackendError extends Error {
   readonly status: number;
   /** `null` when the body is not the server's error format, as from a proxy. */
   readonly code: string | null;
+  /** From the `Retry-After` header, if that is a number of seconds. */
+  readonly retryAfterMs: number | null;
 
-  constructor(status: number, code: string | null) {
+  constructor(status: number, code: string | null, retryAfter: string | null) {
     super(`backend responded with status ${status} and code ${code}`);
     this.name = 'BackendError';
     this.status = status;
     this.code = code;
+    this.retryAfterMs = retryAfter !== null && /^\d+$/.test(retryAfter) ? Number(retryAfter) * 1000 : null;
   }
 }
 
@@ -49,7 +52,10 @@ function createBackendClient({ network, tokenStore }: CoreServices): BackendClie
       signal: request.signal,
     });
     const body: unknown = await response.json().catch(() => null);
-    if (!response.ok) throw new BackendError(response.status, errorResponseSchema.safeParse(body).data?.code ?? null);
+    if (!response.ok) {
+      const code = errorResponseSchema.safeParse(body).data?.code ?? null;
+      throw new BackendError(response.status, code, response.headers.get('Retry-After'));
+    }
     return request.responseSchema.parse(body);
   }
 

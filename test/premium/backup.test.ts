@@ -19,11 +19,11 @@ import {
   conversationRenamed,
 } from '../../src/store/conversations/slice';
 import { selectSettings, settingsChanged } from '../../src/store/settings/slice';
-import { selectToast, toastDismissed } from '../../src/store/toasts/slice';
 import { waitUntil } from '../support/testApp';
 import {
   addMessages,
   createLongTexts,
+  deleteConversation,
   failRequests,
   interceptRequests,
   listUploads,
@@ -40,11 +40,7 @@ beforeEach(async () => {
   app = await cloud.startManualPhone(email);
 });
 
-async function restoreOnNewPhone() {
-  const phone = await cloud.startManualPhone(email);
-  expect(await phone.runSaga(runRestore)).toBe('completed');
-  return phone;
-}
+const restoreOnNewPhone = () => cloud.restoreOnNewPhone(email);
 
 function waitForUploadCount(phone, uploadCount) {
   return waitUntil(() => listUploads(phone).length === uploadCount && !phone.select(selectBackupOperation));
@@ -101,6 +97,17 @@ test('an interrupted backup keeps lastBackupAt, and the next one completes it', 
   expect(await readHistory(await restoreOnNewPhone())).toEqual(await readHistory(app));
 });
 
+test.each([
+  [1_000, 3],
+  [20_000, 5],
+])('with requests of %d ms, 1,700,000 three-byte characters take %d batches', async (durationMs, expectedCount) => {
+  await backUpPhone(app);
+  await addMessages(app, null, ...Array(85).fill('€'.repeat(20_000)));
+  interceptRequests(app, /^PUT/, () => app.phone.clock.advanceBy(durationMs));
+  expect(await backUpPhone(app)).toBe('completed');
+  expect(listUploads(app).slice(1)).toHaveLength(expectedCount);
+});
+
 test('a deleted conversation leaves no text in the cloud and stays deleted on every phone', async () => {
   const id = await addMessages(app, null, 'Secret');
   await addMessages(app, null, 'Kept');
@@ -109,8 +116,7 @@ test('a deleted conversation leaves no text in the cloud and stays deleted on ev
   await addMessages(tablet, id, 'Secret from the tablet');
   await cloud.advanceTime();
 
-  await app.dispatch(conversationDeleted({ id }));
-  await app.dispatch(toastDismissed(app.select(selectToast)));
+  await deleteConversation(app, id);
   await app.runSaga(runRestore);
   await backUpPhone(app);
   await backUpPhone(tablet);
@@ -225,7 +231,7 @@ test('a failed automatic backup is retried with growing delays', async () => {
 test('after deleting cloud data, automatic backup stays off on every phone until it is turned on', async () => {
   await addMessages(app, null, 'One');
   await app.dispatch(automaticBackupToggled(true));
-  await waitForUploadCount(app, 1);
+  await waitForUploadCount(app, 2);
   const tablet = await restoreOnNewPhone();
   await tablet.dispatch(automaticBackupToggled(true));
   await backUpPhone(tablet);
@@ -240,6 +246,6 @@ test('after deleting cloud data, automatic backup stays off on every phone until
   expect(await cloud.downloadRecords(app)).toEqual([]);
 
   await app.dispatch(automaticBackupToggled(true));
-  await waitForUploadCount(app, 2);
+  await waitForUploadCount(app, 4);
   expect(await readHistory(await restoreOnNewPhone())).toEqual({ One: ['One'], Two: ['Two'] });
 });

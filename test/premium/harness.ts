@@ -2,18 +2,19 @@ import { startBackend } from '../../dev/backend/startBackend';
 import { createLogger } from '../../server/logger';
 import { grantPlan } from '../../server/purchases/grants';
 import { requestSignInCode, signIn } from '../../src/store/account/sagas';
-import { runBackup } from '../../src/store/backup/sagas';
+import { runBackup, runRestore } from '../../src/store/backup/sagas';
 import { automaticBackupToggled, backupSettingsBinding } from '../../src/store/backup/slice';
 import { getMessageRepository } from '../../src/store/conversations/messageRepository';
 import { appendMessage } from '../../src/store/conversations/sessionSagas';
 import { conversationOpened, selectOpenConversationId } from '../../src/store/conversations/sessionSlice';
-import { conversationsBinding, selectConversations } from '../../src/store/conversations/slice';
+import { conversationDeleted, conversationsBinding, selectConversations } from '../../src/store/conversations/slice';
 import { loadPersisted } from '../../src/store/persistence/sagas';
+import { selectToast, toastDismissed } from '../../src/store/toasts/slice';
 import { ApiClient, generateEmail } from '../server/apiClient';
 import { flushPromises, startTestApp, TEST_NOW } from '../support/testApp';
 
 /** Runs the real server for the enclosing suite. It and every phone share one clock, which `advanceTime` moves. */
-export function setUpCloud() {
+export function setUpCloud(dependencies = {}) {
   let now = TEST_NOW;
   let apps = [];
   const cloud = {
@@ -56,11 +57,16 @@ export function setUpCloud() {
       await cloud.advanceTime();
       return outcome;
     },
+    async restoreOnNewPhone(email) {
+      const app = await cloud.startManualPhone(email);
+      expect(await app.runSaga(runRestore)).toBe('completed');
+      return app;
+    },
     downloadRecords: async app => new ApiClient(cloud.url, await app.phone.tokenStore.getToken()).downloadRecords(),
   };
 
   beforeAll(async () => {
-    const overrides = { getNow: () => now, logger: createLogger('silent') };
+    const overrides = { getNow: () => now, logger: createLogger('silent'), ...dependencies };
     Object.assign(cloud, await startBackend({ databaseUrl: null, overrides }));
   });
   afterEach(() => apps.splice(0).forEach(app => app.runtime.stopSagas()));
@@ -76,6 +82,12 @@ export async function addMessages(app, conversationId, ...texts) {
   return app.select(selectOpenConversationId);
 }
 
+/** Deletes a conversation and dismisses its Undo. */
+export async function deleteConversation(app, id) {
+  await app.dispatch(conversationDeleted({ id }));
+  await app.dispatch(toastDismissed(app.select(selectToast)));
+}
+
 /** Returns the stored message texts by conversation title. */
 export async function readHistory(app) {
   await app.runSaga(loadPersisted, conversationsBinding);
@@ -86,7 +98,7 @@ export async function readHistory(app) {
   return history;
 }
 
-/** 120 messages that need three upload batches and two download pages. */
+/** 120 messages that need two upload batches and two download pages. */
 export function createLongTexts() {
   return Array.from({ length: 120 }, (_, index) => `${index} `.padEnd(9_000, 'x'));
 }
@@ -112,5 +124,15 @@ export function interceptRequests(app, pattern, intercept) {
 export function failRequests(app, pattern, shouldFail = () => true) {
   return interceptRequests(app, pattern, requestCount => {
     if (shouldFail(requestCount)) throw new TypeError('Network request failed');
+  });
+}
+
+/** Fails the writes to `failingPartition` for whose 1-based count `shouldFail` returns true. */
+export function failWrites(app, failingPartition, shouldFail = () => true) {
+  const { setItems } = app.phone.storage;
+  let writeCount = 0;
+  jest.spyOn(app.phone.storage, 'setItems').mockImplementation(async (partition, items) => {
+    if (partition === failingPartition && shouldFail(++writeCount)) throw new Error('disk full');
+    return setItems(partition, items);
   });
 }

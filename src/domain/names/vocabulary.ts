@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { appendToGroup } from '../groups';
 import { isNumeric } from './nameWords';
 
 /** A distinct word of the indexed names. */
@@ -28,12 +29,6 @@ function getLetterMask(text: string): number {
   let mask = 0;
   for (let index = 0; index < text.length; index++) mask |= 1 << (text.charCodeAt(index) % 30);
   return mask;
-}
-
-function appendTerm<Key>(termsByKey: Map<Key, Term[]>, key: Key, term: Term): void {
-  const terms = termsByKey.get(key);
-  if (terms) terms.push(term);
-  else termsByKey.set(key, [term]);
 }
 
 /** Returns the possible English and Spanish singular and plural forms of `word`. */
@@ -87,13 +82,13 @@ export class Vocabulary {
     const term: Term = { text, letterMask: 0, postings: [entryId, wordMask] };
     this.termsByText.set(text, term);
     if (isNumeric(text)) {
-      appendTerm(this.numericTermsByInitial, text.charAt(0), term);
+      appendToGroup(this.numericTermsByInitial, text.charAt(0), term);
       return term;
     }
     term.letterMask = getLetterMask(text);
-    appendTerm(this.termsByLength, text.length, term);
+    appendToGroup(this.termsByLength, text.length, term);
     if (text.length >= MIN_PHONETIC_LENGTH) {
-      for (const key of this.getPhoneticKeys(text)) appendTerm(this.termsByPhoneticKey, key, term);
+      for (const key of this.getPhoneticKeys(text)) appendToGroup(this.termsByPhoneticKey, key, term);
     }
     return term;
   }

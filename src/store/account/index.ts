@@ -7,10 +7,14 @@ import { accountBinding, accountReceived, accountSlice, selectIsSignedIn, sessio
 /** Keeps the account's storage read and requests out of Home's start-up. */
 export const ACCOUNT_STARTUP_DELAY_MS = 3_000;
 
-function* runSession(): SagaGenerator<void> {
+function* runSession(hasSessionChanged: boolean): SagaGenerator<void> {
   if (yield* select(selectIsSignedIn)) {
     const { synchronizeAccount } = yield* call(() => import('./synchronization'));
     yield* synchronizeAccount();
+  } else if (hasSessionChanged) {
+    // Leaves none of the previous account's backup in the staging area.
+    const { resumeRestore } = yield* call(() => import('../backup/sagas'));
+    yield* resumeRestore();
   }
   yield* take(sessionChanged);
 }
@@ -22,6 +26,7 @@ export const accountModule: StoreModule = {
   *saga() {
     yield* race([call(waitForTimeout, ACCOUNT_STARTUP_DELAY_MS), take(accountReceived)]);
     yield* loadPersisted(accountBinding);
-    while (true) yield* race([take(sessionChanged), call(runSession)]);
+    for (let sessionIndex = 0; ; sessionIndex++)
+      yield* race([take(sessionChanged), call(runSession, sessionIndex > 0)]);
   },
 };

@@ -1,6 +1,8 @@
-import { call, put, select, type SagaGenerator } from 'typed-redux-saga';
+import { all, call, put, select, type SagaGenerator } from 'typed-redux-saga';
 import type { BackupRecord } from '../../../contracts/backup';
+import { appendToGroup } from '../../domain/groups';
 import { getMessageRepository, messageChunkFormat } from '../conversations/messageRepository';
+import type { Message } from '../conversations/schemas';
 import { loadOpenConversation } from '../conversations/sessionSagas';
 import { messagesInvalidated } from '../conversations/sessionSlice';
 import { selectConversationRecords } from '../conversations/slice';
@@ -8,7 +10,7 @@ import { getServices } from '../effects';
 import type { PersistenceBinding } from '../persistence/bindings';
 import { decodeRecord } from '../persistence/recordStorage';
 import { flushPersisted } from '../persistence/sagas';
-import { getMessageFingerprint, linkBackup, MESSAGE_LEDGER, RECORD_LEDGER, writeLedger } from './ledger';
+import { linkBackup, writeRecordEntries } from './ledger';
 import {
   formatRecordKey,
   getServerUpdatedAt,
@@ -19,8 +21,16 @@ import {
   type LocalRecord,
   type SyncedData,
 } from './localRecords';
+import { FingerprintWriter, getMessageFingerprint } from './messageLedger';
 import { operationProgressed } from './slice';
-import { clearStaging, readManifest, readStagedChunk, type RestoreManifest } from './staging';
+import {
+  clearStaging,
+  discardStaleDownload,
+  readManifest,
+  readStagedChunk,
+  removeStagedChunks,
+  type RestoreManifest,
+} from './staging';
 
 interface Comparison {
   remote: BackupRecord;
@@ -64,8 +74,7 @@ function* applyRecords({ recordChunkKeys, clockOffsetMs, replacesSetup }: Restor
   }
   yield* flushPersisted();
   // A record that had local changes stays changed, because a conversation can have messages that the backup lacks.
-  yield* writeLedger(
-    RECORD_LEDGER,
+  yield* writeRecordEntries(
     updates
       .filter(({ local }) => !local || !hasChanged(local))
       .map(({ remote }) => [
@@ -73,45 +82,55 @@ function* applyRecords({ recordChunkKeys, clockOffsetMs, replacesSetup }: Restor
         { localUpdatedAt: remote.updatedAt, serverUpdatedAt: remote.updatedAt },
       ]),
   );
+  yield* removeStagedChunks(recordChunkKeys);
 }
 
-/** Saves those of a conversation's `records` that are new to this phone, and returns the conversation's ledger entry. */
-function* applyConversationMessages(conversationId: string, records: BackupRecord[]): SagaGenerator<string[]> {
-  const conversation = (yield* select(selectConversationRecords))[conversationId];
+/** Returns the `updatedAt` of each stored message by id. */
+function* readMessageTimes(conversationId: string): SagaGenerator<Map<string, number>> {
   const repository = getMessageRepository(yield* getServices());
-  const localMessages = yield* call(repository.readMessages, conversationId);
-  if (!conversation || conversation.deletedAt !== undefined) return [];
+  const times = new Map<string, number>();
+  for (let pageIndex = 0, pageCount = 1; pageIndex < pageCount; pageIndex++) {
+    const page = yield* call(repository.readMessagePage, conversationId, pageIndex);
+    pageCount = page.pageCount;
+    page.messages.forEach(({ id, updatedAt }) => times.set(id, updatedAt));
+  }
+  return times;
+}
 
-  const localTimes = new Map(localMessages.map(({ id, updatedAt }) => [id, updatedAt]));
-  const messages = records.flatMap(({ content }) =>
-    content === null ? [] : decodeRecord(messageChunkFormat, content),
-  );
-  const newMessages = messages.filter(({ id, updatedAt }) => updatedAt > (localTimes.get(id) ?? -Infinity));
-  if (newMessages.length > 0) yield* call(repository.saveMessages, conversationId, newMessages);
-  return messages.map(getMessageFingerprint);
+function* omitDeletedConversations(messages: Map<string, Message[]>): SagaGenerator<[string, Message[]][]> {
+  const conversations = yield* select(selectConversationRecords);
+  return [...messages].filter(([id]) => conversations[id] && conversations[id].deletedAt === undefined);
 }
 
 /** The server orders records by collection, so a conversation's messages are consecutive across the chunks. */
 function* applyMessages({ messageChunkKeys }: RestoreManifest): SagaGenerator<void> {
-  const conversationRecords: BackupRecord[] = [];
-  const entries: [string, string[]][] = [];
-
-  function* applyConversationUnless(nextCollection: string | null): SagaGenerator<void> {
-    const collection = conversationRecords[0]?.collection;
-    if (collection === undefined || collection === nextCollection) return;
-    const conversationId = collection.slice(MESSAGE_COLLECTION_PREFIX.length);
-    entries.push([conversationId, yield* applyConversationMessages(conversationId, conversationRecords.splice(0))]);
-  }
+  const repository = getMessageRepository(yield* getServices());
+  const fingerprints = new FingerprintWriter();
+  let current: { collection: string; conversationId: string; localTimes: Map<string, number> } | undefined;
 
   for (const [chunkIndex, key] of messageChunkKeys.entries()) {
-    for (const record of yield* readStagedChunk(key)) {
-      yield* applyConversationUnless(record.collection);
-      conversationRecords.push(record);
+    const newMessages = new Map<string, Message[]>();
+    const changedMessages = new Map<string, Message[]>();
+    for (const { collection, content } of yield* readStagedChunk(key)) {
+      if (current?.collection !== collection) {
+        const conversationId = collection.slice(MESSAGE_COLLECTION_PREFIX.length);
+        current = { collection, conversationId, localTimes: yield* readMessageTimes(conversationId) };
+        fingerprints.startConversation(conversationId);
+      }
+      for (const message of content === null ? [] : decodeRecord(messageChunkFormat, content)) {
+        fingerprints.addFingerprint(getMessageFingerprint(message));
+        const localTime = current.localTimes.get(message.id);
+        if (localTime === undefined) appendToGroup(newMessages, current.conversationId, message);
+        else if (message.updatedAt > localTime) appendToGroup(changedMessages, current.conversationId, message);
+      }
     }
+    yield* call(repository.insertMessages, yield* omitDeletedConversations(newMessages));
+    const updates = yield* omitDeletedConversations(changedMessages);
+    yield* all(updates.map(([conversationId, messages]) => call(repository.saveMessages, conversationId, messages)));
+    yield* fingerprints.savePages();
+    yield* removeStagedChunks([key]);
     yield* put(operationProgressed({ phase: 'apply', progress: (chunkIndex + 1) / messageChunkKeys.length }));
   }
-  yield* applyConversationUnless(null);
-  yield* writeLedger(MESSAGE_LEDGER, entries);
   yield* put(messagesInvalidated());
   yield* loadOpenConversation();
 }
@@ -119,12 +138,14 @@ function* applyMessages({ messageChunkKeys }: RestoreManifest): SagaGenerator<vo
 /** Applies the committed restore, if there is one, and returns whether there was. Idempotent. */
 export function* applyCommittedRestore(): SagaGenerator<boolean> {
   const manifest = yield* readManifest();
-  if (manifest) {
-    yield* put(operationProgressed({ phase: 'apply', progress: 0 }));
-    yield* linkBackup(manifest.link);
-    yield* applyRecords(manifest);
-    yield* applyMessages(manifest);
+  if (!manifest) {
+    yield* discardStaleDownload();
+    return false;
   }
+  yield* put(operationProgressed({ phase: 'apply', progress: 0 }));
+  yield* linkBackup(manifest.link);
+  yield* applyRecords(manifest);
+  yield* applyMessages(manifest);
   yield* clearStaging();
-  return manifest !== undefined;
+  return true;
 }

@@ -1,9 +1,11 @@
-import { call, race, select, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, put, race, select, take, type SagaGenerator } from 'typed-redux-saga';
 import { waitForRetry, waitUntilOnline } from '../account/requests';
 import { selectAccount, selectPlan } from '../account/slice';
 import { selectApps } from '../apps/slice';
 import { waitForTimeout } from '../effects';
 import { loadPersisted } from '../persistence/sagas';
+import { getTranslator } from '../settings/localization';
+import { toastShown } from '../toasts/slice';
 import { appListBinding, updateAppList } from './appList';
 import { listBackedUpBindings } from './localRecords';
 import { resumeRestore, runBackup } from './sagas';
@@ -48,6 +50,15 @@ function* checkUploadNeeded(): SagaGenerator<boolean> {
   return (yield* listChangedRecords()).length > 0;
 }
 
+/** A full backup is not retried, so it is announced outside the account screen too. */
+function* runAutomaticBackup(): SagaGenerator<void> {
+  const wasFull = (yield* select(selectBackupFailure)) === 'backupFull';
+  yield* runBackup('automatic');
+  if (wasFull || (yield* select(selectBackupFailure)) !== 'backupFull') return;
+  const t = yield* getTranslator('backup');
+  yield* put(toastShown({ text: t('fullNotice') }));
+}
+
 /** Backs up at start-up and after each change, and retries a failed backup, manual or automatic, with backoff. */
 export function* runAutomaticBackups(): SagaGenerator<void> {
   yield* resumeRestore();
@@ -57,7 +68,7 @@ export function* runAutomaticBackups(): SagaGenerator<void> {
     yield* waitUntilOnline();
     yield* loadPersisted(...(yield* listBackedUpBindings()));
     const sources = yield* selectSources();
-    if (yield* checkUploadNeeded()) yield* runBackup('automatic');
+    if (yield* checkUploadNeeded()) yield* runAutomaticBackup();
     if (!(yield* checkRetryNeeded())) failureCount = 0;
     yield* race([call(waitUntil, checkRetryNeeded), call(waitForChanges, sources), take(automaticBackupToggled)]);
     if (yield* checkRetryNeeded()) yield* waitForRetry(++failureCount);

@@ -2,7 +2,7 @@ import { select, type SagaGenerator } from 'typed-redux-saga';
 import type { BackupKey } from '../../../contracts/backup';
 import type { PersistenceBinding } from '../persistence/bindings';
 import { getPersister, loadPersisted } from '../persistence/sagas';
-import { readLedger, RECORD_LEDGER, type RecordEntry } from './ledger';
+import { getRecordEntries, type RecordEntry } from './ledger';
 
 /** The messages of a conversation form the collection `messages/<conversation id>`. */
 export const MESSAGE_COLLECTION_PREFIX = 'messages/';
@@ -47,19 +47,17 @@ export function* listBackedUpBindings(): SagaGenerator<PersistenceBinding[]> {
   return (yield* getPersister()).bindings.filter(binding => binding.isBackedUp);
 }
 
-function selectRecords(state: unknown, bindings: PersistenceBinding[]): Omit<LocalRecord, 'entry'>[] {
-  return bindings.flatMap(binding =>
-    binding
-      .selectRecords(state)
-      .map(([id, data]) => ({ collection: binding.name, id, binding, data: data as SyncedData })),
-  );
-}
-
 /** Returns the records of every backed-up binding, as they are at the time of the return. */
 export function* listLocalRecords(): SagaGenerator<LocalRecord[]> {
   const bindings = yield* listBackedUpBindings();
   yield* loadPersisted(...bindings);
-  const entries = yield* readLedger(RECORD_LEDGER, (yield* select(selectRecords, bindings)).map(formatRecordKey));
-  const records = yield* select(selectRecords, bindings);
-  return records.map(record => ({ ...record, entry: entries.get(formatRecordKey(record)) }));
+  const entries = yield* getRecordEntries();
+  return yield* select((state: unknown) =>
+    bindings.flatMap(binding =>
+      binding.selectRecords(state).map(([id, data]) => {
+        const entry = entries.get(formatRecordKey({ collection: binding.name, id }));
+        return { collection: binding.name, id, binding, data: data as SyncedData, entry };
+      }),
+    ),
+  );
 }

@@ -10,6 +10,7 @@ import { appListBinding, updateAppList } from './appList';
 import { applyCommittedRestore, compareStagedRecords } from './applyRestore';
 import { linkBackup } from './ledger';
 import { getClockOffset } from './localRecords';
+import { requestBackupEndpoint } from './requests';
 import {
   accountUsed,
   backupDeleted,
@@ -20,6 +21,7 @@ import {
   operationProgressed,
   operationStarted,
   selectBackupConflict,
+  selectBackupFailure,
   selectBackupOperation,
   selectIsAutomaticBackupOn,
   selectIsLinkedTo,
@@ -29,7 +31,14 @@ import {
   type BackupFailure,
   type BackupOperation,
 } from './slice';
-import { commitRestore, stageBackup, UnreadableBackupError, type RestoreManifest } from './staging';
+import {
+  clearStaging,
+  commitRestore,
+  readManifest,
+  stageBackup,
+  UnreadableBackupError,
+  type RestoreManifest,
+} from './staging';
 import { uploadChanges } from './upload';
 
 /** `skipped`: cancelled, or nothing to do. The reason for `conflict` and `failed` is in the store. */
@@ -81,7 +90,7 @@ function* reportFailure(failure: BackupFailure, error: unknown): SagaGenerator<O
 export function* fetchBackupStatus(): SagaGenerator<BackupStatus & { clockOffsetMs: number }> {
   const { clock } = yield* getServices();
   yield* loadPersisted(accountBinding, backupSettingsBinding);
-  const status = yield* requestEndpoint('getBackupStatus');
+  const status = yield* requestBackupEndpoint('getBackupStatus');
   yield* put(accountUsed(status.userId));
   yield* put(statusReceived(status));
   yield* put(lastBackupTimeChanged(status.lastBackupAt));
@@ -100,7 +109,10 @@ function* uploadIfAllowed(trigger: BackupTrigger): SagaGenerator<OperationOutcom
 
   yield* linkBackup(status);
   yield* updateAppList();
-  yield* put(lastBackupTimeChanged(yield* uploadChanges(status.generation, status.clockOffsetMs)));
+  const isFull = trigger === 'automatic' && (yield* select(selectBackupFailure)) === 'backupFull';
+  const lastBackupAt = yield* uploadChanges(status.generation, status.clockOffsetMs, isFull);
+  if (lastBackupAt === null) return 'skipped';
+  yield* put(lastBackupTimeChanged(lastBackupAt));
   yield* put(failureChanged(null));
   return 'completed';
 }
@@ -140,7 +152,7 @@ function* completeRestore(): SagaGenerator<OperationOutcome> {
   }
 }
 
-/** Completes a restore that was interrupted after its commit, and discards one that was interrupted before it. */
+/** Completes a restore that was interrupted after its commit, and discards a download that cannot be continued. */
 export function* resumeRestore(): SagaGenerator<OperationOutcome> {
   return yield* runExclusively('apply', completeRestore);
 }
@@ -152,7 +164,7 @@ export function* runRestore(): SagaGenerator<OperationOutcome> {
       if (resumedOutcome !== 'skipped') return resumedOutcome;
       yield* put(failureChanged(null));
       const manifest = yield* runCancellable(prepareRestore);
-      if (manifest) yield* commitRestore(manifest);
+      yield* manifest ? commitRestore(manifest) : clearStaging();
       return yield* completeRestore();
     });
   } catch (error) {
@@ -167,5 +179,6 @@ export function* deleteCloudData(): SagaGenerator<void> {
     yield* requestEndpoint('deleteBackup');
     yield* put(backupDeleted());
     yield* put(lastBackupTimeChanged(null));
+    if (!(yield* readManifest())) yield* clearStaging();
   });
 }

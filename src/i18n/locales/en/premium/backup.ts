@@ -1,3 +1,5 @@
+import { MAX_BACKUP_MEGABYTES } from '../../../../../contracts/limits';
+
 export const backup = {
   title: 'Backup',
   contents:
@@ -35,11 +37,13 @@ export const backup = {
   },
   failures: {
     backupFailed: 'The latest backup didn’t finish. Your changes are safe on this phone.',
-    backupFull: 'Your backup is full. Delete your cloud data and some old conversations, then back up again.',
-    restoreFailed: 'Couldn’t restore, and nothing was changed. Check your connection and free storage.',
+    backupFull: `Your backup is full (${MAX_BACKUP_MEGABYTES} MB), so some conversations are only on this phone. Delete ones you don’t need to make room.`,
+    restoreFailed:
+      'Couldn’t restore, and nothing was changed. Check your connection and free storage, then tap Restore to continue.',
     restoreUnreadable: 'This version of Nimbo can’t read your backup, and nothing was changed. Update Nimbo.',
     restoreUnfinished: 'The restore needs more free storage. Free some up and tap Restore to finish.',
   },
+  fullNotice: 'Your backup is full. Delete conversations to make room.',
   backedUp: 'Backup complete',
   restored: 'Restore complete',
   setupChoice: {

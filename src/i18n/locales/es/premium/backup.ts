@@ -1,3 +1,4 @@
+import { MAX_BACKUP_MEGABYTES } from '../../../../../contracts/limits';
 import type { backup as english } from '../../en/premium/backup';
 
 export const backup: typeof english = {
@@ -37,12 +38,13 @@ export const backup: typeof english = {
   },
   failures: {
     backupFailed: 'La copia más reciente no terminó. Tus cambios están a salvo en este teléfono.',
-    backupFull:
-      'Tu copia está llena. Elimina los datos de la nube y algunas conversaciones antiguas, y haz otra copia.',
-    restoreFailed: 'No se pudo restaurar y no se cambió nada. Revisa tu conexión y el espacio libre.',
+    backupFull: `Tu copia está llena (${MAX_BACKUP_MEGABYTES} MB) y algunas conversaciones solo están en este teléfono. Elimina las que no necesites para liberar espacio.`,
+    restoreFailed:
+      'No se pudo restaurar y no se cambió nada. Revisa tu conexión y el espacio libre, y toca Restaurar para continuar.',
     restoreUnreadable: 'Esta versión de Nimbo no puede leer tu copia y no se cambió nada. Actualiza Nimbo.',
     restoreUnfinished: 'La restauración necesita más espacio. Libera un poco y toca Restaurar para terminar.',
   },
+  fullNotice: 'Tu copia de seguridad está llena. Elimina conversaciones para liberar espacio.',
   backedUp: 'Copia completada',
   restored: 'Restauración completada',
   setupChoice: {
