@@ -87,6 +87,13 @@ export const viewerScenarios: Scenario[] = [
     },
   },
   {
+    name: 'viewer-oversized',
+    async prepareScreen(driver) {
+      await driver.page.evaluate(() => window.phone.documents.shareFile({ name: 'Concert.mp4', size: 200_000_000 }));
+      await driver.page.getByText(driver.getTranslator('viewer')('failure.title')).waitFor();
+    },
+  },
+  {
     name: 'viewer-damaged',
     async prepareScreen(driver) {
       await shareFile(driver, 'Minutes.docx', 'PK\x03\x04');

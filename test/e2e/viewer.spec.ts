@@ -150,9 +150,16 @@ test('explains bad files with Share, and survives a renderer crash @viewer', asy
     await expect(page.getByRole('heading', { name: 'Can’t open this file' })).toBeVisible();
     await expect(page.getByText(message)).toBeVisible();
     if (file.name === 'data.bin') await driver.pressButton('Open with another app');
-    else if (file.name !== 'film.mp4') await driver.pressButton('Share');
+    else await driver.pressButton('Share');
     await driver.pressHome();
   }
+  await page.evaluate(() => window.phone.documents.shareFile({ name: 'film.mp4', size: 200_000_000 }));
+  await driver.pressButton('Open with another app');
+  await driver.pressHome();
+  expect(await driver.listCalls('documents.shareDocument')).toEqual(['content://com.example.mail/attachments/3']);
+  expect(await driver.listCalls('documents.openDocumentInOtherApp')).toEqual([
+    'content://com.example.mail/attachments/4',
+  ]);
   expect(await driver.listCalls('mediaLibrary.openInOtherApp')).toEqual([expect.stringContaining('data.bin')]);
   expect(await driver.listCalls('system.shareFiles')).toEqual(
     ['cut.pdf', 'nothing.docx'].map(name => [expect.stringContaining(name)]),

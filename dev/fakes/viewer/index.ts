@@ -24,7 +24,7 @@ export interface ViewerFakes {
   documents: FakeDocuments;
 }
 
-export function createViewerFakes({ fileSystem, windows }: BaseFakes): ViewerFakes {
+export function createViewerFakes({ device, fileSystem, windows }: BaseFakes): ViewerFakes {
   const filesByUri = new Map<string, ExternalFile>();
   const webViewVersion = createState(MIN_WEB_VIEW_VERSION);
   const fileChooser = createState((): Promise<ExternalFile | null> => Promise.resolve(null));
@@ -34,6 +34,17 @@ export function createViewerFakes({ fileSystem, windows }: BaseFakes): ViewerFak
     const uri = `content://com.example.mail/attachments/${filesByUri.size}`;
     filesByUri.set(uri, file);
     return { uri, mimeType: file.mimeType ?? 'application/octet-stream' };
+  }
+
+  function getFile(uri: string): ExternalFile {
+    const file = filesByUri.get(uri);
+    if (!file) throw new Error(`no permission to read ${uri}`);
+    return file;
+  }
+
+  function forwardDocument(callName: string, { uri }: SharedDocument): void {
+    windows.openExternalScreen({ title: getFile(uri).name });
+    device.logCall(callName, uri);
   }
 
   return {
@@ -47,9 +58,10 @@ export function createViewerFakes({ fileSystem, windows }: BaseFakes): ViewerFak
         fileChooser
           .get()()
           .then(file => file && grantFile(file)),
+      shareDocument: convertToAsync(document => forwardDocument('documents.shareDocument', document)),
+      openDocumentInOtherApp: convertToAsync(document => forwardDocument('documents.openDocumentInOtherApp', document)),
       importDocument: convertToAsync((uri, maxByteCount) => {
-        const file = filesByUri.get(uri);
-        if (!file) throw new Error(`no permission to read ${uri}`);
+        const file = getFile(uri);
         if ((file.size ?? 0) > maxByteCount)
           throw Object.assign(new Error(`size ${file.size} exceeds ${maxByteCount} bytes`), { code: 'tooLarge' });
         const path = `${fileSystem.getDirectories().appCache}/incoming/${++importCount}/${file.name}`;

@@ -12,6 +12,7 @@ function listAttachments(now: number): ExternalFile[] {
     ...createSampleFiles(now).map(file => ({ ...file, name: getFileName(file.path) })),
     { name: PROTECTED_FILE_NAME, size: 52_000, content: () => loadSampleBytes(PROTECTED_FILE_NAME, now) },
     { name: 'Damaged.docx', content: 'PK\x03\x04' },
+    { name: 'Oversized.mp4', size: 200_000_000 },
   ];
 }
 

@@ -10,7 +10,11 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
 }));
 jest.mock('../specs/NativeDocuments', () => ({
-  NativeDocuments: { grantDocument: path => `token-${path.slice(1)}`, revokeDocument: jest.fn() },
+  NativeDocuments: {
+    grantDocument: path => `token-${path.slice(1)}`,
+    revokeDocument: jest.fn(),
+    shareDocument: jest.fn(),
+  },
 }));
 
 const { documents, DocumentView } = createViewerServices();
@@ -36,4 +40,9 @@ test('a cancelled picker resolves to null, and any other failure rejects', async
   pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' }).mockRejectedValueOnce({ code: 'IN_PROGRESS' });
   await expect(documents.pickDocument()).resolves.toBeNull();
   await expect(documents.pickDocument()).rejects.toEqual({ code: 'IN_PROGRESS' });
+});
+
+test('a document whose sender gave no MIME type is shared as any type', async () => {
+  await documents.shareDocument({ uri: 'content://mail/1', mimeType: '' });
+  expect(NativeDocuments.shareDocument).toHaveBeenCalledWith('content://mail/1', '*/*');
 });

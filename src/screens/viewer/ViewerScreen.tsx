@@ -26,7 +26,7 @@ function DocumentAttempt({ locator, request, onRetry }: DocumentProps & { onRetr
   const failure = inspection?.failure ?? pageFailure;
   return (
     <Screen title={getDocumentName(locator)} isScrollable>
-      {failure ? <FailureState failure={failure} locator={locator} onRetry={onRetry} /> : <LoadingState />}
+      {failure ? <FailureState failure={failure} file={locator} onRetry={onRetry} /> : <LoadingState />}
     </Screen>
   );
 }
@@ -49,11 +49,14 @@ export function ViewerScreen(): ReactElement {
 /** Opens what another app or the system picker has sent. */
 export function SharedDocumentScreen(): ReactElement {
   const t = useTranslator('viewer');
-  const outcome = useSagaResult(importSharedContent, useRouteParams<'SharedDocument'>());
+  const content = useRouteParams<'SharedDocument'>();
+  const outcome = useSagaResult(importSharedContent, content);
   if (outcome && !outcome.failure) return <Document locator={outcome} />;
+  // After any other failure, Nimbo may have no access that it can pass on.
+  const file = outcome?.failure === 'tooLarge' && 'uri' in content ? content : undefined;
   return (
     <Screen title={t('sharedFile')} isScrollable>
-      {outcome ? <FailureState failure={outcome.failure} /> : <LoadingState />}
+      {outcome ? <FailureState failure={outcome.failure} file={file} /> : <LoadingState />}
     </Screen>
   );
 }

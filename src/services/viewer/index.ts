@@ -17,6 +17,9 @@ export interface DocumentService {
    * Rejects with the code `tooLarge` as soon as the size is known to exceed `maxByteCount`.
    */
   importDocument: (uri: string, maxByteCount: number) => Promise<string>;
+  /** Shows the share sheet, and passes the access to `document` on without copying it. */
+  shareDocument: (document: SharedDocument) => Promise<void>;
+  openDocumentInOtherApp: (document: SharedDocument) => Promise<void>;
 }
 
 export interface DocumentViewHandle {

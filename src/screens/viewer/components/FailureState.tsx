@@ -8,6 +8,7 @@ import { useTranslator } from '../../../components/hooks/useLocalization';
 import { usePermission } from '../../../components/hooks/usePermission';
 import { useRuntime } from '../../../components/hooks/useRuntime';
 import { EmptyState } from '../../../components/States';
+import type { SharedDocument } from '../../../services/viewer';
 import { openOtherApp, pickAndOpenDocument, type ViewerFailure } from '../../../store/documents/sagas';
 import type { DocumentLocator } from '../../../store/documents/slice';
 import { openFileInOtherApp, shareFiles } from '../../../store/fileManager/sagas';
@@ -24,19 +25,50 @@ const VIEWER_LIMIT_FAILURES: ViewerFailure[] = ['encrypted', 'expandsTooLarge', 
 
 interface FailureStateProps {
   failure: ViewerFailure;
-  /** Absent when a shared file could not be copied. */
-  locator?: DocumentLocator;
+  /** What can be passed to another app: a file on this phone, or another app's file that was not copied. */
+  file?: DocumentLocator | SharedDocument;
   onRetry?: () => void;
 }
 
-export function FailureState({ failure, locator, onRetry }: FailureStateProps): ReactElement {
+function ForwardButtons({ failure, file }: Required<Omit<FailureStateProps, 'onRetry'>>): ReactElement {
   const t = useTranslator('viewer');
   const tCommon = useTranslator('common');
   const tFiles = useTranslator('files');
+  const { runSaga, services } = useRuntime();
+  const isViewerLimit = VIEWER_LIMIT_FAILURES.includes(failure);
+  return (
+    <>
+      {isViewerLimit && (
+        <Button
+          icon={ExternalLink}
+          label={tFiles('openWith')}
+          onPress={() =>
+            'uri' in file
+              ? runSaga(openOtherApp, () => services.documents.openDocumentInOtherApp(file))
+              : runSaga(openFileInOtherApp, file.path)
+          }
+        />
+      )}
+      <Button
+        icon={Share2}
+        variant={isViewerLimit ? 'secondary' : 'primary'}
+        label={'path' in file && file.entryPaths ? t('archive.share') : tCommon('share')}
+        onPress={() =>
+          'uri' in file
+            ? runSaga(openOtherApp, () => services.documents.shareDocument(file))
+            : runSaga(shareFiles, [file.path])
+        }
+      />
+    </>
+  );
+}
+
+export function FailureState({ failure, file, onRetry }: FailureStateProps): ReactElement {
+  const t = useTranslator('viewer');
+  const tCommon = useTranslator('common');
   const tPermissions = useTranslator('permissions');
   const { runSaga, services } = useRuntime();
   const { isGranted, requestAccess } = usePermission('files');
-  const isViewerLimit = VIEWER_LIMIT_FAILURES.includes(failure);
   return (
     <EmptyState icon={FileX} iconColor="warning" title={t('failure.title')} message={t(`failure.${failure}`, LIMITS)}>
       {failure === 'permissionDenied' && !isGranted && <Button label={tPermissions('allow')} onPress={requestAccess} />}
@@ -46,20 +78,8 @@ export function FailureState({ failure, locator, onRetry }: FailureStateProps): 
           onPress={() => runSaga(openOtherApp, () => services.system.openUrl(WEB_VIEW_STORE_URL))}
         />
       )}
-      {locator && isViewerLimit && (
-        <Button
-          icon={ExternalLink}
-          label={tFiles('openWith')}
-          onPress={() => runSaga(openFileInOtherApp, locator.path)}
-        />
-      )}
-      {locator && failure !== 'notFound' && failure !== 'permissionDenied' && (
-        <Button
-          icon={Share2}
-          variant={isViewerLimit ? 'secondary' : 'primary'}
-          label={locator.entryPaths ? t('archive.share') : tCommon('share')}
-          onPress={() => runSaga(shareFiles, [locator.path])}
-        />
+      {file && failure !== 'notFound' && failure !== 'permissionDenied' && (
+        <ForwardButtons failure={failure} file={file} />
       )}
       {onRetry && TRANSIENT_FAILURES.includes(failure) && (
         <Button variant="secondary" label={tCommon('retry')} onPress={onRetry} />
