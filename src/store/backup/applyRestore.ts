@@ -5,7 +5,7 @@ import { getMessageRepository, messageChunkFormat } from '../conversations/messa
 import type { Message } from '../conversations/schemas';
 import { loadOpenConversation } from '../conversations/sessionSagas';
 import { messagesInvalidated } from '../conversations/sessionSlice';
-import { selectConversationRecords } from '../conversations/slice';
+import { selectConversation } from '../conversations/slice';
 import { getServices } from '../effects';
 import type { PersistenceBinding } from '../persistence/bindings';
 import { decodeRecord } from '../persistence/recordStorage';
@@ -98,8 +98,12 @@ function* readMessageTimes(conversationId: string): SagaGenerator<Map<string, nu
 }
 
 function* omitDeletedConversations(messages: Map<string, Message[]>): SagaGenerator<[string, Message[]][]> {
-  const conversations = yield* select(selectConversationRecords);
-  return [...messages].filter(([id]) => conversations[id] && conversations[id].deletedAt === undefined);
+  return yield* select((state: Parameters<typeof selectConversation>[0]) =>
+    [...messages].filter(([id]) => {
+      const conversation = selectConversation(state, id);
+      return conversation && conversation.deletedAt === undefined;
+    }),
+  );
 }
 
 /** The server orders records by collection, so a conversation's messages are consecutive across the chunks. */

@@ -4,7 +4,7 @@ import { COLLECTION_TOMBSTONE_ID, type BackupRecord } from '../../../contracts/b
 import type { LoggerService } from '../../services/core/system';
 import { getMessageRepository, messageChunkFormat } from '../conversations/messageRepository';
 import { messageSchema, type Conversation } from '../conversations/schemas';
-import { conversationsBinding } from '../conversations/slice';
+import { conversationsBinding, isAwaitingPurge } from '../conversations/slice';
 import { getServices } from '../effects';
 import { encodeRecord } from '../persistence/recordStorage';
 import { BatchUploader } from './batchUploader';
@@ -19,9 +19,8 @@ import {
 } from './localRecords';
 import { getMessageFingerprint, readFingerprints } from './messageLedger';
 
-/** A deleted conversation keeps its title and messages while its Undo is on screen. */
 function isUndoableDeletion({ binding, data }: LocalRecord): boolean {
-  return binding === conversationsBinding && data.deletedAt !== undefined && (data as Conversation).title !== '';
+  return binding === conversationsBinding && isAwaitingPurge(data as Conversation);
 }
 
 /** One invalid record would replace its valid version and make the whole backup fail to restore. */

@@ -12,7 +12,10 @@ import {
   conversationPinned,
   conversationRenamed,
   conversationsBinding,
+  conversationsRestored,
+  conversationsSlice,
   selectConversations,
+  selectFirstConversation,
 } from './slice';
 
 async function createConversation(app, text) {
@@ -41,6 +44,57 @@ describe('conversations', () => {
     expect((await restartedApp.submitText('plus 8')).resolvedSlots.value).toBe(50);
     expect(restartedApp.select(selectMessages)[1].result.body).toBeDefined();
     expect(await restartedApp.listQuarantinedKeys()).toEqual([]);
+  });
+
+  it('saves a turn without visiting the other conversations', async () => {
+    const firstApp = await startTestApp();
+    await createConversation(firstApp, '6 times 7');
+    await createConversation(firstApp, '1 plus 1');
+    const app = await firstApp.restartApp();
+    await app.runSaga(loadPersisted, conversationsBinding);
+    await flushPromises();
+    const selectRecords = jest.spyOn(conversationsBinding, 'selectRecords');
+    await app.submitText('2 plus 2');
+    await createConversation(app, '3 plus 3');
+    expect(selectRecords).not.toHaveBeenCalled();
+
+    const restartedApp = await app.restartApp();
+    await restartedApp.runSaga(loadPersisted, conversationsBinding);
+    expect(restartedApp.select(selectConversations)).toHaveLength(3);
+    expect(restartedApp.select(selectConversations)).toEqual(app.select(selectConversations));
+  });
+
+  it('lists the last version of each conversation after any sequence of edits and restores', () => {
+    const step = fc.record({
+      kind: fc.constantFrom('restore', 'pin', 'delete'),
+      index: fc.nat(5),
+      pinned: fc.boolean(),
+    });
+    fc.assert(
+      fc.property(fc.array(step, { maxLength: 30, size: 'max' }), steps => {
+        const expectedById = new Map();
+        let state = {};
+        for (const { kind, index, pinned } of steps) {
+          const conversation = { id: `c${index}`, title: 't', pinned, lastMessageAt: index };
+          const createAction = {
+            restore: payload => conversationsRestored([payload]),
+            pin: conversationPinned,
+            delete: conversationDeleted,
+          }[kind];
+          state = { conversations: conversationsSlice.reducer(state.conversations, createAction(conversation)) };
+          if (kind === 'delete') expectedById.delete(conversation.id);
+          else if (kind === 'restore' || expectedById.has(conversation.id))
+            expectedById.set(conversation.id, conversation);
+
+          const expected = [...expectedById.values()].sort(
+            (first, second) => second.pinned - first.pinned || second.lastMessageAt - first.lastMessageAt,
+          );
+          expect(selectConversations(state)).toMatchObject(expected);
+          expect(selectFirstConversation(state)?.id).toBe(expected[0]?.id);
+        }
+      }),
+      { seed: 1, numRuns: 50 },
+    );
   });
 
   it('restores a deleted conversation on Undo', async () => {

@@ -13,8 +13,8 @@ import {
   conversationsBinding,
   conversationsRestored,
   conversationsSlice,
-  selectConversationRecords,
   selectConversations,
+  selectConversationsAwaitingPurge,
 } from './slice';
 
 /** Calls `onMatch` with the latest message that contains `query` in each conversation, newest conversation first. */
@@ -48,8 +48,8 @@ function* purgeDeletedConversations(): SagaGenerator<void> {
   const repository = getMessageRepository(yield* getServices());
   const toastAction = (yield* select(selectToast))?.button?.action;
   const undoableId = toastAction && conversationDeletionUndone.match(toastAction) ? toastAction.payload.id : null;
-  for (const { id, deletedAt, title } of Object.values(yield* select(selectConversationRecords))) {
-    if (deletedAt === undefined || title === '' || id === undoableId) continue;
+  for (const { id } of yield* select(selectConversationsAwaitingPurge)) {
+    if (id === undoableId) continue;
     yield* closeConversation(id);
     yield* call(repository.deleteMessages, id);
     yield* put(conversationPurged({ id }));

@@ -22,7 +22,17 @@ export interface PersistenceBinding extends BindingOptions<unknown> {
   /** Returns a value whose identity changes whenever a record does. */
   selectSource: (state: unknown) => unknown;
   selectRecords: (state: unknown) => [key: string, data: unknown][];
+  /** Returns the only records that can differ from those of `previousSource`, or `null` if any can. */
+  selectEdits?: (state: unknown, previousSource: unknown) => [key: string, data: unknown][] | null;
   createRestoreAction: (records: unknown[]) => UnknownAction;
+}
+
+/** Records by id. A change copies only `edits`, so its cost does not depend on the size of `base`. */
+export interface LayeredRecords<Data> {
+  /** Changes only when records are restored. */
+  base: Record<string, Data>;
+  /** Records added or changed since then. They take precedence over `base`. */
+  edits: Record<string, Data>;
 }
 
 /** Persists one value. `restore` replaces it, so a binding that loads on demand must be loaded before it changes. */
@@ -60,5 +70,23 @@ export function persistCollection<State, Data>({
     selectSource: state => select(state as State),
     selectRecords: state => Object.entries(select(state as State)),
     createRestoreAction: records => restore(records as Data[]),
+  };
+}
+
+/** Like `persistCollection`, for a large collection that changes often. */
+export function persistLayeredCollection<State, Data>({
+  select,
+  ...options
+}: BindingOptions<Data> & {
+  select: (state: State) => LayeredRecords<NoInfer<Data>>;
+  restore: (records: NoInfer<Data>[]) => UnknownAction;
+}): PersistenceBinding {
+  return {
+    ...persistCollection({ ...options, select: (state: State) => ({ ...select(state).base, ...select(state).edits }) }),
+    selectSource: state => select(state as State),
+    selectEdits(state, previousSource) {
+      const { base, edits } = select(state as State);
+      return base === (previousSource as LayeredRecords<Data>).base ? Object.entries(edits) : null;
+    },
   };
 }

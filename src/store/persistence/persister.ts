@@ -103,13 +103,16 @@ export function createPersister(services: CoreServices, store: Store, bindings: 
     // Writing before a successful read could replace stored data with defaults.
     if (!bindingState.isLoaded) await loadBindings([binding]);
     const source = binding.selectSource(store.getState());
-    const records = new Map(binding.selectRecords(store.getState()));
-    const changedRecords = [...records].filter(([key, data]) => data !== bindingState.savedRecords.get(key));
-    const removedKeys = [...bindingState.savedRecords.keys()].filter(key => !records.has(key));
+    const { savedSource, savedRecords } = bindingState;
+    const edits = binding.selectEdits?.(store.getState(), savedSource);
+    const records = new Map(edits ?? binding.selectRecords(store.getState()));
+    const changedRecords = [...records].filter(([key, data]) => data !== savedRecords.get(key));
+    const removedKeys = edits ? [] : [...savedRecords.keys()].filter(key => !records.has(key));
     if (changedRecords.length > 0) await writeRecords(services, binding.partition, changedRecords, binding);
     if (removedKeys.length > 0) await services.storage.removeItems(binding.partition, removedKeys);
     bindingState.savedSource = source;
-    bindingState.savedRecords = records;
+    for (const [key, data] of changedRecords) savedRecords.set(key, data);
+    for (const key of removedKeys) savedRecords.delete(key);
   }
 
   function listChangedBindings(): BindingEntry[] {
