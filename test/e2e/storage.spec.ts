@@ -201,3 +201,25 @@ test('a scan of two pages survives Home and a full disk, and opens as a PDF @too
   const aspectRatios = pdf.getPages().map(pdfPage => pdfPage.getWidth() / pdfPage.getHeight());
   expect(aspectRatios).toEqual([expect.closeTo(297 / 210, 0), expect.closeTo(210 / 297, 1.5)]);
 });
+
+test('a large directory is sorted to its end, and Back returns to the opened entry @tools', async ({
+  driver,
+  page,
+}) => {
+  await driver.startApp();
+  await page.evaluate(() =>
+    window.phone.fileSystem.addFiles(
+      Array.from({ length: 300 }, (_, index) => ({ path: `Albums/${300 - index}/a.txt` })),
+    ),
+  );
+  await driver.openRoute({ name: 'Files', params: { directoryPath: `${STORAGE_ROOT}/Albums` } });
+  await getEntry(driver, '2').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(getEntry(driver, '300')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await getEntry(driver, '298').click();
+  await expect(getEntry(driver, 'a.txt')).toBeVisible();
+  await driver.pressBack();
+  await expect(getEntry(driver, '298')).toBeInViewport();
+});

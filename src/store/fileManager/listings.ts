@@ -1,6 +1,6 @@
 import { call, select, type SagaGenerator } from 'typed-redux-saga';
 import type { FileCategory } from '../../domain/files/categories';
-import { sortEntries, toFileEntry } from '../../domain/files/entries';
+import { toFileEntry } from '../../domain/files/entries';
 import type { HighlightRange } from '../../domain/names/highlightRanges';
 import type { DirectoryEntry, StorageVolume } from '../../services/files/fileSystem';
 import { getServices, waitForTimeout } from '../effects';
@@ -33,19 +33,20 @@ const RECENT_FILE_COUNTS = { overview: 5, recent: 100 };
 const MAX_SEARCH_RESULT_COUNT = 200;
 const SEARCH_DEBOUNCE_MS = 120;
 
+/** The entries of a directory or a collection are unsorted. */
 export function* listEntries(location: FileLocation): SagaGenerator<ListedEntry[]> {
-  const { directoryOrder, collectionOrder, showsHidden } = yield* select(selectFilePreferences);
+  const { showsHidden } = yield* select(selectFilePreferences);
   switch (location.type) {
     case 'overview':
     case 'recent':
       return (yield* listRecentFiles(RECENT_FILE_COUNTS[location.type])).map(toFileEntry);
     case 'directory': {
       const entries = yield* call((yield* getServices()).fileSystem.listDirectory, location.path);
-      return sortEntries(showsHidden ? entries : entries.filter(entry => !entry.name.startsWith('.')), directoryOrder);
+      return showsHidden ? entries : entries.filter(entry => !entry.name.startsWith('.'));
     }
     case 'collection': {
       const files = (yield* getFileSearchIndex()).listFiles(CATEGORIES_BY_COLLECTION[location.collection]);
-      return sortEntries(files.map(toFileEntry), collectionOrder);
+      return files.map(toFileEntry);
     }
     case 'search': {
       if (location.query.trim() === '') return [];

@@ -1,6 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
-import { SORT_ORDERS } from '../../domain/files/entries';
+import { SORT_ORDERS } from '../../domain/files/sorting';
 import type { TransferKind } from '../../domain/files/transfer';
 import type { DirectoryEntry } from '../../services/files/fileSystem';
 import { persistValue } from '../persistence/bindings';

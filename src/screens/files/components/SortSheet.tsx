@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useTranslator } from '../../../components/hooks/useLocalization';
 import { CheckRow, ListSection, SwitchRow } from '../../../components/List';
 import { Sheet } from '../../../components/overlays/Sheet';
-import { SORT_ORDERS } from '../../../domain/files/entries';
+import { SORT_ORDERS } from '../../../domain/files/sorting';
 import { filePreferencesChanged, selectFilePreferences } from '../../../store/fileManager/slice';
 
 export type OrderName = 'collectionOrder' | 'directoryOrder';

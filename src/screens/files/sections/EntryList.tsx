@@ -9,6 +9,7 @@ import { EmptyState } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import type { FileLocation, ListedEntry } from '../../../store/fileManager/listings';
 import { BrowserRow, MediaTile, type EntryHandlers } from '../components/EntryViews';
+import { useSortedEntries } from '../hooks/useSortedEntries';
 
 const MIN_TILE_WIDTH = 104;
 const GRID_PADDING = 12;
@@ -31,7 +32,10 @@ function getEmptyKind(location: FileLocation): 'collection' | 'directory' | 'que
 export function EntryList({ location, entries, anchorPath, handlers }: EntryListProps): ReactElement {
   const t = useTranslator('files');
   const { formatItemCount } = useEntryText();
-  const [initialIndex] = useState(() => entries.findIndex(entry => entry.path === anchorPath) - ROWS_ABOVE_ANCHOR);
+  const { sortedEntries, extendLimit } = useSortedEntries(location, entries, anchorPath);
+  const [initialIndex] = useState(
+    () => sortedEntries.findIndex(entry => entry.path === anchorPath) - ROWS_ABOVE_ANCHOR,
+  );
   const gridWidth = useSafeAreaFrame().width - 2 * GRID_PADDING;
   const isGrid = location.type === 'collection' && ['images', 'videos'].includes(location.collection);
   const columnCount = isGrid ? Math.max(2, Math.floor(gridWidth / MIN_TILE_WIDTH)) : 1;
@@ -48,7 +52,9 @@ export function EntryList({ location, entries, anchorPath, handlers }: EntryList
   }
   return (
     <FlashList
-      data={entries}
+      data={sortedEntries}
+      onEndReached={extendLimit}
+      onEndReachedThreshold={3}
       numColumns={columnCount}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       keyExtractor={entry => entry.path}

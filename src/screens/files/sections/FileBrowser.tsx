@@ -43,7 +43,7 @@ export function FileBrowser({ initialPath }: { initialPath?: string }): ReactEle
   const [selection, setSelection] = useState<{ location: FileLocation; paths: ReadonlySet<string> }>();
   const selectedPaths = selection?.location === location ? selection.paths : NO_PATHS;
   const selectedEntries = useMemo(
-    () => entries?.filter(entry => selectedPaths.has(entry.path)) ?? [],
+    () => (entries && selectedPaths.size > 0 ? entries.filter(entry => selectedPaths.has(entry.path)) : []),
     [entries, selectedPaths],
   );
   const isSelecting = selectedEntries.length > 0;

@@ -1,29 +1,8 @@
-import { sortEntries } from './entries';
 import { completeName, createUniqueName, findNameProblem } from './entryNames';
 
-const createEntry = (name, size = 0) => ({
+const createEntry = name => ({
   name: name.replace('/', ''),
   isDirectory: name.endsWith('/'),
-  size,
-  modifiedAt: -size,
-});
-
-it('sorts names as people read them', () => {
-  const names = ['Zoo/', '2.txt', '010.txt', 'a.txt', 'a (1).txt', 'Árbol.txt', 'b.txt', 'IMG_9.jpg', 'img_10.jpg'];
-  const entries = names.map(name => createEntry(name));
-  expect(sortEntries(entries.toReversed(), 'nameAscending')).toEqual(entries);
-});
-
-it.each([
-  ['nameDescending', 'd c.jpg b.zip a.pdf'],
-  ['largest', 'd b.zip a.pdf c.jpg'],
-  ['smallest', 'd c.jpg a.pdf b.zip'],
-  ['newest', 'd c.jpg a.pdf b.zip'],
-  ['oldest', 'd b.zip a.pdf c.jpg'],
-  ['type', 'd c.jpg a.pdf b.zip'],
-])('sorts by %s with directories first', (order, expectedNames) => {
-  const entries = [createEntry('a.pdf', 2), createEntry('b.zip', 3), createEntry('c.jpg', 1), createEntry('d/')];
-  expect(sortEntries(entries, order).map(entry => entry.name)).toEqual(expectedNames.split(' '));
 });
 
 it.each([
