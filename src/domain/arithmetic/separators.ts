@@ -17,6 +17,7 @@ export function getNumberSeparators(region: string): NumberSeparators {
 /** Thousands groups, or the Indian grouping 12,34,567. */
 const GROUPED_INTEGER_PATTERN = /^(?:[1-9]\d{0,2}(?:(?:,\d{3})+|(?:\.\d{3})+)|[1-9]\d?(?:,\d\d)+,\d{3})$/;
 const INTEGER_PATTERN = /^\d+$/;
+const NORMALIZED_INTEGER_PATTERN = /^[1-9]\d*$/;
 
 function joinDigits(integerDigits: string, fractionDigits = ''): string {
   const integer = integerDigits.replace(/[.,]/g, '').replace(/^0+(?=\d)/, '');
@@ -26,6 +27,7 @@ function joinDigits(integerDigits: string, fractionDigits = ''): string {
 
 /** Converts digits with periods and commas to a decimal string. Returns `null` for invalid grouping, as in "4,8,15". */
 export function normalizeDigits(text: string, region: string): string | null {
+  if (NORMALIZED_INTEGER_PATTERN.test(text)) return text;
   const separatorIndex = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
   if (separatorIndex < 0) return joinDigits(text);
   const separator = text.charAt(separatorIndex);

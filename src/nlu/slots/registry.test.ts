@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { tokenizeText } from '../tokenizer';
-import { listRuleWords } from './dateTime/ruleMatcher';
+import { listRuleWords } from './dateTime/ruleTable';
 import { englishRules } from './dateTime/rules.en';
 import { spanishRules } from './dateTime/rules.es';
 import { SLOT_TYPES } from './registry';

@@ -1,5 +1,6 @@
 import { getTokenText } from '../../tokenizer';
 import type { ParseContext, SlotParser, Token } from '../../types';
+import { memoizeByTokens, memoizeParser } from '../memoizeByTokens';
 import { parseNumeral } from '../number';
 import { PREPOSITION_PATTERN } from './unit';
 
@@ -41,13 +42,15 @@ function hasSoleAmount(
  * so that "2 plus 3 miles in km" never converts 3 miles.
  */
 export function requireSoleAmount<Amount extends { amount: string }, Name>(
-  parseAmount: SlotParser<Amount>,
+  readAmount: SlotParser<Amount>,
   parseName: SlotParser<Name>,
 ): [SlotParser<Amount>, SlotParser<Name>] {
+  const parseAmount = memoizeParser(readAmount);
+  const checkSoleAmount = memoizeByTokens((tokens, context) => hasSoleAmount(tokens, context, parseAmount, parseName));
   function restrictParser<Value>(parse: SlotParser<Value>): SlotParser<Value> {
     return (tokens, startIndex, context) => {
       const match = parse(tokens, startIndex, context);
-      return match && hasSoleAmount(tokens, context, parseAmount, parseName) ? match : null;
+      return match && checkSoleAmount(tokens, context) ? match : null;
     };
   }
   return [restrictParser(parseAmount), restrictParser(parseName)];

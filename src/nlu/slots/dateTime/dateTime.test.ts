@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { isImpossibleDate, resolveDateRange, resolveDueAt, resolveRepeatWeekdays } from '../../../domain/time';
 import { tokenizeText } from '../../tokenizer';
 import { parseDateTime, parseDateTimeAnswer } from '.';
-import { listRulePatterns, listRuleWords } from './ruleMatcher';
+import { listRulePatterns, listRuleWords } from './ruleTable';
 import { englishRules } from './rules.en';
 import { spanishRules } from './rules.es';
 import { TERMINALS } from './terminals';

@@ -1,17 +1,13 @@
 import type { Language } from '../../../../contracts/language';
 import { canCombineDateTimeParts } from '../../../domain/time/mergeDateTimeParts';
 import type { DateTimeParts } from '../../../domain/time/types';
-import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
+import type { ParseContext, SlotMatch, SlotParser } from '../../types';
+import { memoizeByTokens, memoizeParser } from '../memoizeByTokens';
 import { memoizeByLanguage } from '../number/lexicon';
+import { listAnchorWords } from './anchorWords';
+import { compileRules, type RuleSymbol } from './compileRules';
 import { buildDateTimeParts, unifyFields, type Fields } from './fields';
-import {
-  canStartTerminal,
-  createRuleIndexGetter,
-  listAnchorWords,
-  listRuleWords,
-  matchSymbol,
-  type RuleSource,
-} from './ruleMatcher';
+import { createRuleSource, matchSymbol, type RuleSource } from './ruleMatcher';
 import { englishRules } from './rules.en';
 import { spanishRules } from './rules.es';
 
@@ -26,40 +22,34 @@ const MAX_FUNCTION_WORD_COUNT = 4;
 const POSSESSIVE_DAY_PATTERN = /(?:day|morrow|night)s$/;
 const LANGUAGE_RULES = { en: englishRules, es: spanishRules };
 
-const ruleSources = new WeakMap<readonly Token[], RuleSource>();
+const getRules = memoizeByLanguage(language => compileRules(LANGUAGE_RULES[language], language));
 
-const getRules = memoizeByLanguage(language => {
-  const table = LANGUAGE_RULES[language].createRuleTable();
-  const functionWords = new Set(LANGUAGE_RULES[language].functionWords.split(' '));
-  return {
-    getRuleIndex: createRuleIndexGetter(table),
-    vocabulary: new Set(listRuleWords(table)),
-    table,
-    functionWords,
-  };
-});
+/** The grammar tries many positions of one utterance, which share their symbol matches. */
+const getRuleSource = memoizeByTokens((tokens, context) =>
+  createRuleSource(getRules(context.language), tokens, context),
+);
 
 /** Returns words of which every date or time contains one, unless it contains a number or a duration. */
 export function listDateTimeTriggers(language: Language): string[] {
-  const { table, functionWords } = getRules(language);
-  return [...new Set(listAnchorWords(table, 'phrase', functionWords))];
+  const { createRuleTable, functionWords } = LANGUAGE_RULES[language];
+  return [...new Set(listAnchorWords(createRuleTable(), 'phrase', new Set(functionWords.split(' '))))];
 }
 
 /** Rejects most positions before any rule runs: the first word after articles and prepositions must occur in a rule. */
-function canStartDateTime(tokens: readonly Token[], startIndex: number, context: ParseContext): boolean {
-  const { vocabulary, functionWords } = getRules(context.language);
+function canStartDateTime({ words }: RuleSource, startIndex: number): boolean {
   for (let index = startIndex; index <= startIndex + MAX_FUNCTION_WORD_COUNT; index++) {
-    const token = tokens[index];
-    if (!token) break;
-    if (!functionWords.has(token.text)) return vocabulary.has(token.text) || canStartTerminal(token, context);
+    const word = words[index];
+    if (!word) break;
+    if (!word.isFunctionWord) return word.isKnown;
   }
   return false;
 }
 
-function findLongestMatch(source: RuleSource, symbolName: string, index: number): SlotMatch<Fields> | undefined {
-  let longest: SlotMatch<Fields> | undefined;
-  for (const match of matchSymbol(source, symbolName, index)) {
-    if (match.endIndex > (longest?.endIndex ?? 0)) longest = match;
+function findLongestMatch(source: RuleSource, symbol: RuleSymbol, startIndex: number): SlotMatch<Fields> | undefined {
+  const matches = matchSymbol(source, symbol, startIndex);
+  let longest = matches[0];
+  for (let index = 1; index < matches.length; index++) {
+    if (matches[index]!.endIndex > longest!.endIndex) longest = matches[index];
   }
   return longest;
 }
@@ -76,20 +66,22 @@ function endsWithPossessive(source: RuleSource, endIndex: number): boolean {
 }
 
 /** Returns the phrases that start at `startIndex` or after the connectors there, longest first. */
-function listPhrases(source: RuleSource, startIndex: number, connectorName: string): Phrase[] {
+function listPhrases(source: RuleSource, startIndex: number, connector: RuleSymbol): Phrase[] {
+  const { rules, tokens } = source;
   const phrases: Phrase[] = [];
-  let index: number | undefined = startIndex;
-  for (let connectorCount = 0; index !== undefined && connectorCount <= MAX_CONNECTOR_COUNT; connectorCount++) {
-    const hasPreposition = connectorCount > 0 && source.tokens[index - 1]?.kind === 'word';
-    const matches = canStartDateTime(source.tokens, index, source.context) ? matchSymbol(source, 'phrase', index) : [];
-    for (const { value, endIndex } of matches) {
+  let index = startIndex;
+  for (let connectorCount = 0; index < tokens.length && connectorCount <= MAX_CONNECTOR_COUNT; connectorCount++) {
+    const hasPreposition = connectorCount > 0 && tokens[index - 1]!.kind === 'word';
+    const matches = canStartDateTime(source, index) ? matchSymbol(source, rules.phrase, index) : [];
+    for (let matchIndex = 0; matchIndex < matches.length; matchIndex++) {
+      const { value, endIndex } = matches[matchIndex]!;
       if (!endsWithPossessive(source, endIndex)) phrases.push({ value, endIndex, hasPreposition });
-      else if (connectorName === 'preposition' && connectorCount === 0 && (value.weekdays?.length ?? 1) === 1)
+      else if (connector === rules.preposition && connectorCount === 0 && (value.weekdays?.length ?? 1) === 1)
         phrases.push({ value: value.weekdays ? { weekday: value.weekdays[0] } : value, endIndex, hasPreposition });
     }
-    index = findLongestMatch(source, connectorName, index)?.endIndex;
+    index = findLongestMatch(source, connector, index)?.endIndex ?? tokens.length;
   }
-  return phrases.sort((first, second) => second.endIndex - first.endIndex);
+  return phrases.length > 1 ? phrases.sort((first, second) => second.endIndex - first.endIndex) : phrases;
 }
 
 function isClauseBoundary({ tokens, context }: RuleSource, index: number): boolean {
@@ -124,9 +116,11 @@ function extendSequence(
   fields: Fields,
   isAnswer: boolean,
 ): SlotMatch<Fields> | null {
-  if (phrases.length === MAX_PHRASE_COUNT) return null;
+  if (phrases.length === MAX_PHRASE_COUNT || startIndex === source.tokens.length) return null;
   const isFirst = phrases.length === 0;
-  for (const phrase of listPhrases(source, startIndex, isFirst ? 'preposition' : 'connector')) {
+  const nextPhrases = listPhrases(source, startIndex, isFirst ? source.rules.preposition : source.rules.connector);
+  for (let index = 0; index < nextPhrases.length; index++) {
+    const phrase = nextPhrases[index]!;
     const value = isFirst ? phrase.value : appendPhrase(fields, phrase, source.context);
     if (!value) continue;
     const sequence = [...phrases, phrase];
@@ -141,30 +135,17 @@ function extendSequence(
 /** In "a table for 2 tomorrow at 8", the certain time at `endIndex` shows that "for 2" is not one. */
 function isSupersededHour(source: RuleSource, { value }: Phrase, endIndex: number): boolean {
   if (!value.evidence || value.hour === undefined) return false;
-  return listPhrases(source, endIndex, 'connector').some(next => !next.value.evidence && next.value.hour !== undefined);
-}
-
-/** The grammar tries many positions of one utterance, which share their symbol matches. */
-function getRuleSource(tokens: readonly Token[], context: ParseContext): RuleSource {
-  const cachedSource = ruleSources.get(tokens);
-  if (cachedSource?.context === context) return cachedSource;
-  const source = {
-    tokens,
-    context,
-    getRuleIndex: getRules(context.language).getRuleIndex,
-    cache: [],
-    terminalFlags: [],
-  };
-  ruleSources.set(tokens, source);
-  return source;
+  return listPhrases(source, endIndex, source.rules.connector).some(
+    next => !next.value.evidence && next.value.hour !== undefined,
+  );
 }
 
 function createParser(isAnswer: boolean): SlotParser<DateTimeParts> {
-  return (tokens, startIndex, context) => {
-    if (!canStartDateTime(tokens, startIndex, context)) return null;
-    const match = extendSequence(getRuleSource(tokens, context), startIndex, [], {}, isAnswer);
+  return memoizeParser((tokens, startIndex, context) => {
+    const source = getRuleSource(tokens, context);
+    const match = canStartDateTime(source, startIndex) ? extendSequence(source, startIndex, [], {}, isAnswer) : null;
     return match && { value: buildDateTimeParts(match.value, context.region), endIndex: match.endIndex };
-  };
+  });
 }
 
 /** Parses adjacent day, time, offset, range and recurrence phrases in any order, with a leading preposition. */

@@ -1,228 +1,101 @@
-import { getTokenText, isAttachedToken } from '../../tokenizer';
-import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
-import { getDurationLexicon } from '../duration/lexicon';
-import { getNumberLexicon } from '../number/lexicon';
+import { isAttachedToken } from '../../tokenizer';
+import type { ParseContext, SlotMatch, Token } from '../../types';
+import { TERMINAL_KEY, type CompiledRule, type CompiledRules, type RuleSymbol, type RuleWord } from './compileRules';
 import { unifyFields, type Fields } from './fields';
-import { hasTerminalAt, NON_INITIAL_TERMINALS, TERMINALS } from './terminals';
+import { hasTerminalAt } from './terminals';
 
-/**
- * A pattern, with the fields that it adds. Spaces separate its elements:
- * `a|b_c` is the word "a" or the words "b c", `<name>` is a symbol, `<end:name>` stores the symbol as the end of a
- * range, and a trailing `?` makes an element optional. `+a` follows the previous token without a space.
- * `!a|b` excludes the next words and `^a|b` the previous one; neither consumes a token.
- */
-export type Rule = string | [pattern: string, fields: Fields];
-
-/** Rules by symbol name. Of two rules that match the same tokens, the earlier one applies. */
-export type RuleTable = Record<string, Rule[]>;
-
-export interface LanguageRules {
-  /** The table defines `phrase`, the `preposition` that may lead the first phrase, and the `connector` between two. */
-  createRuleTable: () => RuleTable;
-  /** Matches a token that starts a new clause. */
-  boundaryPattern: RegExp;
-  /** Frequent words that can start a phrase but never complete one, separated by spaces. */
-  functionWords: string;
+/** What is known about one token index at which a symbol was tried. */
+interface Position {
+  text: string;
+  hasTerminal: boolean;
+  /** By symbol ID. */
+  matches: (SlotMatch<Fields>[] | undefined)[];
 }
-
-interface Element {
-  isOptional: boolean;
-  modifier?: string;
-  symbolName?: string;
-  /** Word sequences by their first word. */
-  phrases: Map<string, string[][]>;
-}
-
-interface CompiledRule {
-  elements: Element[];
-  fields?: Fields;
-}
-
-interface Anchor {
-  words: string[];
-  /** The length of the shortest word, or 1 if one is a function word. */
-  rarity: number;
-}
-
-/** Rules by the text of their first token. */
-type RuleIndex = Map<string, CompiledRule[]>;
-
-export type RuleIndexGetter = (symbolName: string) => RuleIndex;
 
 export interface RuleSource {
+  rules: CompiledRules;
   tokens: readonly Token[];
   context: ParseContext;
-  getRuleIndex: RuleIndexGetter;
-  /** Matches by token index and symbol name. */
-  cache: Map<string, SlotMatch<Fields>[]>[];
-  /** Results of `hasTerminalAt` by token index. */
-  terminalFlags: boolean[];
+  words: RuleWord[];
+  /** For each token index, the bits of the elements that no word from there on indicates. */
+  absentElements: bigint[];
+  positions: (Position | undefined)[];
 }
 
-/** Index key of the rules that start with a terminal. No token has this text. */
-const TERMINAL_KEY = '<terminal>';
-const ELEMENT_PATTERN = /^(?:<(end:)?(\w+)>|([+!^])?(.+?))(\?)?$/;
 const NO_MATCHES: SlotMatch<Fields>[] = [];
 const NO_FIELDS: Fields = {};
-const SUFFICIENT_RARITY = 3;
 
-const elementsByText = new Map<string, Element>();
-
-function appendValue<Value>(map: Map<string, Value[]>, key: string, value: Value): void {
-  const values = map.get(key);
-  if (!values) map.set(key, [value]);
-  else if (values[values.length - 1] !== value) values.push(value);
-}
-
-function compileElement(text: string): Element {
-  const match = ELEMENT_PATTERN.exec(text) ?? [];
-  const phrases = new Map<string, string[][]>();
-  match[4]?.split('|').forEach(phrase => {
-    const words = phrase.split('_');
-    appendValue(phrases, words[0] ?? '', words);
-  });
-  return { isOptional: Boolean(match[5]), modifier: match[1] ?? match[3], symbolName: match[2], phrases };
-}
-
-function getElement(text: string): Element {
-  let element = elementsByText.get(text);
-  if (!element) elementsByText.set(text, (element = compileElement(text)));
-  return element;
-}
-
-function getRulePattern(rule: Rule): string {
-  return typeof rule === 'string' ? rule : rule[0];
-}
-
-/** Returns a function that compiles each symbol of `table` on its first use. */
-export function createRuleIndexGetter(table: RuleTable): RuleIndexGetter {
-  const indexes = new Map<string, RuleIndex>();
-  return function getRuleIndex(symbolName) {
-    const cachedIndex = indexes.get(symbolName);
-    if (cachedIndex) return cachedIndex;
-    const rules = table[symbolName];
-    if (!rules) throw new Error(`Unknown date-time symbol "${symbolName}"`);
-    const index: RuleIndex = new Map();
-    for (const rule of rules) {
-      const elements = getRulePattern(rule).split(' ').map(getElement);
-      const compiledRule = { elements, fields: typeof rule === 'string' ? undefined : rule[1] };
-      const addKey = (_: unknown, key: string): void => appendValue(index, key, compiledRule);
-      for (const { symbolName: firstName, modifier, phrases, isOptional } of elements) {
-        if (modifier === '!' || modifier === '^') continue;
-        if (!firstName) phrases.forEach(addKey);
-        else if (TERMINALS[firstName]) addKey(null, TERMINAL_KEY);
-        else getRuleIndex(firstName).forEach(addKey);
-        if (!isOptional) break;
-      }
-    }
-    indexes.set(symbolName, index);
-    return index;
-  };
-}
-
-export function listRulePatterns(table: RuleTable): string[] {
-  return Object.values(table).flatMap(rules => rules.map(getRulePattern));
-}
-
-export function listRuleWords(table: RuleTable): string[] {
-  return (
-    listRulePatterns(table)
-      .join(' ')
-      .replace(/<[^>]+>/g, '')
-      .match(/[a-z@]+/g) ?? []
-  );
-}
-
-/** Returns words of which every match of `rootName` contains one, unless it contains a number or a duration. */
-export function listAnchorWords(table: RuleTable, rootName: string, functionWords: ReadonlySet<string>): string[] {
-  const anchors = new Map<string, Anchor>();
-  const getRarity = (word: string): number => (functionWords.has(word) ? 1 : word.length);
-  const selectRarerWord = (first: string, second: string): string =>
-    getRarity(second) >= getRarity(first) ? second : first;
-
-  function getElementAnchor({ symbolName, phrases }: Element): Anchor {
-    if (symbolName) return getSymbolAnchor(symbolName);
-    const words = [...phrases.values()].flat().map(phrase => phrase.reduce(selectRarerWord));
-    return { words, rarity: Math.min(...words.map(getRarity)) };
+export function createRuleSource(rules: CompiledRules, tokens: readonly Token[], context: ParseContext): RuleSource {
+  const words = new Array<RuleWord>(tokens.length);
+  const absentElements = new Array<bigint>(tokens.length);
+  for (let index = tokens.length - 1, present = 0n; index >= 0; index--) {
+    present |= (words[index] = rules.getWord(tokens[index]!.text)).elements;
+    absentElements[index] = rules.allElements ^ present;
   }
-
-  function getRuleAnchor(rule: Rule): Anchor {
-    const texts = getRulePattern(rule).split(' ');
-    let best: Anchor = { words: [], rarity: 0 };
-    for (let index = texts.length - 1; index >= 0 && best.rarity < SUFFICIENT_RARITY; index--) {
-      const element = getElement(texts[index]!);
-      if (element.isOptional || element.modifier === '!' || element.modifier === '^') continue;
-      const anchor = getElementAnchor(element);
-      if (anchor.rarity >= best.rarity) best = anchor;
-    }
-    return best;
-  }
-
-  function getSymbolAnchor(symbolName: string): Anchor {
-    const rules = table[symbolName];
-    if (!rules) return { words: [], rarity: NON_INITIAL_TERMINALS.includes(symbolName) ? 0 : Infinity };
-    let anchor = anchors.get(symbolName);
-    if (!anchor) {
-      anchors.set(symbolName, (anchor = { words: [], rarity: Infinity }));
-      for (const { words, rarity } of rules.map(getRuleAnchor)) {
-        anchor.words.push(...words);
-        anchor.rarity = Math.min(anchor.rarity, rarity);
-      }
-    }
-    return anchor;
-  }
-
-  return getSymbolAnchor(rootName).words;
+  return { rules, tokens, context, words, absentElements, positions: new Array<Position>(tokens.length) };
 }
 
-export function canStartTerminal({ kind, text }: Token, { language }: ParseContext): boolean {
-  return kind === 'number' || getNumberLexicon(language).has(text) || getDurationLexicon(language).has(text);
+function createPosition({ rules, tokens, context, words }: RuleSource, index: number): Position | undefined {
+  const word = words[index];
+  if (!word) return undefined;
+  const hasTerminal = word.canStartTerminal && hasTerminalAt(tokens, index, context);
+  return { text: word.text, hasTerminal, matches: new Array<undefined>(rules.symbolCount) };
 }
 
-function hasWordsAt(tokens: readonly Token[], index: number, words: readonly string[]): boolean {
-  return words.every((word, offset) => word === getTokenText(tokens, index + offset));
+/** Whether the words of `phrase` after the first follow the token at `index`. */
+function continuesPhrase({ words }: RuleSource, index: number, phrase: readonly string[]): boolean {
+  let offset = 1;
+  while (offset < phrase.length && phrase[offset] === words[index + offset]?.text) offset++;
+  return offset === phrase.length;
 }
 
-/** Adds to `matches` each way in which the elements of `rule` from `elementIndex` on match at `tokenIndex`. */
+function startsAnyPhrase(source: RuleSource, index: number, phrases: readonly string[][]): boolean {
+  return phrases.some(phrase => continuesPhrase(source, index, phrase));
+}
+
+/** Adds to `matches` each way in which the elements of `rule` from `firstElementIndex` on match at `tokenIndex`. */
 function matchElements(
   source: RuleSource,
   rule: CompiledRule,
-  elementIndex: number,
+  firstElementIndex: number,
   tokenIndex: number,
   fields: Fields,
   matches: SlotMatch<Fields>[],
 ): void {
-  const element = rule.elements[elementIndex];
-  if (!element) {
-    const value = rule.fields ? unifyFields(fields, rule.fields) : fields;
-    if (value && !matches.some(match => match.endIndex === tokenIndex)) matches.push({ value, endIndex: tokenIndex });
-    return;
-  }
-  const { tokens } = source;
-  const { symbolName, modifier } = element;
-  if (symbolName) {
-    const symbolMatches = matchSymbol(source, symbolName, tokenIndex);
-    for (let index = 0; index < symbolMatches.length; index++) {
-      const match = symbolMatches[index]!;
-      const value = modifier ? { end: match.value } : match.value;
-      const union = fields === NO_FIELDS ? value : unifyFields(fields, value);
-      if (union) matchElements(source, rule, elementIndex + 1, match.endIndex, union, matches);
-    }
-  } else {
-    const phrases = element.phrases.get(getTokenText(tokens, modifier === '^' ? tokenIndex - 1 : tokenIndex));
-    if (modifier === '!' || modifier === '^') {
-      const isExcluded = phrases?.some(words => modifier === '^' || hasWordsAt(tokens, tokenIndex, words));
-      if (!isExcluded) matchElements(source, rule, elementIndex + 1, tokenIndex, fields, matches);
-    } else if (phrases && (modifier !== '+' || isAttachedToken(tokens, tokenIndex))) {
-      for (let index = 0; index < phrases.length; index++) {
-        const words = phrases[index]!;
-        if (words.length === 1 || hasWordsAt(tokens, tokenIndex, words)) {
-          matchElements(source, rule, elementIndex + 1, tokenIndex + words.length, fields, matches);
+  const { elements } = rule;
+  for (let nextIndex = firstElementIndex; nextIndex < elements.length;) {
+    const element = elements[nextIndex++]!;
+    const { symbol, modifier } = element;
+    if (symbol) {
+      const symbolMatches = matchSymbol(source, symbol, tokenIndex);
+      for (let index = 0; index < symbolMatches.length; index++) {
+        const match = symbolMatches[index]!;
+        const value = modifier ? { end: match.value } : match.value;
+        const union = fields === NO_FIELDS ? value : unifyFields(fields, value);
+        if (union) matchElements(source, rule, nextIndex, match.endIndex, union, matches);
+      }
+    } else {
+      const word = source.words[modifier === '^' ? tokenIndex - 1 : tokenIndex];
+      const phrases = word && element.phrases.get(word.text);
+      if (modifier === '!' || modifier === '^') {
+        if (phrases && (modifier === '^' || startsAnyPhrase(source, tokenIndex, phrases))) return;
+        continue;
+      }
+      if (phrases && (modifier !== '+' || isAttachedToken(source.tokens, tokenIndex))) {
+        for (let index = 0; index < phrases.length; index++) {
+          const phrase = phrases[index]!;
+          if (phrase.length === 1 || continuesPhrase(source, tokenIndex, phrase))
+            matchElements(source, rule, nextIndex, tokenIndex + phrase.length, fields, matches);
         }
       }
     }
+    if (!element.isOptional) return;
   }
-  if (element.isOptional) matchElements(source, rule, elementIndex + 1, tokenIndex, fields, matches);
+
+  for (let index = 0; index < matches.length; index++) if (matches[index]!.endIndex === tokenIndex) return;
+  const ruleFields = rule.fields;
+  const value = ruleFields && fields !== NO_FIELDS ? unifyFields(fields, ruleFields) : (ruleFields ?? fields);
+  if (value) matches.push({ value, endIndex: tokenIndex });
 }
 
 function matchRules(
@@ -231,34 +104,29 @@ function matchRules(
   tokenIndex: number,
   matches: SlotMatch<Fields>[],
 ): void {
-  for (let index = 0; index < rules.length; index++)
-    matchElements(source, rules[index]!, 0, tokenIndex, NO_FIELDS, matches);
+  const absentElements = source.absentElements[tokenIndex]!;
+  for (let index = 0; index < rules.length; index++) {
+    const rule = rules[index]!;
+    if (!(rule.requiredElements & absentElements)) matchElements(source, rule, 0, tokenIndex, NO_FIELDS, matches);
+  }
 }
 
-/** Returns the matches of a symbol at `tokenIndex`, one for each end index. */
-export function matchSymbol(source: RuleSource, symbolName: string, tokenIndex: number): SlotMatch<Fields>[] {
-  const token = source.tokens[tokenIndex];
-  if (!token) return NO_MATCHES;
-  const cache = (source.cache[tokenIndex] ??= new Map<string, SlotMatch<Fields>[]>());
-  const cachedMatches = cache.get(symbolName);
+/** Returns the matches of `symbol` at `tokenIndex`, one for each end index. */
+export function matchSymbol(source: RuleSource, symbol: RuleSymbol, tokenIndex: number): readonly SlotMatch<Fields>[] {
+  const position = (source.positions[tokenIndex] ??= createPosition(source, tokenIndex));
+  if (!position) return NO_MATCHES;
+  const cachedMatches = position.matches[symbol.id];
   if (cachedMatches) return cachedMatches;
 
-  const matches: SlotMatch<Fields>[] = [];
-  const parseTerminal: SlotParser<Fields> | undefined = TERMINALS[symbolName];
+  const { id, parseTerminal, rulesByKey } = symbol;
   if (parseTerminal) {
     const match = parseTerminal(source.tokens, tokenIndex, source.context);
-    if (match) matches.push(match);
-  } else {
-    const index = source.getRuleIndex(symbolName);
-    const wordRules = index.get(token.text);
-    if (wordRules) matchRules(source, wordRules, tokenIndex, matches);
-    const terminalRules = index.get(TERMINAL_KEY);
-    if (terminalRules) {
-      const { tokens, context, terminalFlags } = source;
-      terminalFlags[tokenIndex] ??= canStartTerminal(token, context) && hasTerminalAt(tokens, tokenIndex, context);
-      if (terminalFlags[tokenIndex]) matchRules(source, terminalRules, tokenIndex, matches);
-    }
+    return (position.matches[id] = match ? [match] : NO_MATCHES);
   }
-  cache.set(symbolName, matches);
-  return matches;
+  const matches: SlotMatch<Fields>[] = [];
+  const wordRules = rulesByKey.get(position.text);
+  if (wordRules) matchRules(source, wordRules, tokenIndex, matches);
+  const terminalRules = position.hasTerminal && rulesByKey.get(TERMINAL_KEY);
+  if (terminalRules) matchRules(source, terminalRules, tokenIndex, matches);
+  return (position.matches[id] = matches);
 }

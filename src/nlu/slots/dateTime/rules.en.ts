@@ -1,6 +1,6 @@
 import { createSpan, WEEKEND_WEEKDAYS, WORKING_WEEKDAYS } from './fields';
 import { ENGLISH_HOLIDAY_PATTERNS } from './holidayPatterns';
-import type { LanguageRules, RuleTable } from './ruleMatcher';
+import type { LanguageRules, RuleTable } from './ruleTable';
 import {
   createInterval,
   defineHolidays,

@@ -1,7 +1,7 @@
 import type { HolidayId } from '../../../domain/time/holidays';
 import type { TimeSpan, Weekday } from '../../../domain/time/types';
 import { createSpan, type Fields } from './fields';
-import type { Rule, RuleTable } from './ruleMatcher';
+import type { Rule, RuleTable } from './ruleTable';
 
 export const MERIDIEMS = 'am|pm|a_m|p_m|a_._m|p_._m';
 export const WEAK: Fields = { evidence: 'weak' };

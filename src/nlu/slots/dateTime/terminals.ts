@@ -1,6 +1,7 @@
 import { getTokenText, isAttachedToken } from '../../tokenizer';
 import type { ParseContext, SlotParser, Token } from '../../types';
 import { convertToSeconds, parseTimeSpan } from '../duration';
+import { memoizeParser } from '../memoizeByTokens';
 import { parseInteger, parseOrdinal } from '../number';
 import { parseTimeZone } from '../timeZone';
 import type { Fields } from './fields';
@@ -10,6 +11,7 @@ const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR', 'CA'];
 const MAX_DAY_NUMBER = 39;
 /** 1,000 years. */
 const MAX_SPAN_SECONDS = 1000 * 366 * 86_400;
+const COUNT_PATTERN = /^(?:\d\d?|[12]\d{3})$/;
 const COMPACT_TIME_PATTERN = /^([01]?\d|2[0-4])[.,]?([0-5]\d)$/;
 const ZONE_ABBREVIATION_PATTERN = /^(?:utc|gmt|[a-z]{1,2}[des]t)$/;
 const ZONE_ADJECTIVE_PATTERN = /^(?:atlantic|eastern|central|mountain|pacific|[cep]t)$/;
@@ -30,11 +32,11 @@ function createTerminal<Value>(
 }
 
 /** Reads a digit token on its own, since "May 5 930" holds no thousands group. */
-const parseCount: SlotParser<number> = (tokens, startIndex, context) => {
+const parseCount = memoizeParser<number>((tokens, startIndex, context) => {
   const token = tokens[startIndex];
   if (token?.kind !== 'number') return parseInteger(tokens, startIndex, context);
-  return /^(?:\d\d?|[12]\d{3})$/.test(token.text) ? { value: Number(token.text), endIndex: startIndex + 1 } : null;
-};
+  return COUNT_PATTERN.test(token.text) ? { value: Number(token.text), endIndex: startIndex + 1 } : null;
+});
 
 function buildHour(hour: number, text: string): Fields {
   return hour === 0 || hour > 12 || text.startsWith('0') ? { hour, is24Hour: true } : { hour };
@@ -42,10 +44,10 @@ function buildHour(hour: number, text: string): Fields {
 
 /** Parses "836", "0830" or "8.30". */
 const parseCompactTime: SlotParser<Fields> = (tokens, startIndex) => {
-  const [, hour, minute] = COMPACT_TIME_PATTERN.exec(getTokenText(tokens, startIndex)) ?? [];
-  return hour
-    ? { value: { ...buildHour(Number(hour), hour), minute: Number(minute) }, endIndex: startIndex + 1 }
-    : null;
+  const match = COMPACT_TIME_PATTERN.exec(getTokenText(tokens, startIndex));
+  if (!match) return null;
+  const [, hour = '', minute] = match;
+  return { value: { ...buildHour(Number(hour), hour), minute: Number(minute) }, endIndex: startIndex + 1 };
 };
 
 /** Parses "2027", "dos mil veintisiete" or "twenty twenty-seven". */
@@ -86,7 +88,11 @@ function joinAttachedTokens(tokens: readonly Token[], startIndex: number, endInd
 /** Parses "2027-03-12", "12/3/27", "12/3" or "12.03.2027". */
 const parseNumericDate: SlotParser<Fields> = (tokens, startIndex, context) => {
   if (tokens[startIndex]?.kind !== 'number') return null;
-  for (const endIndex of [startIndex + 5, startIndex + 3, startIndex + 1]) {
+  for (
+    let endIndex = startIndex + (isAttachedToken(tokens, startIndex + 1) ? 5 : 1);
+    endIndex > startIndex;
+    endIndex -= 2
+  ) {
     const text = joinAttachedTokens(tokens, startIndex, endIndex);
     const value = text.length > 2 && readNumericDate(text, context);
     if (value) return { value, endIndex };
@@ -117,7 +123,9 @@ export const NON_INITIAL_TERMINALS = ['zone', 'place'];
 export function hasTerminalAt(tokens: readonly Token[], index: number, context: ParseContext): boolean {
   return (
     tokens[index]?.kind === 'number' ||
-    [parseInteger, parseOrdinal, parseTimeSpan].some(parse => parse(tokens, index, context))
+    (parseCount(tokens, index, context) ??
+      parseOrdinal(tokens, index, context) ??
+      parseTimeSpan(tokens, index, context)) !== null
   );
 }
 

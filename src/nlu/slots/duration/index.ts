@@ -1,6 +1,7 @@
 import type { TimeSpan } from '../../../domain/time/types';
 import { getTokenText, isAttachedToken } from '../../tokenizer';
 import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
+import { memoizeByTokens, memoizeParser } from '../memoizeByTokens';
 import { parseNumeral } from '../number';
 import { getDurationLexicon, type DurationLexicon, type DurationWord } from './lexicon';
 
@@ -113,8 +114,7 @@ function sumTerms(terms: readonly Term[]): TimeSpan {
   return { months: Math.trunc(months), days: Math.trunc(days), seconds: Math.round(seconds * 1000) / 1000 };
 }
 
-/** Parses terms in descending units, such as "2 weeks and 3 days" or "una hora y media". */
-export const parseTimeSpan: SlotParser<TimeSpan> = (tokens, startIndex, context) => {
+const parseTerms = memoizeParser<TimeSpan>((tokens, startIndex, context) => {
   const source = { tokens, context, lexicon: getDurationLexicon(context.language) };
   let term = readTerm(source, startIndex) ?? readImpliedTerm(source, startIndex);
   if (!term) return null;
@@ -129,7 +129,18 @@ export const parseTimeSpan: SlotParser<TimeSpan> = (tokens, startIndex, context)
   if (remainder) terms.push(remainder);
   const value = sumTerms(terms);
   return Number.isFinite(convertToSeconds(value)) ? { value, endIndex: (remainder ?? term).endIndex } : null;
-};
+});
+
+const findLastUnitIndex = memoizeByTokens((tokens, { language }) => {
+  const lexicon = getDurationLexicon(language);
+  let index = tokens.length - 1;
+  while (index >= 0 && !lexicon.get(tokens[index]!.text)?.unit) index--;
+  return index;
+});
+
+/** Parses terms in descending units, such as "2 weeks and 3 days" or "una hora y media". */
+export const parseTimeSpan: SlotParser<TimeSpan> = (tokens, startIndex, context) =>
+  startIndex <= findLastUnitIndex(tokens, context) ? parseTerms(tokens, startIndex, context) : null;
 
 /** Parses a length of time to seconds. A day counts as 24 hours and a month as 30 days. */
 export const parseDuration: SlotParser<number> = (tokens, startIndex, context) => {

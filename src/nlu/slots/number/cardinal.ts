@@ -41,7 +41,7 @@ export function readHomophone(source: NumberSource, index: number, isInsideNumbe
 /** Skips the hyphen of "twenty-one" or "two-thirds". */
 export function skipHyphen({ tokens }: NumberSource, index: number): number {
   const isHyphen =
-    getTokenText(tokens, index) === '-' && tokens[index - 1]?.kind === 'word' && tokens[index + 1]?.kind === 'word';
+    tokens[index]?.text === '-' && tokens[index - 1]?.kind === 'word' && tokens[index + 1]?.kind === 'word';
   return isHyphen ? index + 1 : index;
 }
 

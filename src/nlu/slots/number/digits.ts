@@ -24,7 +24,12 @@ function isCommaGroup({ tokens }: NumberSource, index: number): boolean {
 export function readGroupedDigits(source: NumberSource, startIndex: number): SlotMatch<string> | null {
   const { tokens, context } = source;
   const match = readDigits(source, startIndex);
-  if (!match || !LEADING_GROUP_PATTERN.test(getTokenText(tokens, startIndex))) return match;
+  if (
+    !match ||
+    tokens[match.endIndex]?.kind === 'word' ||
+    !LEADING_GROUP_PATTERN.test(getTokenText(tokens, startIndex))
+  )
+    return match;
   let { value, endIndex } = match;
   while (!value.includes('.') && value.length < MAX_DIGIT_COUNT) {
     const token = tokens[endIndex];

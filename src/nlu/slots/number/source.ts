@@ -1,4 +1,3 @@
-import { getTokenText } from '../../tokenizer';
 import type { ParseContext, Token } from '../../types';
 import { getNumberLexicon, type NumberLexicon, type NumberWord } from './lexicon';
 
@@ -23,5 +22,5 @@ export function createNumberSource(
 }
 
 export function getNumberWord({ tokens, lexicon }: NumberSource, index: number): NumberWord {
-  return lexicon.get(getTokenText(tokens, index)) ?? UNKNOWN_WORD;
+  return lexicon.get(tokens[index]?.text ?? '') ?? UNKNOWN_WORD;
 }

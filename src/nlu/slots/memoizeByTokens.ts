@@ -1,0 +1,28 @@
+import type { ParseContext, SlotMatch, SlotParser, Token } from '../types';
+
+/** Shares a value between consecutive calls with the same `tokens` and `context` objects, as in one match. */
+export function memoizeByTokens<Value>(
+  computeValue: (tokens: readonly Token[], context: ParseContext) => Value,
+): typeof computeValue {
+  let lastTokens: readonly Token[] | undefined;
+  let lastContext: ParseContext | undefined;
+  let value: Value;
+  return (tokens, context) => {
+    if (tokens !== lastTokens || context !== lastContext) {
+      value = computeValue(tokens, context);
+      lastTokens = tokens;
+      lastContext = context;
+    }
+    return value;
+  };
+}
+
+/** Calls `parse` once for each start index of a token array. Callers must not modify the matches. */
+export function memoizeParser<Value>(parse: SlotParser<Value>): SlotParser<Value> {
+  const getMatches = memoizeByTokens(tokens => new Array<SlotMatch<Value> | null>(tokens.length));
+  return (tokens, startIndex, context) => {
+    const matches = getMatches(tokens, context);
+    const match = matches[startIndex];
+    return match === undefined ? (matches[startIndex] = parse(tokens, startIndex, context)) : match;
+  };
+}
