@@ -12,6 +12,7 @@ import { selectPrompt } from './slice';
 import { preferStoredFact } from './storedFactRequest';
 import { preferStoredFile } from './storedFileRequest';
 import { matchCommands } from './understanding';
+import { verifyPersonName } from './understanding/verifyPersonName';
 
 /** After this delay, "undo" no longer reverts an action. */
 const UNDO_TIMEOUT_MS = 10 * 60_000;
@@ -45,7 +46,7 @@ export function* routeUtterance(text: string): SagaGenerator<TurnStep[]> {
   const context = yield* getMatchContext();
   const commands = yield* preferStoredFile(
     text,
-    yield* preferStoredFact(text, matchCommands(text, context), context),
+    yield* preferStoredFact(text, yield* verifyPersonName(matchCommands(text, context)), context),
     context,
   );
   const prompt = yield* select(selectPrompt);

@@ -5,3 +5,8 @@ export interface ItemSelection {
   /** 1 is the first or next item, and -1 the last. */
   ordinal?: number;
 }
+
+export interface PersonRequirement {
+  /** The wording is a command only if it names a person: "contact Ana", but not "contact dermatitis". */
+  requiresPerson?: boolean;
+}

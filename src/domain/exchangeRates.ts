@@ -29,7 +29,7 @@ export function convertCurrency(amount: string, from: string, to: string, { rate
 }
 
 /** Rounds to the minor unit of `currency`. An amount of less than ten such units keeps three significant digits. */
-export function roundMoney(amount: string, currency: string): string {
+function roundMoney(amount: string, currency: string): string {
   const value = new Decimal(amount);
   const decimalCount = CURRENCIES_WITHOUT_MINOR_UNIT.includes(currency) ? 0 : 2;
   return (value.e < 1 - decimalCount ? value.toSignificantDigits(3) : value.toDecimalPlaces(decimalCount)).toFixed();

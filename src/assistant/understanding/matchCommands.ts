@@ -7,13 +7,10 @@ import { measureSources } from '../../nlu/grammar/grammarIndex';
 import { matchText } from '../../nlu/grammar/matchText';
 import type { Grammar } from '../../nlu/grammar/types';
 import { LEXICONS } from '../../nlu/lexicon';
-import { startsInPastTense } from '../../nlu/lexicon/pastTense';
 import { SLOT_TYPES } from '../../nlu/slots/registry';
 import type { MatchContext } from '../../nlu/types';
 import { INDEX_LOADERS, OPEN_QUESTION_LOADERS } from './registry';
-
-/** Intents that a statement such as "I deleted the list" must not run. */
-const ACTION_INTENT_PATTERN = /^(?!dialog|math|memory\.save).+\.(?!query|convert|check|read|open)/;
+import { isStatement } from './statements';
 
 const compiledGrammars: Partial<Record<Language, CompiledGrammar>> = {};
 
@@ -40,9 +37,7 @@ export function matchCommands(text: string, context: MatchContext): Command[] {
   matchText(compiledGrammars[language], text, context).forEach(command =>
     commands.push(...splitCommandByTime(command, context)),
   );
-  const isStatement =
-    ACTION_INTENT_PATTERN.test(commands[0]?.intent ?? '') &&
-    startsInPastTense(text, language, compiledGrammars[language].findLemmas);
-  if (!isStatement) return commands;
+  if (!commands[0] || !isStatement(text, commands[0].intent, context, compiledGrammars[language].findLemmas))
+    return commands;
   return text.includes(',') ? matchCommands(text.slice(text.indexOf(',') + 1).trim(), context) : [];
 }

@@ -21,6 +21,11 @@ export const grammar: Grammar = {
     triviaVerb: `caused|destroyed|triggered|led to|occurred|died|born|founded|released|filmed|published|sings|sang
       |sung|starred|aired|determines|influences|regulates|measures|represents|symbolizes|originate|originated|invent`,
     questionStart: '[in|on|at] (what|which|when|where|how [many|much])',
+    writingStyle: `motivational|inspirational|inspiring|funny|romantic|cute|sweet|heartfelt|thank you|birthday|farewell
+      |goodbye|apology|sympathy|condolence|anniversary|wedding|love|get well|good (morning|night)|formal|polite|witty
+      |professional`,
+    knowledgeSet: `countries|capitals|states|planets|continents|rivers|presidents|kings|verbs|prepositions|elements
+      |animals|gods|bones|best|top|greatest|most|largest|famous|synonyms|pros`,
     ownItemAhead: `[{word} [{word} [{word} [{word}]]]] (my|our|me|i|we|<event>|(the|this) [{word}] (list|alarm|timer
       |reminder|calendar))`,
   },
@@ -49,8 +54,9 @@ export const grammar: Grammar = {
         `* (meaning|definition|singer|actors|founders|release date|explained|recommendations|reviews|origin
           |pros and cons|in (rhyme|verse)) $ +4`,
         '^ (open (heart|source|ended|relationship|world|water|mic|house|minded)) * +1',
-        '* (list of [the] (best|top|greatest|most|largest|famous)) * +4',
-        '^ (open (a|an) !(web|new) {word} {word}) * -0.6',
+        '* (list of [all] [the] [{integer}] <knowledgeSet> !(i|to)) * +4',
+        `^ (<open> (a|an) !(web|new|browser|[{word}] (<appNoun>|<documentNoun>|<mediaNoun>|<featureNoun>|<popularApp>
+          |<callNoun>))) * +2`,
         '^ ((write|compose|draft) [me] (a|an) !note [{word}] (email|letter|poem|essay|story|speech)) * +8',
         '^ ((what|when|who) (was|sent|made) the (first|longest|earliest) !(<event>|alarm|reminder|note)) * +4',
         '* (~calorie|carbs|protein) * ({from:unitName} of {word}) * +5',
@@ -59,8 +65,15 @@ export const grammar: Grammar = {
         '^ ((launch|opening) (date|of|hours)) * +2',
         '^ (what is (daylight [saving|savings]|screen|prime|half|real|space) time) $',
         '^ (write|compose) * (note|message|text) * (in (rhyme|verse|the style of)) * +5',
-        `^ ((write|compose|draft) [me] (a|an) (funny|romantic|formal|polite|sweet|witty|professional|apology|sympathy
-          |condolence) {word}) * +5`,
+        `^ ((write|compose|draft|give|find|<want>) [me] [a|an|some] <writingStyle> (~message|~text|~note|~card|~letter)
+          !([to {word}] (saying|that))) * +5`,
+        '^ ((plan|organize|design|prepare) [me] (a|an|my) [{word}] (trip|vacation|diet|menu|routine|itinerary)) * +5',
+        '* (in (python|java|javascript|arduino|html|sql)) $ +3',
+        '^ (remind me (who|why|how !(much time|long)|what (a|an)) !<ownItemAhead>) * +7',
+        '... (what (should|can|do) i (do|know)|how do i {word} (it|that|this)|is (that|this) normal|any (tips|advice)) $ +2',
+        '^ [the] ((sales|trading|blood|search|traffic) volume|silence of|{word} (vs|versus) {word}) * +3',
+        '^ (what (a|an) {word} {word}) $ +2',
+        '^ ((access|load|launch) (denied|granted|control|bearing|balancer|balancing|failed|pad|time|times)) * +2',
         '* (price of (gold|silver|oil|gas)) * +3',
         `^ (how many {unit} (does|do|should) [a|an] !({unit}|{number}|it|i|you) {word} (sleep|live|weigh|eat
           |drink|need)) * +2`,

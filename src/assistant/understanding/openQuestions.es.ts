@@ -27,6 +27,12 @@ export const grammar: Grammar = {
     questionStart: '[a|de|en|con|para|desde] (qué|cuál|cuáles|cuándo|dónde|cómo|cuánto|cuánta|cuántos|cuántas)',
     ownItemAhead: `[{word} [{word} [{word} [{word}]]]] (mi|mis|me|tengo|tenemos|{quantity}|de <messagingApp>
       |(el|la|del|este|esta|<position>) (lista|alarma|temporizador|recordatorio|<calendar>|<event>))`,
+    writingOccasion: `(de|para) [el|la|un|una] (cumpleaños|amor|ánimo|agradecimiento|despedida|disculpa|pésame|bienvenida
+      |felicitación|aniversario|boda|navidad|año nuevo|buenos días|buenas noches|día (de|del)|felicitar|agradecer
+      |justificar|pedir perdón|ligar|enamorar)|~motivador|~motivadora|~bonito|~bonita|~gracioso|~graciosa|~romántico
+      |~romántica|~inspirador|~célebre|~famoso|~famosa|~argumentativo|~narrativo|~formal`,
+    knowledgeSet: `países|capitales|planetas|continentes|ríos|presidentes|reyes|verbos|preposiciones|elementos químicos
+      |animales|dioses|huesos|mejores|principales|mayores|sinónimos|ventajas|pros`,
     newsOutlet: 'cnn|bbc|fox news|nbc|cbs|npr|reuters|rtve|r . t . v . e',
   },
   rules: [
@@ -61,7 +67,6 @@ export const grammar: Grammar = {
           |terminó) !(mi|mis|{dateTime})) * +3`,
         `^ (<whatIs> (el|la) {word} más !(reciente|próximo|próxima|urgente|cercano|frío|<weatherState>|alta
           |baja)) * +1.5`,
-        '^ (abrir (un|una) !(nuevo|nueva) {word} {word}) * -0.6',
         '^ ((~escribir|~redactar) (un|una) (correo|email|carta|poema|ensayo|cuento|discurso)) * +8',
         '^ ((cuál|cuándo) fue (el primer|la primera) !(<event>|alarma|recordatorio|nota)) * +4',
         '^ (<whatIs> el volumen [{word}] (que|de (un|una))) * +3',
@@ -101,6 +106,25 @@ export const grammar: Grammar = {
           |<position>|<event>)|<ownItemAhead>)) * +3`,
         `^ (<questionStart> !<ownItemAhead>) * (notas musicales|~nota (de|del) [la|un|una] (guitarra|piano|escala
           |acorde|corte)|~lista de (éxitos|billboard|forbes)|estado de alarma) * +6`,
+        '^ ([me] (recuérdame|recuerdas) (quién|cómo (se|funciona|era)|por qué|qué (es (un|una)|significa))) * +10',
+        '^ [<show>|~hacer|~escribir|~generar] (<list> (de|con) [los|las] [{integer}] <knowledgeSet> !que) * +4',
+        `... (cómo (lo|la|los|las|se|puedo) {word}|qué (hago|puede|puedo hacer|me recomiendas)|de dónde viene
+          |cuál me recomiendas|es normal) [{word}] $ +2.5`,
+        // Requests to write or plan something.
+        `^ [<show>|<want>|~escribir|~redactar|~inventar] _ ([un|una|unos|algunos] (~mensaje|~texto|~nota|citas)
+          <writingOccasion> !([{word}] (a|al|diciendo|que))) * +7`,
+        `^ ((~organizar|~planificar|~planear|~preparar|~diseñar|~armar) (un|una|mi) (viaje|dieta|menú|rutina|ruta
+          |itinerario|plan|escapada|presupuesto)) * +5`,
+        '* (en (python|java|javascript|arduino|html|sql)) $ +3',
+        // Other senses of a command's words.
+        '^ [eso|esto|tú] ^ (me (recuerda|recuerdas|recuerdan) [mucho] (a|al) !(la|las|{dateTime}|qué)) * +11',
+        '* ((muy|tan|más|estoy|estás) lista|del silencio) $ +1',
+        '^ (la (cena|comida|mesa|ropa) [ya] está lista) $',
+        `^ (<open> (un|una) !(nuevo|nueva|<appNoun>|<documentNoun>|<mediaNoun>|<featureNoun>|<popularApp>|navegador
+          |dado|moneda|{word} <appNoun>)) * +2`,
+        '^ ((abre|abren) (hoy|mañana|los domingos|los ojos|la boca|tu (mente|corazón))) * +3',
+        '* (volumen (de|del) [la|un|una] (ventas|negocio|agua|tráfico|trabajo|datos|cubo|cono|cilindro|esfera)) * +3',
+        '^ (~cambiar de tema|(~ir|~llevarme|~llegar) a {word} en (tren|coche|avión|autobús|metro)) $ +2',
         // Requests for news and recipes.
         `^ [<show>|<want>|hay] ([las|los|más] [últimas|últimos] (~noticia|artículos|~reportaje|titulares
           |novedades) (<about>|de|del) !(<list>|<calendar>|<ownItemAhead>|tiempo|clima)) * +8`,

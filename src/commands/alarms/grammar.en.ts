@@ -19,7 +19,7 @@ export const grammar: Grammar = {
     {
       intent: 'alarm.set',
       examples: ['Wake me up at 6:30', 'Set an alarm for 7 am on weekdays'],
-      modifiers: `{dateTime}|and [another [one]|one] {nextDateTime:timeAnswer}|[for] {seconds:duration}|<named>
+      modifiers: `{dateTime}|{addedTimes:addedHours}|[for] {seconds:duration}|<named>
         |[to|that [will]] (<ring>|~repeat|~start)|[to|and] <wakeMe>|new|another|(one|second) !!alarm|set [up]
         |recurring|repeating`,
       buildSlots: buildAlarmSetSlots,
@@ -38,7 +38,7 @@ export const grammar: Grammar = {
           {isWakeUp=true} _ {dateTime} ...`,
         '^ {name:name} ([wake up] (alarm|alarms !!((for|at) {integer})) [set] {dateTime:timeAnswer}) {name:name} +2',
         '... <wakeMe> ... +2',
-        '(<create>|<want>) (<alarm> (for|at) {dateTime:hour} and {nextDateTime:timeAnswer}) +1',
+        '(<create>|<want>) (<alarm> (for|at) {dateTime:hour} {addedTimes:addedHours}) +1',
         '<change> ({previousDateTime:timeAnswer} <alarm>) $ +1',
         'reset (<alarm> for {seconds:duration}) $ +5',
         '^ (<ring>|call me|<create> a wake up {isWakeUp=true}) _ {dateTime} $ +2',
@@ -59,7 +59,7 @@ export const grammar: Grammar = {
       examples: ['What alarms do I have?'],
       modifiers: `${SELECTION}|<timeLeft>|<ring>|~time|until|till|before`,
       patterns: [
-        '[(<ask>|<show>|open) ...] <alarm> [<named> {name:name}|for ...] -0.8',
+        '[(<ask>|<show>|open) ... +1.4|my +1] <alarm> [<named> {name:name}|for ...|<itemDetail>] -2.2',
         '^ (<ask>|<howLong>|[at] what time|confirm|check|verify) * <alarm> [<named> {name:name}|*] +1.5',
         '^ my <alarm> ... (when|what time) $',
         `^ (what time|when|<howLong> (until|till|before)) ((am|do|will) i|i|i'm|will you|are you) (~wake [me] up

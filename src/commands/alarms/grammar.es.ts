@@ -16,7 +16,7 @@ export const grammar: Grammar = {
     {
       intent: 'alarm.set',
       examples: ['Despiértame a las 6:30', 'Pon una alarma a las 7 de lunes a viernes'],
-      modifiers: `{dateTime}|y [otra] {nextDateTime:dateTime}|[de|por|para] {seconds:duration}|<named>
+      modifiers: `{dateTime}|{addedTimes:addedHours}|[de|por|para] {seconds:duration}|<named>
         |[para] [que] (<ring>|se repita)|[para|y] <wakeMe>|nueva|otra|más|recurrente|despertador`,
       buildSlots: buildAlarmSetSlots,
       patterns: [
@@ -52,7 +52,8 @@ export const grammar: Grammar = {
       examples: ['¿Qué alarmas tengo?'],
       modifiers: `${SELECTION}|<timeLeft>|<ring>|~hora|tiempo|hasta|antes`,
       patterns: [
-        '[(<ask>|<show>|~abrir|lista) ...] <alarm> [<named> {name:name}|(para|de|del|que) ...] -0.8',
+        '((<ask>|<show>|~abrir|lista) ...|mi|mis|¿) <alarm> [<named> {name:name}|(para|de|del|que) ...] -0.8',
+        '[<itemDetail>] <alarm> [<named> {name:name}] -2.2',
         '^ ([a|para|en|de] (<ask>|<howLong>)|~confirmar|~comprobar|~verificar) * <alarm> [<named> {name:name}|*] +1.5',
         '^ ~recordarme (mis|las|qué) alarmas {all=true} ... +9',
         `^ ((a qué hora|cuándo) (me (despierto|despertarás|levanto|(vas a|tengo que) (despertar|levantar))

@@ -64,7 +64,7 @@ export const grammar: Grammar = {
     {
       intent: 'calendar.create',
       examples: ['Schedule lunch with Ana on Friday at 1 pm'],
-      modifiers: '{dateTime}|and {nextDateTime:dateTime}|for {durationSeconds:duration}|<onCalendar>',
+      modifiers: '{dateTime}|{addedTimes}|for {durationSeconds:duration}|<onCalendar>',
       buildSlots: addDueAt,
       patterns: [
         '<book> {title:phrase} <onCalendar> {title:phrase} +1',

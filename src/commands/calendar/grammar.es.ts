@@ -74,7 +74,7 @@ export const grammar: Grammar = {
     {
       intent: 'calendar.create',
       examples: ['Agenda una comida con Ana el viernes a las 2'],
-      modifiers: '{dateTime}|y {nextDateTime:dateTime}|(de|durante) {durationSeconds:duration}|<onCalendar>',
+      modifiers: '{dateTime}|{addedTimes}|(de|durante) {durationSeconds:duration}|<onCalendar>',
       buildSlots: addDueAt,
       patterns: [
         '(<book>|<want>) {title:phrase} <onCalendar> {title:phrase} +1',

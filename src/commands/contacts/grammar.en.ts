@@ -3,8 +3,9 @@ import { buildContactCallSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    callVerb: `call [up]|phone|dial|ring [up]|telephone|phonecall|(phone|voice|group) call|conference in
-      |make contact with|contact|(video (call|chat|conference)|videocall|videochat|facetime
+    callVerb: `call [up]|ring up|dial|(phone|ring|telephone|contact) {requiresPerson=true}|phonecall
+      |(phone|voice|group) call|conference in|make contact with
+      |(video (call|chat|conference)|videocall|videochat|facetime
       |face time) [with] {isVideo=true}|whatsapp call {app=whatsapp}`,
     callNoun: `[new] [group|conference] [whatsapp {app=whatsapp}] ([phone|voice|audio|telephone] call|phonecall
       |(video (call|chat|conference)|videocall) {isVideo=true})`,
@@ -21,16 +22,19 @@ export const grammar: Grammar = {
         |[phone] number|[from|in] my [whatsapp] ~contact|use (my phone|<messagingApp>) to|back|again|phone`,
       patterns: [
         `^ ([yes] <callVerb> !(me|it|of|off|is|was|center|centre|number (for|of)|history|log|lens|lenses|option|sign
-          |tone|size|case|bill|battery|settings)) {recipient:name} +2`,
+          |tone|size|case|bill|battery|settings|in sick|to action|forwarding|waiting|quality|stack|not|keeps|vs))
+          {recipient:name} +2`,
         '(<create>|<want>|open|get|do|have|connect|launch|try) <callNoun> [(to|with|for) {recipient:name}] +2.5',
-        `^ (connect [me] with|(connect me|put me through) to|(get in touch|touch base) with|get (ahold|a hold|hold) of
+        `^ (connect [me] with|(connect me|put me through) to|(get in touch|touch base) with {requiresPerson=true}
+          |get (ahold|a hold|hold) of
           |(try|start) calling) {recipient:name} +1`,
-        '^ ((get|put) me in (touch|contact) with|(hop|jump|get) on a <callNoun> with|reach [out to]) {recipient:name}',
+        `^ ((get|put) me in (touch|contact) with|(hop|jump|get) on a <callNoun> with|reach [out to]) {recipient:name}
+          {requiresPerson=true}`,
         '^ get {recipient:name} (on (the (phone|line)|a <callNoun>)) +1.5',
         '^ (give !me) {recipient:name} (a [quick] (<callNoun>|ring|buzz)) +1.5',
         '^ {recipient:name} (needs (to be called|a call)) $',
         '^ (<want>|get) {recipient:name} (called|dialed|phoned) $',
-        '^ ((talk|speak) (to|with) !(me|you)) {recipient:name}',
+        '^ ((talk|speak) (to|with) !(me|you)) {recipient:name} {requiresPerson=true}',
         `^ (redial|(call|ring|dial) ([him|her|them] (back|again)|the last (number|person|caller))
           |return (the|that) call) {isRedial=true} $ +3`,
         '^ (chat with) {recipient:name} (on the phone) $',

@@ -19,13 +19,13 @@ export const grammar: Grammar = {
         |por teléfono|~usar <messagingApp> para|<again>`,
       patterns: [
         '^ ([sí] [me|le] !llámame <callVerb> [ya|ahora|de vuelta|<again>] (a|al|con)) {recipient:name} +2.5',
-        '^ ([me|le] !(llámame|marca) <callVerb> !(de|del|la|el|en|y)) {recipient:name} +0.3',
-        '^ <callNoun> (a|al|con|para) {recipient:name}',
+        '^ ([me|le] !(llámame|marca) <callVerb> !(de|del|la|el|en|y)) {recipient:name} {requiresPerson=true} +0.3',
+        '^ <callNoun> (a|al|con|para) {recipient:name} {requiresPerson=true}',
         '^ videollamada {recipient:name} {isVideo=true}',
         '^ ((~poner|~conseguir|~localizar) a) {recipient:name} ((al|por) teléfono) $',
-        '^ (hablar [por teléfono] con) {recipient:name}',
+        '^ (hablar [por teléfono] con) {recipient:name} {requiresPerson=true}',
         `^ ([me] (~conectar|~comunicar|~ponerme [en contacto]|~poner en contacto|~establecer contacto|~pasarme) con)
-          {recipient:name} +1`,
+          {recipient:name} {requiresPerson=true} +1`,
         `(<create>|<want>|~realizar|~abrir|~conectar|~dar|~enviar|~lanzar|~efectuar|~pegar
           |~unir) <callNoun> [(a|al|con|para) {recipient:name}] +2.5`,
         '^ (~devolver la llamada (a|al|de)) {recipient:name}',

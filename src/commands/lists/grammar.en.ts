@@ -1,5 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
 import { buildListSlots } from './buildListSlots';
+import { GROCERIES } from './groceries';
 
 export const grammar: Grammar = {
   classes: {
@@ -9,6 +10,7 @@ export const grammar: Grammar = {
       |tack|type|jot`,
     removeItem: '(<delete>|take|strike|knock|cut|pull|get !rid|move|exclude) {scope=items}',
     checkItem: '(cross|check|tick|mark|scratch) !(if|whether|to|my|the list|what|for|on) [off|out] {scope=check}',
+    grocery: GROCERIES.en,
     listOwner: "my|the|our|this|that|today's|tomorrow's",
   },
   rules: [
@@ -32,7 +34,9 @@ export const grammar: Grammar = {
         '^ my {listName:name} <list> (needs|should (include|have)) {items:name} [added|on it] $',
         `^ ((<want>|get|list) !(my|the|a|all|everything|what|me)) {items:name} ((on|onto) <listOwner>)
           {listName:name} <list> $ +2`,
-        "^ ((we're|we are|i'm|i am|we ran|i ran) [all] out of|(we|i) need to buy) {items:name} {listKind=shopping}",
+        '^ ((we|i) need to buy) {items:name} {listKind=shopping}',
+        `^ (((we're|we are|i'm|i am|we ran|i ran) [all|almost|running] (out of|low on)|(we|i) need [more|some])
+          !!([{word}] <grocery>)) {items:name} {listKind=shopping}`,
         '... <list> * (<addItem> (it|them|that)) ... +3',
         '^ <addItem> ([new] (item|entry)) $',
         "^ ((don't forget|remember) to <addItem>) {items:phrase} ((to|on) <listOwner>) {listName:name} <list> +9",

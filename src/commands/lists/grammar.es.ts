@@ -1,5 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
 import { buildListSlots } from './buildListSlots';
+import { GROCERIES } from './groceries';
 
 export const grammar: Grammar = {
   classes: {
@@ -10,6 +11,7 @@ export const grammar: Grammar = {
       |~incorporar|~echar|~introducir|~ingresar|~registrar`,
     removeItem: '(<delete>|~sacar|~excluir|~extraer|~restar|~omitir) {scope=items}',
     checkItem: '(~tachar|~marcar) {scope=check}',
+    grocery: GROCERIES.es,
     listOwner: 'mi|mis|la|las|el|nuestra|esta|esa|tu|una|alguna',
   },
   rules: [
@@ -28,8 +30,10 @@ export const grammar: Grammar = {
         '^ (<want> !(mi|la|una|ver|saber|todo|lo)) {items:name} (en <listOwner> <list>) {listName:name} +2',
         `^ (no (queda|quedan|hay|tengo|tenemos)|falta|faltan) {items:name} (<addItem> (a|en) <listOwner> <list>)
           {listName:name} +3`,
-        `^ (se (ha|han) acabado|se [nos|me] (acabó|acabaron)|nos hemos quedado sin|me quedé sin
-          |(hay que|necesito|necesitamos) comprar -1) {items:name} {listKind=shopping}`,
+        '^ ((hay que|necesito|necesitamos) comprar) {items:name} {listKind=shopping} -1',
+        `^ ((se [nos|me] ((ha|han) (acabado|terminado)|acabó|acabaron|terminó)|(nos (hemos quedado|quedamos)|me quedé) sin
+          |[ya] no (queda|quedan)|(necesito|necesitamos) [más]) !!([el|la|los|las] <grocery>)) {items:name}
+          {listKind=shopping}`,
         '^ <addItem> ([nuevo] (elemento|artículo|ítem)|[nueva] tarea {listKind=todo}) $',
         '^ (no olvides <addItem>) {items:phrase} ((a|en) <listOwner> <list>) {listName:name} +5',
         '^ {items:name} (a la <list>) {listName:name} -1.2',
@@ -60,7 +64,8 @@ export const grammar: Grammar = {
         '^ (<whatIs>|<show>|qué|tengo) ((~tarea|quehaceres|pendientes|recados) {listKind=todo}) $',
         `^ (qué [más] (tengo que|necesito|hay que|debo|me falta|falta|[me] (queda|falta) por) (hacer {listKind=todo}
           |comprar {listKind=shopping})) [en (el (súper|supermercado)|la tienda)] $ +1`,
-        '^ (está|están|tengo|hay|puse|añadí) {items:phrase} (en <listOwner> <list>) {listName:name} +2',
+        '^ (está|están|tengo|hay|puse) {items:phrase} (en <listOwner> <list>) {listName:name} +2',
+        '^ ((¿ [ya]|ya) (añadí|incluí|escribí)) {items:phrase} ((a|en) <listOwner> <list>) {listName:name} +3',
         '(~leer|~abrir|~revisar|~comprobar|~repasar) _ ([la] <list>) {listName:name} -1',
         '^ [mi|mis|la|las] <list> $',
         '^ (recuérdame (qué|lo que) (hay|tengo) en <listOwner> <list>) {listName:name} +6',

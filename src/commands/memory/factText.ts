@@ -14,7 +14,9 @@ const PLURAL_KEY_PATTERN = /^\p{L}+[aeo]s\b|[^isu]s$/iu;
 export function createFactContent(key: string, value: string): FactContent {
   const fact = { key: stripPossessive(key), value: value.trim() };
   const isDescription =
-    PREPOSITION_PATTERN.test(value) || TRAIT_PATTERN.test(value) || !buildMemorySaveSlots({ value, isPerson: true });
+    PREPOSITION_PATTERN.test(value) ||
+    TRAIT_PATTERN.test(value) ||
+    !buildMemorySaveSlots({ value, requiresPerson: true });
   return isDescription && isRelationFact(fact)
     ? { key: '', value: `${capitalizeText(fact.key)}: ${fact.value}` }
     : fact;

@@ -4,7 +4,7 @@ import { buildMemorySaveSlots } from './slots';
 export const grammar: Grammar = {
   classes: {
     factNoun: `name|birthday|anniversary|address|email|password|passcode|pin|code|number|plate|size|type|spot|age
-      |nickname|color|colour|food|team|movie|song|book|drink|restaurant|combination|id`,
+      |nickname|color|colour|combination|id|(favorite|favourite) {word} [{word} !!is]`,
     memorize: '(remember|memorize|memorise|keep in mind|save the fact) [that]',
   },
   rules: [
@@ -17,10 +17,10 @@ export const grammar: Grammar = {
         '^ <memorize> {value:name} ((is|are) (my|our)) {key:name} +5',
         '^ my {key:name} ((is|are) (called|named)) {value:name} +1',
         '^ my {key:name} ?<factNoun> _ is {value:name} {isBare=true} +1',
-        '^ my {key:name} ?<relation> _ is {value:name} {isPerson=true} +1',
-        '^ {value:name} (is my) {key:name} ?<relation> $ {isPerson=true} +1',
-        '^ (call me !(a|an|at|in|back|when|later|tomorrow|maybe)) {value:name} {key=name} {isPerson=true}',
-        '^ (<memorize> !(to|when|the|me|what|where)|<memorize> that) {value:text} +2',
+        '^ my {key:name} ?<relation> _ is {value:name} {requiresPerson=true} +1',
+        '^ {value:name} (is my) {key:name} ?<relation> $ {requiresPerson=true} +1',
+        '^ (call me !(a|an|at|by|if|in|on|back|when|later|tomorrow|maybe)) {value:name} {key=name} {requiresPerson=true}',
+        '^ (<memorize> !(to|when|the|a|an|me|what|where|how|who)|<memorize> that) {value:text} +2',
         '^ (i parked [the car|my car]) {value:text} {key=parking}',
       ],
     },

@@ -1,4 +1,6 @@
-export interface MemorySaveSlots {
+import type { PersonRequirement } from '../selection';
+
+export interface MemorySaveSlots extends PersonRequirement {
   /** Without the possessive: "sister", "wifi password". Absent for a plain statement: "I am allergic to nuts". */
   key?: string;
   value?: string;
@@ -17,16 +19,21 @@ const DESCRIPTION_PATTERN =
 
 /** Words that begin a complaint rather than a value: "my number is blocked", "mi contraseña es incorrecta". */
 const REMARK_PATTERN =
-  /^(?:not|no|so|very|too|really|always|still|being|getting|losing|winning|missing|failing|broken|blocked|locked|expired|hacked|stolen|lost|gone|wrong|incorrect|invalid|weak|slow|full|down|cold|late|bad|muy|tan|demasiado|incorrect[oa]|inv[aá]lid[oa]|err[oó]ne[oa]|d[eé]bil|lent[oa]|mal[oa]|dif[ií]cil)(?![^\s,.!])/;
+  /^(?:igual|como|terrible|awful|boring|ugly|not|no|so|very|too|really|always|still|being|getting|losing|winning|missing|failing|broken|blocked|locked|expired|hacked|stolen|lost|gone|wrong|incorrect|invalid|weak|slow|full|down|cold|late|bad|muy|tan|demasiado|incorrect[oa]|inv[aá]lid[oa]|err[oó]ne[oa]|d[eé]bil|lent[oa]|mal[oa]|dif[ií]cil)(?![^\s,.!])/;
+
+const NUMERIC_KEY_PATTERN = /\b(?:number|code|pin|age|combination|id)$|^(?:n[uú]mero|c[oó]digo|pin|edad|dni)\b/i;
+const CODE_PATTERN =
+  /[\dA-Z]|\b(?:zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twe[ln]|thirt|fort|fift|cero|uno|dos|tre[cis]|cua[rt]|cinc|se[ist]|siete|och|nueve|noven|die[cz]|[od][no]ce|catorce|quin|veint)/;
 
 /** Rejects a bare statement, which would replace a fact, unless its value reads as a name or a value. */
 export function buildMemorySaveSlots({
-  isPerson,
+  requiresPerson,
   isBare,
   key,
   value,
-}: MemorySaveSlots & { isPerson?: boolean; isBare?: boolean }): MemorySaveSlots | null {
+}: MemorySaveSlots & { isBare?: boolean }): MemorySaveSlots | null {
   if (isBare && REMARK_PATTERN.test(value ?? '')) return null;
-  if (isPerson && (!value || DESCRIPTION_PATTERN.test(value) || /\d/.test(value))) return null;
-  return { key, value: value?.replace(/\.$/, '') };
+  if (isBare && NUMERIC_KEY_PATTERN.test(key ?? '') && !CODE_PATTERN.test(value ?? '')) return null;
+  if (requiresPerson && (!value || DESCRIPTION_PATTERN.test(value) || /\d/.test(value))) return null;
+  return { key, value: value?.replace(/\.$/, ''), requiresPerson };
 }

@@ -15,6 +15,8 @@ interface MessageCaptures extends MessageSendSlots {
 
 const MAX_NAME_WORD_COUNT = 4;
 const POSSESSIVE_PATTERN = /^(?:my|our|the|mis?|la|el)\s+/i;
+/** Words that show a body to be a message, whoever its recipient is. */
+const PERSONAL_WORD_PATTERN = /\b(?:i|im|we|you|me|hi|hello|thanks|yo|te|estoy|voy|llego|hola|gracias)\b/i;
 const LINK_PATTERNS = { en: /^(?:that|to)\s+/i, es: /^que\s+/i };
 /** Folded words that begin a message and are not part of a name. */
 const BODY_START_PATTERNS = {
@@ -71,7 +73,8 @@ export function buildMessageSlots(
   if (recipientAndBody) {
     const words = listWords(recipientAndBody);
     const guess = splitWords(words, guessNameWordCount(words, language), language);
-    return { ...slots, ...guess, recipientAndBody: words.length > 1 ? recipientAndBody : undefined };
+    const requiresPerson = PERSONAL_WORD_PATTERN.test(guess.body ?? '') ? undefined : slots.requiresPerson;
+    return { ...slots, ...guess, requiresPerson, recipientAndBody: words.length > 1 ? recipientAndBody : undefined };
   }
   // In "text Ana I said that it works", the word that seemed to introduce the body lies inside it.
   if (

@@ -29,12 +29,13 @@ export const grammar: Grammar = {
           {body:text} +9`,
         `^ (<textVerb>|<send> [un|una|el|este|ese] [nuevo] <message>) _ (a|al|para) {recipient:name} <viaApp>
           {body:text} +4`,
-        '^ (<textVerb>|<send> [un|una|el|este|ese|por] [nuevo] <message>) _ (a|al|para) {recipientAndBody:text} +4.5',
+        `^ (<textVerb> {requiresPerson=true}|<send> [un|una|el|este|ese|por] [nuevo] <message>) _ (a|al|para)
+          {recipientAndBody:text} +4.5`,
         '^ (<send> (a|al)) {recipient:name} ((un|una|este) <message>) [_ <bodyLink>] {body:text} +5',
         '... <send> ... <message> (a|al|para) {recipient:name} [<bodyLink> {body:text}] +2',
         '^ <send> <message> _ <bodyLink> {body:text} +5',
         '^ (<textVerb>|<send> [un] <message>) _ ((a|al) {phoneNumber}) [_ <bodyLink>] {body:text} +8',
-        '^ (<textVerb>|<send> [un] <message>) _ (a|al) {recipient:name} +4.8',
+        '^ (<textVerb> {requiresPerson=true}|<send> [un] <message>) _ (a|al) {recipient:name} +4.8',
         '<send> <message> $ +1',
         '^ <send> <message> (en el) {recipient:name} ?(grupo|chat|hilo) +1',
         '^ (~escribir en el (grupo|chat) [de [la]]) {recipient:name} [<bodyLink> {body:text}] +1',
@@ -49,7 +50,7 @@ export const grammar: Grammar = {
           {body:text} +9`,
         `^ ([le|les] (~decirle|~contarle|~preguntarle|!~avisarme ~avisar) (a|al) !(las|qué))
           {recipientAndBody:text} +2.5`,
-        '^ (~desearle (a|al)|(~felicitar|~saludar|~agradecer) (a|al)) {recipientAndBody:text}',
+        '^ (~desearle (a|al)|(~felicitar|~saludar|~agradecer) (a|al)) {recipientAndBody:text} {requiresPerson=true}',
         `^ (~desearle|~enviarle|~mandarle|~darle|~decirle|dar|~enviar|~mandar|~decir
           |~desear) _ ?([las|los|un] (hola|gracias|feliz|buenos|buenas|felicidades|~saludo|~beso|abrazo))
           {body:text} (a|al) {recipient:name}`,
@@ -75,7 +76,7 @@ export const grammar: Grammar = {
         '^ (qué fue lo último que me (escribió|dijo|envió|mandó)) {sender:name}',
         '^ (qué (dijo|ha dicho) [mi]) {sender:name} ?<relation> $',
         '^ (qué (dice|decía|pone [en]|dicen)) <message> [(de|del) {sender:name}] +2',
-        '^ [~abrir [los|mis] +2] (mensajes|textos) (de|del) {sender:name} +1',
+        '^ (~abrir [los|mis] (mensajes|textos) +2|(mensajes|textos) {requiresPerson=true}) (de|del) {sender:name} +1',
         '^ ~abrir (mensajes (nuevos|sin leer)) $ +3',
         '^ (mis mensajes|mensajes (nuevos|sin leer)) $',
         '^ (~leer|~revisar) ((mis|las) notificaciones) $',
@@ -97,7 +98,7 @@ export const grammar: Grammar = {
       buildSlots: buildMessageSlots,
       patterns: [
         '^ (~responder|~contestar) [(a|al) {recipient:name}] (<bodyLink>|con) {body:text} +10',
-        '^ ((~responder|~contestar) !(a|al|esta|una|la|mi)) {body:text} +4',
+        '^ ((~responder|~contestar) !(a|al|esta|una|la|mi|como|en|rápido|brevemente|solo con)) {body:text} +4',
         '^ ((~responder|~contestar) (a|al)) {recipientAndBody:text} +5',
         '^ (~responder|~contestar) [por un] $ +6',
         '^ (~decirle que) {body:text} +7',

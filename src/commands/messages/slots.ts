@@ -1,8 +1,10 @@
+import type { PersonRequirement } from '../selection';
+
 /** `other` is a named app that Nimbo cannot write to, such as Messenger. */
 export type MessagingApp = 'sms' | 'whatsapp' | 'telegram' | 'signal' | 'other';
 
 /** Slots of `message.send` and `message.reply`. */
-export interface MessageSendSlots {
+export interface MessageSendSlots extends PersonRequirement {
   /** A name or relation word in the user's spelling, without a leading possessive. */
   recipient?: string;
   /** Digits, with a leading "+" if one was said. Set instead of `recipient`. */
@@ -17,7 +19,7 @@ export interface MessageSendSlots {
   app?: MessagingApp;
 }
 
-export interface MessageReadSlots {
+export interface MessageReadSlots extends PersonRequirement {
   sender?: string;
   app?: MessagingApp;
   /** Only the most recent message is asked for. */
@@ -29,6 +31,6 @@ export function removePossessive(name: string | undefined): string | undefined {
   return name?.replace(/['’]s$/, '');
 }
 
-export function buildMessageReadSlots({ sender, app, isLatest }: MessageReadSlots): MessageReadSlots {
-  return { sender: removePossessive(sender), app, isLatest };
+export function buildMessageReadSlots({ sender, app, isLatest, requiresPerson }: MessageReadSlots): MessageReadSlots {
+  return { sender: removePossessive(sender), app, isLatest, requiresPerson };
 }

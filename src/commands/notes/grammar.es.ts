@@ -21,7 +21,7 @@ export const grammar: Grammar = {
           |~apuntar|~anotar|~dictar|<want> (un|una)) (!(notas|memos) <note>) ($ +0.5|{text:phrase}) +2.5`,
         `^ (~añadir|~agregar|~poner|~guardar|~escribir|~apuntar|~anotar) {text:text} ((a|en|como) [mis|una
           |las] [nueva] ~nota) $ +3`,
-        '^ (~anotar|~apuntar) {text:text}',
+        '^ (!(anotarse|apuntarse) (~anotar|~apuntar) !(a|al|hacia)) {text:text}',
         '^ ((~anotar|~apuntar) (que|esto|lo siguiente|:)) {text:text} +3',
         '^ (nota (nueva|para|:)) {text:phrase} +1.5',
         '^ (una [nueva] <note>) {text:phrase}',

@@ -58,7 +58,7 @@ export const grammar: Grammar = {
       examples: ['What are my reminders for tomorrow?'],
       modifiers: SELECTION,
       patterns: [
-        '<reminder> [_ <reminderLink> {query:phrase}|...] -0.6',
+        '[my +1] <reminder> [_ <reminderLink> {query:phrase}|<itemDetail>] -2.2',
         '((<show>|open|what are) [me]) {query:name} <reminder> [_ <reminderLink> {query:phrase}|...] +1.5',
         '^ (<ask>|[at] what time|go through|<show> what) * <reminder> [_ <reminderLink> {query:phrase}|*] +3.5',
         '^ ((<ask>|[at] what time) [is|are|there|i have|have] (my|a|any|the)) {query:name} <reminder> $ +4',

@@ -1,27 +1,14 @@
-import { completeMoments } from '../../domain/time/listedMoments';
-import type { DateTimeParts } from '../../domain/time/types';
+import { resolveListedMoments } from '../../domain/time/listedMoments';
+import { createAddedTimesParser } from '../../nlu/slots/addedTimes';
 import { parseDateTime } from '../../nlu/slots/dateTime';
 import { tokenizeText } from '../../nlu/tokenizer';
-import type { ParseContext, Token } from '../../nlu/types';
+import type { ParseContext } from '../../nlu/types';
 import { addDueAt } from '../dueSlots';
 import type { ReminderSetSlots } from './slots';
 
-const CONJUNCTIONS = new Set([',', 'and', 'y']);
 const LEADING_LINK_PATTERN = /^(?:to|that|about|que|de) /i;
 
-/** Returns the times that conjunctions add from `startIndex` on, and the index of the token after them. */
-function parseAddedTimes(
-  tokens: readonly Token[],
-  startIndex: number,
-  context: ParseContext,
-): [DateTimeParts[], number] {
-  let index = startIndex;
-  while (CONJUNCTIONS.has(tokens[index]?.text ?? '')) index++;
-  const match = index > startIndex ? parseDateTime(tokens, index, context) : null;
-  if (!match || !(match.value.time ?? match.value.day)) return [[], startIndex];
-  const [laterTimes, endIndex] = parseAddedTimes(tokens, match.endIndex, context);
-  return [[match.value, ...laterTimes], endIndex];
-}
+const parseAddedTimes = createAddedTimesParser(parseDateTime);
 
 /** Returns one reminder for each time in `request`: "at 9 and at 5 to stretch", "at 5 to call Ana and at 6 to leave". */
 export function splitTimes(slots: ReminderSetSlots, request: string, context: ParseContext): ReminderSetSlots[] {
@@ -33,8 +20,8 @@ export function splitTimes(slots: ReminderSetSlots, request: string, context: Pa
     const match = parseDateTime(tokens, index, context);
     if (match?.value.time && !hoursByEndIndex.has(match.endIndex))
       hoursByEndIndex.set(match.endIndex, match.value.time.hour);
-    const [addedTimes, endIndex] = parseAddedTimes(tokens, index, context);
-    if (addedTimes.length === 0) continue;
+    const { value: addedTimes, endIndex } = parseAddedTimes(tokens, index, context) ?? {};
+    if (!addedTimes) continue;
 
     const addedTokens = tokens.slice(index, endIndex).filter(token => token.text !== ',');
     const addedPhrase = request.slice(addedTokens[0]!.startOffset, addedTokens.at(-1)!.endOffset);
@@ -43,7 +30,7 @@ export function splitTimes(slots: ReminderSetSlots, request: string, context: Pa
     const precedingHour = hoursByEndIndex.get(index);
     if (precedingHour === undefined ? !remainder.startsWith('to ') : precedingHour !== dateTime.time.hour) continue;
     const laterText = remainder.replace(LEADING_LINK_PATTERN, '') || firstText;
-    return completeMoments([dateTime, ...addedTimes]).map((parts, momentIndex) =>
+    return resolveListedMoments([dateTime, ...addedTimes]).map((parts, momentIndex) =>
       addDueAt({ text: (momentIndex === 0 && firstText) || laterText, dateTime: parts }, context),
     );
   }

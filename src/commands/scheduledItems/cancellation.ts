@@ -104,7 +104,7 @@ function* dismissCurrentAlert(kind: ItemKind, { isStop }: CancelSlots): SagaGene
   return { kind: 'done', text: t(`${kind}.stopped`) };
 }
 
-function* cancelItems(kind: ItemKind, slots: CancelSlots): SagaGenerator<CommandResult> {
+export function* cancelItems(kind: ItemKind, slots: CancelSlots): SagaGenerator<CommandResult> {
   const isVague = !slots.all && !hasCriteria(slots);
   const dismissal = isVague ? yield* dismissCurrentAlert(kind, slots) : null;
   if (dismissal) return dismissal;

@@ -5,7 +5,8 @@ const SELECTION = '<all> | <position> | <existing> | <named> | {durationSeconds:
 
 export const grammar: Grammar = {
   classes: {
-    timer: '(timer|timers {all=true}|countdown [timer]|count down|stopwatch|stop watch) +2.5',
+    stopwatch: '(stopwatch|stop watch|chronometer) {isStopwatch=true}',
+    timer: '(timer|timers {all=true}|countdown [timer]|count down|<stopwatch>) +2.5',
     ring: '(go|goes|going) off|~ring|~sound|~beep|~buzz',
     pause: '~pause|hold|suspend|freeze|mute|snooze|interrupt|break|temporarily stop',
     resume: '~resume|~continue|unpause|un pause|carry on|keep|proceed|reactivate|unfreeze|play|go on|restore',
@@ -27,12 +28,13 @@ export const grammar: Grammar = {
         |~run|~end)|new|another|going|set`,
       patterns: [
         `(<create>|<want>|<enable>|run|get [me] a|give me|do|introduce|launch|fire up +2) {name:name} (timer
-          |countdown [timer]|count down|stopwatch|stop watch) {name:name} +2.5`,
+          |countdown [timer]|count down|<stopwatch>) {name:name} +2.5`,
         '^ (<create>|<want>) {name:name} timers {name:name} +2.5',
         '^ [a] ({durationSeconds:duration}) {name:name} <timer> {name:name}',
         '^ {name:name} <timer> ([for|of|to|in] {durationSeconds:duration}) {name:name} -1',
         '^ ([a] timer for) {name:name} +2',
-        '^ [a] (timer|stopwatch) $ +3',
+        '^ ([a] timer|a <stopwatch>) $ +3',
+        '^ ([(record|mark|log|add|take) [a]] [new|next] lap) [time] [<stopwatch>] {isStopwatch=true} {isLap=true} $ +4',
         '^ <timer> (start|on|set) $',
         '^ (have|let) <timer> (run|<ring>|set) +2',
         '^ <timer> ((needs to|should|must) be (set|started))',
@@ -44,7 +46,7 @@ export const grammar: Grammar = {
         `(tell me|let me know|alert me|notify me) (when|after|once) [it's been|it has been] {durationSeconds:duration}
           [passed|up|over|elapsed|gone by] +2`,
         '[start|begin] (~count down|countdown) [from] {durationSeconds:duration} +2',
-        '^ ((start|begin) (timing|counting)|time (me|my|this|us)) {name:name} +1',
+        '^ ((start|begin) (timing|counting)|time (me|my|this|us)) {name:name} {isStopwatch=true} +1',
         '^ timer {name:name} {durationSeconds:duration} $ +1.5',
       ],
     },
@@ -53,7 +55,8 @@ export const grammar: Grammar = {
       examples: ['How much time is left on my timer?'],
       modifiers: `${SELECTION}|<timeLeft>|<ring>|<howLong>|time|until|till|before|status`,
       patterns: [
-        '[(<ask>|<show>|open|put up) ...] [(the|my) {name:name}] <timer> [(for|<named>) {name:name}|...] -0.8',
+        '(<ask>|<show>|open|put up) ... [(the|my) {name:name}] <timer> [(for|<named>) {name:name}|...] -0.8',
+        '[<itemDetail>] [(the|my) {name:name}] <timer> [<named> {name:name}|<itemDetail>] $ -2.2',
         '^ (<ask>|<howLong>|how|hows|update me) * [(the|my) {name:name}] <timer> [(for|<named>) {name:name}|*] +0.5',
         '^ [<show>] (<howLong>|[the] time) <timeLeft> [((on|for) (my|the)) {name:name} -1]',
         '^ (how much (longer|[more] time) (on|for) (the|my)) {name:name} -2',
@@ -81,7 +84,7 @@ export const grammar: Grammar = {
       examples: ['Resume the timer'],
       modifiers: `${SELECTION}|paused|stopped|going|with`,
       patterns: [
-        '(<resume>|(restart|reset) {restarts=true}) {name:name} (<timer>|timing|counting) {name:name}',
+        '(<resume>|(restart|(reset|zero) {isReset=true}) {restarts=true}) {name:name} (<timer>|timing|counting) {name:name}',
         '^ [let] <timer> (<resume>|run)',
         `(start|begin|turn|run|get|pick|take) {name:name} <timer> (again|back [on|up]|over {restarts=true}
           |where it (left off|stopped)|off (pause|hold) +1)`,
@@ -122,7 +125,7 @@ export const grammar: Grammar = {
       examples: ['Cancel all timers'],
       modifiers: SELECTION,
       patterns: [
-        `(<delete>|<stop>|<unwanted>|exit|never mind|(done|finished|enough) with|no more) {name:name} <timer>
+        `(<delete> {isReset=true}|<stop>|<unwanted>|exit|never mind|(done|finished|enough) with|no more) {name:name} <timer>
           {name:name} +0.2`,
         '[turn|shut|switch|make] {name:name} <timer> _ (off|<unneeded>|<delete>|stop|end) $',
       ],

@@ -5,7 +5,8 @@ const SELECTION = '<all> | <position> | <existing> | <named> | <again> | {durati
 
 export const grammar: Grammar = {
   classes: {
-    timer: `(temporizador|cronómetro|timer|minutero|contador|cronometraje|[alarma de] cuenta (atrás|regresiva)
+    timer: `(temporizador|timer|minutero|contador|[alarma de] cuenta (atrás|regresiva)
+      |(cronómetro|crono|cronometraje) {isStopwatch=true}
       |(temporizadores|cronómetros|timers|cuentas (atrás|regresivas)) {all=true}) +2.5|conteo`,
     ring: '~sonar|suenen|sonará|se (active|apague)',
     pause: `~pausar|~suspender|~congelar|~interrumpir|~posponer|~silenciar|~poner [en] (pausa|espera)|~hacer una pausa
@@ -36,8 +37,12 @@ export const grammar: Grammar = {
         '^ (un temporizador|temporizador nuevo) $ +3',
         '^ (~poner|~programar|mide|~controlar el tiempo) {durationSeconds:duration} [en el reloj] $',
         '^ (~contar|~cronometrar|~temporizar) {durationSeconds:duration} +1',
-        '^ ([(~empezar|~comenzar) a] (~cronometrar|(~tomar|~medir|~contar) el tiempo)) {name:phrase} +1',
-        '^ ((~empezar|~comenzar) a contar) $',
+        `^ ([(~empezar|~comenzar) a] (~cronometrar|(~tomar|~medir|~contar) el tiempo)) {name:phrase}
+          {isStopwatch=true} +1`,
+        '^ ((~empezar|~comenzar) a contar) {isStopwatch=true} $',
+        `^ ((~marcar|~registrar|~anotar) [una|otra] [nueva] vuelta|nueva vuelta|~dar una [nueva] vuelta !!(en el <timer>))
+          [<timer>] {isStopwatch=true} {isLap=true} $ +2`,
+
         '(~avisarme cuando (pasen|pase|hayan pasado)) {durationSeconds:duration} +7',
         '^ [que] [el|mi] <timer> (<ring> (en|dentro de) {durationSeconds:duration}) +1',
       ],
@@ -47,7 +52,9 @@ export const grammar: Grammar = {
       examples: ['¿Cuánto le queda al temporizador?'],
       modifiers: `${SELECTION}|<timeLeft>|<ring>|<howLong>|tiempo|estado`,
       patterns: [
-        '[(<ask>|<show>|~abrir|cómo|~calcular|lista) ...] <timer> [(de|del|para|<named>) {name:name}|...] -0.8',
+        `(<ask>|<show>|~abrir|cómo|~calcular|lista|<itemDetail>|<timeLeft>|mi|¿) ... <timer>
+          [(de|del|para|<named>) {name:name}|...] -0.8`,
+        '<timer> [<named> {name:name}] $ -2.2',
         '^ ([a|para|por|en] (<ask>|<howLong>)) * <timer> [(de|del|para|<named>) {name:name}|*] +0.5',
         '^ (<howLong>|qué tiempo|[<show>] [el] tiempo) <timeLeft> [((para|a) mi) {name:name} -1]',
         `^ ((<howLong> <timeLeft>|falta mucho) (para|hasta) que (esté|estén|termine|terminen|acabe|suene))
@@ -77,12 +84,14 @@ export const grammar: Grammar = {
       examples: ['Reanuda el temporizador'],
       modifiers: `${SELECTION}|pausado|corriendo|funcionando`,
       patterns: [
-        `([que] <resume> !(a (poner|programar)|corriendo el)|(~reiniciar|~restablecer|~resetear) {restarts=true})
+        `([que] <resume> !(a (poner|programar)|corriendo el)
+          |(~reiniciar|(~restablecer|~resetear) {isReset=true}) {restarts=true})
           (<timer>|contando [el tiempo]|cronometrando|conteo) {name:name}`,
         '(~volver a (iniciar|activar|arrancar|empezar|poner en marcha)) <timer> {name:name}',
         '~dejar <timer> (correr|corriendo|funcionando|en marcha)',
         '(~iniciar|~empezar|~comenzar|~activar|~arrancar) (<timer> {name:name} <again>|<again> <timer> {name:name})',
         '^ <timer> _ <resume> $',
+        '^ (~poner|~volver) ((a cero) & <timer>) {restarts=true} {isReset=true} $ +1',
         '(~sacar|~quitar) <timer> {name:name} (de [la] pausa) +1',
         '(~iniciar|~arrancar) <timer> (pausado|detenido|en pausa)',
       ],
@@ -116,7 +125,7 @@ export const grammar: Grammar = {
       examples: ['Cancela todos los temporizadores'],
       modifiers: SELECTION,
       patterns: [
-        '(<delete>|<stop>|<unwanted>|~sacar|~abandonar|~salir) <timer> {name:name} +0.2',
+        '(<delete> {isReset=true}|<stop>|<unwanted>|~sacar|~abandonar|~salir) <timer> {name:name} +0.2',
         '^ para <timer> {name:name} +0.8',
         '^ (alto|basta|no más|fuera|haz que <stop> +1) <timer> $',
         '<timer> {name:name} (apagado|cancelado|fuera|cancelar|detener|<unneeded>) $',

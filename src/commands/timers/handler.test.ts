@@ -74,3 +74,34 @@ test('Undo does not bring back a timer whose time has passed', async () => {
   expect(await app.submitText('undo')).toMatchObject({ kind: 'error' });
   expect(app.listDisplayedAlerts()).toEqual([]);
 });
+
+test.each([
+  [[], 'The stopwatch is running, at 3 minutes.'],
+  [['start the stopwatch'], 'The stopwatch is running, at 3 minutes.'],
+  [['stop the stopwatch'], 'The stopwatch is stopped at 2 minutes.'],
+  [['pause the timer'], 'The stopwatch is stopped at 2 minutes.'],
+  [['set a 9 minute timer', 'pause the timer'], 'The stopwatch is running, at 3 minutes.'],
+  [['pause the stopwatch', 'resume the stopwatch'], 'The stopwatch is running, at 3 minutes.'],
+  [['restart the stopwatch'], 'The stopwatch is running, at 1 minute.'],
+  [['reset the stopwatch'], 'The stopwatch is at zero.'],
+  [['clear the stopwatch', 'undo'], 'The stopwatch is running, at 3 minutes.'],
+])('after %j at 2 minutes, the reply at 3 minutes is "%s"', async (texts, expectedText) => {
+  expect((await app.submitText('start a stopwatch')).text).toBe('Stopwatch started.');
+  await app.setNow(TEST_NOW + 2 * MINUTE_MS);
+  await app.submitTexts(...texts);
+  await app.setNow(TEST_NOW + 3 * MINUTE_MS);
+  expect((await app.submitText('check the stopwatch')).text).toBe(expectedText);
+});
+
+test('records a lap', async () => {
+  await app.submitText('start timing');
+  await app.setNow(TEST_NOW + MINUTE_MS);
+  expect((await app.submitText('lap')).text).toBe('Lap 1: 1 minute.');
+});
+
+test('a "stopwatch" with a duration is a timer', async () => {
+  await app.submitText('set a stopwatch for 5 minutes');
+  expect(listRemainingMinutes()).toEqual([5]);
+  await app.submitText('cancel the stopwatch');
+  expect(listRemainingMinutes()).toEqual([]);
+});

@@ -11,7 +11,7 @@ import { capitalizeText } from '../../domain/text';
 import { readClock } from '../../store/schedule/currentItems';
 import { changeItems, createItem } from '../../store/schedule/sagas';
 import { getFormatter, getTranslator } from '../../store/settings/localization';
-import { createCancellationHandlers } from '../scheduledItems/cancellation';
+import { cancelItems, createCancellationHandlers } from '../scheduledItems/cancellation';
 import {
   createItemChoice,
   createNotFoundResult,
@@ -27,7 +27,8 @@ import {
 } from '../scheduledItems/results';
 import { stopRingingItems } from '../scheduledItems/ringing';
 import type { CommandHandlers, CommandResult } from '../types';
-import type { TimerAdjustSlots, TimerResumeSlots, TimerSelection, TimerSetSlots } from './slots';
+import type { TimerAdjustSlots, TimerCancelSlots, TimerResumeSlots, TimerSelection, TimerSetSlots } from './slots';
+import { addStopwatchControl, controlStopwatch, restoreStopwatch } from './stopwatch';
 
 function* describeTimers(timers: ScheduledItem[]): SagaGenerator<string> {
   const t = yield* getTranslator('scheduleReplies');
@@ -91,6 +92,7 @@ function* setTimer(slots: TimerSetSlots): SagaGenerator<CommandResult> {
   const { formatDuration } = yield* getFormatter();
   const { name, durationSeconds } = slots;
   if (durationSeconds === undefined) {
+    if (slots.isStopwatch) return yield* controlStopwatch(slots.isLap ? 'lap' : 'start');
     const command = { intent: 'timer.set', slots: { name } };
     return { kind: 'question', text: t('timer.askDuration'), command, slotName: 'durationSeconds' };
   }
@@ -131,8 +133,16 @@ function* adjustTimers(slots: TimerAdjustSlots): SagaGenerator<CommandResult> {
 export const handlers: CommandHandlers = explainScheduleErrors({
   ...createCancellationHandlers('timer'),
   'timer.set': setTimer,
-  'timer.query': queryTimers,
-  'timer.pause': pauseTimers,
-  'timer.resume': resumeTimers,
+  'timer.query': addStopwatchControl(queryTimers, () => 'query'),
+  'timer.pause': addStopwatchControl(pauseTimers, () => 'pause'),
+  'timer.resume': addStopwatchControl(resumeTimers, ({ isReset, restarts }) => {
+    if (isReset) return 'reset';
+    return restarts ? 'restart' : 'resume';
+  }),
+  'timer.cancel': addStopwatchControl(
+    (slots: TimerCancelSlots) => cancelItems('timer', slots),
+    ({ isReset }) => (isReset ? 'reset' : 'pause'),
+  ),
+  'timer.restoreStopwatch': restoreStopwatch,
   'timer.adjust': adjustTimers,
 });

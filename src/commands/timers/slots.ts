@@ -4,18 +4,31 @@ export interface TimerSetSlots {
   durationSeconds?: number;
   /** "pizza" in "a pizza timer" or "a timer for the pizza". */
   name?: string;
+  /** Without `durationSeconds`, the stopwatch is started. */
+  isStopwatch?: boolean;
+  /** Records a lap of the stopwatch. */
+  isLap?: boolean;
 }
 
-/** Slots of `timer.cancel`, `timer.pause` and `timer.query`. */
+/** Slots of `timer.pause` and `timer.query`. */
 export interface TimerSelection extends ItemSelection {
   name?: string;
   /** The length that the timer was set to, as in "the 10 minute timer". */
   durationSeconds?: number;
+  /** The request says "stopwatch" instead of "timer". */
+  isStopwatch?: boolean;
+}
+
+export interface TimerCancelSlots extends TimerSelection {
+  /** "Delete" rather than "stop": the stopwatch loses its elapsed time. */
+  isReset?: boolean;
 }
 
 export interface TimerResumeSlots extends TimerSelection {
   /** "Restart" or "reset": the timer runs again from its full length. */
   restarts?: boolean;
+  /** "Reset" leaves the stopwatch stopped at zero. */
+  isReset?: boolean;
 }
 
 export interface TimerAdjustSlots extends TimerSelection {

@@ -65,6 +65,7 @@ export const lexicon: Lexicon = {
     existing: `current|currently|existing|active|running|upcoming|pending|scheduled|saved|only|still|anymore|already
       |permanently|[that|which] [i|i've|you] [have|has|had|is|are] [just|been] (set [up]|created|made|got)
       |[that] (i|you) have|do (i|you) have|(on|in|from) (my|the|this) (phone|device|clock)`,
+    itemDetail: '(status|info|information|details|settings|check|update|progress|length|count) -0.5',
     answerLeadIn: "it's|it is|that's|(he|she) is|he's|she's|(his|her|the) name is|(call|name) it",
     answerLeadOut: 'list|one',
     choose: "choose|pick|select|open|use|take|show [me]|go with|i (mean|meant)|it's|i'll take",

@@ -72,6 +72,7 @@ export const lexicon: Lexicon = {
       |en (curso|marcha)|permanentemente|próximos|próximas|futuros|todavía|(para|por) mí !{word}
       |[que] (tengo|tienes|tenga|puse|creé|hice|establecí|he (puesto|creado|hecho))|que (programé|configuré)
       |(en|de|del) [mi|el] (móvil|teléfono|celular|dispositivo)`,
+    itemDetail: '(estado|información|detalles|configuración|ajustes|progreso|duración) -0.5',
     answerLeadIn: 'es|se llama|llámala|llámalo|[a|en|de] [la|mi] lista',
     answerLeadOut: 'se llama',
     choose: '~elegir|elijo|~escoger|~seleccionar|~abrir|~usar|~poner|~darme|prefiero|me quedo con|es',

@@ -76,7 +76,7 @@ function getSubjunctive(stem: string, isFirstConjugation: boolean): string {
 }
 
 /** Returns the forms of `infinitive` that express a request (tú, vos, usted, plural and conditional), unaccented. */
-export function listRequestForms(infinitive: string): string[] {
+function listRequestForms(infinitive: string): string[] {
   const suppletiveForms = SUPPLETIVE_FORMS.get(infinitive);
   if (suppletiveForms) return suppletiveForms.split(' ');
 

@@ -1,6 +1,8 @@
 import { canCombineDateTimeParts, mergeDateTimeParts } from '../../domain/time/mergeDateTimeParts';
 import type { DateTimeParts } from '../../domain/time/types';
 import type { Precondition, SlotType, SlotTypes } from '../grammar/types';
+import type { SlotParser } from '../types';
+import { createAddedTimesParser } from './addedTimes';
 import { hasCurrencyTrigger, hasDateTimeTrigger, hasUnitTrigger, maySpellCurrencyCode } from './triggers';
 
 type Parser = SlotType['parse'];
@@ -74,6 +76,16 @@ function combineDateTimeParts(first: DateTimeParts, second: DateTimeParts): Date
 
 /** The types that a pattern can name in `{slot:type}`. */
 export const SLOT_TYPES: SlotTypes = {
+  addedHours: {
+    parse: createAddedTimesParser(parseTimeAnswer as SlotParser<DateTimeParts>),
+    isExtracted: true,
+    precondition: mayContainDateTime,
+  },
+  addedTimes: {
+    parse: createAddedTimesParser(parseDateTime as SlotParser<DateTimeParts>),
+    isExtracted: true,
+    precondition: mayContainDateTime,
+  },
   appLabel: {
     parse: deferParser(() => require('./appLabel').parseAppLabel),
     isLookup: true,

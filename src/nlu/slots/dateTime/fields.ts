@@ -30,7 +30,7 @@ export interface Fields extends DayParts, Partial<TimeOfDay> {
   evidence?: 'weak' | 'bare';
 }
 
-export const ALL_WEEKDAYS: Weekday[] = [0, 1, 2, 3, 4, 5, 6];
+const ALL_WEEKDAYS: Weekday[] = [0, 1, 2, 3, 4, 5, 6];
 export const WORKING_WEEKDAYS: Weekday[] = [1, 2, 3, 4, 5];
 export const WEEKEND_WEEKDAYS: Weekday[] = [0, 6];
 

@@ -50,6 +50,13 @@ export const scheduleReplies = {
     unnamed: 'the alarm {{when}}',
     which: 'Which alarm?',
   },
+  stopwatch: {
+    idle: 'The stopwatch is at zero.',
+    lap: 'Lap {{number}}: {{duration}}.',
+    running: 'The stopwatch is running, at {{duration}}.',
+    started: 'Stopwatch started.',
+    stopped: 'The stopwatch is stopped at {{duration}}.',
+  },
   timer: {
     askDuration: 'For how long?',
     askExtension: 'How much time should I add?',

@@ -53,6 +53,13 @@ export const scheduleReplies: typeof english = {
     unnamed: 'la alarma que suena {{when}}',
     which: '¿Qué alarma?',
   },
+  stopwatch: {
+    idle: 'El cronómetro está a cero.',
+    lap: 'Vuelta {{number}}: {{duration}}.',
+    running: 'El cronómetro está en marcha y marca {{duration}}.',
+    started: 'Cronómetro en marcha.',
+    stopped: 'El cronómetro está parado en {{duration}}.',
+  },
   timer: {
     askDuration: '¿De cuánto tiempo?',
     askExtension: '¿Cuánto tiempo añado?',

@@ -1,0 +1,17 @@
+import type { Language } from '../../../contracts/language';
+
+/** Goods that make "we're out of…" a request for the shopping list, unlike time or patience. */
+export const GROCERIES: Record<Language, string> = {
+  en: `apples|avocados|bacon|bags|bananas|batteries|beans|beef|beer|berries|bleach|bread|bulbs|butter|carrots|cereal
+    |cheese|chicken|chips|chocolate|coffee|conditioner|cookies|crackers|cream|deodorant|detergent|diapers|eggs|filters
+    |fish|flour|foil|(cat|dog|baby) food|fruit|garlic|grapes|ham|honey|jam|juice|ketchup|lemons|lettuce|litter|mayo
+    |meat|milk|mustard|napkins|noodles|nuts|oats|oil|onions|oranges|paper|pasta|pepper|potatoes|razors|rice|salt|sauce
+    |shampoo|snacks|soap|soda|soup|spinach|sponges|sugar|syrup|tea|tissues|tomatoes|toothpaste|tortillas|towels|tuna
+    |vegetables|vinegar|wine|wipes|yogurt`,
+  es: `aceite|aceitunas|agua mineral|aguacates|ajo|ajos|arroz|atún|avena|azúcar|bolsas|bombillas|cacao|café|carne
+    |cebolla|cebollas|cereales|cerveza|cervezas|champú|chocolate|desodorante|detergente|fideos|frijoles|fruta|galletas
+    |garbanzos|gel|harina|huevos|jabón|jamón|jugo|kétchup|lavavajillas|leche|lechuga|lejía|lentejas|limones
+    |mantequilla|manzanas|mayonesa|mermelada|miel|naranjas|pan|pañales|papas|papel|pasta|patatas|pescado|pienso|pilas
+    |pimienta|plátanos|pollo|queso|refrescos|sal|salsa|servilletas|suavizante|toallitas|tomate|tomates|tortillas
+    |verdura|verduras|vinagre|vino|yerba|yogur|yogures|zanahorias|zumo`,
+};
