@@ -37,8 +37,14 @@ export function compareRelevance(first: FileCandidate, second: FileCandidate): n
 }
 
 function keepCheapest(candidates: FileCandidate[], margin: number): FileCandidate[] {
-  const minCost = candidates.reduce((cost, candidate) => (candidate.cost < cost ? candidate.cost : cost), Infinity);
-  return candidates.filter(candidate => candidate.cost <= minCost + margin);
+  let [minCost, maxCost] = [Infinity, 0];
+  for (let index = 0; index < candidates.length; index++) {
+    const { cost } = candidates[index]!;
+    if (cost < minCost) minCost = cost;
+    if (cost > maxCost) maxCost = cost;
+  }
+  const costLimit = minCost + margin;
+  return maxCost <= costLimit ? candidates : candidates.filter(candidate => candidate.cost <= costLimit);
 }
 
 /** Narrows equal matches to those whose whole name was said, if any, and then to the longest such names. */

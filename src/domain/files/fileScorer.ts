@@ -34,11 +34,14 @@ export interface FileCandidate {
   isReordered: boolean;
 }
 
-/** Query words that the directory and extension of a group account for. */
-interface GroupMasks {
-  directoryMask: number;
+/** Query words that an extension accounts for. */
+interface TypeMasks {
   typeMask: number;
   secondaryTypeMask: number;
+}
+
+interface GroupMasks extends TypeMasks {
+  directoryMask: number;
 }
 
 /** Cost of a word that fits only indirectly, such as through a parent directory or the modification time. */
@@ -57,37 +60,45 @@ export class FileScorer {
   readonly requiredMask: number;
   /** Required words that are not a type, date or introduced directory. */
   readonly contentMask: number;
+  /** Required words that only a name or a directory can account for. */
+  readonly pathMask: number;
   private readonly typeWordMask: number;
   private readonly dateWordMask: number;
+  private readonly masksByExtension: Map<string, TypeMasks>;
   private readonly masksByGroup = new Map<FileGroup, GroupMasks>();
 
   constructor(
     private readonly query: FileQuery,
     private readonly masksByDirectory: ReadonlyMap<string, number>,
+    extensions: Iterable<string>,
   ) {
     const { words, optionalMask, hintMask, directoryMask, types, dates, order } = query;
     this.typeWordMask = combineWordMasks(types);
     this.dateWordMask = combineWordMasks(dates);
     this.requiredMask = createWordMask(0, words.length) & ~(optionalMask | hintMask | (order?.wordMask ?? 0));
     this.contentMask = this.requiredMask & ~(this.typeWordMask | this.dateWordMask | directoryMask);
+    this.masksByExtension = new Map(Array.from(extensions, extension => [extension, this.computeTypeMasks(extension)]));
+    this.pathMask = this.requiredMask & ~this.dateWordMask;
+    for (const masks of this.masksByExtension.values()) this.pathMask &= ~(masks.typeMask | masks.secondaryTypeMask);
   }
 
   /** Returns whether a file of `group` can fit the query although its name does not. */
   acceptsGroup(group: FileGroup): boolean {
-    const { directoryMask, typeMask, secondaryTypeMask } = this.getGroupMasks(group);
+    const { directoryMask, typeMask, secondaryTypeMask } = this.computeGroupMasks(group);
     return (this.requiredMask & ~(directoryMask | typeMask | secondaryTypeMask | this.dateWordMask)) === 0;
   }
 
   /** Returns `null` for a file that is not worth suggesting. */
   scoreFile(record: FileRecord, alignment?: NameAlignment<unknown>): FileCandidate | null {
     const { query, requiredMask, contentMask, typeWordMask } = this;
-    const { directoryMask, typeMask, secondaryTypeMask } = this.getGroupMasks(record.group);
+    const { file, group, nameDates } = record;
+    const { directoryMask, typeMask, secondaryTypeMask } =
+      this.masksByGroup.get(group) ?? this.computeGroupMasks(group);
     const queryMask = alignment ? alignment.queryMask : 0;
     let directMask = queryMask | typeMask | (directoryMask & (query.directoryMask | query.hintMask));
     let indirectMask = directoryMask | secondaryTypeMask;
     for (let index = 0; index < query.dates.length; index++) {
       const filter = query.dates[index]!;
-      const { nameDates } = record;
       if (nameDates && (isDateInRange(nameDates[0]!, filter) || isDateInRange(nameDates[1] ?? 0, filter))) {
         directMask |= filter.wordMask;
       } else if (filter.isRelative || (!nameDates && (queryMask & contentMask) === 0)) {
@@ -107,7 +118,6 @@ export class FileScorer {
       cost += countBits(missingMask) + UNMATCHED_HINT_COST * countBits(query.hintMask & ~directMask);
       cost += INDIRECT_COST * countBits(requiredMask & indirectMask & ~directMask);
     }
-    const { file } = record;
     if (!alignment) {
       return { file, nameMask: 0, queryMask, cost, isConfident: true, isWholeName: false, isReordered: false };
     }
@@ -125,23 +135,23 @@ export class FileScorer {
     return { file, nameMask, queryMask, cost, isConfident, isWholeName, isReordered };
   }
 
-  private getGroupMasks(group: FileGroup): GroupMasks {
-    return this.masksByGroup.get(group) ?? this.computeGroupMasks(group);
+  private computeGroupMasks(group: FileGroup): GroupMasks {
+    const { typeMask, secondaryTypeMask } = this.masksByExtension.get(group.extension)!;
+    const directoryMask = (this.masksByDirectory.get(group.directoryPath) ?? 0) & ~this.typeWordMask;
+    const masks = { directoryMask, typeMask, secondaryTypeMask };
+    this.masksByGroup.set(group, masks);
+    return masks;
   }
 
-  private computeGroupMasks(group: FileGroup): GroupMasks {
+  private computeTypeMasks(extension: string): TypeMasks {
     const { words, types, isPrefixSearch } = this.query;
-    const { extension, directoryPath } = group;
     const lastWord = words.length > 1 ? words[words.length - 1]! : '.';
     const endsWithExtension = isPrefixSearch ? extension.startsWith(lastWord) : extension === lastWord;
-    const masks: GroupMasks = {
-      directoryMask: (this.masksByDirectory.get(directoryPath) ?? 0) & ~this.typeWordMask,
+    return {
       typeMask:
         combineWordMasks(types.filter(type => type.extensions.includes(extension))) |
         (endsWithExtension ? 1 << (words.length - 1) : 0),
       secondaryTypeMask: combineWordMasks(types.filter(type => type.secondaryExtensions.includes(extension))),
     };
-    this.masksByGroup.set(group, masks);
-    return masks;
   }
 }

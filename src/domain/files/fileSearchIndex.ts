@@ -63,6 +63,7 @@ function findOldestAndNewest(records: Set<FileRecord>): Set<FileRecord> {
 export class FileSearchIndex {
   private readonly recordsById = new Map<number, FileRecord>();
   private readonly groupsByDirectory = new Map<string, FileGroup[]>();
+  private readonly extensions = new Set<string>();
   private readonly fileNames = new NameIndex<FileRecord>();
   private readonly directoryNames = new NameIndex<string>();
 
@@ -78,8 +79,9 @@ export class FileSearchIndex {
     }
     this.removeFile(id);
     if (isHiddenPath(path)) return;
-    const stem = getFileStem(path);
-    const group = this.getOrCreateGroup(getParentPath(path), getExtension(path));
+    const extension = getExtension(path);
+    const stem = getFileStem(path, extension);
+    const group = this.getOrCreateGroup(getParentPath(path), extension);
     const record: FileRecord = { file, group, entryId: 0, nameDates: extractDateKeys(stem), modifiedDate };
     record.entryId = this.fileNames.add(stem, record);
     group.records.add(record);
@@ -156,11 +158,11 @@ export class FileSearchIndex {
 
   private findCandidates(query: FileQuery): FileCandidate[] {
     const masksByDirectory = new Map(this.alignDirectories(query).map(({ item, queryMask }) => [item, queryMask]));
-    const scorer = new FileScorer(query, masksByDirectory);
+    const scorer = new FileScorer(query, masksByDirectory, this.extensions);
     const { requiredMask, contentMask } = scorer;
     const candidates: FileCandidate[] = [];
     const alignedRecords = new Set<FileRecord>();
-    const acceptedGroups = this.listGroups().filter(
+    const acceptedGroups = this.listGroups(scorer.pathMask === 0 ? undefined : masksByDirectory.keys()).filter(
       group => (requiredMask || query.order) && scorer.acceptsGroup(group),
     );
 
@@ -188,14 +190,16 @@ export class FileSearchIndex {
       .filter(({ weight, queryMask }) => weight >= MIN_DIRECTORY_SIMILARITY * countBits(queryMask));
   }
 
-  private listGroups(): FileGroup[] {
-    return Array.from(this.groupsByDirectory.values()).flat();
+  private listGroups(directoryPaths: Iterable<string> = this.groupsByDirectory.keys()): FileGroup[] {
+    return Array.from(directoryPaths, path => this.groupsByDirectory.get(path)!).flat();
   }
 
   private getOrCreateGroup(directoryPath: string, extension: string): FileGroup {
     const groups = this.registerDirectory(directoryPath);
     let group = groups.find(candidate => candidate.extension === extension);
-    if (!group) groups.push((group = { directoryPath, extension, records: new Set() }));
+    if (group) return group;
+    groups.push((group = { directoryPath, extension, records: new Set() }));
+    this.extensions.add(extension);
     return group;
   }
 

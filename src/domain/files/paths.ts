@@ -17,8 +17,7 @@ export function getExtension(path: string): string {
 }
 
 /** Returns the file name without its extension. */
-export function getFileStem(path: string): string {
-  const extension = getExtension(path);
+export function getFileStem(path: string, extension = getExtension(path)): string {
   return getFileName(extension ? path.slice(0, -extension.length - 1) : path);
 }
 

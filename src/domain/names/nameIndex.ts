@@ -1,8 +1,8 @@
 import { getHighlightRanges, type HighlightRange } from './highlightRanges';
 import { findTermMatches, type NameQuery } from './nameQuery';
 import { countBits, createWordMask, isNumeric, splitName } from './nameWords';
-import { getPhoneticKeys } from './phoneticKeys';
-import { Vocabulary, type PhoneticEncoder, type Term } from './vocabulary';
+import { getPhoneticKeys, type PhoneticEncoder } from './phoneticKeys';
+import { Vocabulary, type Term } from './vocabulary';
 
 export interface NameMatch<Item> {
   item: Item;
@@ -146,24 +146,39 @@ export class NameIndex<Item> {
   /** Aligns `query` with each name that matches a word in `anchorMask`, for callers that do their own ranking. */
   alignQuery(query: NameQuery, anchorMask: number): NameAlignment<Item>[] {
     const { entries } = this;
-    const alignmentsById = new Map<number, NameAlignment<Item>>();
+    const alignments: NameAlignment<Item>[] = [];
+    // By entry id, the index in `alignments` plus 1.
+    const positions = new Int32Array(entries.length);
     const termMatches = findTermMatches(this.vocabulary, query);
     const anchorMatches = termMatches.filter(match => (match.queryMask & anchorMask) !== 0);
     const otherMatches = termMatches.filter(match => (match.queryMask & anchorMask) === 0);
 
     for (const { terms, queryMask, weight } of [...anchorMatches, ...otherMatches]) {
       const { postings } = terms[0]!;
+      const isAnchor = (queryMask & anchorMask) !== 0;
+      const isSequence = terms.length > 1;
       for (let index = 0; index < postings.length; index += 2) {
         const entryId = postings[index]!;
+        const position = positions[entryId]!;
+        if (position === 0 && !isAnchor) continue;
         const entry = entries[entryId];
-        const nameMask = terms.length > 1 ? matchSequence(entry, terms, postings[index + 1]!) : postings[index + 1]!;
+        const nameMask = isSequence ? matchSequence(entry, terms, postings[index + 1]!) : postings[index + 1]!;
         if (!entry || nameMask === 0) continue;
-        const alignment = alignmentsById.get(entryId);
-        if (!alignment) {
-          if ((queryMask & anchorMask) === 0) continue;
+        if (position === 0) {
           const { item, name, significantMask } = entry;
-          alignmentsById.set(entryId, { item, name, queryMask, nameMask, significantMask, weight, isReordered: false });
-        } else if ((alignment.queryMask & queryMask) === 0 && (alignment.nameMask & nameMask) === 0) {
+          positions[entryId] = alignments.push({
+            item,
+            name,
+            queryMask,
+            nameMask,
+            significantMask,
+            weight,
+            isReordered: false,
+          });
+          continue;
+        }
+        const alignment = alignments[position - 1]!;
+        if ((alignment.queryMask & queryMask) === 0 && (alignment.nameMask & nameMask) === 0) {
           alignment.isReordered ||= queryMask > alignment.queryMask !== nameMask > alignment.nameMask;
           alignment.queryMask |= queryMask;
           alignment.nameMask |= nameMask;
@@ -171,7 +186,7 @@ export class NameIndex<Item> {
         }
       }
     }
-    return Array.from(alignmentsById.values());
+    return alignments;
   }
 
   private alignInitials(initials: readonly string[], queryMask: number): NameAlignment<Item>[] {

@@ -1,23 +1,20 @@
-import { distance } from 'fastest-levenshtein';
 import { appendToGroup } from '../groups';
 import { isNumeric } from './nameWords';
+import { PhoneticIndex } from './phoneticIndex';
+import type { PhoneticEncoder } from './phoneticKeys';
+import { TermGroup } from './termGroup';
 
 /** A distinct word of the indexed names. */
 export interface Term {
   text: string;
-  letterMask: number;
   /** Flat pairs of an entry id and the mask of the words that the term covers in that entry's name. */
   postings: number[];
 }
-
-/** Returns the phonetic keys of a folded word. Words that share a key sound alike. */
-export type PhoneticEncoder = (word: string) => string[];
 
 const INFLECTION_SIMILARITY = 0.94;
 const PHONETIC_SIMILARITY = 0.9;
 const ABBREVIATION_SIMILARITY = 0.72;
 const STEM_SIMILARITY = 0.76;
-const MIN_PHONETIC_LENGTH = 3;
 const MIN_TYPED_INFIX_LENGTH = 3;
 const MIN_SPOKEN_INFIX_LENGTH = 5;
 const MIN_STEM_LENGTH = 5;
@@ -25,27 +22,11 @@ const MIN_FUZZY_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 7;
 const MAX_FUZZY_LENGTH = 40;
 
-function getLetterMask(text: string): number {
-  let mask = 0;
-  for (let index = 0; index < text.length; index++) mask |= 1 << (text.charCodeAt(index) % 30);
-  return mask;
-}
-
 /** Returns the possible English and Spanish singular and plural forms of `word`. */
 function listInflections(word: string): string[] {
   const forms = [`${word}s`, word.replace(/s$/, ''), word.replace(/y$/, 'ies'), word.replace(/ies$/, 'y')];
   forms.push(word.replace(/([dhlnrsxz])$/, '$1es'), word.replace(/([dhlnrsxz])es$/, '$1'));
   return forms.filter(form => Math.min(form.length, word.length) >= 3);
-}
-
-/** Returns the Levenshtein distance, except that one transposition counts as one edit. */
-function countEdits(first: string, second: string): number {
-  const editCount = distance(first, second);
-  if (editCount !== 2 || first.length !== second.length) return editCount;
-  let index = 0;
-  while (first[index] === second[index]) index++;
-  const transposed = first.slice(0, index) + first.charAt(index + 1) + first.charAt(index) + first.slice(index + 2);
-  return transposed === second ? 1 : 2;
 }
 
 /** Scores `text` as a part of the longer `word`: its start, or a later word of "carinsurancepolicy". */
@@ -60,13 +41,12 @@ function scoreContainment(text: string, word: string, isPrefixSearch: boolean): 
 /** The distinct words of an index. Approximate matching runs once per term, not once per name. */
 export class Vocabulary {
   private readonly termsByText = new Map<string, Term>();
-  private readonly termsByPhoneticKey = new Map<string, Term[]>();
-  private readonly termsByLength = new Map<number, Term[]>();
+  private readonly groupsByLength = new Map<number, TermGroup<Term>>();
   private readonly numericTermsByInitial = new Map<string, Term[]>();
-  private readonly getPhoneticKeys: PhoneticEncoder;
+  private readonly phoneticIndex: PhoneticIndex<Term>;
 
-  constructor(getPhoneticKeys: PhoneticEncoder) {
-    this.getPhoneticKeys = getPhoneticKeys;
+  constructor(phoneticEncoder: PhoneticEncoder) {
+    this.phoneticIndex = new PhoneticIndex(phoneticEncoder);
   }
 
   getTerm(text: string): Term | undefined {
@@ -79,17 +59,16 @@ export class Vocabulary {
       existingTerm.postings.push(entryId, wordMask);
       return existingTerm;
     }
-    const term: Term = { text, letterMask: 0, postings: [entryId, wordMask] };
+    const term: Term = { text, postings: [entryId, wordMask] };
     this.termsByText.set(text, term);
     if (isNumeric(text)) {
       appendToGroup(this.numericTermsByInitial, text.charAt(0), term);
       return term;
     }
-    term.letterMask = getLetterMask(text);
-    appendToGroup(this.termsByLength, text.length, term);
-    if (text.length >= MIN_PHONETIC_LENGTH) {
-      for (const key of this.getPhoneticKeys(text)) appendToGroup(this.termsByPhoneticKey, key, term);
-    }
+    let group = this.groupsByLength.get(text.length);
+    if (!group) this.groupsByLength.set(text.length, (group = new TermGroup(text.length)));
+    group.addTerm(term);
+    this.phoneticIndex.addTerm(term);
     return term;
   }
 
@@ -108,19 +87,18 @@ export class Vocabulary {
     }
 
     for (const form of listInflections(text)) addTerm(this.getTerm(form), INFLECTION_SIMILARITY);
-    if (text.length >= MIN_PHONETIC_LENGTH) {
-      for (const key of this.getPhoneticKeys(text)) {
-        this.termsByPhoneticKey.get(key)?.forEach(term => addTerm(term, PHONETIC_SIMILARITY));
-      }
-    }
+    for (const term of this.phoneticIndex.findTerms(text)) addTerm(term, PHONETIC_SIMILARITY);
     if (isPrefixSearch || text.length >= MIN_FUZZY_LENGTH) {
       // Without its final vowel, "vaccine" is the start of "vaccination".
       const stem = text.length > MIN_STEM_LENGTH ? text.replace(/[aeo]$/, '') : text;
-      for (const term of this.findContainingTerms(stem)) {
+      const addContainingTerm = (term: Term): void => {
         addTerm(term, scoreContainment(text, term.text, isPrefixSearch));
         if (stem !== text && term.text.length > text.length + 1 && term.text.startsWith(stem))
           addTerm(term, STEM_SIMILARITY);
-      }
+      };
+      this.groupsByLength.forEach((group, length) => {
+        if (length > stem.length) group.visitContainingTerms(stem, addContainingTerm);
+      });
     }
     for (let length = MIN_FUZZY_LENGTH; length < text.length; length++) {
       addTerm(this.getTerm(text.slice(0, length)), ABBREVIATION_SIMILARITY);
@@ -145,36 +123,11 @@ export class Vocabulary {
     return segmentations;
   }
 
-  private findContainingTerms(text: string): Term[] {
-    const letterMask = getLetterMask(text);
-    const containingTerms: Term[] = [];
-    this.termsByLength.forEach((terms, length) => {
-      if (length <= text.length) return;
-      for (let index = 0; index < terms.length; index++) {
-        const term = terms[index]!;
-        if ((term.letterMask & letterMask) === letterMask && term.text.includes(text)) containingTerms.push(term);
-      }
-    });
-    return containingTerms;
-  }
-
   private visitMisspellings(text: string, visitTerm: (term: Term, similarity: number) => void): void {
     const maxEditCount = text.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
-    const letterMask = getLetterMask(text);
     for (let length = text.length - maxEditCount; length <= text.length + maxEditCount; length++) {
-      const terms = this.termsByLength.get(length) ?? [];
-      for (let index = 0; index < terms.length; index++) {
-        const term = terms[index]!;
-        // An edit changes at most two bits of the letter mask, so more than four differing bits exclude the term.
-        let difference = term.letterMask ^ letterMask;
-        difference &= difference - 1;
-        difference &= difference - 1;
-        difference &= difference - 1;
-        if ((difference & (difference - 1)) !== 0 || (maxEditCount === 1 && difference !== 0)) continue;
-        const editCount = countEdits(text, term.text);
-        if (editCount <= maxEditCount) {
-          visitTerm(term, Math.min(PHONETIC_SIMILARITY, 1 - editCount / Math.max(length, text.length)));
-        }
+      for (const { term, editCount } of this.groupsByLength.get(length)?.findMisspellings(text, maxEditCount) ?? []) {
+        visitTerm(term, Math.min(PHONETIC_SIMILARITY, 1 - editCount / Math.max(length, text.length)));
       }
     }
   }
