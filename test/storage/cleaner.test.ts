@@ -39,7 +39,6 @@ describe('the scan', () => {
       '42.jpg': 'temporary',
       'old.part': 'temporary',
       'old.apk': 'installers',
-      Inner: 'emptyDirectories',
       Outer: 'emptyDirectories',
       'original.jpg': 'duplicates',
       'copy.jpg': 'duplicates',
@@ -53,7 +52,7 @@ describe('the scan', () => {
     const [{ freeBytes }] = await app.fileSystem.listVolumes();
     expect(await deleteAll(app, items)).toEqual({
       freedBytes: 200_054_321,
-      deletedCount: 8,
+      deletedCount: 7,
       keptCount: 0,
       remainingItems: [],
     });
@@ -85,6 +84,16 @@ describe('the scan', () => {
     app.fileSystem.listDirectory = path =>
       path.endsWith('Locked') ? Promise.reject(new Error('EACCES')) : listDirectory(path);
     expect(await runScan(app)).toEqual([]);
+  });
+
+  it('offers nested empty directories as one item, which is kept whole if it gains a file', async () => {
+    const app = await startStorageApp({});
+    for (const path of ['A/Inner/Deep', 'B/Inner', 'B/Other']) await app.fileSystem.makeDirectory(toPath(path));
+    const items = await runScan(app);
+    app.fileSystem.addFiles([{ path: 'B/Inner/new.txt', content: 'new' }]);
+    expect(await deleteAll(app, items)).toMatchObject({ deletedCount: 1, keptCount: 1 });
+    expect(await app.fileSystem.exists(toPath('A'))).toBe(false);
+    expect(await app.fileSystem.exists(toPath('B/Other'))).toBe(true);
   });
 
   it('rejects when it is cancelled or has no permission', async () => {

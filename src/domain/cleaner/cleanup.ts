@@ -1,7 +1,7 @@
 import type { DirectoryEntry, FileSystemService } from '../../services/files/fileSystem';
-import { isSameVersion } from '../files/entries';
+import { isSameVersion, listTree } from '../files/entries';
 import { hasFileErrorCode } from '../files/errors';
-import type { CleanerItem, DuplicateSet, Selection } from './items';
+import { isRemovableDirectory, type CleanerItem, type DuplicateSet, type Selection } from './items';
 import type { CleanerControl } from './scan';
 
 export interface CleanupResult {
@@ -38,7 +38,9 @@ async function deleteItem(
   const { path, isDirectory, duplicateSet } = item;
   try {
     if (isDirectory) {
-      await fileSystem.removeEmptyDirectory(path);
+      const tree = await listTree([item], directory => fileSystem.listDirectory(directory.path));
+      if (!tree.every(entry => entry.isDirectory && isRemovableDirectory(entry))) return 'kept';
+      for (const directory of tree.reverse()) await fileSystem.removeEmptyDirectory(directory.path);
       return 'deleted';
     }
     if (!(await isUnchanged(fileSystem, item, duplicateSet?.digest))) return 'kept';

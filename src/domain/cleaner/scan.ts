@@ -27,7 +27,7 @@ export interface CleanerControl {
 const LISTING_PERCENT = 60;
 const FILES_PER_REPORT = 500;
 
-/** Returns those of `directories` that hold nothing but such directories, deepest first. */
+/** Returns the outermost of those `directories` that hold nothing but such directories. */
 function findEmptyDirectories(
   directories: readonly DirectoryEntry[],
   childCounts: Map<string, number>,
@@ -39,7 +39,8 @@ function findEmptyDirectories(
     const parentPath = getParentPath(directory.path);
     childCounts.set(parentPath, childCounts.get(parentPath)! - 1);
   }
-  return emptyDirectories;
+  const emptyPaths = new Set(emptyDirectories.map(directory => directory.path));
+  return emptyDirectories.filter(directory => !emptyPaths.has(getParentPath(directory.path)));
 }
 
 /** Scans the app's cache and every volume. It rejects if `signal` is aborted or the primary volume is unreadable. */
