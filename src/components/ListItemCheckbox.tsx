@@ -11,6 +11,7 @@ interface ListItemCheckboxProps {
   listId: string;
   item: ListItem;
   isDisabled?: boolean;
+  numberOfLines?: number;
   onLongPress?: () => void;
 }
 
@@ -18,6 +19,7 @@ export function ListItemCheckbox({
   listId,
   item: { id, text, done },
   isDisabled,
+  numberOfLines,
   onLongPress,
 }: ListItemCheckboxProps): ReactElement {
   const { system } = useServices();
@@ -36,6 +38,7 @@ export function ListItemCheckbox({
     >
       <CheckIndicator isChecked={done} />
       <Text
+        numberOfLines={numberOfLines}
         tone={done || isDisabled ? 'muted' : 'foreground'}
         className={`min-w-0 flex-1 ${done ? 'line-through' : 'no-underline'}`}
       >

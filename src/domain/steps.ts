@@ -15,7 +15,7 @@ const METERS_PER_MILE = 1609.344;
 const MILE_REGIONS = ['US', 'GB', 'PR'];
 
 /** Steps by local date, as `YYYY-MM-DD`. */
-export type StepsByDate = Record<string, number>;
+type StepsByDate = Record<string, number>;
 
 export interface StepDay {
   /** Epoch milliseconds of the local midnight that starts the day. */

@@ -284,3 +284,32 @@ test('the benchmark records only a completed test @tools', async ({ driver, page
   await driver.openRoute({ name: 'Benchmark' });
   await expect(page.getByTestId('benchmark-history-score')).toHaveText([score]);
 });
+
+test('unfinished input is kept when Home closes a tool @tools', async ({ driver, page }) => {
+  await driver.startApp({ setup: 'sample' });
+  const reopenRoute = async name => {
+    await driver.pressHome();
+    await expect(page.getByRole('button', { name: 'Back' })).toHaveCount(0);
+    await driver.openRoute({ name });
+    if (name === 'Lists') await page.getByRole('button', { name: /^Shopping/ }).click();
+  };
+  for (const [routeName, label, text] of [
+    ['Lists', 'Add an item', 'x'.repeat(301)],
+    ['Converter', 'Amount', '42.5'],
+    ['SignIn', 'Email', 'ana.ruiz@'],
+  ]) {
+    await reopenRoute(routeName);
+    await page.getByRole('textbox', { name: label }).fill(text);
+    await reopenRoute(routeName);
+    await expect(page.getByRole('textbox', { name: label })).toHaveValue(text);
+  }
+
+  await reopenRoute('Calculator');
+  await pressCalculatorKeys(driver, '1 2 +');
+  await reopenRoute('Calculator');
+  await pressCalculatorKeys(driver, '7 =');
+  await reopenRoute('Calculator');
+  await expect(page.getByTestId('calculator-primary')).toHaveText('19');
+  await driver.pressButton('History');
+  await expect(page.getByTestId('calculator-history-entry').filter({ hasText: '12 + 7' })).toHaveCount(1);
+});

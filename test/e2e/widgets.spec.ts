@@ -110,6 +110,34 @@ test.describe('widgets', { tag: '@personalization' }, () => {
     await expect(page.getByRole('checkbox', { name: 'Tomatoes' })).toBeChecked();
   });
 
+  test('settings keep two units distinct, require an event’s date and confirm a photo’s removal', async ({
+    driver,
+    page,
+  }) => {
+    await driver.startApp({ now: NOW });
+    await showWidgets(driver, ['unitConverter', 'countdown', 'photoFrame']);
+    const openSettings = itemId => driver.openRoute({ name: 'WidgetSettings', params: { itemId } });
+
+    await openSettings('unitConverter');
+    await page.getByRole('button', { name: /Kilometers$/ }).click();
+    await page.getByRole('radio', { name: /^Miles/ }).click();
+    await expect(page.getByTestId('preview-unitConverter')).toContainText(/^1\skm.*0\.62\d*\smi/);
+    await driver.pressButton('Done');
+
+    await openSettings('countdown');
+    await page.getByRole('textbox', { name: 'Event name' }).fill('Trip');
+    await expect(page.getByTestId('preview-countdown')).toHaveText('TripChoose a date');
+    await driver.pressButton('Done');
+
+    await openSettings('photoFrame');
+    await driver.pressButton('Add a photo');
+    await driver.pressButton('Remove Photo 1');
+    await driver.pressButton('Cancel');
+    await driver.pressButton('Remove Photo 1');
+    await driver.pressButton('Remove');
+    await expect(page.getByText('Photo 1')).toBeHidden();
+  });
+
   test('shortcut widgets reach the phone, the drawer and the assistant', async ({ driver, page }) => {
     await driver.startApp({ setup: 'sample', now: NOW });
     const types = ['mediaControls', 'quickToggles', 'searchBar', 'favoriteContacts', 'unreadMessages', 'agenda'];

@@ -8,7 +8,7 @@ import { Text } from '../Text';
 import { Thumbnail } from './Thumbnail';
 import { useEntryText } from './useEntryText';
 
-export interface EntryRowProps {
+interface EntryRowProps {
   entry: DirectoryEntry & { highlightRanges?: HighlightRange[] };
   showsParent?: boolean;
   /** Makes the row a checkbox. */

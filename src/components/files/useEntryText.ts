@@ -4,7 +4,7 @@ import type { DirectoryEntry } from '../../services/files/fileSystem';
 import { useFormatter, useTranslator } from '../hooks/useLocalization';
 import { useServices } from '../hooks/useRuntime';
 
-export interface EntryText {
+interface EntryText {
   /** "Yesterday · 48 KB". */
   describeEntry: (entry: DirectoryEntry) => string;
   /** "Documents › Work". */

@@ -12,7 +12,7 @@ export interface Size {
 export type Quad = [Point, Point, Point, Point];
 
 /** Row-major. */
-export type Matrix3 = [number, number, number, number, number, number, number, number, number];
+type Matrix3 = [number, number, number, number, number, number, number, number, number];
 
 export const FULL_QUAD: Quad = [
   { x: 0, y: 0 },

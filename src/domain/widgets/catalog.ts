@@ -1,5 +1,5 @@
 export const WIDGET_CATEGORIES = ['time', 'planning', 'phone', 'tools', 'assistant', 'personal'] as const;
-export type WidgetCategory = (typeof WIDGET_CATEGORIES)[number];
+type WidgetCategory = (typeof WIDGET_CATEGORIES)[number];
 
 /** In grid cells. */
 export interface WidgetSize {
@@ -11,7 +11,7 @@ export interface WidgetSize {
 export type WidgetSizeLimits = Record<'minW' | 'minH' | 'maxW' | 'maxH', number>;
 
 /** `w` and `h` are the default size on a grid of `REFERENCE_COLUMN_COUNT` columns. */
-export type CatalogEntry = WidgetSize & WidgetSizeLimits & { category: WidgetCategory };
+type CatalogEntry = WidgetSize & WidgetSizeLimits & { category: WidgetCategory };
 
 export const REFERENCE_COLUMN_COUNT = 4;
 

@@ -31,7 +31,7 @@ export interface Size {
   height: number;
 }
 
-export interface GridFit {
+interface GridFit {
   /** The number of items that fit. */
   count: number;
   cell: Size;
@@ -52,7 +52,7 @@ export function fitGrid(itemCount: number, area: Size, minCell: Size): GridFit {
   return { count, cell: best.cell };
 }
 
-export interface ParagraphFit {
+interface ParagraphFit {
   size: number;
   lines: { text: string; paragraphIndex: number }[];
 }

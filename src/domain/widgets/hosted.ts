@@ -17,7 +17,7 @@ const hostedConfigSchema = z.object({
   maxW: spanSchema.catch(MAX_SPAN),
   maxH: spanSchema.catch(MAX_SPAN),
 });
-export type HostedConfig = z.infer<typeof hostedConfigSchema>;
+type HostedConfig = z.infer<typeof hostedConfigSchema>;
 
 /** Cell sizes are dp and include `gap`. */
 export type CellGrid = Record<'cellWidth' | 'cellHeight' | 'columnCount' | 'rowCount' | 'gap', number>;

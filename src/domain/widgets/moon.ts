@@ -4,7 +4,7 @@ const MEAN_DEGREES_PER_DAY = 12.190749117;
 
 const PRINCIPAL_PHASES = ['new', 'firstQuarter', 'full', 'lastQuarter'] as const;
 const INTERMEDIATE_PHASES = ['waxingCrescent', 'waxingGibbous', 'waningGibbous', 'waningCrescent'] as const;
-export type MoonPhase = (typeof PRINCIPAL_PHASES | typeof INTERMEDIATE_PHASES)[number];
+type MoonPhase = (typeof PRINCIPAL_PHASES | typeof INTERMEDIATE_PHASES)[number];
 
 function getSine(degrees: number): number {
   return Math.sin((degrees * Math.PI) / 180);

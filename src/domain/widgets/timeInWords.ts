@@ -1,6 +1,6 @@
 import type { Language } from '../../../contracts/language';
 
-export interface TimePhrase {
+interface TimePhrase {
   lines: [introduction: string, first: string, second: string];
   hourLineIndex: 1 | 2;
 }

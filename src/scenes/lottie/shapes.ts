@@ -18,7 +18,7 @@ interface Gradient {
 export type Paint = string | Gradient;
 
 /** Rotation is in degrees; scale and opacity are percentages. */
-export interface Transform {
+interface Transform {
   position?: Animatable<Point>;
   rotation?: Animatable<number>;
   scale?: number | Animatable<Point>;

@@ -68,7 +68,7 @@ interface Branch {
   radius: number;
 }
 
-export interface Tree {
+interface Tree {
   limbs: Geometry[];
   /** The ends of the outermost limbs, where foliage grows. */
   joints: Point[];

@@ -6,13 +6,13 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button, IconButton } from '../../components/Button';
 import { useAppNavigation, useRouteParams } from '../../components/hooks/useAppNavigation';
 import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
-import { Dialog } from '../../components/overlays/Dialog';
 import { Slider } from '../../components/Slider';
 import { PhotoView } from '../../scenes/components/PhotoView';
 import { panFraming, zoomFraming } from '../../scenes/coverLayout';
 import { photoPreviewClosed } from '../../store/background/previewPhoto';
 import { MAX_DIMMING, MAX_ZOOM, photoRemoved, photoSelected, selectSavedPhoto } from '../../store/background/slice';
 import { PhotoDragArea } from './components/PhotoDragArea';
+import { PhotoRemovalDialog } from './components/PhotoRemovalDialog';
 import { PreviewLayout } from './components/PreviewLayout';
 
 export function PhotoPreviewScreen(): ReactElement {
@@ -76,11 +76,7 @@ export function PhotoPreviewScreen(): ReactElement {
         />
       </PreviewLayout>
       {isConfirmingRemoval && (
-        <Dialog
-          title={t('photo.removeTitle')}
-          message={t('photo.removeMessage')}
-          confirmLabel={t('photo.removeConfirm')}
-          isDestructive
+        <PhotoRemovalDialog
           onClose={() => setIsConfirmingRemoval(false)}
           onConfirm={() => {
             dispatch(photoRemoved());

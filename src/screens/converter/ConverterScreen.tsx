@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import { PersistedGate } from '../../components/Gates';
 import { useTranslator } from '../../components/hooks/useLocalization';
+import { useRetainedState } from '../../components/hooks/useRetainedState';
 import { Screen } from '../../components/Screen';
 import { UNIT_CATEGORIES } from '../../domain/units/definitions';
 import { converterBinding, selectConverterCategoryId } from '../../store/converter/slice';
@@ -12,7 +13,7 @@ import { UnitSection } from './sections/UnitSection';
 
 function Converter(): ReactElement {
   const categoryId = useSelector(selectConverterCategoryId);
-  const [amountText, setAmountText] = useState('1');
+  const [amountText, setAmountText] = useRetainedState('converter/amount', '1');
   const category = UNIT_CATEGORIES.find(({ id }) => id === categoryId);
   const amountField = { amountText, onAmountTextChange: setAmountText };
   return (

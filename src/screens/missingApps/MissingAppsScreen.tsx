@@ -3,29 +3,31 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/Button';
 import { PersistedGate } from '../../components/Gates';
 import { useTranslator } from '../../components/hooks/useLocalization';
+import { useRuntime } from '../../components/hooks/useRuntime';
+import { useUndoableDispatch } from '../../components/hooks/useUndoableDispatch';
 import { ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
 import { appListBinding, appListingChanged, selectMissingApps, type ListedApp } from '../../store/backup/appList';
-import { toastShown } from '../../store/toasts/slice';
-import { useStorePageOpener } from '../account/hooks/useStorePageOpener';
+import { openStorePage } from '../../store/layout/deviceAction';
 
 function MissingAppRow({ app: { packageName, label, isSystemApp } }: { app: ListedApp }): ReactElement {
   const t = useTranslator('backup');
-  const tCommon = useTranslator('common');
-  const dispatch = useDispatch();
-  const openStorePage = useStorePageOpener();
+  const dispatchUndoable = useUndoableDispatch();
+  const { runSaga } = useRuntime();
 
   function removeApp(): void {
-    dispatch(appListingChanged({ packageName, isListed: false }));
-    const button = { label: tCommon('undo'), action: appListingChanged({ packageName, isListed: true }) };
-    dispatch(toastShown({ text: t('missingApps.removed', { app: label }), button }));
+    dispatchUndoable(
+      appListingChanged({ packageName, isListed: false }),
+      appListingChanged({ packageName, isListed: true }),
+      t('missingApps.removed', { app: label }),
+    );
   }
 
   return (
@@ -40,7 +42,7 @@ function MissingAppRow({ app: { packageName, label, isSystemApp } }: { app: List
               {t('missingApps.install')}
             </Text>
           }
-          onPress={() => openStorePage(`market://details?id=${encodeURIComponent(packageName)}`)}
+          onPress={() => runSaga(openStorePage, packageName)}
         />
       </View>
       <IconButton

@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement } from 'react';
 import { emailSchema } from '../../../contracts/auth';
 import { useTranslator } from '../../components/hooks/useLocalization';
+import { useRetainedState } from '../../components/hooks/useRetainedState';
 import { useServices } from '../../components/hooks/useRuntime';
 import { useSagaMutation } from '../../components/hooks/useSagaMutation';
 import { useSelectorWith } from '../../components/hooks/useSelectorWith';
@@ -17,8 +18,12 @@ export function SignInScreen(): ReactElement {
   // Pressing Home to open the mail app closes this screen, so it reopens at the code that is still valid.
   const codeRecipient = useSelectorWith(selectCodeRecipient, clock.getNow());
   const [{ email, isCodeSent }, setStep] = useState({ email: codeRecipient ?? '', isCodeSent: codeRecipient !== null });
+  const [draft, setDraft] = useRetainedState('signIn/email', '');
   const codeRequest = useSagaMutation(requestSignInCode, {
-    onSuccess: (_result, recipient) => setStep({ email: recipient, isCodeSent: true }),
+    onSuccess: (_result, recipient) => {
+      setDraft('');
+      setStep({ email: recipient, isCodeSent: true });
+    },
   });
   return (
     <Screen title={t('signIn')} isScrollable>
@@ -30,11 +35,12 @@ export function SignInScreen(): ReactElement {
           heading={t('email.heading')}
           message={t('email.message')}
           field={{ label: t('email.label'), inputMode: 'email', autoComplete: 'email', enterKeyHint: 'send' }}
-          initialText={email}
+          initialText={draft || email}
           schema={emailSchema}
           invalidMessage={t('email.invalid')}
           submitLabel={t('email.submit')}
           request={codeRequest}
+          onTextChange={setDraft}
         />
       )}
     </Screen>

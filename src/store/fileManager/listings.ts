@@ -17,7 +17,7 @@ const CATEGORIES_BY_COLLECTION = {
   installers: ['installer'],
 } satisfies Record<string, FileCategory[]>;
 
-export type Collection = keyof typeof CATEGORIES_BY_COLLECTION;
+type Collection = keyof typeof CATEGORIES_BY_COLLECTION;
 export const COLLECTIONS = Object.keys(CATEGORIES_BY_COLLECTION) as Collection[];
 
 export type FileLocation =

@@ -5,7 +5,7 @@ import type { DirectoryEntry } from '../../services/files/fileSystem';
 import { getServices } from '../effects';
 import { conflictFound, conflictResolved, type ConflictResolution, type NameConflict } from './slice';
 
-export interface TransferPlan {
+interface TransferPlan {
   transfers: Transfer[];
   /** The source directories whose contents go into existing directories, deepest first. */
   mergedPaths: string[];

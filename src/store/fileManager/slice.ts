@@ -10,7 +10,7 @@ const preferencesSchema = z.object({
   collectionOrder: z.enum(SORT_ORDERS),
   showsHidden: z.boolean(),
 });
-export type FilePreferences = z.infer<typeof preferencesSchema>;
+type FilePreferences = z.infer<typeof preferencesSchema>;
 
 export type OperationKind = TransferKind | 'delete';
 

@@ -13,7 +13,7 @@ import {
 import { getTranslator } from '../settings/localization';
 import { listItemsAdded, listItemsChecked } from './slice';
 
-export interface ItemAddition {
+interface ItemAddition {
   createdItems: ListItem[];
   /** Completed items with the same text, which were unchecked instead of added again. */
   reopenedItems: ListItem[];

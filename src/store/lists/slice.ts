@@ -77,7 +77,8 @@ export const {
   listItemsRemoved,
   listItemsReinserted,
 } = listsSlice.actions;
-export const { selectListsById, selectList } = listsSlice.selectors;
+export const { selectList } = listsSlice.selectors;
+const { selectListsById } = listsSlice.selectors;
 
 /** Oldest first. */
 export const selectLists = createSelector([selectListsById], listsById =>

@@ -8,7 +8,7 @@ import { selectUnfinishedStatus, unfinishedStatusChanged } from './slice';
 
 /** The outcome of several purchases is the first of these that any of them has. */
 const OUTCOMES = ['unverified', 'pending', 'active', 'otherAccount', 'inactive'] as const;
-export type PurchaseOutcome = (typeof OUTCOMES)[number];
+type PurchaseOutcome = (typeof OUTCOMES)[number];
 
 function* verifyPurchase({ productId, purchaseToken }: Purchase): SagaGenerator<PurchaseOutcome> {
   try {

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionChanged } from '../account/slice';
 
 /** `pending`: the store awaits the payment. `unverified`: the server has not confirmed the purchase yet. */
-export type UnfinishedStatus = 'pending' | 'unverified';
+type UnfinishedStatus = 'pending' | 'unverified';
 
 const initialState: { unfinishedStatus: UnfinishedStatus | null } = { unfinishedStatus: null };
 

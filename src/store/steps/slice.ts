@@ -62,12 +62,11 @@ export const stepsSlice = createSlice({
 });
 
 export const { stepSamplesRead, stepGoalChanged, stepSensorChecked, stepRecordRestored } = stepsSlice.actions;
-export const { selectStepRecord, selectStepGoal, selectStepsByDate, selectStepsOnDay, selectStepSensorStatus } =
-  stepsSlice.selectors;
+export const { selectStepGoal, selectStepsByDate, selectStepsOnDay, selectStepSensorStatus } = stepsSlice.selectors;
 
 export const stepsBinding = persistValue({
   name: 'steps',
   schema: stepRecordSchema,
-  select: selectStepRecord,
+  select: stepsSlice.selectors.selectStepRecord,
   restore: stepRecordRestored,
 });

@@ -15,7 +15,7 @@ import {
   selectMessages,
   selectOpenConversationId,
 } from '../../store/conversations/sessionSlice';
-import { conversationsBinding, selectConversations } from '../../store/conversations/slice';
+import { conversationsBinding, selectConversation, selectFirstConversation } from '../../store/conversations/slice';
 import { getServices } from '../../store/effects';
 import { Card, Header, HEADER_HEIGHT } from '../components/frame';
 import { Notice, PendingCard } from '../components/states';
@@ -131,8 +131,10 @@ function PinnedConversation(): ReactElement {
   const t = useTranslator('widgets');
   const { openChat } = useAssistantEntry();
   const { conversationId } = useWidgetConfig('conversation');
-  const conversations = useSelector(selectConversations);
-  const record = conversations.find(({ id }) => id === conversationId) ?? conversations[0];
+  const record = useSelector((state: Parameters<typeof selectConversation>[0]) => {
+    const chosenRecord = selectConversation(state, conversationId ?? '');
+    return chosenRecord && chosenRecord.deletedAt === undefined ? chosenRecord : selectFirstConversation(state);
+  });
   if (record) return <ConversationCard record={record} />;
   return <Notice title={t('conversation.empty')} actionLabel={t('conversation.start')} onPress={openChat} />;
 }

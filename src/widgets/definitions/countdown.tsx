@@ -7,6 +7,7 @@ import { useFormatter, useTranslator } from '../../components/hooks/useLocalizat
 import { Icon } from '../../components/Icon';
 import { capitalizeText } from '../../domain/text';
 import { FigureLayout } from '../components/FigureLayout';
+import { Notice } from '../components/states';
 import { useRouteOpener, useWidgetConfig } from '../context';
 import { Glow } from '../graphics/Glow';
 import { Ring } from '../graphics/Ring';
@@ -20,7 +21,10 @@ function Countdown(): ReactElement {
   const today = useWidgetToday();
   const openSettings = useRouteOpener();
   const { title, date, startDate } = useWidgetConfig('countdown');
-  // Until the user sets a date, it counts down to the next New Year's Day.
+  if (!date && title.trim() !== '')
+    return <Notice title={title.trim()} actionLabel={t('countdown.chooseDate')} onPress={openSettings} />;
+
+  // Without an event, it counts down to the next New Year's Day.
   const year = new Date(today).getFullYear();
   const target = date ? parseISO(date) : new Date(year + 1, 0);
   const start = date ? parseISO(startDate ?? date) : new Date(year, 0);

@@ -1,13 +1,13 @@
 import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactElement } from 'react';
-import { useDispatch } from 'react-redux';
 import { FileIcon } from '../../components/FileIcon';
 import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
+import { useRuntime } from '../../components/hooks/useRuntime';
 import { getFileName } from '../../domain/files/paths';
 import { capitalizeText } from '../../domain/text';
 import type { IndexedFile } from '../../services/files/fileIndex';
+import { openFile } from '../../store/fileManager/sagas';
 import { listRecentFiles } from '../../store/files/sagas';
-import { navigationRequested } from '../../store/navigation/routes';
 import { ListLayout, MAX_ROW_COUNT, type Row } from '../components/ListLayout';
 import { Notice, PendingCard } from '../components/states';
 import { useRouteOpener } from '../context';
@@ -22,7 +22,7 @@ const QUERY: WidgetQuery<IndexedFile[]> = {
 };
 
 function FileList({ files }: { files: Pick<IndexedFile, 'path' | 'size' | 'modifiedAt'>[] }): ReactElement {
-  const dispatch = useDispatch();
+  const { runSaga } = useRuntime();
   const { formatDay, formatFileSize } = useFormatter();
   const today = useWidgetToday();
   const openFiles = useRouteOpener({ name: 'Files' });
@@ -32,7 +32,7 @@ function FileList({ files }: { files: Pick<IndexedFile, 'path' | 'size' | 'modif
     subtitle: capitalizeText(formatDay(modifiedAt, today)),
     detail: formatFileSize(byteCount),
     renderLeading: size => <FileIcon fileName={getFileName(path)} size={size} />,
-    onPress: () => dispatch(navigationRequested({ name: 'Viewer', params: { path } })),
+    onPress: () => runSaga(openFile, { path, size: byteCount, modifiedAt }),
   }));
   return <ListLayout rows={rows} onHeaderPress={openFiles} />;
 }

@@ -1,6 +1,7 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactElement } from 'react';
 import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
+import { getPrimaryVolume } from '../../domain/files/volumes';
 import type { StorageVolume } from '../../services/files/fileSystem';
 import { FigureLayout } from '../components/FigureLayout';
 import { PendingCard } from '../components/states';
@@ -16,11 +17,7 @@ const NEARLY_FULL_FRACTION = 0.9;
 const QUERY: WidgetQuery<StorageVolume> = {
   key: 'storage',
   intervalMs: MINUTE_MS,
-  async loadData({ services }) {
-    const volume = (await services.fileSystem.listVolumes()).find(({ isPrimary }) => isPrimary);
-    if (!volume) throw new Error('listVolumes returned no primary volume');
-    return volume;
-  },
+  loadData: ({ services }) => getPrimaryVolume(services.fileSystem),
 };
 
 function StorageWidget(): ReactElement {

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { useNumberLocale } from '../../components/hooks/useNumberLocale';
 import { capitalizeText } from '../../domain/text';
+import { isBelowAbsoluteZero } from '../../domain/units/absoluteZero';
 import { convertUnit } from '../../domain/units/conversion';
 import type { UnitId } from '../../domain/units/definitions';
 import { formatQuantity } from '../../domain/units/format';
@@ -32,8 +33,7 @@ function UnitConverter(): ReactElement {
   const t = useTranslator('widgets');
   const locale = useNumberLocale();
   const { amount, from, to } = useConversionInput(...getUnitPair(useWidgetConfig('unitConverter')));
-  const isBelowAbsoluteZero = Number(convertUnit(amount, from, 'kelvin')) < 0;
-  const result = isBelowAbsoluteZero ? null : convertUnit(amount, from, to);
+  const result = isBelowAbsoluteZero(amount, from) ? null : convertUnit(amount, from, to);
   const describeQuantity = (value: string | null, unitId: UnitId): Quantity => ({
     text: value === null ? '–' : formatQuantity(value, unitId, locale),
     unitName: capitalizeText(getUnitName(unitId, locale.language)),

@@ -15,12 +15,12 @@ export interface QueryResult<Data> {
   hasFailed: boolean;
 }
 
-export interface ObserverOptions {
+interface ObserverOptions {
   isVisible: boolean;
   isBatterySaverOn: boolean;
 }
 
-export interface QueryCache {
+interface QueryCache {
   getResult: <Data>(query: WidgetQuery<Data>) => QueryResult<Data>;
   /** A hidden observer causes only the first read. */
   observeQuery: (query: WidgetQuery<unknown>, options: ObserverOptions, listener: () => void) => Unsubscribe;

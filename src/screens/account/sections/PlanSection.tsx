@@ -5,21 +5,20 @@ import type { ReactElement } from 'react';
 import type { PaidPlan } from '../../../../contracts/purchases';
 import { useAppNavigation } from '../../../components/hooks/useAppNavigation';
 import { useTranslator } from '../../../components/hooks/useLocalization';
-import { useServices } from '../../../components/hooks/useRuntime';
+import { useRuntime } from '../../../components/hooks/useRuntime';
 import { Icon } from '../../../components/Icon';
 import { ListRow, ListSection } from '../../../components/List';
-import { useStorePageOpener } from '../hooks/useStorePageOpener';
+import { openStoreUrl } from '../../../store/layout/deviceAction';
 
 const SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 
 export function PlanSection({ plan }: { plan: PaidPlan }): ReactElement {
   const t = useTranslator('account');
   const navigation = useAppNavigation();
-  const { purchases: store } = useServices();
-  const openStorePage = useStorePageOpener();
+  const { runSaga, services } = useRuntime();
   return (
     <ListSection title={t('planSection')}>
-      {store && plan !== 'lifetime' && (
+      {services.purchases && plan !== 'lifetime' && (
         <ListRow
           icon={Sparkles}
           iconColor="violet"
@@ -31,7 +30,7 @@ export function PlanSection({ plan }: { plan: PaidPlan }): ReactElement {
         icon={CreditCard}
         title={t('manageSubscription')}
         trailing={<Icon icon={ExternalLink} color="muted" size={18} />}
-        onPress={() => openStorePage(SUBSCRIPTIONS_URL)}
+        onPress={() => runSaga(openStoreUrl, SUBSCRIPTIONS_URL)}
       />
     </ListSection>
   );

@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useDictation, type Dictation } from '../../../components/hooks/useDictation';
 import { useNumberLocale } from '../../../components/hooks/useNumberLocale';
 import { usePersisted } from '../../../components/hooks/usePersisted';
+import { useRetainedValues } from '../../../components/hooks/useRetainedState';
 import { useServices } from '../../../components/hooks/useRuntime';
 import { formatCalculationValue } from '../../../domain/arithmetic/calculationFormat';
 import {
@@ -15,6 +16,8 @@ import {
   type KeypadState,
 } from '../../../store/calculator/keypad';
 import { calculationRecorded, calculatorHistoryBinding } from '../../../store/calculator/slice';
+
+const RETENTION_KEY = 'calculator/keypad';
 
 export interface CalculatorController {
   state: KeypadState;
@@ -31,7 +34,9 @@ export function useCalculator(): CalculatorController {
   const { clock, system } = useServices();
   const dispatch = useDispatch();
   const locale = useNumberLocale();
-  const [state, setState] = useState(EMPTY_KEYPAD);
+  const retainedValues = useRetainedValues();
+  const [initialState] = useState((retainedValues.get(RETENTION_KEY) as KeypadState | undefined) ?? EMPTY_KEYPAD);
+  const [state, setState] = useState(initialState);
   const [rejectedTranscript, setRejectedTranscript] = useState<string | null>(null);
   const parseTranscript = (transcript: string): KeypadState | null =>
     applyTranscript(state, transcript, { ...locale, now: clock.getNow() });
@@ -48,8 +53,9 @@ export function useCalculator(): CalculatorController {
       dispatch(calculationRecorded({ expression: secondaryText, result: primaryText, value }));
   });
   useEffect(() => {
-    if (state.answer) recordAnswer(state.answer.outcome.value);
-  }, [state.answer]);
+    if (state.answer && state.answer !== initialState.answer) recordAnswer(state.answer.outcome.value);
+  }, [initialState, state.answer]);
+  useEffect(() => void retainedValues.set(RETENTION_KEY, state), [retainedValues, state]);
 
   const handleKey = useCallback(
     (key: KeypadKey) => {

@@ -55,7 +55,7 @@ export function ZoomPresets({
       {presets.map(preset => (
         <Chip
           key={preset}
-          label={`${formatNumber(preset === activePreset ? zoom : preset, { minimumFractionDigits: 1, maximumFractionDigits: 1 })}×`}
+          label={`${formatNumber(preset === activePreset ? zoom : preset, { maximumFractionDigits: 1 })}×`}
           isSelected={preset === activePreset}
           onPress={() => onChange(preset)}
         />

@@ -7,7 +7,7 @@ import { countReviewableBytes, type CleanerItem, type Selection } from '../../..
 import { scanStorage, type CleanerControl, type CleanerProgress } from '../../../domain/cleaner/scan';
 import { cleanerBinding, reviewableBytesCounted } from '../../../store/cleaner/slice';
 
-export type CleanerState =
+type CleanerState =
   | { phase: 'idle' | 'failed' }
   | { phase: 'scanning' | 'deleting'; progress: CleanerProgress }
   | { phase: 'review'; items: CleanerItem[] }

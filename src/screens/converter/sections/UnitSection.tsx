@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { formatNumber, formatPlainNumber } from '../../../domain/arithmetic/numberFormat';
 import { parseTypedNumber } from '../../../domain/arithmetic/separators';
 import { capitalizeText } from '../../../domain/text';
+import { isBelowAbsoluteZero } from '../../../domain/units/absoluteZero';
 import { convertUnit } from '../../../domain/units/conversion';
 import type { UnitCategory } from '../../../domain/units/definitions';
 import { formatConversionRate, formatMixedUnits, formatQuantity } from '../../../domain/units/format';
@@ -30,11 +31,11 @@ export function UnitSection({
   const from = unitIds.find(unitId => unitId === pair?.from) ?? unitIds[0]!;
   const to = unitIds.find(unitId => unitId === pair?.to) ?? unitIds[1]!;
   const typedAmount = parseTypedNumber(amountField.amountText, locale.region);
-  const isBelowAbsoluteZero = typedAmount !== null && Number(convertUnit(typedAmount, from, 'kelvin')) < 0;
-  const amount = isBelowAbsoluteZero ? null : typedAmount;
+  const isOutOfRange = typedAmount !== null && isBelowAbsoluteZero(typedAmount, from);
+  const amount = isOutOfRange ? null : typedAmount;
   const value = amount && convertUnit(amount, from, to);
   const mixedUnits = value && formatMixedUnits(value, to, locale);
-  const errorText = isBelowAbsoluteZero ? t('belowAbsoluteZero') : tUnits('undefinedResult');
+  const errorText = isOutOfRange ? t('belowAbsoluteZero') : tUnits('undefinedResult');
   const otherAmounts = unitIds.flatMap(unitId => {
     const otherAmount = unitId !== from && unitId !== to && amount && convertUnit(amount, from, unitId);
     return otherAmount ? { unitId, otherAmount } : [];

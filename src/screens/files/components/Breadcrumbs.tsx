@@ -47,7 +47,13 @@ export function Breadcrumbs({
               onPress={() => onOpenLocation({ type: 'directory', path: segments.slice(0, index + 1).join('/') })}
               className="min-h-12 min-w-12 items-center justify-center px-2 active:opacity-60"
             >
-              <Text variant="footnote" weight="medium" tone={index === segments.length - 1 ? 'foreground' : 'link'}>
+              <Text
+                variant="footnote"
+                weight="medium"
+                tone={index === segments.length - 1 ? 'foreground' : 'link'}
+                numberOfLines={1}
+                className="max-w-40"
+              >
                 {index === 0 ? rootName : segment}
               </Text>
             </Pressable>

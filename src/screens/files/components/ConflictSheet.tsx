@@ -6,6 +6,7 @@ import { useEntryText } from '../../../components/files/useEntryText';
 import { useTranslator } from '../../../components/hooks/useLocalization';
 import { CheckRow, ListRow, ListSection } from '../../../components/List';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { Text } from '../../../components/Text';
 import { listResolutions } from '../../../store/fileManager/planning';
 import { conflictResolved, operationCancelled, selectNameConflict } from '../../../store/fileManager/slice';
 
@@ -21,7 +22,7 @@ export function ConflictSheet(): ReactElement | null {
   const { source, existing, hasMore } = conflict;
   return (
     <Sheet
-      title={t('conflictTitle', { name: existing.name })}
+      title={t('conflictTitle')}
       onClose={() => dispatch(operationCancelled())}
       footer={listResolutions(conflict).map(resolution => (
         <Button
@@ -35,6 +36,9 @@ export function ConflictSheet(): ReactElement | null {
         />
       ))}
     >
+      <Text tone="muted" numberOfLines={2} className="px-1">
+        {existing.name}
+      </Text>
       <ListSection>
         <ListRow
           title={t('existingVersion')}

@@ -24,8 +24,9 @@ export function DetailsSheet({ entry, onClose }: { entry: DirectoryEntry; onClos
   const totals = result?.data;
   const date = formatDate(entry.modifiedAt, { year: 'numeric', month: 'long', day: 'numeric' });
   return (
-    <Sheet title={entry.name} onClose={onClose}>
+    <Sheet title={t('details')} onClose={onClose}>
       <ListSection footer={result && !totals ? t('unreadable') : undefined}>
+        <ListRow title={t('name')} subtitle={entry.name} />
         <ListRow title={t('size')} subtitle={totals ? formatFileSize(totals.size) : '…'} />
         {entry.isDirectory && (
           <ListRow title={t('contents')} subtitle={totals ? formatItemCount(totals.descendantCount) : '…'} />

@@ -26,7 +26,7 @@ interface ActionTargets {
   selectEntry?: (entry: DirectoryEntry) => void;
 }
 
-export interface EntryActions {
+interface EntryActions {
   listSelectionActions: (entries: DirectoryEntry[]) => SheetAction[];
   listEntryActions: (entry: DirectoryEntry) => SheetAction[];
 }

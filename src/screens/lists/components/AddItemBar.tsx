@@ -7,6 +7,7 @@ import { IconButton } from '../../../components/Button';
 import { DictationButton } from '../../../components/DictationButton';
 import { useDictation } from '../../../components/hooks/useDictation';
 import { useFormatter, useTranslator } from '../../../components/hooks/useLocalization';
+import { useRetainedState } from '../../../components/hooks/useRetainedState';
 import { useRuntime } from '../../../components/hooks/useRuntime';
 import { Text } from '../../../components/Text';
 import { TextInput } from '../../../components/TextField';
@@ -21,7 +22,7 @@ export function AddItemBar({ list }: { list: List }): ReactElement {
   const tDictation = useTranslator('dictation');
   const { formatList, language } = useFormatter();
   const { runSaga } = useRuntime();
-  const [draft, setDraft] = useState('');
+  const [draft, setDraft] = useRetainedState(`listItem/${list.id}`, '');
   const [errorText, setErrorText] = useState<string | null>(null);
   const hasDraft = draft.trim() !== '';
 
@@ -44,7 +45,7 @@ export function AddItemBar({ list }: { list: List }): ReactElement {
   const dictation = useDictation(transcript =>
     addItems(splitListItems(transcript.replace(/\.\s*$/, ''), { language }).map(capitalizeWord), transcript),
   );
-  // Leaving the screen adds the draft, so that typed text is not lost.
+  // Leaving the screen adds the draft. A draft that the list refuses is retained for the next visit.
   const submitRemainingDraft = useEffectEvent(submitDraft);
   useEffect(() => () => submitRemainingDraft(), []);
 
@@ -65,7 +66,10 @@ export function AddItemBar({ list }: { list: List }): ReactElement {
           autoFocus={list.items.length === 0}
           enterKeyHint="done"
           blurOnSubmit={false}
-          onChangeText={setDraft}
+          onChangeText={text => {
+            setDraft(text);
+            setErrorText(null);
+          }}
           onSubmitEditing={submitDraft}
           className="min-h-12 flex-1 rounded-3xl bg-field px-4 font-body text-[15px]"
         />

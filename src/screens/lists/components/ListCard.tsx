@@ -29,7 +29,7 @@ export function ListCard({ list, onOpen }: { list: List; onOpen: () => void }): 
       {openItems.length > 0 && (
         <View className="border-t border-separator px-[18px] py-1">
           {openItems.slice(0, openItems.length - hiddenCount).map(item => (
-            <ListItemCheckbox key={item.id} listId={list.id} item={item} />
+            <ListItemCheckbox key={item.id} listId={list.id} item={item} numberOfLines={2} />
           ))}
           {hiddenCount > 0 && (
             <Button

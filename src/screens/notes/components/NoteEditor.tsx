@@ -61,15 +61,18 @@ export function NoteEditor({ noteId }: { noteId: string }): ReactElement {
   return (
     <>
       <TextInput
+        multiline
         label={t('titleLabel')}
         placeholder={t('titleLabel')}
         value={title}
         maxLength={MAX_NOTE_TITLE_LENGTH}
         enterKeyHint="next"
-        blurOnSubmit={false}
-        onChangeText={text => dispatch(noteSaved({ id: noteId, title: text, body }))}
+        submitBehavior="submit"
+        // react-native-web ignores `submitBehavior`.
+        blurOnSubmit
+        onChangeText={text => dispatch(noteSaved({ id: noteId, title: text.replaceAll('\n', ' '), body }))}
         onSubmitEditing={() => bodyInput.current?.focus()}
-        className="mt-2 min-h-12 px-4 font-strong text-[22px]"
+        className="mt-2 max-h-28 min-h-12 px-4 py-2.5 font-strong text-[22px] leading-7"
       />
       <TextInput
         ref={bodyInput}

@@ -22,6 +22,7 @@ interface SignInFormProps {
   /** Submits as soon as the text is valid. */
   submitsAutomatically?: boolean;
   request: ReturnType<typeof useSagaMutation<void, string>>;
+  onTextChange?: (text: string) => void;
   children?: ReactNode;
 }
 
@@ -37,6 +38,7 @@ export function SignInForm({
   submitLabel,
   submitsAutomatically,
   request,
+  onTextChange,
   children,
 }: SignInFormProps): ReactElement {
   const formatError = useRequestErrorFormatter();
@@ -52,6 +54,7 @@ export function SignInForm({
   function changeText(nextText: string): void {
     const nextValue = schema.safeParse(nextText).data;
     setText(nextText);
+    onTextChange?.(nextText);
     setIsInvalid(false);
     if (request.isError) request.reset();
     if (submitsAutomatically && nextValue !== undefined && nextValue !== value) submitValue(nextValue);

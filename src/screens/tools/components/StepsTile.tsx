@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -6,7 +7,7 @@ import { useAppNavigation } from '../../../components/hooks/useAppNavigation';
 import { useFormatter, useTranslator } from '../../../components/hooks/useLocalization';
 import { useNow } from '../../../components/hooks/useNow';
 import { useSelectorWith } from '../../../components/hooks/useSelectorWith';
-import { Icon } from '../../../components/Icon';
+import { Icon, IconBadge } from '../../../components/Icon';
 import { StepChart } from '../../../components/StepChart';
 import { Text } from '../../../components/Text';
 import { listStepDays } from '../../../domain/steps';
@@ -26,14 +27,24 @@ export function StepsTile(): ReactElement {
   const goal = useSelector(selectStepGoal);
   const stepCount = useSelectorWith(selectStepsOnDay, now);
   const days = listStepDays(useSelector(selectStepsByDate), now);
-  const isCounting = status === 'counting' || status === 'unknown';
+  const pressProps = { role: 'button', testID: 'tool-steps', onPress: () => navigation.navigate('Steps') } as const;
+
+  if (status !== 'counting' && status !== 'unknown') {
+    return (
+      <Pressable {...pressProps} className="flex-row items-center gap-3 rounded-card bg-card p-3.5 active:opacity-70">
+        <IconBadge icon={Footprints} color={status === 'noPermission' ? 'success' : 'graphite'} size={40} />
+        <View className="flex-1">
+          <Text weight="semibold">{t('title')}</Text>
+          <Text variant="caption" tone="muted">
+            {t(`status.${status}`)}
+          </Text>
+        </View>
+        <Icon icon={ChevronRight} color="muted" size={18} />
+      </Pressable>
+    );
+  }
   return (
-    <Pressable
-      role="button"
-      testID="tool-steps"
-      onPress={() => navigation.navigate('Steps')}
-      className="gap-2 rounded-card bg-card p-3.5 active:opacity-70"
-    >
+    <Pressable {...pressProps} className="gap-2 rounded-card bg-card p-3.5 active:opacity-70">
       <View className="flex-row items-center gap-1.5">
         <Icon icon={Footprints} color="link" size={14} />
         <Text variant="caption" tone="link" weight="semibold">
@@ -43,10 +54,10 @@ export function StepsTile(): ReactElement {
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
           <Text variant="result" numberOfLines={1} adjustsFontSizeToFit>
-            {isCounting ? formatNumber(stepCount) : '–'}
+            {formatNumber(stepCount)}
           </Text>
           <Text variant="caption" tone="muted">
-            {isCounting ? t('ofGoal', { goal: formatNumber(goal) }) : t(`status.${status}`)}
+            {t('ofGoal', { goal: formatNumber(goal) })}
           </Text>
         </View>
         <View className="w-1/2">

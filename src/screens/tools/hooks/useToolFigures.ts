@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { useFormatter, useTranslator } from '../../../components/hooks/useLocalization';
 import { useRuntime } from '../../../components/hooks/useRuntime';
 import { computeOverallScore } from '../../../domain/benchmark';
+import { getPrimaryVolume } from '../../../domain/files/volumes';
 import { benchmarkBinding, selectBenchmarkRuns } from '../../../store/benchmark/slice';
 import { cleanerBinding, selectReviewableByteCount } from '../../../store/cleaner/slice';
 import { listsBinding, selectOpenItemCount } from '../../../store/lists/slice';
@@ -24,9 +25,9 @@ export function useToolFigures(isVisible: boolean): Record<string, string | unde
   useEffect(() => {
     if (!isVisible) return;
     runSaga(loadPersisted, cleanerBinding, notesBinding, listsBinding, benchmarkBinding);
-    services.fileSystem.listVolumes().then(
-      volumes => setFreeBytes(volumes.find(volume => volume.isPrimary)?.freeBytes),
-      (error: unknown) => services.logger.logError('list the storage volumes', error),
+    getPrimaryVolume(services.fileSystem).then(
+      volume => setFreeBytes(volume.freeBytes),
+      (error: unknown) => services.logger.logError('read the free space', error),
     );
   }, [isVisible, runSaga, services]);
 

@@ -16,6 +16,7 @@ import { selectLists } from '../../../store/lists/slice';
 import { selectNotes } from '../../../store/notes/slice';
 import { addFramePhoto, removeFramePhoto } from '../../../store/widgets/photoSagas';
 import { selectWidgetRecord, widgetRecordsBinding } from '../../../store/widgets/slice';
+import { PhotoRemovalDialog } from '../../backgrounds/components/PhotoRemovalDialog';
 import { ChoiceSection } from '../components/ChoiceSection';
 import { EditableList, omitIndex } from '../components/EditableList';
 import { SelectionRow } from '../components/SelectionRow';
@@ -128,6 +129,7 @@ export function PhotoFrameSection({ itemId, config, onChange }: SectionProps<'ph
   const { runSaga } = useRuntime();
   const { formatDuration } = useFormatter();
   const { photoUris = [] } = useSelectorWith(selectWidgetRecord, itemId) ?? {};
+  const [removalUri, setRemovalUri] = useState<string>();
   return (
     <PersistedGate binding={widgetRecordsBinding}>
       <EditableList
@@ -147,8 +149,14 @@ export function PhotoFrameSection({ itemId, config, onChange }: SectionProps<'ph
         maxCount={MAX_PHOTO_COUNT}
         addLabel={t('photoFrame.add')}
         onAdd={() => runSaga(addFramePhoto, itemId)}
-        onRemove={index => runSaga(removeFramePhoto, itemId, photoUris[index]!)}
+        onRemove={index => setRemovalUri(photoUris[index])}
       />
+      {removalUri !== undefined && (
+        <PhotoRemovalDialog
+          onConfirm={() => runSaga(removeFramePhoto, itemId, removalUri)}
+          onClose={() => setRemovalUri(undefined)}
+        />
+      )}
       {photoUris.length > 1 && (
         <ChoiceSection
           title={t('photoFrame.interval')}

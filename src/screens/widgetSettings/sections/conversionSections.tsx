@@ -97,7 +97,8 @@ function useDisplayedPair<Unit extends string>(
     pair,
     changePair(changes) {
       if (isSwapped) dispatch(widgetRecordChanged({ itemId, isSwapped: false }));
-      onChange({ ...pair, ...changes });
+      const nextPair = { ...pair, ...changes };
+      onChange(nextPair.from === nextPair.to ? { from: pair.to, to: pair.from } : nextPair);
     },
   };
 }

@@ -36,7 +36,6 @@ export const account = {
   deleteAccountMessage:
     'Your account and its backup are deleted for good. Everything on this phone stays. This doesn’t cancel a subscription: do that in Google Play.',
   accountDeleted: 'Your account was deleted.',
-  storeMissing: 'This phone has no app that can open Google Play.',
   errors: {
     offline: 'You’re offline. Connect to the internet and try again.',
     unreachable: 'Couldn’t reach Nimbo’s server. Try again in a moment.',

@@ -77,7 +77,7 @@ export const files = {
   chooseDestination: 'Choose a folder for {{count}} items',
   destinationInsideSource: 'A folder can’t go inside itself.',
   confirmDestination: { copy: 'Copy here', move: 'Move here' },
-  conflictTitle: '“{{name}}” is already here',
+  conflictTitle: 'That name already exists',
   existingVersion: 'Already here',
   incomingVersion: 'The one you selected',
   applyToAll: 'Do the same for the rest',

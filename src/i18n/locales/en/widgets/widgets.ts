@@ -151,7 +151,7 @@ export const widgets = {
     event: 'Event name',
     eventHint: 'A trip, a birthday…',
     date: 'Date',
-    chooseDate: 'Choose',
+    chooseDate: 'Choose a date',
   },
   digitalClock: { date: 'Show the date' },
   exchangeRate: { empty: 'No rates yet', stale: 'Rates from {{date}}', missing: 'No rate' },

@@ -38,7 +38,6 @@ export const account: typeof english = {
   deleteAccountMessage:
     'Tu cuenta y su copia se eliminan para siempre. Lo de este teléfono se conserva. Esto no cancela una suscripción: hazlo en Google Play.',
   accountDeleted: 'Tu cuenta se eliminó.',
-  storeMissing: 'Este teléfono no tiene ninguna app que pueda abrir Google Play.',
   errors: {
     offline: 'No tienes conexión. Conéctate a internet y vuelve a intentarlo.',
     unreachable: 'No se pudo conectar con el servidor de Nimbo. Inténtalo en un momento.',

@@ -11,7 +11,7 @@ export const plans: typeof english = {
   choosePlan: 'Elige un plan',
   names: { monthly: 'Mensual', yearly: 'Anual', lifetime: 'De por vida' },
   periods: { monthly: 'al mes', yearly: 'al año', lifetime: 'pago único' },
-  saving: 'Ahorra {{percentage}}',
+  saving: 'Ahorra un {{percentage}}',
   current: 'Tu plan',
   buy: {
     monthly: 'Suscribirme por {{price}} al mes',
@@ -21,7 +21,7 @@ export const plans: typeof english = {
   signInFirst: 'Inicia sesión para continuar',
   renewalNote: 'Se renueva automáticamente. Cancela cuando quieras en Google Play.',
   lifetimeNote: 'Un solo pago con Google Play. No se renueva.',
-  subscriptionRemainsNote: 'Esto no termina tu suscripción: cancélala en Google Play.',
+  subscriptionRemainsNote: 'Tu suscripción seguirá activa: cancélala en Google Play.',
   freeNote:
     'Sin Premium tienes {{count}} respuestas de IA al día. Las órdenes que funcionan en tu teléfono siempre son gratis.',
   lapsedTitle: 'Premium terminó el {{date}}',

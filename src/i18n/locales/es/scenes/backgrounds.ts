@@ -15,7 +15,7 @@ export const backgrounds: typeof english = {
     confirmTitle: '¿Cambiar la imagen de la pantalla de bloqueo?',
     confirmMessage: 'Mostrará tu fondo de Nimbo. Si lo desactivas, no volverá la imagen anterior.',
     confirm: 'Cambiar',
-    failure: 'Tu teléfono no dejó que Nimbo cambiara la pantalla de bloqueo.',
+    failure: 'Tu teléfono no permitió cambiar la pantalla de bloqueo.',
   },
   photo: {
     title: 'Tu foto',
@@ -50,7 +50,7 @@ export const backgrounds: typeof english = {
     nebula: 'Nebulosa',
     meteorShower: 'Meteoros',
     moonrise: 'Luna llena',
-    ringedPlanet: 'Planeta anillado',
+    ringedPlanet: 'Planeta con anillos',
     oceanWaves: 'Olas',
     underwater: 'Bajo el mar',
     koiPond: 'Estanque koi',

@@ -79,7 +79,7 @@ export const files: typeof english = {
   chooseDestination: 'Elige una carpeta para {{count}} elementos',
   destinationInsideSource: 'Una carpeta no puede ir dentro de sí misma.',
   confirmDestination: { copy: 'Copiar aquí', move: 'Mover aquí' },
-  conflictTitle: '«{{name}}» ya existe aquí',
+  conflictTitle: 'Ese nombre ya existe',
   existingVersion: 'El que ya existe',
   incomingVersion: 'El que seleccionaste',
   applyToAll: 'Hacer lo mismo con el resto',
