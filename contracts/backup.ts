@@ -11,7 +11,7 @@ export const backupKeySchema = z.object({
 });
 export type BackupKey = z.infer<typeof backupKeySchema>;
 
-export const backupRecordSchema = backupKeySchema.extend({
+const backupRecordSchema = backupKeySchema.extend({
   /** Epoch milliseconds. The server replaces a value in the future with its own time. */
   updatedAt: z.int().nonnegative(),
   /** The serialized record, which the server does not interpret, or `null` for a deleted record. */

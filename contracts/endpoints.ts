@@ -28,7 +28,7 @@ export interface Endpoint {
   errors?: readonly ErrorCode[];
 }
 
-export const okResponseSchema = z.object({ status: z.literal('ok') });
+const okResponseSchema = z.object({ status: z.literal('ok') });
 
 /** The HTTP API. The server's routes and the OpenAPI document are both derived from it. */
 export const ENDPOINTS = {

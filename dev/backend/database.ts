@@ -9,7 +9,7 @@ const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../server/migrations');
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const UNKNOWN_DATABASE_CODE = '3D000';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop: () => Promise<void>;
 }

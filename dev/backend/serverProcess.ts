@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   /** Sends `signal` and resolves to the exit code. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;

@@ -23,7 +23,7 @@ const POOL_SIZE = 5;
 /** Every simulated phone connects from the loopback address. */
 const DEVELOPMENT_MULTIPLIERS: RateLimitMultipliers = { client: 1_000, email: 100, user: 10 };
 
-export interface BackendOptions {
+interface BackendOptions {
   /** `null` selects the in-memory repositories. */
   databaseUrl: string | null;
   /** A real model server, used with AI_API_KEY and AI_MODEL of the environment. The default is the fake one. */
@@ -32,7 +32,7 @@ export interface BackendOptions {
   overrides?: Partial<Dependencies>;
 }
 
-export interface Backend {
+interface Backend {
   url: string;
   stop: () => Promise<void>;
   dependencies: Dependencies;

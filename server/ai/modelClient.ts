@@ -15,7 +15,7 @@ export interface ModelClient {
   completeChat: (messages: ChatMessage[], signal: AbortSignal) => Promise<string>;
 }
 
-export interface ModelOptions {
+interface ModelOptions {
   /** The URL that precedes `/chat/completions`. A bare origin implies `/v1`. */
   baseUrl: string;
   apiKey?: string;

@@ -6,7 +6,7 @@ import type { AddressInfo } from 'node:net';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
-export interface HttpServer {
+interface HttpServer {
   url: string;
   /** Stops accepting connections, and closes those that are still active after `drainTimeoutMs`. */
   stop: (drainTimeoutMs?: number) => Promise<void>;

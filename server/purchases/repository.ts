@@ -4,7 +4,7 @@ import { runTransaction, type Database, type Transaction } from '../database/con
 import { entitlements, users } from '../database/schema';
 
 export type Entitlement = typeof entitlements.$inferSelect;
-export type EntitlementUpdate = Omit<Entitlement, 'isRevoked'> & { userId: string };
+type EntitlementUpdate = Omit<Entitlement, 'isRevoked'> & { userId: string };
 
 /** Every change also updates the plan of the entitlement's user. */
 export interface EntitlementRepository {

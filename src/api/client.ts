@@ -35,7 +35,7 @@ export interface BackendRequest<Response> {
   timeoutMs?: number;
 }
 
-export interface BackendClient {
+interface BackendClient {
   queryClient: QueryClient;
   /** Sends an authenticated request, and registers an anonymous device first when there is no valid token. */
   sendRequest: <Response>(request: BackendRequest<Response>) => Promise<Response>;

@@ -1,10 +1,16 @@
 import type * as z from 'zod';
 import { ENDPOINTS, type Endpoint, type EndpointName } from '../../contracts/endpoints';
+import { AI_TIMEOUT_MS } from '../../contracts/limits';
 import type { CoreServices } from '../services/core';
 import { getBackendClient, type BackendRequest } from './client';
 
+/** Lets the server's own timeout, which releases the reserved turn, answer before the request is aborted. */
+const AI_REQUEST_TIMEOUT_MS = AI_TIMEOUT_MS + 1_000;
+
 /** Endpoints that transfer a batch of records or wait for another service. */
 const TIMEOUTS_MS: Partial<Record<EndpointName, number>> = {
+  answerTurn: AI_REQUEST_TIMEOUT_MS,
+  summarizeText: AI_REQUEST_TIMEOUT_MS,
   uploadBackup: 90_000,
   downloadBackup: 90_000,
   verifyPurchase: 30_000,

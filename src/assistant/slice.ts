@@ -21,7 +21,7 @@ export interface Prompt {
   queuedCommands: Command[];
 }
 
-export interface BlockedCommand {
+interface BlockedCommand {
   command: Command;
   permission: Permission;
   blockedAt: number;

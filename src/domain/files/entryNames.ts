@@ -10,7 +10,7 @@ const FORBIDDEN_CHARACTER_PATTERN = /[/\\:*?"<>|\p{Cc}]/u;
 const UTF8_LIMITS = [0x80, 0x800, 0x10000, Infinity];
 const COPY_NUMBER_PATTERN = / \(\d{1,2}\)$/;
 
-export type NameProblem = 'forbiddenCharacter' | 'leadingDot' | 'taken' | 'tooLong' | 'trailingDot';
+type NameProblem = 'forbiddenCharacter' | 'leadingDot' | 'taken' | 'tooLong' | 'trailingDot';
 
 type NamedEntry = Pick<DirectoryEntry, 'name' | 'isDirectory'>;
 

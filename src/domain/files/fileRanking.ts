@@ -28,7 +28,7 @@ export function selectTop<Item>(
   return topItems.sort(compareItems).slice(0, limit);
 }
 
-export function compareRecency(first: FileCandidate, second: FileCandidate): number {
+function compareRecency(first: FileCandidate, second: FileCandidate): number {
   return second.file.modifiedAt - first.file.modifiedAt || second.file.id - first.file.id;
 }
 

@@ -37,7 +37,7 @@ export interface FileResolution {
   matchCount: number;
 }
 
-export interface CategoryUsage {
+interface CategoryUsage {
   fileCount: number;
   totalBytes: number;
 }

@@ -13,7 +13,7 @@ export interface NameMatch<Item> {
   highlightRanges: HighlightRange[];
 }
 
-export interface NameSearchOptions {
+interface NameSearchOptions {
   limit?: number;
   /** Defaults to 0.6. */
   minScore?: number;

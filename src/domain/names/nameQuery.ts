@@ -19,7 +19,7 @@ export interface NameQuery {
 }
 
 /** A match between the query words in `queryMask` and consecutive `terms` of a name. */
-export interface TermMatch {
+interface TermMatch {
   terms: readonly Term[];
   queryMask: number;
   /** The similarity multiplied by the number of query words. */

@@ -42,7 +42,7 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { accountReceived, codeSent, lastBackupTimeChanged, accountRestored } = accountSlice.actions;
+export const { accountReceived, codeSent, lastBackupTimeChanged } = accountSlice.actions;
 export const { selectCodeRecipient, selectPlan, selectAccount, selectIsSignedIn, selectIsPremium } =
   accountSlice.selectors;
 
@@ -50,5 +50,5 @@ export const accountBinding = persistValue({
   name: 'account',
   schema: accountSchema.nullable(),
   select: selectAccount,
-  restore: accountRestored,
+  restore: accountSlice.actions.accountRestored,
 });

@@ -35,7 +35,8 @@ export const appListSlice = createSlice({
   selectors: { selectAppList: state => state },
 });
 
-export const { listedAppsStored, appListingChanged } = appListSlice.actions;
+export const { appListingChanged } = appListSlice.actions;
+const { listedAppsStored } = appListSlice.actions;
 const { selectAppList } = appListSlice.selectors;
 
 /** Listed apps that are not on this phone, other than those that were just uninstalled from it. */

@@ -20,7 +20,7 @@ interface LoadedConversation {
 }
 
 /** Stores each conversation's messages in chunks with keys `<conversation id>/<chunk index>`. Calls run in order. */
-export interface MessageRepository {
+interface MessageRepository {
   /** Returns the messages oldest first. */
   readMessages: (conversationId: string) => Promise<Message[]>;
   /** Returns the messages of up to `PAGE_CHUNK_COUNT` chunks in storage order, without loading the conversation. */

@@ -6,7 +6,7 @@ import { getActionTimestamp } from '../timestamps';
 import { sessionSchema, type Message, type Session } from './schemas';
 
 /** Keeps a pasted draft below the 2 MB limit of a stored value. */
-export const MAX_DRAFT_LENGTH = 100_000;
+const MAX_DRAFT_LENGTH = 100_000;
 
 export interface PrivateResult {
   result: AssistantResult;
