@@ -15,10 +15,10 @@ export interface StepSample {
 export interface StepCounterService {
   /** Resolves to whether the phone has a step counter. */
   checkSensor: () => Promise<boolean>;
-  /** Keeps the sensor active and samples it periodically, also in the background. Further calls have no effect. */
+  /** Keeps the sensor active and schedules background samples, which Android may withhold. It is idempotent. */
   startCounting: () => Promise<void>;
-  /** Resolves to the recent background samples and a current one, oldest first. */
+  /** Resolves to the recent background samples and, if the sensor reports one, a current sample, oldest first. */
   readSamples: () => Promise<StepSample[]>;
-  /** Emits every few seconds while the user walks. */
+  /** Emits every few seconds while the user walks, after `startCounting`. */
   onSample: Subscribe<StepSample>;
 }
