@@ -11,7 +11,7 @@ export interface TelephonyService {
   placeCall: (phoneNumber: string) => Promise<boolean>;
   /** Opens the contact's data row of `mimeType` in `packageName`. Resolves to `false` if there is no such row. */
   placeAppCall: (contactId: string, packageName: string, mimeType: string) => Promise<boolean>;
-  /** Resolves to the E.164 form of `phoneNumber` in the SIM's country, or `null` if it is not a valid number. */
+  /** Resolves to the E.164 form of `phoneNumber` in the SIM's country, or to `null` if it has none. */
   formatInternationalNumber: (phoneNumber: string) => Promise<string | null>;
   /** Rejects when no app handles `draft`. */
   openDraft: (draft: MessageDraft) => Promise<void>;
