@@ -1,4 +1,4 @@
-import { getParentPath } from '../../../src/domain/files/paths';
+import { getFileName, getParentPath, getVolumeRoot } from '../../../src/domain/files/paths';
 import type {
   DirectoryEntry,
   FileEncoding,
@@ -9,6 +9,7 @@ import type {
 import { convertToAsync, createState, type FakeState } from '../device';
 import {
   createFileError,
+  isAppDataPath,
   isSharedPath,
   MEMORY_CARD_ROOT,
   STORAGE_ROOT,
@@ -28,6 +29,8 @@ const SYSTEM_AND_APP_BYTES = 84e9;
 const MEMORY_CARD_BYTES = 32e9;
 const COPY_BLOCK_COUNT = 10;
 const BASE64_CHUNK_LENGTH = 3 * 4096;
+const MAX_NAME_BYTES = 255;
+const INVALID_FAT_CHARACTER_PATTERN = /["*:<>?\\|\p{Cc}]/u;
 
 export interface FakeFileOperations extends FileSystemService {
   /** While set, every write and copy rejects with `diskFull`. */
@@ -56,6 +59,12 @@ function toDirectoryEntry({ path, name, isDirectory, size, modifiedAt }: FileNod
   return { path, name, isDirectory, size, modifiedAt };
 }
 
+function assertValidName(path: string): void {
+  const name = getFileName(path);
+  if (new TextEncoder().encode(name).length > MAX_NAME_BYTES) throw createFileError('failed', path);
+  if (isSharedPath(path) && INVALID_FAT_CHARACTER_PATTERN.test(name)) throw createFileError('permissionDenied', path);
+}
+
 export function createFileOperations(getTree: () => FileTree, hasPermission: () => boolean): FakeFileOperations {
   const isDiskFull = createState(false);
   const latencyMs = createState(0);
@@ -70,6 +79,7 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
   }
 
   function assertAccessible(path: string): void {
+    if (isAppDataPath(path)) throw createFileError('permissionDenied', path);
     if (isSharedPath(path) && !hasPermission() && !getTree().findNode(path)?.isOwnedByApp)
       throw createFileError('permissionDenied', path);
   }
@@ -81,12 +91,13 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
 
   function assertCreatable(path: string, replacedNode?: FileNode): void {
     getNode(getParentPath(path), 'directory');
+    assertValidName(path);
     const existingNode = getTree().findNode(path);
     if (existingNode && existingNode !== replacedNode) throw createFileError('alreadyExists', path);
   }
 
-  function createFile(file: FakeFile, replacedNode?: FileNode): void {
-    assertCreatable(file.path, replacedNode);
+  function createFile(file: FakeFile): void {
+    assertCreatable(file.path);
     if (isDiskFull.get()) throw createFileError('diskFull', file.path);
     getTree().putFile(file);
   }
@@ -112,24 +123,19 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
     }),
     async listDirectory(path) {
       await waitForLatency();
-      return Array.from(getNode(path, 'directory').children, toDirectoryEntry);
+      // The order is unspecified, so it differs from the order in which tests create the files.
+      return Array.from(getNode(path, 'directory').children, toDirectoryEntry).reverse();
     },
     stat: convertToAsync(path => toDirectoryEntry(getNode(path))),
     exists: convertToAsync(path => getTree().findNode(path) !== undefined),
     readFile: async (path, encoding) => encodeBytes(await readBytes(path), encoding),
-    readChunk: async (path, offset, length) => encodeBytes(await readBytes(path, offset, length), 'base64'),
+    async readChunk(path, offset, length) {
+      if (offset >= getNode(path, 'file').size) throw createFileError('failed', path);
+      return encodeBytes(await readBytes(path, offset, length), 'base64');
+    },
     writeFile: convertToAsync((path, content, encoding) =>
       createFile({ path, content: decodeContent(content, encoding) }),
     ),
-    async appendFile(path, content, encoding) {
-      const existingNode = getTree().findNode(path);
-      const head = existingNode ? await readBytes(path) : new Uint8Array();
-      const tail = decodeContent(content, encoding);
-      const bytes = new Uint8Array(head.length + tail.length);
-      bytes.set(head);
-      bytes.set(tail, head.length);
-      createFile({ path, content: bytes }, existingNode);
-    },
     async copyFile(sourcePath, destinationPath, { signal, onProgress } = {}) {
       const { content, size, modifiedAt } = getNode(sourcePath, 'file');
       for (let blockCount = 1; blockCount <= COPY_BLOCK_COUNT; blockCount++) {
@@ -143,6 +149,10 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
       const node = getNode(sourcePath);
       assertCreatable(destinationPath, node);
       if (destinationPath.startsWith(`${sourcePath}/`)) throw createFileError('failed', destinationPath);
+      if (getVolumeRoot(sourcePath) !== getVolumeRoot(destinationPath)) {
+        if (node.isDirectory) throw createFileError('failed', sourcePath);
+        if (isDiskFull.get()) throw createFileError('diskFull', destinationPath);
+      }
       getTree().moveNode(node, destinationPath);
     }),
     removePath: convertToAsync(path => getTree().removeNode(getNode(path))),
@@ -153,6 +163,7 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
     }),
     makeDirectory: convertToAsync(path => {
       assertAccessible(path);
+      assertValidName(path);
       getTree().makeDirectory(path);
     }),
     // FNV-1a with the size. Files without content are therefore duplicates when their sizes are equal.

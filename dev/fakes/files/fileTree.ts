@@ -1,9 +1,11 @@
-import { getFileName, getParentPath } from '../../../src/domain/files/paths';
+import { getFileName, getParentPath, getVolumeRoot } from '../../../src/domain/files/paths';
 import type { DirectoryEntry, FileError, FileErrorCode } from '../../../src/services/files/fileSystem';
 import { createEmitter } from '../device';
 
 export const STORAGE_ROOT = '/storage/emulated/0';
 export const MEMORY_CARD_ROOT = '/storage/3A1F-08C2';
+
+const APP_DATA_PATTERN = /^\/storage\/(?:emulated\/)?[^/]+\/Android\/(?:data|obb)(?:\/|$)/i;
 
 /** Text, bytes, or a function that fetches the bytes on each read. */
 export type FakeFileContent = string | Uint8Array | (() => Promise<Uint8Array>);
@@ -34,6 +36,11 @@ export function createFileError(code: FileErrorCode, path: string): FileError {
 
 export function isSharedPath(path: string): boolean {
   return path.startsWith('/storage/');
+}
+
+/** Android denies these directories and omits them from its index, even with the files permission. */
+export function isAppDataPath(path: string): boolean {
+  return APP_DATA_PATTERN.test(path);
 }
 
 /** An in-memory directory tree that ignores case, as Android's shared storage does. */
@@ -91,9 +98,11 @@ export class FileTree {
   moveNode(node: FileNode, destinationPath: string): void {
     const listSubtree = (root: FileNode): FileNode[] => [root, ...[...root.children].flatMap(listSubtree)];
     const movedNodes = listSubtree(node);
+    const keepsIds = getVolumeRoot(node.path) === getVolumeRoot(destinationPath);
     this.removeNode(node);
     for (const movedNode of movedNodes) {
-      this.insertNode({ ...movedNode, path: destinationPath + movedNode.path.slice(node.path.length) });
+      const path = destinationPath + movedNode.path.slice(node.path.length);
+      this.insertNode({ ...movedNode, path }, keepsIds ? movedNode.id : undefined);
     }
   }
 
@@ -101,15 +110,16 @@ export class FileTree {
     this.usedBytes[path.startsWith(MEMORY_CARD_ROOT) ? 'memoryCard' : 'internal'] += byteCount;
   }
 
-  private insertNode(fields: Omit<FileNode, 'children' | 'id' | 'name'>): FileNode {
+  private insertNode(fields: Omit<FileNode, 'children' | 'id' | 'name'>, id = this.sharedFilesById.length): FileNode {
     const { path, isDirectory, size, modifiedAt } = fields;
     const node: FileNode = { ...fields, id: 0, name: getFileName(path), children: new Set() };
     if (path !== '') this.makeDirectory(getParentPath(path), modifiedAt).children.add(node);
     this.nodesByPath.set(path.toLowerCase(), node);
     this.addUsedBytes(path, size);
-    if (!isDirectory && isSharedPath(path)) {
-      node.id = this.sharedFilesById.push(node) - 1;
-      this.changes.emit(node.id);
+    if (!isDirectory && isSharedPath(path) && !isAppDataPath(path)) {
+      node.id = id;
+      this.sharedFilesById[id] = node;
+      this.changes.emit(id);
     }
     return node;
   }

@@ -1,29 +1,8 @@
-import type {
-  CopyOptions,
-  FileEncoding,
-  FileError,
-  FileErrorCode,
-  FileSystemService,
-} from '../../services/files/fileSystem';
+import type { CopyOptions, FileEncoding, FileSystemService } from '../../services/files/fileSystem';
 import type { Spec } from '../specs/NativeFileSystem';
+import { throwFileError } from './fileErrors';
 
 export type FileSystemLibrary = typeof import('@dr.pogodin/react-native-fs');
-
-// The library reports every failure to open a file as ENOENT, with the real errno later in the message.
-// The Kotlin module's code is the class name of a java.nio exception, whose message has no errno.
-const ERROR_PATTERNS: [FileErrorCode, RegExp][] = [
-  ['alreadyExists', /^FileAlreadyExistsException|EEXIST/],
-  ['diskFull', /ENOSPC|EDQUOT|No space left on device/],
-  ['permissionDenied', /^AccessDeniedException|EACCES|EPERM|EROFS|Operation not permitted|Read-only file system/],
-  ['notFound', /^NoSuchFileException|ENOENT|does not exist/],
-];
-
-function throwFileError(cause: unknown): never {
-  const message = cause instanceof Error ? cause.message : String(cause);
-  const description = `${(cause as { code?: string } | null)?.code} ${message}`;
-  const code = ERROR_PATTERNS.find(([, pattern]) => pattern.test(description))?.[0] ?? 'failed';
-  throw Object.assign(new Error(message, { cause }), { code }) satisfies FileError;
-}
 
 /** The library opens a stream with `Uri.parse(path)`, which takes the text before any colon as a scheme. */
 function toFileUri(path: string): string {
@@ -32,18 +11,19 @@ function toFileUri(path: string): string {
 }
 
 /**
- * `nativeModule` lists, hashes, copies and moves: the library works on the thread of all modules, cannot stop a copy,
- * and its move overwrites the destination and deletes the source of an unflushed copy.
+ * `nativeModule` lists, hashes, copies, moves and creates directories: the library works on the thread of all modules
+ * and cannot stop a copy, its move overwrites the destination and deletes the source of an unflushed copy, and its
+ * `mkdir` reports no errno and accepts an existing file.
  */
 export function createFileSystemService(library: FileSystemLibrary, nativeModule: Spec): FileSystemService {
   let copyCount = 0;
   const pendingWritePaths = new Set<string>();
 
   async function writeFile(path: string, content: string, encoding: FileEncoding): Promise<void> {
-    if (pendingWritePaths.has(path)) throw new Error(`EEXIST: ${path} is being written`);
+    if (pendingWritePaths.has(path)) throw new Error(`${path}: EEXIST (a write is pending)`);
     pendingWritePaths.add(path);
     try {
-      if (await library.exists(path)) throw new Error(`EEXIST: ${path} already exists`);
+      if (await library.exists(path)) throw new Error(`${path}: EEXIST`);
       await library.writeFile(toFileUri(path), content, encoding).catch(async (error: unknown) => {
         if (await library.exists(path)) await library.unlink(path);
         throw error;
@@ -85,7 +65,7 @@ export function createFileSystemService(library: FileSystemLibrary, nativeModule
   async function removePath(path: string): Promise<void> {
     await library.unlink(path);
     // The library ignores the result of File.delete().
-    if (await library.exists(path)) throw new Error(`EACCES: ${path} was not deleted`);
+    if (await library.exists(path)) throw new Error(`${path}: EACCES (not deleted)`);
   }
 
   return {
@@ -101,14 +81,12 @@ export function createFileSystemService(library: FileSystemLibrary, nativeModule
     readFile: (path, encoding) => library.readFile(toFileUri(path), encoding).catch(throwFileError),
     readChunk: (path, offset, length) => library.read(toFileUri(path), length, offset, 'base64').catch(throwFileError),
     writeFile: (path, content, encoding) => writeFile(path, content, encoding).catch(throwFileError),
-    appendFile: (path, content, encoding) =>
-      library.appendFile(toFileUri(path), content, encoding).catch(throwFileError),
     copyFile: (sourcePath, destinationPath, options = {}) =>
       copyFile(sourcePath, destinationPath, options).catch(throwFileError),
     movePath: (sourcePath, destinationPath) => movePath(sourcePath, destinationPath).catch(throwFileError),
     removePath: path => removePath(path).catch(throwFileError),
     removeEmptyDirectory: path => nativeModule.removeEmptyDirectory(path).catch(throwFileError),
-    makeDirectory: path => library.mkdir(path).catch(throwFileError),
+    makeDirectory: path => nativeModule.makeDirectory(path).catch(throwFileError),
     hashFile: path => nativeModule.hashFile(path).catch(throwFileError),
   };
 }

@@ -29,6 +29,7 @@ export interface Spec extends TurboModule {
   copyFile: (copyId: string, sourcePath: string, destinationPath: string) => Promise<void>;
   cancelCopy: (copyId: string) => void;
   movePath: (sourcePath: string, destinationPath: string) => Promise<void>;
+  makeDirectory: (path: string) => Promise<void>;
   removeEmptyDirectory: (path: string) => Promise<void>;
   readonly onCopyProgress: CodegenTypes.EventEmitter<CopyProgress>;
 }

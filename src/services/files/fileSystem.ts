@@ -18,6 +18,7 @@ export interface StorageVolume {
   /** The system's name for the volume. */
   label: string;
   isPrimary: boolean;
+  /** Without the system partitions, so less than the advertised capacity. */
   totalBytes: number;
   freeBytes: number;
 }
@@ -50,6 +51,10 @@ export interface CopyOptions {
 export interface FileSystemService {
   getDirectories: () => KnownDirectories;
   listVolumes: () => Promise<StorageVolume[]>;
+  /**
+   * Resolves to all entries, in no order. One that cannot be inspected is listed as an empty file.
+   * Rejects with `permissionDenied` for `Android/data` and `Android/obb`.
+   */
   listDirectory: (path: string) => Promise<DirectoryEntry[]>;
   stat: (path: string) => Promise<DirectoryEntry>;
   exists: (path: string) => Promise<boolean>;
@@ -58,7 +63,6 @@ export interface FileSystemService {
   readChunk: (path: string, offset: number, length: number) => Promise<string>;
   /** Creates a file. Rejects with `alreadyExists` instead of overwriting, and leaves no partial file. */
   writeFile: (path: string, content: string, encoding: FileEncoding) => Promise<void>;
-  appendFile: (path: string, content: string, encoding: FileEncoding) => Promise<void>;
   /** Copies one file and flushes it. Rejects with `alreadyExists` instead of overwriting, and leaves no partial file. */
   copyFile: (sourcePath: string, destinationPath: string, options?: CopyOptions) => Promise<void>;
   /** Moves a file, or a directory within its volume. It never overwrites, and a failure leaves the source intact. */

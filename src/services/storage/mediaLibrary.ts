@@ -6,6 +6,7 @@ export interface PdfPage {
   height: number;
 }
 
+/** `publishFile` and `writePdf` reject with a `FileError`. */
 export interface MediaLibraryService {
   /**
    * Copies a private file into `relativeDirectory` of shared storage and resolves to the path of the copy.
