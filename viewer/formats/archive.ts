@@ -3,11 +3,15 @@ import type { ArchiveEntry } from '../../contracts/viewer';
 import { MAX_EXPANDED_BYTES } from '../../contracts/viewerLimits';
 import { DocumentError } from '../errors';
 
+type ChunkHandler = (chunk: Uint8Array, byteOffset: number) => void;
+
 export interface Archive {
   entries: ArchiveEntry[];
   hasEntry: (path: string) => boolean;
   /** The declared uncompressed size, or 0 for a missing entry. */
   getSize: (path: string) => number;
+  /** Passes an entry to `onChunk` as it is inflated. Rejects with any exception of `onChunk`. */
+  streamBytes: (path: string, onChunk: ChunkHandler) => Promise<void>;
   /** Inflates at most `maxByteCount` bytes of an entry. */
   readBytes: (path: string, maxByteCount?: number) => Promise<Uint8Array<ArrayBuffer>>;
   readText: (path: string, maxByteCount?: number) => Promise<string>;
@@ -33,22 +37,26 @@ function getDeclaredSize(entry?: ZipEntry): number {
   return (entry?._data.uncompressedSize ?? 0) >>> 0;
 }
 
-/** Stops at the declared size, so that a false header cannot exhaust memory. */
-function inflateEntry(entry: ZipEntry, maxByteCount: number): Promise<Uint8Array<ArrayBuffer>> {
+/** Stops at `maxByteCount`, and at the declared size, so that a false header cannot exhaust memory. */
+function inflateEntry(entry: ZipEntry, onChunk: ChunkHandler, maxByteCount = Infinity): Promise<void> {
   const declaredSize = getDeclaredSize(entry);
-  const bytes = new Uint8Array(Math.min(declaredSize, maxByteCount));
   let byteCount = 0;
   return new Promise((resolve, reject) => {
     const stream = entry.internalStream('uint8array');
     stream.on('data', chunk => {
-      if (byteCount < bytes.length) bytes.set(chunk.subarray(0, bytes.length - byteCount), byteCount);
-      byteCount += chunk.length;
-      if (byteCount <= bytes.length) return;
+      try {
+        if (byteCount + chunk.length > declaredSize)
+          throw new DocumentError('corrupt', `entry exceeds its declared size of ${declaredSize} bytes`);
+        if (byteCount < maxByteCount) onChunk(chunk.subarray(0, maxByteCount - byteCount), byteCount);
+        byteCount += chunk.length;
+        if (byteCount <= maxByteCount) return;
+        resolve();
+      } catch (error) {
+        reject(error as Error);
+      }
       stream.pause();
-      if (byteCount <= declaredSize) resolve(bytes);
-      else reject(new DocumentError('corrupt', `entry exceeds its declared size of ${declaredSize} bytes`));
     });
-    stream.on('error', reject).on('end', () => resolve(bytes));
+    stream.on('error', reject).on('end', resolve);
     stream.resume();
   });
 }
@@ -67,15 +75,23 @@ export async function openArchive(bytes: Uint8Array): Promise<Archive> {
   if (expandedSize > MAX_EXPANDED_BYTES)
     throw new DocumentError('expandsTooLarge', `expanded size ${expandedSize} exceeds ${MAX_EXPANDED_BYTES} bytes`);
 
-  const readBytes: Archive['readBytes'] = async (path, maxByteCount = Infinity) => {
+  function getEntry(path: string): ZipEntry {
     const entry = entriesByPath.get(path);
     if (!entry) throw new Error(`archive has no entry ${path}`);
-    return inflateEntry(entry, maxByteCount);
+    return entry;
+  }
+
+  const readBytes: Archive['readBytes'] = async (path, maxByteCount = Infinity) => {
+    const entry = getEntry(path);
+    const content = new Uint8Array(Math.min(getDeclaredSize(entry), maxByteCount));
+    await inflateEntry(entry, (chunk, byteOffset) => content.set(chunk, byteOffset), maxByteCount);
+    return content;
   };
   return {
     entries: entries.filter(({ path }) => !path.startsWith('__MACOSX/')),
     hasEntry: path => entriesByPath.has(path),
     getSize: path => getDeclaredSize(entriesByPath.get(path)),
+    streamBytes: async (path, onChunk) => inflateEntry(getEntry(path), onChunk),
     readBytes,
     readText: async (path, maxByteCount) => new TextDecoder().decode(await readBytes(path, maxByteCount)),
   };

@@ -19,12 +19,27 @@ export function createSource(fields: Omit<DocumentSource, 'getArchive'>): Docume
   };
 }
 
+/** Fills one buffer of `size` bytes. `Response.arrayBuffer` joins chunks at the end, which takes twice the memory. */
+async function readStream(stream: ReadableStream<Uint8Array>, size: number): Promise<ArrayBuffer> {
+  const reader = stream.getReader({ mode: 'byob' });
+  let buffer = new ArrayBuffer(size);
+  for (let byteCount = 0; byteCount < size; ) {
+    const { value, done } = await reader.read(new Uint8Array(buffer, byteCount));
+    if (done) throw new Error(`document ended after ${byteCount} of ${size} bytes`);
+    buffer = value.buffer;
+    byteCount += value.length;
+  }
+  return buffer;
+}
+
 export async function loadSource(request: OpenRequest): Promise<DocumentSource> {
   const { documentUrl: url, fileName, mimeType, locale, entryPaths = [] } = request;
   const response = await fetch(url);
   if (!response.ok) throw new Error(`document request returned status ${response.status}`);
-  assertSizeAllowed(Number(response.headers.get('Content-Length')));
-  let source = createSource({ bytes: new Uint8Array(await response.arrayBuffer()), fileName, mimeType, locale, url });
+  const size = Number(response.headers.get('Content-Length'));
+  assertSizeAllowed(size);
+  const buffer = await (size > 0 && response.body ? readStream(response.body, size) : response.arrayBuffer());
+  let source = createSource({ bytes: new Uint8Array(buffer), fileName, mimeType, locale, url });
   for (const entryPath of entryPaths) {
     const archive = await source.getArchive();
     assertSizeAllowed(archive.getSize(entryPath));

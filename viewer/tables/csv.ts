@@ -1,4 +1,6 @@
 import Papa from 'papaparse';
+import { CHUNK_BYTES, decodeTextChunks } from '../text/decodeText';
+import type { TableOutput } from './types';
 
 /** In order of precedence: a file that splits evenly at both semicolons and commas has decimal commas. */
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -48,7 +50,7 @@ function parseRows(text: string, delimiter?: string): { rows: string[][]; lastRo
 }
 
 /** Yields rows in batches as `chunks` complete them. The first chunk decides the delimiter. Values stay as typed. */
-export function* parseCsv(chunks: Iterable<string>): Generator<string[][]> {
+function* parseCsv(chunks: Iterable<string>): Generator<string[][]> {
   let delimiter: string | undefined;
   let text = '';
   let carriedLength = 0;
@@ -69,4 +71,19 @@ export function* parseCsv(chunks: Iterable<string>): Generator<string[][]> {
     yield rows.slice(0, -1);
   }
   yield parseRows(text, delimiter).rows;
+}
+
+export function readCsv(bytes: Uint8Array, output: TableOutput, chunkByteCount = CHUNK_BYTES): void {
+  const addRow = output.addSheet('');
+
+  function* consumeChunks(): Generator<string> {
+    let byteCount = 0;
+    for (const text of decodeTextChunks(bytes, chunkByteCount)) {
+      output.releaseBytes((byteCount += chunkByteCount));
+      output.reportProgress(byteCount / bytes.length);
+      yield text;
+    }
+  }
+
+  for (const rows of parseCsv(consumeChunks())) rows.forEach(row => addRow(row));
 }

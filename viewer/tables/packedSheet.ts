@@ -1,4 +1,5 @@
 import { clampNumber, memoizeByKey } from '../utilities';
+import type { BlockEncoder } from './blockEncoder';
 import { findCommonLength } from './csv';
 import { ROWS_PER_BLOCK, type GridSheet } from './types';
 
@@ -8,20 +9,27 @@ const MIN_COLUMN_WIDTH = 56;
 const MAX_COLUMN_WIDTH = 260;
 const MAX_TITLE_ROW_COUNT = 20;
 
-/** Rows as JSON strings of `ROWS_PER_BLOCK` each: a fraction of the memory of arrays, and quick to send from a worker. */
+/** Rows as UTF-8 JSON in blocks of `ROWS_PER_BLOCK`: a fraction of the memory of arrays, and transferable. */
 export interface PackedSheet {
   name: string;
   rowCount: number;
   columnLengths: number[];
-  blocks: string[];
+  blocks: Uint8Array<ArrayBuffer>[];
 }
 
 export class SheetPacker {
-  private readonly blocks: string[] = [];
+  private readonly name: string;
+  private readonly encoder: BlockEncoder;
+  private readonly blocks: PackedSheet['blocks'] = [];
   private readonly columnLengths: number[] = [];
   private pendingRows: string[][] = [];
   private addedRowCount = 0;
   private rowCount = 0;
+
+  constructor(name: string, encoder: BlockEncoder) {
+    this.name = name;
+    this.encoder = encoder;
+  }
 
   addRow(row: string[]): void {
     this.pendingRows.push(row);
@@ -32,19 +40,14 @@ export class SheetPacker {
       if (length > (this.columnLengths[column] ?? 0)) this.columnLengths[column] = length;
     }
     if (this.pendingRows.length < ROWS_PER_BLOCK) return;
-    this.blocks.push(JSON.stringify(this.pendingRows));
+    this.blocks.push(this.encoder.encodeRows(this.pendingRows));
     this.pendingRows = [];
   }
 
-  /** Removes and returns the complete blocks. `getSheet` then has only the blocks that follow them. */
-  takeBlocks(): string[] {
-    return this.blocks.splice(0);
-  }
-
   /** Omits the empty rows and columns at the end. */
-  getSheet(name: string): PackedSheet {
-    const { rowCount, columnLengths } = this;
-    return { name, rowCount, columnLengths, blocks: [...this.blocks, JSON.stringify(this.pendingRows)] };
+  getSheet(): PackedSheet {
+    const { name, rowCount, columnLengths } = this;
+    return { name, rowCount, columnLengths, blocks: [...this.blocks, this.encoder.encodeRows(this.pendingRows)] };
   }
 }
 
@@ -59,7 +62,7 @@ function findHeaderRow(rows: string[][]): number {
 }
 
 export function unpackSheet({ name, rowCount, columnLengths, blocks }: PackedSheet): GridSheet {
-  const getBlock = memoizeByKey((blockIndex: number) => JSON.parse(blocks[blockIndex] ?? '[]') as string[][], 8);
+  const getBlock = memoizeByKey((blockIndex: number) => JSON.parse(new TextDecoder().decode(blocks[blockIndex]) || '[]') as string[][], 8);
   return {
     name,
     rowCount,

@@ -1,19 +1,21 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { decodeTextChunks } from '../text/decodeText';
+import { BlockEncoder } from './blockEncoder';
 import { formatCellReference, parseCellReference } from './cellReference';
-import { parseCsv } from './csv';
+import { readCsv } from './csv';
 import { SheetPacker, unpackSheet } from './packedSheet';
 
 function readSheet(text, chunkByteCount) {
-  const packer = new SheetPacker();
-  const blocks = [];
-  for (const rows of parseCsv(decodeTextChunks(Buffer.from(`\ufeff${text}`), chunkByteCount))) {
-    rows.forEach(row => packer.addRow(row));
-    blocks.push(...packer.takeBlocks());
-  }
-  const sheet = packer.getSheet('');
-  return unpackSheet({ ...sheet, blocks: [...blocks, ...sheet.blocks] });
+  const bytes = new TextEncoder().encode(`\ufeff${text}`);
+  const encoder = new BlockEncoder(bytes);
+  const packer = new SheetPacker('', encoder);
+  const output = {
+    addSheet: () => row => packer.addRow(row),
+    releaseBytes: byteCount => (encoder.releasedByteCount = byteCount),
+    reportProgress: () => {},
+  };
+  readCsv(bytes, output, chunkByteCount);
+  return unpackSheet(packer.getSheet());
 }
 
 function readRows(text, chunkByteCount) {
@@ -64,6 +66,15 @@ test('reads any table that a spreadsheet exports, wherever its chunks end', () =
     ),
     { seed: 6, numRuns: 300 },
   );
+});
+
+test('writes rows over the released part of the file only', () => {
+  const bytes = new TextEncoder().encode('0123456789abcdef');
+  const encoder = Object.assign(new BlockEncoder(bytes), { releasedByteCount: 10 });
+  const blocks = [encoder.encodeRows([['ñ']]), encoder.encodeRows([['b']])];
+  expect(blocks.map(block => new TextDecoder().decode(block))).toEqual(['[["ñ"]]', '[["b"]]']);
+  expect(blocks.map(block => block.buffer === bytes.buffer)).toEqual([true, false]);
+  expect(new TextDecoder().decode(bytes.subarray(10))).toBe('abcdef');
 });
 
 test('keeps quoted line breaks across chunks', () => {

@@ -15,6 +15,18 @@ export interface Sheet {
   getRow: (rowIndex: number) => string[];
 }
 
+export interface TableOutput {
+  /** Returns the function that appends a row to the new sheet. */
+  addSheet: (name: string) => (row: string[]) => void;
+  /** `progress` runs from 0 to about 1. */
+  reportProgress: (progress: number) => void;
+  /** Allows the first `byteCount` bytes of the file to be overwritten. */
+  releaseBytes: (byteCount: number) => void;
+}
+
+/** Parses a file, and writes its formatted values to `output`. */
+export type TableReader = (bytes: Uint8Array, locale: string, output: TableOutput) => Promise<void> | void;
+
 export interface MergedRange extends CellAddress {
   rowSpan: number;
   columnSpan: number;

@@ -2,7 +2,8 @@ import { analyse } from 'chardet';
 import { DocumentError } from '../errors';
 
 const SAMPLE_LENGTH = 8192;
-export const CHUNK_BYTES = 500_000;
+/** Small enough for what is parsed from a chunk to be collected in the young generation. */
+export const CHUNK_BYTES = 64_000;
 const MIN_CONFIDENCE = 50;
 /** chardet confuses the Latin code pages in short files, and `TextDecoder` has no UTF-32. */
 const IGNORED_ENCODING_PATTERN = /^(?:ISO-8859-[129]|windows-125[02478]|UTF-32.*)$/;
