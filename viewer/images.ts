@@ -1,4 +1,5 @@
-const TIFF_SIGNATURE_PATTERN = /^(?:II\*|MM.\*)/s;
+import { isTiff } from './formats/tiffPages';
+
 const METAFILE_WIDTH = 1200;
 
 async function encodeBitmap(bitmap: ImageBitmap | null): Promise<Blob> {
@@ -22,7 +23,7 @@ function loadBlob(blob: Blob): Promise<HTMLImageElement> {
 /** Decodes the browser's own image formats, TIFF, WMF and EMF. An SVG in an image element runs no script. */
 export async function loadImage(bytes: Uint8Array<ArrayBuffer>): Promise<HTMLImageElement> {
   const header = new TextDecoder().decode(bytes.subarray(0, 64));
-  if (TIFF_SIGNATURE_PATTERN.test(header)) {
+  if (isTiff(bytes)) {
     const { tiff } = await import('@silurus/ooxml/tiff');
     return loadBlob(await encodeBitmap(await tiff.render(bytes)));
   }

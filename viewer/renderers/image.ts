@@ -1,17 +1,9 @@
-import { DocumentError } from '../errors';
+import { isTiff } from '../formats/tiffPages';
 import { loadImage } from '../images';
 import type { DocumentModel, DocumentSource } from '../types';
 import { createPagedModel } from '../views/pagedView';
 
-/** Android decodes formats that its WebView does not, such as HEIC and DNG, and serves them as JPEG. */
-async function loadTranscodedImage(url?: string): Promise<HTMLImageElement> {
-  const response = url ? await fetch(`${url}?format=jpeg`) : null;
-  if (!response?.ok) throw new DocumentError('corrupt', 'image cannot be transcoded');
-  return loadImage(new Uint8Array(await response.arrayBuffer()));
-}
-
-export async function renderImage({ bytes, fileName, url }: DocumentSource): Promise<DocumentModel> {
-  const image = await loadImage(bytes).catch(() => loadTranscodedImage(url));
+function createImageModel(image: HTMLImageElement, fileName: string): DocumentModel {
   image.alt = fileName;
   const size = { width: image.naturalWidth, height: image.naturalHeight };
   return createPagedModel({
@@ -21,4 +13,20 @@ export async function renderImage({ bytes, fileName, url }: DocumentSource): Pro
     getParagraphs: () => [],
     createLayer: () => image,
   });
+}
+
+async function decodeImage(source: DocumentSource): Promise<DocumentModel> {
+  if (isTiff(source.bytes)) return (await import('./tiff')).renderTiff(source);
+  return createImageModel(await loadImage(source.bytes), source.fileName);
+}
+
+export async function renderImage(source: DocumentSource): Promise<DocumentModel> {
+  try {
+    return await decodeImage(source);
+  } catch (error) {
+    // Android decodes formats that its WebView does not, such as HEIC and DNG, and serves them as JPEG.
+    const response = source.url ? await fetch(`${source.url}?format=jpeg`).catch(() => null) : null;
+    if (response?.headers.get('Content-Type') !== 'image/jpeg') throw error;
+    return createImageModel(await loadImage(new Uint8Array(await response.arrayBuffer())), source.fileName);
+  }
 }
