@@ -4,7 +4,7 @@ import { languageSchema } from './language';
 const indexSchema = z.int().nonnegative();
 
 /** A section is a page, a slide, a chapter, or a block of rows or lines. */
-export const positionSchema = z.object({
+const positionSchema = z.object({
   sectionIndex: indexSchema,
   /** From 0 at the start of the section to 1 at its end. */
   fraction: z.number(),

@@ -5,20 +5,25 @@ import { loadRenderer } from './formats/registry';
 import { loadSource } from './formats/source';
 import { postToHost } from './host';
 import { collectText } from './text/documentText';
+import { GrowingText } from './text/growingText';
 import { findMatches } from './text/search';
 import { findSentence, type Sentence } from './text/sentences';
-import type { DocumentModel, DocumentView, HighlightKind, TextRange } from './types';
+import type { DocumentModel, DocumentView, HighlightKind, TextPoint, TextRange } from './types';
 import { createReadingView } from './views/readingView';
 
 const START_POSITION: Position = { sectionIndex: 0, fraction: 0 };
+const START_POINT: TextPoint = { sectionIndex: 0, start: 0 };
 const POSITION_REPORT_DELAY_MS = 80;
 
 /** The one document of the page: its current view, search and spoken sentence. */
 export class ViewerSession {
-  /** Resolves when the whole document is parsed and shown. */
-  private readonly loading = Promise.withResolvers<DocumentModel>();
+  private readonly text = new GrowingText();
   private readonly highlights = new Map<HighlightKind, TextRange[]>();
+  /** The whole document, or its latest preview. */
+  private model?: DocumentModel;
   private view?: DocumentView;
+  /** The position at which the document opens. It applies to each new model until the user moves. */
+  private savedPosition?: Position;
   private isReadingView = false;
   private reportTimeoutId?: ReturnType<typeof setTimeout>;
   private searchController?: AbortController;
@@ -36,16 +41,21 @@ export class ViewerSession {
     const format = await detectFormat(source);
     if (format === 'zip') return postToHost({ type: 'archiveListed', entries: (await source.getArchive()).entries });
 
-    let hasUserMoved = false;
-    for (const type of ['pointerdown', 'wheel']) addEventListener(type, () => (hasUserMoved = true), { once: true });
+    this.savedPosition = request.position;
+    for (const type of ['pointerdown', 'wheel'])
+      addEventListener(type, () => (this.savedPosition = undefined), { once: true });
     const showModel = async (model: DocumentModel): Promise<void> => {
-      await this.showView(model, (hasUserMoved ? this.view?.getPosition() : null) ?? request.position);
+      await this.showView(model, this.savedPosition ?? this.view?.getPosition());
       postToHost({ type: 'opened', layout: model.layout });
     };
     const renderDocument = await loadRenderer(format);
-    const model = await renderDocument(source, showModel);
+    const model = await renderDocument(source, (preview, isExtension) => {
+      this.text.addPreview(preview);
+      return isExtension ? this.extendView(preview) : showModel(preview);
+    });
     await showModel(model);
-    this.loading.resolve(model);
+    this.savedPosition = undefined;
+    this.text.finishLoading(model);
     // A damaged outline does not make the document unreadable.
     const outline = await Promise.resolve(model.getOutline?.() ?? []).catch(() => []);
     postToHost({ type: 'loaded', outline });
@@ -57,6 +67,7 @@ export class ViewerSession {
   }
 
   async goToNumber(number: number): Promise<void> {
+    this.savedPosition = undefined;
     await this.view?.navigation?.goToNumber(number);
     this.reportPosition();
   }
@@ -69,17 +80,20 @@ export class ViewerSession {
 
   async setReadingView(isReadingView: boolean): Promise<void> {
     this.isReadingView = isReadingView;
-    await this.showView(await this.loading.promise, this.view?.getPosition());
+    if (this.model) await this.showView(this.model, this.view?.getPosition());
   }
 
-  async getText(maxLength: number): Promise<PageReply> {
-    return collectText(await this.loading.promise, maxLength);
+  getText(maxLength: number): Promise<PageReply> {
+    return this.text.runQuery(
+      source => collectText(source, maxLength),
+      reply => reply.isTruncated === true,
+    );
   }
 
   async findText(query: string): Promise<void> {
     this.searchController?.abort();
     const { signal } = (this.searchController = new AbortController());
-    const matches = await findMatches(await this.loading.promise, query, signal);
+    const matches = await findMatches(await this.text.waitUntilLoaded(), query, signal);
     if (signal.aborted) return;
     const { sectionIndex } = this.view?.getPosition() ?? START_POSITION;
     this.setHighlights('match', matches);
@@ -99,11 +113,13 @@ export class ViewerSession {
 
   async moveSentence(step: SentenceStep): Promise<PageReply> {
     const requestNumber = ++this.sentenceRequestCount;
-    const model = await this.loading.promise;
-    const documentStart = { sectionIndex: 0, start: 0 };
-    const origin = this.sentence ?? (await this.view?.navigation?.getFirstVisiblePoint()) ?? documentStart;
-    let sentence = await findSentence(model, origin, step);
-    if (!sentence && step < 1) sentence = await findSentence(model, documentStart, 0);
+    // Reading starts at the saved position, which a preview may not reach.
+    if (!this.model || (this.savedPosition?.sectionIndex ?? 0) >= this.model.sectionCount)
+      await this.text.waitUntilLoaded();
+    this.savedPosition = undefined;
+    const origin = this.sentence ?? (await this.view?.navigation?.getFirstVisiblePoint()) ?? START_POINT;
+    let sentence = await this.findSentence(origin, step);
+    if (!sentence && step < 1) sentence = await this.findSentence(START_POINT, 0);
     if (requestNumber === this.sentenceRequestCount) {
       this.sentence = sentence;
       this.focusRange('sentence', sentence);
@@ -117,7 +133,25 @@ export class ViewerSession {
     this.setHighlights('sentence', []);
   }
 
+  private async findSentence(origin: TextPoint, step: SentenceStep): Promise<Sentence | null> {
+    const { sentence } = await this.text.runQuery(
+      async source => ({ sentence: await findSentence(source, origin, step), source }),
+      // No later section has a sentence that precedes `origin`.
+      result => result.sentence !== null || (step < 0 && origin.sectionIndex < result.source.sectionCount),
+    );
+    return sentence;
+  }
+
+  private async extendView(model: DocumentModel): Promise<void> {
+    const { savedPosition } = this;
+    this.model = model;
+    this.view?.appendSections?.(model.sectionCount);
+    if (savedPosition && savedPosition.sectionIndex < model.sectionCount) await this.setPosition(savedPosition);
+    else this.reportPosition();
+  }
+
   private async showView(model: DocumentModel, position = START_POSITION): Promise<void> {
+    this.model = model;
     const container = createElement('div', 'view');
     const reportPosition = (): void => this.reportPosition();
     this.view?.destroy();

@@ -42,6 +42,8 @@ export interface DocumentView {
   /** Resolves once the content at `position` is drawn. */
   setPosition: (position: Position) => Promise<void>;
   destroy: () => void;
+  /** Appends sections until there are `sectionCount`, and keeps the position and the zoom. */
+  appendSections?: (sectionCount: number) => void;
   /** Absent for media. */
   navigation?: ViewNavigation;
 }
@@ -62,8 +64,8 @@ export interface DocumentModel extends TextSource {
   getOutline?: () => Promise<OutlineEntry[]> | OutlineEntry[];
 }
 
+/** `isExtension` says that `preview` only adds sections to the previous one, whose functions can draw them too. */
+export type PreviewHandler = (preview: DocumentModel, isExtension?: boolean) => Promise<void>;
+
 /** Parses one format. A renderer of large files first passes their beginning to `showPreview`. */
-export type Renderer = (
-  source: DocumentSource,
-  showPreview: (preview: DocumentModel) => Promise<void>,
-) => Promise<DocumentModel> | DocumentModel;
+export type Renderer = (source: DocumentSource, showPreview: PreviewHandler) => Promise<DocumentModel> | DocumentModel;

@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test as base, expect } from '@playwright/test';
+import { PNG } from 'pngjs';
 import { createSampleBytes } from '../../dev/samples/documents';
 import { createEpubFromChapters } from '../../dev/samples/documents/epub';
 import { createDocx, createPptx, createXlsx } from '../../dev/samples/documents/ooxml';
 import { createOdfPackage, createOdt } from '../../dev/samples/documents/openDocument';
 import { createPdf } from '../../dev/samples/documents/pdf';
 import { startViewerServer, ViewerDriver } from '../../dev/web/viewerDriver';
+import { createTiff } from '../support/createTiff';
 import { encryptOfficeFile } from '../support/encryptOfficeFile';
 
 /** 8 × 4 red pixels, compressed with LZW. */
@@ -70,13 +72,30 @@ test('extracts and highlights the text of each paged and flowing format @viewer'
   }
 });
 
-test('shows Markdown and TIFF @viewer', async ({ viewer, page }) => {
+test('shows Markdown @viewer', async ({ viewer }) => {
   const markdown =
     '\ufeff# Trip\r\n\r\n- [x] **Tent**\r\n- [ ] Stove\r\n\r\n## Costs\r\n\r\n| Item | € |\r\n|-|-|\r\n| Bus | 12 |';
   expect((await loadFile(viewer, 'trip.md', markdown)).outline.map(({ title }) => title)).toEqual(['Trip', 'Costs']);
   expect(await viewer.readText()).toBe('Trip\n☑ Tent\n☐ Stove\nCosts\nItem\t€\nBus\t12');
-  await loadFile(viewer, 'scan.tif', Buffer.from(TIFF_BASE64, 'base64'));
-  await expect(page.getByRole('img')).toHaveJSProperty('naturalWidth', 8);
+});
+
+test('shows every page of a TIFF, or refuses the file @viewer', async ({ viewer, page }) => {
+  async function readPageColor(pageIndex) {
+    const { data, width, height } = PNG.sync.read(
+      await page.locator(`[data-index="${pageIndex}"] canvas`).screenshot(),
+    );
+    const offset = 4 * ((height >> 1) * width + (width >> 1));
+    return [...data.subarray(offset, offset + 3)];
+  }
+  await loadFile(viewer, 'photo.tif', Buffer.from(TIFF_BASE64, 'base64'));
+  expect(await readPageColor(0)).toEqual([255, 0, 0]);
+  await loadFile(viewer, 'fax.tif', createTiff([{ gray: 10 }, { gray: 20 }, { gray: 30 }]));
+  expect(await readPageColor(0)).toEqual([10, 10, 10]);
+  await viewer.postMessage({ type: 'goToNumber', number: 3 });
+  await waitForIndicator(viewer, { unit: 'page', number: 3, count: 3 });
+  expect(await readPageColor(2)).toEqual([30, 30, 30]);
+  for (const pages of [[{}, { fields: { 259: 7 } }], [{ fields: { 258: 16 } }]])
+    await expect(loadFile(viewer, 'scan.tif', createTiff(pages))).rejects.toThrow('unsupported');
 });
 
 test('asks for the password of an Office file until it is right @viewer', async ({ viewer }) => {
@@ -97,11 +116,20 @@ test('asks for the password of an Office file until it is right @viewer', async 
   }
 });
 
-test('shows the first page of a long DOCX before the rest is parsed @viewer', async ({ viewer, page }) => {
+test('shows and reads the beginning of a long DOCX before the rest is laid out @viewer', async ({ viewer, page }) => {
   const blocks = Array.from({ length: 6000 }, (_, index) => `Entry ${index} of the maintenance log`);
   await viewer.openFile({ name: 'log.docx', content: await createDocx({ title: 'Log', subtitle: '', blocks }) });
   expect((await viewer.takeMessage('positionChanged')).indicator.count).toBeLessThanOrEqual(2);
   await expect(page.locator('.page').first()).toContainText('Entry 0 of the maintenance log');
+  for (const [request, expectedText] of [
+    [{ type: 'moveSentence', step: 0 }, 'Log'],
+    [{ type: 'getText', maxLength: 12_000 }, 'Entry 300 of the maintenance log\nEntry 301'],
+  ]) {
+    await viewer.postMessage({ ...request, requestId: 1 });
+    expect((await viewer.takeMessage('replied', 'loaded')).text).toContain(expectedText);
+  }
+  await viewer.postMessage({ type: 'goToNumber', number: 10 });
+  await expect(page.locator('[data-index="9"] .page')).toContainText('of the maintenance log');
 });
 
 test('extracts right-to-left text in reading order @viewer', async ({ viewer }) => {

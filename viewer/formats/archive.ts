@@ -10,7 +10,7 @@ export interface Archive {
   hasEntry: (path: string) => boolean;
   /** The declared uncompressed size, or 0 for a missing entry. */
   getSize: (path: string) => number;
-  /** Passes an entry to `onChunk` as it is inflated. Rejects with any exception of `onChunk`. */
+  /** Passes an entry to `onChunk` as it is inflated. Rejects as `corrupt` if `onChunk` throws. */
   streamBytes: (path: string, onChunk: ChunkHandler) => Promise<void>;
   /** Inflates at most `maxByteCount` bytes of an entry. */
   readBytes: (path: string, maxByteCount?: number) => Promise<Uint8Array<ArrayBuffer>>;
@@ -46,13 +46,13 @@ function inflateEntry(entry: ZipEntry, onChunk: ChunkHandler, maxByteCount = Inf
     stream.on('data', chunk => {
       try {
         if (byteCount + chunk.length > declaredSize)
-          throw new DocumentError('corrupt', `entry exceeds its declared size of ${declaredSize} bytes`);
+          throw new Error(`entry exceeds its declared size of ${declaredSize} bytes`);
         if (byteCount < maxByteCount) onChunk(chunk.subarray(0, maxByteCount - byteCount), byteCount);
         byteCount += chunk.length;
         if (byteCount <= maxByteCount) return;
         resolve();
       } catch (error) {
-        reject(error as Error);
+        reject(new DocumentError('corrupt', (error as Error).message));
       }
       stream.pause();
     });

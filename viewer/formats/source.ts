@@ -23,7 +23,7 @@ export function createSource(fields: Omit<DocumentSource, 'getArchive'>): Docume
 async function readStream(stream: ReadableStream<Uint8Array>, size: number): Promise<ArrayBuffer> {
   const reader = stream.getReader({ mode: 'byob' });
   let buffer = new ArrayBuffer(size);
-  for (let byteCount = 0; byteCount < size; ) {
+  for (let byteCount = 0; byteCount < size;) {
     const { value, done } = await reader.read(new Uint8Array(buffer, byteCount));
     if (done) throw new Error(`document ended after ${byteCount} of ${size} bytes`);
     buffer = value.buffer;

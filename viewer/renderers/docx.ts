@@ -2,7 +2,7 @@ import { buildDocxTextLayer, DocxDocument, type DocxTextRunInfo, type HyperlinkT
 import { createElement, followLink } from '../dom';
 import { SOFT_HYPHEN } from '../text/documentText';
 import { findSourceText, getChartParagraphs, groupAdjacent, sortLogically, splitParagraphs } from '../text/runs';
-import type { DocumentModel, DocumentSource, Paragraph, Renderer } from '../types';
+import type { DocumentModel, DocumentSource, Paragraph, PreviewHandler, Renderer } from '../types';
 import { memoizeByKey } from '../utilities';
 import { createPagedModel, type PageSize } from '../views/pagedView';
 import { createPreviewDocument } from './docxPreview';
@@ -100,17 +100,14 @@ function createModel(docx: DocxDocument): DocumentModel {
   });
 }
 
-function loadDocx(source: DocumentSource): Promise<DocxDocument> {
+function loadDocx(source: DocumentSource, onLayoutPartial?: () => void): Promise<DocxDocument> {
   return loadOoxml(source, 'docx', (buffer, options) =>
-    DocxDocument.load(buffer, { ...options, progressiveLayout: true }),
+    DocxDocument.load(buffer, { ...options, progressiveLayout: true, onLayoutPartial }),
   );
 }
 
 /** The library parses a whole document before it lays out the first page, so a long one first shows a short copy. */
-async function showFirstPages(
-  source: DocumentSource,
-  showPreview: Parameters<Renderer>[1],
-): Promise<DocxDocument | null> {
+async function showFirstPages(source: DocumentSource, showPreview: PreviewHandler): Promise<DocxDocument | null> {
   const bytes = await createPreviewDocument(source);
   const preview = bytes && (await loadDocx({ ...source, bytes }));
   if (preview) await showPreview(createModel(preview));
@@ -118,10 +115,19 @@ async function showFirstPages(
 }
 
 export const renderDocx: Renderer = async (source, showPreview) => {
-  const preview = await showFirstPages(source, showPreview).catch(console.warn);
-  const docx = await loadDocx(source);
-  if (preview || !docx.layoutComplete) await showPreview(createModel(docx));
-  preview?.destroy();
+  let preview = await showFirstPages(source, showPreview).catch(console.warn);
+  let handleLayoutPartial = (): void => {};
+  const docx = await loadDocx(source, () => handleLayoutPartial());
+  let isShown = false;
+  handleLayoutPartial = () => {
+    if (docx.layoutComplete || (preview && docx.pageCount < preview.pageCount)) return;
+    showPreview(createModel(docx), isShown).catch(console.warn);
+    isShown = true;
+    preview?.destroy();
+    preview = null;
+  };
+  handleLayoutPartial();
   await docx.waitUntilLayoutComplete();
+  preview?.destroy();
   return createModel(docx);
 };

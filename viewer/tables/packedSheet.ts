@@ -62,7 +62,10 @@ function findHeaderRow(rows: string[][]): number {
 }
 
 export function unpackSheet({ name, rowCount, columnLengths, blocks }: PackedSheet): GridSheet {
-  const getBlock = memoizeByKey((blockIndex: number) => JSON.parse(new TextDecoder().decode(blocks[blockIndex]) || '[]') as string[][], 8);
+  const getBlock = memoizeByKey(
+    (blockIndex: number) => JSON.parse(new TextDecoder().decode(blocks[blockIndex]) || '[]') as string[][],
+    8,
+  );
   return {
     name,
     rowCount,

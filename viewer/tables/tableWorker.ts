@@ -33,7 +33,10 @@ function postEvent(event: TableEvent, transfer: Transferable[] = []): void {
 
 /** Copies the blocks, because posting a view would copy its whole buffer. */
 function postPreview(sheets: PackedSheet[]): void {
-  postEvent({ type: 'preview', sheets: sheets.map(sheet => ({ ...sheet, blocks: sheet.blocks.map(block => block.slice()) })) });
+  postEvent({
+    type: 'preview',
+    sheets: sheets.map(sheet => ({ ...sheet, blocks: sheet.blocks.map(block => block.slice()) })),
+  });
 }
 
 async function readSheets({ format, bytes, locale }: TableRequest): Promise<PackedSheet[]> {
@@ -49,8 +52,7 @@ async function readSheets({ format, bytes, locale }: TableRequest): Promise<Pack
       packers.push(packer);
       return row => {
         packer.addRow(row);
-        if (++rowCount === PREVIEW_ROW_COUNT && reportedProgress < MAX_PREVIEW_PROGRESS)
-          postPreview(getSheets());
+        if (++rowCount === PREVIEW_ROW_COUNT && reportedProgress < MAX_PREVIEW_PROGRESS) postPreview(getSheets());
       };
     },
     releaseBytes: byteCount => (encoder.releasedByteCount = byteCount),

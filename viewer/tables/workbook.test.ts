@@ -9,7 +9,11 @@ async function readFirstRow(bytes, locale, reader = readWorkbook) {
   return (await readTable(reader, bytes, locale))[0].rows[0];
 }
 
-describe.each([['xls', readWorkbook], ['xlsb', readWorkbook], ['xlsx', readXlsxValues]])('%s', (bookType, reader) => {
+describe.each([
+  ['xls', readWorkbook],
+  ['xlsb', readWorkbook],
+  ['xlsx', readXlsxValues],
+])('%s', (bookType, reader) => {
   test.each([
     ['en-US', ['3/4/2027', '3/4/2027 12:00', '1,250.50', '1.25', 'v1.2']],
     ['es-MX', ['4/3/2027', '4/3/2027 12:00', '1,250.50', '1.25', 'v1.2']],

@@ -88,7 +88,8 @@ test('scans the same elements wherever the chunks end', () => {
         onStart: (name, attributes) => name === 'i' && events.push(readKey(attributes)),
         onEnd: (name, content) => name === 'i' && events.push(content),
       });
-      for (let start = 0; start < xml.length; start += chunkLength) scanner.writeChunk(xml.slice(start, start + chunkLength));
+      for (let start = 0; start < xml.length; start += chunkLength)
+        scanner.writeChunk(xml.slice(start, start + chunkLength));
       scanner.finishDocument();
       expect(events).toEqual(values.flatMap(value => [value, value + value]));
     }),

@@ -37,7 +37,10 @@ function decodeCellText(text: string): string {
 }
 
 function createPartScanner(archive: Archive, reportProgress: (progress: number) => void): PartScanner {
-  const totalByteCount = archive.entries.reduce((total, { path, size }) => total + (path.endsWith('.xml') ? size : 0), 0);
+  const totalByteCount = archive.entries.reduce(
+    (total, { path, size }) => total + (path.endsWith('.xml') ? size : 0),
+    0,
+  );
   let byteCount = 0;
   return async (path, handlers) => {
     const [scanner, decoder] = [new XmlScanner(handlers), new TextDecoder()];
@@ -87,7 +90,8 @@ async function readFormatCodes(scanPart: PartScanner, path: string): Promise<str
     onStart(name, attributes) {
       if (['numFmts', 'cellStyleXfs', 'cellXfs', 'dxfs'].includes(name)) listName = name;
       const formatId = readAttribute(attributes, 'numFmtId');
-      if (listName === 'numFmts' && name === 'numFmt') customCodes.set(formatId, readAttribute(attributes, 'formatCode'));
+      if (listName === 'numFmts' && name === 'numFmt')
+        customCodes.set(formatId, readAttribute(attributes, 'formatCode'));
       if (listName === 'cellXfs' && name === 'xf')
         formatCodes.push(customCodes.get(formatId) || getBuiltInFormatCode(formatId));
     },

@@ -38,7 +38,7 @@ interface MountedSection {
 /** A scrolling column of sections. Only those near the viewport have content. */
 export class SectionList {
   readonly scroller: HTMLElement;
-  private readonly elements: HTMLElement[];
+  private readonly elements: HTMLElement[] = [];
   private readonly options: SectionListOptions;
   private readonly observer: IntersectionObserver;
   private readonly mountedSections = new Map<number, MountedSection>();
@@ -54,12 +54,7 @@ export class SectionList {
       root: this.scroller,
       rootMargin: '60% 0px',
     });
-    this.elements = Array.from({ length: options.sectionCount }, (_, sectionIndex) => {
-      const element = this.scroller.appendChild(createElement('div', 'section'));
-      element.dataset.index = String(sectionIndex);
-      options.sizePlaceholder(element, sectionIndex);
-      return element;
-    });
+    this.appendPlaceholders(options.sectionCount);
     document.adoptedStyleSheets = [highlightStyleSheet];
     container.append(this.scroller);
   }
@@ -101,6 +96,9 @@ export class SectionList {
     return {
       getPosition: () => this.getRequestedPosition() ?? this.getPosition(),
       setPosition: position => this.setPosition(position),
+      appendSections: sectionCount => {
+        for (const element of this.appendPlaceholders(sectionCount)) this.observer.observe(element);
+      },
       destroy: () => {
         this.observer.disconnect();
         for (const { controller } of this.mountedSections.values()) controller.abort();
@@ -134,6 +132,18 @@ export class SectionList {
         );
       },
     });
+  }
+
+  /** Returns the elements that it adds to reach `sectionCount`. */
+  private appendPlaceholders(sectionCount: number): HTMLElement[] {
+    const previousCount = this.elements.length;
+    for (let sectionIndex = previousCount; sectionIndex < sectionCount; sectionIndex++) {
+      const element = this.scroller.appendChild(createElement('div', 'section'));
+      element.dataset.index = String(sectionIndex);
+      this.options.sizePlaceholder(element, sectionIndex);
+      this.elements.push(element);
+    }
+    return this.elements.slice(previousCount);
   }
 
   /** Returns the last `setPosition` target until the list is scrolled. One near the end cannot reach the top. */
