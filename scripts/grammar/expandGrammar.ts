@@ -80,7 +80,9 @@ export function expandGrammar(language: Language, sampleCount: number): Expansio
             pattern,
             template,
             text,
-            isReachable: matchCommands(text, { ...context, previousIntent: intent })[0]?.intent === intent,
+            isReachable:
+              matchCommands(text, { ...context, previousIntent: intent === 'dialog.cancel' ? 'timer.set' : intent })[0]
+                ?.intent === intent,
           };
         });
       }),

@@ -7,6 +7,9 @@ import { addDueAt, type DueSlots } from './dueSlots';
 
 /** "Alarms for 7 and 7:30 tomorrow" gives two commands, which share the day. One with a single time is unchanged. */
 export function splitCommandByTime(command: Command, context: ParseContext): Command[] {
+  const { durationSeconds, addedSeconds } = command.slots;
+  if (addedSeconds !== undefined)
+    return [durationSeconds, addedSeconds].map(seconds => ({ ...command, slots: { durationSeconds: seconds } }));
   if (!command.slots.addedTimes) return [command];
   const { addedTimes, ...slots } = command.slots as Slots & DueSlots & { addedTimes: DateTimeParts[] };
   const buildSlots = command.intent === 'alarm.set' ? buildAlarmSetSlots : addDueAt;

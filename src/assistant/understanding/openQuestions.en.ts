@@ -92,6 +92,16 @@ export const grammar: Grammar = {
           |what (rhymes with|do you call)) * +9`,
         `^ (<questionStart> !<ownItemAhead>) * (musical ~note|~note (on|in|of) (a|an) [{word}] (guitar|piano|scale
           |chord|octave)) * +6`,
+        // Instructions in general: the object is indefinite or belongs to another product.
+        '^ (!(<callVerb>|<textVerb>|get|send|give) {word} (someone|somebody) {word}) * +5',
+        '^ ((<show> [me]|<want>|is there) (a|an) [good|free] <appNoun> (for|to|that)) * +4',
+        '^ (((sort|reverse|shuffle|flatten|merge) a|{word} (duplicates|an element|elements) (from|to|in) a) list) * +6',
+        '* (in (word|photoshop|chrome|windows)) $ +3',
+        '^ (<create> (a|an) (<event> on (facebook|instagram|linkedin)|agenda for|[{word}] (template|website))) * +6',
+        `^ ((remind me [of]|help me remember) the (formula|capital|rules|definition|name|lyrics|difference|<knowledgeSet>)
+          !<ownItemAhead>|(warn|tell) me if (i'm|i am) wrong) * +8`,
+        '^ ((another|a|more) <track> (like|similar|by)) * +2',
+        '^ (book (recommendations|reviews|ideas|club|summary|report|of)) * +3',
         // Requests for news and recipes.
         `^ [<show>|<want>] ([any|the] [latest] (news|articles|updates|headlines) (on|about) !(<ownItemAhead>
           |<messagingApp>|[{word}] (<weather>|<precipitation>))) * +8`,

@@ -108,7 +108,8 @@ export const grammar: Grammar = {
           |acorde|corte)|~lista de (éxitos|billboard|forbes)|estado de alarma) * +6`,
         '^ ([me] (recuérdame|recuerdas) (quién|cómo (se|funciona|era)|por qué|qué (es (un|una)|significa))) * +10',
         '^ [<show>|~hacer|~escribir|~generar] (<list> (de|con) [los|las] [{integer}] <knowledgeSet> !que) * +4',
-        `... (cómo (lo|la|los|las|se|puedo) {word}|qué (hago|puede|puedo hacer|me recomiendas)|de dónde viene
+        `... (cómo (lo|la|los|las|se|puedo) {word}|cuánto cuesta !{word}|dame (ideas|consejos)
+          |qué (hago|puede|puedo hacer|me recomiendas)|de dónde viene
           |cuál me recomiendas|es normal) [{word}] $ +2.5`,
         // Requests to write or plan something.
         `^ [<show>|<want>|~escribir|~redactar|~inventar] _ ([un|una|unos|algunos] (~mensaje|~texto|~nota|citas)
@@ -116,6 +117,16 @@ export const grammar: Grammar = {
         `^ ((~organizar|~planificar|~planear|~preparar|~diseñar|~armar) (un|una|mi) (viaje|dieta|menú|rutina|ruta
           |itinerario|plan|escapada|presupuesto)) * +5`,
         '* (en (python|java|javascript|arduino|html|sql)) $ +3',
+        // Instructions in general: the object is indefinite or belongs to another product.
+        '^ (!<callVerb> {word} a alguien !(por teléfono) {word}) * +3',
+        '^ ((<show>|<want>|hay) (un|una|alguna) [buena] <appNoun> (para|que)) * +4',
+        '* (en (word|photoshop|chrome|windows)) $ +3',
+        '^ (<create> (un|una) (<event>|~nota) (en (facebook|instagram|linkedin)|de prensa|al pie)) * +6',
+        `* (~alarma (de|del|en) [el|la|mi|un|una] (coche|casa|moto|tienda|vecino) !({dateTime}|para)
+          |contador (de|del) [la] (agua|luz|gas|visitas|palabras)) * +4`,
+        `^ ([me] (recuérdame|recuerdas) (la|el|las|los) (fórmula|capital|reglas|definición|nombre|letra|diferencia)
+          (de|del|entre) !<ownItemAhead>|avísame si (me equivoco|estoy equivocado|no entiendes)) * +10`,
+        '^ ((otra|otro|una) <track> (como|parecida|parecido|similar|de)) * +2',
         // Other senses of a command's words.
         '^ [eso|esto|tú] ^ (me (recuerda|recuerdas|recuerdan) [mucho] (a|al) !(la|las|{dateTime}|qué)) * +11',
         '* ((muy|tan|más|estoy|estás) lista|del silencio) $ +1',

@@ -4,8 +4,12 @@ import { tokenizeText } from '../../nlu/tokenizer';
 import type { MatchContext } from '../../nlu/types';
 import { matchAnswer } from './matchAnswer';
 
-/** Intents that a statement expresses: "my sister is Laura", "I hate this song", "Ana me escribió". */
-const DECLARATIVE_INTENT_PATTERN = /^(?:clock|currency|dialog|math|media|unit|weather)\.|^memory\.save|^message\.read/;
+/** Intents that a statement expresses: "I hate this song", "I got 8 out of 10". */
+const DECLARATIVE_INTENT_PATTERN = /^(?:clock|currency|dialog|math|media|unit|weather)\./;
+/** Only its accent tells "me llamó Ana" from the introduction "me llamo Ana". */
+const RECEIVED_CALL_PATTERN = /^(?:\S+ )?me llamó/i;
+/** Intents that a question never expresses. */
+const IMPERATIVE_INTENT_PATTERN = /^(?:alarm|app|calendar|contact|flashlight|message|note|reminder|timer)\.(?!query)/;
 /** Spanish asks in the word order of a statement: "ya creé el recordatorio". */
 const QUERY_INTENT_PATTERN = /\.query$/;
 
@@ -41,6 +45,18 @@ const EVALUATION_PATTERNS: Record<Language, RegExp> = {
   es: /^¿?(?:(?!record|avis|anot|apunt|dec|escrib|mand|envi|respond|contest)[a-zñ]+[aei]r(?:se)?|el|la|los|las|mis?) .{0,60}\b(?:es|son|fue|era|está) (?:(?:muy|tan|un|una) )*(?:car[oa]|san[oa]|mal[oa]|buen[oa]|peligros[oa]|aburrid[oa]|rot[oa]|estropead[oa]|molest[oa]|[a-z]*legal|[a-z]*[úu]til|f[aá]cil|dif[ií]cil|gratis|horrible|desastre|rollo)(?:e?s)?\W*$/i,
 };
 
+/** Questions that ask for advice, whichever command's words they contain. */
+const ADVICE_PATTERNS: Record<Language, RegExp> = {
+  en: /^(?:(?:what|which|when|where|how)(?: \w+){0,2} (?:should i|do i (?:set|put|say|write))|should i|(?:(?:any|some|give me(?: some)?) )?(?:tips|tricks|ways|ideas|advice) (?:to|for|on))\b/i,
+  es: /^¿?(?:(?:a )?(?:qu[eé]|cu[aá]l|cu[aá]n[dt][oa]s?|c[oó]mo)(?: \w+)? (?:(?:le |me )?(?:deber[ií]a|conviene|recomiendas|pongo|digo|escribo|respondo))|deber[ií]a|(?:dame )?(?:trucos|consejos|ideas|formas|maneras) (?:para|de))\b/i,
+};
+
+/** Openings that rule out an action, though not a query: a question, a failure or what someone did. */
+const NON_IMPERATIVE_PATTERNS: Record<Language, RegExp> = {
+  en: /^(?:what(?! about)|which|where|does|did|how(?! about)|why(?! (?:don['’]?t|not))|i (?:can['’]?t|cannot|couldn['’]?t) (?!forget|hear(?! (?:my|the) alarm))\w+)\b/i,
+  es: /^¿?(?:(?:a |por |para )?qué(?! tal si)|a que hora|cómo(?: \S+)?|cuál|dónde|no (?:puedo|consigo|logro|sé) (?!o[ií]r|escuchar|olvidar)\S+|no oigo (?:la alarma|el despertador)|(?:(?:me|le|se|nos) )+[a-zñ]+ó)(?![a-zá-ú])/i,
+};
+
 /** A request that follows a remark: "my alarm keeps ringing turn it off". */
 const REQUEST_PATTERNS: Record<Language, string> = {
   en: `{remark:text} (!(new|~setting|~making|~starting) (<create>|<delete>|<stop>)|<requestFrame> !!(you|to)|please
@@ -59,17 +75,24 @@ function reportsOwnAction(text: string, language: Language, findLemmas: Lemmatiz
   );
 }
 
-/** Returns whether `source`, which the grammar matched as `intent`, states something instead of requesting it. */
+/** Returns whether `source`, which the grammar matched as `intent`, is a remark or a general question instead. */
 export function isStatement(source: string, intent: string, context: MatchContext, findLemmas: Lemmatizer): boolean {
-  if (DECLARATIVE_INTENT_PATTERN.test(intent)) return false;
   const { language } = context;
   const text = source.normalize();
+  if (intent === 'memory.save') return RECEIVED_CALL_PATTERN.test(text);
+  if (DECLARATIVE_INTENT_PATTERN.test(intent)) return false;
+  if (ADVICE_PATTERNS[language].test(text)) return true;
+  if (intent === 'message.read') return false;
   const isQuery = QUERY_INTENT_PATTERN.test(intent);
   if (!isQuery && reportsOwnAction(text, language, findLemmas)) return true;
   if (EVALUATION_PATTERNS[language].test(text)) return true;
   if (isQuery && text.includes('?')) return false;
-  return REMARK_PATTERNS[language].some(pattern => {
+  const opensRemark = (pattern: RegExp): boolean => {
     const opening = pattern.exec(text)?.[0];
     return opening !== undefined && !matchAnswer(text.slice(opening.length), REQUEST_PATTERNS[language], context);
-  });
+  };
+  return (
+    REMARK_PATTERNS[language].some(opensRemark) ||
+    (IMPERATIVE_INTENT_PATTERN.test(intent) && opensRemark(NON_IMPERATIVE_PATTERNS[language]))
+  );
 }

@@ -1,5 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
 import { addDueAt } from '../dueSlots';
+import { requirePreviousIntent } from '../requirePreviousIntent';
 
 export const grammar: Grammar = {
   classes: {
@@ -58,7 +59,7 @@ export const grammar: Grammar = {
         '^ (is {dateTime} (free|clear|booked)) $',
         "^ ((who's|who is|who will be) (coming to|going to|attending|at|in)) <event> ... +4",
         `^ (when is|when's|what time is) {query:name} ?(lunch|dinner|breakfast|brunch|party|practice|class
-          |interview) _ $`,
+          |interview|dentist) _ $`,
       ],
     },
     {
@@ -85,6 +86,11 @@ export const grammar: Grammar = {
         '^ {title:strict} ?(<occasion> with) {title:name} {dateTime} {title:name}',
         '^ (keep {dateTime} (free|open)) [for {title:name}]',
       ],
+    },
+    {
+      intent: 'calendar.query',
+      precondition: requirePreviousIntent('calendar.query'),
+      patterns: ['^ ((and|[and] (what|how) about) {dateTime}) $ +2'],
     },
   ],
 };

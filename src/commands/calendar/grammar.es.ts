@@ -1,5 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
 import { addDueAt } from '../dueSlots';
+import { requirePreviousIntent } from '../requirePreviousIntent';
 
 export const grammar: Grammar = {
   classes: {
@@ -88,8 +89,8 @@ export const grammar: Grammar = {
         '^ (~agendar !(de|del|para|{dateTime}) [un|una]) {title:phrase} ?{word}',
         '^ (~actualizar|~marcar|~configurar|~programar) ((mi|el|la) <calendar>) (con|para) {title:phrase} +1',
         '^ (~añadir|~agregar|~apuntar|~anotar|~programar|~marcar) {title:name} {dateTime} {title:name} -0.5',
-        `^ (~marcar|~poner|~establecer|~fijar|~guardar|~reservar|~crear|~configurar) {title:name} {dateTime:day}
-          {title:name} -1`,
+        `^ (~marcar|~poner !(un|una)|~establecer|~fijar|~guardar|~reservar|~crear !(un|una)|~configurar) {title:name}
+          {dateTime:day} {title:name} -1`,
         '(<book>|<want> un) ([nuevo] (evento|(entrada|nota) de calendario)) [_ (<named>|para|de)] {title:phrase} +4',
         `^ [tengo|quiero] {title:phrase} {dateTime} {title:phrase} (apúntalo|anótalo|agéndalo|añádelo|agrégalo
           |prográmalo|guárdalo) $`,
@@ -105,6 +106,11 @@ export const grammar: Grammar = {
         '^ [en el|al] ^ <calendar> _ <book> {title:phrase} +1',
         '^ (~programar [un|una|el|la]) {title:strict} ?<occasion> {title:name} +0.5',
       ],
+    },
+    {
+      intent: 'calendar.query',
+      precondition: requirePreviousIntent('calendar.query'),
+      patterns: ['^ (y {dateTime}) $ +2'],
     },
   ],
 };

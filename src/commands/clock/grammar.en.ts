@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { requirePreviousIntent } from '../requirePreviousIntent';
 
 export const grammar: Grammar = {
   classes: {
@@ -74,6 +75,11 @@ export const grammar: Grammar = {
         '^ [<whatIs>] ([the] [current] (year {query=year}|month {query=month}|week number {query=weekNumber})) $',
         '^ (is (it|this|{dateTime}|{year:integer}) a leap year) [{dateTime}] {query=leapYear} $',
       ],
+    },
+    {
+      intent: 'clock.time',
+      precondition: requirePreviousIntent('clock.time'),
+      patterns: ['^ ((and|[and] (what|how) about) [in] {place}) $ +2'],
     },
   ],
 };

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { requirePreviousIntent } from '../requirePreviousIntent';
 
 export const grammar: Grammar = {
   classes: {
@@ -13,7 +14,7 @@ export const grammar: Grammar = {
       examples: ['¿Qué hora es?', '¿Qué hora es en Tokio?'],
       modifiers: '<clockWord>|hoy',
       patterns: [
-        '^ (qué ~hora [del día] <willBe> !(mejor|buena|la|el)) [en {place:phrase} -0.3] +2',
+        '^ ((qué|q|k) ~hora [del día] <willBe> !(mejor|buena|la|el)) [en {place:phrase} -0.3] +2',
         '^ en {place:name} (qué ~hora <willBe>) +2',
         '^ (qué ~hora <willBe>) [en {place}] (!!(en|dentro|hace) {dateTime}) [en {place}] $ +2',
         '^ [<whatIs>|<show>|qué] _ ([la] hora|el horario !!(en {place})) ((en|para) {place:name}|(de|del) {place} ...)',
@@ -46,7 +47,7 @@ export const grammar: Grammar = {
         `^ ([recuérdame +6] [en|a] qué <dateNoun> [y (fecha|día|hora)] (<willBe>|cae|caerá|cayó {isPast=true})
           |a (qué|cuánto|cuántos) estamos) [en {place}] $ +2`,
         '^ [<whatIs>|<show>] ([la|el] <dateNoun>) [en {place}|cuál es] $ +1',
-        '^ (cuándo (es|será|fue {isPast=true} +2|cae)) _ {dateTime:day} $',
+        '^ (cuándo (es|será|fue {isPast=true} +2|cae)|en qué cae) _ {dateTime:day} $',
         '^ (es|cae|caerá) {dateTime:day} [{weekday:day}] $',
         '^ (hoy es|es hoy|estamos a|!!mañana {dateTime:day} es) _ ({weekday:day}|{weekday:integer}) [o ...] $ +1',
         '^ (qué [número] es (hoy|mañana)|hoy es) $',
@@ -67,6 +68,11 @@ export const grammar: Grammar = {
         `^ [{dateTime}] ^ es [{dateTime}|{year:integer}] ([año] bisiesto) [{dateTime}
           |{year:integer}] {query=leapYear} $`,
       ],
+    },
+    {
+      intent: 'clock.time',
+      precondition: requirePreviousIntent('clock.time'),
+      patterns: ['^ (y en {place}) $ +2'],
     },
   ],
 };

@@ -1,4 +1,4 @@
-import type { SagaGenerator } from 'typed-redux-saga';
+import { put, type SagaGenerator } from 'typed-redux-saga';
 import type { Command } from '../../domain/assistantResult';
 import { getPersonIndex } from '../../domain/contacts/personIndex';
 import { isPhoneNumber, rankPhoneNumbers } from '../../domain/contacts/phoneNumbers';
@@ -6,7 +6,7 @@ import { RecipientResolver, type RecipientResolution } from '../../domain/contac
 import { capitalizeText } from '../../domain/text';
 import type { Contact, PhoneNumber } from '../../services/communication/contacts';
 import { loadContacts } from '../../store/contacts/sagas';
-import type { RecentPerson } from '../../store/contacts/slice';
+import { personMentioned, type RecentPerson } from '../../store/contacts/slice';
 import { loadFacts, saveFact } from '../../store/memory/sagas';
 import { requirePermission } from '../../store/permissions/sagas';
 import { getTranslator } from '../../store/settings/localization';
@@ -29,6 +29,8 @@ export interface Destination {
   phoneNumber: string;
   numberType?: PhoneNumber['type'];
   contactId?: string;
+  /** A relation whose given name fits several contacts. Confirming this destination settles it. */
+  ambiguousRelation?: string;
 }
 
 export interface DestinationList {
@@ -126,7 +128,15 @@ export function* findDestinations(
   const knownNumber = [name, resolution.rememberedValue ?? ''].find(isPhoneNumber);
   if (contacts.length === 0 && !knownNumber) return yield* explainMissingContact(name, resolution, command);
   if (relativeName) yield* saveFact({ key: recipient, value: contacts.length === 1 ? contacts[0]!.name : name });
-  return contacts.length === 0 && knownNumber
-    ? listNumber(knownNumber, capitalizeText(recipient))
-    : yield* listContactNumbers(contacts, preferredType, resolution.isGroup);
+  if (contacts.length === 0 && knownNumber) return listNumber(knownNumber, capitalizeText(recipient));
+  const list = yield* listContactNumbers(contacts, preferredType, resolution.isGroup);
+  if (relativeName && contacts.length > 1 && !resolution.isGroup && 'destinations' in list)
+    for (const destination of list.destinations) destination.ambiguousRelation = recipient;
+  return list;
+}
+
+/** Records the person whom the user has confirmed for a call or message. */
+export function* rememberDestination({ name, phoneNumber, ambiguousRelation }: Destination): SagaGenerator<void> {
+  yield* put(personMentioned({ name, phoneNumber }));
+  if (ambiguousRelation) yield* saveFact({ key: ambiguousRelation, value: name });
 }

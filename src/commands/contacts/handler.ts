@@ -1,7 +1,7 @@
-import { call, put, select, type SagaGenerator } from 'typed-redux-saga';
+import { call, select, type SagaGenerator } from 'typed-redux-saga';
 import { getCallMimeType, getChatApp, listInstalledChatApps } from '../../domain/messaging/apps';
 import { getInstalledApps } from '../../store/apps/sagas';
-import { personMentioned, selectRecentPerson } from '../../store/contacts/slice';
+import { selectRecentPerson } from '../../store/contacts/slice';
 import { getServices } from '../../store/effects';
 import { requirePermission } from '../../store/permissions/sagas';
 import { getTranslator } from '../../store/settings/localization';
@@ -11,6 +11,7 @@ import {
   createRecipientSlots,
   findDestinations,
   getContactName,
+  rememberDestination,
   type Destination,
   type DestinationList,
   type RecipientSlots,
@@ -78,17 +79,12 @@ function* requestCall(slots: ContactCallSlots & RecipientSlots): SagaGenerator<C
   return { ...(yield* confirmCall(lookup, slots)), resolvedSlots: { contactName: getContactName(lookup) } };
 }
 
-function* placeCall({
-  name,
-  phoneNumber,
-  contactId,
-  packageName,
-  isVideo = false,
-}: DialSlots): SagaGenerator<CommandResult> {
+function* placeCall({ packageName, isVideo = false, ...destination }: DialSlots): SagaGenerator<CommandResult> {
+  const { name, phoneNumber, contactId } = destination;
   const { telephony } = yield* getServices();
   const t = yield* getTranslator('contacts');
   yield* requirePermission('phoneCalls');
-  yield* put(personMentioned({ name, phoneNumber }));
+  yield* rememberDestination(destination);
   // A spoken reply would play over the call.
   const result = { kind: 'done', text: t('calling', { name }), speech: '', storedText: t('stored.call') } as const;
   const app = getChatApp(packageName);

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { requirePreviousIntent } from '../requirePreviousIntent';
 
 export const grammar: Grammar = {
   classes: {
@@ -10,7 +11,8 @@ export const grammar: Grammar = {
       |dial) down|turned down) {action=down}`,
     louder: '(up|louder|higher|high|loud|loudly|greater) {action=up}',
     quieter: '(down|quieter|softer|lower|low|soft|softly|quietly|less (loud|noisy)) {action=down}',
-    volumeLevel: `({level:integer} [%|percent]|(max|maximum|full|highest|loudest|the top) {level=100}
+    volumeLevel: `({level:integer} (%|percent|{isUnitless=true})
+      |(max|maximum|full|highest|loudest|the top) {level=100}
       |(min|minimum|lowest) {level=5}|(half|medium|halfway) {level=50}) [level|volume]`,
     volumeWord: `[by] {level:integer} (%|percent)|by {level:integer} !(~level|~notch|~step)
       |[by] {stepCount:integer} (~level|~notch|~step|~point)|a (little [bit]|bit|lot|notch|tad|touch)|slightly|some
@@ -20,7 +22,7 @@ export const grammar: Grammar = {
       |playing|album|media`,
     trackWord: `(on|in|from|using|of) (this|the|my) [particular] (playlist|list|album|queue)|current|very|instead
       |one|two|ahead`,
-    flashlight: '(flashlight|flash light|torch|flash) +2',
+    flashlight: "[phone|phone's] (flashlight|flash light|torch|flash) +2",
   },
   rules: [
     {
@@ -51,7 +53,7 @@ export const grammar: Grammar = {
           {action=unmute} ... +2`,
         `[<enable>|put|set|go] ((silent|mute|quiet) mode [on]|(on|to) (mute|silent)|mute (on|enabled)) {action=mute}
           [(for|until|till) *] +2`,
-        '^ (mute|silence) {action=mute} [(for|until|till) *] +1',
+        '^ (mute|silence) {action=mute} [all|(the|my|your) (device|notifications|tv|voice)] [(for|until|till) *] $ +1',
         `^ ([be|stay|keep|go|remain] [extra] (quiet|silent|mute)|shut up|hush|shush|shh|stop (speaking|making noise))
           {action=mute} [(for|until|till) *|...] -0.3`,
         `^ ((stop|no|no more|quit) (talking|speaking)|(don't|do not) (talk|speak|say anything
@@ -101,7 +103,8 @@ export const grammar: Grammar = {
       intent: 'flashlight.set',
       examples: ['Turn on the flashlight'],
       patterns: [
-        '((<enable>|<want>|open|light) {isOn=true}|(<disable>|close) {isOn=false}) <flashlight>',
+        `((<enable>|<want>|open|light) {isOn=true}|(<disable>|close) {isOn=false}) <flashlight>
+          [for a (second|moment|bit)|(it's|i) *|on [(my|the) phone]|again|app] $`,
         '^ ((<want>|give me) [some] light) {isOn=true} $',
         '[turn|switch|put|shut|toggle] <flashlight> [on {isOn=true}|off {isOn=false}] $ -1',
       ],
@@ -115,6 +118,11 @@ export const grammar: Grammar = {
         `^ (is (my|the) (phone|battery) [fully] (charging|charged)|am i charging
           |how much (charge|power|juice) (do i have|is left)) $`,
       ],
+    },
+    {
+      intent: 'flashlight.set',
+      precondition: requirePreviousIntent('flashlight.set'),
+      patterns: ['^ ([(turn|switch|shut) it] [back] (on {isOn=true}|off {isOn=false}) [again]) $ +3'],
     },
   ],
 };

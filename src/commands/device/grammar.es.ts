@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { requirePreviousIntent } from '../requirePreviousIntent';
 
 export const grammar: Grammar = {
   classes: {
@@ -9,7 +10,8 @@ export const grammar: Grammar = {
     lower: '(~bajar|~disminuir|~reducir|~decrementar|~atenuar|~rebajar) {action=down}',
     louder: '(más (alto|alta|fuerte)|arriba) {action=up}',
     quieter: '(más (bajo|baja|bajito|suave|flojo)|menos (alto|fuerte)|abajo) {action=down}',
-    volumeLevel: `{level:integer} [%|por (ciento|cien)] | (máximo|tope|todo volumen|nivel más alto) {level=100}
+    volumeLevel: `{level:integer} (%|por (ciento|cien)|{isUnitless=true})
+      | (máximo|tope|todo volumen|nivel más alto) {level=100}
       | mínimo {level=5} | (mitad|medio) {level=50}`,
     volumeWord: `[en] [un] {level:integer} (%|por ciento)|[en] {stepCount:integer} (~nivel|~punto|~raya)
       |un (poco|poquito|pelín|rato|momento)|algo|mucho|(timbre|tono|llamada) {stream=ring}|alarma {stream=alarm}
@@ -20,7 +22,7 @@ export const grammar: Grammar = {
     trackWord: `(de|en) (esta|la|mi) (lista [de reproducción]|playlist)|actual|una|dos|<again>
       |en (spotify|pandora|youtube)`,
     skip: '~saltar|~saltear|~omitir|~pasar|~cambiar|~avanzar|~adelantar|~brincar',
-    flashlight: '(linterna|flash) +2',
+    flashlight: '(linterna|flash|luz del (móvil|celular|teléfono) -1) +2',
   },
   rules: [
     {
@@ -51,7 +53,7 @@ export const grammar: Grammar = {
         `[<enable>|~guardar|~quedar|~mantener|estate|estar|~hacer|~cambiar a] (modo (no molestar|silencio|silencioso
           |mudo)|[en] silencio|en mute|silencioso|callado|callada|mudo) {action=mute} [activado
           |total] [(por|durante|hasta|en|{duration}) *]`,
-        `^ (~silenciar|silencio|silenciado|~mutear|mute|~enmudecer|!(~calle {word}) ~callar|chitón|shh
+        `^ (~silenciar !([{word} [{word}]] a las)|silencio|silenciado|~mutear|mute|~enmudecer|!(~calle {word}) ~callar|chitón|shh
           |(~dejar|para) de (hablar|hacer (ruido|~sonido))|no (hables|hablar|digas nada|quiero que hables
           |hagas [ningún] (ruido|~sonido)|molestar)) {action=mute} [todo|modo] [(por|durante|hasta|mientras|cuando
           |en|para) *] +0.5`,
@@ -113,7 +115,8 @@ export const grammar: Grammar = {
       intent: 'flashlight.set',
       examples: ['Enciende la linterna'],
       patterns: [
-        '((<enable>|<want>|~abrir) {isOn=true}|(<disable>|~cerrar) {isOn=false}) <flashlight>',
+        `((<enable>|<want>|~abrir) {isOn=true}|(<disable>|~cerrar) {isOn=false}) <flashlight>
+          [que *|(del|de mi) (móvil|celular|teléfono)|un (momento|segundo|rato)|<again>|ya] $`,
         '<flashlight> [encendida {isOn=true}|apagada {isOn=false}] $ -1',
       ],
     },
@@ -126,6 +129,11 @@ export const grammar: Grammar = {
         '^ [<ask>|<show>|cómo (está|va|voy|ando)] [el] _ ([de] [la|mi] (batería|pila)) $ +1',
         '^ ([se] está cargando|cuánta carga) $',
       ],
+    },
+    {
+      intent: 'flashlight.set',
+      precondition: requirePreviousIntent('flashlight.set'),
+      patterns: ['^ [ya] (<enable> {isOn=true}|<disable> {isOn=false}) [<again>] $ +3'],
     },
   ],
 };

@@ -1,9 +1,12 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { requirePreviousIntent } from '../requirePreviousIntent';
+import { CANCELLABLE_INTENTS } from './slots';
 
 export const grammar: Grammar = {
   classes: {
     removable: `<alarm> {target=alarm} | <timer> {target=timer} | <reminder> {target=reminder} | <list> {target=list}
       | <note> {target=note}`,
+    laterTime: '!!(at|in|on|tomorrow|tonight) !({word} {phoneNumber}) {dateTime}',
     except: "(except|but|other than|apart from|besides|that (aren't|are not)) {reason=exception}",
   },
   rules: [
@@ -50,8 +53,8 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.cancel',
       patterns: [
-        `^ [no] ^ (cancel [that|it|this]|never mind|nevermind|forget (it|about it)|abort|stop [it|that|talking]
-          |nothing|leave it) $ +2`,
+        `^ [no] ^ (cancel [(that|it|this|them) {hasPronoun=true}]|never mind|nevermind|forget (it|about it)|abort
+          |stop [it|that|talking]|nothing|leave it) $ +2`,
         "^ [no] ^ ((don't|do not) [(send|do|call|delete) [it|that|them|him|her]]) $",
       ],
     },
@@ -63,6 +66,9 @@ export const grammar: Grammar = {
         `^ (!update (<delete>|<change>|postpone|call off|skip|decline) !([my|the] (<alarm>|<list>))) {query:name}
           ((<event>|(my|our) <occasion>|(from|off|on|in) [my|the] <calendar>|my (<calendar>|schedule))
           !<featureNoun>) {reason=eventChange} * +4`,
+        '^ <callVerb> {recipient:name} <laterTime> {reason=deferral} {target=call} $ +2',
+        `^ (<textVerb>|<send> [a] <message> to) {recipient:name} (<laterTime> (saying|that says|and say)) {body:text}
+          {reason=deferral} {target=message} +9`,
         `^ (hang up [the (phone|call)]|(end|answer|accept|decline|reject|pick up) [the|this] (call|phone))
           {reason=callControl} $ +5`,
       ],
@@ -71,6 +77,13 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.thank',
       patterns: ['^ [great|perfect|cool] ^ ((thanks|thank you) [a lot|so much|very much] | cheers) $'],
+    },
+    {
+      intent: 'dialog.cancel',
+      precondition: requirePreviousIntent(...CANCELLABLE_INTENTS),
+      patterns: [
+        '^ [no|actually] ^ (!(forget|undo) <delete> (it|that|them)|take (it|that|them) off) {hasPronoun=true} $ +2',
+      ],
     },
   ],
 };

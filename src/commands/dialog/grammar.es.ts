@@ -1,9 +1,12 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { requirePreviousIntent } from '../requirePreviousIntent';
+import { CANCELLABLE_INTENTS } from './slots';
 
 export const grammar: Grammar = {
   classes: {
     removable: `<alarm> {target=alarm} | <timer> {target=timer} | <reminder> {target=reminder} | <list> {target=list}
       | <note> {target=note}`,
+    laterTime: '!!(a (la|las)|en|dentro|el|mañana|esta) !({word} {phoneNumber}) {dateTime}',
     except: '(excepto|salvo|menos (el|la|los|las)|pero no|que no sean) {reason=exception}',
   },
   rules: [
@@ -52,8 +55,9 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.cancel',
       patterns: [
-        `^ [no] ^ ((~cancelar|~anular) [eso|esto]|déjalo [así]|olvídalo|da igual|no importa|nada|basta [ya]|para [ya]
+        `^ [no] ^ (~cancelar|~anular|déjalo [así]|olvídalo|da igual|no importa|nada|basta [ya]|para [ya]
           |párate|detente|alto) $ +2`,
+        '^ [no] ^ ((~cancelar|~anular) (eso|esto)|~cancélalo|~cancélala|anúlalo|anúlala) {hasPronoun=true} $ +2.5',
         '^ (no [lo|la|le] (envíes|mandes|hagas|llames|borres) [nada]) $',
       ],
     },
@@ -64,6 +68,9 @@ export const grammar: Grammar = {
         '(<delete>|<stop>) ((todo|todos|todas) <except>) ... <removable> * +14',
         `^ (!~actualizar (<delete>|<change>|<snooze>|~vaciar) !([mi|el|la] (<alarm>|<list>|<notice>))) {query:name}
           (<event>|mi <occasion>|(de mi|de la|del|mi) <calendar>) {reason=eventChange} * +4`,
+        '^ (<callVerb> (a|al) !(la|las)) {recipient:name} <laterTime> {reason=deferral} {target=call} $ +2.5',
+        `^ ((<textVerb>|<send> [un] <message>) (a|al)) {recipient:name} (<laterTime> (diciendo|diciéndole|que diga))
+          {body:text} {reason=deferral} {target=message} +9`,
         `^ (~colgar [la llamada|el teléfono]|(~contestar|~responder|~rechazar|~terminar|~finalizar) [a] la llamada)
           {reason=callControl} $ +6`,
       ],
@@ -72,6 +79,14 @@ export const grammar: Grammar = {
     {
       intent: 'dialog.thank',
       patterns: ['^ [genial|perfecto] ^ ([muchas|muchísimas|mil] gracias | te lo agradezco) $'],
+    },
+    {
+      intent: 'dialog.cancel',
+      precondition: requirePreviousIntent(...CANCELLABLE_INTENTS),
+      patterns: [
+        `^ [no|mejor] ^ (~bórralo|~bórrala|~quítalo|~quítala|~elimínalo|~elimínala|(~borrar|~quitar|~eliminar) eso)
+          {hasPronoun=true} $ +2`,
+      ],
     },
   ],
 };

@@ -3,13 +3,17 @@ import { getTranslator } from '../../store/settings/localization';
 import { createNavigationAction } from '../cardActions';
 import { stopRingingItems } from '../scheduledItems/ringing';
 import type { CommandHandlers, CommandResult } from '../types';
-import type { UnsupportedSlots } from './slots';
+import { cancelPreviousItem } from './cancelPreviousItem';
+import type { CancelSlots, UnsupportedSlots } from './slots';
 
-type ReplyKey = 'acknowledged' | 'greeting' | 'nothingToConfirm' | 'nothingToRepeat' | 'nothingToUndo' | 'thanks';
+type ReplyKey =
+  'acknowledged' | 'greeting' | 'nothingToCancel' | 'nothingToConfirm' | 'nothingToRepeat' | 'nothingToUndo' | 'thanks';
 
-const REMOVAL_INTENTS = {
+const INTENTS_BY_TARGET = {
   alarm: 'alarm.cancel',
+  call: 'contact.call',
   list: 'list.remove',
+  message: 'message.send',
   note: 'note.delete',
   reminder: 'reminder.cancel',
   timer: 'timer.cancel',
@@ -24,8 +28,9 @@ function* createReply(key: ReplyKey): SagaGenerator<CommandResult> {
 export const handlers: CommandHandlers = {
   'dialog.yes': () => createReply('nothingToConfirm'),
   'dialog.no': () => createReply('acknowledged'),
-  *'dialog.cancel'() {
-    return (yield* stopRingingItems()) ?? (yield* createReply('acknowledged'));
+  *'dialog.cancel'({ hasPronoun }: CancelSlots) {
+    const result = (yield* stopRingingItems()) ?? (hasPronoun ? yield* cancelPreviousItem() : null);
+    return result ?? (yield* createReply(hasPronoun ? 'nothingToCancel' : 'acknowledged'));
   },
   'dialog.repeat': () => createReply('nothingToRepeat'),
   'dialog.undo': () => createReply('nothingToUndo'),
@@ -36,7 +41,7 @@ export const handlers: CommandHandlers = {
     return {
       kind: 'error',
       text: t(`dialog.unsupported.${reason}`),
-      resolvedIntent: target && REMOVAL_INTENTS[target],
+      resolvedIntent: target && INTENTS_BY_TARGET[target],
     };
   },
   *'dialog.help'() {

@@ -1,5 +1,6 @@
 import { foldText } from '../../domain/text';
 import type { ParseContext } from '../../nlu/types';
+import { splitGroceries } from './groceries';
 import type { ListRemoveSlots, ListSlots } from './slots';
 
 interface ListCaptures extends Omit<Partial<ListRemoveSlots>, 'items'> {
@@ -35,7 +36,7 @@ export function splitListItems(text: string, { language }: Pick<ParseContext, 'l
   const { separator, article } = PATTERNS[language];
   return text
     .split(separator)
-    .map(item => item.replace(article, '').trim())
+    .flatMap(item => splitGroceries(item.replace(article, '').trim(), language))
     .filter(Boolean);
 }
 

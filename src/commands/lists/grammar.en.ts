@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { requirePreviousIntent } from '../requirePreviousIntent';
 import { buildListSlots } from './buildListSlots';
 import { GROCERIES } from './groceries';
 
@@ -39,6 +40,7 @@ export const grammar: Grammar = {
           !!([{word}] <grocery>)) {items:name} {listKind=shopping}`,
         '... <list> * (<addItem> (it|them|that)) ... +3',
         '^ <addItem> ([new] (item|entry)) $',
+        '^ (add|buy) {items:strict} ?(<grocery> [[and] <grocery>]) {listKind=shopping} $',
         "^ ((don't forget|remember) to <addItem>) {items:phrase} ((to|on) <listOwner>) {listName:name} <list> +9",
         '^ {items:name} (to the) {listName:name} <list> $ -1',
       ],
@@ -107,8 +109,17 @@ export const grammar: Grammar = {
         `((clear [out]|empty|wipe|reset|clean [out|up]|blank out) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list})
           {listName:name} <list> [(of|for|<named>) {listName:phrase}|...] +1`,
         '^ (cross|check|tick) ({items:name} off $|off {items:name}) {scope=check}',
+        '^ (i [already] (bought|got)) {items:name} ((cross|check|tick) (it|them|that) off) {scope=check} $',
         '^ mark {items:name} ([as] (done|complete|completed|bought)) {scope=check} $',
         '^ <removeItem> ([this|that|the|an] (item|entry)) -0.5',
+      ],
+    },
+    {
+      intent: 'list.add',
+      precondition: requirePreviousIntent('list.'),
+      buildSlots: buildListSlots,
+      patterns: [
+        '^ ([and] [also] add !(a|an|{number})|(and|also|plus) [also|some] !!([{word}] <grocery>)) {items:name} [too|as well] $ +0.5',
       ],
     },
   ],

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { requirePreviousIntent } from '../requirePreviousIntent';
 import { buildListSlots } from './buildListSlots';
 import { GROCERIES } from './groceries';
 
@@ -30,11 +31,13 @@ export const grammar: Grammar = {
         '^ (<want> !(mi|la|una|ver|saber|todo|lo)) {items:name} (en <listOwner> <list>) {listName:name} +2',
         `^ (no (queda|quedan|hay|tengo|tenemos)|falta|faltan) {items:name} (<addItem> (a|en) <listOwner> <list>)
           {listName:name} +3`,
-        '^ ((hay que|necesito|necesitamos) comprar) {items:name} {listKind=shopping} -1',
+        '^ ((hay que|necesito|necesitamos) comprar !(un|una|acciones)) {items:name} {listKind=shopping}',
         `^ ((se [nos|me] ((ha|han) (acabado|terminado)|acabó|acabaron|terminó)|(nos (hemos quedado|quedamos)|me quedé) sin
-          |[ya] no (queda|quedan)|(necesito|necesitamos) [más]) !!([el|la|los|las] <grocery>)) {items:name}
+          |[ya] no [nos] (queda|quedan)|[nos|me] (falta|faltan)
+          |(necesito|necesitamos) [más]) !!([el|la|los|las] <grocery>)) {items:name}
           {listKind=shopping}`,
         '^ <addItem> ([nuevo] (elemento|artículo|ítem)|[nueva] tarea {listKind=todo}) $',
+        '^ (~añadir|~agregar|comprar) {items:strict} ?(<grocery> [[y] <grocery>]) {listKind=shopping} $',
         '^ (no olvides <addItem>) {items:phrase} ((a|en) <listOwner> <list>) {listName:name} +5',
         '^ {items:name} (a la <list>) {listName:name} -1.2',
         '^ (<want>|quiero que) {items:name} ((esté|estén) en <listOwner> <list>) {listName:name}',
@@ -109,10 +112,20 @@ export const grammar: Grammar = {
           {scope=items} {listName:name}`,
         `((~vaciar|~limpiar|~despejar|~reiniciar) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list}) <list>
           [_ <named>] {listName:name} +1`,
+        '^ ([ya] (compré|he comprado|tengo)) {items:name} ~tachar {scope=check} $',
         '^ ~tachar {scope=check} {items:name} +1',
         '^ ~marcar {items:name} (como (~hecho|~hecha|~comprado|~comprada|completado|completada)) {scope=check} $ +1',
         '^ <removeItem> ([este|ese|el|un] (elemento|artículo)) -0.5',
         '^ (de|en|~abrir|~ir a) <list> {listName:name} ([y] <removeItem>) {items:phrase} ?{word} +2',
+      ],
+    },
+    {
+      intent: 'list.add',
+      precondition: requirePreviousIntent('list.'),
+      buildSlots: buildListSlots,
+      patterns: [
+        `^ ([y] [también] (~añadir|~agregar) [también] !(un|una|{number})|(y|también) [también] !!<grocery>)
+          {items:name} +0.5`,
       ],
     },
   ],

@@ -15,3 +15,21 @@ export const GROCERIES: Record<Language, string> = {
     |pimienta|plátanos|pollo|queso|refrescos|sal|salsa|servilletas|suavizante|toallitas|tomate|tomates|tortillas
     |verdura|verduras|vinagre|vino|yerba|yogur|yogures|zanahorias|zumo`,
 };
+
+/** Two goods that name one product, such as "chicken soup" or "paper towels". */
+const COMPOUND_PATTERN =
+  / (?:bags|chips|cookies|crackers|filters|flour|juice|mustard|napkins|noodles|oil|sauce|snacks|soup|syrup|towels|vinegar|wipes)$|^(?:chocolate|cream|garlic|honey) |^(?:coffee beans|rice (?:milk|paper|wine)|tuna fish)$/i;
+
+/** Splits "milk eggs bread", which a recognizer writes without commas, between adjacent goods. */
+export function splitGroceries(text: string, language: Language): string[] {
+  const words = text.split(' ');
+  if (words.length === 1) return words;
+  const goods = GROCERIES[language].split(/\s*\|/);
+  const items: string[] = [];
+  words.forEach((word, index) => {
+    const pair = [words[index - 1] ?? '', word];
+    const isBoundary = pair.every(part => goods.includes(part.toLowerCase())) && !COMPOUND_PATTERN.test(pair.join(' '));
+    items.push(index === 0 || isBoundary ? word : `${items.pop()} ${word}`);
+  });
+  return items;
+}

@@ -5,7 +5,7 @@ export const grammar: Grammar = {
     mathLeadIn: `<whatIs> [igual a]|[a] (cuánto|cuántos) [me] [es|son|da|dan|sería|serían|hace|hacen|suman|vale|sale
       |equivale|asciende|representa|viene (siendo|a ser)|supone|será|queda|quedan] [si|al|después de]|qué da
       |lo que (es|son|da)|~calcular|~resolver|~hallar|~sacar|~averiguar|~encontrar|dame|haz|con|qué número es
-      |cómo [se]|en cuánto [se] (queda|sale)|~responder|si|ayúdame|esto|este|[el|la] (resultado|valor|respuesta
+      |cómo [se]|[en] cuánto [se] (queda|sale)|~responder|si|ayúdame|esto|este|[el|la] (resultado|valor|respuesta
       |solución|total) [de|a|para]|el|la [cuenta|operación|ecuación]|y|luego|(qué|cuánto) [me|te|nos] (da|sale
       |resulta|obtengo|tengo|queda|es) [si|de|al|cuando]|(~hacer|~echar|~sacar) [la|esta|una] (cuenta|operación
       |cálculo) [de]|calculadora|matemáticas|~comprobar|~decir|~obtener|~determinar|a ver|entonces

@@ -16,11 +16,15 @@ export const grammar: Grammar = {
         '^ (<memorize> (my|our|the)) {key:name} (is|are) [_ (called|named)] {value:text} +5',
         '^ <memorize> {value:name} ((is|are) (my|our)) {key:name} +5',
         '^ my {key:name} ((is|are) (called|named)) {value:name} +1',
-        '^ my {key:name} ?<factNoun> _ is {value:name} {isBare=true} +1',
-        '^ my {key:name} ?<relation> _ is {value:name} {requiresPerson=true} +1',
+        `^ my {key:name} ?<factNoun> _ (is !((a|an) !(positive|negative|{number}|small|medium|large) {word}|too|very))
+          {value:name} {isBare=true} +1`,
+        `^ my {key:name} ?<relation> _ (is !(a|an|the|from|in|at|on|with|into|about|like|not|so|too|very|my|up|out))
+          {value:name} {requiresPerson=true} +1`,
+        '^ my {key:name} ?(email [address]) _ is {value:text} {isBare=true} +4',
         '^ {value:name} (is my) {key:name} ?<relation> $ {requiresPerson=true} +1',
         '^ (call me !(a|an|at|by|if|in|on|back|when|later|tomorrow|maybe)) {value:name} {key=name} {requiresPerson=true}',
-        '^ (<memorize> !(to|when|the|a|an|me|what|where|how|who)|<memorize> that) {value:text} +2',
+        `^ (<memorize> !(to|when|the|a|an|me|what|where|how|who|that|you|your|my {word} !{word})
+          |<memorize> that !(you|your|time)) {value:text} +2`,
         '^ (i parked [the car|my car]) {value:text} {key=parking}',
       ],
     },

@@ -15,14 +15,16 @@ export const grammar: Grammar = {
       patterns: [
         '^ (<memorize> que (mi|mis|el|la|nuestro|nuestra)) {key:name} (es|son|se llama|está|están) {value:text} +6',
         '^ (<memorize> que) {value:name} (es mi) {key:name} +6',
-        '^ mi {key:name} ?<factNoun> es {value:name} {isBare=true} +1',
+        '^ mi {key:name} ?<factNoun> (es !((un|una) !{number}|muy|más)) {value:name} {isBare=true} +1',
         '^ mi {key:name} ?<factNoun> (es !!el) {value:phrase} +1',
-        '^ mi {key:name} (se llama) {value:name} {isBare=true} +1',
-        '^ mi {key:name} ?<relation> _ es {value:name} {requiresPerson=true} +1',
+        '^ mi {key:name} (se llama !a) {value:name} {isBare=true} +1',
+        `^ mi {key:name} ?<relation> _ (es !(un|una|(el|la) !(señor|señora|doctor|doctora)|de|del|muy|más|mi|para|como))
+          {value:name} {requiresPerson=true} +1`,
         '^ {value:name} (es mi) {key:name} ?<relation> $ {requiresPerson=true} +1',
-        `^ (me llamo {isBare=true}|llámame !(a|en|cuando|luego|mañana|más) {requiresPerson=true}) {value:name}
+        `^ (me llamo !(un|una|el|la|mi|a) {isBare=true}
+          |llámame !(a|en|cuando|luego|mañana|más) {requiresPerson=true}) {value:name}
           {key=nombre}`,
-        '^ (<memorize> que !(tengo que|debo|hay que)) {value:text} +2',
+        '^ (<memorize> que !(tengo que|debo|hay que|eres|tú|debes)) {value:text} +2',
         '^ ((he aparcado|aparqué|estacioné) [el (coche|carro|auto)]) {value:text} {key=aparcamiento}',
       ],
     },
@@ -50,7 +52,7 @@ export const grammar: Grammar = {
           [(es|se llama) *] +1`,
         `^ (~olvidar todo [(sobre|de) mí]|<delete> ([toda] tu memoria|[todos] (tus|mis) recuerdos
           |[todo] lo que (sabes|recuerdas) (de|sobre) mí)) {all=true} $ +2`,
-        '^ (~olvidar que) {key:phrase}',
+        '^ (~olvidar que !(eres|te)) {key:phrase}',
         '^ (~olvidar dónde (aparqué|he aparcado|estacioné)) {key=aparcamiento} $',
         '^ <delete> {key:name} (de (tu|la) memoria) $ +2',
       ],

@@ -19,11 +19,27 @@ const DESCRIPTION_PATTERN =
 
 /** Words that begin a complaint rather than a value: "my number is blocked", "mi contraseña es incorrecta". */
 const REMARK_PATTERN =
-  /^(?:igual|como|terrible|awful|boring|ugly|not|no|so|very|too|really|always|still|being|getting|losing|winning|missing|failing|broken|blocked|locked|expired|hacked|stolen|lost|gone|wrong|incorrect|invalid|weak|slow|full|down|cold|late|bad|muy|tan|demasiado|incorrect[oa]|inv[aá]lid[oa]|err[oó]ne[oa]|d[eé]bil|lent[oa]|mal[oa]|dif[ií]cil)(?![^\s,.!])/;
+  /^(?:igual|como|secure|strong|safe|long|short|hard|easy|segur[oa]|larg[oa]|cort[oa]|f[aá]cil|terrible|awful|boring|ugly|not|no|so|very|too|really|always|still|being|getting|losing|winning|missing|failing|broken|blocked|locked|expired|hacked|stolen|lost|gone|wrong|incorrect|invalid|weak|slow|full|down|cold|late|bad|muy|tan|demasiado|incorrect[oa]|inv[aá]lid[oa]|err[oó]ne[oa]|d[eé]bil|lent[oa]|mal[oa]|dif[ií]cil)(?![^\s,.!])/;
 
-const NUMERIC_KEY_PATTERN = /\b(?:number|code|pin|age|combination|id)$|^(?:n[uú]mero|c[oó]digo|pin|edad|dni)\b/i;
-const CODE_PATTERN =
-  /[\dA-Z]|\b(?:zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twe[ln]|thirt|fort|fift|cero|uno|dos|tre[cis]|cua[rt]|cinc|se[ist]|siete|och|nueve|noven|die[cz]|[od][no]ce|catorce|quin|veint)/;
+const NUMBER_PATTERN =
+  /\d|\b(?:zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twe[ln]|thir|fort|fift|first|second|cero|uno|dos|tre[cis]|cua[rt]|cinc|se[ist]|siete|och|nueve|noven|die[cz]|once|doce|catorce|quin|veint|primero)/;
+
+/** By key, what a value without a number or a capital letter must look like: not "my number is private". */
+const VALUE_FORMATS: readonly (readonly [key: RegExp, value: RegExp])[] = [
+  [/\b(?:number|code|pin|age|combination|id)$|^(?:n[uú]mero|c[oó]digo|pin|edad|dni)\b/i, /^(?:\w )+\w$/],
+  [
+    /(?:birthday|anniversary)$|^(?:cumpleaños|aniversario)/i,
+    /day|tomorrow|hoy|mañana|\b(?:jan|ene|feb|ma[ry]|a[pb]r|ju[ln]|aug|ago|sep|oct|nov|d[ei]c)/,
+  ],
+  [/email(?: address)?$|^(?:correo|email)/i, /@| at | arroba /],
+  [/name$|^(?:nombre|apodo)$/i, /^(?!.* (?:to|que)\b)/],
+];
+
+function isPlausibleValue(key: string, value: string): boolean {
+  if (REMARK_PATTERN.test(value)) return false;
+  if (value !== value.toLowerCase() || NUMBER_PATTERN.test(value)) return true;
+  return VALUE_FORMATS.every(([keyPattern, valuePattern]) => !keyPattern.test(key) || valuePattern.test(value));
+}
 
 /** Rejects a bare statement, which would replace a fact, unless its value reads as a name or a value. */
 export function buildMemorySaveSlots({
@@ -32,8 +48,7 @@ export function buildMemorySaveSlots({
   key,
   value,
 }: MemorySaveSlots & { isBare?: boolean }): MemorySaveSlots | null {
-  if (isBare && REMARK_PATTERN.test(value ?? '')) return null;
-  if (isBare && NUMERIC_KEY_PATTERN.test(key ?? '') && !CODE_PATTERN.test(value ?? '')) return null;
+  if (isBare && !isPlausibleValue(key ?? '', value ?? '')) return null;
   if (requiresPerson && (!value || DESCRIPTION_PATTERN.test(value) || /\d/.test(value))) return null;
   return { key, value: value?.replace(/\.$/, ''), requiresPerson };
 }

@@ -37,13 +37,14 @@ export const grammar: Grammar = {
         '<message> ([to be] sent) [to {recipient:name}] [<bodyLink> {body:text}]',
         '^ (send !(me|us)) {recipient:name} <bodyLink> {body:text}',
         '^ send _ ?("|“) {body:text} to {recipient:name} +1',
-        '^ (ask !(me|a|you)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +8',
+        '^ (ask !(me|a|you|your|questions|yourself)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +8',
         '^ (wish !me) {recipient:name} ?(happy|merry|good) {body:text} +2',
         `^ (send|say) _ ?(hi|hello|hey|thanks|thank|happy|merry|good|sorry|congratulations|i|love
           |goodbye) {body:text} to {recipient:name}`,
-        `^ ((tell|inform|notify|send) !(me|us|a|an|about|what|how|who|if|you|<addressee>)) {recipient:name}
+        `^ ((tell|inform|notify|send) !(me|us|a|an|about|what|how|who|if|you|your|<addressee>)) {recipient:name}
           ?<clauseStart> {body:text} +5`,
-        '^ ((tell|inform|notify) !(me|us|a|about|what|how|<addressee>)) {recipient:name} (that|to) {body:text} +8',
+        `^ ((tell|inform|notify) !(me|us|a|your|about|what|how|<openTopic>|<addressee>)) {recipient:name} (that|to)
+          {body:text} +8`,
         `^ ((tell|inform|notify|send|thank|congratulate) !(me|us|a|an|the|<addressee>)) {recipientAndBody:text}
           {isCapitalized=true} +3.5`,
         '^ (tell [my]) _ ?<relation> {recipientAndBody:text} +2',
@@ -51,7 +52,7 @@ export const grammar: Grammar = {
         '<send> <message> $ +1',
         '^ (<textVerb> {requiresPerson=true}|<send> [a|an] <message> to) {recipient:name} +4.8',
         '^ (<textVerb>|<send> [a|an] <message> to) _ {phoneNumber} [_ <bodyLink>] {body:text} +8',
-        `^ (<send> !(me|a|an|the)) {recipient:name} ((a|an|this) [quick|short|new] <message>) [_ <bodyLink> +5]
+        `^ (<send> !(me|a|an|the|this)) {recipient:name} ((a|an|this) [quick|short|new] <message>) [_ <bodyLink> +5]
           {body:text} +4`,
         '^ (write !(me|a|an|down|the|this|that|it)) {recipient:name} _ <bodyLink> {body:text} +1',
         '^ <want> {recipient:name} ([to be] (texted|messaged)) [<bodyLink> {body:text}] +2',
@@ -84,6 +85,7 @@ export const grammar: Grammar = {
         '^ (what (did|does)) <message> from {sender:name} say +2',
         '^ (what (did|does)) {sender:name} (<message> say|(text|message|send|write [to]) me) +2',
         '^ (what did [my]) {sender:name} ?<relation> _ [just] say $ +1',
+        '^ (what did) {sender:name} (just say) $',
         '^ what {sender:name} (<message> says) $',
         '^ (open <message>|<message> {requiresPerson=true}) from {sender:name} +2',
         '((read|show|check|play) [me]) {sender:name} <message> $ +1',

@@ -46,9 +46,10 @@ export const grammar: Grammar = {
         '^ [haz] que {recipient:name} (sepa que) {body:text}',
         '^ ([le|les] ~preguntar (a|al)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +8',
         `^ ([le|les] !(dime|~avisarme) (~decir|~avisar|~contarle|~informar|~comentar|~comunicar|~mandar [a] decir
-          |~hacerle saber|~notificar|~confirmarle|~explicarle|~pedirle) (a|al)) {recipient:name} ([de] que)
+          |~hacerle saber|~notificar|~confirmarle|~ponerle|~explicarle|~pedirle) (a|al) !(tu|alguien|un|una))
+          {recipient:name} ([de] que)
           {body:text} +9`,
-        `^ ([le|les] (~decirle|~contarle|~preguntarle|!~avisarme ~avisar) (a|al) !(las|qué))
+        `^ ([le|les] (~decirle|~contarle|~preguntarle|!~avisarme ~avisar) (a|al) !(las|qué|tu|alguien|un|una))
           {recipientAndBody:text} +2.5`,
         '^ (~desearle (a|al)|(~felicitar|~saludar|~agradecer) (a|al)) {recipientAndBody:text} {requiresPerson=true}',
         `^ (~desearle|~enviarle|~mandarle|~darle|~decirle|dar|~enviar|~mandar|~decir

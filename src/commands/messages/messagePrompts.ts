@@ -43,7 +43,7 @@ export function* splitRecipient<Slots extends MessageSendSlots, Item extends Per
   if (followsNumber) return { ...slots, recipient: undefined, body: tail };
   const split = selectSplit(tail);
   const isSurnameDropped = SURNAME_PATTERN.test(split?.body ?? '');
-  return split?.body && !isSurnameDropped && (body ?? phoneNumber)
+  return split?.body && split.recipient !== recipient && !isSurnameDropped && (body ?? phoneNumber)
     ? { ...slots, ...split, phoneNumber: undefined }
     : slots;
 }

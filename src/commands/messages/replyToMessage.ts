@@ -8,7 +8,9 @@ import { getServices } from '../../store/effects';
 import { getTranslator } from '../../store/settings/localization';
 import { createPersonOption } from '../contacts/confirmation';
 import { createRecipientSlots, type RecipientSlots } from '../contacts/destinations';
+import { getRequestText } from '../previousCard';
 import type { CommandResult } from '../types';
+import { restoreBodyStart } from './directSpeech';
 import { createSenderResolver, getThreadAppLabel, loadThreads } from './inbox';
 import { askForBody, confirmMessage, createSendFailure, splitRecipient } from './messagePrompts';
 import { requestMessage } from './sendMessage';
@@ -79,7 +81,7 @@ function* promptForReply(threads: readonly MessageThread[], body: string | undef
 /** Replies through a notification. Where none accepts a reply, it prepares a new message instead. */
 export function* requestReply(request: ReplySlots): SagaGenerator<CommandResult> {
   const { slots, threads } = yield* findTargetThreads(request);
-  const { body } = slots;
+  const body = restoreBodyStart(slots.body, yield* getRequestText());
   const [bestThread] = threads;
   if (bestThread?.canReply) {
     const result = yield* promptForReply(

@@ -1,4 +1,4 @@
-import { call, put, type SagaGenerator } from 'typed-redux-saga';
+import { call, type SagaGenerator } from 'typed-redux-saga';
 import {
   CHAT_APPS,
   createChatDraft,
@@ -8,7 +8,6 @@ import {
   SMS_LABEL,
 } from '../../domain/messaging/apps';
 import { getInstalledApps } from '../../store/apps/sagas';
-import { personMentioned } from '../../store/contacts/slice';
 import { getServices } from '../../store/effects';
 import { getTranslator } from '../../store/settings/localization';
 import { createPersonOption } from '../contacts/confirmation';
@@ -16,11 +15,14 @@ import {
   createContactResolver,
   findDestinations,
   getContactName,
+  rememberDestination,
   type Destination,
   type DestinationList,
   type RecipientSlots,
 } from '../contacts/destinations';
+import { getRequestText } from '../previousCard';
 import type { CommandResult } from '../types';
+import { restoreBodyStart } from './directSpeech';
 import { askForBody, confirmMessage, createSendFailure, splitRecipient } from './messagePrompts';
 import type { MessageSendSlots, MessagingApp } from './slots';
 import { extractTrailingApp } from './trailingApp';
@@ -61,8 +63,8 @@ export function* requestMessage(request: MessageSendSlots & RecipientSlots): Sag
   const slots = extractTrailingApp(
     request.recipient ? yield* splitRecipient(request, yield* createContactResolver()) : request,
   );
-  const { body } = slots;
-  const command = { intent: 'message.send', slots: { ...slots } };
+  const body = restoreBodyStart(slots.body, yield* getRequestText());
+  const command = { intent: 'message.send', slots: { ...slots, body } };
   const lookup: DestinationList | CommandResult =
     slots.recipient || slots.phoneNumber || slots.contactId
       ? yield* findDestinations(command, 'mobile')
@@ -77,7 +79,8 @@ export function* requestMessage(request: MessageSendSlots & RecipientSlots): Sag
   return { ...result, resolvedSlots: { contactName: getContactName(lookup), body } };
 }
 
-export function* openDraft({ name, phoneNumber, packageName, body }: DraftSlots): SagaGenerator<CommandResult> {
+export function* openDraft({ packageName, body, ...destination }: DraftSlots): SagaGenerator<CommandResult> {
+  const { name, phoneNumber } = destination;
   const { logger, system, telephony } = yield* getServices();
   const t = yield* getTranslator('messages');
   const app = getChatApp(packageName);
@@ -96,7 +99,7 @@ export function* openDraft({ name, phoneNumber, packageName, body }: DraftSlots)
     logger.logError('open a message draft', error);
     return yield* createSendFailure(t('draftFailed', values), t('sendBySms'), smsCommand);
   }
-  yield* put(personMentioned({ name, phoneNumber }));
+  yield* rememberDestination(destination);
   const text = t(needsPaste ? 'draftCopied' : 'draftOpened', values);
   return { kind: 'done', title: t('draftTitle'), text, storedText: t('stored.draft') };
 }

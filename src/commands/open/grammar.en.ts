@@ -37,6 +37,7 @@ export const grammar: Grammar = {
         `^ ((show|display|find|view|see|read|play|watch|listen to) [me] !(me|a|an|how|some|pictures|photos|images))
           {query:name} ?<mediaNoun> +1`,
         '^ (<open> (the|my|our|that)) {query:name} ?<mediaNoun> +3',
+        '^ (the|my) {query:name} (open it [up]) $ +1',
         '^ (<open> (the|my|our|that)) {query:name} {isCapitalized=false} +2.8',
         '^ <open> {query:name} ?(!(my|the|all|sticky|google) {word} (notes|calendar|schedule|timetable)) $ +2',
       ],

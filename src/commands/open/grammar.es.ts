@@ -4,7 +4,7 @@ import { buildOpenSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    open: `[me] (~abrir|~lanzar|~ejecutar|~arrancar|~cargar|~acceder (a|al)|~entrar (en|a|al)|métete (en|a)|open
+    open: `[me] (~abrir|habre|~lanzar|~ejecutar|~arrancar|~cargar|~acceder (a|al)|~entrar (en|a|al)|métete (en|a)|open
       |launch|start) [usted]`,
     goTo: '(~ir|~llevarme|~cambiar|~pasar) (a|al)',
     popularApp: POPULAR_APPS,
@@ -40,6 +40,7 @@ export const grammar: Grammar = {
           |cómo)) {query:name} ?<documentNoun> +1.5`,
         '^ (<open> (el|la|los|las|mi|mis)) {query:name} {isCapitalized=false} +2.8',
         '^ (<open> (el|la|los|las|mi|mis)) {query:name} ?<mediaNoun> +3.5',
+        '^ (el|la|mi) {query:name} (ábrelo|ábrela|ábremelo|ábremela) $ +2',
       ],
     },
     {

@@ -23,6 +23,7 @@ export const grammar: Grammar = {
       examples: ['Remind me tomorrow at 9 about the dentist', 'Remind me to water the plants every Sunday at 10'],
       // The time of "the 3 pm meeting" and the "on" of "turn the oven on at 5" belong to the text.
       modifiers: `(the|my|our) !!({integer} (:|am|pm|a|p|oclock)) {mentionedTime}
+        |a (monday|tuesday|wednesday|thursday|friday|saturday|sunday) !(at|to|that|{dateTime}) {word}
         |!((on|in) (at|on|in|tomorrow|today|tonight)|<possessiveDay>) {dateTime}`,
       buildSlots: addDueAt,
       patterns: [

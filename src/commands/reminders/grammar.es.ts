@@ -28,7 +28,7 @@ export const grammar: Grammar = {
         '^ ([me] ~recordarme [me] !me) [_ <reminderLink>] {text:phrase} +8',
         '... <remindMe> [_ <reminderLink>] {text:phrase} +5',
         '^ ([me] (<remindMe>|~avisarme|~notificarme|~alertarme) [me]) [_ <reminderLink>] {text:phrase} +5.5',
-        '^ (~recordar !(es|a|algo|lo|cuando|cómo)) [_ <reminderLink>] {text:phrase} +1',
+        '^ (~recordar !(es|a|algo|lo|cuando|cómo|el|los|mis)) [_ <reminderLink>] {text:phrase} +1',
         '^ (~recordar !(lo|cuando|cómo)) [_ <reminderLink>] {text:phrase} {dateTime} {text:phrase} +1.5',
         '^ [un] recordatorio [_ <reminderLink>] {text:phrase} +3.5',
         '^ (<create> [un|otro] [nuevo] recordatorio) _ <reminderLink> {text:phrase} +10',

@@ -6,6 +6,7 @@ import type { ParseContext } from '../../nlu/types';
 import { addDueAt } from '../dueSlots';
 import type { ReminderSetSlots } from './slots';
 
+const INFINITIVE_PATTERNS = { en: /^to /, es: /^[a-zñ]*[aei]r(?:me|le|l[oa]s?)?\b/ };
 const LEADING_LINK_PATTERN = /^(?:to|that|about|que|de) /i;
 
 const parseAddedTimes = createAddedTimesParser(parseDateTime);
@@ -28,7 +29,12 @@ export function splitTimes(slots: ReminderSetSlots, request: string, context: Pa
     const [firstText = '', remainder = ''] = text.split(addedPhrase).map(part => part.trim());
     // After another time, as in "that trains leave at 10 and at 11", the phrase belongs to the text.
     const precedingHour = hoursByEndIndex.get(index);
-    if (precedingHour === undefined ? !remainder.startsWith('to ') : precedingHour !== dateTime.time.hour) continue;
+    if (
+      precedingHour === undefined
+        ? !INFINITIVE_PATTERNS[context.language].test(remainder)
+        : precedingHour !== dateTime.time.hour
+    )
+      continue;
     const laterText = remainder.replace(LEADING_LINK_PATTERN, '') || firstText;
     return resolveListedMoments([dateTime, ...addedTimes]).map((parts, momentIndex) =>
       addDueAt({ text: (momentIndex === 0 && firstText) || laterText, dateTime: parts }, context),

@@ -1,6 +1,7 @@
 import type { Language } from '../../../contracts/language';
 import type { Rule } from '../../nlu/grammar/types';
 import { addDueAt } from '../dueSlots';
+import { requirePreviousIntent } from '../requirePreviousIntent';
 
 const LEAD_INS: Record<Language, string> = {
   en: '[no|actually] (make (it|that)|(change|move) (it|that) to|i meant)',
@@ -16,7 +17,7 @@ export function createCorrectionRule(
   return {
     intent,
     patterns: [`^ (${LEAD_INS[language]} {dateTime:timeAnswer}) {isChange=true} {isFollowUp=true} $ +4`],
-    precondition: (_, { previousIntent }) => previousIntent === intent,
+    precondition: requirePreviousIntent(intent),
     buildSlots,
   };
 }

@@ -1,5 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
-import { buildTimerAdjustSlots } from './slots';
+import { requirePreviousIntent } from '../requirePreviousIntent';
+import { buildTimerAdjustSlots, buildTimerSetSlots } from './slots';
 
 const SELECTION = '<all> | <position> | <existing> | <named> | {durationSeconds:duration} | new | old';
 
@@ -48,6 +49,18 @@ export const grammar: Grammar = {
         '[start|begin] (~count down|countdown) [from] {durationSeconds:duration} +2',
         '^ ((start|begin) (timing|counting)|time (me|my|this|us)) {name:name} {isStopwatch=true} +1',
         '^ timer {name:name} {durationSeconds:duration} $ +1.5',
+      ],
+    },
+    {
+      intent: 'timer.set',
+      buildSlots: buildTimerSetSlots,
+      patterns: [
+        `^ [<create>] ([a|the] timer [for] ({amount:integer}
+          |(until|till|!!({integer} (am|pm))) {endTime:timeAnswer})) $ +3`,
+        `^ [<create>] ([a|{timerCount:integer}] ~timer [for|of|,|:] [one for] ({durationSeconds:duration}|{amount:integer}) and
+          (another [one]|one) for ({addedSeconds:duration}|{addedAmount:integer})) $ +3`,
+        `^ [<create>] ([{timerCount:integer}] timers [for|of|,|:] ({durationSeconds:duration}|{amount:integer}) and
+          {addedSeconds:duration}) $ +3`,
       ],
     },
     {
@@ -129,6 +142,16 @@ export const grammar: Grammar = {
           {name:name} +0.2`,
         '[turn|shut|switch|make] {name:name} <timer> _ (off|<unneeded>|<delete>|stop|end) $',
       ],
+    },
+    {
+      intent: 'timer.pause',
+      precondition: requirePreviousIntent('timer.'),
+      patterns: ['^ (pause [it|that]) $ +2'],
+    },
+    {
+      intent: 'timer.resume',
+      precondition: requirePreviousIntent('timer.'),
+      patterns: ['^ ((resume|unpause|continue|restart {restarts=true}) [it|that]) $ +2'],
     },
   ],
 };

@@ -1,5 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
-import { buildTimerAdjustSlots } from './slots';
+import { requirePreviousIntent } from '../requirePreviousIntent';
+import { buildTimerAdjustSlots, buildTimerSetSlots } from './slots';
 
 const SELECTION = '<all> | <position> | <existing> | <named> | <again> | {durationSeconds:duration} | nuevo | ~viejo';
 
@@ -48,18 +49,30 @@ export const grammar: Grammar = {
       ],
     },
     {
+      intent: 'timer.set',
+      buildSlots: buildTimerSetSlots,
+      patterns: [
+        '^ [<create>] ([un|el] temporizador ([de] {amount:integer}|(hasta|para) !!(la|las) {endTime:timeAnswer})) $ +3',
+        `^ [<create>] ([{timerCount:integer}] ~temporizador [,|:] [uno] de ({durationSeconds:duration}|{amount:integer}) y
+          otro de ({addedSeconds:duration}|{addedAmount:integer})) $ +3`,
+        `^ [<create>] ([{timerCount:integer}] temporizadores de ({durationSeconds:duration}|{amount:integer}) y [de]
+          {addedSeconds:duration}) $ +3`,
+      ],
+    },
+    {
       intent: 'timer.query',
       examples: ['¿Cuánto le queda al temporizador?'],
       modifiers: `${SELECTION}|<timeLeft>|<ring>|<howLong>|tiempo|estado`,
       patterns: [
         `(<ask>|<show>|~abrir|cómo|~calcular|lista|<itemDetail>|<timeLeft>|mi|¿) ... <timer>
           [(de|del|para|<named>) {name:name}|...] -0.8`,
-        '<timer> [<named> {name:name}] $ -2.2',
+        '<timer> [<named> {name:name}|sigue] $ -2.2',
+        '^ [a|al] <timer> {name:name} (<howLong> [le] <timeLeft>) $',
         '^ ([a|para|por|en] (<ask>|<howLong>)) * <timer> [(de|del|para|<named>) {name:name}|*] +0.5',
         '^ (<howLong>|qué tiempo|[<show>] [el] tiempo) <timeLeft> [((para|a) mi) {name:name} -1]',
         `^ ((<howLong> <timeLeft>|falta mucho) (para|hasta) que (esté|estén|termine|terminen|acabe|suene))
           {name:name} -1`,
-        '^ (<howLong> (he cronometrado|le (falta|queda) (a|al))) {name:name} -2',
+        '^ (<howLong> (he cronometrado|le (falta|queda) (a|al))) {name:name} -1.5',
         '^ (<howLong> ([me] tengo [antes de que (se acabe|suene|termine)]|va)|cuándo (va a sonar|sonará|suena)) $',
         `^ ((minutos|segundos) restantes|[me] queda [algo de|mucho] tiempo|cuánto tiempo más
           |[ya] se acabó el tiempo) $`,
@@ -130,6 +143,16 @@ export const grammar: Grammar = {
         '^ (alto|basta|no más|fuera|haz que <stop> +1) <timer> $',
         '<timer> {name:name} (apagado|cancelado|fuera|cancelar|detener|<unneeded>) $',
       ],
+    },
+    {
+      intent: 'timer.pause',
+      precondition: requirePreviousIntent('timer.'),
+      patterns: ['^ (~pausar|páralo|detenlo) $ +2'],
+    },
+    {
+      intent: 'timer.resume',
+      precondition: requirePreviousIntent('timer.'),
+      patterns: ['^ (~reanudar|~continuar|~reiniciar {restarts=true}) $ +2'],
     },
   ],
 };

@@ -1,6 +1,7 @@
 import type { Language } from '../../../contracts/language';
 import type { Rule } from '../../nlu/grammar/types';
 import { buildCurrencySlots } from '../currency/slots';
+import { requirePreviousIntent } from '../requirePreviousIntent';
 
 export interface FollowUpSlots {
   /** The slots that the request omits are those of the previous conversion. */
@@ -30,7 +31,7 @@ export function createFollowUpRule(intent: keyof typeof CAPTURES, language: Lang
   return {
     intent,
     patterns: PATTERN_BUILDERS[language](CAPTURES[intent]).map(pattern => `^ (${pattern}) $ +4`),
-    precondition: (_, { previousIntent }) => previousIntent === intent,
+    precondition: requirePreviousIntent(intent),
     buildSlots: (captures: object) => ({ ...buildCurrencySlots(captures), isFollowUp: true }),
   };
 }

@@ -1,4 +1,5 @@
 import type { Slots } from '../../domain/assistantResult';
+import { isAttachedToken } from '../tokenizer';
 import type { Chart } from './chart';
 import type { GapCosts } from './gapCosts';
 import type { Alignment, Capture, GapRange, Span } from './types';
@@ -35,6 +36,17 @@ function readVerbatimText(chart: Chart, { startIndex, endIndex }: GapRange): str
   return text.replace(LEADING_PUNCTUATION_PATTERN, '').replace(QUOTED_TEXT_PATTERN, '$1').trim();
 }
 
+/** The "A" of "plan A" or "a12" is not an article. */
+function isLabelLetter({ source, tokens }: Chart, index: number): boolean {
+  const { text, isCapitalLetter } = tokens[index]!;
+  if (text.length > 1 || text === 'i') return false;
+  return (
+    (isCapitalLetter === true && index > 0 && source !== source.toUpperCase()) ||
+    (tokens[index - 1]?.kind === 'number' && isAttachedToken(tokens, index)) ||
+    (tokens[index + 1]?.kind === 'number' && isAttachedToken(tokens, index + 1))
+  );
+}
+
 /** Returns the source text of `range` without `removedSpans` and without the words that do not belong at its ends. */
 function readTrimmedText(chart: Chart, range: GapRange, removedSpans: readonly Span[]): string {
   const { source, tokens, roles } = chart;
@@ -47,6 +59,7 @@ function readTrimmedText(chart: Chart, range: GapRange, removedSpans: readonly S
   const isKept = (index: number): boolean => {
     const { kind, text } = tokens[index]!;
     if (kind === 'symbol') return !TRIMMED_SYMBOL_PATTERN.test(text);
+    if (isLabelLetter(chart, index)) return true;
     // What seemed to be a preamble is the request itself if the pattern matches inside it.
     const role = index < preambleLength && range.startIndex > 0 ? chart.grammar.roles.get(text) : roles[index];
     if (role === 'frame') return range.startIndex > 0;

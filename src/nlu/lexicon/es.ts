@@ -61,7 +61,7 @@ export const lexicon: Lexicon = {
       |~recitar|~describir|~sacarme|oír|~escuchar|saber|conocer|~echar un (vistazo|ojo)|háblame (de|del)`,
     ask: `!@ignorable (qué|cuál|cuáles|cuándo|cuánto|cuánta|cuántos|cuántas|dónde|hay !que|tengo !que|tenemos|tienes
       |está|están|es|son|queda|quedan|existe|existen|algún|alguna|he|puse|si)`,
-    whatIs: '(cuál|cuáles|qué) (es|son|era|fue|será|sería)',
+    whatIs: '(cuál|cuáles|qué|q) (es|son|era|fue|será|sería)',
     named: `~llamado|~llamada|~titulado|~titulada|~etiquetado|~etiquetada|que se (llame|llama|llamen|titule)
       |con [el] (nombre|título) [de]|de nombre|y (llámalo|llámala)`,
     about: 'sobre|acerca (de|del)|(~relacionado|~relacionada) con|(respecto|referente) (a|al)|lo (de|del)',

@@ -51,7 +51,7 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       'sum | product | difference | sin | <tip> | tax | vat | discount | off | split | original | without | included | ~round | rounded | ' +
       '~increase | ~decrease | less | more | fraction | binary | hexadecimal | inverse | reciprocal',
     changed:
-      '[if] (it | (the | my | our | a) {_:noun}) (went | goes | rose | rises | grew | jumped | ~increase | increased | changed | fell | ~drop | dropped | decreased) [up | down]',
+      '[if] (it | price | (the | my | our | a) {_:noun}) (went | goes | rose | rises | grew | jumped | ~increase | increased | changed | fell | ~drop | dropped | decreased) [up | down]',
     askPercent: '[, | .] (<whatIs> the <percent> | [by] <whatPercent>) [of]',
     larger: 'more | greater | higher | bigger | larger',
     smaller: 'less | fewer | lower | smaller',
@@ -271,12 +271,13 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
         'multiply',
         '[~item | ~ticket | ~unit | ~hour | ~night | people] at {b:factor} (each | apiece | (an | a | per) (hour | night | person))',
       ],
+      ['multiply', '(a | per) (month for {b:numeral} months | week for {b:numeral} weeks | day for {b:numeral} days)'],
       ['divide', '(divided | split | cut) in half {b=2}'],
       ['proportion', 'in [every] {b:numeral}'],
     ],
     factor: [
       ['power', '[raised] to the ({b:ordinal} | one hundredth {b=100}) [power]'],
-      ['power', '[raised] to [the] (power | exponent) [of] {b:factor} | (raised to | power [of]) {b:factor}'],
+      ['power', '[raised] (to | too) [the] (power | exponent) [of] {b:factor} | (raised to | power [of]) {b:factor}'],
       ['power', '[raised] to the {b:factor} [power]'],
       ['labeledRateOf', '(of | on | for | from) {b:factor}'],
       ['power', '<times> itself {b=2}'],

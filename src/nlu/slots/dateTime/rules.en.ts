@@ -255,10 +255,8 @@ function createRecurrenceRules(): RuleTable {
       ['every_other_month', createInterval({ months: 2 })],
       ['yearly|annually|every_year|each_year|once_a_year', createInterval({ months: 12 })],
     ],
-    exception: [
-      'except|but|but_not|excluding on|for? <excludedWeekday>',
-      'except|but|but_not|excluding on|for? <excludedWeekday> and|or <excludedWeekday>',
-    ],
+    excludedWeekdays: ['<excludedWeekday>', '<excludedWeekday> and|or <excludedWeekday>'],
+    exception: ['except|but|but_not|excluding on|for? <excludedWeekdays>'],
   };
 }
 
@@ -270,6 +268,7 @@ function createRuleTable(): RuleTable {
     ...createRecurrenceRules(),
     phrase: [
       '^the|my|our <recurrence> <exception>?',
+      ['except|but_not|excluding on|for? <excludedWeekdays>', { isRecurring: true }],
       '<timePhrase>',
       ['<month> <dayOfMonth> <digitalTime> <year>', STRONG],
       '<periodPhrase>',

@@ -277,6 +277,7 @@ function createRuleTable(): RuleTable {
     ...createRecurrenceRules(),
     phrase: [
       '<recurrence> <exception>?',
+      ['<exception>', { isRecurring: true }],
       '<middayPhrase>',
       '<timePhrase>',
       '<periodPhrase>',

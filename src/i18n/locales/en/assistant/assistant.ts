@@ -88,6 +88,7 @@ export const assistant = {
   dialog: {
     cancelled: 'Okay, cancelled.',
     acknowledged: 'Okay.',
+    nothingToCancel: 'I haven’t cancelled anything. Tell me what to cancel, such as “cancel my 7 am alarm”.',
     nothingToConfirm: 'There’s nothing waiting for a yes. Ask me again if you still need it.',
     nothingToRepeat: 'I haven’t said anything yet.',
     nothingToUndo: 'There’s nothing to undo.',
@@ -96,6 +97,7 @@ export const assistant = {
     thanks: 'You’re welcome.',
     unsupported: {
       callControl: 'I can’t answer or end calls. Use the buttons on the call screen.',
+      deferral: 'I can’t schedule calls or messages, but I can remind you: say “remind me to…” with the time.',
       eventChange: 'I can add and read events, but not move or delete them. You can do that in your calendar app.',
       exception: 'I can’t leave some out, so I haven’t changed anything. Name each one to remove, or say “all”.',
     },

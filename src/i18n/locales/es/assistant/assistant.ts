@@ -85,6 +85,7 @@ export const assistant: typeof english = {
   dialog: {
     cancelled: 'De acuerdo, cancelado.',
     acknowledged: 'De acuerdo.',
+    nothingToCancel: 'No he cancelado nada. Dime qué quieres cancelar; por ejemplo, «cancela la alarma de las 7».',
     nothingToConfirm: 'No hay nada pendiente de confirmar. Pídemelo otra vez si aún lo necesitas.',
     nothingToRepeat: 'Todavía no he dicho nada.',
     nothingToUndo: 'No hay nada que deshacer.',
@@ -93,6 +94,7 @@ export const assistant: typeof english = {
     thanks: 'De nada.',
     unsupported: {
       callControl: 'No puedo contestar ni colgar llamadas. Usa los botones de la pantalla de llamada.',
+      deferral: 'No puedo programar llamadas ni mensajes, pero sí avisarte: di «recuérdame…» y la hora.',
       eventChange:
         'Puedo añadir y leer eventos, pero no moverlos ni borrarlos. Puedes hacerlo en tu app de calendario.',
       exception: 'No puedo hacer excepciones, así que no he cambiado nada. Dime uno por uno qué quito, o di «todo».',
