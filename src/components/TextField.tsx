@@ -1,6 +1,15 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ComponentRef, ReactElement, Ref } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { TextInput as NativeTextInput, View, type TextInputProps as NativeTextInputProps } from 'react-native';
 import { IconButton } from './Button';
 import { useTranslator } from './hooks/useLocalization';
@@ -10,17 +19,28 @@ import { useTheme } from './theme/theme';
 
 export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
 
+/** Whether the enclosing overlay has appeared, or `null` outside one. Until then, its window cannot take the focus. */
+export const IsOverlayShownContext = createContext<boolean | null>(null);
+
 interface TextInputProps extends NativeTextInputProps {
   label: string;
   ref?: Ref<TextInputHandle>;
 }
 
 /** An undecorated input in the theme's colors. `label` is its accessibility label; `className` sets the font. */
-export function TextInput({ label, className = '', ...inputProps }: TextInputProps): ReactElement {
+export function TextInput({ label, ref, autoFocus, className = '', ...inputProps }: TextInputProps): ReactElement {
   const { colors } = useTheme();
+  const isOverlayShown = useContext(IsOverlayShownContext);
+  const inputRef = useRef<TextInputHandle>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+  useEffect(() => {
+    if (autoFocus && isOverlayShown) inputRef.current?.focus();
+  }, [autoFocus, isOverlayShown]);
   return (
     <NativeTextInput
+      ref={inputRef}
       aria-label={label}
+      autoFocus={autoFocus && isOverlayShown === null}
       cursorColor={colors.link}
       placeholderTextColor={colors.muted}
       {...inputProps}

@@ -124,6 +124,7 @@ test('the drawer organizes, hides and pauses apps', async ({ driver, page }) => 
   await openItemMenu(page, getButton(grid, 'Books'));
   await driver.pressButton('Add to group');
   await driver.pressButton('New group');
+  await expect(page.getByRole('textbox', { name: 'Group name' })).toBeFocused();
   await saveName(driver, 'Read');
   await page.getByRole('tab', { name: 'Read' }).click();
   await expect(grid.getByRole('button')).toHaveText(['Books', 'Edit group']);

@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View, type InputModeOptions } from 'react-native';
+import { ScrollView, View, type TextInputProps } from 'react-native';
 import { Button } from '../Button';
 import { useDraft, type DraftControls } from '../hooks/useDraft';
 import { useTranslator } from '../hooks/useLocalization';
@@ -89,10 +89,10 @@ export function DraftGuard({ draft }: { draft: DraftControls }): ReactElement {
   );
 }
 
-interface TextDialogProps extends Pick<DialogProps, 'title' | 'onClose'> {
+interface TextDialogProps
+  extends Pick<DialogProps, 'title' | 'onClose'>, Pick<TextInputProps, 'inputMode' | 'keyboardType'> {
   fieldLabel: string;
   initialText?: string;
-  inputMode?: InputModeOptions;
   maxLength: number;
   /** Returns the message for an invalid text. */
   validateText?: (text: string) => string | null;
@@ -106,6 +106,7 @@ export function TextDialog({
   fieldLabel,
   initialText = '',
   inputMode,
+  keyboardType,
   maxLength,
   validateText,
   onSubmit,
@@ -145,6 +146,7 @@ export function TextDialog({
         value={draft.value}
         error={error}
         inputMode={inputMode}
+        keyboardType={keyboardType}
         maxLength={maxLength}
         onChangeText={draft.setValue}
         onSubmitEditing={submitFromKeyboard}

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../hooks/useRuntime';
 import { useBackHandler } from '../hooks/useWindow';
+import { IsOverlayShownContext } from '../TextField';
 import { ThemeScope } from '../theme/theme';
 import { useAppThemeName } from '../theme/useAppThemeName';
 
@@ -41,6 +42,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
   const themeName = useAppThemeName();
   const isFocused = useIsFocused();
   const isCovered = useIsCovered(isFocused);
+  const [isShown, setIsShown] = useState(false);
   useBackHandler(true, onClose);
   useEffect(() => windows.onHomePress(onClose), [onClose, windows]);
   return (
@@ -50,6 +52,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
       animationType={useReducedMotion() ? 'none' : 'fade'}
       navigationBarTranslucent
       onRequestClose={onClose}
+      onShow={() => setIsShown(true)}
       statusBarTranslucent
       transparent
       visible={isFocused}
@@ -64,7 +67,7 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
               onPress={onClose}
               className="absolute inset-0"
             />
-            {children}
+            <IsOverlayShownContext value={isShown}>{children}</IsOverlayShownContext>
           </ThemeScope>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
