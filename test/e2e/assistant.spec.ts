@@ -1,3 +1,4 @@
+import { appearanceChanged } from '../../src/store/layout/slice';
 import { expect, test } from './fixtures';
 
 const QUESTION = 'Why is the sky blue?';
@@ -23,6 +24,26 @@ test('answers by voice offline, then an open question through the server', async
   await expect(page.getByText('19 AI answers left today')).toBeVisible();
   await driver.pressButton('Copy');
   expect(await driver.listCalls('system.copyText')).toEqual([expect.stringContaining('sample answer')]);
+});
+
+test('a tall answer opens at its first line, in the chat and on Home', async ({ driver, page }) => {
+  await page.route('**/ai/turn', async route => {
+    const response = await route.fetch();
+    const text = Array.from({ length: 40 }, (_, index) => `Paragraph ${index + 1}.`).join('\n\n');
+    await route.fulfill({ response, json: { ...(await response.json()), text } });
+  });
+  const chat = page.getByRole('log');
+  await driver.startApp();
+  await driver.submitText(QUESTION);
+  await expect(chat.getByText('Paragraph 40.')).not.toBeInViewport();
+  await expect(chat.getByText('Paragraph 1.')).toBeInViewport();
+  await driver.submitText('6 times 7');
+  await expect(chat.getByText('42', { exact: true })).toBeInViewport();
+
+  await driver.submitText(QUESTION);
+  await driver.dispatchAction(appearanceChanged({ mode: 'conversation' }));
+  await driver.pressHome();
+  await expect(page.getByTestId('home-conversation').getByText('Paragraph 1.')).toBeInViewport();
 });
 
 test('shows the upgrade card without a cloud call after 20 turns @acceptance-05', async ({ driver, page }) => {

@@ -1,16 +1,17 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectCloudQuestion, selectNotice, turnCancelled } from '../../../assistant/slice';
 import { Button } from '../../../components/Button';
 import { MessageCard, ResultCard } from '../../../components/cards/ResultCard';
+import { useEndsWithAnswer } from '../../../components/hooks/useEndsWithAnswer';
 import { useTranslator } from '../../../components/hooks/useLocalization';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../components/theme/theme';
 import type { Message } from '../../../store/conversations/schemas';
 
-const END_PROXIMITY_DISTANCE = 48;
+const PROXIMITY_DISTANCE = 48;
 
 const renderMessage: ListRenderItem<Message> = ({ item: message }) =>
   message.role === 'user' ? (
@@ -49,20 +50,34 @@ function PendingReply(): ReactElement {
   );
 }
 
-/** Stays at the newest message until the user scrolls up, and returns there when a message is added. */
+/** Stays at the newest message until the user scrolls away, and returns there when a message is added. */
 export function MessageList({ messages }: { messages: Message[] }): ReactElement {
   const listRef = useRef<FlashListRef<Message>>(null);
-  const scrollState = useRef({ followsEnd: true, offset: 0 });
+  const scrollState = useRef({ followsEnd: true, offset: 0, contentHeight: 0 });
   const notice = useSelector(selectNotice);
+  const endsWithAnswer = useEndsWithAnswer();
 
-  function followEnd(): void {
-    if (scrollState.current.followsEnd) listRef.current?.scrollToEnd({ animated: false });
+  /** Where a final answer starts. Following stops there, so that a tall answer is read from its first line. */
+  function getAnswerOffset(): number {
+    return (endsWithAnswer ? listRef.current?.getLayout(messages.length - 1)?.y : undefined) ?? Infinity;
   }
 
-  useEffect(() => {
+  function followEnd(): void {
+    const { followsEnd, offset, contentHeight } = scrollState.current;
+    if (!followsEnd) return;
+    const answerOffset = getAnswerOffset();
+    const isReading = offset > answerOffset + PROXIMITY_DISTANCE;
+    listRef.current?.scrollToOffset({
+      offset: isReading ? contentHeight : Math.min(answerOffset, contentHeight),
+      animated: false,
+    });
+  }
+
+  const resumeFollowing = useEffectEvent(() => {
     scrollState.current.followsEnd = true;
     followEnd();
-  }, [messages.length, notice]);
+  });
+  useEffect(() => resumeFollowing(), [messages.length, notice, endsWithAnswer]);
 
   return (
     <FlashList
@@ -76,15 +91,17 @@ export function MessageList({ messages }: { messages: Message[] }): ReactElement
       getItemType={message => message.role}
       ListFooterComponent={PendingReply}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={followEnd}
+      onContentSizeChange={(_width, height) => {
+        scrollState.current.contentHeight = height;
+        followEnd();
+      }}
       onLayout={followEnd}
       onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
         const { followsEnd, offset } = scrollState.current;
-        const isNearEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < END_PROXIMITY_DISTANCE;
-        scrollState.current = {
-          followsEnd: isNearEnd || (followsEnd && contentOffset.y >= offset),
-          offset: contentOffset.y,
-        };
+        const isNearEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < PROXIMITY_DISTANCE;
+        const isApproaching = contentOffset.y >= offset && contentOffset.y < getAnswerOffset() + PROXIMITY_DISTANCE;
+        scrollState.current.followsEnd = isNearEnd || (followsEnd && isApproaching);
+        scrollState.current.offset = contentOffset.y;
       }}
     />
   );

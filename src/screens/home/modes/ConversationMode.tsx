@@ -6,6 +6,7 @@ import { MessageCard, ResultCard } from '../../../components/cards/ResultCard';
 import { Chip } from '../../../components/Chip';
 import { useTranslator } from '../../../components/hooks/useLocalization';
 import { useAssistantEntry } from '../../../components/hooks/useAssistantEntry';
+import { useEndsWithAnswer } from '../../../components/hooks/useEndsWithAnswer';
 import { useOpenConversation } from '../../../components/hooks/useOpenConversation';
 import { InputBar } from '../../../components/InputBar';
 import { Orb } from '../../../components/orb/Orb';
@@ -55,7 +56,12 @@ function ReplyBubble({ text }: { text: string }): ReactElement {
   );
 }
 
-function Exchange({ onSubmit }: { onSubmit: (text: string) => void }): ReactElement | null {
+interface ExchangeProps {
+  onSubmit: (text: string) => void;
+  onRepliesLayout: (offset: number) => void;
+}
+
+function Exchange({ onSubmit, onRepliesLayout }: ExchangeProps): ReactElement | null {
   const t = useTranslator('assistant');
   const { messages, status } = useOpenConversation();
   const notice = useSelector(selectNotice);
@@ -86,11 +92,13 @@ function Exchange({ onSubmit }: { onSubmit: (text: string) => void }): ReactElem
           </Text>
         </View>
       )}
-      {replies.map(message => (
-        <View key={message.id} className="mr-8">
-          <MessageCard message={message} />
+      {replies.length > 0 && (
+        <View className="mr-8 gap-2" onLayout={({ nativeEvent }) => onRepliesLayout(nativeEvent.layout.y)}>
+          {replies.map(message => (
+            <MessageCard key={message.id} message={message} />
+          ))}
         </View>
-      ))}
+      )}
       {isProcessing && <ReplyBubble text={t('orbHint.processing')} />}
       {replies.some(message => message.source === 'cloud') && <RemainingTurns />}
     </>
@@ -102,6 +110,14 @@ export function ConversationMode(props: ModeProps): ReactElement {
   const { openVoice } = useAssistantEntry();
   const hasPrompt = useSelector(selectPrompt) !== null;
   const scrollView = useRef<ScrollView>(null);
+  const repliesOffset = useRef(0);
+  const endsWithAnswer = useEndsWithAnswer();
+
+  function showReplies(offset = repliesOffset.current): void {
+    repliesOffset.current = offset;
+    if (endsWithAnswer) scrollView.current?.scrollTo({ y: offset, animated: false });
+    else scrollView.current?.scrollToEnd({ animated: false });
+  }
 
   function submitText(text: string): void {
     // Opening the assistant discards the prompt that `text` may answer.
@@ -124,9 +140,9 @@ export function ConversationMode(props: ModeProps): ReactElement {
           className="flex-1 rounded-card"
           contentContainerClassName="grow justify-end gap-2"
           keyboardShouldPersistTaps="handled"
-          onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+          onContentSizeChange={() => showReplies()}
         >
-          <Exchange onSubmit={submitText} />
+          <Exchange onSubmit={submitText} onRepliesLayout={showReplies} />
         </ScrollView>
         <InputBar onMicrophonePress={openVoice} onSubmit={submitText} />
       </View>
