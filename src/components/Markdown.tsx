@@ -1,8 +1,10 @@
 import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
-import { Text, View, type ImageStyle, type TextStyle } from 'react-native';
+import { ScrollView, Text, View, type ImageStyle, type TextStyle } from 'react-native';
 import { Renderer, useMarkdown, type MarkedStyles } from 'react-native-marked';
 import { useServices } from './hooks/useRuntime';
 import { FONTS, useTheme, type Theme } from './theme/theme';
+
+const MIN_COLUMN_WIDTH = 110;
 
 /** Renders untrusted Markdown: an image becomes its description, and only web links open. */
 class UntrustedRenderer extends Renderer {
@@ -21,6 +23,30 @@ class UntrustedRenderer extends Renderer {
 
   override linkImage(_href: string, uri: string, description?: string): ReactNode {
     return this.image(uri, description);
+  }
+
+  /** Fills the card, and scrolls only when its columns would be narrower than `MIN_COLUMN_WIDTH`. */
+  override table(header: ReactNode[][], rows: ReactNode[][][]): ReactNode {
+    return (
+      <ScrollView
+        key={this.getKey()}
+        horizontal
+        tabIndex={0}
+        contentContainerStyle={{ flexGrow: 1, width: header.length * MIN_COLUMN_WIDTH }}
+      >
+        <View className="my-1.5 flex-1 overflow-hidden rounded-xl border border-track">
+          {[header, ...rows].map((cells, rowIndex) => (
+            <View key={rowIndex} className={`flex-row ${rowIndex === 0 ? 'bg-control' : 'border-t border-track'}`}>
+              {cells.map((cell, columnIndex) => (
+                <View key={columnIndex} className="flex-1 p-2">
+                  {cell}
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    );
   }
 
   override link(children: string | ReactNode[], href: string, style?: TextStyle): ReactNode {
@@ -71,7 +97,6 @@ function createStyles({ colors }: Theme): MarkedStyles {
     paragraph: { paddingVertical: 4 },
     blockquote: { borderLeftColor: colors.track, paddingLeft: 12, opacity: 1 },
     hr: { borderBottomColor: colors.separator },
-    table: { borderColor: colors.track },
   };
 }
 

@@ -55,6 +55,10 @@ body > div * {
 body > div :is(input, textarea):focus {
   outline: none;
 }
+/* On Android, a multiline input grows with its text. */
+body > div textarea {
+  field-sizing: content;
+}
 /* Lets a touch screen swipe from Tools back to Home. */
 [data-testid='home-workspace'] [data-testid='tools-page'] * {
   touch-action: pan-y;

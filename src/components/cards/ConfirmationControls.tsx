@@ -63,7 +63,7 @@ export function ConfirmationControls({ confirmation, prompt }: ConfirmationContr
           value={text}
           maxLength={MAX_TURN_TEXT_LENGTH}
           onChangeText={editedText => dispatch(promptEdited({ editedText }))}
-          className="min-h-12 rounded-xl bg-background p-3 font-body text-[15px]"
+          className="max-h-60 min-h-12 rounded-xl bg-background px-3 py-3.5 font-body text-[15px] leading-[21px]"
         />
       )}
       <View className="flex-row flex-wrap-reverse gap-2">

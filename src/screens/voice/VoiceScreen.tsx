@@ -20,16 +20,14 @@ import { navigationRequested } from '../../store/navigation/routes';
 import { LatestExchange } from './components/LatestExchange';
 import { useVoiceSession } from './hooks/useVoiceSession';
 
-const COMPACT_ORB_SIZE = 84;
+const COMPACT_ORB_SCALE = 0.4;
 
 /** A large orb, or the ribbon of wave mode, that shrinks to make room for a card. */
 function VoiceOrb({ isCompact, isWave }: { isCompact: boolean; isWave: boolean }): ReactElement {
   const dispatch = useDispatch();
   const frame = useSafeAreaFrame();
   const size = Math.round(Math.min(frame.width * 0.52, frame.height * 0.24));
-  const scale = useDerivedValue(() =>
-    withTiming(isCompact ? Math.min(COMPACT_ORB_SIZE / size, 1) : 1, { duration: 280 }),
-  );
+  const scale = useDerivedValue(() => withTiming(isCompact ? COMPACT_ORB_SCALE : 1, { duration: 280 }));
   const areaStyle = useAnimatedStyle(() => ({ height: size * scale.get() * (1.15 + 0.6 * scale.get()) }));
   const orbStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   if (isWave) {
@@ -79,13 +77,13 @@ export function VoiceScreen(): ReactElement {
         <ScrollView
           tabIndex={0}
           className="flex-1"
-          contentContainerClassName="grow justify-end px-4 pb-4 pt-6"
+          contentContainerClassName="grow justify-end px-4 pb-4 pt-2"
           keyboardShouldPersistTaps="handled"
         >
           <LatestExchange messages={messages} />
         </ScrollView>
         <VoiceOrb isCompact={showsCard} isWave={isWave} />
-        <View className="flex-row items-center gap-3 px-8 pb-7 pt-2">
+        <View className="flex-row items-center gap-3 px-8 pb-4 pt-2">
           <IconButton
             icon={Keyboard}
             size={20}

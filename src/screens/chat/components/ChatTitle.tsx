@@ -20,7 +20,7 @@ export function ChatTitle(): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
       <Orb size={30} isPaused={phase === 'idle'} />
-      <Text role="heading" variant="header">
+      <Text role="heading" variant="header" className="shrink-0">
         Nimbo
       </Text>
       <View className={`h-2 w-2 rounded-full ${DOT_COLORS[phase]}`} />

@@ -4,7 +4,7 @@ export const assistant = {
     listening: 'Listening',
     processing: 'Thinking',
     speaking: 'Speaking',
-    error: 'Needs attention',
+    error: 'Attention',
   },
   orbLabel: {
     idle: 'Talk to Nimbo',
