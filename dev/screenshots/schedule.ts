@@ -64,6 +64,12 @@ export const scheduleScenarios: Scenario[] = [
     await openEditor(driver);
     await driver.page.getByRole('radio', { name: driver.getTranslator('schedule')('timer.name') }).click();
   }),
+  createScenario('schedule-editor-discard', [], async driver => {
+    await openEditor(driver);
+    await driver.page.getByRole('dialog').getByRole('checkbox').first().click();
+    await driver.pressBack();
+    await driver.page.getByRole('heading', { name: driver.getTranslator('common')('discardTitle') }).waitFor();
+  }),
   createScenario('schedule-date-picker', [], driver => openPicker(driver, 'date')),
   createScenario('schedule-time-picker', [], driver => openPicker(driver, 'time')),
   createScenario('schedule-notification', [REMINDER_REQUEST], driver => advanceClock(driver, 20)),

@@ -44,6 +44,13 @@ function createFormValues(item: ScheduledItem | undefined, { now, timeZone }: Cl
   return { kind, text, wallClock, weekdays, hasFixedDate, ...toDurationValues(durationSeconds) };
 }
 
+/** Selecting another `kind` is no change by itself. */
+function hasChanges(values: FormValues, initialValues: FormValues): boolean {
+  return (
+    JSON.stringify({ ...values, kind: initialValues.kind, text: values.text.trim() }) !== JSON.stringify(initialValues)
+  );
+}
+
 function toItemDraft(values: FormValues, { now, timeZone }: ClockReading): ItemDraft {
   const { kind, text, weekdays } = values;
   return kind === 'timer'
@@ -63,7 +70,7 @@ export function ItemEditor({ item, onClose }: { item?: ScheduledItem; onClose: (
   const draft = useDraft({
     key: `scheduledItem/${item?.id ?? 'new'}`,
     initialValue: createFormValues(item, { now: clock.getNow(), timeZone: clock.getTimeZone() }),
-    hasChanges: (value, initialValue) => value.text.trim() !== initialValue.text,
+    hasChanges,
     onClose,
   });
   const { value: values, setValue: setValues } = draft;
