@@ -4,12 +4,13 @@ import { buildGrammarIndex } from '../../src/nlu/grammar/grammarIndex';
 import { LEXICONS } from '../../src/nlu/lexicon';
 import { listCurrencyTriggers } from '../../src/nlu/slots/conversion/currency';
 import { listUnitTriggers } from '../../src/nlu/slots/conversion/quantity';
-import { listDateTimeTriggers } from '../../src/nlu/slots/dateTime';
+import { listDateTimeFirstWords, listDateTimeTriggers } from '../../src/nlu/slots/dateTime';
 
 function buildTriggerWords(language: Language): Record<string, string> {
   return {
     currency: listCurrencyTriggers(language).join(' '),
     dateTime: listDateTimeTriggers(language).join(' '),
+    dateTimeStart: listDateTimeFirstWords(language).join(' '),
     unit: listUnitTriggers(language).join(' '),
   };
 }

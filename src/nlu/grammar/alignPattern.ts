@@ -1,11 +1,13 @@
-import type { Step } from './compiledGrammar';
-import { MAX_TOKEN_REWARD, type GapCosts } from './gapCosts';
-import type { TrieNode } from './phraseTrie';
-import type { Alignment, Gap, Span } from './types';
+import { isNegated } from './chart';
+import { getGapCost, MAX_TOKEN_REWARD, type GapCosts } from './gapCosts';
+import type { Trie } from './phraseTrie';
+import { DEFAULT_GAP, selectGap, type Program, type Step } from './program';
+import { canStartAt, collectSpans, getSpans, getStartFeatures } from './spans';
+import { NO_CAPTURES, type Alignment, type Gap, type Span } from './types';
 
 /** An alignment that falls to this score is abandoned. */
 const MIN_PARTIAL_SCORE = -5;
-const DEFAULT_GAP: Gap = { type: 'gap', kind: 'default' };
+const ONE_EMPTY_ALTERNATIVE: readonly Step[][] = [[]];
 
 /** A partial alignment that covers the tokens before `endIndex`. */
 interface Hypothesis extends Span {
@@ -16,125 +18,125 @@ interface Hypothesis extends Span {
   previous: Hypothesis | null;
 }
 
-type Part = Extract<Step, { type: 'part' }>;
-
-const EMPTY_HYPOTHESIS: Hypothesis = {
-  startIndex: 0,
-  endIndex: 0,
-  score: 0,
-  captures: [],
-  gap: DEFAULT_GAP,
-  isIncluded: false,
-  previous: null,
-};
-
-function copyHypothesis({ startIndex, endIndex, score, captures, gap, isIncluded, previous }: Hypothesis): Hypothesis {
-  return { startIndex, endIndex, score, captures, gap, isIncluded, previous };
-}
-
 /** Returns the score of `hypothesis` after its gap up to `nextIndex`. A result below `minScore` is inexact. */
 function getScoreAt(costs: GapCosts, hypothesis: Hypothesis, nextIndex: number, minScore: number): number {
   const { endIndex, score } = hypothesis;
   if (endIndex >= nextIndex) return endIndex === nextIndex ? score : -Infinity;
-  return score - costs.getCost(hypothesis.gap.kind, endIndex, nextIndex, score - minScore);
+  return score - getGapCost(costs, hypothesis.gap.kind, endIndex, nextIndex, score - minScore);
 }
 
-/** Parses the typed slot at the start of `root` only where one of `hypotheses` can continue. */
-function findReachableSpans(costs: GapCosts, hypotheses: readonly Hypothesis[], root: TrieNode): Span[] {
+/** Parses the typed slot at the start of `trie` only where one of `hypotheses` can continue. */
+function findReachableSpans(
+  costs: GapCosts,
+  hypotheses: readonly Hypothesis[],
+  trie: Trie,
+  startFeatures: number,
+): Span[] {
   const { chart } = costs;
   const spans: Span[] = [];
-  const startIndexes = chart.listStartIndexes(root);
-  for (let position = 0; position < startIndexes.length; position++) {
-    const startIndex = startIndexes[position]!;
-    if (startIndex >= chart.headEndIndex && startIndex < chart.tailStartIndex) continue;
+  for (let startIndex = 0, tokenCount = chart.tokens.length; startIndex < tokenCount; startIndex++) {
+    if (!canStartAt(chart, trie, startFeatures, startIndex)) continue;
     let isReachable = false;
     let isPending = false;
-    for (let index = 0; index < hypotheses.length && !isReachable; index++) {
+    for (let index = 0; !isReachable && index < hypotheses.length; index++) {
       const hypothesis = hypotheses[index]!;
-      if (hypothesis.endIndex >= startIndex) isPending = true;
-      if (hypothesis.endIndex <= startIndex)
+      const { endIndex } = hypothesis;
+      if (endIndex >= startIndex) isPending = true;
+      if (endIndex <= startIndex)
         isReachable = getScoreAt(costs, hypothesis, startIndex, MIN_PARTIAL_SCORE) > MIN_PARTIAL_SCORE;
     }
-    if (isReachable) chart.collectSpans(root, startIndex, spans);
+    if (isReachable) collectSpans(chart, trie, startIndex, spans);
     else if (!isPending) break;
   }
   return spans;
 }
 
-function advancePart(costs: GapCosts, hypotheses: readonly Hypothesis[], { root, isIncluded }: Part): Hypothesis[] {
+/** Applies to a new `hypothesis` what follows the part or branch of a step. */
+function completeStep(hypothesis: Hypothesis, { gap, weight, constant }: Step): Hypothesis {
+  if (weight !== 0) hypothesis.score += weight;
+  if (constant !== null) hypothesis.captures = [...hypothesis.captures, constant];
+  if (gap !== null) hypothesis.gap = selectGap(hypothesis.gap, gap, hypothesis.isIncluded);
+  return hypothesis;
+}
+
+function advancePart(costs: GapCosts, hypotheses: readonly Hypothesis[], step: Step): Hypothesis[] {
   const { chart } = costs;
-  const { slots } = root.transitions ?? root.getTransitions();
-  const spans = slots.length === 0 ? chart.getSpans(root) : findReachableSpans(costs, hypotheses, root);
+  const trie = (step.trie ??= chart.grammar.getTrie(step.part!));
+  const startFeatures = trie.startsWithWord || trie.chartId === chart.id ? 0 : getStartFeatures(chart, trie);
+  const spans =
+    startFeatures === 0 ? getSpans(chart, trie) : findReachableSpans(costs, hypotheses, trie, startFeatures);
   const advanced: Hypothesis[] = [];
   for (let spanIndex = 0; spanIndex < spans.length; spanIndex++) {
-    const { startIndex, endIndex, score, captures } = spans[spanIndex]!;
+    const span = spans[spanIndex]!;
+    const { startIndex } = span;
     let previous: Hypothesis | null = null;
     let bestScore = MIN_PARTIAL_SCORE;
     for (let index = 0; index < hypotheses.length; index++) {
-      const startScore = getScoreAt(costs, hypotheses[index]!, startIndex, MIN_PARTIAL_SCORE);
+      const hypothesis = hypotheses[index]!;
+      const startScore = getScoreAt(costs, hypothesis, startIndex, MIN_PARTIAL_SCORE);
       if (startScore <= bestScore) continue;
-      previous = hypotheses[index]!;
+      previous = hypothesis;
       bestScore = startScore;
     }
-    if (!previous || (!previous.previous && chart.isNegated(startIndex))) continue;
+    if (previous === null || (chart.hasNegation && !previous.previous && isNegated(chart, startIndex))) continue;
+    const { endIndex, score, captures } = span;
+    const { isIncluded } = step;
     const gap = isIncluded ? previous.gap : DEFAULT_GAP;
-    advanced.push({ startIndex, endIndex, score: bestScore + score, captures, gap, isIncluded, previous });
-  }
-  return advanced;
-}
-
-function advanceBranch(costs: GapCosts, hypotheses: Hypothesis[], alternatives: readonly Step[][]): Hypothesis[] {
-  const advanced: Hypothesis[] = [];
-  for (let index = 0; index < alternatives.length; index++) {
-    const steps = alternatives[index]!;
-    // Only a part leaves its input unchanged for the other alternatives.
     advanced.push(
-      ...advanceSteps(costs, steps[0]?.type === 'part' ? hypotheses : hypotheses.map(copyHypothesis), steps),
+      completeStep({ startIndex, endIndex, score: bestScore + score, captures, gap, isIncluded, previous }, step),
     );
   }
   return advanced;
 }
 
-/** The steps that cover no token modify their hypotheses in place. */
-function advanceSteps(costs: GapCosts, initial: Hypothesis[], steps: readonly Step[]): Hypothesis[] {
+function advanceBranch(costs: GapCosts, hypotheses: readonly Hypothesis[], step: Step): Hypothesis[] {
+  const alternatives = step.alternatives ?? ONE_EMPTY_ALTERNATIVE;
+  const isComplete = step.gap === null && step.weight === 0 && step.constant === null;
+  const advanced: Hypothesis[] = [];
+  for (let alternativeIndex = 0; alternativeIndex < alternatives.length; alternativeIndex++) {
+    const results = advanceSteps(costs, hypotheses, alternatives[alternativeIndex]!);
+    for (let index = 0; index < results.length; index++)
+      advanced.push(isComplete ? results[index]! : completeStep(copyHypothesis(results[index]!), step));
+  }
+  return advanced;
+}
+
+function copyHypothesis({ startIndex, endIndex, score, captures, gap, isIncluded, previous }: Hypothesis): Hypothesis {
+  return { startIndex, endIndex, score, captures, gap, isIncluded, previous };
+}
+
+function advanceSteps(costs: GapCosts, initial: readonly Hypothesis[], steps: readonly Step[]): readonly Hypothesis[] {
   let hypotheses = initial;
-  for (let stepIndex = 0; stepIndex < steps.length && hypotheses.length > 0; stepIndex++) {
-    const step = steps[stepIndex]!;
-    const { type } = step;
-    if (type === 'part') hypotheses = advancePart(costs, hypotheses, step);
-    else if (type === 'branch') hypotheses = advanceBranch(costs, hypotheses, step.alternatives);
-    else {
-      for (let index = 0; index < hypotheses.length; index++) {
-        const hypothesis = hypotheses[index]!;
-        if (type === 'weight') hypothesis.score += step.score;
-        else if (type === 'constant') hypothesis.captures = [...hypothesis.captures, step];
-        else if (hypothesis.gap === DEFAULT_GAP || hypothesis.isIncluded || step.kind !== 'strict' || step.slotName)
-          hypothesis.gap = step;
-      }
-    }
+  for (let index = 0; index < steps.length && hypotheses.length > 0; index++) {
+    const step = steps[index]!;
+    hypotheses = step.part === null ? advanceBranch(costs, hypotheses, step) : advancePart(costs, hypotheses, step);
   }
   return hypotheses;
 }
 
-function createAlignment(last: Hypothesis, score: number, tokenCount: number): Alignment {
-  const alignment: Alignment = { score, captures: [], gapRanges: [] };
-  let endIndex = tokenCount;
-  for (let part: Hypothesis | null = last; part; part = part.previous) {
-    const { captures, gap, isIncluded } = part;
-    if (captures.length > 0) alignment.captures.unshift(...captures);
-    if (isIncluded && (!gap.slotName || gap.slotName === part.previous?.gap.slotName)) continue;
-    const startIndex = isIncluded ? part.startIndex : part.endIndex;
-    if (startIndex < endIndex) alignment.gapRanges.push({ gap, startIndex, endIndex });
-    endIndex = part.startIndex;
-  }
-  alignment.gapRanges.reverse();
-  return alignment;
+/** Appends the captures and gaps of `hypothesis`, whose last gap ends at `endIndex`, to `alignment`. */
+function traceHypothesis(hypothesis: Hypothesis, endIndex: number, alignment: Alignment): void {
+  const { captures, gap, isIncluded, previous } = hypothesis;
+  const extendsPreviousGap = isIncluded && (!gap.slotName || gap.slotName === previous?.gap.slotName);
+  if (previous !== null) traceHypothesis(previous, extendsPreviousGap ? endIndex : hypothesis.startIndex, alignment);
+  if (captures.length > 0) alignment.captures.push(...captures);
+  const startIndex = isIncluded ? hypothesis.startIndex : hypothesis.endIndex;
+  if (startIndex < endIndex && !extendsPreviousGap) alignment.gapRanges.push({ gap, startIndex, endIndex });
 }
 
-/** Returns the best alignment of `steps` with all tokens of `costs.chart`, or `null` if it scores below `minScore`. */
-export function alignPattern(costs: GapCosts, steps: readonly Step[], minScore: number): Alignment | null {
-  const hypotheses = advanceSteps(costs, [copyHypothesis(EMPTY_HYPOTHESIS)], steps);
-  const tokenCount = costs.chart.tokens.length;
+/** Returns the best alignment of `program` with all tokens of `costs.chart`, or `null` if it scores below `minScore`. */
+export function alignPattern(costs: GapCosts, { leadingGap: gap, steps }: Program, minScore: number): Alignment | null {
+  const initial = {
+    startIndex: 0,
+    endIndex: 0,
+    score: 0,
+    captures: NO_CAPTURES,
+    gap,
+    isIncluded: false,
+    previous: null,
+  };
+  const hypotheses = advanceSteps(costs, [initial], steps);
+  const tokenCount = costs.roles.length;
   let best: Hypothesis | null = null;
   let score = minScore;
   for (let index = 0; index < hypotheses.length; index++) {
@@ -145,5 +147,8 @@ export function alignPattern(costs: GapCosts, steps: readonly Step[], minScore: 
     best = hypothesis;
     score = finalScore;
   }
-  return best && createAlignment(best, score, tokenCount);
+  if (best === null) return null;
+  const alignment = { score, captures: [], gapRanges: [] };
+  traceHypothesis(best, tokenCount, alignment);
+  return alignment;
 }

@@ -1,47 +1,32 @@
-import { tokenizeText } from '../tokenizer';
-import type { MatchContext, Token } from '../types';
-import { Chart } from './chart';
+import type { MatchContext } from '../types';
+import { createChart, type Chart } from './chart';
 import type { CompiledGrammar } from './compiledGrammar';
+import { findClassSpans } from './spans';
 import { IGNORABLE_SYMBOL, type EngineClassName, type WordRole } from './types';
+import type { WordToken } from './vocabulary';
 
-const MIN_MISSPELLED_LENGTH = 5;
 const MAX_REPETITION_LENGTH = 3;
 const MIN_CLAUSE_LENGTH = 2;
 
-function isKnownWord(grammar: CompiledGrammar, tokens: readonly Token[], index: number): boolean {
-  return grammar.findLemmas(tokens, index).length > 0 || grammar.hasWord(tokens[index]!.text);
-}
-
-/** Tokenizes `text`, drops hesitations and corrects misspelled keywords. */
-export function readTokens(grammar: CompiledGrammar, text: string): Token[] {
-  const tokens = tokenizeText(text).filter(token => !grammar.hesitations.has(token.text));
-  for (let index = 0; index < tokens.length; index++) {
-    const token = tokens[index]!;
-    const keyword = token.text.length >= MIN_MISSPELLED_LENGTH && grammar.findSimilarKeyword(token.text);
-    if (keyword && !isKnownWord(grammar, tokens, index)) token.text = keyword;
-  }
-  return tokens;
-}
-
-function isIgnorable(role: WordRole | undefined): boolean {
-  return role === 'filler' || role === 'frame';
+export function isIgnorable(role: WordRole | undefined): boolean {
+  return role === 'filler' || role === 'frame' || role === 'aside';
 }
 
 function markClass(chart: Chart, name: EngineClassName, role: WordRole): void {
-  chart.findClassSpans(name).forEach(span => chart.roles.fill(role, span.startIndex, span.endIndex));
+  findClassSpans(chart, name).forEach(span => chart.roles.fill(role, span.startIndex, span.endIndex));
 }
 
 /** Marks the first copy of a stutter, such as "open my open my notes". */
-function markRepetitions({ grammar, tokens, roles }: Chart): void {
-  for (let index = 0; index < tokens.length; index++) {
-    const { text } = tokens[index]!;
-    for (let length = 1; length <= MAX_REPETITION_LENGTH && index + 2 * length <= tokens.length; length++) {
+function markRepetitions({ tokens, roles }: Chart): void {
+  const tokenCount = tokens.length;
+  for (let index = 0; index < tokenCount - 1; index++) {
+    const { text, word } = tokens[index]!;
+    if (!word.isKnown) continue;
+    for (let length = 1; length <= MAX_REPETITION_LENGTH && index + 2 * length <= tokenCount; length++) {
       if (tokens[index + length]!.text !== text) continue;
       let count = 1;
       while (count < length && tokens[index + count]!.text === tokens[index + length + count]!.text) count++;
-      if (count === length && roles[index] !== 'negation' && isKnownWord(grammar, tokens, index)) {
-        roles.fill('filler', index, index + length);
-      }
+      if (count === length && roles[index] !== 'negation') roles.fill('filler', index, index + length);
     }
   }
 }
@@ -53,18 +38,16 @@ function countContentWords(roles: readonly WordRole[], startIndex: number, endIn
 /** Marks an explanation before the request ("the meeting is off, so…") or after it ("…because I am done"). */
 function markAsides(chart: Chart): void {
   const { roles } = chart;
-  const restart = chart
-    .findClassSpans('requestRestart')
-    .find(
-      ({ startIndex, endIndex }) =>
-        startIndex > MIN_CLAUSE_LENGTH &&
-        countContentWords(roles, 0, startIndex) > 0 &&
-        countContentWords(roles, endIndex, roles.length) >= MIN_CLAUSE_LENGTH,
-    );
+  const restart = findClassSpans(chart, 'requestRestart').find(
+    ({ startIndex, endIndex }) =>
+      startIndex > MIN_CLAUSE_LENGTH &&
+      countContentWords(roles, 0, startIndex) > 0 &&
+      countContentWords(roles, endIndex, roles.length) >= MIN_CLAUSE_LENGTH,
+  );
   if (restart && !roles.slice(0, restart.startIndex).includes('question')) {
     roles.fill('aside', 0, restart.startIndex).fill('filler', restart.startIndex, restart.endIndex);
   }
-  const aside = chart.findClassSpans('asideStart').find(span => countContentWords(roles, 0, span.startIndex) > 0);
+  const aside = findClassSpans(chart, 'asideStart').find(span => countContentWords(roles, 0, span.startIndex) > 0);
   if (aside) roles.fill('aside', aside.startIndex);
 }
 
@@ -72,19 +55,30 @@ function markAsides(chart: Chart): void {
 export function analyzeTokens(
   grammar: CompiledGrammar,
   source: string,
-  tokens: readonly Token[],
+  tokens: readonly WordToken[],
   context: MatchContext,
 ): Chart {
-  const chart = new Chart(grammar, source, tokens, context);
-  const { roles } = chart;
-  markClass(chart, 'requestFrame', 'frame');
-  markClass(chart, 'courtesy', 'filler');
+  const chart = createChart(grammar, source, tokens, context);
+  const { roles, readings } = chart;
+  const hasEngineClass = chart.engineClassNames.length > 0;
+  if (hasEngineClass) {
+    markClass(chart, 'requestFrame', 'frame');
+    markClass(chart, 'courtesy', 'filler');
+  }
   markRepetitions(chart);
-  const firstIndex = roles.findIndex(role => !isIgnorable(role) && role !== 'function');
-  if (grammar.questionOpeners.has(tokens[firstIndex]?.text ?? '')) roles[firstIndex] = 'question';
-  markAsides(chart);
-  for (let index = 0; index < roles.length; index++) {
-    if (roles[index] === 'aside' || isIgnorable(roles[index])) chart.addSymbol(index, IGNORABLE_SYMBOL);
+  let firstIndex = 0;
+  while (roles[firstIndex] === 'function' || isIgnorable(roles[firstIndex])) firstIndex++;
+  if (tokens[firstIndex]?.word.isQuestionOpener) roles[firstIndex] = 'question';
+  if (hasEngineClass) markAsides(chart);
+  else if (!roles.includes('filler')) return chart;
+  for (let index = roles.length; index-- > 0;) {
+    if (!isIgnorable(roles[index])) continue;
+    const { symbols, patterns, satisfiedRequirements } = readings[index]!;
+    readings[index] = {
+      symbols: [...symbols, grammar.vocabulary.getSymbol(IGNORABLE_SYMBOL)],
+      patterns,
+      satisfiedRequirements,
+    };
   }
   return chart;
 }

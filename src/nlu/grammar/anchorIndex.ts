@@ -1,16 +1,25 @@
-import { memoizeByWord } from '../memoizeByWord';
 import { decodeIds, decodePatterns, findRequirementIds, type AnchorTable } from './anchorTable';
+import { ENGINE_CLASS_NAMES, type EngineClassName } from './types';
 
-interface IndexedPattern {
+export interface IndexedPattern {
   id: number;
   /** One bit per requirement. */
   requirements: bigint;
+  /** The words at the start and at the end of an utterance must each satisfy one of these requirements. */
+  start: bigint | null;
+  end: bigint | null;
 }
 
-interface Posting {
-  /** The patterns whose anchor contains the symbol. */
+/** The entry of a set of symbols. */
+export interface Posting {
+  /** The patterns whose anchor contains one of the symbols. */
   patterns: IndexedPattern[];
   satisfiedRequirements: bigint;
+}
+
+interface SearchResult {
+  patterns: IndexedPattern[];
+  engineClassNames: EngineClassName[];
 }
 
 function setBit(mask: bigint, bitIndex: number): bigint {
@@ -20,7 +29,6 @@ function setBit(mask: bigint, bitIndex: number): bigint {
 /** Finds patterns by their words without parsing them. Each entry of the table is decoded on its first use. */
 export class AnchorIndex {
   readonly unanchoredIds: readonly number[];
-  private readonly getPosting = memoizeByWord(symbol => this.decodePosting(symbol));
   /** By requirement ID. A string is not decoded yet. */
   private readonly anchoredPatterns: (IndexedPattern[] | string)[];
   private readonly allRequirements: bigint;
@@ -32,43 +40,41 @@ export class AnchorIndex {
   }
 
   hasSymbol(symbol: string): boolean {
-    return this.getPosting(symbol) !== null;
+    return findRequirementIds(this.table, symbol) !== null;
   }
 
-  /** Returns the IDs of the patterns whose anchor and other requirements all occur in `symbols`. */
-  findPatternIds(symbols: readonly string[]): number[] {
-    const postings: Posting[] = [];
-    let satisfied = 0n;
-    for (let index = 0; index < symbols.length; index++) {
-      const posting = this.getPosting(symbols[index]!);
-      if (!posting) continue;
-      satisfied |= posting.satisfiedRequirements;
-      if (posting.patterns.length > 0) postings.push(posting);
-    }
-
-    const unsatisfied = this.allRequirements ^ satisfied;
-    const ids: number[] = [];
-    const addIfSatisfied = (pattern: IndexedPattern): void => {
-      if (!(pattern.requirements & unsatisfied) && !ids.includes(pattern.id)) ids.push(pattern.id);
-    };
-    for (let index = 0; index < postings.length; index++) postings[index]!.patterns.forEach(addIfSatisfied);
-    return ids;
-  }
-
-  private decodePosting(symbol: string): Posting | null {
-    const ids = findRequirementIds(this.table, symbol);
-    if (!ids) return null;
+  createPosting(symbols: readonly string[]): Posting {
+    const ids = decodeIds(symbols.map(symbol => findRequirementIds(this.table, symbol)).join(''));
     const patterns: IndexedPattern[] = [];
     ids.forEach(id => this.anchoredPatterns[id] && patterns.push(...this.getAnchoredPatterns(id)));
     return { patterns, satisfiedRequirements: ids.reduce(setBit, 0n) };
   }
 
+  /** Returns those patterns of `postings` whose requirements are all among `satisfiedRequirements`. */
+  findPatterns(postings: readonly Posting[], satisfiedRequirements: bigint): SearchResult {
+    const unsatisfied = this.allRequirements ^ satisfiedRequirements;
+    const patterns: IndexedPattern[] = [];
+    const engineClassNames: EngineClassName[] = [];
+    for (let postingIndex = postings.length; postingIndex-- > 0;) {
+      const anchoredPatterns = postings[postingIndex]!.patterns;
+      for (let index = anchoredPatterns.length; index-- > 0;) {
+        const pattern = anchoredPatterns[index]!;
+        if (pattern.requirements & unsatisfied) continue;
+        if (pattern.id < ENGINE_CLASS_NAMES.length) engineClassNames.push(ENGINE_CLASS_NAMES[pattern.id]!);
+        else if (!patterns.includes(pattern)) patterns.push(pattern);
+      }
+    }
+    return { patterns, engineClassNames };
+  }
+
   private getAnchoredPatterns(anchorId: number): IndexedPattern[] {
     const entry = this.anchoredPatterns[anchorId]!;
     if (typeof entry !== 'string') return entry;
-    return (this.anchoredPatterns[anchorId] = decodePatterns(entry).map(({ id, requirementIds }) => ({
+    return (this.anchoredPatterns[anchorId] = decodePatterns(entry).map(({ id, requirementIds, startIds, endIds }) => ({
       id,
       requirements: requirementIds.reduce(setBit, 0n),
+      start: startIds.reduce(setBit, 0n) || null,
+      end: endIds.reduce(setBit, 0n) || null,
     })));
   }
 }

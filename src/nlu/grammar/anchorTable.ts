@@ -19,6 +19,9 @@ export interface AnchoredPattern {
   id: number;
   /** Without the anchor. */
   requirementIds: number[];
+  /** Alternative requirements for the start and for the end of an utterance. Empty if any word can lie there. */
+  startIds: number[];
+  endIds: number[];
 }
 
 function getBucketKey(symbol: string): string {
@@ -31,9 +34,9 @@ export function encodeIds(ids: readonly number[]): string {
   return String.fromCharCode(...digits.map(digit => ZERO_CHARACTER_CODE + digit));
 }
 
-export function decodeIds(text: string, startIndex = 0, endIndex = text.length): number[] {
+export function decodeIds(text: string): number[] {
   const ids: number[] = [];
-  for (let index = startIndex; index < endIndex; index += 2) {
+  for (let index = 0; index < text.length; index += 2) {
     const highDigit = text.charCodeAt(index) - ZERO_CHARACTER_CODE;
     ids.push(highDigit * ID_RADIX + text.charCodeAt(index + 1) - ZERO_CHARACTER_CODE);
   }
@@ -41,13 +44,17 @@ export function decodeIds(text: string, startIndex = 0, endIndex = text.length):
 }
 
 export function encodePatterns(patterns: readonly AnchoredPattern[]): string {
-  return patterns.map(({ id, requirementIds }) => encodeIds([...requirementIds, id])).join(' ');
+  return patterns
+    .map(({ id, requirementIds, startIds, endIds }) =>
+      [[...requirementIds, id], startIds, endIds].map(encodeIds).join('!'),
+    )
+    .join(' ');
 }
 
 export function decodePatterns(text: string): AnchoredPattern[] {
-  return text.split(' ').map(field => {
-    const ids = decodeIds(field);
-    return { id: ids.pop()!, requirementIds: ids };
+  return text.split(' ').map(entry => {
+    const [ids = [], startIds = [], endIds = []] = entry.split('!').map(decodeIds);
+    return { id: ids.pop()!, requirementIds: ids, startIds, endIds };
   });
 }
 
@@ -60,10 +67,10 @@ export function encodeBuckets(requirementIdsBySymbol: ReadonlyMap<string, number
   return buckets;
 }
 
-/** Returns `null` if `table` does not contain `symbol`. */
-export function findRequirementIds(table: AnchorTable, symbol: string): number[] | null {
+/** Returns the encoded IDs, or `null` if `table` does not contain `symbol`. */
+export function findRequirementIds(table: AnchorTable, symbol: string): string | null {
   const bucket = table.buckets[getBucketKey(symbol)] ?? '';
   const prefix = `|${symbol} `;
   const index = bucket.indexOf(prefix);
-  return index < 0 ? null : decodeIds(bucket, index + prefix.length, bucket.indexOf('|', index + 1));
+  return index < 0 ? null : bucket.slice(index + prefix.length, bucket.indexOf('|', index + 1));
 }

@@ -1,26 +1,31 @@
 import type { Slots } from '../../domain/assistantResult';
 import { isAttachedToken } from '../tokenizer';
-import type { Chart } from './chart';
-import type { GapCosts } from './gapCosts';
+import { getSourceText, type Chart } from './chart';
+import { markModifiers, type GapCosts } from './gapCosts';
 import type { Alignment, Capture, GapRange, Span } from './types';
 
 const LEADING_PUNCTUATION_PATTERN = /^[\s,.:;-]+/;
 const QUOTED_TEXT_PATTERN = /^["'“‘«[](.*)["'”’»\]]\.?$/s;
 const TRIMMED_SYMBOL_PATTERN = /^[,.:;!?¡¿"'“”‘’«»…-]$/;
 
+/** Returns the value that its slot has once `capture` is added, or `null` if it conflicts with the earlier value. */
+function mergeCapture(slots: Slots, capture: Capture): unknown {
+  const { value } = capture;
+  const earlier = slots[capture.slotName];
+  if (earlier === undefined || earlier === value) return value ?? null;
+  return capture.slotType?.merge?.(earlier as never, value as never) ?? null;
+}
+
 /** Adds all of `captures` to `slots`, or none if one conflicts with an earlier value. */
 function addCaptures(slots: Slots, captures: readonly Capture[]): boolean {
-  if (captures.length === 0) return true;
-  const added: Slots = {};
-  for (const { slotName, value, slotType } of captures) {
-    const earlier = slots[slotName];
-    const merged =
-      earlier === undefined || earlier === value ? value : slotType?.merge?.(earlier as never, value as never);
-    if (merged === undefined || merged === null) return false;
-    added[slotName] = merged;
-  }
-  Object.assign(slots, added);
+  const values = captures.map(capture => mergeCapture(slots, capture));
+  if (values.includes(null)) return false;
+  for (let index = 0; index < values.length; index++) slots[captures[index]!.slotName] = values[index];
   return true;
+}
+
+function admitsModifiers(range: GapRange): boolean {
+  return range.gap.kind !== 'text';
 }
 
 /** A date or duration applies even if the pattern matched its preposition, as "for" in "a reminder for tomorrow". */
@@ -32,7 +37,7 @@ function isModifierApplied(span: Span, { gap: { kind }, startIndex, endIndex }: 
 }
 
 function readVerbatimText(chart: Chart, { startIndex, endIndex }: GapRange): string {
-  const text = chart.getSourceText(startIndex, endIndex);
+  const text = getSourceText(chart, startIndex, endIndex);
   return text.replace(LEADING_PUNCTUATION_PATTERN, '').replace(QUOTED_TEXT_PATTERN, '$1').trim();
 }
 
@@ -47,44 +52,71 @@ function isLabelLetter({ source, tokens }: Chart, index: number): boolean {
   );
 }
 
+/** Whether the token at `index` can begin or end the text of `range`. */
+function canBoundText(chart: Chart, range: GapRange, index: number): boolean {
+  const { tokens, roles } = chart;
+  const token = tokens[index]!;
+  if (token.kind === 'symbol') return !TRIMMED_SYMBOL_PATTERN.test(token.text);
+  if (isLabelLetter(chart, index)) return true;
+  let role = roles[index];
+  // What seemed to be a preamble is the request itself if the pattern matches inside it.
+  if (role === 'aside' && range.startIndex > 0 && index < roles.findIndex(otherRole => otherRole !== 'aside'))
+    role = token.word.listedRole;
+  if (role === 'frame') return range.startIndex > 0;
+  return role === 'function' || role === 'aside' ? range.gap.kind === 'phrase' : role !== 'filler';
+}
+
+function isCovered(spans: readonly Span[], tokenIndex: number): boolean {
+  for (let index = 0; index < spans.length; index++) {
+    if (spans[index]!.startIndex <= tokenIndex && tokenIndex < spans[index]!.endIndex) return true;
+  }
+  return false;
+}
+
 /** Returns the source text of `range` without `removedSpans` and without the words that do not belong at its ends. */
 function readTrimmedText(chart: Chart, range: GapRange, removedSpans: readonly Span[]): string {
-  const { source, tokens, roles } = chart;
-  const isName = range.gap.kind !== 'phrase';
-  const preambleLength = roles.findIndex(role => role !== 'aside');
-  const indexes: number[] = [];
-  for (let index = range.startIndex; index < range.endIndex; index++) {
-    if (!removedSpans.some(span => span.startIndex <= index && index < span.endIndex)) indexes.push(index);
-  }
-  const isKept = (index: number): boolean => {
-    const { kind, text } = tokens[index]!;
-    if (kind === 'symbol') return !TRIMMED_SYMBOL_PATTERN.test(text);
-    if (isLabelLetter(chart, index)) return true;
-    // What seemed to be a preamble is the request itself if the pattern matches inside it.
-    const role = index < preambleLength && range.startIndex > 0 ? chart.grammar.roles.get(text) : roles[index];
-    if (role === 'frame') return range.startIndex > 0;
-    return role !== 'filler' && !(isName && (role === 'function' || role === 'aside'));
-  };
+  let { startIndex: firstIndex, endIndex } = range;
+  while (firstIndex < endIndex && (isCovered(removedSpans, firstIndex) || !canBoundText(chart, range, firstIndex)))
+    firstIndex++;
+  while (
+    endIndex - 1 > firstIndex &&
+    (isCovered(removedSpans, endIndex - 1) || !canBoundText(chart, range, endIndex - 1))
+  )
+    endIndex--;
 
+  const { source, tokens } = chart;
   let text = '';
-  let endOffset = 0;
-  for (const index of indexes.slice(indexes.findIndex(isKept), indexes.findLastIndex(isKept) + 1)) {
-    const token = tokens[index]!;
-    text += (text && token.startOffset > endOffset ? ' ' : '') + source.slice(token.startOffset, token.endOffset);
-    endOffset = token.endOffset;
+  let previousEndOffset = Infinity;
+  for (let index = firstIndex; index < endIndex; index++) {
+    if (isCovered(removedSpans, index)) continue;
+    const { startOffset, endOffset } = tokens[index]!;
+    if (startOffset > previousEndOffset) text += ' ';
+    text += source.slice(startOffset, endOffset);
+    previousEndOffset = endOffset;
   }
   return text;
 }
 
+/** Adds the captures of the modifiers in `gapRanges` to `slots`, and returns those modifiers. */
+function applyModifiers(slots: Slots, modifierSpans: readonly Span[], gapRanges: readonly GapRange[]): Span[] {
+  return modifierSpans.filter(
+    span => gapRanges.some(range => isModifierApplied(span, range)) && addCaptures(slots, span.captures),
+  );
+}
+
 /** Returns the values of typed slots, constants, modifiers and free-text slots, by slot name. */
 export function collectCaptures(costs: GapCosts, { captures, gapRanges }: Alignment): Slots {
-  const { chart } = costs;
   const slots: Slots = {};
-  captures.forEach(capture => addCaptures(slots, [capture]));
+  for (let index = 0; index < captures.length; index++) {
+    const capture = captures[index]!;
+    const value = mergeCapture(slots, capture);
+    if (value !== null) slots[capture.slotName] = value;
+  }
+  if (gapRanges.length === 0) return slots;
 
-  const appliedSpans = costs
-    .listModifierSpans(gapRanges.findLast(range => range.gap.kind !== 'text')?.endIndex ?? 0)
-    .filter(span => gapRanges.some(range => isModifierApplied(span, range)) && addCaptures(slots, span.captures));
+  const { chart, modifierSpans } = costs;
+  if (costs.modifiers) markModifiers(costs, gapRanges.findLast(admitsModifiers)?.endIndex ?? 0);
+  const appliedSpans = modifierSpans.length > 0 ? applyModifiers(slots, modifierSpans, gapRanges) : modifierSpans;
 
   for (let index = 0; index < gapRanges.length; index++) {
     const range = gapRanges[index]!;

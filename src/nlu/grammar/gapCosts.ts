@@ -1,5 +1,6 @@
-import type { Chart } from './chart';
-import type { TrieNode } from './phraseTrie';
+import { HEAD_TOKEN_COUNT, type Chart } from './chart';
+import type { Trie } from './phraseTrie';
+import { canStartAt, collectSpans, getStartFeatures } from './spans';
 import type { GapKind, Span, WordRole } from './types';
 
 const NEVER = 100;
@@ -22,67 +23,79 @@ function selectLongerSpan(first: Span, second: Span): Span {
 }
 
 /** The costs of gaps under one `modifiers` pattern, which is matched from the left only as far as needed. */
-export class GapCosts {
-  private roles: WordRole[];
-  private readonly modifierSpans: Span[] = [];
-  private readonly startIndexes: readonly number[];
-  /** The position in `startIndexes` of `nextStartIndex`. */
-  private position = 0;
+export interface GapCosts {
+  readonly chart: Chart;
+  readonly modifiers: string | undefined;
+  readonly modifierSpans: Span[];
+  /** That of `modifiers` and its `getStartFeatures`, once a gap has needed them. */
+  trie: Trie | null;
+  startFeatures: number;
+  roles: WordRole[];
   /** `roles` is final before this index. */
-  private nextStartIndex: number;
+  unmarkedIndex: number;
+}
 
-  constructor(
-    readonly chart: Chart,
-    private readonly modifiers: TrieNode | null,
-  ) {
-    this.roles = chart.roles;
-    this.startIndexes = modifiers ? chart.listStartIndexes(modifiers) : [];
-    this.nextStartIndex = this.startIndexes[0] ?? chart.tokens.length;
+export function createGapCosts(chart: Chart, modifiers: string | undefined): GapCosts {
+  const { roles } = chart;
+  return {
+    chart,
+    modifiers,
+    modifierSpans: [],
+    trie: null,
+    startFeatures: 0,
+    roles,
+    unmarkedIndex: modifiers ? 0 : roles.length,
+  };
+}
+
+function markModifier(costs: GapCosts, span: Span): void {
+  const { startIndex, endIndex } = span;
+  let index = startIndex;
+  while (index < endIndex && costs.roles[index] === 'filler') index++;
+  // The "now" of "cancel the alarm now" is a courtesy, not a time.
+  if (index === endIndex) return;
+  costs.roles = costs.roles.slice().fill('modifier', startIndex, endIndex);
+  costs.modifierSpans.push(span);
+}
+
+/** Adds to `costs` the modifiers that begin before `endIndex`. */
+export function markModifiers(costs: GapCosts, endIndex: number): void {
+  let index = costs.unmarkedIndex;
+  if (index >= endIndex) return;
+  const { chart } = costs;
+  if (costs.trie === null) {
+    costs.trie = chart.grammar.getTrie(costs.modifiers!);
+    costs.startFeatures = getStartFeatures(chart, costs.trie);
   }
+  const { trie, startFeatures } = costs;
+  for (; index < endIndex; index++) {
+    if (!canStartAt(chart, trie, startFeatures, index) || costs.roles[index] === 'modifier') continue;
+    const spans: Span[] = [];
+    collectSpans(chart, trie, index, spans);
+    if (spans.length > 0) markModifier(costs, spans.reduce(selectLongerSpan));
+  }
+  costs.unmarkedIndex = index;
+}
 
-  /** Returns the cost of the tokens from `startIndex` to `endIndex`. It stops adding once `maxCost` is exceeded. */
-  getCost(kind: GapKind, startIndex: number, endIndex: number, maxCost: number): number {
-    if (kind === 'text') return 0;
-    const costs = TOKEN_COSTS[kind];
-    const { chart } = this;
-    let cost = 0;
-    for (let index = startIndex; index < endIndex && cost <= maxCost; index++) {
-      // The middle of a long dictated phrase is free.
-      if (kind === 'phrase' && index >= chart.headEndIndex && index < chart.tailStartIndex) {
-        index = chart.tailStartIndex - 1;
-        continue;
-      }
-      if (index >= this.nextStartIndex) this.markModifiers(index + 1);
-      cost += costs[this.roles[index]!];
+/** Returns the cost of the tokens from `startIndex` to `endIndex`. It stops adding once `maxCost` is exceeded. */
+export function getGapCost(
+  costs: GapCosts,
+  kind: GapKind,
+  startIndex: number,
+  endIndex: number,
+  maxCost: number,
+): number {
+  if (kind === 'text') return 0;
+  const tokenCosts = TOKEN_COSTS[kind];
+  let cost = 0;
+  for (let index = startIndex; index < endIndex && cost <= maxCost; index++) {
+    // The middle of a long dictated phrase is free.
+    if (index >= HEAD_TOKEN_COUNT && kind === 'phrase' && index < costs.chart.tailStartIndex) {
+      index = costs.chart.tailStartIndex - 1;
+      continue;
     }
-    return cost;
+    if (index >= costs.unmarkedIndex) markModifiers(costs, index + 1);
+    cost += tokenCosts[costs.roles[index]!];
   }
-
-  /** Returns the modifiers, at least those that begin before `endIndex`. */
-  listModifierSpans(endIndex: number): readonly Span[] {
-    this.markModifiers(endIndex);
-    return this.modifierSpans;
-  }
-
-  private markModifiers(endIndex: number): void {
-    const { chart } = this;
-    while (this.nextStartIndex < endIndex) {
-      if (this.roles[this.nextStartIndex] !== 'modifier') {
-        const spans: Span[] = [];
-        chart.collectSpans(this.modifiers!, this.nextStartIndex, spans);
-        if (spans.length > 0) this.markModifier(spans.reduce(selectLongerSpan));
-      }
-      this.nextStartIndex = this.startIndexes[++this.position] ?? chart.tokens.length;
-    }
-  }
-
-  private markModifier(span: Span): void {
-    let index = span.startIndex;
-    while (index < span.endIndex && this.roles[index] === 'filler') index++;
-    // The "now" of "cancel the alarm now" is a courtesy, not a time.
-    if (index === span.endIndex) return;
-    if (this.roles === this.chart.roles) this.roles = this.roles.slice();
-    this.roles.fill('modifier', span.startIndex, span.endIndex);
-    this.modifierSpans.push(span);
-  }
+  return cost;
 }

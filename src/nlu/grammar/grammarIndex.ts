@@ -1,8 +1,9 @@
 import { encodeBuckets, encodeIds, encodePatterns, type AnchoredPattern, type AnchorTable } from './anchorTable';
+import { listBoundaryParts, listBoundarySymbols, type Boundary } from './boundaries';
 import { assignRoles, createClassGetter } from './grammarSources';
 import { foldWord, parsePattern } from './parsePattern';
-import { createRequirementLister, type Requirement } from './requirements';
-import { ENGINE_CLASS_NAMES, type Grammar, type Lexicon } from './types';
+import { createRequirementLister, createSlotTypeLister, getSlotSymbol, type Requirement } from './requirements';
+import { ENGINE_CLASS_NAMES, IGNORABLE_SYMBOL, type Grammar, type Lexicon, type PatternNode } from './types';
 
 /** What can be derived only by reading every pattern of a language. It is serializable, to be built ahead of time. */
 export interface GrammarIndex {
@@ -13,6 +14,15 @@ export interface GrammarIndex {
   /** Pattern IDs count `ENGINE_CLASS_NAMES` and then the patterns of all rules. It has every word of the sources. */
   anchors: AnchorTable;
 }
+
+interface PatternRequirements extends Record<Boundary, Requirement[]> {
+  /** The first is the anchor. */
+  words: Requirement[];
+  slots: Requirement[];
+}
+
+/** The lexemes of a pattern, apart from classes, slots, lemmas and weights. */
+const SYMBOL_PATTERN = /(?<![^\s()[\]|&!?])(?![<{~+-]\w)[^\s()[\]|&!?]+/g;
 
 function listSources(lexicon: Lexicon, grammars: readonly Grammar[]): string[] {
   const sources = [lexicon.distinctWords];
@@ -26,7 +36,10 @@ export function measureSources(lexicon: Lexicon, grammars: readonly Grammar[]): 
   return listSources(lexicon, grammars).reduce((length, source) => length + source.length, 0);
 }
 
-function buildAnchorTable(requirementsByPattern: readonly Requirement[][], vocabulary: readonly string[]): AnchorTable {
+function buildAnchorTable(
+  requirementsByPattern: readonly PatternRequirements[],
+  vocabulary: readonly string[],
+): AnchorTable {
   const idsBySymbol = new Map<string, number[]>(vocabulary.map(word => [word, []]));
   const idsByRequirement = new Map<string, number>();
   const anchoredPatterns: AnchoredPattern[][] = [];
@@ -42,10 +55,16 @@ function buildAnchorTable(requirementsByPattern: readonly Requirement[][], vocab
     return id;
   }
 
-  requirementsByPattern.forEach((requirements, id) => {
-    const [anchorId, ...requirementIds] = requirements.map(getRequirementId);
-    if (anchorId === undefined) unanchoredIds.push(id);
-    else anchoredPatterns[anchorId]!.push({ id, requirementIds });
+  requirementsByPattern.forEach(({ words: [anchor, ...words], slots, start, end }, id) => {
+    if (anchor) {
+      anchoredPatterns[getRequirementId(anchor)]!.push({
+        id,
+        requirementIds: [...words, ...slots].map(getRequirementId),
+        startIds: start.map(getRequirementId),
+        endIds: end.map(getRequirementId),
+      });
+    } else if (id >= ENGINE_CLASS_NAMES.length) unanchoredIds.push(id);
+    else throw new SyntaxError(`Every alternative of class <${ENGINE_CLASS_NAMES[id]}> must contain a word`);
   });
   return {
     buckets: encodeBuckets(idsBySymbol),
@@ -58,11 +77,39 @@ export function buildGrammarIndex(lexicon: Lexicon, grammars: readonly Grammar[]
   const sourceText = foldWord(listSources(lexicon, grammars).join(' '));
   const getClass = createClassGetter(lexicon, grammars);
   const listRequirements = createRequirementLister(getClass, assignRoles(lexicon));
-  const patterns = grammars.flatMap(({ rules }) => rules.flatMap(rule => rule.patterns));
-  const roots = [...ENGINE_CLASS_NAMES.map(getClass), ...patterns.map(parsePattern)];
+  const listSlotTypes = createSlotTypeLister(getClass);
+
+  function listBoundaryRequirements(root: PatternNode, boundary: Boundary, modifiers?: string): Requirement[] {
+    const parts = listBoundaryParts(root, boundary);
+    if (!parts) return [];
+    const groups = modifiers ? [parts, [parsePattern(modifiers)]] : [parts];
+    const requirements = groups.map(group => listBoundarySymbols(group, boundary, getClass));
+    return requirements.some(symbols => symbols.includes(IGNORABLE_SYMBOL)) ? [] : requirements;
+  }
+
+  function analyzePattern(root: PatternNode, modifiers?: string): PatternRequirements {
+    return {
+      words: listRequirements(root),
+      slots: [...new Set(listSlotTypes(root))].map(name => [getSlotSymbol(name)]),
+      start: listBoundaryRequirements(root, 'start', modifiers),
+      end: listBoundaryRequirements(root, 'end', modifiers),
+    };
+  }
+
+  const requirementsByPattern = [
+    ...ENGINE_CLASS_NAMES.map(name => ({ words: listRequirements(getClass(name)), slots: [], start: [], end: [] })),
+    ...grammars.flatMap(({ rules }) =>
+      rules.flatMap(({ patterns, modifiers }) =>
+        patterns.map(pattern => analyzePattern(parsePattern(pattern), modifiers)),
+      ),
+    ),
+  ];
   return {
     sourceLength: measureSources(lexicon, grammars),
     lemmas: [...new Set(sourceText.match(/~[^\s|)\]]+/g))].join(' ').replaceAll('~', ''),
-    anchors: buildAnchorTable(roots.map(listRequirements), sourceText.match(/[a-z]+/g) ?? []),
+    anchors: buildAnchorTable(requirementsByPattern, [
+      ...(sourceText.match(/[a-z]+/g) ?? []),
+      ...(sourceText.match(SYMBOL_PATTERN) ?? []),
+    ]),
   };
 }

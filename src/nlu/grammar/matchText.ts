@@ -1,18 +1,20 @@
 import type { Command } from '../../domain/assistantResult';
-import type { MatchContext, Token } from '../types';
-import { analyzeTokens, readTokens } from './analyzeTokens';
+import type { MatchContext } from '../types';
+import { analyzeTokens } from './analyzeTokens';
 import type { Chart } from './chart';
 import type { CompiledGrammar } from './compiledGrammar';
 import { findBestMatch } from './findBestMatch';
 import { findSelfCorrection } from './selfCorrection';
+import { findClassSpans } from './spans';
 import type { GapKind, Match } from './types';
+import type { WordToken } from './vocabulary';
 
 const MAX_CONJUNCTION_COUNT = 3;
 const MIN_JOINED_SCORE = 1.5;
 /** "Remind me to buy milk and call Ana" is one reminder: only an unmistakable command ends a free-text phrase. */
 const MIN_SCORE_AFTER_PHRASE = 5;
 
-function matchTokens({ grammar, source, context }: Chart, tokens: readonly Token[]): Match | null {
+function matchTokens({ grammar, source, context }: Chart, tokens: readonly WordToken[]): Match | null {
   return findBestMatch(analyzeTokens(grammar, source, tokens, context));
 }
 
@@ -43,7 +45,7 @@ function isRestatement(first: Command, second: Command): boolean {
 }
 
 function matchJoined(chart: Chart, singleMatch: Match | null): Command[] | null {
-  const conjunctions = chart.findClassSpans('conjunction');
+  const conjunctions = findClassSpans(chart, 'conjunction');
   for (let index = 0; index < conjunctions.length && index < MAX_CONJUNCTION_COUNT; index++) {
     const { startIndex, endIndex } = conjunctions[index]!;
     const gapKind = getGapKind(singleMatch, startIndex);
@@ -61,9 +63,10 @@ function matchJoined(chart: Chart, singleMatch: Match | null): Command[] | null 
 
 /** Returns the commands that `text` requests: none, one, or two that a conjunction joins. */
 export function matchText(grammar: CompiledGrammar, text: string, context: MatchContext): Command[] {
-  const chart = analyzeTokens(grammar, text, readTokens(grammar, text), context);
+  const chart = analyzeTokens(grammar, text, grammar.vocabulary.readTokens(text), context);
   const literalMatch = findBestMatch(chart);
+  const literalCommands = literalMatch ? [literalMatch.command] : [];
+  if (chart.engineClassNames.length === 0) return literalCommands;
   const correctedMatch = matchCorrected(chart, literalMatch);
-  if (correctedMatch) return [correctedMatch.command];
-  return matchJoined(chart, literalMatch) ?? (literalMatch ? [literalMatch.command] : []);
+  return correctedMatch ? [correctedMatch.command] : (matchJoined(chart, literalMatch) ?? literalCommands);
 }

@@ -1,5 +1,4 @@
 import { distance } from 'fastest-levenshtein';
-import { memoizeByWord } from '../memoizeByWord';
 
 const MIN_LENGTH_FOR_TWO_EDITS = 10;
 
@@ -16,11 +15,8 @@ function isMisspelling(word: string, keyword: string): boolean {
   return isLong || sortLetters(word) === sortLetters(keyword);
 }
 
-/** Returns a function that finds the first of `keywords` that a word may be a misspelling of. */
-export function createKeywordFinder(keywords: readonly string[]): (word: string) => string | null {
-  return memoizeByWord(word =>
-    keywords.includes(word)
-      ? null
-      : (keywords.find(keyword => keyword[0] === word[0] && isMisspelling(word, keyword)) ?? null),
-  );
+/** Returns the first of `keywords` that `word` may be a misspelling of. */
+export function findSimilarKeyword(word: string, keywords: readonly string[]): string | undefined {
+  if (keywords.includes(word)) return undefined;
+  return keywords.find(keyword => keyword[0] === word[0] && isMisspelling(word, keyword));
 }

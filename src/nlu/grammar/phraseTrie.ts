@@ -1,10 +1,13 @@
-import { IGNORABLE_SYMBOL, type Capture, type PatternNode, type Precondition, type SlotType } from './types';
+import { NO_FILTER } from '../slots/wordFeatures';
+import { IGNORABLE_SYMBOL, NO_CAPTURES } from './types';
+import type { Capture, PatternNode, SlotFilter, SlotType, Span } from './types';
+import type { GrammarSymbol, Vocabulary } from './vocabulary';
 
 /** What a trie needs to know about its grammar. */
 export interface Definitions {
+  vocabulary: Vocabulary;
   getClass: (name: string) => PatternNode;
   getSlotType: (name: string) => SlotType;
-  getWordScore: (symbol: string) => number;
 }
 
 interface Continuation {
@@ -19,121 +22,157 @@ interface Item {
   next: Continuation | null;
 }
 
-export interface Transitions {
-  words: Map<string, TrieNode> | null;
-  slots: { slotName: string; slotType: SlotType; target: TrieNode }[];
+interface SlotEdge extends Pick<SlotType, 'filter' | 'parse'> {
+  slotName: string;
+  slotType: SlotType;
+  target: TrieNode;
+}
+
+interface OtherEdges {
+  slots: SlotEdge[];
   /** Each `target` continues at the same token, provided that `excluded` does not match there. */
   guards: { excluded: TrieNode; target: TrieNode }[];
-  /** Whether there are `slots` or `guards`. */
-  hasOtherEdges: boolean;
+}
+
+type WordEdges = Map<GrammarSymbol, TrieNode>;
+
+export interface TrieNode {
+  /** `null` once `expandNode` has computed the other fields from them. */
+  items: Item[] | null;
+  words: WordEdges | null;
+  otherEdges: OtherEdges | null;
   /** The best item that is complete. */
   accepted: Item | null;
 }
 
-/** What a match can begin with. */
-export interface FirstSet {
-  hasSymbol: (symbol: string) => boolean;
-  /** A match can also begin at any token if one of these holds. */
-  preconditions: readonly Precondition[];
+/** The phrases that a pattern without gaps describes. Each node is expanded when a match first reaches it. */
+export interface Trie {
+  readonly root: TrieNode;
+  /** The words with which a match can begin. */
+  readonly firstSymbols: WordEdges;
+  /** Those of the typed slots with which a match can begin. */
+  readonly firstFilters: readonly SlotFilter[];
+  /** Whether every match begins with an edge of `firstSymbols`, with no guard before it. */
+  readonly startsWithWord: boolean;
+  /** The chart that was searched last, and the matches in it. */
+  chartId: number;
+  spans: readonly Span[];
 }
 
-const ALWAYS_TRUE: Precondition = () => true;
+function createNode(item: Item): TrieNode {
+  return { items: [item], words: null, otherEdges: null, accepted: null };
+}
 
-/** A trie of the phrases that a pattern without gaps describes. Each node is built when a match first reaches it. */
-export class TrieNode {
-  /** `null` until `getTransitions` is first called. */
-  transitions: Transitions | null = null;
-  /** `null` until `getFirstSet` is first called. */
-  firstSet: FirstSet | null = null;
+function createRoot(node: PatternNode): TrieNode {
+  return createNode({ score: 0, constants: NO_CAPTURES, next: { node, next: null } });
+}
 
-  private constructor(
-    private readonly definitions: Definitions,
-    private readonly items: Item[],
-  ) {}
+function getOtherEdges(node: TrieNode): OtherEdges {
+  return (node.otherEdges ??= { slots: [], guards: [] });
+}
 
-  static createRoot(definitions: Definitions, node: PatternNode): TrieNode {
-    return new TrieNode(definitions, [{ score: 0, constants: [], next: { node, next: null } }]);
-  }
+function continueItem(definitions: Definitions, source: TrieNode, item: Item): void {
+  const { score, next } = item;
+  if (next) addEdges(definitions, source, next.node, score, item.constants, next.next);
+  else if (!source.accepted || score > source.accepted.score) source.accepted = item;
+}
 
-  getTransitions(): Transitions {
-    if (this.transitions) return this.transitions;
-    const transitions: Transitions = { words: null, slots: [], guards: [], hasOtherEdges: false, accepted: null };
-    for (let index = 0; index < this.items.length; index++) this.continueItem(this.items[index]!, transitions);
-    transitions.hasOtherEdges = transitions.slots.length + transitions.guards.length > 0;
-    return (this.transitions = transitions);
-  }
-
-  getFirstSet(): FirstSet {
-    if (this.firstSet) return this.firstSet;
-    const wordMaps: Map<string, TrieNode>[] = [];
-    const preconditions = new Set<Precondition>();
-    this.collectFirstEdges(wordMaps, preconditions);
-    const symbols = wordMaps.length === 1 ? wordMaps[0]! : new Set(wordMaps.flatMap(words => [...words.keys()]));
-    if (symbols.has(IGNORABLE_SYMBOL)) preconditions.add(ALWAYS_TRUE);
-    return (this.firstSet = { hasSymbol: symbols.has.bind(symbols), preconditions: [...preconditions] });
-  }
-
-  private collectFirstEdges(wordMaps: Map<string, TrieNode>[], preconditions: Set<Precondition>): void {
-    const { words, slots, guards } = this.getTransitions();
-    if (words) wordMaps.push(words);
-    for (const { slotType } of slots) preconditions.add(slotType.precondition ?? ALWAYS_TRUE);
-    for (const { target } of guards) target.collectFirstEdges(wordMaps, preconditions);
-  }
-
-  private continueItem(item: Item, transitions: Transitions): void {
-    const { score, constants, next } = item;
-    if (next) this.addTransitions(next.node, { score, constants, next: next.next }, transitions);
-    else if (!transitions.accepted || score > transitions.accepted.score) transitions.accepted = item;
-  }
-
-  /** Adds the transitions that begin with `node`, after which `item` continues. */
-  private addTransitions(node: PatternNode, item: Item, transitions: Transitions): void {
-    const { definitions } = this;
-    const { score, constants, next } = item;
-    switch (node.type) {
-      case 'word': {
-        const advanced = { score: score + definitions.getWordScore(node.symbol), constants, next };
-        const target = (transitions.words ??= new Map<string, TrieNode>()).get(node.symbol);
-        if (target) target.items.push(advanced);
-        else transitions.words.set(node.symbol, new TrieNode(definitions, [advanced]));
-        return;
-      }
-      case 'class':
-        return this.addTransitions(definitions.getClass(node.name), item, transitions);
-      case 'choice':
-        for (const child of node.children) this.addTransitions(child, item, transitions);
-        return;
-      case 'sequence': {
-        const { children } = node;
-        let rest = next;
-        for (let index = children.length - 1; index > 0; index--) rest = { node: children[index]!, next: rest };
-        return this.addTransitions(children[0]!, { score, constants, next: rest }, transitions);
-      }
-      case 'group':
-        return this.addTransitions(node.child, item, transitions);
-      case 'optional':
-        this.addTransitions(node.child, item, transitions);
-        return this.continueItem(item, transitions);
-      case 'slot': {
-        const { slotName } = node;
-        const slotType = definitions.getSlotType(node.typeName);
-        const edge = transitions.slots.find(slot => slot.slotName === slotName && slot.slotType === slotType);
-        if (edge) edge.target.items.push(item);
-        else transitions.slots.push({ slotName, slotType, target: new TrieNode(definitions, [item]) });
-        return;
-      }
-      case 'exclusion':
-        transitions.guards.push({
-          excluded: TrieNode.createRoot(definitions, node.child),
-          target: new TrieNode(definitions, [item]),
-        });
-        return;
-      case 'constant':
-        return this.continueItem({ score, constants: [...constants, node], next }, transitions);
-      case 'weight':
-        return this.continueItem({ score: score + node.score, constants, next }, transitions);
-      default:
-        throw new SyntaxError(`A class, modifier or exclusion cannot contain a node of type "${node.type}"`);
+/** Adds to `source` the edges that begin with `node`, after which an item with the last three arguments continues. */
+function addEdges(
+  definitions: Definitions,
+  source: TrieNode,
+  node: PatternNode,
+  score: number,
+  constants: readonly Capture[],
+  next: Continuation | null,
+): void {
+  switch (node.type) {
+    case 'word': {
+      const symbol = definitions.vocabulary.getSymbol(node.symbol);
+      const item = { score: score + symbol.score, constants, next };
+      const words = (source.words ??= new Map() as WordEdges);
+      const target = words.get(symbol);
+      if (target) target.items!.push(item);
+      else words.set(symbol, createNode(item));
+      return;
     }
+    case 'sequence': {
+      const { children } = node;
+      let rest = next;
+      for (let index = children.length - 1; index > 0; index--) rest = { node: children[index]!, next: rest };
+      return addEdges(definitions, source, children[0]!, score, constants, rest);
+    }
+    case 'choice': {
+      const { children } = node;
+      for (let index = 0; index < children.length; index++)
+        addEdges(definitions, source, children[index]!, score, constants, next);
+      return;
+    }
+    case 'group':
+      return addEdges(definitions, source, node.child, score, constants, next);
+    case 'class':
+      return addEdges(definitions, source, definitions.getClass(node.name), score, constants, next);
+    case 'optional':
+      addEdges(definitions, source, node.child, score, constants, next);
+      return continueItem(definitions, source, { score, constants, next });
+    case 'slot': {
+      const { slotName } = node;
+      const slotType = definitions.getSlotType(node.typeName);
+      const { slots } = getOtherEdges(source);
+      const edge = slots.find(slot => slot.slotName === slotName && slot.slotType === slotType);
+      if (edge) edge.target.items!.push({ score, constants, next });
+      else
+        slots.push({
+          slotName,
+          slotType,
+          filter: slotType.filter,
+          parse: slotType.parse,
+          target: createNode({ score, constants, next }),
+        });
+      return;
+    }
+    case 'exclusion':
+      getOtherEdges(source).guards.push({
+        excluded: createRoot(node.child),
+        target: createNode({ score, constants, next }),
+      });
+      return;
+    case 'constant':
+      return continueItem(definitions, source, { score, constants: [...constants, node], next });
+    case 'weight':
+      return continueItem(definitions, source, { score: score + node.score, constants, next });
+    default:
+      throw new SyntaxError(`A class, modifier or exclusion cannot contain a node of type "${node.type}"`);
   }
+}
+
+export function expandNode(definitions: Definitions, node: TrieNode): void {
+  const items = node.items!;
+  for (let index = 0; index < items.length; index++) continueItem(definitions, node, items[index]!);
+  node.items = null;
+}
+
+function collectFirstEdges(
+  definitions: Definitions,
+  node: TrieNode,
+  wordMaps: WordEdges[],
+  firstFilters: SlotFilter[],
+): void {
+  expandNode(definitions, node);
+  const { words, otherEdges } = node;
+  if (words) wordMaps.push(words);
+  if (!otherEdges) return;
+  for (const { filter } of otherEdges.slots) if (!firstFilters.includes(filter)) firstFilters.push(filter);
+  for (const { target } of otherEdges.guards) collectFirstEdges(definitions, target, wordMaps, firstFilters);
+}
+
+export function createTrie(definitions: Definitions, pattern: PatternNode): Trie {
+  const root = createRoot(pattern);
+  const wordMaps: WordEdges[] = [];
+  const firstFilters: SlotFilter[] = [];
+  collectFirstEdges(definitions, root, wordMaps, firstFilters);
+  const firstSymbols = wordMaps.length === 1 ? wordMaps[0]! : new Map(wordMaps.flatMap(words => [...words]));
+  if (firstSymbols.has(definitions.vocabulary.getSymbol(IGNORABLE_SYMBOL))) firstFilters.push(NO_FILTER);
+  const startsWithWord = !root.otherEdges && firstFilters.length === 0;
+  return { root, firstSymbols, firstFilters, startsWithWord, chartId: 0, spans: [] };
 }

@@ -1,3 +1,4 @@
+import { memoizeByWord } from '../memoizeByWord';
 import { IGNORABLE_SYMBOL, type PatternNode, type WordRole } from './types';
 
 /** Estimated frequencies, relative to that of a content word. */
@@ -8,6 +9,38 @@ const MAX_COUNT_PER_PATTERN = 4;
 
 /** Symbols of which every match of a pattern contains one, in ascending order. */
 export type Requirement = readonly string[];
+
+/** Returns the symbol that an utterance has if it passes the filter of a slot type. */
+export function getSlotSymbol(typeName: string): string {
+  return `{${typeName}}`;
+}
+
+/** Returns a function that lists the types of the slots that every match of a pattern contains. */
+export function createSlotTypeLister(getClass: (name: string) => PatternNode): (root: PatternNode) => string[] {
+  const listClassTypes = memoizeByWord(name => listTypes(getClass(name)));
+
+  function listTypes(node: PatternNode): string[] {
+    switch (node.type) {
+      case 'slot':
+        return [node.typeName];
+      case 'class':
+        return listClassTypes(node.name);
+      case 'group':
+      case 'inclusion':
+        return listTypes(node.child);
+      case 'sequence':
+        return node.children.flatMap(listTypes);
+      case 'choice':
+        return listTypes(node.children[0]!).filter(name =>
+          node.children.slice(1).every(child => listTypes(child).includes(name)),
+        );
+      default:
+        return [];
+    }
+  }
+
+  return listTypes;
+}
 
 /** Returns a function that lists the requirements of a pattern, the rarest first. */
 export function createRequirementLister(

@@ -1,6 +1,7 @@
-import type { Token } from '../types';
-import type { Chart } from './chart';
+import { parseSlot, type Chart } from './chart';
+import { findClassSpans } from './spans';
 import type { Span } from './types';
+import type { WordToken } from './vocabulary';
 
 const MAX_REPLACED_TOKEN_COUNT = 6;
 
@@ -8,10 +9,10 @@ export interface SelfCorrection {
   /** Index of the first token of the marker, such as "no wait". */
   markerIndex: number;
   /** Readings of the utterance with the correction applied, most likely first. */
-  readings: Token[][];
+  readings: WordToken[][];
 }
 
-function isPause(token: Token | undefined): boolean {
+function isPause(token: WordToken | undefined): boolean {
   return token?.kind === 'symbol' && ',.;…'.includes(token.text);
 }
 
@@ -21,8 +22,7 @@ function isCapitalized({ source, tokens }: Chart, index: number): boolean {
 }
 
 function isNumber(chart: Chart, index: number): boolean {
-  const { grammar, tokens } = chart;
-  return !grammar.roles.has(tokens[index]!.text) && chart.parseSlot(grammar.getSlotType('number'), index) !== null;
+  return !chart.tokens[index]!.word.listedRole && parseSlot(chart, chart.grammar.getSlotType('number'), index) !== null;
 }
 
 /** Returns the index before `endIndex` at which the replaced words begin like the repair at `repairIndex`, or -1. */
@@ -46,7 +46,7 @@ function findParallelIndex(chart: Chart, endIndex: number, repairIndex: number):
   return index;
 }
 
-function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
+function listReadings(chart: Chart, marker: Span, isWeak: boolean): WordToken[][] {
   const { tokens } = chart;
   let endIndex = marker.startIndex;
   let repairIndex = marker.endIndex;
@@ -60,7 +60,7 @@ function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
   if (isWeak && (chart.roles[marker.startIndex] === 'aside' || !(isParallel || isSetOff))) return [];
 
   const repair = tokens.slice(repairIndex);
-  const readings: Token[][] = [];
+  const readings: WordToken[][] = [];
   if (parallelIndex >= 0) {
     // A repair that is only a number keeps the words after the replaced number: "5 minutes, no, 10".
     const isOnlyNumber = repair.every(
@@ -84,7 +84,7 @@ function listReadings(chart: Chart, marker: Span, isWeak: boolean): Token[][] {
 }
 
 function findMarkedCorrection(chart: Chart, isWeak: boolean): SelfCorrection | null {
-  const marker = chart.findClassSpans(isWeak ? 'weakCorrection' : 'correction').at(-1);
+  const marker = findClassSpans(chart, isWeak ? 'weakCorrection' : 'correction').at(-1);
   if (!marker) return null;
   const readings = listReadings(chart, marker, isWeak);
   return readings.length > 0 ? { markerIndex: marker.startIndex, readings } : null;

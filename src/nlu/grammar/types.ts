@@ -1,3 +1,4 @@
+import type { Language } from '../../../contracts/language';
 import type { Command } from '../../domain/assistantResult';
 import type { MatchContext, SlotMatch, Token } from '../types';
 
@@ -37,6 +38,7 @@ export type WordRole =
 
 /** Word lists are separated by white space. */
 export interface Lexicon {
+  language: Language;
   /** Sounds that are removed before matching. */
   hesitations: string;
   /** Determiners, prepositions and conjunctions. */
@@ -71,15 +73,25 @@ export const ENGINE_CLASS_NAMES = [
 
 export type EngineClassName = (typeof ENGINE_CLASS_NAMES)[number];
 
+/** Returns the same array for a word whenever its neighbors add no lemma. They add none to a word that has none. */
 export type Lemmatizer = (tokens: readonly Token[], index: number) => readonly string[];
 
-/** A quick check, evaluated once per utterance. It may return `false` only if no match is possible. */
+/** A quick check, which may return `false` only if no match is possible. */
 export type Precondition = (tokens: readonly Token[], context: MatchContext) => boolean;
+
+/** Conditions that hold wherever a parser can match. The bits are those of `FEATURES`. */
+export interface SlotFilter {
+  /** The utterance has one of these. */
+  features: number;
+  /** The first word of the match has one of these. */
+  startFeatures: number;
+  precondition: Precondition | null;
+}
 
 export interface SlotType {
   parse: (tokens: readonly Token[], startIndex: number, context: MatchContext) => SlotMatch<unknown> | null;
   /** If it fails, `parse` is not called and patterns that require the slot are skipped. */
-  precondition?: Precondition;
+  filter: SlotFilter;
   /** Whether the slot's value is the text in the user's spelling instead of the parsed value. */
   capturesText?: boolean;
   /** Whether a modifier with such a value is removed from inside a `phrase` slot. */
@@ -117,6 +129,8 @@ export interface Capture {
   /** Absent for a constant. */
   slotType?: SlotType;
 }
+
+export const NO_CAPTURES: readonly Capture[] = [];
 
 /** A range of tokens that one part of a pattern covers. */
 export interface Span {

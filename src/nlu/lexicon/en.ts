@@ -2,6 +2,7 @@ import type { Lexicon } from '../grammar/types';
 import { createEnglishLemmatizer } from './englishInflection';
 
 export const lexicon: Lexicon = {
+  language: 'en',
   hesitations: 'um umm ummm uh uhh uhm er erm eh hmm hmmm mmm ah',
   functionWords: `a an the my our your his their this that these those some any of to for in on at from with by about
     into onto and or as up out there then also too again very`,

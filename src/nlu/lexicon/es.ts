@@ -2,6 +2,7 @@ import type { Lexicon } from '../grammar/types';
 import { createSpanishLemmatizer } from './spanishInflection';
 
 export const lexicon: Lexicon = {
+  language: 'es',
   hesitations: 'eh ehh ehm em emm amm um umm mmm mmmm hmm ah ee eee eeee',
   functionWords: `el la los las lo un una unos unas mi mis tu tus su sus nuestro nuestra nuestros nuestras este esta
     estos estas ese esa esos esas algún alguna algunos algunas de del a al en con por para sobre desde y e o también

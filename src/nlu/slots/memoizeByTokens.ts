@@ -1,11 +1,11 @@
 import type { ParseContext, SlotMatch, SlotParser, Token } from '../types';
 
 /** Shares a value between consecutive calls with the same `tokens` and `context` objects, as in one match. */
-export function memoizeByTokens<Value>(
-  computeValue: (tokens: readonly Token[], context: ParseContext) => Value,
+export function memoizeByTokens<Value, Context = ParseContext>(
+  computeValue: (tokens: readonly Token[], context: Context) => Value,
 ): typeof computeValue {
   let lastTokens: readonly Token[] | undefined;
-  let lastContext: ParseContext | undefined;
+  let lastContext: Context | undefined;
   let value: Value;
   return (tokens, context) => {
     if (tokens !== lastTokens || context !== lastContext) {

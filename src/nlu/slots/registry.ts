@@ -1,9 +1,10 @@
 import { canCombineDateTimeParts, mergeDateTimeParts } from '../../domain/time/mergeDateTimeParts';
 import type { DateTimeParts } from '../../domain/time/types';
-import type { Precondition, SlotType, SlotTypes } from '../grammar/types';
-import type { SlotParser } from '../types';
+import type { Precondition, SlotFilter, SlotType, SlotTypes } from '../grammar/types';
+import type { MatchContext, SlotParser } from '../types';
 import { createAddedTimesParser } from './addedTimes';
-import { hasCurrencyTrigger, hasDateTimeTrigger, hasUnitTrigger, maySpellCurrencyCode } from './triggers';
+import { memoizeByTokens } from './memoizeByTokens';
+import { FEATURES, NO_FILTER } from './wordFeatures';
 
 type Parser = SlotType['parse'];
 
@@ -15,24 +16,34 @@ function deferParser(loadParser: () => Parser): Parser {
   return (tokens, startIndex, context) => (parser ??= loadParser())(tokens, startIndex, context);
 }
 
+/** Defers the evaluation of a precondition's module until an utterance needs it, and checks each utterance once. */
 function deferPrecondition(loadPrecondition: () => Precondition): Precondition {
   let precondition: Precondition | undefined;
-  return (tokens, context) => (precondition ??= loadPrecondition())(tokens, context);
+  return memoizeByTokens((tokens, context: MatchContext) => (precondition ??= loadPrecondition())(tokens, context));
+}
+
+function createFilter(features: number, startFeatures: number, precondition: Precondition | null = null): SlotFilter {
+  return { features, startFeatures, precondition };
 }
 
 const containsCurrency = deferPrecondition(() => require('./conversion/currency').containsCurrency);
 const containsUnit = deferPrecondition(() => require('./conversion/quantity').containsUnit);
-
 const mayContainAppLabel = deferPrecondition(() => require('./appLabel').mayContainAppLabel);
-const mayContainCalculation = deferPrecondition(() => require('./calculation/operands').mayContainCalculation);
-const mayContainDuration = deferPrecondition(() => require('./duration').mayContainDuration);
-const mayContainNumber = deferPrecondition(() => require('./number').mayContainNumber);
-const mayContainCurrency: Precondition = (tokens, context) =>
-  (hasCurrencyTrigger(tokens, context) || maySpellCurrencyCode(tokens)) && containsCurrency(tokens, context);
-const mayContainDateTime: Precondition = (tokens, context) =>
-  hasDateTimeTrigger(tokens, context) || mayContainNumber(tokens, context) || mayContainDuration(tokens, context);
-const mayContainUnit: Precondition = (tokens, context) =>
-  hasUnitTrigger(tokens, context) && containsUnit(tokens, context);
+
+const { any, currency, dateTime, dateTimeStart, durationWord, letter, number, numberWord, operand, timeUnit, unit } =
+  FEATURES;
+const FILTERS = {
+  appLabel: createFilter(any, any, mayContainAppLabel),
+  calculation: createFilter(operand, any),
+  currency: createFilter(currency, currency | letter, containsCurrency),
+  dateTime: createFilter(dateTime | number | timeUnit, dateTimeStart | numberWord | durationWord),
+  duration: createFilter(timeUnit, numberWord | durationWord),
+  money: createFilter(currency, currency | letter | numberWord, containsCurrency),
+  number: createFilter(number, numberWord),
+  phoneNumber: createFilter(number, any),
+  quantity: createFilter(unit, unit | numberWord | letter, containsUnit),
+  unit: createFilter(unit, unit, containsUnit),
+};
 
 const parseDateTime = deferParser(() => require('./dateTime').parseDateTime);
 const parseDateTimeAnswer = deferParser(() => require('./dateTime').parseDateTimeAnswer);
@@ -79,46 +90,46 @@ export const SLOT_TYPES: SlotTypes = {
   addedHours: {
     parse: createAddedTimesParser(parseTimeAnswer as SlotParser<DateTimeParts>),
     isExtracted: true,
-    precondition: mayContainDateTime,
+    filter: FILTERS.dateTime,
   },
   addedTimes: {
     parse: createAddedTimesParser(parseDateTime as SlotParser<DateTimeParts>),
     isExtracted: true,
-    precondition: mayContainDateTime,
+    filter: FILTERS.dateTime,
   },
   appLabel: {
     parse: deferParser(() => require('./appLabel').parseAppLabel),
     isLookup: true,
-    precondition: mayContainAppLabel,
+    filter: FILTERS.appLabel,
   },
   calculation: {
     parse: deferParser(() => require('./calculation').parseCalculation),
-    precondition: mayContainCalculation,
+    filter: FILTERS.calculation,
   },
   currency: {
     parse: deferParser(() => require('./conversion').parseCurrency),
     isLookup: true,
-    precondition: mayContainCurrency,
+    filter: FILTERS.currency,
   },
-  dateTime: { parse: parseDateTime, isExtracted: true, merge: combineDateTimeParts, precondition: mayContainDateTime },
-  day: { parse: parseDay, precondition: mayContainDateTime },
-  duration: { parse: parseDuration, isExtracted: true, precondition: mayContainDuration },
-  hour: { parse: parseHour, precondition: mayContainDateTime },
-  integer: { parse: deferParser(() => require('./number').parseInteger), precondition: mayContainNumber },
-  mentionedTime: { parse: parseDateTime, precondition: mayContainDateTime },
-  money: { parse: deferParser(() => require('./conversion').parseMoney), precondition: mayContainCurrency },
-  number: { parse: deferParser(() => require('./number').parseNumber), precondition: mayContainNumber },
-  ordinal: { parse: deferParser(() => require('./number').parseOrdinal), precondition: mayContainNumber },
-  phoneNumber: { parse: deferParser(() => require('./phoneNumber').parsePhoneNumber), precondition: mayContainNumber },
-  place: { parse: deferParser(() => require('./timeZone').parseTimeZone), capturesText: true },
-  quantity: { parse: deferParser(() => require('./conversion').parseQuantity), precondition: mayContainUnit },
+  dateTime: { parse: parseDateTime, isExtracted: true, merge: combineDateTimeParts, filter: FILTERS.dateTime },
+  day: { parse: parseDay, filter: FILTERS.dateTime },
+  duration: { parse: parseDuration, isExtracted: true, filter: FILTERS.duration },
+  hour: { parse: parseHour, filter: FILTERS.dateTime },
+  integer: { parse: deferParser(() => require('./number').parseInteger), filter: FILTERS.number },
+  mentionedTime: { parse: parseDateTime, filter: FILTERS.dateTime },
+  money: { parse: deferParser(() => require('./conversion').parseMoney), filter: FILTERS.money },
+  number: { parse: deferParser(() => require('./number').parseNumber), filter: FILTERS.number },
+  ordinal: { parse: deferParser(() => require('./number').parseOrdinal), filter: FILTERS.number },
+  phoneNumber: { parse: deferParser(() => require('./phoneNumber').parsePhoneNumber), filter: FILTERS.phoneNumber },
+  place: { parse: deferParser(() => require('./timeZone').parseTimeZone), capturesText: true, filter: NO_FILTER },
+  quantity: { parse: deferParser(() => require('./conversion').parseQuantity), filter: FILTERS.quantity },
   timeAnswer: {
     parse: parseTimeAnswer,
     isExtracted: true,
     merge: combineDateTimeParts,
-    precondition: mayContainDateTime,
+    filter: FILTERS.dateTime,
   },
-  unit: { parse: parseUnit, isLookup: true, precondition: mayContainUnit },
-  unitName: { parse: parseUnitName, isLookup: true, precondition: mayContainUnit },
-  word: { parse: parseWord, capturesText: true },
+  unit: { parse: parseUnit, isLookup: true, filter: FILTERS.unit },
+  unitName: { parse: parseUnitName, isLookup: true, filter: FILTERS.unit },
+  word: { parse: parseWord, capturesText: true, filter: NO_FILTER },
 };

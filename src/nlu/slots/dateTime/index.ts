@@ -5,7 +5,7 @@ import type { ParseContext, SlotMatch, SlotParser } from '../../types';
 import { memoizeByTokens, memoizeParser } from '../memoizeByTokens';
 import { memoizeByLanguage } from '../number/lexicon';
 import { listAnchorWords } from './anchorWords';
-import { compileRules, type RuleSymbol } from './compileRules';
+import { compileRules, TERMINAL_KEY, type RuleSymbol } from './compileRules';
 import { buildDateTimeParts, unifyFields, type Fields } from './fields';
 import { createRuleSource, matchSymbol, type RuleSource } from './ruleMatcher';
 import { englishRules } from './rules.en';
@@ -33,6 +33,14 @@ const getRuleSource = memoizeByTokens((tokens, context) =>
 export function listDateTimeTriggers(language: Language): string[] {
   const { createRuleTable, functionWords } = LANGUAGE_RULES[language];
   return [...new Set(listAnchorWords(createRuleTable(), 'phrase', new Set(functionWords.split(' '))))];
+}
+
+/** Returns the words with which a date or time can begin, apart from those of numbers and durations. */
+export function listDateTimeFirstWords(language: Language): string[] {
+  const { phrase, preposition } = getRules(language);
+  return [...new Set([...phrase.rulesByKey.keys(), ...preposition.rulesByKey.keys()])].filter(
+    key => key !== TERMINAL_KEY,
+  );
 }
 
 /** Rejects most positions before any rule runs: the first word after articles and prepositions must occur in a rule. */

@@ -147,8 +147,3 @@ export const parseDuration: SlotParser<number> = (tokens, startIndex, context) =
   const match = parseTimeSpan(tokens, startIndex, context);
   return match && { value: convertToSeconds(match.value), endIndex: match.endIndex };
 };
-
-export function mayContainDuration(tokens: readonly Token[], { language }: ParseContext): boolean {
-  const lexicon = getDurationLexicon(language);
-  return tokens.some(token => lexicon.get(token.text)?.unit);
-}

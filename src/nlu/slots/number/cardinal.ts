@@ -2,40 +2,12 @@ import { Decimal } from '../../../domain/arithmetic/decimal';
 import { getTokenText } from '../../tokenizer';
 import type { SlotMatch } from '../../types';
 import { readDigits, readGroupedDigits } from './digits';
+import { readHomophone } from './homophone';
 import { getNumberWord, type NumberSource } from './source';
 
 export interface CardinalMatch extends SlotMatch<string> {
   /** The scale word that ends the match, which "and a half" refers to. */
   finalScale?: number;
-}
-
-const OPERATOR_PATTERN = /^(?:plus|minus|times|divided|multiplied|percent|squared|cubed|[x+*/×÷%])$/;
-const OPERAND_PREFIX_PATTERN = /^(?:|is|whats|calculate|convert|of|by|for|to)$/;
-const COUNTED_NOUN_PATTERN = /^(?:seconds|minutes|hours|days)$/;
-const DURATION_PREFIX_PATTERN = /^(?:for|in|after|another|add)$/;
-const TIME_UNIT_PATTERN = /(?:second|minute|hour|day|week|month|year)s?$/;
-
-/** Reads "to" or "for" as a digit where the neighboring tokens rule out the preposition. */
-export function readHomophone(source: NumberSource, index: number, isInsideNumber: boolean): number | undefined {
-  const { homophone } = getNumberWord(source, index);
-  if (homophone === undefined) return undefined;
-  const previousText = getTokenText(source.tokens, index - 1);
-  const nextText = getTokenText(source.tokens, index + 1);
-  const nextWord = getNumberWord(source, index + 1);
-  const isContinued =
-    OPERATOR_PATTERN.test(nextText) ||
-    nextWord.role === 'point' ||
-    (nextWord.scale !== undefined && !nextWord.requiresCount);
-  if (isInsideNumber)
-    return isContinued || nextText === '' || COUNTED_NOUN_PATTERN.test(nextText) ? homophone : undefined;
-  if (COUNTED_NOUN_PATTERN.test(nextText) && DURATION_PREFIX_PATTERN.test(previousText)) {
-    // After a unit of time, "in to" is "into".
-    return TIME_UNIT_PATTERN.test(getTokenText(source.tokens, index - 2)) ? undefined : homophone;
-  }
-  if (OPERATOR_PATTERN.test(previousText) || previousText === 'by') {
-    return isContinued || nextText === '' || nextText === '?' ? homophone : undefined;
-  }
-  return isContinued && OPERAND_PREFIX_PATTERN.test(previousText) ? homophone : undefined;
 }
 
 /** Skips the hyphen of "twenty-one" or "two-thirds". */

@@ -1,8 +1,7 @@
 import { getTokenText, isAttachedToken } from '../../tokenizer';
 import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
-import { readCardinal, readHomophone, skipHyphen } from './cardinal';
+import { readCardinal, skipHyphen } from './cardinal';
 import { readDenominator } from './fraction';
-import { getNumberLexicon } from './lexicon';
 import { readNumeral, type NumeralMatch } from './numeral';
 import { createNumberSource, getNumberWord } from './source';
 
@@ -66,15 +65,3 @@ export const parseOrdinal: SlotParser<number> = (tokens, startIndex, context) =>
   }
   return ordinal ? { value: ordinal, endIndex: startIndex + 1 } : null;
 };
-
-/** Returns `false` only if no parser of this module matches anywhere in `tokens`. */
-export function mayContainNumber(tokens: readonly Token[], context: ParseContext): boolean {
-  const lexicon = getNumberLexicon(context.language);
-  return tokens.some((token, index) => {
-    if (token.kind === 'number') return true;
-    const word = lexicon.get(token.text);
-    if (!word) return false;
-    if (word.homophone) return readHomophone({ tokens, context, lexicon }, index, false) !== undefined;
-    return (word.cardinal ?? word.ordinal ?? word.scale ?? word.denominator) !== undefined || word.role === 'point';
-  });
-}
