@@ -11,23 +11,27 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { usePermission } from '../../components/hooks/usePermission';
-import { useServices } from '../../components/hooks/useRuntime';
+import { useRuntime } from '../../components/hooks/useRuntime';
 import { useWindow } from '../../components/hooks/useWindow';
 import { IconBadge } from '../../components/Icon';
 import { ListRow, ListSection, SwitchRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { runDeviceAction } from '../../store/layout/deviceAction';
 import { selectSettings, settingsChanged } from '../../store/settings/slice';
 
 /** The disclosure and consent that Google Play requires before the accessibility settings are opened. */
 export function AccessibilityDisclosureScreen(): ReactElement {
   const t = useTranslator('accessibility');
   const dispatch = useDispatch();
-  const { permissions } = useServices();
+  const { runSaga } = useRuntime();
   const { goBack } = useWindow();
   const { isGranted } = usePermission('accessibility');
   const { readScreen } = useSelector(selectSettings);
-  const openSettings = (): void => void permissions.openPermissionSettings('accessibility');
+  const openSettings = (): void =>
+    void runSaga(runDeviceAction, 'open accessibility settings', ({ permissions }) =>
+      permissions.openPermissionSettings('accessibility'),
+    );
   const readingRow = { icon: ScanText, iconColor: 'violet', title: t('readTitle'), subtitle: t('readDetail') } as const;
 
   return (

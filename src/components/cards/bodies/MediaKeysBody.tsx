@@ -4,9 +4,10 @@ import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { runDeviceAction } from '../../../store/layout/deviceAction';
 import { IconButton } from '../../Button';
 import { useTranslator } from '../../hooks/useLocalization';
-import { useServices } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
 
 const KEYS = [
   ['previous', SkipBack],
@@ -17,7 +18,7 @@ const KEYS = [
 
 export function MediaKeysBody(): ReactElement {
   const t = useTranslator('deviceControls');
-  const { deviceControls } = useServices();
+  const { runSaga } = useRuntime();
   return (
     <View className="flex-row gap-2">
       {KEYS.map(([key, icon]) => (
@@ -27,7 +28,9 @@ export function MediaKeysBody(): ReactElement {
           size={20}
           variant="secondary"
           label={t(`media.key.${key}`)}
-          onPress={() => void deviceControls.pressMediaKey(key)}
+          onPress={() =>
+            runSaga(runDeviceAction, 'press a media key', ({ deviceControls }) => deviceControls.pressMediaKey(key))
+          }
           className="grow"
         />
       ))}
