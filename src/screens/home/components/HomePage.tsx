@@ -70,7 +70,13 @@ export const HomePage = memo(function HomePage({
       <View {...getHiddenProps(!isInteractive)} testID={`home-page-${page}`} className="flex-1">
         {page === MAIN_PAGE && (
           <>
-            <ModeContent geometry={geometry} isPaused={!isVisible} onOpenDrawer={() => controls.setDrawerOpen(true)} />
+            <View collapsable={false} style={[StyleSheet.absoluteFill, { opacity: draggedItemId ? 0.25 : 1 }]}>
+              <ModeContent
+                geometry={geometry}
+                isPaused={!isVisible}
+                onOpenDrawer={() => controls.setDrawerOpen(true)}
+              />
+            </View>
             {!isEditing && !draggedItemId && <GestureTips geometry={geometry} controls={controls} />}
           </>
         )}

@@ -70,7 +70,7 @@ export const home = {
     name: 'Folder name',
     create: 'New folder',
     moveOut: 'Move out of folder',
-    hint: 'Touch and hold an app to reorder it or drag it out',
+    hint: 'Touch and hold an app to move it',
   },
   edit: {
     widgets: 'Widgets',
