@@ -3,10 +3,11 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Button, FloatingButton } from '../../components/Button';
 import { PersistedGate } from '../../components/Gates';
 import { useTranslator } from '../../components/hooks/useLocalization';
+import { useUndoableDispatch } from '../../components/hooks/useUndoableDispatch';
 import { SectionHeading } from '../../components/List';
 import { ItemEditor } from '../../components/schedule/ItemEditor';
 import { PermissionWarnings } from '../../components/schedule/PermissionWarnings';
@@ -24,7 +25,6 @@ import {
   selectItems,
   selectTimers,
 } from '../../store/schedule/slice';
-import { toastShown } from '../../store/toasts/slice';
 
 const selectSections = createSelector(
   [selectItems, selectTimers, selectEndedItems, selectTimeZone],
@@ -46,17 +46,15 @@ const selectSections = createSelector(
 function ScheduleList(): ReactElement {
   const t = useTranslator('schedule');
   const tCommon = useTranslator('common');
-  const dispatch = useDispatch();
+  const dispatchWithUndo = useUndoableDispatch();
   const items = useSelector(selectItems);
   const endedItems = useSelector(selectEndedItems);
   const sections = useSelector(selectSections);
   const [editor, setEditor] = useState<{ item?: ScheduledItem } | null>(null);
+  const addButtonProps = { icon: Plus, label: tCommon('add'), onPress: () => setEditor({}) };
 
   function clearEndedItems(): void {
-    dispatch(itemsRemoved(endedItems.map(item => item.id)));
-    dispatch(
-      toastShown({ text: t('endedCleared'), button: { label: tCommon('undo'), action: itemsStored(endedItems) } }),
-    );
+    dispatchWithUndo(itemsRemoved(endedItems.map(item => item.id)), itemsStored(endedItems), t('endedCleared'));
   }
 
   return (
@@ -72,7 +70,9 @@ function ScheduleList(): ReactElement {
           </View>
         }
         ListEmptyComponent={
-          <EmptyState icon={AlarmClock} iconColor="warning" title={t('emptyTitle')} message={t('emptyMessage')} />
+          <EmptyState icon={AlarmClock} iconColor="warning" title={t('emptyTitle')} message={t('emptyMessage')}>
+            <Button {...addButtonProps} />
+          </EmptyState>
         }
         ListFooterComponent={
           endedItems.length > 0 ? (
@@ -90,7 +90,7 @@ function ScheduleList(): ReactElement {
           </View>
         )}
       />
-      <FloatingButton icon={Plus} label={tCommon('add')} onPress={() => setEditor({})} />
+      {sections.length > 0 && <FloatingButton {...addButtonProps} />}
       {editor && <ItemEditor item={editor.item} onClose={() => setEditor(null)} />}
     </>
   );

@@ -1,4 +1,4 @@
-import Accessibility from 'lucide-react-native/icons/accessibility';
+import Accessibility from 'lucide-react-native/icons/person-standing';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -35,7 +35,7 @@ export function GesturesScreen(): ReactElement {
       <ListSection footer={t('gestures.serviceFooter')}>
         <ListRow
           title={tPermissions('name.accessibility')}
-          value={t(isGranted ? 'on' : 'off')}
+          subtitle={t(isGranted ? 'on' : 'off')}
           icon={Accessibility}
           onPress={() => navigation.navigate('AccessibilityDisclosure')}
         />
@@ -55,8 +55,7 @@ export function GesturesScreen(): ReactElement {
           <ListRow
             key={name}
             title={t(`gestures.name.${name}`)}
-            subtitle={name === 'doubleTap' ? serviceNote : undefined}
-            value={t(`gestures.effect.${name}`)}
+            subtitle={[t(`gestures.effect.${name}`), name === 'doubleTap' && serviceNote].filter(Boolean).join(' · ')}
             icon={icon}
             iconColor="graphite"
           />

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useTranslator } from '../../components/hooks/useLocalization';
 import { useServiceQuery } from '../../components/hooks/useServiceQuery';
 import { ListRow } from '../../components/List';
@@ -23,9 +24,13 @@ function LicenseList(): ReactElement {
     <>
       <FlashList
         data={notices.packages}
-        contentContainerStyle={{ padding: 6 }}
-        renderItem={({ item }) => (
-          <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenPackage(item)} />
+        contentContainerStyle={{ padding: 16 }}
+        renderItem={({ item, index }) => (
+          <View
+            className={`border-separator bg-card ${index === 0 ? 'rounded-t-card' : 'border-t'} ${index === notices.packages.length - 1 ? 'rounded-b-card' : ''}`}
+          >
+            <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenPackage(item)} />
+          </View>
         )}
       />
       {openPackage && (

@@ -8,6 +8,7 @@ import { ListRow, ListSection } from '../../../components/List';
 export function ActivitySection(): ReactElement {
   const t = useTranslator('settings');
   const tAssistant = useTranslator('assistant');
+  const tSchedule = useTranslator('schedule');
   const navigation = useAppNavigation();
   return (
     <ListSection title={t('section.activity')}>
@@ -17,7 +18,7 @@ export function ActivitySection(): ReactElement {
         onPress={() => navigation.navigate('Conversations')}
       />
       <ListRow
-        title={t('schedule')}
+        title={tSchedule('title')}
         icon={AlarmClock}
         iconColor="warning"
         onPress={() => navigation.navigate('Schedule')}

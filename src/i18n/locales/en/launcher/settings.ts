@@ -50,7 +50,6 @@ export const settings = {
     },
   },
   memory: { title: 'Memory', factCount_one: '{{count}} fact', factCount: '{{count}} facts' },
-  schedule: 'Reminders, alarms and timers',
   homeMode: {
     title: 'Home mode',
     name: { orb: 'Orb', orbit: 'Orbit', conversation: 'Conversation', wave: 'Wave', minimal: 'Minimal' },
@@ -115,7 +114,7 @@ export const settings = {
     title: 'Privacy',
     detail: 'What leaves your phone',
     headline: 'What leaves your phone',
-    introduction: 'Very little, and only to Nimbo’s own server. There are no ads, and nothing is sold.',
+    introduction: 'Very little, and only to Nimbo’s own server. No ads, and nothing is sold.',
     local: 'Stays on this phone',
     remote: 'Sent when you use it',
     topic: {

@@ -6,7 +6,7 @@ export const assistant: typeof english = {
     idle: 'Hablar con Nimbo',
     listening: 'Terminar de hablar',
     processing: 'Hablar con Nimbo',
-    speaking: 'Dejar de hablar',
+    speaking: 'Interrumpir a Nimbo',
     error: 'Hablar con Nimbo',
   },
   orbHint: {
@@ -60,7 +60,7 @@ export const assistant: typeof english = {
     noSpeech: 'Prueba otra vez un poco más cerca del teléfono, o escríbelo.',
     recognizerErrorTitle: 'Escucha interrumpida',
     recognizerError: 'El reconocimiento de voz se ha detenido. Puede que otra app esté usando el micrófono.',
-    recognizerUnavailableTitle: 'Sin voz en el dispositivo',
+    recognizerUnavailableTitle: 'Reconocimiento de voz no disponible',
     recognizerUnavailable:
       'Este teléfono no reconoce la voz sin conexión, y Nimbo nunca sube tu voz. Todo funciona también escribiendo.',
     languageNotDownloadedTitle: 'Falta el paquete de idioma',

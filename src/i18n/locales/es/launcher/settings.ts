@@ -15,7 +15,7 @@ export const settings: typeof english = {
   },
   homeRole: {
     title: 'Nimbo aún no es tu app de inicio',
-    message: 'Elígela y el botón de inicio te traerá aquí.',
+    message: 'Elígela para volver aquí con el botón de inicio.',
     request: 'Usar como app de inicio',
     defaultApp: 'App de inicio',
   },
@@ -43,7 +43,7 @@ export const settings: typeof english = {
     previewFailed: 'No se ha podido reproducir esa voz. Prueba con otra.',
     getMore: 'Conseguir más voces',
     emptyTitle: 'No hay voces sin conexión',
-    emptyMessage: 'Descarga una voz en español y Nimbo podrá decir sus respuestas.',
+    emptyMessage: 'Descarga una voz en español para que Nimbo te responda en voz alta.',
     regions: {
       US: 'Estados Unidos',
       GB: 'Reino Unido',
@@ -56,12 +56,11 @@ export const settings: typeof english = {
     },
   },
   memory: { title: 'Memoria', factCount_one: '{{count}} dato', factCount: '{{count}} datos' },
-  schedule: 'Recordatorios, alarmas y temporizadores',
   homeMode: {
     title: 'Modo de inicio',
     name: { orb: 'Orbe', orbit: 'Órbita', conversation: 'Conversación', wave: 'Onda', minimal: 'Minimalista' },
     description: {
-      orb: 'Un reloj grande y el orbe junto al pulgar.',
+      orb: 'Un reloj grande y el orbe siempre a mano.',
       orbit: 'Tus apps más usadas giran en torno al orbe.',
       conversation: 'Tu última consulta y un sitio donde escribir.',
       wave: 'Una cinta que se mueve con tu voz.',

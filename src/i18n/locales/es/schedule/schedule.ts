@@ -18,7 +18,7 @@ export const schedule: typeof english = {
     add: 'Nuevo recordatorio',
     edit: 'Editar recordatorio',
     due: 'Recordatorio',
-    missed: 'Pendiente',
+    missed: 'Vencido',
     cancelled: 'Recordatorio cancelado',
   },
   alarm: {
