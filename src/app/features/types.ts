@@ -6,7 +6,7 @@ import type { StoreModule } from '../../store/types';
 /** Calls `require`, so that the module is evaluated on first use and never by the headless runtime. */
 type ComponentLoader = () => ComponentType;
 
-export interface ScreenDefinition {
+interface ScreenDefinition {
   getComponent: ComponentLoader;
   options?: NativeStackNavigationOptions;
 }

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { RouteName, RouteParams } from '../../store/navigation/routes';
 
-export type AppNavigation = NativeStackNavigationProp<Pick<RouteParams, RouteName>>;
+type AppNavigation = NativeStackNavigationProp<Pick<RouteParams, RouteName>>;
 
 export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();

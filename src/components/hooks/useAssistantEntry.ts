@@ -4,7 +4,7 @@ import { assistantOpened, commandRequested, textSubmitted } from '../../assistan
 import type { Command } from '../../domain/assistantResult';
 import { navigationRequested } from '../../store/navigation/routes';
 
-export interface AssistantEntry {
+interface AssistantEntry {
   /** Opens the listening view. */
   openVoice: () => void;
   /** Opens the chat with the keyboard. */

@@ -6,7 +6,7 @@ import { selectAreMessagesRead, selectMessages } from '../../store/conversations
 import type { LoadStatus } from '../../store/persistence/slice';
 import { useRuntime } from './useRuntime';
 
-export interface OpenConversation {
+interface OpenConversation {
   messages: Message[];
   status: LoadStatus;
   loadMessages: () => void;

@@ -3,7 +3,7 @@ import type { Task } from 'redux-saga';
 import type { SagaGenerator } from 'typed-redux-saga';
 import { useRuntime } from './useRuntime';
 
-export interface SagaTask {
+interface SagaTask {
   /** Runs `saga` and cancels the previous one. */
   startTask: (saga: () => SagaGenerator<unknown>) => void;
   cancelTask: () => void;

@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import tokens from './tokens.json';
 
 /** `wallpaper` is for content drawn over the home background, whatever the system theme. */
-export type ThemeName = keyof typeof tokens.themes;
+type ThemeName = keyof typeof tokens.themes;
 export type AccentName = keyof typeof tokens.accents;
 export type ColorName = AccentName | keyof typeof tokens.themes.dark | 'white';
 

@@ -6,7 +6,7 @@ const LEADING_SYMBOLS_PATTERN = /^[^\p{L}\p{N}]+/u;
 const MAX_MATCH_COUNT = 16;
 const SUGGESTED_APP_COUNT = 4;
 
-export type AppSearch = (query: string) => NameMatch<InstalledApp>[];
+type AppSearch = (query: string) => NameMatch<InstalledApp>[];
 
 /** Sorts by the collation of `language`, ignoring leading punctuation and emoji. */
 export function sortApps(apps: readonly InstalledApp[], language: string): InstalledApp[] {

@@ -19,7 +19,7 @@ type MoveTarget = { kind: 'move'; frame: Frame; position: GridPosition };
 export type DropTarget =
   MoveTarget | { kind: 'merge'; frame: Frame; targetId: string } | { kind: 'remove'; frame: Frame };
 
-export interface DragPosition {
+interface DragPosition {
   item: HomeItem;
   /** The displayed page. */
   page: number;

@@ -12,7 +12,7 @@ export interface Frame extends Point {
   height: number;
 }
 
-export interface Viewport {
+interface Viewport {
   width: number;
   height: number;
   topInset: number;

@@ -85,8 +85,7 @@ export function formatCountdown(totalSeconds: number): string {
   return fields.map((field, index) => String(field).padStart(index > 0 ? 2 : 1, '0')).join(':');
 }
 
-export type ScheduleErrorCode =
-  'pastTime' | 'snoozeLength' | 'textLength' | 'textMissing' | 'timerLength' | 'itemLimit';
+type ScheduleErrorCode = 'pastTime' | 'snoozeLength' | 'textLength' | 'textMissing' | 'timerLength' | 'itemLimit';
 
 /** A request that violates a scheduling rule. `code` selects the message for the user. */
 export class ScheduleError extends Error {

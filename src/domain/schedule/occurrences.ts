@@ -4,7 +4,7 @@ import { isRepeating, type ScheduledItem } from './item';
 
 export const DAY_MS = 86_400_000;
 
-export type OccurrenceRule = Pick<ScheduledItem, 'wallClock' | 'weekdays' | 'skippedRanges'>;
+type OccurrenceRule = Pick<ScheduledItem, 'wallClock' | 'weekdays' | 'skippedRanges'>;
 
 export function toWallClock(timestamp: number, timeZone: string): number {
   return timestamp + getUtcOffsetMinutes(timestamp, timeZone) * 60_000;

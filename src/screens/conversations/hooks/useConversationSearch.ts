@@ -9,7 +9,7 @@ import { selectConversations } from '../../../store/conversations/slice';
 
 const DEBOUNCE_DELAY_MS = 200;
 
-export interface ConversationSearch {
+interface ConversationSearch {
   /** For a match in a message, `preview` is that message. */
   conversations: Conversation[];
   isSearching: boolean;

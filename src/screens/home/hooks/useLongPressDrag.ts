@@ -9,7 +9,7 @@ import type { Point } from '../../../domain/layout/geometry';
 const REPORT_DISTANCE = 10;
 
 /** Each point is relative to the gesture's view. */
-export type DragHandlers = Record<'onStart' | 'onMove' | 'onEnd' | 'onCancel', (point: Point) => void>;
+type DragHandlers = Record<'onStart' | 'onMove' | 'onEnd' | 'onCancel', (point: Point) => void>;
 
 export interface LongPressDrag {
   gesture: PanGesture;

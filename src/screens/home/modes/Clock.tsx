@@ -8,7 +8,7 @@ import type { Frame } from '../../../domain/layout/geometry';
 import { capitalizeText } from '../../../domain/text';
 import { getFrameStyle } from '../frameStyle';
 
-export interface ClockText {
+interface ClockText {
   now: number;
   /** Without the day period. */
   time: string;
