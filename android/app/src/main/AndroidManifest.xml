@@ -252,9 +252,13 @@
         <data android:mimeType="application/octet-stream" />
         <data android:mimeType="application/pdf" />
         <data android:mimeType="application/vnd.ms-excel" />
+        <data android:mimeType="application/vnd.oasis.opendocument.graphics" />
         <data android:mimeType="application/vnd.oasis.opendocument.presentation" />
+        <data android:mimeType="application/vnd.oasis.opendocument.presentation-flat-xml" />
         <data android:mimeType="application/vnd.oasis.opendocument.spreadsheet" />
+        <data android:mimeType="application/vnd.oasis.opendocument.spreadsheet-flat-xml" />
         <data android:mimeType="application/vnd.oasis.opendocument.text" />
+        <data android:mimeType="application/vnd.oasis.opendocument.text-flat-xml" />
         <data android:mimeType="application/vnd.openxmlformats-officedocument.presentationml.presentation" />
         <data android:mimeType="application/vnd.openxmlformats-officedocument.spreadsheetml.sheet" />
         <data android:mimeType="application/vnd.openxmlformats-officedocument.wordprocessingml.document" />
