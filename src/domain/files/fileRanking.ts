@@ -1,6 +1,12 @@
+import type { IndexedFile } from '../../services/files/fileIndex';
 import { countBits } from '../names/nameWords';
 import type { FileQuery } from './fileQuery';
 import { INDIRECT_COST, type FileCandidate } from './fileScorer';
+
+export interface RankedFile {
+  file: IndexedFile;
+  candidate: FileCandidate;
+}
 
 /** Candidates within this cost of the best one match equally. A plural does; a sound-alike does not. */
 const EQUAL_COST_MARGIN = 0.08;
@@ -28,23 +34,45 @@ export function selectTop<Item>(
   return topItems.sort(compareItems).slice(0, limit);
 }
 
-function compareRecency(first: FileCandidate, second: FileCandidate): number {
-  return second.file.modifiedAt - first.file.modifiedAt || second.file.id - first.file.id;
+function compareRecency(first: IndexedFile, second: IndexedFile): number {
+  return second.modifiedAt - first.modifiedAt || second.id - first.id;
 }
 
-export function compareRelevance(first: FileCandidate, second: FileCandidate): number {
-  return first.cost - second.cost || +second.isWholeName - +first.isWholeName || compareRecency(first, second);
+function compareFit(first: FileCandidate, second: FileCandidate): number {
+  return first.cost - second.cost || +second.isWholeName - +first.isWholeName;
+}
+
+function compareRelevance(first: RankedFile, second: RankedFile): number {
+  return compareFit(first.candidate, second.candidate) || compareRecency(first.file, second.file);
+}
+
+/** Returns the candidate's newest file, or with a `sign` of -1 its oldest. */
+function findFirstFile(candidate: FileCandidate, sign: number): RankedFile {
+  return {
+    candidate,
+    file: candidate.files.reduce((best, file) => (sign * compareRecency(file, best) < 0 ? file : best)),
+  };
+}
+
+/** Returns the `limit` most relevant files. They belong to the `limit` candidates whose newest files rank first. */
+export function selectTopFiles(candidates: FileCandidate[], limit: number): RankedFile[] {
+  const topCandidates =
+    candidates.length <= limit
+      ? candidates
+      : selectTop(
+          candidates.map(candidate => findFirstFile(candidate, 1)),
+          limit,
+          compareRelevance,
+        ).map(({ candidate }) => candidate);
+  const files = topCandidates.flatMap(candidate =>
+    selectTop(candidate.files, limit, compareRecency).map(file => ({ candidate, file })),
+  );
+  return selectTop(files, limit, compareRelevance);
 }
 
 function keepCheapest(candidates: FileCandidate[], margin: number): FileCandidate[] {
-  let [minCost, maxCost] = [Infinity, 0];
-  for (let index = 0; index < candidates.length; index++) {
-    const { cost } = candidates[index]!;
-    if (cost < minCost) minCost = cost;
-    if (cost > maxCost) maxCost = cost;
-  }
-  const costLimit = minCost + margin;
-  return maxCost <= costLimit ? candidates : candidates.filter(candidate => candidate.cost <= costLimit);
+  const minCost = candidates.reduce((cost, candidate) => (candidate.cost < cost ? candidate.cost : cost), Infinity);
+  return candidates.filter(candidate => candidate.cost <= minCost + margin);
 }
 
 /** Narrows equal matches to those whose whole name was said, if any, and then to the longest such names. */
@@ -73,6 +101,8 @@ export function selectBestCandidates(candidates: FileCandidate[], query: FileQue
   );
   if (literalCandidates.length > 0) return preferWholeNames(literalCandidates, query);
   const sign = order.direction === 'newest' ? 1 : -1;
-  const orderedCandidates = keepCheapest(confidentCandidates, ORDERED_COST_MARGIN);
-  return [orderedCandidates.reduce((best, other) => (sign * compareRecency(other, best) < 0 ? other : best))];
+  const { candidate, file } = keepCheapest(confidentCandidates, ORDERED_COST_MARGIN)
+    .map(cheapCandidate => findFirstFile(cheapCandidate, sign))
+    .reduce((best, other) => (sign * compareRecency(other.file, best.file) < 0 ? other : best));
+  return [{ ...candidate, files: [file] }];
 }

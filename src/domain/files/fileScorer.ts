@@ -17,11 +17,14 @@ export interface FileRecord {
   entryId: number;
   nameDates: DateKey[] | undefined;
   modifiedDate: DateKey;
+  /** The latest query for which the file's name made it a candidate. */
+  matchedQueryId: number;
 }
 
+/** Files that fit a query in the same way, such as the photos of one camera. They are scored and ranked once. */
 export interface FileCandidate {
-  file: IndexedFile;
-  /** Words of the file's name that matched. */
+  files: IndexedFile[];
+  /** Words of each file's name that matched. */
   nameMask: number;
   /** Query words that matched the name. */
   queryMask: number;
@@ -40,8 +43,13 @@ interface TypeMasks {
   secondaryTypeMask: number;
 }
 
-interface GroupMasks extends TypeMasks {
-  directoryMask: number;
+/** Everything other than its group that decides a file's score. */
+interface FileFit {
+  alignment: NameAlignment | undefined;
+  isWholeName: boolean;
+  nameDateMask: number;
+  modifiedDateMask: number;
+  candidate: FileCandidate | null;
 }
 
 /** Cost of a word that fits only indirectly, such as through a parent directory or the modification time. */
@@ -57,6 +65,7 @@ function isDateInRange(date: DateKey, { minDate, maxDate }: DateFilter): boolean
 
 /** Scores files for one query. Each word must fit the file's name, type, directory or date. */
 export class FileScorer {
+  readonly candidates: FileCandidate[] = [];
   readonly requiredMask: number;
   /** Required words that are not a type, date or introduced directory. */
   readonly contentMask: number;
@@ -65,7 +74,7 @@ export class FileScorer {
   private readonly typeWordMask: number;
   private readonly dateWordMask: number;
   private readonly masksByExtension: Map<string, TypeMasks>;
-  private readonly masksByGroup = new Map<FileGroup, GroupMasks>();
+  private readonly latestFitByGroup = new Map<FileGroup, FileFit>();
 
   constructor(
     private readonly query: FileQuery,
@@ -84,27 +93,53 @@ export class FileScorer {
 
   /** Returns whether a file of `group` can fit the query although its name does not. */
   acceptsGroup(group: FileGroup): boolean {
-    const { directoryMask, typeMask, secondaryTypeMask } = this.computeGroupMasks(group);
+    const { typeMask, secondaryTypeMask } = this.masksByExtension.get(group.extension)!;
+    const directoryMask = this.getDirectoryMask(group);
     return (this.requiredMask & ~(directoryMask | typeMask | secondaryTypeMask | this.dateWordMask)) === 0;
   }
 
-  /** Returns `null` for a file that is not worth suggesting. */
-  scoreFile(record: FileRecord, alignment?: NameAlignment<unknown>): FileCandidate | null {
-    const { query, requiredMask, contentMask, typeWordMask } = this;
-    const { file, group, nameDates } = record;
-    const { directoryMask, typeMask, secondaryTypeMask } =
-      this.masksByGroup.get(group) ?? this.computeGroupMasks(group);
-    const queryMask = alignment ? alignment.queryMask : 0;
-    let directMask = queryMask | typeMask | (directoryMask & (query.directoryMask | query.hintMask));
-    let indirectMask = directoryMask | secondaryTypeMask;
-    for (let index = 0; index < query.dates.length; index++) {
-      const filter = query.dates[index]!;
+  /** Adds the file to `candidates` if it is worth suggesting, and returns whether it is. */
+  addFile(record: FileRecord, alignment?: NameAlignment, isWholeName = false): boolean {
+    const { dates } = this.query;
+    const { group } = record;
+    let nameDateMask = 0;
+    let modifiedDateMask = 0;
+    for (let index = 0; index < dates.length; index++) {
+      const filter = dates[index]!;
+      const { nameDates } = record;
       if (nameDates && (isDateInRange(nameDates[0]!, filter) || isDateInRange(nameDates[1] ?? 0, filter))) {
-        directMask |= filter.wordMask;
-      } else if (filter.isRelative || (!nameDates && (queryMask & contentMask) === 0)) {
-        if (isDateInRange(record.modifiedDate, filter)) indirectMask |= filter.wordMask;
+        nameDateMask |= filter.wordMask;
+      } else if (filter.isRelative || (!nameDates && ((alignment?.queryMask ?? 0) & this.contentMask) === 0)) {
+        if (isDateInRange(record.modifiedDate, filter)) modifiedDateMask |= filter.wordMask;
       }
     }
+
+    let fit = this.latestFitByGroup.get(group);
+    if (
+      fit?.isWholeName !== isWholeName ||
+      fit.alignment !== alignment ||
+      fit.nameDateMask !== nameDateMask ||
+      fit.modifiedDateMask !== modifiedDateMask
+    ) {
+      fit = { alignment, isWholeName, nameDateMask, modifiedDateMask, candidate: null };
+      fit.candidate = this.scoreFit(group, fit);
+      if (fit.candidate) this.candidates.push(fit.candidate);
+      this.latestFitByGroup.set(group, fit);
+    }
+    fit.candidate?.files.push(record.file);
+    return fit.candidate !== null;
+  }
+
+  private scoreFit(group: FileGroup, fit: FileFit): FileCandidate | null {
+    const { query, requiredMask, contentMask, typeWordMask } = this;
+    const { alignment, isWholeName, nameDateMask, modifiedDateMask } = fit;
+    const queryMask = alignment ? alignment.queryMask : 0;
+    // Optional words match on their own only as a whole name: "the book called It".
+    if (alignment && (queryMask & requiredMask) === 0 && !isWholeName) return null;
+    const { typeMask, secondaryTypeMask } = this.masksByExtension.get(group.extension)!;
+    const directoryMask = this.getDirectoryMask(group);
+    const directMask = queryMask | typeMask | nameDateMask | (directoryMask & (query.directoryMask | query.hintMask));
+    const indirectMask = directoryMask | secondaryTypeMask | modifiedDateMask;
 
     const missingMask = requiredMask & ~(directMask | indirectMask);
     if (missingMask !== 0) {
@@ -119,11 +154,10 @@ export class FileScorer {
       cost += INDIRECT_COST * countBits(requiredMask & indirectMask & ~directMask);
     }
     if (!alignment) {
-      return { file, nameMask: 0, queryMask, cost, isConfident: true, isWholeName: false, isReordered: false };
+      return { files: [], nameMask: 0, queryMask, cost, isConfident: true, isWholeName: false, isReordered: false };
     }
 
-    const { nameMask, significantMask, weight, isReordered } = alignment;
-    const isWholeName = (significantMask & ~nameMask) === 0;
+    const { nameMask, weight, isReordered } = alignment;
     const nameCost = countBits(queryMask) - weight;
     cost += nameCost;
     // "The wedding video" is a video before it is "Wedding video invoice.pdf".
@@ -132,15 +166,11 @@ export class FileScorer {
     }
     const isConfident =
       missingMask === 0 && (nameCost === 0 || nameCost <= MAX_MEAN_NAME_COST * countBits(queryMask & requiredMask));
-    return { file, nameMask, queryMask, cost, isConfident, isWholeName, isReordered };
+    return { files: [], nameMask, queryMask, cost, isConfident, isWholeName, isReordered };
   }
 
-  private computeGroupMasks(group: FileGroup): GroupMasks {
-    const { typeMask, secondaryTypeMask } = this.masksByExtension.get(group.extension)!;
-    const directoryMask = (this.masksByDirectory.get(group.directoryPath) ?? 0) & ~this.typeWordMask;
-    const masks = { directoryMask, typeMask, secondaryTypeMask };
-    this.masksByGroup.set(group, masks);
-    return masks;
+  private getDirectoryMask({ directoryPath }: FileGroup): number {
+    return (this.masksByDirectory.get(directoryPath) ?? 0) & ~this.typeWordMask;
   }
 
   private computeTypeMasks(extension: string): TypeMasks {

@@ -1,11 +1,11 @@
 import type { IndexedFile } from '../../services/files/fileIndex';
 import { getHighlightRanges, type HighlightRange } from '../names/highlightRanges';
-import { NameIndex, type NameAlignment } from '../names/nameIndex';
+import { NameIndex } from '../names/nameIndex';
 import { countBits, createWordMask } from '../names/nameWords';
 import { getExtensionCategory, type FileCategory } from './categories';
 import { extractDateKeys, toDateKey } from './dateKeys';
 import type { FileQuery } from './fileQuery';
-import { compareRelevance, selectBestCandidates, selectTop } from './fileRanking';
+import { selectBestCandidates, selectTop, selectTopFiles, type RankedFile } from './fileRanking';
 import { FileScorer, type FileCandidate, type FileGroup, type FileRecord } from './fileScorer';
 import {
   getExtension,
@@ -45,8 +45,8 @@ interface CategoryUsage {
 const MAX_LITERAL_COST = 0.11;
 const MIN_DIRECTORY_SIMILARITY = 0.88;
 
-function toFileMatch({ file, nameMask }: FileCandidate, prefixes?: readonly string[]): FileMatch {
-  return { file, highlightRanges: getHighlightRanges(getFileStem(file.path), nameMask, prefixes) };
+function toFileMatch({ file, candidate }: RankedFile, prefixes?: readonly string[]): FileMatch {
+  return { file, highlightRanges: getHighlightRanges(getFileStem(file.path), candidate.nameMask, prefixes) };
 }
 
 function findOldestAndNewest(records: Set<FileRecord>): Set<FileRecord> {
@@ -66,6 +66,7 @@ export class FileSearchIndex {
   private readonly extensions = new Set<string>();
   private readonly fileNames = new NameIndex<FileRecord>();
   private readonly directoryNames = new NameIndex<string>();
+  private queryCount = 0;
 
   /** Adds `file`, or replaces the file with its id. */
   setFile(file: IndexedFile): void {
@@ -82,7 +83,14 @@ export class FileSearchIndex {
     const extension = getExtension(path);
     const stem = getFileStem(path, extension);
     const group = this.getOrCreateGroup(getParentPath(path), extension);
-    const record: FileRecord = { file, group, entryId: 0, nameDates: extractDateKeys(stem), modifiedDate };
+    const record: FileRecord = {
+      file,
+      group,
+      entryId: 0,
+      nameDates: extractDateKeys(stem),
+      modifiedDate,
+      matchedQueryId: 0,
+    };
     record.entryId = this.fileNames.add(stem, record);
     group.records.add(record);
     this.recordsById.set(id, record);
@@ -126,15 +134,15 @@ export class FileSearchIndex {
   /** Returns the files that a spoken `query` refers to, or `null` if nothing resembles it. */
   resolveQuery(query: FileQuery, limit: number): FileResolution | null {
     const candidates = selectBestCandidates(this.findCandidates(query), query);
-    const topCandidates = selectTop(candidates, limit, compareRelevance);
-    const [best] = topCandidates;
+    const topFiles = selectTopFiles(candidates, limit);
+    const best = topFiles[0]?.candidate;
     if (!best) return null;
     const confidentQuality = best.isWholeName ? 'wholeName' : best.nameMask === 0 ? 'attributes' : 'partialName';
     return {
       quality: best.isConfident ? confidentQuality : 'suggestion',
       isLiteral: best.cost <= MAX_LITERAL_COST,
-      matches: topCandidates.map(candidate => toFileMatch(candidate)),
-      matchCount: candidates.length,
+      matches: topFiles.map(file => toFileMatch(file)),
+      matchCount: candidates.reduce((count, { files }) => count + files.length, 0),
     };
   }
 
@@ -144,50 +152,47 @@ export class FileSearchIndex {
     const optionalMask = query.optionalMask & ~lastWordMask;
     const prefixQuery = { ...query, optionalMask, hintMask: 0, exactMask: 0, order: null, isPrefixSearch: true };
     const candidates = this.findCandidates(prefixQuery).filter(candidate => candidate.cost < 1);
-    return selectTop(candidates, limit, compareRelevance).map(candidate => toFileMatch(candidate, query.words));
+    return selectTopFiles(candidates, limit).map(file => toFileMatch(file, query.words));
   }
 
   /** Returns the shallowest directory whose path accounts for every required word of `query`. */
   findDirectory(query: FileQuery): string | null {
     const requiredMask = createWordMask(0, query.words.length) & ~query.optionalMask;
-    const paths = this.alignDirectories(query)
-      .filter(alignment => (requiredMask & ~alignment.queryMask) === 0)
-      .map(alignment => alignment.item);
+    const paths = [...this.matchDirectories(query)]
+      .filter(([, queryMask]) => (requiredMask & ~queryMask) === 0)
+      .map(([path]) => path);
     return paths.sort((first, second) => first.split('/').length - second.split('/').length)[0] ?? null;
   }
 
   private findCandidates(query: FileQuery): FileCandidate[] {
-    const masksByDirectory = new Map(this.alignDirectories(query).map(({ item, queryMask }) => [item, queryMask]));
+    const masksByDirectory = this.matchDirectories(query);
     const scorer = new FileScorer(query, masksByDirectory, this.extensions);
     const { requiredMask, contentMask } = scorer;
-    const candidates: FileCandidate[] = [];
-    const alignedRecords = new Set<FileRecord>();
+    const queryId = ++this.queryCount;
     const acceptedGroups = this.listGroups(scorer.pathMask === 0 ? undefined : masksByDirectory.keys()).filter(
       group => (requiredMask || query.order) && scorer.acceptsGroup(group),
     );
 
-    this.fileNames.alignQuery(query, contentMask === 0 ? ~0 : requiredMask).forEach(alignment => {
-      const candidate = scorer.scoreFile(alignment.item, alignment);
-      // Optional words match on their own only as a whole name: "the book called It".
-      if (!candidate || ((alignment.queryMask & requiredMask) === 0 && !candidate.isWholeName)) return;
-      candidates.push(candidate);
-      if (acceptedGroups.length > 0) alignedRecords.add(alignment.item);
+    this.fileNames.alignQuery(query, contentMask === 0 ? ~0 : requiredMask, ({ item, significantMask }, alignment) => {
+      if (scorer.addFile(item, alignment, (significantMask & ~alignment.nameMask) === 0)) item.matchedQueryId = queryId;
     });
     for (const group of acceptedGroups) {
       // Without a date, the files of a group fit equally, so an ordered query needs only its two extremes.
       const records = query.order && query.dates.length === 0 ? findOldestAndNewest(group.records) : group.records;
       records.forEach(record => {
-        const candidate = alignedRecords.has(record) ? null : scorer.scoreFile(record);
-        if (candidate) candidates.push(candidate);
+        if (record.matchedQueryId !== queryId) scorer.addFile(record);
       });
     }
-    return candidates;
+    return scorer.candidates;
   }
 
-  private alignDirectories(query: FileQuery): NameAlignment<string>[] {
-    return this.directoryNames
-      .alignQuery(query, ~query.optionalMask)
-      .filter(({ weight, queryMask }) => weight >= MIN_DIRECTORY_SIMILARITY * countBits(queryMask));
+  /** Returns the mask of the query words that each matching directory accounts for. */
+  private matchDirectories(query: FileQuery): Map<string, number> {
+    const masksByDirectory = new Map<string, number>();
+    this.directoryNames.alignQuery(query, ~query.optionalMask, ({ item }, { weight, queryMask }) => {
+      if (weight >= MIN_DIRECTORY_SIMILARITY * countBits(queryMask)) masksByDirectory.set(item, queryMask);
+    });
+    return masksByDirectory;
   }
 
   private listGroups(directoryPaths: Iterable<string> = this.groupsByDirectory.keys()): FileGroup[] {

@@ -1,5 +1,5 @@
 import { getHighlightRanges, type HighlightRange } from './highlightRanges';
-import { findTermMatches, type NameQuery } from './nameQuery';
+import { findTermMatches, type NameQuery, type TermMatch } from './nameQuery';
 import { countBits, createWordMask, isNumeric, splitName } from './nameWords';
 import { getPhoneticKeys, type PhoneticEncoder } from './phoneticKeys';
 import { Vocabulary, type Term } from './vocabulary';
@@ -25,14 +25,10 @@ interface NameSearchOptions {
   omitsHighlights?: boolean;
 }
 
-/** A one-to-one assignment of query words to the words of one name. */
-export interface NameAlignment<Item> {
-  item: Item;
-  name: string;
+/** A one-to-one assignment of query words to the words of a name. Names that match alike can share one. */
+export interface NameAlignment {
   queryMask: number;
   nameMask: number;
-  /** The name's words other than articles and connectors. */
-  significantMask: number;
   /** Sum of the similarities of the words in `queryMask`. */
   weight: number;
   isReordered: boolean;
@@ -42,8 +38,11 @@ interface Entry<Item> {
   item: Item;
   name: string;
   terms: Term[];
+  /** The name's words other than articles and connectors. */
   significantMask: number;
 }
+
+type AlignmentVisitor<Item> = (entry: Entry<Item>, alignment: NameAlignment) => void;
 
 const CONNECTORS = new Set(['the', 'of', 'and', 'for', 'my', 'de', 'del', 'el', 'la', 'los', 'las', 'mi']);
 const DEFAULT_MIN_SCORE = 0.6;
@@ -58,8 +57,21 @@ function matchSequence(entry: Entry<unknown> | undefined, terms: readonly Term[]
   return createWordMask(startIndex, startIndex + terms.length);
 }
 
-function scoreAlignment(alignment: NameAlignment<unknown>, requiredMask: number): number {
-  const { queryMask, nameMask, significantMask, weight, isReordered } = alignment;
+/** Returns `alignment` with the words of `match` assigned to `nameMask`, unless it already uses a word of either. */
+function extendAlignment(alignment: NameAlignment | undefined, match: TermMatch, nameMask: number): NameAlignment {
+  const { queryMask, weight } = match;
+  if (!alignment) return { queryMask, nameMask, weight, isReordered: false };
+  if ((alignment.queryMask & queryMask) !== 0 || (alignment.nameMask & nameMask) !== 0) return alignment;
+  return {
+    queryMask: alignment.queryMask | queryMask,
+    nameMask: alignment.nameMask | nameMask,
+    weight: alignment.weight + weight,
+    isReordered: alignment.isReordered || queryMask > alignment.queryMask !== nameMask > alignment.nameMask,
+  };
+}
+
+function scoreAlignment(alignment: NameAlignment, significantMask: number, requiredMask: number): number {
+  const { queryMask, nameMask, weight, isReordered } = alignment;
   const nameCoverage = countBits(nameMask & significantMask) / countBits(significantMask);
   const hasFirstWord = (nameMask & (1 | (significantMask & -significantMask))) !== 0;
   const penalty = 0.06 * (1 - nameCoverage) + (hasFirstWord ? 0 : 0.02) + (isReordered ? 0.01 : 0);
@@ -118,23 +130,24 @@ export class NameIndex<Item> {
     const requiredMask =
       words.reduce((mask, word, index) => (CONNECTORS.has(word) ? mask : mask | (1 << index)), 0) ||
       createWordMask(0, words.length);
-    const candidates: { alignment: NameAlignment<Item>; score: number; prefixes: string[] }[] = [];
-    const addCandidate = (alignment: NameAlignment<Item>, prefixes: string[]): void => {
-      if (isPrefixSearch && (requiredMask & ~alignment.queryMask) !== 0) return;
-      const score = scoreAlignment(alignment, requiredMask);
-      if (score >= minScore) candidates.push({ alignment, score, prefixes });
-    };
-    const prefixes = isPrefixSearch ? words : [];
-    this.alignQuery({ words, isPrefixSearch }, requiredMask).forEach(alignment => addCandidate(alignment, prefixes));
+    const candidates: { entry: Entry<Item>; nameMask: number; score: number; prefixes: string[] }[] = [];
+    const createCollector =
+      (prefixes: string[]): AlignmentVisitor<Item> =>
+      (entry, alignment) => {
+        if (isPrefixSearch && (requiredMask & ~alignment.queryMask) !== 0) return;
+        const score = scoreAlignment(alignment, entry.significantMask, requiredMask);
+        if (score >= minScore) candidates.push({ entry, nameMask: alignment.nameMask, score, prefixes });
+      };
+    this.alignQuery({ words, isPrefixSearch }, requiredMask, createCollector(isPrefixSearch ? words : []));
     if (matchesInitials) {
       const initials = [...words.join('')];
-      this.alignInitials(initials, requiredMask).forEach(alignment => addCandidate(alignment, initials));
+      this.alignInitials(initials, requiredMask, createCollector(initials));
     }
 
     const matches = new Map<Item, NameMatch<Item>>();
-    for (const { alignment, score, prefixes } of candidates.sort((first, second) => second.score - first.score)) {
+    for (const { entry, nameMask, score, prefixes } of candidates.sort((first, second) => second.score - first.score)) {
       if (matches.size >= limit) break;
-      const { item, name, nameMask, significantMask } = alignment;
+      const { item, name, significantMask } = entry;
       if (matches.has(item)) continue;
       const isWholeName = (significantMask & ~nameMask) === 0;
       const highlightRanges = omitsHighlights ? [] : getHighlightRanges(name, nameMask, prefixes);
@@ -144,59 +157,58 @@ export class NameIndex<Item> {
   }
 
   /** Aligns `query` with each name that matches a word in `anchorMask`, for callers that do their own ranking. */
-  alignQuery(query: NameQuery, anchorMask: number): NameAlignment<Item>[] {
+  alignQuery(query: NameQuery, anchorMask: number, visitAlignment: AlignmentVisitor<Item>): void {
     const { entries } = this;
-    const alignments: NameAlignment<Item>[] = [];
-    // By entry id, the index in `alignments` plus 1.
-    const positions = new Int32Array(entries.length);
+    const alignedIds: number[] = [];
+    const alignments: (NameAlignment | undefined)[] = [undefined];
+    const alignmentIndexesById = new Int32Array(entries.length);
     const termMatches = findTermMatches(this.vocabulary, query);
     const anchorMatches = termMatches.filter(match => (match.queryMask & anchorMask) !== 0);
     const otherMatches = termMatches.filter(match => (match.queryMask & anchorMask) === 0);
+    // Consecutive postings that extend one alignment in the same way share the result.
+    let previousMatch: TermMatch | undefined;
+    let previousAlignmentIndex = 0;
+    let previousNameMask = 0;
 
-    for (const { terms, queryMask, weight } of [...anchorMatches, ...otherMatches]) {
+    for (const match of [...anchorMatches, ...otherMatches]) {
+      const { terms } = match;
       const { postings } = terms[0]!;
-      const isAnchor = (queryMask & anchorMask) !== 0;
+      const isAnchor = (match.queryMask & anchorMask) !== 0;
       const isSequence = terms.length > 1;
+      if (match.queryMask !== previousMatch?.queryMask || match.weight !== previousMatch.weight) previousNameMask = 0;
+      previousMatch = match;
       for (let index = 0; index < postings.length; index += 2) {
         const entryId = postings[index]!;
-        const position = positions[entryId]!;
-        if (position === 0 && !isAnchor) continue;
-        const entry = entries[entryId];
-        const nameMask = isSequence ? matchSequence(entry, terms, postings[index + 1]!) : postings[index + 1]!;
-        if (!entry || nameMask === 0) continue;
-        if (position === 0) {
-          const { item, name, significantMask } = entry;
-          positions[entryId] = alignments.push({
-            item,
-            name,
-            queryMask,
-            nameMask,
-            significantMask,
-            weight,
-            isReordered: false,
-          });
-          continue;
+        const alignmentIndex = alignmentIndexesById[entryId]!;
+        if (alignmentIndex === 0 && !isAnchor) continue;
+        const wordMask = postings[index + 1]!;
+        const nameMask = isSequence ? matchSequence(entries[entryId], terms, wordMask) : wordMask;
+        if (nameMask === 0) continue;
+        if (alignmentIndex === 0) alignedIds.push(entryId);
+        if (alignmentIndex !== previousAlignmentIndex || nameMask !== previousNameMask) {
+          alignments.push(extendAlignment(alignments[alignmentIndex], match, nameMask));
+          previousAlignmentIndex = alignmentIndex;
+          previousNameMask = nameMask;
         }
-        const alignment = alignments[position - 1]!;
-        if ((alignment.queryMask & queryMask) === 0 && (alignment.nameMask & nameMask) === 0) {
-          alignment.isReordered ||= queryMask > alignment.queryMask !== nameMask > alignment.nameMask;
-          alignment.queryMask |= queryMask;
-          alignment.nameMask |= nameMask;
-          alignment.weight += weight;
-        }
+        alignmentIndexesById[entryId] = alignments.length - 1;
       }
     }
-    return alignments;
+    for (let index = 0; index < alignedIds.length; index++) {
+      const entryId = alignedIds[index]!;
+      const entry = entries[entryId];
+      if (entry) visitAlignment(entry, alignments[alignmentIndexesById[entryId]!]!);
+    }
   }
 
-  private alignInitials(initials: readonly string[], queryMask: number): NameAlignment<Item>[] {
-    if (initials.length < 2) return [];
+  private alignInitials(initials: readonly string[], queryMask: number, visitAlignment: AlignmentVisitor<Item>): void {
+    if (initials.length < 2) return;
     const nameMask = createWordMask(0, initials.length);
-    const weight = INITIALS_SIMILARITY * countBits(queryMask);
-    return this.entries
-      .filter(entry => entry !== undefined)
-      .filter(({ terms }) => initials.every((initial, index) => terms[index]?.text[0] === initial))
-      .map(({ terms: _terms, ...entry }) => ({ ...entry, queryMask, nameMask, weight, isReordered: false }));
+    const alignment = { queryMask, nameMask, weight: INITIALS_SIMILARITY * countBits(queryMask), isReordered: false };
+    this.entries.forEach(entry => {
+      if (entry && initials.every((initial, index) => entry.terms[index]?.text[0] === initial)) {
+        visitAlignment(entry, alignment);
+      }
+    });
   }
 }
 

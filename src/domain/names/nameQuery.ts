@@ -19,7 +19,7 @@ export interface NameQuery {
 }
 
 /** A match between the query words in `queryMask` and consecutive `terms` of a name. */
-interface TermMatch {
+export interface TermMatch {
   terms: readonly Term[];
   queryMask: number;
   /** The similarity multiplied by the number of query words. */
@@ -44,7 +44,9 @@ export function findTermMatches(vocabulary: Vocabulary, query: NameQuery): TermM
     const wordMask = 1 << startIndex;
     addMatch([vocabulary.getTerm(word)], wordMask, 1);
     if ((wordMask & exactMask) === 0) {
-      vocabulary.findSimilarTerms(word, isPrefixSearch).forEach((value, term) => addMatch([term], wordMask, value));
+      vocabulary
+        .findSimilarTerms(word, isPrefixSearch)
+        .forEach((weight, term) => matches.push({ terms: [term], queryMask: wordMask, weight }));
       for (const terms of vocabulary.findSegmentations(word)) addMatch(terms, wordMask, RESPACED_SIMILARITY);
     }
 
