@@ -34,7 +34,7 @@ export const grammar: Grammar = {
       intent: NO_INTENT,
       patterns: [
         '* <openTopic> * +2.5',
-        "^ (who|who's|whose|why|define|explain|translate|recommend|suggest|compare|teach) * +3.5",
+        "^ (who|who's|whose|why !(don't you)|define|explain|translate|recommend|suggest|compare|teach) * +3.5",
         '^ (how (do|does|did|can|could|would|should|to)) * +2',
         `^ (when (did|was|were)|where (did|does|do|was)|what (causes|caused|happened|happens|makes)
           |what (kind|type|kinds|types) of) * +1.5`,
@@ -55,8 +55,8 @@ export const grammar: Grammar = {
           |pros and cons|in (rhyme|verse)) $ +4`,
         '^ (open (heart|source|ended|relationship|world|water|mic|house|minded)) * +1',
         '* (list of [all] [the] [{integer}] <knowledgeSet> !(i|to)) * +4',
-        `^ (<open> (a|an) !(web|new|browser|[{word}] (<appNoun>|<documentNoun>|<mediaNoun>|<featureNoun>|<popularApp>
-          |<callNoun>))) * +2`,
+        `^ (<open> (a|an) !(web|new|browser|map|<tool>|[{word}] (<appNoun>|<documentNoun>|<mediaNoun>|<featureNoun>
+          |<popularApp>|<callNoun>))) * +2`,
         '^ ((write|compose|draft) [me] (a|an) !note [{word}] (email|letter|poem|essay|story|speech)) * +8',
         '^ ((what|when|who) (was|sent|made) the (first|longest|earliest) !(<event>|alarm|reminder|note)) * +4',
         '* (~calorie|carbs|protein) * ({from:unitName} of {word}) * +5',
@@ -70,7 +70,15 @@ export const grammar: Grammar = {
         '^ ((plan|organize|design|prepare) [me] (a|an|my) [{word}] (trip|vacation|diet|menu|routine|itinerary)) * +5',
         '* (in (python|java|javascript|arduino|html|sql)) $ +3',
         '^ (remind me (who|why|how !(much time|long)|what (a|an)) !<ownItemAhead>) * +7',
-        '... (what (should|can|do) i (do|know)|how do i {word} (it|that|this)|is (that|this) normal|any (tips|advice)) $ +2',
+        `... (what (should|can|do) i (do|know)|how do i {word} (it|that|this)|is (that|this) normal
+          |any (tips|advice)) $ +2`,
+        '^ ((write|give) me (a|an|some) [{word}] (~text|~message)) * +6',
+        '^ (tell [my|the] {word} (a|an) [{word}] (story|joke|riddle)) * +3',
+        '^ ((reply|respond|answer) (with|in) [just|only] (one|a single|{integer}) (~word|~sentence)) * +11',
+        '^ ((make|write|give) me a list (of|with) [{word}] (ideas|tips|questions|ways|reasons|names)) * +4',
+        '^ ((write|draft) (a|an) (resignation|absence|excuse|complaint) <note>) * +4',
+        '* ((keyboard|typing|shutter) ~sound) * +2',
+        '^ (<whatIs> the (next|last|previous) <track> (on|of|in|called)) * +2',
         '^ [the] ((sales|trading|blood|search|traffic) volume|silence of|{word} (vs|versus) {word}) * +3',
         '^ (what (a|an) {word} {word}) $ +2',
         '^ ((access|load|launch) (denied|granted|control|bearing|balancer|balancing|failed|pad|time|times)) * +2',
@@ -96,9 +104,9 @@ export const grammar: Grammar = {
         '^ (!(<callVerb>|<textVerb>|get|send|give) {word} (someone|somebody) {word}) * +5',
         '^ ((<show> [me]|<want>|is there) (a|an) [good|free] <appNoun> (for|to|that)) * +4',
         '^ (((sort|reverse|shuffle|flatten|merge) a|{word} (duplicates|an element|elements) (from|to|in) a) list) * +6',
-        '* (in (word|photoshop|chrome|windows)) $ +3',
+        '* (in (word|photoshop|windows)) $ +3',
         '^ (<create> (a|an) (<event> on (facebook|instagram|linkedin)|agenda for|[{word}] (template|website))) * +6',
-        `^ ((remind me [of]|help me remember) the (formula|capital|rules|definition|name|lyrics|difference|<knowledgeSet>)
+        `^ ((remind me [of]|help me remember) the (formula|capital|rules|definition|lyrics|difference|<knowledgeSet>)
           !<ownItemAhead>|(warn|tell) me if (i'm|i am) wrong) * +8`,
         '^ ((another|a|more) <track> (like|similar|by)) * +2',
         '^ (book (recommendations|reviews|ideas|club|summary|report|of)) * +3',

@@ -29,7 +29,8 @@ export const grammar: Grammar = {
       |(el|la|del|este|esta|<position>) (lista|alarma|temporizador|recordatorio|<calendar>|<event>))`,
     writingOccasion: `(de|para) [el|la|un|una] (cumpleaños|amor|ánimo|agradecimiento|despedida|disculpa|pésame|bienvenida
       |felicitación|aniversario|boda|navidad|año nuevo|buenos días|buenas noches|día (de|del)|felicitar|agradecer
-      |justificar|pedir perdón|ligar|enamorar)|~motivador|~motivadora|~bonito|~bonita|~gracioso|~graciosa|~romántico
+      |renuncia|queja|justificar|pedir perdón|ligar|enamorar)|~motivador|~motivadora|~bonito|~bonita|~gracioso
+          |~graciosa|~romántico
       |~romántica|~inspirador|~célebre|~famoso|~famosa|~argumentativo|~narrativo|~formal`,
     knowledgeSet: `países|capitales|planetas|continentes|ríos|presidentes|reyes|verbos|preposiciones|elementos químicos
       |animales|dioses|huesos|mejores|principales|mayores|sinónimos|ventajas|pros`,
@@ -40,7 +41,8 @@ export const grammar: Grammar = {
       intent: NO_INTENT,
       patterns: [
         '* <openTopic> * +2.5',
-        '^ ([a|de|con] (quién|quiénes)|por qué|~definir|~explicar|~traducir|recomienda|recomiéndame|~comparar) * +3.5',
+        `^ ([a|de|con] (quién|quiénes)|por qué !(no me)|~definir|~explicar|~traducir|recomienda|recomiéndame
+          |~comparar) * +3.5`,
         '^ (cómo (se|puedo|hago|hacer|funciona|funcionan|abro|pongo)) * +2.5',
         '^ (cuándo (fue|se|salió|sale|nació|murió)|de dónde|qué (causa|pasó|pasa si|tipo de|clase de)) * +2',
         '^ (qué (es|son) [un|una]) * +1.5',
@@ -116,15 +118,21 @@ export const grammar: Grammar = {
           <writingOccasion> !([{word}] (a|al|diciendo|que))) * +7`,
         `^ ((~organizar|~planificar|~planear|~preparar|~diseñar|~armar) (un|una|mi) (viaje|dieta|menú|rutina|ruta
           |itinerario|plan|escapada|presupuesto)) * +5`,
+        '^ ((escríbeme|redáctame|dame|dime) (un|una) (texto|mensaje) !(a|al)) * +6',
+        '^ (~contarle (a|al) [mi] {word} (un|una) (cuento|chiste|historia)) * +3',
+        '^ ((~responder|~contestar) (con|en) [solo] (una [sola]|{integer}) (~palabra|~frase)) * +11',
+        '^ (respóndeme|contéstame) * +6',
+        '^ ((hazme|dame|escríbeme) una lista (de|con) (ideas|consejos|preguntas|formas|razones|nombres)) * +6',
+        '* (~sonido (del teclado|de la cámara)) * +2',
         '* (en (python|java|javascript|arduino|html|sql)) $ +3',
         // Instructions in general: the object is indefinite or belongs to another product.
         '^ (!<callVerb> {word} a alguien !(por teléfono) {word}) * +3',
         '^ ((<show>|<want>|hay) (un|una|alguna) [buena] <appNoun> (para|que)) * +4',
-        '* (en (word|photoshop|chrome|windows)) $ +3',
+        '* (en (word|photoshop|windows)) $ +3',
         '^ (<create> (un|una) (<event>|~nota) (en (facebook|instagram|linkedin)|de prensa|al pie)) * +6',
         `* (~alarma (de|del|en) [el|la|mi|un|una] (coche|casa|moto|tienda|vecino) !({dateTime}|para)
           |contador (de|del) [la] (agua|luz|gas|visitas|palabras)) * +4`,
-        `^ ([me] (recuérdame|recuerdas) (la|el|las|los) (fórmula|capital|reglas|definición|nombre|letra|diferencia)
+        `^ ([me] (recuérdame|recuerdas) (la|el|las|los) (fórmula|capital|reglas|definición|letra|diferencia)
           (de|del|entre) !<ownItemAhead>|avísame si (me equivoco|estoy equivocado|no entiendes)) * +10`,
         '^ ((otra|otro|una) <track> (como|parecida|parecido|similar|de)) * +2',
         // Other senses of a command's words.
@@ -132,7 +140,7 @@ export const grammar: Grammar = {
         '* ((muy|tan|más|estoy|estás) lista|del silencio) $ +1',
         '^ (la (cena|comida|mesa|ropa) [ya] está lista) $',
         `^ (<open> (un|una) !(nuevo|nueva|<appNoun>|<documentNoun>|<mediaNoun>|<featureNoun>|<popularApp>|navegador
-          |dado|moneda|{word} <appNoun>)) * +2`,
+          |dado|moneda|mapa|pestaña|<tool>|{word} <appNoun>)) * +2`,
         '^ ((abre|abren) (hoy|mañana|los domingos|los ojos|la boca|tu (mente|corazón))) * +3',
         '* (volumen (de|del) [la|un|una] (ventas|negocio|agua|tráfico|trabajo|datos|cubo|cono|cilindro|esfera)) * +3',
         '^ (~cambiar de tema|(~ir|~llevarme|~llegar) a {word} en (tren|coche|avión|autobús|metro)) $ +2',

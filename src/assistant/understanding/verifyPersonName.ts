@@ -13,13 +13,17 @@ interface PersonSlots extends PersonRequirement {
   value?: string;
 }
 
-const UNNAMED_RECIPIENT_PATTERN =
-  /^(?:some(?:one|body)|every(?:one|body)|him|her|them|office|police|bank|group|alguien|todos|grupo\b.*|polic[ií]a|banco)$/;
+/** Folded words that stand for a recipient without naming one. */
+const RECIPIENT_WORDS = new Set(
+  `someone somebody everyone everybody him her them home work office group team honey babe
+  alguien todos casa trabajo oficina grupo carino`.split(/\s+/),
+);
 
 function resemblesPersonName(name: string): boolean {
   const words = listFoldedWords(name);
-  if (name !== name.toLowerCase() || UNNAMED_RECIPIENT_PATTERN.test(name)) return true;
-  return GIVEN_NAMES.has(words[0] ?? '') || Boolean(matchLeadingRelation(words));
+  const [firstWord = ''] = words;
+  if (name !== name.toLowerCase()) return true;
+  return GIVEN_NAMES.has(firstWord) || RECIPIENT_WORDS.has(firstWord) || Boolean(matchLeadingRelation(words));
 }
 
 /** Returns no command if the only one requires a person and its name is neither written as one nor a contact's. */

@@ -24,7 +24,7 @@ export const grammar: Grammar = {
         |recurring|repeating`,
       buildSlots: buildAlarmSetSlots,
       patterns: [
-        `(<create>|<want>|<enable>|give me|get (me|an)|sound|play|ring|<change>
+        `(<create>|<want>|<enable>|give me|get (me|an)|(what|how) about an|sound|play|ring|<change>
           |repeat) {name:name} (<alarm> [[to|for] {dateTime:timeAnswer}]) {name:phrase} +0.3`,
         '... (<create> (an|another|a new) <alarm>) {name:phrase} +0.5',
         '^ ((have|let) !(i|you|me)) <alarm> (<ring>|<wakeMe>|set) {name:phrase} +1.5',
@@ -100,6 +100,8 @@ export const grammar: Grammar = {
           <alarm> {name:name} +0.6`,
         `[turn|shut|switch|take|<want>] {name:name} <alarm> [needs to be|should be|to be] _ (off {isStop=true}
           |<delete>|stop|cancelled|canceled|deleted|removed|silenced|turned off|disabled|gone|<unneeded>) $`,
+        `^ (i|my|the|that|this) * <alarm> ... ((<delete>|<stop> {isStop=true}) (it|them)
+          |(turn (it|them) off|make it stop) {isStop=true}) $ +1.5`,
         "^ (no [more]|don't (ring|sound) (the|my)) _ <alarm> $ +1",
         "^ ((don't|do not|no need to) wake me [up]) $ +2",
       ],

@@ -21,7 +21,7 @@ export const grammar: Grammar = {
       buildSlots: buildAlarmSetSlots,
       patterns: [
         `(<create>|<want>|<enable>|<change>|~sonar|~instalar|~marcar|~seleccionar|~reservar|~disparar
-          |~dejar !!([la] <alarm> (puesta|programada))|~darme una) (<alarm> [{dateTime:timeAnswer}])
+          |~dejar !!([la] <alarm> (puesta|programada))|~darme una|qué tal una +1) (<alarm> [{dateTime:timeAnswer}])
           {name:phrase} +0.3`,
         '... (<create> (una|otra) [nueva] <alarm>) {name:phrase} +0.5',
         '~repetir <alarm> {dateTime}',
@@ -92,7 +92,8 @@ export const grammar: Grammar = {
         `(<delete>|<stop> {isStop=true}|<unwanted>|~sacar|(~saltar|~omitir) {isSkip=true}|cancelación
           |(~ignorar|~callar|[que] se apague|~dejar de sonar) {isStop=true}) <alarm> {name:name} +0.6`,
         '^ para {isStop=true} <alarm> {name:name} +0.8',
-        '<alarm> {name:name} (cancélala|bórrala|elimínala|quítala|apágala|cancélalas|bórralas|quítalas) $',
+        `... <alarm> [(de|del|para) {name:name}|...] (~cancélala|~bórrala|~elimínala|~quítala
+          |~apágala {isStop=true}) $ +2`,
         '^ (sin|que no suene|no quiero que suene|no más|fuera) <alarm> $ +1',
         `<alarm> ([debe ser] (~cancelada|~eliminada|~borrada|apagada|apagadas|desactivada|desactivadas|silenciada
           |fuera)|sea (cancelada|eliminada)|apagar|cancelar|borrar|<unneeded>) $`,

@@ -9,6 +9,9 @@ export const grammar: Grammar = {
     occasion: `lunch|dinner|breakfast|brunch|coffee|party|date|interview|conference|call|class|lesson|practice
       |birthday|anniversary|wedding|visit|session|haircut|checkup|game|concert|trip|reservation`,
     planned: 'scheduled|planned|booked|going on|coming up|lined up|happening|set up|showing',
+    // "A speech for the meeting" is not an event.
+    objectForEvent: `[a|an|some] !(a|an|time|date|slot|room|up|me|{dateTime}|{duration}) {word} (for|in|during)
+      (a|an|the|my|today's|tomorrow's) [{word}] <event>`,
     onCalendar: '(to|on|in|into|onto) [my|the|our] [google|work] (<calendar>|schedule +2)',
     book: `<create>|book|plan|organize|organise|mark [down]|enter|save|insert|pencil in|block [off|out]
       |(note|write) down|note|record|calendar`,
@@ -71,7 +74,7 @@ export const grammar: Grammar = {
         '<book> {title:phrase} <onCalendar> {title:phrase} +1',
         '{title:phrase} (<book> (it|this|that) <onCalendar>) +1',
         '^ (<book> [a|an|my|the]) {title:name} ?<occasion> {title:phrase} {dateTime} {title:phrase}',
-        '(<book> [a|an|my|the] [new]) {title:name} ?(!(meetings|events) <event>) {title:phrase} +2',
+        '(<book> !<objectForEvent> [a|an|my|the] [new]) {title:name} ?(!(meetings|events) <event>) {title:phrase} +2',
         '(<book>|<want>) ([new] [calendar] (event|entry)) [_ (<named>|for)] {title:phrase} +4',
         '^ ((schedule|pencil in) [a|an|my|the] !(for|of)) {title:phrase} +1',
         '^ (set|update|mark) ([my|the] <calendar>) (with|for) {title:phrase} +1',

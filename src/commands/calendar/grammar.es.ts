@@ -11,6 +11,9 @@ export const grammar: Grammar = {
       |examen|encuentro|dentista|médico|peluquería|actuación|vuelo|función`,
     planned: `~programado|~programada|~planeado|~planeada|~previsto|~prevista|~agendado|~agendada|planificado|apuntado
       |anotado|reservado|marcado`,
+    // "Un discurso para la reunión" is not an event.
+    objectForEvent: `[un|una] !(un|una|tiempo|fecha|hueco|hora|sala|{dateTime}|{duration}) {word} (para|en|durante)
+      (un|una|el|la|mi) <event>`,
     onCalendar: '(a|al|en) [mi|el|la|nuestro] <calendar>|(a|en) mis (citas|eventos)',
     book: `<create>|~reservar|~planear|~planificar|~marcar|~apuntar|~anotar|~guardar|~incluir|~concertar|~bloquear
       |~insertar|~convocar|~introducir|~arreglar|~coordinar|~ingresar`,
@@ -81,12 +84,13 @@ export const grammar: Grammar = {
         '(<book>|<want>) {title:phrase} <onCalendar> {title:phrase} +1',
         '{title:phrase} (<book> <onCalendar>) +1',
         '^ (<book> [un|una|mi|el|la]) {title:name} ?<occasion> {title:phrase} {dateTime} {title:phrase}',
-        '((<book> [un|una|mi|el|la]|<want> (un|una)) [nueva]) {title:name} ?<event> {title:phrase} +2',
+        `((<book> !<objectForEvent> [un|una|mi|el|la]|<want> (un|una)) [nueva]) {title:name} ?<event>
+          {title:phrase} +2`,
         '... <book> ((un|una|el|este|ese) [nuevo|nueva] (evento|cita|reunión)) {title:phrase} -1',
         '^ (~repetir (este|el|ese) evento) ...',
         '^ {title:strict} ?(reunión|cita|evento|<occasion> con) {title:name} {dateTime} {title:name} +1',
         '^ (~reservar|~bloquear [mi <calendar>]) _ {dateTime} [para {title:name}]',
-        '^ (~agendar !(de|del|para|{dateTime}) [un|una]) {title:phrase} ?{word}',
+        '^ (~agendar !(de|del|para|cultural|política|escolar|{dateTime}) [un|una]) {title:phrase} ?{word}',
         '^ (~actualizar|~marcar|~configurar|~programar) ((mi|el|la) <calendar>) (con|para) {title:phrase} +1',
         '^ (~añadir|~agregar|~apuntar|~anotar|~programar|~marcar) {title:name} {dateTime} {title:name} -0.5',
         `^ (~marcar|~poner !(un|una)|~establecer|~fijar|~guardar|~reservar|~crear !(un|una)|~configurar) {title:name}

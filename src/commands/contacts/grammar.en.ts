@@ -3,7 +3,9 @@ import { buildContactCallSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    callVerb: `call [up]|ring up|dial|(phone|ring|telephone|contact) {requiresPerson=true}|phonecall
+    // Matches no token. Without a determiner, the verb before it may be a noun: "phone addiction".
+    personAhead: '!!(the|my|our|a) | !(the|my|our|a) {requiresPerson=true}',
+    callVerb: `call [up]|ring up|dial|(phone|ring|telephone|contact) <personAhead>|phonecall
       |(phone|voice|group) call|conference in|make contact with
       |(video (call|chat|conference)|videocall|videochat|facetime
       |face time) [with] {isVideo=true}|whatsapp call {app=whatsapp}`,
@@ -22,7 +24,8 @@ export const grammar: Grammar = {
         |[phone] number|[from|in] my [whatsapp] ~contact|use (my phone|<messagingApp>) to|back|again|phone`,
       patterns: [
         `^ ([yes] <callVerb> !(me|it|of|off|is|was|center|centre|number (for|of)|history|log|lens|lenses|option|sign
-          |tone|size|case|bill|battery|settings|in sick|to action|forwarding|waiting|quality|stack|not|keeps|vs))
+          |tone|size|case|bill|battery|settings|in sick|code|for (papers|proposals)|to action|forwarding|waiting
+          |quality|stack|not|keeps|vs))
           {recipient:name} +2`,
         '(<create>|<want>|open|get|do|have|connect|launch|try) <callNoun> [(to|with|for) {recipient:name}] +2.5',
         `^ (connect [me] with|(connect me|put me through) to|(get in touch|touch base) with {requiresPerson=true}

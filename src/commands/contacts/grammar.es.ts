@@ -24,8 +24,8 @@ export const grammar: Grammar = {
         '^ videollamada {recipient:name} {isVideo=true}',
         '^ ((~poner|~conseguir|~localizar) a) {recipient:name} ((al|por) teléfono) $',
         '^ (hablar [por teléfono] con) {recipient:name} {requiresPerson=true}',
-        `^ ([me] (~conectar|~comunicar|~ponerme [en contacto]|~poner en contacto|~establecer contacto|~pasarme) con)
-          {recipient:name} {requiresPerson=true} +1`,
+        `^ ([me] (~conectar {requiresPerson=true}|~comunicar|~ponerme [en contacto]|~poner en contacto
+          |~establecer contacto|~pasarme) con) {recipient:name} +1`,
         `(<create>|<want>|~realizar|~abrir|~conectar|~dar|~enviar|~lanzar|~efectuar|~pegar
           |~unir) <callNoun> [(a|al|con|para) {recipient:name}] +2.5`,
         '^ (~devolver la llamada (a|al|de)) {recipient:name}',

@@ -53,7 +53,7 @@ export const grammar: Grammar = {
           {action=unmute} ... +2`,
         `[<enable>|put|set|go] ((silent|mute|quiet) mode [on]|(on|to) (mute|silent)|mute (on|enabled)) {action=mute}
           [(for|until|till) *] +2`,
-        '^ (mute|silence) {action=mute} [all|(the|my|your) (device|notifications|tv|voice)] [(for|until|till) *] $ +1',
+        '^ (mute|silence) {action=mute} [all|[the|my|your] (device|notifications|tv|voice)] [(for|until|till) *] $ +1',
         `^ ([be|stay|keep|go|remain] [extra] (quiet|silent|mute)|shut up|hush|shush|shh|stop (speaking|making noise))
           {action=mute} [(for|until|till) *|...] -0.3`,
         `^ ((stop|no|no more|quit) (talking|speaking)|(don't|do not) (talk|speak|say anything

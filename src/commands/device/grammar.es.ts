@@ -53,7 +53,8 @@ export const grammar: Grammar = {
         `[<enable>|~guardar|~quedar|~mantener|estate|estar|~hacer|~cambiar a] (modo (no molestar|silencio|silencioso
           |mudo)|[en] silencio|en mute|silencioso|callado|callada|mudo) {action=mute} [activado
           |total] [(por|durante|hasta|en|{duration}) *]`,
-        `^ (~silenciar !([{word} [{word}]] a las)|silencio|silenciado|~mutear|mute|~enmudecer|!(~calle {word}) ~callar|chitón|shh
+        `^ (~silenciar !([{word} [{word}]] a las)|silencio !(en (la|el) !(móvil|teléfono|celular))|silenciado
+          |~mutear|mute|~enmudecer|!(~calle {word}) ~callar|chitón|shh
           |(~dejar|para) de (hablar|hacer (ruido|~sonido))|no (hables|hablar|digas nada|quiero que hables
           |hagas [ningún] (ruido|~sonido)|molestar)) {action=mute} [todo|modo] [(por|durante|hasta|mientras|cuando
           |en|para) *] +0.5`,

@@ -35,7 +35,7 @@ export const grammar: Grammar = {
         '^ my {listName:name} <list> (needs|should (include|have)) {items:name} [added|on it] $',
         `^ ((<want>|get|list) !(my|the|a|all|everything|what|me)) {items:name} ((on|onto) <listOwner>)
           {listName:name} <list> $ +2`,
-        '^ ((we|i) need to buy) {items:name} {listKind=shopping}',
+        '^ ([we|i] need to buy) {items:name} {listKind=shopping}',
         `^ (((we're|we are|i'm|i am|we ran|i ran) [all|almost|running] (out of|low on)|(we|i) need [more|some])
           !!([{word}] <grocery>)) {items:name} {listKind=shopping}`,
         '... <list> * (<addItem> (it|them|that)) ... +3',
@@ -119,7 +119,8 @@ export const grammar: Grammar = {
       precondition: requirePreviousIntent('list.'),
       buildSlots: buildListSlots,
       patterns: [
-        '^ ([and] [also] add !(a|an|{number})|(and|also|plus) [also|some] !!([{word}] <grocery>)) {items:name} [too|as well] $ +0.5',
+        `^ ([and] [also] add !(a|an|{number})|(and|also|plus) [also|some] !!([{word}] <grocery>)) {items:name}
+          [too|as well] $ +0.5`,
       ],
     },
   ],

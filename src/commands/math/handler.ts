@@ -93,7 +93,14 @@ function* handleCalculation(slots: CalculationSlots): SagaGenerator<CommandResul
   const byProducts = formatByProducts(outcome, context, t);
   const [mantissa, exponent] = clipboardText.split('e');
   const spokenResult = t('resultSpeech', { result: exponent ? t('scientificSpeech', { mantissa, exponent }) : result });
-  const joinSentences = (statement: string): string => [...verdicts, statement, ...byProducts].join('. ');
+  // The by-product "37.50 each" restates the result.
+  const share = byProducts.find(byProduct => byProduct.startsWith(`${result} `));
+  const joinSentences = (statement: string): string =>
+    [
+      ...verdicts,
+      statement + (share?.slice(result.length) ?? ''),
+      ...byProducts.filter(byProduct => byProduct !== share),
+    ].join('. ');
   const props: CalculationCardProps = { expression, result, chips: [...verdicts, ...byProducts], clipboardText };
   return {
     kind: 'answer',

@@ -3,7 +3,7 @@ import { buildMemorySaveSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
-    factNoun: `name|birthday|anniversary|address|email|password|passcode|pin|code|number|plate|size|type|spot|age
+    factNoun: `name|birthday|anniversary|address|email|password|passcode|pin|code|number|plate|size|blood type|spot|age
       |nickname|color|colour|combination|id|(favorite|favourite) {word} [{word} !!is]`,
     memorize: '(remember|memorize|memorise|keep in mind|save the fact) [that]',
   },
@@ -23,7 +23,7 @@ export const grammar: Grammar = {
         '^ my {key:name} ?(email [address]) _ is {value:text} {isBare=true} +4',
         '^ {value:name} (is my) {key:name} ?<relation> $ {requiresPerson=true} +1',
         '^ (call me !(a|an|at|by|if|in|on|back|when|later|tomorrow|maybe)) {value:name} {key=name} {requiresPerson=true}',
-        `^ (<memorize> !(to|when|the|a|an|me|what|where|how|who|that|you|your|my {word} !{word})
+        `^ (<memorize> !(to|when|the|a|an|me|what|where|how|who|that|you|your|our last|my {word} !{word})
           |<memorize> that !(you|your|time)) {value:text} +2`,
         '^ (i parked [the car|my car]) {value:text} {key=parking}',
       ],

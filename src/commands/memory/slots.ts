@@ -14,15 +14,31 @@ export interface MemorySelection {
 }
 
 /** Words that begin a description rather than a name: "my sister is very late", "mi jefe es un pesado". */
-const DESCRIPTION_PATTERN =
-  /^(?:\w{3,}(?:ing|ed|ful|ous|ish|able)|an?|the|so|very|too|really|always|in|at|on|out|here|home|sick|ill|late|mad|angry|sad|mean|rude|nice|cool|great|crazy|old|dead|right|wrong|busy|pregnant|una?|el|la|de|muy|m[aá]s|tan|mal[oa]|buen[oa]|mayor|menor|genial|\w{3,}(?:os[oa]|ad[oa]|ble))(?!\S)/;
+const DESCRIPTION_PATTERN = new RegExp(
+  '^(?:\\w{3,}(?:ing|ed|ful|ous|ish|able)|an?|the|so|very|too|really|always|in|at|on|out|here|home|sick|ill|late|' +
+    'mad|angry|sad|mean|rude|nice|cool|great|crazy|old|dead|right|wrong|busy|pregnant|una?|el|la|de|muy|m[aá]s|tan|' +
+    'mal[oa]|buen[oa]|mayor|menor|genial|\\w{3,}(?:os[oa]|ad[oa]|ble))(?!\\S)',
+);
+
+/** English capitalizes these adjectives like names. */
+const ORIGIN_PATTERN = new RegExp(
+  '^(?:American|Asian|Australian|Brazilian|British|Canadian|Catholic|Colombian|Cuban|Dutch|English|European|French|' +
+    'German|Greek|Hindu|Indian|Irish|Italian|Jewish|Korean|Mexican|Muslim|Polish|Russian|Scottish|Spanish|\\w{4,}ese)$',
+);
 
 /** Words that begin a complaint rather than a value: "my number is blocked", "mi contraseña es incorrecta". */
-const REMARK_PATTERN =
-  /^(?:igual|como|secure|strong|safe|long|short|hard|easy|segur[oa]|larg[oa]|cort[oa]|f[aá]cil|terrible|awful|boring|ugly|not|no|so|very|too|really|always|still|being|getting|losing|winning|missing|failing|broken|blocked|locked|expired|hacked|stolen|lost|gone|wrong|incorrect|invalid|weak|slow|full|down|cold|late|bad|muy|tan|demasiado|incorrect[oa]|inv[aá]lid[oa]|err[oó]ne[oa]|d[eé]bil|lent[oa]|mal[oa]|dif[ií]cil)(?![^\s,.!])/;
+const REMARK_PATTERN = new RegExp(
+  '^(?:igual|como|secure|strong|safe|long|short|hard|easy|segur[oa]|larg[oa]|cort[oa]|f[aá]cil|weird|common|' +
+    'rar[oa]|fe[oa]|terrible|awful|boring|ugly|not|no|so|very|too|really|always|still|being|getting|losing|winning|' +
+    'missing|failing|broken|blocked|locked|expired|hacked|stolen|lost|gone|wrong|incorrect|invalid|weak|slow|full|' +
+    'down|cold|late|bad|muy|tan|demasiado|incorrect[oa]|inv[aá]lid[oa]|err[oó]ne[oa]|d[eé]bil|lent[oa]|mal[oa]|' +
+    'dif[ií]cil)(?![^\\s,.!])',
+);
 
-const NUMBER_PATTERN =
-  /\d|\b(?:zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twe[ln]|thir|fort|fift|first|second|cero|uno|dos|tre[cis]|cua[rt]|cinc|se[ist]|siete|och|nueve|noven|die[cz]|once|doce|catorce|quin|veint|primero)/;
+const NUMBER_PATTERN = new RegExp(
+  '\\d|\\b(?:zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twe[ln]|thir|fort|fift|first|second|' +
+    'cero|uno|dos|tre[cis]|cua[rt]|cinc|se[ist]|siete|och|nueve|noven|die[cz]|once|doce|catorce|quin|veint|primero)',
+);
 
 /** By key, what a value without a number or a capital letter must look like: not "my number is private". */
 const VALUE_FORMATS: readonly (readonly [key: RegExp, value: RegExp])[] = [
@@ -49,6 +65,7 @@ export function buildMemorySaveSlots({
   value,
 }: MemorySaveSlots & { isBare?: boolean }): MemorySaveSlots | null {
   if (isBare && !isPlausibleValue(key ?? '', value ?? '')) return null;
-  if (requiresPerson && (!value || DESCRIPTION_PATTERN.test(value) || /\d/.test(value))) return null;
+  if (requiresPerson && (!value || DESCRIPTION_PATTERN.test(value) || ORIGIN_PATTERN.test(value) || /\d/.test(value)))
+    return null;
   return { key, value: value?.replace(/\.$/, ''), requiresPerson };
 }

@@ -85,5 +85,10 @@ export function buildMessageSlots(
       .some(word => isBodyStart(word, language))
   )
     return null;
-  return { ...slots, body: isQuestion && slots.body ? toDirectQuestion(slots.body, language) : slots.body };
+  if (!slots.body) return slots;
+  return {
+    ...slots,
+    body: isQuestion ? toDirectQuestion(slots.body, language) : slots.body,
+    requiresPerson: undefined,
+  };
 }

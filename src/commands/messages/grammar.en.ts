@@ -50,7 +50,7 @@ export const grammar: Grammar = {
         '^ (tell [my]) _ ?<relation> {recipientAndBody:text} +2',
         '^ <send> <message> (to|for|and tell) {recipientAndBody:text} +4.5',
         '<send> <message> $ +1',
-        '^ (<textVerb> {requiresPerson=true}|<send> [a|an] <message> to) {recipient:name} +4.8',
+        '^ (<textVerb> <personAhead>|<send> [a|an] <message> to) {recipient:name} +4.8',
         '^ (<textVerb>|<send> [a|an] <message> to) _ {phoneNumber} [_ <bodyLink>] {body:text} +8',
         `^ (<send> !(me|a|an|the|this)) {recipient:name} ((a|an|this) [quick|short|new] <message>) [_ <bodyLink> +5]
           {body:text} +4`,
@@ -60,11 +60,11 @@ export const grammar: Grammar = {
           [<bodyLink> {body:text}] +2`,
         '^ (ping|thank|congratulate) {recipient:name} ?(<relation>) +0.5',
         '^ (make sure|ensure) {recipient:name} (knows [that]) {body:text}',
-        '^ (let !(me|us|him|her|them)) {recipient:name} (know [that]) {body:text} {requiresPerson=true} +8',
+        '^ (let !(me|us|him|her|them|the world)) {recipient:name} (know [that]) {body:text} +8',
         '^ (send !(me|us)) {recipient:name} ((a|an|this|that) (video|photo|picture))',
         `^ (send|forward|record) ([a|an|this|that|the|these] (~video|~photo|~picture|it|this|that))
           [(to|for) {recipient:name}] +0.5`,
-        '^ <textVerb> {recipientAndBody:text} {requiresPerson=true} +4.5',
+        '^ (<textVerb> <personAhead>) {recipientAndBody:text} +4.5',
         '^ (share (this|that|the) (video|photo|picture|message) with) {recipient:name}',
         '^ (check with) {recipient:name} ?(if|whether) {body:text} {isQuestion=true} +3',
         '^ ((post|write|say) in the) {recipient:name} (chat|group) [<bodyLink> {body:text}] +1',
@@ -111,7 +111,8 @@ export const grammar: Grammar = {
       patterns: [
         `^ (reply|respond|answer|(write|text|message) [<addressee>] back) [to {recipient:name}] (<bodyLink>
           |with) {body:text} +10`,
-        '^ ((reply|respond|(write|text|message) [<addressee>] back) !(to|like|as (a|an|if)|in (one|a|english|spanish))) {body:text} +5',
+        `^ ((reply|respond|(write|text|message) [<addressee>] back) !(to|like|as (a|an|if)|in (one|a|english
+          |spanish))) {body:text} +5`,
         '^ ((reply|respond|write back) to) {recipientAndBody:text} +5',
         '^ ((reply|respond|answer) [to]) $ +6',
         '^ (tell <addressee> [that|to]|let <addressee> know [that]) {body:text} +7',

@@ -12,7 +12,8 @@ export const grammar: Grammar = {
     message: `[video] ~mensaje [(de|en) (texto|voz|video|audio)|grupal]|~texto|mensajito|videomensaje
       |!(facebook|instagram|skype|snapchat) <messagingApp>`,
     send: '[le|les] (~enviar|~mandar|~escribir|~redactar|~dejar|~grabar|~reenviar|~pasarle|~crear|~poner|~hacer|nuevo)',
-    textVerb: '[le|les] (~escribir|~mensajear|~textear|~wasapear {app=whatsapp}) | [nuevo] <message>',
+    textVerb: `[le|les] (~escribir !(a (mano|máquina))|~mensajear|~textear|~wasapear {app=whatsapp})
+      | [nuevo] <message> {requiresPerson=true}`,
     bodyLink: `[y|para] (diciendo|diciéndole|diciéndoles|~decirle|decir|di|~avisarle|avisando|avisándole|~recordarle
       |~contarle|~ponerle|~informarle|~hacerle saber|~pedirle|pidiéndole) [que]|[de] que [diga|dice|ponga] [que]|:
       |con el (texto|mensaje)|[y|para] (~preguntar|preguntando|preguntándole|preguntándoles) {isQuestion=true}`,
@@ -29,13 +30,13 @@ export const grammar: Grammar = {
           {body:text} +9`,
         `^ (<textVerb>|<send> [un|una|el|este|ese] [nuevo] <message>) _ (a|al|para) {recipient:name} <viaApp>
           {body:text} +4`,
-        `^ (<textVerb> {requiresPerson=true}|<send> [un|una|el|este|ese|por] [nuevo] <message>) _ (a|al|para)
+        `^ (<textVerb>|<send> [un|una|el|este|ese|por] [nuevo] <message>) _ (a|al|para)
           {recipientAndBody:text} +4.5`,
         '^ (<send> (a|al)) {recipient:name} ((un|una|este) <message>) [_ <bodyLink>] {body:text} +5',
         '... <send> ... <message> (a|al|para) {recipient:name} [<bodyLink> {body:text}] +2',
         '^ <send> <message> _ <bodyLink> {body:text} +5',
         '^ (<textVerb>|<send> [un] <message>) _ ((a|al) {phoneNumber}) [_ <bodyLink>] {body:text} +8',
-        '^ (<textVerb> {requiresPerson=true}|<send> [un] <message>) _ (a|al) {recipient:name} +4.8',
+        '^ (<textVerb>|<send> [un] <message>) _ (a|al) {recipient:name} +4.8',
         '<send> <message> $ +1',
         '^ <send> <message> (en el) {recipient:name} ?(grupo|chat|hilo) +1',
         '^ (~escribir en el (grupo|chat) [de [la]]) {recipient:name} [<bodyLink> {body:text}] +1',

@@ -10,7 +10,8 @@ export const grammar: Grammar = {
     notice: 'aviso|alerta|notificación',
     remindMe: `~recordarme | acuérdate de avisarme | ~acordarme | ~hacerme (acordar|acuerdo|recordar)
       | [que] no (me dejes (olvidar|olvidarme)|se me olvide|dejes que (olvide|me olvide|se me olvide)|[te] olvides
-      |olvidar) | que no se me pase | no quiero (olvidar|olvidarme) | ser (recordado|recordada|avisado|notificado)
+      |olvidar) | que no se me pase | no (quiero|puedo|debo) (olvidar|olvidarme)
+      | ser (recordado|recordada|avisado|notificado)
       | me recordaran`,
     reminderLink: `que|de [que]|del|para [que]|<about>|diciendo|que diga|<named>|(para|que) ~recordarme [que]
       |que me recuerde`,
@@ -38,6 +39,7 @@ export const grammar: Grammar = {
           [_ <reminderLink>] {text:phrase} +5`,
         '(~añadir|~agregar|~poner|~apuntar) {text:phrase} ((a|en) [mis|los|mi lista de|la lista de] <reminder>) +1',
         '{text:phrase} (recuérdamelo|recordármelo|recuérdame|avísame) $ +4',
+        '^ (cuando (sean|sea|den) {dateTime:timeAnswer}) _ (<remindMe>|~avisarme) [_ <reminderLink>] {text:phrase} +6',
         '^ (avisa|notifica) _ (de|del|el|la|sobre) {text:phrase}',
         '^ (hazme saber cuando) {text:phrase} ?(empiece|comience|sea) {text:phrase}',
         '^ (~repetir (este|el) recordatorio) {text:phrase} {dateTime} +3',

@@ -57,7 +57,8 @@ export const grammar: Grammar = {
       patterns: [
         `^ [<create>] ([a|the] timer [for] ({amount:integer}
           |(until|till|!!({integer} (am|pm))) {endTime:timeAnswer})) $ +3`,
-        `^ [<create>] ([a|{timerCount:integer}] ~timer [for|of|,|:] [one for] ({durationSeconds:duration}|{amount:integer}) and
+        `^ [<create>] ([a|{timerCount:integer}] ~timer [for|of|,|:] [one for] ({durationSeconds:duration}
+          |{amount:integer}) and
           (another [one]|one) for ({addedSeconds:duration}|{addedAmount:integer})) $ +3`,
         `^ [<create>] ([{timerCount:integer}] timers [for|of|,|:] ({durationSeconds:duration}|{amount:integer}) and
           {addedSeconds:duration}) $ +3`,
@@ -97,7 +98,8 @@ export const grammar: Grammar = {
       examples: ['Resume the timer'],
       modifiers: `${SELECTION}|paused|stopped|going|with`,
       patterns: [
-        '(<resume>|(restart|(reset|zero) {isReset=true}) {restarts=true}) {name:name} (<timer>|timing|counting) {name:name}',
+        `(<resume>|(restart|(reset|zero) {isReset=true}) {restarts=true}) {name:name} (<timer>|timing|counting)
+          {name:name}`,
         '^ [let] <timer> (<resume>|run)',
         `(start|begin|turn|run|get|pick|take) {name:name} <timer> (again|back [on|up]|over {restarts=true}
           |where it (left off|stopped)|off (pause|hold) +1)`,
@@ -138,7 +140,8 @@ export const grammar: Grammar = {
       examples: ['Cancel all timers'],
       modifiers: SELECTION,
       patterns: [
-        `(<delete> {isReset=true}|<stop>|<unwanted>|exit|never mind|(done|finished|enough) with|no more) {name:name} <timer>
+        `(<delete> {isReset=true}|<stop>|<unwanted>|exit|never mind|(done|finished|enough) with|no more) {name:name}
+          <timer>
           {name:name} +0.2`,
         '[turn|shut|switch|make] {name:name} <timer> _ (off|<unneeded>|<delete>|stop|end) $',
       ],

@@ -67,6 +67,7 @@ export const grammar: Grammar = {
         `(<ask>|<show>|~abrir|cómo|~calcular|lista|<itemDetail>|<timeLeft>|mi|¿) ... <timer>
           [(de|del|para|<named>) {name:name}|...] -0.8`,
         '<timer> [<named> {name:name}|sigue] $ -2.2',
+        '^ (el temporizador (de la|del) {name:word}) $',
         '^ [a|al] <timer> {name:name} (<howLong> [le] <timeLeft>) $',
         '^ ([a|para|por|en] (<ask>|<howLong>)) * <timer> [(de|del|para|<named>) {name:name}|*] +0.5',
         '^ (<howLong>|qué tiempo|[<show>] [el] tiempo) <timeLeft> [((para|a) mi) {name:name} -1]',

@@ -27,7 +27,8 @@ export const lexicon: Lexicon = {
     requestFrame: `[me|te|nos|le] (puedes|puede|podrías|podría|podés|podemos|podríamos|puedo|quieres|sabes
       |sabrías) [decir|decirme|saber]|[yo] (quiero|quisiera|querría|quería|necesito|necesitamos|necesitaría|deseo
       |ocupo) [que [tú]|saber]|(me|nos) (gustaría|encantaría|apetece) [que|saber]|(voy|vamos) a [necesitar que]
-      |(tienes|hay) que|debes|(sería|es) posible [que]|te importaría|ayúdame a|(haz|hazme|haga) el favor de
+      |(tienes|hay) que|debes|(sería|es) posible [que]|por qué no|te importaría
+      |ayúdame a|(haz|hazme|haga) el favor de
       |(procede|vuelve) a|asegúrate de|intenta|intentar|trata de|dime|dígame|decime|me (dices|das)
       |(hazme|déjame) saber|déjame|a ver|me pregunto|(empieza|comienza) a|hola|ok|okay|vale|bueno|pues|venga|solo
       |nimbo|alexa|siri|google|olly|asistente|me puede decir|(una|otra) (pregunta|duda)

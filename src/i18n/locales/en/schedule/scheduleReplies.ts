@@ -32,7 +32,7 @@ export const scheduleReplies = {
     setNamed: 'I’ll remind you {{when}}: “{{text}}”.',
     setTitle: 'Reminder set',
     stopped: 'Reminder done.',
-    unnamed: 'the reminder {{when}}',
+    unnamed: 'the reminder due {{when}}',
     which: 'Which reminder?',
   },
   alarm: {
@@ -47,7 +47,7 @@ export const scheduleReplies = {
     setNamed: 'Your “{{text}}” alarm will ring {{when}}.',
     setTitle: 'Alarm set',
     stopped: 'Alarm stopped.',
-    unnamed: 'the alarm {{when}}',
+    unnamed: 'the alarm that rings {{when}}',
     which: 'Which alarm?',
   },
   stopwatch: {
@@ -73,7 +73,7 @@ export const scheduleReplies = {
     setNamed: 'Timer “{{text}}” set for {{duration}}.',
     setTitle: 'Timer set',
     stopped: 'Timer stopped.',
-    unnamed: 'the timer for {{duration}}',
+    unnamed: 'the timer set for {{duration}}',
     which: 'Which timer?',
   },
 };

@@ -156,7 +156,7 @@ export const settings: typeof english = {
     },
   },
   reply: {
-    opening: 'Abro los ajustes.',
+    opening: 'Abriendo los ajustes.',
     openingBackgrounds: 'Elige un fondo.',
     openingPremium: 'Aquí tienes Nimbo Premium.',
     systemSwitch: 'Android solo te deja cambiarlo a ti. He abierto su ajuste.',

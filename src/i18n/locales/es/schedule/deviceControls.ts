@@ -1,7 +1,7 @@
 import type { deviceControls as english } from '../../en/schedule/deviceControls';
 
 export const deviceControls: typeof english = {
-  weatherUnavailable: 'El tiempo no está disponible en esta versión de Nimbo.',
+  weatherUnavailable: 'La previsión del tiempo no está disponible en esta versión de Nimbo.',
   openApp: 'Abrir {{name}}',
   battery: { label: 'Batería', level: 'La batería está al {{level}} %.' },
   charging: { label: 'Batería, cargando', level: 'La batería está al {{level}} % y cargando.' },

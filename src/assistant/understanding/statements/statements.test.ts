@@ -1,4 +1,4 @@
-import { matchCommands } from './matchCommands';
+import { matchCommands } from '../matchCommands';
 
 function listIntents(language, text) {
   const context = {
@@ -34,6 +34,8 @@ test.each([
   ['en', 'my niece sets an alarm for 5'],
   ['en', 'I already sent a message to Ana'],
   ['en', 'the timer on the stove is broken'],
+  ['en', 'I always set an alarm for 5'],
+  ['en', 'I hate when people call Ana'],
   ['en', 'deleted my shopping list'],
   ['en', 'I added milk to the list'],
 ])('(%s) the statement "%s" runs no action', (language, text) => {
@@ -56,6 +58,10 @@ test.each([
   ['es', 'escribí a Ana que llegué ayer', 'message.send'],
   ['es', 'odio esta alarma bórrala', 'alarm.cancel'],
   ['en', 'I hate that doorbell remind me to fix it', 'reminder.set'],
+  ['en', 'I put the rice on set a timer for 9 minutes', 'timer.set'],
+  ['en', 'I set an alarm for 5 delete it', 'alarm.cancel'],
+  ['en', 'when should I be at my next appointment', 'calendar.query'],
+  ['es', 'no puedo salir dile a Ana que empiece', 'message.send'],
   ['en', 'I need an alarm at 7', 'alarm.set'],
   ['en', 'I wanted to set an alarm for 7', 'alarm.set'],
 ])('(%s) "%s" runs %s', (language, text, intent) => {
