@@ -6,6 +6,10 @@ import { convertToAsync, createEmitter, type FakeState } from '../device';
 export interface FakeApps extends AppService {
   /** Setting it emits a change without a removed package, as an install, an update or an unmount does. */
   installedApps: FakeState<InstalledApp[]>;
+  /** A paused profile's apps are listed, but its shortcuts and widget providers are not. */
+  isWorkProfilePaused: FakeState<boolean>;
+  /** Falls back to another activity of the package and profile, and throws if there is none. */
+  resolveApp: (appId: string) => InstalledApp;
   uninstallPackage: (packageName: string, profile?: AppProfile) => void;
 }
 
@@ -32,21 +36,34 @@ export function createAppFakes({ device, system, windows }: CoreFakes): AppFakes
       profiles.map(profile => ({ ...createInstalledApp(packageName, labels[language], profile), isSystemApp })),
     ),
   );
+  const isWorkProfilePaused = device.createDurableState('isWorkProfilePaused', false);
   const changes = createEmitter<AppsChange>();
-  installedApps.subscribe(() => changes.emit({ removedPackage: null }));
+  let removedPackage: AppsChange['removedPackage'] = null;
+  for (const state of [installedApps, isWorkProfilePaused]) state.subscribe(() => changes.emit({ removedPackage }));
+
+  function resolveApp(appId: string): InstalledApp {
+    const omitClassName = (id: string): string => id.replace(/\/.*#/, '#');
+    const candidates = installedApps.get().filter(({ id }) => omitClassName(id) === omitClassName(appId));
+    const app = candidates.find(({ id }) => id === appId) ?? candidates[0];
+    if (!app) throw new Error(`app ${appId} is not installed`);
+    return app;
+  }
+
   return {
     apps: {
       installedApps,
+      isWorkProfilePaused,
+      resolveApp,
       uninstallPackage(packageName, profile = 'personal') {
+        removedPackage = { packageName, profile };
         installedApps.set(
           installedApps.get().filter(app => app.packageName !== packageName || app.profile !== profile),
         );
-        changes.emit({ removedPackage: { packageName, profile } });
+        removedPackage = null;
       },
       listApps: convertToAsync(installedApps.get),
       launchApp: convertToAsync(appId => {
-        const app = installedApps.get().find(({ id }) => id === appId);
-        if (!app) throw new Error(`app ${appId} is not installed`);
+        const app = resolveApp(appId);
         device.logCall('apps.launchApp', appId);
         windows.openExternalScreen({ title: app.label, iconUri: app.iconUri });
       }),

@@ -1,5 +1,6 @@
 import type { Contact, ContactService } from '../../../src/services/communication/contacts';
 import { listSampleContacts } from '../../samples/contacts';
+import { assertGranted } from '../assertGranted';
 import type { BaseFakes } from '../base';
 import { convertToAsync, type FakeState } from '../device';
 
@@ -10,13 +11,15 @@ export interface FakeContacts extends ContactService {
 export function createFakeContacts({ device, permissions, system }: BaseFakes): FakeContacts {
   const language = system.getLocale().languageCode === 'es' ? 'es' : 'en';
   const addressBook = device.createDurableState('contacts', listSampleContacts(language));
+  let isObserving = false;
   return {
     addressBook,
     listContacts: convertToAsync(() => {
-      if (permissions.statuses.get().contacts !== 'granted') throw new Error('permission contacts is not granted');
+      assertGranted(permissions, 'contacts');
+      isObserving = true;
       device.logCall('contacts.listContacts');
       return addressBook.get();
     }),
-    onChange: listener => addressBook.subscribe(() => listener()),
+    onChange: listener => addressBook.subscribe(() => isObserving && listener()),
   };
 }

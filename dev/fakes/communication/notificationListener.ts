@@ -26,6 +26,7 @@ export function createFakeNotificationListener({ clock, device, permissions }: B
   for (const state of [threads, otherNotifications, isRunning, permissions.statuses])
     state.subscribe(() => changes.emit());
 
+  const isConnected = (): boolean => isRunning.get() && permissions.statuses.get().notificationAccess === 'granted';
   const findThread = (key: string): MessageThread | undefined => threads.get().find(thread => thread.key === key);
   const listOtherThreads = (key: string): MessageThread[] => threads.get().filter(thread => thread.key !== key);
 
@@ -43,12 +44,12 @@ export function createFakeNotificationListener({ clock, device, permissions }: B
       ]);
     },
     getActiveNotifications: convertToAsync(() =>
-      isRunning.get() && permissions.statuses.get().notificationAccess === 'granted'
+      isConnected()
         ? { isConnected: true, dottedApps: [...otherNotifications.get(), ...threads.get()], threads: threads.get() }
         : { isConnected: false, dottedApps: [], threads: [] },
     ),
     sendReply: convertToAsync((threadKey, text) => {
-      if (!findThread(threadKey)?.canReply) return false;
+      if (!isConnected() || !findThread(threadKey)?.canReply) return false;
       device.logCall('notificationListener.sendReply', { threadKey, text });
       threads.set(listOtherThreads(threadKey));
       return true;

@@ -1,4 +1,5 @@
 import type { HomeRoleService } from '../../../src/services/launcher';
+import { requestActivityResult } from '../activities';
 import type { BaseFakes } from '../base';
 import { convertToAsync, createState, type FakeState } from '../device';
 
@@ -17,14 +18,15 @@ export function createFakeHomeRole({ clock, device, windows }: BaseFakes): FakeH
     isHeld,
     chooserAnswer,
     checkHomeRole: convertToAsync(isHeld.get),
-    async requestHomeRole() {
-      device.logCall('homeRole.requestHomeRole', chooserAnswer.get());
-      if (chooserAnswer.get() === 'accept') isHeld.set(true);
-      if (chooserAnswer.get() === 'decline') {
-        await new Promise<void>(resolve => clock.scheduleTimeout(resolve, DECLINE_DELAY_MS));
-      }
-      return isHeld.get();
-    },
+    requestHomeRole: () =>
+      requestActivityResult(windows, 'Default home app', async () => {
+        device.logCall('homeRole.requestHomeRole', chooserAnswer.get());
+        if (chooserAnswer.get() === 'accept') isHeld.set(true);
+        if (chooserAnswer.get() === 'decline') {
+          await new Promise<void>(resolve => clock.scheduleTimeout(resolve, DECLINE_DELAY_MS));
+        }
+        return isHeld.get();
+      }),
     openHomeSettings: convertToAsync(() => {
       device.logCall('homeRole.openHomeSettings');
       windows.openExternalScreen({ title: 'Default home app' });

@@ -1,4 +1,3 @@
-import type { InstalledApp } from '../../../src/services/apps/apps';
 import type {
   AppManagerService,
   IconPackService,
@@ -8,6 +7,7 @@ import type {
 } from '../../../src/services/launcher';
 import { SAMPLE_APPS } from '../../samples/apps';
 import { SAMPLE_DEFAULT_PACKAGES, SAMPLE_ICON_PACKS } from '../../samples/launcher';
+import { requestActivityResult } from '../activities';
 import type { BaseFakes } from '../base';
 import { convertToAsync, type FakeState } from '../device';
 import { createFakeHomeRole, type FakeHomeRole } from './homeRole';
@@ -19,35 +19,28 @@ export interface LauncherFakes extends LauncherServices {
 }
 
 function createFakeAppManager({ apps, device, windows }: BaseFakes): AppManagerService {
-  function getApp(appId: string): InstalledApp {
-    const app = apps.installedApps.get().find(({ id }) => id === appId);
-    if (!app) throw new Error(`app ${appId} is not installed`);
-    return app;
-  }
   return {
     openAppInfo: convertToAsync(appId => {
-      const { label, iconUri } = getApp(appId);
+      const { label, iconUri } = apps.resolveApp(appId);
       device.logCall('appManager.openAppInfo', appId);
       windows.openExternalScreen({ title: 'App info', text: label, iconUri });
     }),
     requestUninstall: convertToAsync(appId => {
-      const { packageName, profile } = getApp(appId);
+      const { packageName, profile } = apps.resolveApp(appId);
       device.logCall('appManager.requestUninstall', appId);
-      apps.uninstallPackage(packageName, profile);
+      void requestActivityResult(windows, 'Uninstall', () => apps.uninstallPackage(packageName, profile));
     }),
     listDefaultPackages: convertToAsync(() => SAMPLE_DEFAULT_PACKAGES),
   };
 }
 
 function createFakeWorkProfile({ apps, device }: BaseFakes, isHomeRoleHeld: FakeState<boolean>): WorkProfileService {
-  const pausedState = device.createDurableState('isWorkProfilePaused', false);
   return {
-    checkPaused: convertToAsync(pausedState.get),
+    checkPaused: convertToAsync(apps.isWorkProfilePaused.get),
     setPaused: convertToAsync(isPaused => {
       if (!isHomeRoleHeld.get()) throw new Error('setPaused requires the home role');
       device.logCall('workProfile.setPaused', isPaused);
-      pausedState.set(isPaused);
-      apps.installedApps.set([...apps.installedApps.get()]);
+      apps.isWorkProfilePaused.set(isPaused);
     }),
   };
 }

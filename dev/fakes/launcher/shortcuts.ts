@@ -10,18 +10,29 @@ export interface FakeShortcuts extends ShortcutService {
 }
 
 export function createFakeShortcuts(
-  { device, system, windows }: BaseFakes,
+  { apps, device, system, windows }: BaseFakes,
   isHomeRoleHeld: FakeState<boolean>,
 ): FakeShortcuts {
   const pendingShortcuts = device.createDurableState<AppShortcut[]>('pendingShortcuts', []);
+  const listOtherPendingShortcuts = (appId: string, shortcutId: string): AppShortcut[] =>
+    pendingShortcuts.get().filter(shortcut => shortcut.appId !== appId || shortcut.shortcutId !== shortcutId);
+  const hasAccess = (appId: string): boolean =>
+    isHomeRoleHeld.get() && !(apps.resolveApp(appId).profile === 'work' && apps.isWorkProfilePaused.get());
+
+  function assertAccess(appId: string): void {
+    if (!hasAccess(appId)) throw new Error(`the shortcuts of ${appId} require the home role and a running profile`);
+  }
+
   return {
     acceptPinRequest(shortcut) {
+      // Only the default home app receives pin requests.
+      isHomeRoleHeld.set(true);
       windows.openExternalScreen({ title: shortcut.label });
-      pendingShortcuts.set([...pendingShortcuts.get(), shortcut]);
+      pendingShortcuts.set([...listOtherPendingShortcuts(shortcut.appId, shortcut.shortcutId), shortcut]);
       windows.pressBack();
     },
     listShortcuts: convertToAsync(appId =>
-      SAMPLE_SHORTCUTS.filter(([packageName]) => isHomeRoleHeld.get() && packageName === getPackageName(appId)).map(
+      SAMPLE_SHORTCUTS.filter(([packageName]) => hasAccess(appId) && packageName === getPackageName(appId)).map(
         ([, iconName, englishLabel, spanishLabel]) => ({
           appId,
           shortcutId: iconName,
@@ -31,18 +42,18 @@ export function createFakeShortcuts(
       ),
     ),
     launchShortcut: convertToAsync((appId, shortcutId) => {
-      if (!isHomeRoleHeld.get()) throw new Error('launchShortcut requires the home role');
+      assertAccess(appId);
       device.logCall('shortcuts.launchShortcut', { appId, shortcutId });
       windows.openExternalScreen({ title: 'App shortcut', iconUri: `/app-icons/${getPackageName(appId)}.svg` });
     }),
-    setShortcutPinned: convertToAsync((appId, shortcutId, isPinned) =>
-      device.logCall('shortcuts.setShortcutPinned', { appId, shortcutId, isPinned }),
-    ),
+    setShortcutPinned: convertToAsync((appId, shortcutId, isPinned) => {
+      if (!isPinned && !isHomeRoleHeld.get()) return;
+      assertAccess(appId);
+      device.logCall('shortcuts.setShortcutPinned', { appId, shortcutId, isPinned });
+    }),
     listPendingShortcuts: convertToAsync(pendingShortcuts.get),
     removePendingShortcut: convertToAsync((appId, shortcutId) =>
-      pendingShortcuts.set(
-        pendingShortcuts.get().filter(shortcut => shortcut.appId !== appId || shortcut.shortcutId !== shortcutId),
-      ),
+      pendingShortcuts.set(listOtherPendingShortcuts(appId, shortcutId)),
     ),
   };
 }

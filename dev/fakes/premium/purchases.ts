@@ -2,6 +2,7 @@ import { PRODUCT_IDS } from '../../../contracts/purchases';
 import { createId } from '../../../src/domain/ids';
 import type { Purchase, PurchaseService } from '../../../src/services/premium/purchases';
 import type { FakePurchase } from '../../backend/devContracts';
+import { requestActivityResult } from '../activities';
 import type { BaseFakes } from '../base';
 import { convertToAsync, createEmitter, createState, type FakeState } from '../device';
 
@@ -25,7 +26,7 @@ export interface FakePurchases extends PurchaseService {
 }
 
 /** Keeps its purchases in the development backend's fake Google Play, where the real server verifies them. */
-export function createFakePurchases({ device, network, system }: BaseFakes): FakePurchases {
+export function createFakePurchases({ device, network, system, windows }: BaseFakes): FakePurchases {
   const paymentResult = createState<PaymentResult>('approved');
   const purchaseTokens = device.createDurableState<string[]>('purchaseTokens', []);
   const changes = createEmitter<Purchase>();
@@ -63,7 +64,7 @@ export function createFakePurchases({ device, network, system }: BaseFakes): Fak
     }),
     async buyProduct(productId, options) {
       device.logCall('purchases.buyProduct', { productId, ...options });
-      const result = paymentResult.get();
+      const result = await requestActivityResult(windows, 'Google Play', paymentResult.get);
       if (result === 'cancelled') return null;
       if (result === 'declined') throw new Error('the payment was declined');
       const state = result === 'pending' ? 'pending' : 'active';

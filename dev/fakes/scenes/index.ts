@@ -8,10 +8,10 @@ export interface SceneFakes {
   sceneStillsUri: string;
 }
 
-export function createSceneFakes({ device }: BaseFakes): SceneFakes {
+export function createSceneFakes(base: BaseFakes): SceneFakes {
   return {
-    photoPicker: createFakePhotoPicker(device),
-    wallpaper: createFakeWallpaper(device),
+    photoPicker: createFakePhotoPicker(base),
+    wallpaper: createFakeWallpaper(base.device),
     sceneStillsUri: '/scenes',
   };
 }

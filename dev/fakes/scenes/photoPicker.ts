@@ -1,6 +1,8 @@
 import type { PhotoPickerService, StoredPhoto } from '../../../src/services/scenes/photoPicker';
 import { SAMPLE_PHOTO } from '../../samples/photo';
-import { convertToAsync, createState, type FakeDevice, type FakeState } from '../device';
+import { requestActivityResult } from '../activities';
+import type { BaseFakes } from '../base';
+import { convertToAsync, createState, type FakeState } from '../device';
 
 export interface FakePhotoPicker extends PhotoPickerService {
   /** What the user does in the system picker. */
@@ -9,7 +11,7 @@ export interface FakePhotoPicker extends PhotoPickerService {
   storedIds: FakeState<number[]>;
 }
 
-export function createFakePhotoPicker(device: FakeDevice): FakePhotoPicker {
+export function createFakePhotoPicker({ device, windows }: BaseFakes): FakePhotoPicker {
   const selection: FakePhotoPicker['selection'] = createState<StoredPhoto | 'cancelled' | 'corrupt'>(SAMPLE_PHOTO);
   const storedIds = device.createDurableState<number[]>('photoIds', []);
   const lastId = device.createDurableState('lastPhotoId', 0);
@@ -17,15 +19,15 @@ export function createFakePhotoPicker(device: FakeDevice): FakePhotoPicker {
   return {
     selection,
     storedIds,
-    pickPhoto: convertToAsync(() => {
+    async pickPhoto() {
       device.logCall('photoPicker.pickPhoto');
-      const photo = selection.get();
+      const photo = await requestActivityResult(windows, 'Photos', selection.get);
       if (photo === 'cancelled') return null;
       if (photo === 'corrupt') throw new Error('The selected image cannot be decoded');
       lastId.set(lastId.get() + 1);
       storedIds.set([...storedIds.get(), lastId.get()]);
       return { ...photo, uri: `${photo.uri}#${lastId.get()}` };
-    }),
+    },
     hasPhoto: convertToAsync(uri => storedIds.get().includes(parseId(uri))),
     deletePhoto: convertToAsync(uri => storedIds.set(storedIds.get().filter(id => id !== parseId(uri)))),
   };

@@ -1,5 +1,6 @@
 import { createId } from '../../../src/domain/ids';
 import type { CalendarEvent, CalendarService } from '../../../src/services/schedule/calendar';
+import { assertGranted } from '../assertGranted';
 import type { BaseFakes } from '../base';
 import { convertToAsync, createState, type FakeState } from '../device';
 
@@ -12,24 +13,28 @@ export interface FakeCalendar extends CalendarService {
 export function createFakeCalendar({ device, permissions, windows }: BaseFakes): FakeCalendar {
   const events = device.createDurableState<CalendarEvent[]>('calendarEvents', []);
   const isWritable = createState(true);
+  let isObserving = false;
 
   function readEvents(): CalendarEvent[] {
-    if (permissions.statuses.get().calendar !== 'granted') throw new Error('permission calendar is not granted');
+    assertGranted(permissions, 'calendar');
     return events.get();
   }
 
   return {
     events,
     isWritable,
-    listEvents: convertToAsync((startAt, endAt) =>
-      readEvents()
-        .filter(event => event.startAt < endAt && event.endAt > startAt)
-        .sort((first, second) => first.startAt - second.startAt),
-    ),
+    listEvents: convertToAsync((startAt, endAt) => {
+      const allEvents = readEvents();
+      isObserving = true;
+      return allEvents
+        .filter(event => event.startAt < endAt && (event.endAt > startAt || event.startAt === startAt))
+        .sort((first, second) => first.startAt - second.startAt);
+    }),
     createEvent: convertToAsync(draft => {
+      const otherEvents = readEvents();
       if (!isWritable.get()) return null;
       const event = { ...draft, id: createId(), location: '', color: '#0A68F0' };
-      events.set([...readEvents(), event]);
+      events.set([...otherEvents, event]);
       return event;
     }),
     deleteEvent: convertToAsync(id => events.set(readEvents().filter(event => event.id !== id))),
@@ -37,6 +42,6 @@ export function createFakeCalendar({ device, permissions, windows }: BaseFakes):
       device.logCall('calendar.openEvent', id);
       windows.openExternalScreen({ title: 'Calendar', text: title });
     }),
-    onChange: listener => events.subscribe(() => listener()),
+    onChange: listener => events.subscribe(() => isObserving && listener()),
   };
 }

@@ -22,7 +22,7 @@ export interface FakeDeviceControls extends DeviceControlService {
   playback: FakeState<Playback>;
 }
 
-export function createFakeDeviceControls({ device }: BaseFakes): FakeDeviceControls {
+export function createFakeDeviceControls({ device, permissions }: BaseFakes): FakeDeviceControls {
   const changes = createEmitter<DeviceControl>();
 
   function createControlState<Value>(control: DeviceControl, initialValue: Value): FakeState<Value> {
@@ -58,7 +58,11 @@ export function createFakeDeviceControls({ device }: BaseFakes): FakeDeviceContr
       else mutedStreams.delete(stream);
       changes.emit('volume');
     }),
-    getPlayback: convertToAsync(playback.get),
+    getPlayback: convertToAsync(() =>
+      permissions.statuses.get().notificationAccess === 'granted'
+        ? playback.get()
+        : { ...playback.get(), title: '', artist: '' },
+    ),
     pressMediaKey: convertToAsync(key => {
       device.logCall('deviceControls.pressMediaKey', key);
       const trackIndex = SAMPLE_TRACKS.findIndex(({ title }) => title === playback.get().title);

@@ -1,8 +1,10 @@
 import type { StepCounterService, StepSample } from '../../../src/services/tools/stepCounter';
+import { assertGranted } from '../assertGranted';
 import type { BaseFakes } from '../base';
 import { convertToAsync, createEmitter, type FakeState } from '../device';
 
-export const SENSOR_STATES = ['working', 'missing', 'failing'] as const;
+/** A `silent` sensor reports nothing before the next step. */
+export const SENSOR_STATES = ['working', 'silent', 'missing', 'failing'] as const;
 type SensorState = (typeof SENSOR_STATES)[number];
 
 const INITIAL_UPTIME_MS = 3_600_000;
@@ -16,7 +18,7 @@ export interface FakeStepCounter extends StepCounterService {
   recordSample: () => void;
 }
 
-export function createFakeStepCounter({ device, clock }: BaseFakes): FakeStepCounter {
+export function createFakeStepCounter({ device, clock, permissions }: BaseFakes): FakeStepCounter {
   const sensorState = device.createDurableState<SensorState>('stepSensorState', 'working');
   const backgroundSamples = device.createDurableState<StepSample[]>('stepSamples', []);
   const createBootSample = (bootCount: number): StepSample => ({
@@ -31,6 +33,12 @@ export function createFakeStepCounter({ device, clock }: BaseFakes): FakeStepCou
     uptimeMs: INITIAL_UPTIME_MS,
   });
   const samples = createEmitter<StepSample>();
+  let isCounting = false;
+
+  function assertReadable(): void {
+    assertGranted(permissions, 'activityRecognition');
+    if (['missing', 'failing'].includes(sensorState.get())) throw new Error(`step sensor is ${sensorState.get()}`);
+  }
 
   function takeSample(addedStepCount = 0): StepSample {
     const previous = latestSample.get();
@@ -51,16 +59,19 @@ export function createFakeStepCounter({ device, clock }: BaseFakes): FakeStepCou
     sensorState,
     addSteps(stepCount) {
       // A real sensor reports the first step of a walk on its own.
-      samples.emit(takeSample());
-      samples.emit(takeSample(stepCount));
+      for (const sample of [takeSample(), takeSample(stepCount)]) if (isCounting) samples.emit(sample);
     },
     rebootSensor: () => latestSample.set(createBootSample(latestSample.get().bootCount + 1)),
     recordSample: () => backgroundSamples.set([...backgroundSamples.get(), takeSample()]),
     checkSensor: convertToAsync(() => sensorState.get() !== 'missing'),
     startCounting: convertToAsync(() => {
-      if (sensorState.get() !== 'working') throw new Error(`step sensor is ${sensorState.get()}`);
+      assertReadable();
+      isCounting = true;
     }),
-    readSamples: convertToAsync(() => [...backgroundSamples.get(), takeSample()]),
+    readSamples: convertToAsync(() => {
+      assertReadable();
+      return sensorState.get() === 'silent' ? backgroundSamples.get() : [...backgroundSamples.get(), takeSample()];
+    }),
     onSample: samples.subscribe,
   };
 }

@@ -1,5 +1,7 @@
+import type { AppProfile } from '../../../src/services/apps/apps';
 import type { WidgetHostService, WidgetProvider } from '../../../src/services/widgets';
 import { drawSampleWidget, SAMPLE_PROVIDERS, type SampleProvider } from '../../samples/widgetProviders';
+import { requestActivityResult } from '../activities';
 import type { BaseFakes } from '../base';
 import { convertToAsync, createState, type FakeState } from '../device';
 
@@ -20,7 +22,7 @@ export interface FakeWidgetHost extends WidgetHostService {
   getBoundSample: (widgetId: number) => SampleProvider | undefined;
 }
 
-export function createFakeWidgetHost({ apps, device, system }: BaseFakes): FakeWidgetHost {
+export function createFakeWidgetHost({ apps, device, system, windows }: BaseFakes): FakeWidgetHost {
   const allocations = device.createDurableState<Allocation[]>('widgetAllocations', []);
   const lastId = device.createDurableState('lastWidgetId', 0);
   const bindOutcome = createState<DialogOutcome>('accepted');
@@ -37,6 +39,7 @@ export function createFakeWidgetHost({ apps, device, system }: BaseFakes): FakeW
     const language = system.getLocale().languageCode === 'es' ? 'es' : 'en';
     return apps.installedApps
       .get()
+      .filter(({ profile }) => profile === 'personal' || !apps.isWorkProfilePaused.get())
       .flatMap(({ packageName, label: appLabel, profile }) =>
         SAMPLE_PROVIDERS.filter(({ component }) => component.startsWith(`${packageName}/`)).map(
           ({ labels, headlines, color, ...provider }) => ({ ...provider, label: labels[language], appLabel, profile }),
@@ -44,10 +47,16 @@ export function createFakeWidgetHost({ apps, device, system }: BaseFakes): FakeW
       );
   }
 
-  function showDialog(callName: string, widgetId: number, outcome: FakeState<DialogOutcome>): boolean {
+  function resolveSample(component: string, profile: AppProfile): SampleProvider {
+    if (!listProviders().some(provider => provider.component === component && provider.profile === profile))
+      throw new Error(`No widget provider ${component} in the ${profile} profile`);
+    return findSample(component)!;
+  }
+
+  async function showDialog(callName: string, widgetId: number, outcome: FakeState<DialogOutcome>): Promise<boolean> {
     device.logCall(callName, widgetId);
     if (outcome.get() === 'failed') throw new Error(`${callName} could not start its activity`);
-    return outcome.get() === 'accepted';
+    return requestActivityResult(windows, 'Widget', () => outcome.get() === 'accepted');
   }
 
   // Android deletes the widget ids of an uninstalled app.
@@ -63,9 +72,8 @@ export function createFakeWidgetHost({ apps, device, system }: BaseFakes): FakeW
     configureOutcome,
     getBoundSample,
     listProviders: convertToAsync(listProviders),
-    loadPreview: convertToAsync(component => {
-      const sample = findSample(component);
-      if (!sample) throw new Error(`No widget provider ${component}`);
+    loadPreview: convertToAsync((component, profile) => {
+      const sample = resolveSample(component, profile);
       return drawSampleWidget(sample, system.getLocale().languageCode, sample.width.targetCellCount * 84, 96);
     }),
     allocateWidgetId: convertToAsync(() => {
@@ -73,12 +81,16 @@ export function createFakeWidgetHost({ apps, device, system }: BaseFakes): FakeW
       allocations.set([...allocations.get(), { widgetId: lastId.get() }]);
       return lastId.get();
     }),
-    bindWidget: convertToAsync((widgetId, component) => {
-      const isAccepted = showDialog('widgetHost.bindWidget', widgetId, bindOutcome);
+    async bindWidget(widgetId, component, profile) {
+      resolveSample(component, profile);
+      const isAccepted = await showDialog('widgetHost.bindWidget', widgetId, bindOutcome);
       if (isAccepted) allocations.set([...listOtherAllocations(widgetId), { widgetId, component }]);
       return isAccepted;
-    }),
-    configureWidget: convertToAsync(widgetId => showDialog('widgetHost.configureWidget', widgetId, configureOutcome)),
+    },
+    async configureWidget(widgetId) {
+      if (!getBoundSample(widgetId)) throw new Error(`widgetId ${widgetId} is not bound`);
+      return showDialog('widgetHost.configureWidget', widgetId, configureOutcome);
+    },
     checkBound: convertToAsync(widgetId => getBoundSample(widgetId) !== undefined),
     listWidgetIds: convertToAsync(() => allocations.get().map(({ widgetId }) => widgetId)),
     deleteWidgetId: convertToAsync(widgetId => {

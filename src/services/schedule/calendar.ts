@@ -25,5 +25,6 @@ export interface CalendarService {
   deleteEvent: (id: string) => Promise<void>;
   /** Shows the occurrence in the calendar app. Rejects when there is none. */
   openEvent: (event: CalendarEvent) => Promise<void>;
+  /** Emits only after the first `listEvents`. */
   onChange: Subscribe;
 }
