@@ -165,6 +165,23 @@ test('reads OpenDocument lists, footnotes, deletions and repeated cells @viewer'
   expect(await viewer.readText()).toBe('\t\t50 %\n\t\t50 %');
 });
 
+test('shows a flat OpenDocument file with its styles, picture and formula @viewer', async ({ viewer, page }) => {
+  const picture = PNG.sync.write(new PNG({ width: 3, height: 2 })).toString('base64');
+  const namespaces = ['office', 'style', 'text', 'draw', 'fo', 'svg'].map(prefix => `xmlns:${prefix}="urn:${prefix}"`);
+  const createFrame = content =>
+    `<draw:frame text:anchor-type="as-char" svg:width="2cm" svg:height="1cm">${content}</draw:frame>`;
+  const xml = `<?xml version="1.0"?>\n<office:document ${namespaces.join(' ')} office:mimetype="application/vnd.oasis.opendocument.text">
+    <office:styles><style:style style:name="Red" style:family="paragraph"><style:text-properties fo:color="#ff0000"/></style:style></office:styles>
+    <office:body><office:text><text:p text:style-name="Red">Año nuevo</text:p><text:p>
+      ${createFrame(`<draw:image><office:binary-data>\n ${picture}\n</office:binary-data></draw:image>`)}
+      ${createFrame('<draw:object><math xmlns="http://www.w3.org/1998/Math/MathML"><mi>π</mi></math></draw:object>')}
+    </text:p></office:text></office:body></office:document>`;
+  await loadFile(viewer, 'carta.fodt', xml);
+  await expect(page.getByText('Año nuevo', { exact: true })).toHaveCSS('color', 'rgb(255, 0, 0)');
+  await expect(page.locator('.page img')).toHaveJSProperty('naturalWidth', 3);
+  await expect(page.locator('.page math')).toHaveText('π');
+});
+
 test('reports a truncated or mislabelled file of each format @viewer', async ({ viewer }) => {
   for (const name of [
     'Rental.pdf',

@@ -4,6 +4,9 @@ import { DocumentError } from '../errors';
 import type { DocumentSource } from '../types';
 import type { Archive } from './archive';
 
+const FLAT_ODF_PATTERN = /^(?:<\?xml[^>]*>)?\s*<office:document\s/;
+const FLAT_ODF_HEADER_BYTES = 256;
+
 function assertSizeAllowed(byteCount: number): void {
   if (byteCount > MAX_DOCUMENT_BYTES)
     throw new DocumentError('tooLarge', `size ${byteCount} exceeds ${MAX_DOCUMENT_BYTES} bytes`);
@@ -45,5 +48,7 @@ export async function loadSource(request: OpenRequest): Promise<DocumentSource> 
     assertSizeAllowed(archive.getSize(entryPath));
     source = createSource({ bytes: await archive.readBytes(entryPath), fileName: entryPath, locale });
   }
-  return source;
+  if (!FLAT_ODF_PATTERN.test(new TextDecoder().decode(source.bytes.subarray(0, FLAT_ODF_HEADER_BYTES)))) return source;
+  const { packageFlatDocument } = await import('../odf/flatDocument');
+  return createSource({ ...source, bytes: await packageFlatDocument(source.bytes) });
 }
