@@ -294,6 +294,10 @@ body {
     background: #000;
   }
 
+  audio::-webkit-media-controls-enclosure {
+    background: var(--card);
+  }
+
   audio,
   p {
     width: min(100% - 48px, 420px);

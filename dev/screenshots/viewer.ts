@@ -1,10 +1,13 @@
 import type { FrameLocator } from '@playwright/test';
 import { STORAGE_ROOT } from '../fakes/files/fileTree';
 import { createSampleBytes } from '../samples/documents';
+import { createZip } from '../samples/documents/zip';
 import type { PhoneDriver } from '../web/phoneDriver';
 import type { Scenario } from './scenario';
 
 export const AGREEMENT_PATH = 'Documents/Rental agreement - Maple Street.pdf';
+
+const LONG_FILE_STEM = 'Contrato_de_arrendamiento_de_vivienda_2027-01-08_versión_definitiva (copia firmada) (2)';
 
 const PATHS_BY_FORMAT = {
   pdf: AGREEMENT_PATH,
@@ -59,6 +62,7 @@ export const viewerScenarios: Scenario[] = [
     await driver.page.keyboard.insertText('landlord');
     await driver.page.getByTestId('find-status').filter({ hasText: '1' }).waitFor();
   }),
+  createAgreementScenario('reading-view', driver => driver.pressButton(driver.getTranslator('viewer')('readingView'))),
   createAgreementScenario('text-size', async driver => {
     await driver.pressButton(driver.getTranslator('viewer')('readingView'));
     await driver.pressButton(driver.getTranslator('viewer')('textSize'));
@@ -87,6 +91,14 @@ export const viewerScenarios: Scenario[] = [
     },
   },
   {
+    name: 'viewer-menu',
+    async prepareScreen(driver) {
+      await shareFile(driver, `${LONG_FILE_STEM}.zip`, await createZip({ [`${LONG_FILE_STEM}.txt`]: 'Firmado' }));
+      await driver.page.getByTestId('document-shown').waitFor();
+      await driver.pressButton(driver.getTranslator('common')('moreOptions'));
+    },
+  },
+  {
     name: 'viewer-oversized',
     async prepareScreen(driver) {
       await driver.page.evaluate(() => window.phone.documents.shareFile({ name: 'Concert.mp4', size: 200_000_000 }));
@@ -96,7 +108,7 @@ export const viewerScenarios: Scenario[] = [
   {
     name: 'viewer-damaged',
     async prepareScreen(driver) {
-      await shareFile(driver, 'Minutes.docx', 'PK\x03\x04');
+      await shareFile(driver, `${LONG_FILE_STEM}.docx`, 'PK\x03\x04');
       await driver.page.getByText(driver.getTranslator('viewer')('failure.title')).waitFor();
     },
   },

@@ -7,7 +7,7 @@ import type { HostMessage, OpenRequest, PageMessage, PageMessageOfType, PageRequ
 import { getChromiumLaunchOptions } from './chromium';
 import { createViewerRouter } from './viewerRoutes';
 
-const MESSAGE_TIMEOUT_MS = 120_000;
+const MESSAGE_TIMEOUT_MS = 600_000;
 
 /** An absolute path, or a name with content. */
 export type ViewerFile = string | { name: string; content: string | Uint8Array };

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { LoadingState } from '../../components/States';
 import { getDocumentName, importSharedContent, inspectDocument, type ViewerFailure } from '../../store/documents/sagas';
 import { readerBinding, type DocumentLocator } from '../../store/documents/slice';
+import { DocumentTitle } from './components/DocumentTitle';
 import { FailureState } from './components/FailureState';
 import { useSagaResult } from './hooks/useSagaResult';
 import { DocumentReader } from './sections/DocumentReader';
@@ -25,7 +26,7 @@ function DocumentAttempt({ locator, request, onRetry }: DocumentProps & { onRetr
     return <DocumentReader locator={locator} size={inspection.size} request={request} onFailure={setPageFailure} />;
   const failure = inspection?.failure ?? pageFailure;
   return (
-    <Screen title={getDocumentName(locator)} isScrollable>
+    <Screen title={<DocumentTitle name={getDocumentName(locator)} />} isScrollable>
       {failure ? <FailureState failure={failure} file={locator} onRetry={onRetry} /> : <LoadingState />}
     </Screen>
   );
@@ -55,7 +56,7 @@ export function SharedDocumentScreen(): ReactElement {
   // After any other failure, Nimbo may have no access that it can pass on.
   const file = outcome?.failure === 'tooLarge' && 'uri' in content ? content : undefined;
   return (
-    <Screen title={t('sharedFile')} isScrollable>
+    <Screen title={<DocumentTitle name={t('sharedFile')} />} isScrollable>
       {outcome ? <FailureState failure={outcome.failure} file={file} /> : <LoadingState />}
     </Screen>
   );

@@ -21,7 +21,7 @@ const LIMITS = {
 const WEB_VIEW_STORE_URL = 'market://details?id=com.google.android.webview';
 const TRANSIENT_FAILURES: ViewerFailure[] = ['crashed', 'outdatedWebView', 'permissionDenied', 'unreadable'];
 /** The file is intact, so another app may open it. */
-const VIEWER_LIMIT_FAILURES: ViewerFailure[] = ['encrypted', 'expandsTooLarge', 'tooLarge', 'unsupported'];
+const VIEWER_LIMIT_FAILURES: ViewerFailure[] = ['crashed', 'encrypted', 'expandsTooLarge', 'tooLarge', 'unsupported'];
 
 interface FailureStateProps {
   failure: ViewerFailure;

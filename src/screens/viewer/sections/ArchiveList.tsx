@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Folder from 'lucide-react-native/icons/folder';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { ArchiveEntry } from '../../../../contracts/viewer';
 import { FileIcon } from '../../../components/FileIcon';
 import { useAppNavigation } from '../../../components/hooks/useAppNavigation';
@@ -12,6 +11,7 @@ import { ListRow, SectionHeading } from '../../../components/List';
 import { EmptyState } from '../../../components/States';
 import { listArchiveDirectory } from '../../../domain/archiveListing';
 import type { DocumentLocator } from '../../../store/documents/slice';
+import { CardRow } from '../components/CardRow';
 
 /** Browses a ZIP file. An entry is inflated only when it is tapped, and only in memory. */
 export function ArchiveList({ locator, entries }: { locator: DocumentLocator; entries: ArchiveEntry[] }): ReactElement {
@@ -46,9 +46,7 @@ export function ArchiveList({ locator, entries }: { locator: DocumentLocator; en
       }
       ListHeaderComponentStyle={{ paddingBottom: 8 }}
       renderItem={({ item: { name, size, fileCount }, index }) => (
-        <View
-          className={`border-separator bg-card ${index === 0 ? 'rounded-t-card' : 'border-t'} ${index === items.length - 1 ? 'rounded-b-card' : ''}`}
-        >
+        <CardRow index={index} rowCount={items.length}>
           {name.endsWith('/') ? (
             <ListRow
               icon={Folder}
@@ -65,7 +63,7 @@ export function ArchiveList({ locator, entries }: { locator: DocumentLocator; en
               onPress={() => openEntry(name)}
             />
           )}
-        </View>
+        </CardRow>
       )}
     />
   );

@@ -7,17 +7,16 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { IconButton } from '../../../components/Button';
-import { FileIcon } from '../../../components/FileIcon';
 import { useTranslator } from '../../../components/hooks/useLocalization';
 import { useRuntime } from '../../../components/hooks/useRuntime';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { ActionSheet } from '../../../components/overlays/Sheet';
 import { Screen } from '../../../components/Screen';
 import { LoadingState } from '../../../components/States';
-import { Text } from '../../../components/Text';
 import { getDocumentName, openOtherApp, pickAndOpenDocument, type ViewerFailure } from '../../../store/documents/sagas';
 import { documentClosed, documentOpened, type DocumentLocator } from '../../../store/documents/slice';
 import { openFileInOtherApp, shareFiles } from '../../../store/fileManager/sagas';
+import { DocumentTitle } from '../components/DocumentTitle';
 import { FindBar } from '../components/FindBar';
 import { PasswordForm } from '../components/PasswordForm';
 import { PositionIndicator } from '../components/PositionIndicator';
@@ -58,14 +57,7 @@ export function DocumentReader({ locator, size, request, onFailure }: DocumentRe
 
   return (
     <Screen
-      title={
-        <View testID={isShown ? 'document-shown' : undefined} className="flex-row items-center gap-2.5">
-          <FileIcon fileName={name} size={28} />
-          <Text role="heading" weight="semibold" numberOfLines={2} className="flex-1">
-            {name}
-          </Text>
-        </View>
-      }
+      title={<DocumentTitle name={name} testID={isShown ? 'document-shown' : undefined} />}
       headerActions={
         <>
           {hasText && <IconButton icon={Search} label={t('find.label')} onPress={() => setIsFinding(!isFinding)} />}

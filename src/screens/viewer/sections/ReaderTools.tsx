@@ -39,7 +39,8 @@ function ToolButton({ icon, label, tone = 'foreground', onPress }: ToolButtonPro
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className="min-h-12 min-w-12 shrink grow items-center gap-1 self-stretch px-0.5 pt-1.5 active:opacity-60"
+      // A label of one word cannot wrap, so its button keeps its width.
+      className={`min-h-12 min-w-12 grow items-center gap-1 self-stretch px-0.5 pt-1.5 active:opacity-60 ${label.includes(' ') ? 'shrink' : 'shrink-0'}`}
     >
       <Icon icon={icon} color={tone} />
       <Text variant="caption" weight="medium" tone={tone} numberOfLines={2} className="text-center">

@@ -9,7 +9,7 @@ export const viewer: typeof english = {
   contents: 'Índice',
   sheets: 'Hojas',
   readingView: 'Modo lectura',
-  pageView: 'Ver páginas',
+  pageView: 'Páginas',
   textSize: 'Tamaño de letra',
   smallerText: 'Letra más pequeña',
   largerText: 'Letra más grande',
