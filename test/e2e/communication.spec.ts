@@ -67,6 +67,20 @@ test('reads and summarizes another app, and finds no snapshot after 11 minutes @
   await expect(page.getByTestId('external-screen')).toBeHidden();
 });
 
+test('a listening view in a background window does not cut off a reply', async ({ driver, page }) => {
+  await driver.startApp();
+  await driver.pressButton('Talk to Nimbo');
+  await expect(page.getByTestId('live-transcript')).toBeVisible();
+  await openAssistantOverArticle(driver);
+  await expect(page.getByTestId('voice-screen')).toHaveCount(2);
+  await page.evaluate(() => {
+    window.phone.speechSynthesizer.speakText = () => new Promise(() => {});
+  });
+  await driver.speakPhrase('set a timer for 5 minutes');
+  await expect(page.getByTestId('voice-screen')).toHaveCount(1);
+  await expect(page.getByText('Tap the orb to stop')).toBeVisible();
+});
+
 test('replies to a message and edits a new one, in Spanish', async ({ driver, page }) => {
   await driver.startApp({ setup: 'sample', language: 'es' });
   await driver.submitText('¿Tengo mensajes de mi hermana?');
