@@ -11,9 +11,9 @@ const VIDEO_SIZE = { width: 450, height: 800 };
 
 /** A camera that sees a drawn scene. It writes JPEG photos, and WebM video since not every browser encodes H.264. */
 export function createCameraView({ cameraFault, device, fileSystem }: FakePhone): ComponentType<CameraViewProps> {
-  async function writeCapture(blob: Blob | null, extension: string): Promise<string> {
+  async function writeCapture(blob: Blob | null, directoryPath: string, extension: string): Promise<string> {
     if (!blob?.size || cameraFault.get() === 'captureFails') throw new Error('the capture has no valid data');
-    const path = `${fileSystem.getDirectories().appCache}/${createId()}.${extension}`;
+    const path = `${directoryPath}/${createId()}.${extension}`;
     fileSystem.addFiles([{ path, content: new Uint8Array(await blob.arrayBuffer()) }]);
     return path;
   }
@@ -40,9 +40,10 @@ export function createCameraView({ cameraFault, device, fileSystem }: FakePhone)
       focusAt: point => device.logCall('camera.focusAt', point),
       async takePhoto() {
         device.logCall('camera.takePhoto', { position, flashMode, zoom });
-        return writeCapture(await new Promise(resolve => canvas.current!.toBlob(resolve, 'image/jpeg', 0.9)), 'jpg');
+        const photo = await new Promise<Blob | null>(resolve => canvas.current!.toBlob(resolve, 'image/jpeg', 0.9));
+        return writeCapture(photo, fileSystem.getDirectories().appCache, 'jpg');
       },
-      async recordVideo(stopSignal) {
+      async recordVideo({ directoryPath, stopSignal }) {
         device.logCall('camera.recordVideo', { position, flashMode, recordsAudio });
         const recorder = new MediaRecorder(canvas.current!.captureStream(), { mimeType: 'video/webm;codecs=vp8' });
         const startTime = performance.now();
@@ -54,7 +55,7 @@ export function createCameraView({ cameraFault, device, fileSystem }: FakePhone)
         recorder.start();
         const { data } = await new Promise<BlobEvent>(resolve => (recorder.ondataavailable = resolve));
         clearInterval(intervalId);
-        return writeCapture(data, 'webm');
+        return writeCapture(data, directoryPath, 'webm');
       },
     }));
 

@@ -9,8 +9,11 @@ import {
   type CameraRef,
 } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../services/storage/camera';
+import { throwFileError } from '../files/fileErrors';
 import { NativeScreenWake } from '../specs/NativeScreenWake';
 import { recordToFile } from './recording';
+
+const INTERRUPTION_TIMEOUT_MS = 5000;
 
 /** CameraX rejects a focus, zoom or torch request that a newer request or the end of the session supersedes. */
 function ignoreRejection(request: Promise<void> | undefined): void {
@@ -35,6 +38,7 @@ export function CameraView({
   const videoOutput = useVideoOutput({ enableAudio: recordsAudio });
   /** Increases when the session is configured or started, either of which resets the zoom and the torch. */
   const [sessionRevision, setSessionRevision] = useState(0);
+  const [isInterrupted, setIsInterrupted] = useState(false);
   const isVideo = mode === 'video';
   const hasFlash = (isVideo ? device?.hasTorch : device?.hasFlash) ?? false;
   const isTorchOn = isVideo && flashMode === 'on';
@@ -51,6 +55,16 @@ export function CameraView({
   }, []);
 
   useEffect(() => {
+    if (!isActive || !isInterrupted) return;
+    // The library reports a camera that another app uses as an interruption, never as an error.
+    const timeoutId = setTimeout(
+      () => reportError(new Error(`the camera was interrupted for ${INTERRUPTION_TIMEOUT_MS} ms`)),
+      INTERRUPTION_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [isActive, isInterrupted]);
+
+  useEffect(() => {
     if (!isActive || !isVideo) return;
     // The display timeout would pause the activity and end a recording.
     NativeScreenWake.setKeepScreenOn(true);
@@ -64,10 +78,11 @@ export function CameraView({
   }, [hasFlash, isTorchOn, sessionRevision]);
 
   useImperativeHandle(ref, () => ({
-    takePhoto: async () =>
-      (await photoOutput.capturePhotoToFile({ flashMode: hasFlash ? flashMode : 'off' }, {})).filePath,
-    recordVideo: async (stopSignal, maxFileSize) =>
-      recordToFile(await videoOutput.createRecorder({ maxFileSize }), stopSignal),
+    takePhoto: () =>
+      photoOutput
+        .capturePhotoToFile({ flashMode: hasFlash ? flashMode : 'off' }, {})
+        .then(photo => photo.filePath, throwFileError),
+    recordVideo: options => recordToFile(videoOutput, options),
     focusAt: point => ignoreRejection(camera.current?.focusTo(point)),
   }));
 
@@ -82,7 +97,12 @@ export function CameraView({
       outputs={[isVideo ? videoOutput : photoOutput]}
       isActive={isActive}
       onError={onError}
-      onStarted={() => setSessionRevision(revision => revision + 1)}
+      // Each failed attempt to reopen the camera also ends an interruption, so only `onStarted` clears it.
+      onInterruptionStarted={() => setIsInterrupted(true)}
+      onStarted={() => {
+        setIsInterrupted(false);
+        setSessionRevision(revision => revision + 1);
+      }}
       onConfigured={() => {
         setSessionRevision(revision => revision + 1);
         const canFlip = devices.back !== undefined && devices.front !== undefined;

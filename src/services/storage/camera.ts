@@ -11,11 +11,18 @@ export interface CameraCapabilities {
   maxZoom: number;
 }
 
+export interface RecordingOptions {
+  /** Created if it is missing. */
+  directoryPath: string;
+  maxByteCount: number;
+  stopSignal: AbortSignal;
+}
+
 export interface CameraHandle {
-  /** Resolves to the path of a JPEG file in the cache. */
+  /** Resolves to the path of a JPEG file in the cache, or rejects with a `FileError`. */
   takePhoto: () => Promise<string>;
-  /** Records until `stopSignal` is aborted or the system ends the recording. Resolves to the path of a cache file. */
-  recordVideo: (stopSignal: AbortSignal, maxByteCount: number) => Promise<string>;
+  /** Records until `stopSignal` is aborted or the system ends the recording, and resolves to the file's path. */
+  recordVideo: (options: RecordingOptions) => Promise<string>;
   /** `point` is in dp from the view's top left corner. */
   focusAt: (point: { x: number; y: number }) => void;
 }
@@ -32,6 +39,6 @@ export interface CameraViewProps {
   isActive: boolean;
   /** Called whenever a newly configured camera can capture. */
   onReady: (capabilities: CameraCapabilities) => void;
-  /** There is no camera, or it cannot be opened. */
+  /** There is no camera, it cannot be opened, or another app keeps it. */
   onError: (error: Error) => void;
 }

@@ -1,5 +1,6 @@
 import { KNOWN_DIRECTORIES } from '../../../dev/fakes/files/fileSystem';
 import { startStorageApp } from '../../../test/support/storageApp';
+import { flushPromises } from '../../../test/support/testApp';
 import { publishPendingCaptures, recordVideo, saveCapture } from './sagas';
 import { selectCaptures, selectUnsavedCaptureCount } from './slice';
 
@@ -37,6 +38,25 @@ it('keeps photos on a full disk and publishes each once when there is room', asy
   expect(await app.readTree()).toEqual(EXPECTED_TREE);
   expect(await app.readTree(appFiles)).toEqual({});
   expect(app.select(selectUnsavedCaptureCount)).toBe(0);
+});
+
+it('publishes a recording that an earlier process left, but not one in progress', async () => {
+  const app = await startStorageApp({
+    [`${appFiles}/recordings/interrupted.mp4`]: 'frames',
+    [`${appFiles}/recordings/empty.mp4`]: '',
+  });
+  const camera = {
+    recordVideo({ directoryPath }) {
+      app.fileSystem.addFiles([{ path: `${directoryPath}/current.mp4`, content: 'first frame' }]);
+      return new Promise(() => undefined);
+    },
+  };
+  await app.runSaga(publishPendingCaptures);
+  app.runtime.runSaga(recordVideo, camera, new AbortController().signal);
+  await flushPromises();
+  await app.runSaga(publishPendingCaptures);
+  expect(await app.readTree()).toEqual({ 'DCIM/Camera/VID_20270310_142000.mp4': 'frames' });
+  expect(await app.readTree(appFiles)).toEqual({ 'recordings/current.mp4': 'first frame' });
 });
 
 it('does not start a recording on a full disk', async () => {

@@ -5,7 +5,6 @@ import { persistValue } from '../persistence/bindings';
 
 export const PAGE_FILTERS = ['original', 'contrast', 'monochrome'] as const;
 
-/** Android's PDF writer holds every page's bitmap in memory. */
 export const MAX_PAGE_COUNT = 20;
 
 const MAX_CAPTURE_COUNT = 30;
@@ -29,9 +28,16 @@ interface CameraState {
   /** Private files that are being copied to shared storage, and those whose copy failed. */
   publishingPaths: string[];
   failedPaths: string[];
+  hasRecoveredRecordings: boolean;
 }
 
-const initialState: CameraState = { pages: [], captures: [], publishingPaths: [], failedPaths: [] };
+const initialState: CameraState = {
+  pages: [],
+  captures: [],
+  publishingPaths: [],
+  failedPaths: [],
+  hasRecoveredRecordings: false,
+};
 
 export const cameraSlice = createSlice({
   name: 'camera',
@@ -60,6 +66,9 @@ export const cameraSlice = createSlice({
       state.publishingPaths = state.publishingPaths.filter(candidate => candidate !== payload.path);
       if (payload.hasFailed) state.failedPaths.push(payload.path);
     },
+    recordingRecoveryStarted(state) {
+      state.hasRecoveredRecordings = true;
+    },
     captureAdded(state, { payload }: PayloadAction<DirectoryEntry>) {
       state.captures = [payload, ...state.captures].slice(0, MAX_CAPTURE_COUNT);
     },
@@ -71,27 +80,33 @@ export const cameraSlice = createSlice({
     selectScanPages: state => state.pages,
     selectCaptures: state => state.captures,
     selectPublishingPaths: state => state.publishingPaths,
+    selectHasRecoveredRecordings: state => state.hasRecoveredRecordings,
     selectUnsavedCaptureCount: state => state.failedPaths.length,
   },
 });
 
 export const {
-  pagesReplaced,
   pageAdded,
   pageChanged,
   pageMovedEarlier,
   pagesRemoved,
   publishingStarted,
   publishingEnded,
+  recordingRecoveryStarted,
   captureAdded,
   captureRemoved,
 } = cameraSlice.actions;
-export const { selectScanPages, selectCaptures, selectPublishingPaths, selectUnsavedCaptureCount } =
-  cameraSlice.selectors;
+export const {
+  selectScanPages,
+  selectCaptures,
+  selectPublishingPaths,
+  selectHasRecoveredRecordings,
+  selectUnsavedCaptureCount,
+} = cameraSlice.selectors;
 
 export const scanBinding = persistValue({
   name: 'scanPages',
   schema: z.array(scanPageSchema),
   select: selectScanPages,
-  restore: pagesReplaced,
+  restore: cameraSlice.actions.pagesReplaced,
 });
