@@ -2,13 +2,14 @@ import { LANGUAGES, type Language } from '../../contracts/language';
 import { loadGrammars } from '../../src/assistant/understanding/matchCommands';
 import { buildGrammarIndex } from '../../src/nlu/grammar/grammarIndex';
 import { LEXICONS } from '../../src/nlu/lexicon';
-import { listCurrencyTriggers } from '../../src/nlu/slots/conversion/currency';
+import { listCurrencyPrefixes, listCurrencyTriggers } from '../../src/nlu/slots/conversion/currency';
 import { listUnitTriggers } from '../../src/nlu/slots/conversion/quantity';
 import { listDateTimeFirstWords, listDateTimeTriggers } from '../../src/nlu/slots/dateTime';
 
 function buildTriggerWords(language: Language): Record<string, string> {
   return {
     currency: listCurrencyTriggers(language).join(' '),
+    currencyPrefix: listCurrencyPrefixes(language).join(' '),
     dateTime: listDateTimeTriggers(language).join(' '),
     dateTimeStart: listDateTimeFirstWords(language).join(' '),
     unit: listUnitTriggers(language).join(' '),

@@ -34,7 +34,10 @@ function findReachableSpans(
 ): Span[] {
   const { chart } = costs;
   const spans: Span[] = [];
-  for (let startIndex = 0, tokenCount = chart.tokens.length; startIndex < tokenCount; startIndex++) {
+  let startIndex = hypotheses[0]!.endIndex;
+  for (let index = 1; index < hypotheses.length; index++)
+    startIndex = Math.min(startIndex, hypotheses[index]!.endIndex);
+  for (const tokenCount = chart.tokens.length; startIndex < tokenCount; startIndex++) {
     if (!canStartAt(chart, trie, startFeatures, startIndex)) continue;
     let isReachable = false;
     let isPending = false;

@@ -10,16 +10,20 @@ export interface Definitions {
   getSlotType: (name: string) => SlotType;
 }
 
+/** What remains to be matched. */
 interface Continuation {
-  node: PatternNode;
+  /** Both are `null` at the end of the pattern. */
+  node: PatternNode | null;
   next: Continuation | null;
+  /** The nodes whose only item has this continuation. The alternatives of a choice share them. */
+  targets: TrieNode[];
 }
 
 /** One way to reach a trie node: what it has scored and assigned, and what remains to be matched. */
 interface Item {
   score: number;
   constants: readonly Capture[];
-  next: Continuation | null;
+  next: Continuation;
 }
 
 interface SlotEdge extends Pick<SlotType, 'filter' | 'parse'> {
@@ -37,8 +41,9 @@ interface OtherEdges {
 type WordEdges = Map<GrammarSymbol, TrieNode>;
 
 export interface TrieNode {
-  /** `null` once `expandNode` has computed the other fields from them. */
-  items: Item[] | null;
+  items: readonly Item[];
+  /** Whether `expandNode` has computed the other fields from `items`. */
+  isExpanded: boolean;
   words: WordEdges | null;
   otherEdges: OtherEdges | null;
   /** The best item that is complete. */
@@ -59,12 +64,31 @@ export interface Trie {
   spans: readonly Span[];
 }
 
-function createNode(item: Item): TrieNode {
-  return { items: [item], words: null, otherEdges: null, accepted: null };
+function createNode(items: readonly Item[]): TrieNode {
+  return { items, isExpanded: false, words: null, otherEdges: null, accepted: null };
 }
 
 function createRoot(node: PatternNode): TrieNode {
-  return createNode({ score: 0, constants: NO_CAPTURES, next: { node, next: null } });
+  const end = { node: null, next: null, targets: [] };
+  return createNode([{ score: 0, constants: NO_CAPTURES, next: { node, next: end, targets: [] } }]);
+}
+
+/** Returns a node with the items of `target`, if there is one, and an item of the other arguments. */
+function addItem(
+  target: TrieNode | undefined,
+  score: number,
+  constants: readonly Capture[],
+  next: Continuation,
+): TrieNode {
+  if (target) return createNode([...target.items, { score, constants, next }]);
+  const { targets } = next;
+  for (let index = 0; index < targets.length; index++) {
+    const item = targets[index]!.items[0]!;
+    if (item.score === score && item.constants === constants) return targets[index]!;
+  }
+  const node = createNode([{ score, constants, next }]);
+  next.targets = [...targets, node];
+  return node;
 }
 
 function getOtherEdges(node: TrieNode): OtherEdges {
@@ -73,7 +97,7 @@ function getOtherEdges(node: TrieNode): OtherEdges {
 
 function continueItem(definitions: Definitions, source: TrieNode, item: Item): void {
   const { score, next } = item;
-  if (next) addEdges(definitions, source, next.node, score, item.constants, next.next);
+  if (next.node) addEdges(definitions, source, next.node, score, item.constants, next.next!);
   else if (!source.accepted || score > source.accepted.score) source.accepted = item;
 }
 
@@ -84,22 +108,20 @@ function addEdges(
   node: PatternNode,
   score: number,
   constants: readonly Capture[],
-  next: Continuation | null,
+  next: Continuation,
 ): void {
   switch (node.type) {
     case 'word': {
       const symbol = definitions.vocabulary.getSymbol(node.symbol);
-      const item = { score: score + symbol.score, constants, next };
       const words = (source.words ??= new Map() as WordEdges);
-      const target = words.get(symbol);
-      if (target) target.items!.push(item);
-      else words.set(symbol, createNode(item));
+      words.set(symbol, addItem(words.get(symbol), score + symbol.score, constants, next));
       return;
     }
     case 'sequence': {
       const { children } = node;
       let rest = next;
-      for (let index = children.length - 1; index > 0; index--) rest = { node: children[index]!, next: rest };
+      for (let index = children.length - 1; index > 0; index--)
+        rest = { node: children[index]!, next: rest, targets: [] };
       return addEdges(definitions, source, children[0]!, score, constants, rest);
     }
     case 'choice': {
@@ -120,21 +142,15 @@ function addEdges(
       const slotType = definitions.getSlotType(node.typeName);
       const { slots } = getOtherEdges(source);
       const edge = slots.find(slot => slot.slotName === slotName && slot.slotType === slotType);
-      if (edge) edge.target.items!.push({ score, constants, next });
-      else
-        slots.push({
-          slotName,
-          slotType,
-          filter: slotType.filter,
-          parse: slotType.parse,
-          target: createNode({ score, constants, next }),
-        });
+      const target = addItem(edge?.target, score, constants, next);
+      if (edge) edge.target = target;
+      else slots.push({ slotName, slotType, filter: slotType.filter, parse: slotType.parse, target });
       return;
     }
     case 'exclusion':
       getOtherEdges(source).guards.push({
         excluded: createRoot(node.child),
-        target: createNode({ score, constants, next }),
+        target: addItem(undefined, score, constants, next),
       });
       return;
     case 'constant':
@@ -147,9 +163,9 @@ function addEdges(
 }
 
 export function expandNode(definitions: Definitions, node: TrieNode): void {
-  const items = node.items!;
+  const { items } = node;
   for (let index = 0; index < items.length; index++) continueItem(definitions, node, items[index]!);
-  node.items = null;
+  node.isExpanded = true;
 }
 
 function collectFirstEdges(
@@ -158,7 +174,7 @@ function collectFirstEdges(
   wordMaps: WordEdges[],
   firstFilters: SlotFilter[],
 ): void {
-  expandNode(definitions, node);
+  if (!node.isExpanded) expandNode(definitions, node);
   const { words, otherEdges } = node;
   if (words) wordMaps.push(words);
   if (!otherEdges) return;

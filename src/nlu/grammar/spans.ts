@@ -18,7 +18,7 @@ function followTrie(
   captures: readonly Capture[],
   spans: Span[] | null,
 ): boolean {
-  if (node.items !== null) expandNode(chart.grammar, node);
+  if (node.isExpanded === false) expandNode(chart.grammar, node);
   const { accepted, words } = node;
   if (accepted !== null) {
     if (spans === null) return true;

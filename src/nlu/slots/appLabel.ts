@@ -33,6 +33,7 @@ export function parseAppLabel(
 }
 
 export function mayContainAppLabel(tokens: readonly Token[], { appLabels }: MatchContext): boolean {
-  const index = getLabelIndex(appLabels);
-  return tokens.some(token => index.has(token.text));
+  const labelIndex = getLabelIndex(appLabels);
+  for (let index = 0; index < tokens.length; index++) if (labelIndex.has(tokens[index]!.text)) return true;
+  return false;
 }

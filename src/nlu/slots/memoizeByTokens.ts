@@ -1,4 +1,4 @@
-import type { ParseContext, SlotMatch, SlotParser, Token } from '../types';
+import type { ParseContext, SlotMatch, Token } from '../types';
 
 /** Shares a value between consecutive calls with the same `tokens` and `context` objects, as in one match. */
 export function memoizeByTokens<Value, Context = ParseContext>(
@@ -18,8 +18,10 @@ export function memoizeByTokens<Value, Context = ParseContext>(
 }
 
 /** Calls `parse` once for each start index of a token array. Callers must not modify the matches. */
-export function memoizeParser<Value>(parse: SlotParser<Value>): SlotParser<Value> {
-  const getMatches = memoizeByTokens(tokens => new Array<SlotMatch<Value> | null>(tokens.length));
+export function memoizeParser<Match extends SlotMatch<unknown>>(
+  parse: (tokens: readonly Token[], startIndex: number, context: ParseContext) => Match | null,
+): typeof parse {
+  const getMatches = memoizeByTokens(tokens => new Array<Match | null>(tokens.length));
   return (tokens, startIndex, context) => {
     const matches = getMatches(tokens, context);
     const match = matches[startIndex];

@@ -22,6 +22,14 @@ export function insertPhrase<Value>(table: PhraseTable<Value>, phrase: string): 
   return node;
 }
 
+/** Returns the longest word of each phrase, never a period. `previousWord` is that of the path to `table`. */
+export function listLongestWords(table: PhraseTable<unknown>, previousWord = ''): string[] {
+  if (table.value !== undefined) return [previousWord];
+  return [...table.children!].flatMap(([word, child]) =>
+    listLongestWords(child, word.length >= previousWord.length && word !== '.' ? word : previousWord),
+  );
+}
+
 /** Returns the value of the longest phrase at `startIndex`. */
 export function matchPhrase<Value>(
   table: PhraseTable<Value>,
@@ -29,7 +37,7 @@ export function matchPhrase<Value>(
   startIndex: number,
 ): SlotMatch<Value> | null {
   let match: SlotMatch<Value> | null = null;
-  let node = table.children?.get(getTokenText(tokens, startIndex));
+  let node = table.children?.get(tokens[startIndex]?.text ?? '');
   for (let endIndex = startIndex + 1; node; endIndex += 1) {
     if (node.value !== undefined) match = { value: node.value, endIndex };
     node = node.children?.get(getTokenText(tokens, endIndex));

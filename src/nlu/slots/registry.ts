@@ -4,7 +4,7 @@ import type { Precondition, SlotFilter, SlotType, SlotTypes } from '../grammar/t
 import type { MatchContext, SlotParser } from '../types';
 import { createAddedTimesParser } from './addedTimes';
 import { memoizeByTokens } from './memoizeByTokens';
-import { FEATURES, NO_FILTER } from './wordFeatures';
+import { CURRENCY_START_FEATURES, FEATURES, NO_FILTER } from './wordFeatures';
 
 type Parser = SlotType['parse'];
 
@@ -35,10 +35,10 @@ const { any, currency, dateTime, dateTimeStart, durationWord, letter, number, nu
 const FILTERS = {
   appLabel: createFilter(any, any, mayContainAppLabel),
   calculation: createFilter(operand, any),
-  currency: createFilter(currency, currency | letter, containsCurrency),
+  currency: createFilter(currency, CURRENCY_START_FEATURES, containsCurrency),
   dateTime: createFilter(dateTime | number | timeUnit, dateTimeStart | numberWord | durationWord),
   duration: createFilter(timeUnit, numberWord | durationWord),
-  money: createFilter(currency, currency | letter | numberWord, containsCurrency),
+  money: createFilter(currency, CURRENCY_START_FEATURES | numberWord, containsCurrency),
   number: createFilter(number, numberWord),
   phoneNumber: createFilter(number, any),
   quantity: createFilter(unit, unit | numberWord | letter, containsUnit),

@@ -26,13 +26,17 @@ export const FEATURES = {
   dateTime: 1 << 8,
   dateTimeStart: 1 << 9,
   currency: 1 << 10,
-  unit: 1 << 11,
-  letter: 1 << 12,
+  currencyPrefix: 1 << 11,
+  unit: 1 << 12,
+  letter: 1 << 13,
 };
 
 export const ALL_FEATURES = 2 ** Object.keys(FEATURES).length - 1;
 
 export const NO_FILTER: SlotFilter = { features: FEATURES.any, startFeatures: FEATURES.any, precondition: null };
+
+/** The first word of a currency's name, symbol or code has one of these. */
+export const CURRENCY_START_FEATURES = FEATURES.currency | FEATURES.currencyPrefix | FEATURES.letter;
 
 /** Reads the generated lists, so that no parser is loaded. */
 const getListedFeatures = memoizeByLanguage(language => {
@@ -48,12 +52,17 @@ function isLetter({ kind, text }: Token): boolean {
   return text.length === 1 && kind === 'word';
 }
 
+/** Returns the features that need no lexicon. */
+export function getSpellingFeatures(token: Token, language: Language): number {
+  return (getListedFeatures(language).get(token.text) ?? 0) | (isLetter(token) ? FEATURES.letter : 0);
+}
+
 export function getWordFeatures(token: Token, language: Language): number {
   const { kind, text } = token;
   const numberLexicon = getNumberLexicon(language);
   const numberWord = numberLexicon.get(text);
   const durationWord = getDurationLexicon(language).get(text);
-  let features = FEATURES.any | (getListedFeatures(language).get(text) ?? 0);
+  let features = FEATURES.any | getSpellingFeatures(token, language);
   if (kind === 'number') features |= FEATURES.number | FEATURES.numberWord;
   if (numberWord) {
     const { cardinal, ordinal, scale, denominator, role, homophone } = numberWord;
@@ -63,8 +72,16 @@ export function getWordFeatures(token: Token, language: Language): number {
   if (durationWord) features |= FEATURES.durationWord | (durationWord.unit ? FEATURES.timeUnit : 0);
   if (isHomophoneCue(text)) features |= FEATURES.homophoneCue;
   if (isOperand(token, numberLexicon)) features |= FEATURES.operand;
-  if (isLetter(token)) features |= FEATURES.letter;
   return features;
+}
+
+function maySpellCurrencyCode(tokens: readonly Token[]): boolean {
+  let letterCount = 0;
+  for (let index = tokens.length; index-- > 0 && letterCount < CURRENCY_CODE_LENGTH;) {
+    if (tokens[index]!.text.length > 1) letterCount = 0;
+    else if (isLetter(tokens[index]!)) letterCount++;
+  }
+  return letterCount === CURRENCY_CODE_LENGTH;
 }
 
 /** Adds to `wordFeatures`, the union over `tokens`, the features that depend on several words or on `context`. */
@@ -73,7 +90,6 @@ export function getUtteranceFeatures(tokens: readonly Token[], context: MatchCon
   const mayHaveHomophone = features & FEATURES.homophoneCue && features & FEATURES.homophone;
   if (mayHaveHomophone && !(features & FEATURES.number) && containsHomophone(tokens, context))
     features |= FEATURES.number;
-  if (features & FEATURES.letter && tokens.filter(isLetter).length >= CURRENCY_CODE_LENGTH)
-    features |= FEATURES.currency;
+  if (features & FEATURES.letter && maySpellCurrencyCode(tokens)) features |= FEATURES.currency;
   return features;
 }

@@ -2,7 +2,13 @@ import { createNumber, createOperation, type Expression } from '../../../domain/
 import type { PatternNode } from '../../grammar/types';
 import type { ParseContext, SlotMatch, Token } from '../../types';
 import { BUILDERS } from './builders';
-import { getCompiledSyntax, type CompiledRule, type CompiledSyntax, type RuleIndex } from './compileSyntax';
+import {
+  getCompiledSyntax,
+  type CompiledClass,
+  type CompiledRule,
+  type CompiledSyntax,
+  type RuleIndex,
+} from './compileSyntax';
 import { parseList } from './list';
 import { LITERAL_PARSERS, parseLiteral, parseSuperscript } from './literals';
 import { listSymbols } from './symbols';
@@ -31,9 +37,16 @@ const NO_OPERANDS: readonly Expression[] = [];
 
 export class ParseLimitError extends Error {}
 
-type Continuation = (state: MatchState) => MatchState[];
+type Continuation = (state: MatchState) => readonly MatchState[];
+
+const NO_STATES: readonly MatchState[] = [];
 
 const acceptState: Continuation = state => [state];
+
+function joinStates(first: readonly MatchState[], second: readonly MatchState[]): readonly MatchState[] {
+  if (first.length === 0) return second;
+  return second.length === 0 ? first : [...first, ...second];
+}
 
 function captureOperands(
   state: MatchState,
@@ -68,7 +81,9 @@ export class ExpressionParser {
 
   /** Returns the end index of the longest match of a class at `startIndex`, or `null`. */
   matchClass(name: string, startIndex: number): number | null {
-    const states = this.matchNode({ type: 'class', name }, { endIndex: startIndex, a: NO_OPERANDS, b: NO_OPERANDS });
+    const compiledClass = this.syntax.getClass(name);
+    if (!this.canStartClass(compiledClass, startIndex)) return null;
+    const states = this.matchNode(compiledClass.node, { endIndex: startIndex, a: NO_OPERANDS, b: NO_OPERANDS });
     return states.length > 0 ? Math.max(...states.map(state => state.endIndex)) : null;
   }
 
@@ -109,6 +124,12 @@ export class ExpressionParser {
 
   private getSymbols(index: number): string[] {
     return (this.symbolCache[index] ??= listSymbols(this.tokens, index, this.context));
+  }
+
+  private canStartClass({ firstSymbols, isOptional }: CompiledClass, startIndex: number): boolean {
+    const symbols = this.getSymbols(startIndex);
+    for (let index = 0; index < symbols.length; index++) if (firstSymbols.has(symbols[index]!)) return true;
+    return isOptional;
   }
 
   private truncateAt(limitIndex: number): ExpressionParser {
@@ -165,14 +186,15 @@ export class ExpressionParser {
     minPrecedence: number,
   ): ExpressionMatch | null {
     let best: (ExpressionMatch & { rule: CompiledRule }) | null = null;
-    for (const symbol of this.getSymbols(startIndex)) {
-      for (const rule of ruleIndex.get(symbol) ?? []) {
-        if (rule.precedence < minPrecedence) continue;
-        for (const { endIndex, a, b } of this.matchNode(rule.node, {
-          endIndex: startIndex,
-          a: leftOperands,
-          b: NO_OPERANDS,
-        })) {
+    const symbols = this.getSymbols(startIndex);
+    const initialState = { endIndex: startIndex, a: leftOperands, b: NO_OPERANDS };
+    for (let symbolIndex = 0; symbolIndex < symbols.length; symbolIndex++) {
+      const rules = ruleIndex.get(symbols[symbolIndex]!) ?? [];
+      for (let index = 0; index < rules.length; index++) {
+        const rule = rules[index]!;
+        const states = rule.precedence < minPrecedence ? NO_STATES : this.matchNode(rule.node, initialState);
+        if (states.length === 0) continue;
+        for (const { endIndex, a, b } of states) {
           if (best && (endIndex - best.endIndex || best.rule.order - rule.order) <= 0) continue;
           const value = rule.build(...a, ...b);
           if (value) best = { value, endIndex, rule };
@@ -183,32 +205,44 @@ export class ExpressionParser {
   }
 
   /** Matches `node` at the end of `state`, and returns the results of `matchRest` for every match. */
-  private matchNode(node: PatternNode, state: MatchState, matchRest: Continuation = acceptState): MatchState[] {
+  private matchNode(
+    node: PatternNode,
+    state: MatchState,
+    matchRest: Continuation = acceptState,
+  ): readonly MatchState[] {
     switch (node.type) {
       case 'word':
         return this.getSymbols(state.endIndex).includes(node.symbol)
           ? matchRest({ endIndex: state.endIndex + 1, a: state.a, b: state.b })
-          : [];
+          : NO_STATES;
       case 'class': {
-        const { node: classNode, firstSymbols, isOptional } = this.syntax.getClass(node.name);
-        const canMatch = isOptional || this.getSymbols(state.endIndex).some(symbol => firstSymbols.has(symbol));
-        return canMatch ? this.matchNode(classNode, state, matchRest) : [];
+        const compiledClass = this.syntax.getClass(node.name);
+        return this.canStartClass(compiledClass, state.endIndex)
+          ? this.matchNode(compiledClass.node, state, matchRest)
+          : NO_STATES;
       }
       case 'sequence':
         return this.matchSequence(node.children, 0, state, matchRest);
       case 'choice': {
-        const states: MatchState[] = [];
-        for (const child of node.children) states.push(...this.matchNode(child, state, matchRest));
+        const { children } = node;
+        const symbols = this.getSymbols(state.endIndex);
+        let states = NO_STATES;
+        for (let index = 0; index < children.length; index++) {
+          const child = children[index]!;
+          const firstNode = child.type === 'sequence' ? child.children[0]! : child;
+          if (firstNode.type !== 'word' || symbols.includes(firstNode.symbol))
+            states = joinStates(states, this.matchNode(child, state, matchRest));
+        }
         return states;
       }
       case 'group':
         return this.matchNode(node.child, state, matchRest);
       case 'optional':
-        return this.matchNode(node.child, state, matchRest).concat(matchRest(state));
+        return joinStates(this.matchNode(node.child, state, matchRest), matchRest(state));
       case 'exclusion':
-        return this.matchNode(node.child, state).length > 0 ? [] : matchRest(state);
+        return this.matchNode(node.child, state).length > 0 ? NO_STATES : matchRest(state);
       case 'inclusion':
-        return this.matchNode(node.child, state).length > 0 ? matchRest(state) : [];
+        return this.matchNode(node.child, state).length > 0 ? matchRest(state) : NO_STATES;
       case 'constant':
         return matchRest(
           captureOperands(state, node.slotName, { value: createNumber(String(node.value)), endIndex: state.endIndex }),
@@ -216,7 +250,7 @@ export class ExpressionParser {
       case 'slot':
         return this.matchCapture(node.slotName, node.typeName, state, matchRest);
       default:
-        return [];
+        return NO_STATES;
     }
   }
 
@@ -225,14 +259,21 @@ export class ExpressionParser {
     nodeIndex: number,
     state: MatchState,
     matchRest: Continuation,
-  ): MatchState[] {
-    const node = nodes[nodeIndex];
-    return node
-      ? this.matchNode(node, state, nextState => this.matchSequence(nodes, nodeIndex + 1, nextState, matchRest))
-      : matchRest(state);
+  ): readonly MatchState[] {
+    const isLast = nodeIndex === nodes.length - 1;
+    return this.matchNode(
+      nodes[nodeIndex]!,
+      state,
+      isLast ? matchRest : nextState => this.matchSequence(nodes, nodeIndex + 1, nextState, matchRest),
+    );
   }
 
-  private matchCapture(name: string, typeName: string, state: MatchState, matchRest: Continuation): MatchState[] {
+  private matchCapture(
+    name: string,
+    typeName: string,
+    state: MatchState,
+    matchRest: Continuation,
+  ): readonly MatchState[] {
     const match = this.parseCapture(typeName, state.endIndex);
     if (!match) return [];
     let states = matchRest(captureOperands(state, name, match));

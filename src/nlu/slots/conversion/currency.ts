@@ -4,7 +4,8 @@ import { foldText } from '../../../domain/text';
 import { getTokenText } from '../../tokenizer';
 import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
 import { memoizeByLanguage } from '../number/lexicon';
-import { insertPhrase, matchPhrase, type PhraseTable } from '../phraseTable';
+import { insertPhrase, listLongestWords, matchPhrase, type PhraseTable } from '../phraseTable';
+import { CURRENCY_START_FEATURES, getSpellingFeatures } from '../wordFeatures';
 
 const ALIASES: Record<Language, Record<string, string>> = {
   en: {
@@ -80,7 +81,7 @@ function matchSpelledCode(
 ): SlotMatch<Currency[]> | null {
   let code = '';
   let endIndex = startIndex;
-  while (code.length < 3 && tokens[endIndex]?.kind === 'word' && getTokenText(tokens, endIndex).length === 1) {
+  while (code.length < 3 && tokens[endIndex]?.text.length === 1 && tokens[endIndex]!.kind === 'word') {
     code += getTokenText(tokens, endIndex);
     endIndex += getTokenText(tokens, endIndex + 1) === '.' ? 2 : 1;
   }
@@ -95,6 +96,9 @@ function isCurrencyPosition(tokens: readonly Token[], index: number): boolean {
 
 /** Parses a currency to its ISO code. A shared noun or symbol ("peso", "$") prefers the currency of `context.region`. */
 export const readCurrency: SlotParser<string> = (tokens, startIndex, context) => {
+  const token = tokens[startIndex];
+  // Returning here leaves the table unbuilt for a calculation without money.
+  if (!token || !(getSpellingFeatures(token, context.language) & CURRENCY_START_FEATURES)) return null;
   const table = getCurrencyTable(context.language);
   const match = matchPhrase(table, tokens, startIndex) ?? matchSpelledCode(table, tokens, startIndex);
   if (!match) return null;
@@ -105,9 +109,15 @@ export const readCurrency: SlotParser<string> = (tokens, startIndex, context) =>
   return currency ? { value: currency.code, endIndex: match.endIndex } : null;
 };
 
-/** Returns the first token of every spelling. A code that is spelled out letter by letter has none of them. */
+/** Returns a token of every spelling. A code that is spelled out letter by letter has none of them. */
 export function listCurrencyTriggers(language: Language): string[] {
-  return [...getCurrencyTable(language).children!.keys()];
+  return [...new Set(listLongestWords(getCurrencyTable(language)))];
+}
+
+/** Returns the first tokens of the spellings, unless they are triggers. */
+export function listCurrencyPrefixes(language: Language): string[] {
+  const triggers = listCurrencyTriggers(language);
+  return [...getCurrencyTable(language).children!.keys()].filter(word => !triggers.includes(word));
 }
 
 export function containsCurrency(tokens: readonly Token[], context: ParseContext): boolean {

@@ -115,10 +115,12 @@ function resolveUnitBound(fields: Fields): Fields {
 
 function buildDay(phraseFields: Fields, region: string): DayParts | undefined {
   const fields = resolveUnitBound(phraseFields);
-  const keys = DAY_KEYS.filter(key => fields[key] !== undefined);
-  if (keys.length === 0) return undefined;
-  const day: DayParts = Object.fromEntries(keys.map(key => [key, fields[key]]));
-  return day.holiday ? { ...day, holidayRegion: region } : day;
+  let day: Record<string, unknown> | undefined;
+  for (let index = 0; index < DAY_KEYS.length; index++) {
+    const key = DAY_KEYS[index]!;
+    if (fields[key] !== undefined) (day ??= {})[key] = fields[key];
+  }
+  return day?.holiday ? { ...day, holidayRegion: region } : day;
 }
 
 function buildOffset({ span, spanRole }: Fields): TimeSpan | undefined {

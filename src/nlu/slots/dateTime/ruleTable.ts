@@ -40,7 +40,7 @@ export function parseElement(text: string): Element {
     isRequired: !isOptional && modifier !== '!' && modifier !== '^',
     modifier,
     symbolName: match[2],
-    phrases: match[4]?.split('|').map(phrase => phrase.split('_')) ?? [],
+    phrases: match[4]?.split('|').map(phrase => (phrase.includes('_') ? phrase.split('_') : [phrase])) ?? [],
   };
 }
 

@@ -32,7 +32,7 @@ function createTerminal<Value>(
 }
 
 /** Reads a digit token on its own, since "May 5 930" holds no thousands group. */
-const parseCount = memoizeParser<number>((tokens, startIndex, context) => {
+const parseCount = memoizeParser((tokens, startIndex, context) => {
   const token = tokens[startIndex];
   if (token?.kind !== 'number') return parseInteger(tokens, startIndex, context);
   return COUNT_PATTERN.test(token.text) ? { value: Number(token.text), endIndex: startIndex + 1 } : null;

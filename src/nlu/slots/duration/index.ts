@@ -114,7 +114,7 @@ function sumTerms(terms: readonly Term[]): TimeSpan {
   return { months: Math.trunc(months), days: Math.trunc(days), seconds: Math.round(seconds * 1000) / 1000 };
 }
 
-const parseTerms = memoizeParser<TimeSpan>((tokens, startIndex, context) => {
+const parseTerms = memoizeParser((tokens, startIndex, context) => {
   const source = { tokens, context, lexicon: getDurationLexicon(context.language) };
   let term = readTerm(source, startIndex) ?? readImpliedTerm(source, startIndex);
   if (!term) return null;

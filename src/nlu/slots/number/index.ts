@@ -1,5 +1,6 @@
 import { getTokenText, isAttachedToken } from '../../tokenizer';
-import type { ParseContext, SlotMatch, SlotParser, Token } from '../../types';
+import type { SlotMatch, SlotParser, Token } from '../../types';
+import { memoizeParser } from '../memoizeByTokens';
 import { readCardinal, skipHyphen } from './cardinal';
 import { readDenominator } from './fraction';
 import { readNumeral, type NumeralMatch } from './numeral';
@@ -8,10 +9,10 @@ import { createNumberSource, getNumberWord } from './source';
 const ORDINAL_SUFFIX_PATTERN = /^(?:st|nd|rd|th|[ºª°oa]|e?r[oa]?|[dtmvn][oa])$/;
 
 /** Parses an unsigned number, and keeps the terms of a fraction. */
-export function parseNumeral(tokens: readonly Token[], startIndex: number, context: ParseContext): NumeralMatch | null {
+export const parseNumeral = memoizeParser((tokens, startIndex, context): NumeralMatch | null => {
   const source = createNumberSource(tokens, startIndex, context);
   return source && readNumeral(source, startIndex);
-}
+});
 
 /** Parses a signed number in digits, words or both to a decimal string. A lone "a" is not a number. */
 export const parseNumber: SlotParser<string> = (tokens, startIndex, context) => {
@@ -20,7 +21,7 @@ export const parseNumber: SlotParser<string> = (tokens, startIndex, context) => 
   const isNegative = getNumberWord(source, startIndex).role === 'sign';
   // The hyphen of "5-10" or "covid-19" is not a sign.
   if (isNegative && isAttachedToken(tokens, startIndex) && tokens[startIndex - 1]?.kind !== 'symbol') return null;
-  const numeral = readNumeral(source, isNegative ? startIndex + 1 : startIndex);
+  const numeral = parseNumeral(tokens, isNegative ? startIndex + 1 : startIndex, context);
   if (!numeral) return null;
   return {
     value: isNegative && numeral.value !== '0' ? `-${numeral.value}` : numeral.value,
