@@ -171,3 +171,13 @@ test('explains bad files with Share, and survives a renderer crash @viewer', asy
   await driver.pressButton('Try again');
   await expect(getDocumentFrame(driver).getByText('Still here')).toBeVisible();
 });
+
+test('says that it installs no apps, and offers only Share for an installer @viewer', async ({ driver, page }) => {
+  await driver.startApp({ setup: 'sample' });
+  await page.evaluate(() => window.phone.fileSystem.addFiles([{ path: 'Download/Solitaire.apk', size: 200_000_000 }]));
+  await driver.speakPhrase('open the solitaire installer');
+  await expect(page.getByText('Nimbo doesn’t install apps')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open with another app' })).toHaveCount(0);
+  await driver.pressButton('Share');
+  expect(await driver.listCalls('system.shareFiles')).toEqual([[expect.stringContaining('Solitaire.apk')]]);
+});

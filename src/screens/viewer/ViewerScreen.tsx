@@ -54,7 +54,8 @@ export function SharedDocumentScreen(): ReactElement {
   const outcome = useSagaResult(importSharedContent, content);
   if (outcome && !outcome.failure) return <Document locator={outcome} />;
   // After any other failure, Nimbo may have no access that it can pass on.
-  const file = outcome?.failure === 'tooLarge' && 'uri' in content ? content : undefined;
+  const hasAccess = outcome?.failure === 'tooLarge' || outcome?.failure === 'installer';
+  const file = hasAccess && 'uri' in content ? content : undefined;
   return (
     <Screen title={<DocumentTitle name={t('sharedFile')} />} isScrollable>
       {outcome ? <FailureState failure={outcome.failure} file={file} /> : <LoadingState />}

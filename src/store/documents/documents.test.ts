@@ -21,6 +21,15 @@ test('refuses a file before the page loads it', async () => {
   expect(await inspectFile(1)).toEqual({ failure: 'outdatedWebView' });
 });
 
+test('recognizes an installer of any size by its extension or its MIME type', async () => {
+  const { phone, runSaga } = await startTestApp();
+  const path = `${phone.fileSystem.getDirectories().appCache}/game.XAPK`;
+  phone.fileSystem.addFiles([{ path, size: 2 * MAX_DOCUMENT_BYTES }]);
+  expect(await runSaga(inspectDocument, path)).toEqual({ failure: 'installer' });
+  const mimeType = 'application/vnd.android.package-archive';
+  expect(await runSaga(importSharedContent, { uri: 'content://mail/1', mimeType })).toEqual({ failure: 'installer' });
+});
+
 test('saves shared text as a file and reports a revoked URI', async () => {
   const { phone, runSaga } = await startTestApp();
   const { path } = await runSaga(importSharedContent, { text: 'Llego a las 9' });

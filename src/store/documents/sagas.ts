@@ -1,6 +1,7 @@
 import { call, put, type SagaGenerator } from 'typed-redux-saga';
 import type { DocumentFailure } from '../../../contracts/viewer';
 import { MAX_DOCUMENT_BYTES, MIN_WEB_VIEW_VERSION } from '../../../contracts/viewerLimits';
+import { getFileCategory } from '../../domain/files/categories';
 import { getFileName } from '../../domain/files/paths';
 import { createId } from '../../domain/ids';
 import type { SharedDocument } from '../../services/viewer';
@@ -10,11 +11,13 @@ import { getTranslator } from '../settings/localization';
 import { toastShown } from '../toasts/slice';
 import type { DocumentLocator } from './slice';
 
+const INSTALLER_MIME_TYPE = 'application/vnd.android.package-archive';
+
 /** What another app has sent: a file, or text without one. */
 export type SharedContent = SharedDocument | { text: string };
 
 export type ViewerFailure =
-  DocumentFailure | 'crashed' | 'notFound' | 'outdatedWebView' | 'permissionDenied' | 'unreadable';
+  DocumentFailure | 'crashed' | 'installer' | 'notFound' | 'outdatedWebView' | 'permissionDenied' | 'unreadable';
 
 export type Outcome<Value> = (Value & { failure?: undefined }) | { failure: ViewerFailure };
 
@@ -35,6 +38,7 @@ export function* inspectDocument(path: string): SagaGenerator<Outcome<{ size: nu
   try {
     const { size, isDirectory } = yield* call(fileSystem.stat, path);
     if (isDirectory) return { failure: 'notFound' };
+    if (getFileCategory(path) === 'installer') return { failure: 'installer' };
     if (size === 0) return { failure: 'empty' };
     if (size > MAX_DOCUMENT_BYTES) return { failure: 'tooLarge' };
     return documents.getWebViewVersion() < MIN_WEB_VIEW_VERSION ? { failure: 'outdatedWebView' } : { size };
@@ -58,6 +62,7 @@ export function* importSharedContent(content: SharedContent): SagaGenerator<Outc
   const { documents } = yield* getServices();
   try {
     if ('text' in content) return { path: yield* saveSharedText(content.text) };
+    if (content.mimeType === INSTALLER_MIME_TYPE) return { failure: 'installer' };
     return { path: yield* call(documents.importDocument, content.uri, MAX_DOCUMENT_BYTES), mimeType: content.mimeType };
   } catch (error) {
     return yield* classifyError('import a document', error);

@@ -79,6 +79,7 @@ export const viewer = {
     empty: 'The file is empty.',
     encrypted: 'It’s protected in a way that Nimbo can’t unlock. Share it with the app that made it.',
     expandsTooLarge: 'Unpacked, it takes up more than {{expandedLimit}} MB, which is the most that Nimbo opens.',
+    installer: 'Nimbo doesn’t install apps. To install this one, open it from your phone’s own Files app.',
     notFound: 'It was moved or deleted.',
     outdatedWebView: 'The viewer needs Android System WebView {{version}} or later. Update it and try again.',
     permissionDenied: 'Nimbo needs access to your files to open it.',

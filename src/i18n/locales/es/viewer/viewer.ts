@@ -81,6 +81,7 @@ export const viewer: typeof english = {
     empty: 'El archivo está vacío.',
     encrypted: 'Tiene una protección que Nimbo no puede abrir. Compártelo con la app que lo creó.',
     expandsTooLarge: 'Descomprimido ocupa más de {{expandedLimit}} MB, que es el máximo que abre Nimbo.',
+    installer: 'Nimbo no instala apps. Para instalar esta, ábrela desde la app Archivos que trae tu teléfono.',
     notFound: 'Se ha movido o eliminado.',
     outdatedWebView:
       'El visor necesita Android System WebView {{version}} o posterior. Actualízalo e inténtalo de nuevo.',
