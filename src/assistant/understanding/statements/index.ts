@@ -1,5 +1,7 @@
 import type { Language } from '../../../../contracts/language';
 import { NO_INTENT, type Lemmatizer } from '../../../nlu/grammar/types';
+import { memoizeByWord } from '../../../nlu/memoizeByWord';
+import { memoizeByLanguage } from '../../../nlu/slots/number/lexicon';
 import { tokenizeText } from '../../../nlu/tokenizer';
 import { STATEMENT_LOADERS } from '../registry';
 
@@ -8,9 +10,18 @@ const DECLARATIVE_INTENT_PATTERN = /^(?:clock|currency|dialog|math|media|unit|we
 /** Intents that a question never expresses. */
 const IMPERATIVE_INTENT_PATTERN = /^(?:alarm|app|calendar|contact|flashlight|message|note|reminder|timer)\.(?!query)/;
 const SCHEDULE_INTENT_PATTERN = /^(?:alarm|calendar)\.query/;
-const POSSESSIVE_PATTERN = /\b(?:my|mis?)\b/i;
+const POSSESSIVE_PATTERN = /\b(?:my|mis?)\b/;
 /** Only its accent tells "me llamó Ana" from the introduction "me llamo Ana". */
-const RECEIVED_CALL_PATTERN = /^(?:\S+ )?me llamó/i;
+const RECEIVED_CALL_PATTERN = /^(?:\S+ )?me llamó/;
+
+const getPatterns = memoizeByLanguage(language => STATEMENT_LOADERS[language]());
+
+const classifyIntent = memoizeByWord(intent => ({
+  isDeclarative: DECLARATIVE_INTENT_PATTERN.test(intent),
+  isImperative: IMPERATIVE_INTENT_PATTERN.test(intent),
+  isQuery: intent.endsWith('.query'),
+  isScheduleQuery: SCHEDULE_INTENT_PATTERN.test(intent),
+}));
 
 /** Excludes words that are no verb, such as "café", and the imperative of vos of a verb in -er: "poné". */
 function endsWithSpanishPreterite(opening: string, findLemmas: Lemmatizer): boolean {
@@ -18,20 +29,21 @@ function endsWithSpanishPreterite(opening: string, findLemmas: Lemmatizer): bool
   return findLemmas(tokens, tokens.length - 1).some(lemma => /[ai]r$/.test(lemma));
 }
 
-/** Returns the opening words that make `text`, which the grammar matched as `intent`, a statement or general question. */
+/** Returns the opening words that make the lowercase `text`, matched as `intent`, a statement or general question. */
 function findOpening(text: string, intent: string, language: Language, findLemmas: Lemmatizer): string | undefined {
-  if (DECLARATIVE_INTENT_PATTERN.test(intent)) return undefined;
+  const { isDeclarative, isImperative, isQuery, isScheduleQuery } = classifyIntent(intent);
+  if (isDeclarative) return undefined;
   if (intent === 'memory.save') return RECEIVED_CALL_PATTERN.exec(text)?.[0];
-  const { advice, evaluation, question, remark, report } = STATEMENT_LOADERS[language]();
-  const asksAboutOwnSchedule = SCHEDULE_INTENT_PATTERN.test(intent) && POSSESSIVE_PATTERN.test(text);
+  const { advice, evaluation, question, remark, report } = getPatterns(language);
+  const asksAboutOwnSchedule = isScheduleQuery && POSSESSIVE_PATTERN.test(text);
   const adviceOpening = intent === NO_INTENT || asksAboutOwnSchedule ? undefined : advice.exec(text)?.[0];
   if (adviceOpening !== undefined || intent === 'message.read') return adviceOpening;
   if (intent !== NO_INTENT && evaluation.test(text)) return text;
   // Spanish asks in the word order of a statement: "ya creé el recordatorio".
-  if (intent.endsWith('.query')) return text.includes('?') ? undefined : remark.exec(text)?.[0];
+  if (isQuery) return text.includes('?') ? undefined : remark.exec(text)?.[0];
   const reportOpening = report.exec(text)?.[0];
   if (reportOpening && (language === 'en' || endsWithSpanishPreterite(reportOpening, findLemmas))) return reportOpening;
-  return (remark.exec(text) ?? (IMPERATIVE_INTENT_PATTERN.test(intent) ? question.exec(text) : null))?.[0];
+  return (remark.exec(text) ?? (isImperative ? question.exec(text) : null))?.[0];
 }
 
 /**
@@ -45,12 +57,13 @@ export function removeStatement(
   findLemmas: Lemmatizer,
 ): string | null {
   const text = source.normalize();
-  const opening = findOpening(text, intent, language, findLemmas);
+  const lowercaseText = text.toLowerCase();
+  const opening = findOpening(lowercaseText, intent, language, findLemmas);
   if (opening === undefined) return null;
-  if (opening === text) return '';
+  if (opening === lowercaseText) return '';
   // `laterRequest` looks behind at the opening's last word.
   const remainder = text.slice(opening.lastIndexOf(' ') + 1);
-  const requestOffset = remainder.search(STATEMENT_LOADERS[language]().laterRequest);
+  const requestOffset = remainder.search(getPatterns(language).laterRequest);
   if (requestOffset >= 0) return remainder.slice(requestOffset);
   return intent !== NO_INTENT && remainder.includes(',') ? remainder.slice(remainder.indexOf(',') + 1).trim() : '';
 }

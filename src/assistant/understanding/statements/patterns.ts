@@ -15,10 +15,11 @@ export interface StatementPatterns {
 }
 
 /** Compiles `source` to match up to the end of a word. A line break and its indentation are ignored. */
-export function compilePattern(source: string): RegExp {
-  return new RegExp(`${source.replace(/\n */g, '')}(?![a-zà-ü])`, 'i');
+export function compilePattern(source: string, flags = 'i'): RegExp {
+  return new RegExp(`${source.replace(/\n */g, '')}(?![a-zà-ü])`, flags);
 }
 
+/** The pattern matches lowercase text, because a case-insensitive one is several times slower to compile. */
 export function compileOpening(...alternatives: string[]): RegExp {
-  return compilePattern(`^[¿¡]?(?:${alternatives.join('|')})`);
+  return compilePattern(`^[¿¡]?(?:${alternatives.join('|')})`, '');
 }
