@@ -16,6 +16,7 @@ import { selectToast } from '../toasts/slice';
 import { setWorkProfilePaused } from '../workProfile/sagas';
 import { selectIsWorkProfilePaused } from '../workProfile/slice';
 import { addAppToHome, deleteHomePage, openStoredApp, removeHomeItem } from './sagas';
+import { releaseShortcuts } from './shortcutRelease';
 import { appearanceChanged, itemRemoved, selectHomeItems, selectHomeLayout } from './slice';
 
 const MAIL = createInstalledApp('org.example.mail', 'Mail');
@@ -144,6 +145,14 @@ test('a removed shortcut is unpinned unless the removal is undone', async () => 
   expect(app.listCalls('shortcuts.setShortcutPinned')).toEqual([
     { appId: MAIL.id, shortcutId: 'drafts', isPinned: false },
   ]);
+});
+
+test('a shortcut that cannot be unpinned does not keep the others pinned', async () => {
+  const app = await startTestApp();
+  jest.spyOn(app.phone.shortcuts, 'setShortcutPinned').mockRejectedValueOnce(new Error('the profile is paused'));
+  const items = ['inbox', 'drafts'].map(shortcutId => ({ type: 'shortcut', ref: MAIL.id, shortcutId }));
+  await Promise.all([app.runSaga(releaseShortcuts, items), advanceClock(app, 60_000)]);
+  expect(app.phone.shortcuts.setShortcutPinned).toHaveBeenLastCalledWith(MAIL.id, 'drafts', false);
 });
 
 test('the dock suggestion adds the default apps in order', async () => {

@@ -13,9 +13,14 @@ export function* isShortcutOnHome(appId: string, shortcutId: string): SagaGenera
 export function* releaseShortcuts(removedItems: HomeItem[]): SagaGenerator<void> {
   const shortcutItems = removedItems.filter(item => item.type === 'shortcut');
   if (shortcutItems.length === 0) return;
-  const { shortcuts } = yield* getServices();
+  const { logger, shortcuts } = yield* getServices();
   yield* waitForTimeout(2 * TOAST_DURATION_MS);
   for (const { ref, shortcutId } of shortcutItems) {
-    if (!(yield* isShortcutOnHome(ref, shortcutId))) yield* call(shortcuts.setShortcutPinned, ref, shortcutId, false);
+    if (yield* isShortcutOnHome(ref, shortcutId)) continue;
+    try {
+      yield* call(shortcuts.setShortcutPinned, ref, shortcutId, false);
+    } catch (error) {
+      logger.logError('unpin a shortcut', error);
+    }
   }
 }
