@@ -46,7 +46,7 @@ export const assistant: typeof english = {
   card: {
     onDevice: 'En este teléfono',
     aiAnswer: 'Respuesta de IA',
-    inaccuracyNote: 'Las respuestas de IA pueden ser inexactas.',
+    inaccuracyNote: 'La IA puede equivocarse.',
     confirmed: 'Confirmado',
     cancelled: 'Cancelado',
     undone: 'Deshecho',
