@@ -129,7 +129,7 @@ test('the camera takes photos and videos that open in the viewer @tools', async 
   await page.evaluate(() => window.phone.cameraFault.set('none'));
 
   await driver.pressButton('Flash off');
-  await page.getByRole('checkbox', { name: '2.0×' }).click();
+  await page.getByRole('checkbox', { name: '2×' }).click();
   await page.getByTestId('camera-preview').click({ position: { x: 100, y: 150 } });
   await expect.poll(() => driver.listCalls('camera.focusAt')).toEqual([{ x: 100, y: 150 }]);
   await driver.pressButton('Take photo');
