@@ -4,6 +4,7 @@ import type { MatchContext } from '../../src/nlu/types';
 /** English and Spanish text by slot type, by `name:type` or, for a free-text slot, by slot name. */
 const SAMPLE_VALUES: Record<string, [english: string, spanish: string]> = {
   addedHours: ['and 8', 'y 8'],
+  addedItems: ['rice', 'arroz'],
   addedTimes: ['and at 8', 'y a las 8'],
   appLabel: ['Maps', 'Mapas'],
   body: ['running late', 'llego tarde'],

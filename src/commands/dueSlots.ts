@@ -16,8 +16,14 @@ export interface ChangeSlots {
   previousDateTime?: DateTimeParts;
   /** Selects the item of the last reply: "make it 8". */
   isFollowUp?: boolean;
+  /** "15 minutes earlier": the distance from the item's time, and its direction. */
+  shiftSeconds?: number;
+  sign?: 1 | -1;
 }
 
-export function addDueAt<IntentSlots extends DueSlots>(slots: IntentSlots, { now }: ParseContext): IntentSlots {
-  return { ...slots, dueAt: (slots.dateTime && resolveDueAt(slots.dateTime, now)) ?? undefined };
+export function addDueAt<IntentSlots extends DueSlots>(
+  slots: IntentSlots,
+  { now }: Pick<ParseContext, 'now'>,
+): IntentSlots {
+  return { ...slots, dueAt: (slots.dateTime && resolveDueAt(slots.dateTime, now, { avoidsNight: true })) ?? undefined };
 }

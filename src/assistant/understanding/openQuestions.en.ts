@@ -47,6 +47,7 @@ export const grammar: Grammar = {
         '^ (book|reserve) ([a|an|me a] (table|flight|hotel|room|ticket|taxi|cab|ride|car)) * +4',
         '^ (how (do|does) !(i|you|my|it)) * (work|~affect|form) * +5',
         '* (difference between) * +2',
+        '* (events that (occurred|happened|took place)) * +3',
         '^ ((make|prepare|fix) (dinner|lunch|breakfast) !(with|reservation|plans)|<occasion> with <food>) * +2',
         `^ (translate|how ((do|would|can) (you|i|they)|to) (say|spell|pronounce)|<whatIs> the [{word}] word for
           |(spanish|french|german|italian) for) * +10`,

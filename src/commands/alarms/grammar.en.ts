@@ -6,13 +6,14 @@ const SELECTION = '<all> | <position> | <existing> | <named> | {dateTime} | repe
 
 export const grammar: Grammar = {
   classes: {
-    alarm: '(alarm [clock]|alarms {all=true}|wake up (call|alarm|time)|wakeup (call|alarm)) +2.5',
+    alarm: '(alarm [clock]|alarms {all=true}|(wake up|wakeup) (call|alarm|time) {isWakeUp=true}) +2.5',
     wakeMe: `(wake (me|us) [up]|(get|help) me [get|wake] up|awaken me|be (woken [up]|awakened)
       |need waking [up]) {isWakeUp=true} | (get me out of bed|don't let me sleep (past|after) {dateTime:timeAnswer})
       {isWakeUp=true}`,
     alarmTime: `!!(morning|afternoon|evening|night|weekend) {dateTime:timeAnswer}|weekday {isWeekdays=true}
       |!one {dateTime:timeAnswer} !!alarm`,
     change: '(change|move|reschedule|update|edit|modify|adjust|switch|shift) {isChange=true}',
+    shift: '[by|for] {shiftSeconds:duration} (later|(earlier|sooner) {sign=-1})',
     snooze: '(~snooze|snoozed|doze) +3',
   },
   rules: [
@@ -30,6 +31,7 @@ export const grammar: Grammar = {
         '^ ((have|let) !(i|you|me)) <alarm> (<ring>|<wakeMe>|set) {name:phrase} +1.5',
         '^ <alarm> ((needs to|should|must) be set)',
         '... (with an <alarm>) $ +1',
+        '^ <notifyMe> _ (with an <alarm>) $ +4',
         '(turn|switch) {name:name} <alarm> ([back] on)',
         '<create> {name:name} (alert|clock|buzzer) _ {dateTime} $',
         '^ ({dateTime} alarm) $ +2.5',
@@ -50,6 +52,10 @@ export const grammar: Grammar = {
       patterns: [
         `(<change>|(reset|push [back]) {isChange=true}) [{previousDateTime:timeAnswer}] {name:name} <alarm>
           [(from|at|for) {previousDateTime:hour}] ((to|for|until) {dateTime:timeAnswer}) +3`,
+        `^ ((<change>|make|set|put|push) !(a|an|another)) [{previousDateTime:timeAnswer}] {name:name} <alarm> <shift>
+          {isChange=true} $ +2`,
+        `^ ((push|move) (my|the) !<alarm>) [{previousDateTime:timeAnswer}] {name:name} <alarm>
+          (back [by] {shiftSeconds:duration}) {isChange=true} $`,
       ],
     },
     createCorrectionRule('alarm.set', 'en', buildAlarmSetSlots),
@@ -82,7 +88,8 @@ export const grammar: Grammar = {
         '... <alarm> ... <snooze> ...',
         '(<stop>|sleep|repeat) <alarm> ((for|in) [another] {durationSeconds:duration}) +1',
         '^ (sleep|nap|give me) ([for] (another|<beforeMore>) {durationSeconds:duration}) $',
-        '^ (let me sleep [a (bit|little)] (longer|more)) $',
+        '^ (let me sleep [a (bit|little)] (longer|more)|a few more minutes) $',
+        '^ (remind me again in {durationSeconds:duration}) $ +6',
         '^ add {durationSeconds:duration} to <alarm> +1',
         'reset <alarm> (for (<beforeMore>|another) {durationSeconds:duration}) $ +6',
         '^ (let me (sleep|rest)|(ring|wake me [up]|go off) again) [in|for] [another] {durationSeconds:duration} +3',
@@ -102,7 +109,8 @@ export const grammar: Grammar = {
           |<delete>|stop|cancelled|canceled|deleted|removed|silenced|turned off|disabled|gone|<unneeded>) $`,
         `^ (i|my|the|that|this) * <alarm> ... ((<delete>|<stop> {isStop=true}) (it|them)
           |(turn (it|them) off|make it stop) {isStop=true}) $ +1.5`,
-        "^ (no [more]|don't (ring|sound) (the|my)) _ <alarm> $ +1",
+        "^ (no [more]|enough with the|don't (ring|sound) (the|my)) _ <alarm> $ +1",
+        "^ (make sure|ensure) <alarm> ((doesn't|does not|won't) <ring>) $ +2",
         "^ ((don't|do not|no need to) wake me [up]) $ +2",
       ],
     },

@@ -55,9 +55,9 @@ test.each(['stop', 'stop the alarm', 'cancel the alarm', 'turn off my 7 am alarm
 test.each([
   [['change my alarm to 8'], [8, 8, 8]],
   [['change my 9 am alarm to 8'], [7, 7, 7]],
-  [['move my alarm 30 minutes later'], [7, 7, 7]],
+  [['move my alarm by 30 minutes'], [7, 7, 7]],
   [
-    ['move my alarm 30 minutes later', '6'],
+    ['move my alarm by 30 minutes', '6'],
     [6, 6, 6],
   ],
   [['change tomorrow’s alarm to 9'], [9, 7, 7]],

@@ -2,6 +2,7 @@ import { resolveDueAt } from '../../domain/time/resolveDueAt';
 import type { DateTimeParts } from '../../domain/time/types';
 import type { ParseContext } from '../../nlu/types';
 import type { ChangeSlots } from '../dueSlots';
+import { cleanItemName } from '../scheduledItems/cleanItemName';
 import type { ItemSelection } from '../selection';
 
 export interface AlarmSetSlots extends ChangeSlots {
@@ -47,5 +48,6 @@ export function buildAlarmSetSlots(
 ): AlarmSetSlots {
   const dateTime = captures.dateTime ?? (seconds ? { offset: { months: 0, days: 0, seconds } } : undefined);
   const options = { prefersMorning: captures.isWakeUp, prefersMorningOnLaterDay: true };
-  return { ...captures, dateTime, dueAt: (dateTime && resolveDueAt(dateTime, now, options)) ?? undefined };
+  const name = cleanItemName(captures.name);
+  return { ...captures, name, dateTime, dueAt: (dateTime && resolveDueAt(dateTime, now, options)) ?? undefined };
 }

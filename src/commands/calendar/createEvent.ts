@@ -3,16 +3,29 @@ import { call, type SagaGenerator } from 'typed-redux-saga';
 import { capitalizeText } from '../../domain/text';
 import { resolveDateRange } from '../../domain/time/resolveDateRange';
 import { isImpossibleDate, listCandidateDays } from '../../domain/time/resolveDay';
+import type { ParseContext } from '../../nlu/types';
 import type { CalendarEventDraft } from '../../services/schedule/calendar';
 import { getServices } from '../../store/effects';
 import { requirePermission } from '../../store/permissions/sagas';
-import { getTranslator } from '../../store/settings/localization';
+import { getParseContext, getTranslator } from '../../store/settings/localization';
+import { addDueAt } from '../dueSlots';
 import type { CommandResult } from '../types';
 import { getEventDescriber } from './queryEvents';
 import type { CalendarCreateSlots } from './slots';
 
 const DEFAULT_DURATION_SECONDS = 3_600;
 const SECONDS_PER_DAY = 86_400;
+const EVENING_TITLE_PATTERN =
+  /^(?:(?:an?|the|my|team|family|el|la|una?) )*(?:dinner|supper|drinks|party|concert|movie|cenar?|copas|fiesta|concierto|cine)\b/i;
+
+/** "Dinner on Friday at 7" is in the evening, although 7 on a later day is otherwise in the morning. */
+function inferEvening(slots: CalendarCreateSlots, context: ParseContext): CalendarCreateSlots {
+  const { dateTime, title = '' } = slots;
+  const time = dateTime?.time;
+  const isAmbiguous = time && time.hour >= 6 && time.hour < 12 && !time.meridiem && !time.is24Hour && !dateTime.period;
+  if (!isAmbiguous || dateTime.end?.time?.meridiem || !EVENING_TITLE_PATTERN.test(title)) return slots;
+  return addDueAt({ ...slots, dateTime: { ...dateTime, time: { ...time, meridiem: 'pm' } } }, context);
+}
 
 /** Returns `null` while the slots do not say when the event is. */
 function resolveEventTimes(slots: CalendarCreateSlots, now: number): Omit<CalendarEventDraft, 'title'> | null {
@@ -30,7 +43,8 @@ function resolveEventTimes(slots: CalendarCreateSlots, now: number): Omit<Calend
   return { ...range, ...(dayCount > 0 && { endAt: addDays(range.startAt, dayCount).getTime() }), isAllDay: true };
 }
 
-export function* createEvent(slots: CalendarCreateSlots): SagaGenerator<CommandResult> {
+export function* createEvent(request: CalendarCreateSlots): SagaGenerator<CommandResult> {
+  const slots = inferEvening(request, yield* getParseContext());
   const { calendar, clock } = yield* getServices();
   const t = yield* getTranslator('calendar');
   const { dateTime = {}, title } = slots;

@@ -1,6 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
-import { addDueAt } from '../dueSlots';
 import { requirePreviousIntent } from '../requirePreviousIntent';
+import { buildEventSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
@@ -53,6 +53,9 @@ export const grammar: Grammar = {
         '^ (when (am i|do i|will i)) ... <event> ...',
         '^ [<show>] (<calendar>|schedule) _ {dateTime} $',
         '^ my <calendar> $',
+        `^ [remind me [of] +5] ([the] (details|time|date|location) (of|for) (the|my)) {query:name} <event> [<named>
+          {query:name}]`,
+        '^ (who am i having) {query:strict} ?<occasion> _ with $ +4',
         '(check|search) (my <calendar>) * +1',
         '^ ((<whatIs>|[is [there]] anything) (<planned>|on|up next)) $',
         '^ (i have what) [to do] $',
@@ -68,8 +71,9 @@ export const grammar: Grammar = {
     {
       intent: 'calendar.create',
       examples: ['Schedule lunch with Ana on Friday at 1 pm'],
-      modifiers: '{dateTime}|{addedTimes}|for {durationSeconds:duration}|<onCalendar>',
-      buildSlots: addDueAt,
+      modifiers: `{dateTime}|{addedTimes}|for {durationSeconds:duration}|{durationSeconds:duration} !!(call|meeting)
+        |<onCalendar>`,
+      buildSlots: buildEventSlots,
       patterns: [
         '<book> {title:phrase} <onCalendar> {title:phrase} +1',
         '{title:phrase} (<book> (it|this|that) <onCalendar>) +1',
@@ -83,6 +87,7 @@ export const grammar: Grammar = {
         '^ (add|put|mark|book) {title:name} {dateTime} {title:name} -0.5',
         '^ [i have (a|an) +2] {title:name} ?(meeting|appointment|event) {title:name} {dateTime} {title:name} +1',
         '^ (block [off|out]|reserve) _ {dateTime} [for {title:name}]',
+        '^ ((set up|arrange|book) a) {title:strict} ?(call with) {title:name} {dateTime} $ +3',
         '^ (repeat (this|the) event) ...',
         '^ (<open> [the|my] <calendar> and <book>) {title:phrase} +5',
         '^ mark {dateTime} as {title:phrase}',

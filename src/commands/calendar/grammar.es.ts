@@ -1,6 +1,6 @@
 import type { Grammar } from '../../nlu/grammar/types';
-import { addDueAt } from '../dueSlots';
 import { requirePreviousIntent } from '../requirePreviousIntent';
+import { buildEventSlots } from './slots';
 
 export const grammar: Grammar = {
   classes: {
@@ -31,7 +31,8 @@ export const grammar: Grammar = {
         '^ (<ask>|<show>) ... <event> ... (tengo|tenemos|tuve|tendré) ... +1',
         '^ ([yo] (tengo|tenemos|hay|tendré|si tengo|si hay|algún|alguna)) <event> [(con|de|para|<about>) {query:name}]',
         '^ ([yo] (tengo|tenemos) (un|una|algún|alguna)) {query:name} {dateTime} $ -1',
-        '^ (tengo {dateTime} (libre|ocupado|ocupada)|está mi (día|mañana|tarde|noche) (libre|ocupado|ocupada)) $',
+        `^ (tengo {dateTime} (libre|ocupado|ocupada)|(está mi|tengo la) (día|mañana|tarde|noche) (libre|ocupado
+          |ocupada)) $`,
         '^ ((estoy|estaré) (libre|ocupado|ocupada|disponible)|tengo (tiempo [libre] !!{dateTime}|hueco|libre)) ...',
         `^ ((cuándo|a qué hora|qué día|dónde) (es|será|empieza|comienza)|es {dateTime}
           |tengo) {query:name} ?(<occasion> (con|de mi))`,
@@ -45,6 +46,7 @@ export const grammar: Grammar = {
         '^ [qué|cuántas|cuántos|mis|mi|todos los|todas las|detalles (de|del) [la]] _ <event> [con {query:name}] $ -0.3',
         `^ [<want>|<show>] ((más información|información|detalles) (de|del|sobre) [los|el] [próximo|próximos] ~evento)
           [(con|de|del) {query:name}]`,
+        '^ (con quién (como|ceno|almuerzo) +3|a qué hora (empiezo|entro|termino)) _ {dateTime} $',
         '^ (me reúno con) {query:name}',
         `^ ((cuándo|a qué hora|dónde|con quién +3) (me reúno|he quedado|quedé|voy a (quedar|reunirme)) [con])
           {query:name} +1`,
@@ -79,7 +81,7 @@ export const grammar: Grammar = {
       intent: 'calendar.create',
       examples: ['Agenda una comida con Ana el viernes a las 2'],
       modifiers: '{dateTime}|{addedTimes}|(de|durante) {durationSeconds:duration}|<onCalendar>',
-      buildSlots: addDueAt,
+      buildSlots: buildEventSlots,
       patterns: [
         '(<book>|<want>) {title:phrase} <onCalendar> {title:phrase} +1',
         '{title:phrase} (<book> <onCalendar>) +1',
@@ -89,7 +91,7 @@ export const grammar: Grammar = {
         '... <book> ((un|una|el|este|ese) [nuevo|nueva] (evento|cita|reunión)) {title:phrase} -1',
         '^ (~repetir (este|el|ese) evento) ...',
         '^ {title:strict} ?(reunión|cita|evento|<occasion> con) {title:name} {dateTime} {title:name} +1',
-        '^ (~reservar|~bloquear [mi <calendar>]) _ {dateTime} [para {title:name}]',
+        '^ (~reservar|~bloquear [mi <calendar>]|~hacer un hueco) _ {dateTime} [para {title:name}]',
         '^ (~agendar !(de|del|para|cultural|política|escolar|{dateTime}) [un|una]) {title:phrase} ?{word}',
         '^ (~actualizar|~marcar|~configurar|~programar) ((mi|el|la) <calendar>) (con|para) {title:phrase} +1',
         '^ (~añadir|~agregar|~apuntar|~anotar|~programar|~marcar) {title:name} {dateTime} {title:name} -0.5',

@@ -14,8 +14,9 @@ export const grammar: Grammar = {
     volumeLevel: `({level:integer} (%|percent|{isUnitless=true})
       |(max|maximum|full|highest|loudest|the top) {level=100}
       |(min|minimum|lowest) {level=5}|(half|medium|halfway) {level=50}) [level|volume]`,
-    volumeWord: `[by] {level:integer} (%|percent)|by {level:integer} !(~level|~notch|~step)
-      |[by] {stepCount:integer} (~level|~notch|~step|~point)|a (little [bit]|bit|lot|notch|tad|touch)|slightly|some
+    volumeWord: `[by] {level:integer} (%|percent)|by {level:integer} {isUnitless=true}
+      |[by] {level:integer} (~level|~notch|~step|~point) {isUnitless=true}
+      |a (little [bit]|bit|lot|notch|tad|touch)|slightly|some
       |more|much|way|extra|(ring|ringer|ringtone) {stream=ring}|alarm {stream=alarm}|<sound>|player`,
     track: '(~song|~track|~tune|episode|chapter) +1',
     playback: `<track>|music|playback|audio|podcast|video|player|playlist|spotify|pandora|tunes|radio|audiobook
@@ -33,6 +34,8 @@ export const grammar: Grammar = {
         '... {action=set} <volume> ... ((to|at|on) [the] [level] <volumeLevel>) ... +2',
         '[set|make|put|change|adjust] {action=set} (<volume> <volumeLevel>|<volumeLevel> <volume>) $ +1',
         '(change|set|adjust|control) <volume> {action=set}',
+        `^ [turn|put|crank] [<volume>] ((all the way up|up all the way) {level=100}
+          |(all the way down|down all the way) {level=0}) {action=set} $ +1`,
         '^ adjust (sound|audio) {action=set} $',
         '[<whatIs>|<show>] <volume> [control|settings] $ -1',
         '... (<raise>|<lower>) ... <volume> ...',

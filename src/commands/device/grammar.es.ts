@@ -13,7 +13,8 @@ export const grammar: Grammar = {
     volumeLevel: `{level:integer} (%|por (ciento|cien)|{isUnitless=true})
       | (máximo|tope|todo volumen|nivel más alto) {level=100}
       | mínimo {level=5} | (mitad|medio) {level=50}`,
-    volumeWord: `[en] [un] {level:integer} (%|por ciento)|[en] {stepCount:integer} (~nivel|~punto|~raya)
+    volumeWord: `[en] [un] {level:integer} (%|por ciento)
+      |[en] {level:integer} (~nivel|~punto|~raya) {isUnitless=true}
       |un (poco|poquito|pelín|rato|momento)|algo|mucho|(timbre|tono|llamada) {stream=ring}|alarma {stream=alarm}
       |[el|la|los|las|mi|mis|tu] <sound>|reproductor|tantito|todavía|aún`,
     track: '(~canción|~pista|~tema|rola|episodio|capítulo) +1',
@@ -33,6 +34,7 @@ export const grammar: Grammar = {
         '... {action=set} <volume> ... ((a|al|en|hasta) [el|la|un] [nivel] <volumeLevel>) ... +2',
         '[~poner|~ajustar] {action=set} (<volume> <volumeLevel>|<volumeLevel> <volume>) $ +1',
         '(~cambiar|~poner|~ajustar|~configurar|~regular|~modificar) <volume> {action=set}',
+        '^ (~subir {level=100}|~bajar {level=0}) [<volume>] (del todo|por completo) [<volume>] {action=set} $ +1',
         '^ (~ajustar|~regular) sonido {action=set} $',
         '^ <sound> ((a|al) <volumeLevel>) {action=set} $',
         '^ {action=set} (~poner|<raise>|<lower>) [<sound>] _ ((a|al) <volumeLevel>) $',

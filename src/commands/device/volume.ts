@@ -10,8 +10,8 @@ const DEFAULT_CHANGE_PERCENT = 15;
 const UNMUTED_LEVEL = 30;
 
 /** A stream has few steps, so a small change or level is at least one of them. */
-function getTargetLevel({ action, level, isUnitless }: VolumeSetSlots, volume: Volume): number {
-  if (action === 'set' && isUnitless && level && level <= 10) return level * 10;
+function getTargetLevel({ action, level: amount, isUnitless }: VolumeSetSlots, volume: Volume): number {
+  const level = isUnitless && amount && amount <= 10 ? amount * 10 : amount;
   const percent = Math.max(level ?? DEFAULT_CHANGE_PERCENT, 100 / volume.stepCount);
   if (action === 'up') return Math.min(volume.level + percent, 100);
   if (action === 'down') return Math.max(volume.level - percent, 0);

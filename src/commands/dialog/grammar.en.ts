@@ -66,6 +66,8 @@ export const grammar: Grammar = {
         `^ (!update (<delete>|<change>|postpone|call off|skip|decline) !([my|the] (<alarm>|<list>))) {query:name}
           ((<event>|(my|our) <occasion>|(from|off|on|in) [my|the] <calendar>|my (<calendar>|schedule))
           !<featureNoun>) {reason=eventChange} * +4`,
+        `^ (rename|replace|swap|share|(move|send) !({word} [{word}] (off|from|out))) * <list>
+          [((to|as|with) !([the] trash)) ...] {reason=listEdit} $`,
         '^ <callVerb> {recipient:name} <laterTime> {reason=deferral} {target=call} $ +2',
         `^ (<textVerb>|<send> [a] <message> to) {recipient:name} (<laterTime> (saying|that says|and say)) {body:text}
           {reason=deferral} {target=message} +9`,

@@ -68,6 +68,9 @@ export const grammar: Grammar = {
         '(<delete>|<stop>) ((todo|todos|todas) <except>) ... <removable> * +14',
         `^ (!~actualizar (<delete>|<change>|<snooze>|~vaciar) !([mi|el|la] (<alarm>|<list>|<notice>))) {query:name}
           (<event>|mi <occasion>|(de mi|de la|del|mi) <calendar>) {reason=eventChange} * +4`,
+        `^ (~renombrar|~reemplazar|sustituye|~cambiar (el nombre|{word} por)|~compartir
+          |(~pasar|~mover) [el|la|los|las] {word} a la !(basura|papelera)) * (<list> !(de reproducción)) ...
+          {reason=listEdit}`,
         '^ (<callVerb> (a|al) !(la|las)) {recipient:name} <laterTime> {reason=deferral} {target=call} $ +2.5',
         `^ ((<textVerb>|<send> [un] <message>) (a|al)) {recipient:name} (<laterTime> (diciendo|diciéndole|que diga))
           {body:text} {reason=deferral} {target=message} +9`,

@@ -1,6 +1,6 @@
 /** Slots of `dialog.unsupported`, a request that is understood and that no handler can carry out. */
 export interface UnsupportedSlots {
-  reason: 'callControl' | 'deferral' | 'eventChange' | 'exception';
+  reason: 'callControl' | 'deferral' | 'eventChange' | 'exception' | 'listEdit';
   /** What an `exception` or a `deferral` applies to. */
   target?: 'alarm' | 'call' | 'list' | 'message' | 'note' | 'reminder' | 'timer';
 }

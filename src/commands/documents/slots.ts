@@ -1,7 +1,7 @@
 import type { MatchContext } from '../../nlu/types';
 
 /** Slots of `document.read` and `document.summarize`. */
-export interface DocumentSlots {
+interface DocumentSlots {
   /** The object phrase, as for `file.open`. Absent for the open document: "summarize this document". */
   query?: string;
 }

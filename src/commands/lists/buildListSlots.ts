@@ -5,13 +5,15 @@ import type { ListRemoveSlots, ListSlots } from './slots';
 
 interface ListCaptures extends Omit<Partial<ListRemoveSlots>, 'items'> {
   items?: string;
+  /** Items named after the list: "…to my list and eggs too". */
+  addedItems?: string;
 }
 
 /** All but `separator` and `article` test folded text. */
 const PATTERNS = {
   en: {
     separator: /\s*[,;](?!\d)\s*(?:and\s+)?|(?<!\b(?:mac|macaroni|half|sweet))\s+(?:and|plus)\s+/i,
-    article: /^(?:an?|the|some|more)\s+(?!few|couple|lot|dozen)/i,
+    article: /^(?:an?|the|some(?: more)?|more)\s+(?!few|couple|lot|dozen)/i,
     shopping: /^(?:shop|shopping|grocery(?: shopping)?|groceries|supermarket|things to buy)$/,
     todo: /^(?:(?:things )?(?:to[ -]?)?dos?|tasks?|chores?|errands?)$/,
     unspecified: /^(?:(?:an?|the|this|that|another) )?(?:new )?(?:items?|things?|entry|something|it|this|that)$/,
@@ -31,6 +33,9 @@ const PATTERNS = {
   },
 };
 
+/** "My shopping list for tomorrow" is the shopping list. */
+const TRAILING_DAY_PATTERN = / (?:today|tonight|tomorrow|(?:para|de) (?:hoy|mañana))$/i;
+
 /** Splits an enumeration such as "milk, eggs and bread". */
 export function splitListItems(text: string, { language }: Pick<ParseContext, 'language'>): string[] {
   const { separator, article } = PATTERNS[language];
@@ -43,7 +48,7 @@ export function splitListItems(text: string, { language }: Pick<ParseContext, 'l
 export function buildListSlots(captures: ListCaptures, context: ParseContext): ListSlots | ListRemoveSlots {
   const patterns = PATTERNS[context.language];
   // Trimming a name removes the "to" of "to-do".
-  const listName = captures.listName?.replace(/^dos?$/i, 'to-do');
+  const listName = captures.listName?.replace(TRAILING_DAY_PATTERN, '').replace(/^dos?$/i, 'to-do');
   const listKind = (['shopping', 'todo'] as const).find(kind => patterns[kind].test(foldText(listName ?? '')));
   const quantifier = (['unspecified', 'all', 'completed'] as const).find(key =>
     patterns[key].test(foldText(captures.items ?? '')),
@@ -52,7 +57,10 @@ export function buildListSlots(captures: ListCaptures, context: ParseContext): L
   return {
     listName,
     listKind: listKind ?? captures.listKind,
-    items: captures.items && !quantifier ? splitListItems(captures.items, context) : undefined,
+    items:
+      captures.items && !quantifier
+        ? splitListItems(`${captures.items}, ${captures.addedItems ?? ''}`, context)
+        : undefined,
     scope: isBulkRemoval ? quantifier : captures.scope,
   };
 }

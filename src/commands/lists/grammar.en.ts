@@ -23,6 +23,8 @@ export const grammar: Grammar = {
         `<addItem> {items:phrase} ((to|on|in|onto|into) <listOwner>) {listName:name} <list>
           [(of|for|<named>) {listName:name}|...] +2`,
         '<addItem> {items:phrase} (to|on|in|onto|into) {listName:name} <list> [(of|for|<named>) {listName:name}] +1.5',
+        `^ <addItem> {items:phrase} ((to|on) <listOwner>) {listName:name} <list> (and {addedItems:name} (too|as well)
+          $|(and [also] !!<grocery>) {addedItems:name}) +2`,
         '^ (<addItem> (to|on)) {listName:name} <list> {items:phrase} +3',
         '<addItem> {items:phrase} ((to|on) [<listOwner>]) {listName:name} ?<bareList> +1',
         '^ [on|to|in|open|update] {listName:name} <list> _ [and] _ (<addItem>|with) {items:phrase} +2',
@@ -105,6 +107,7 @@ export const grammar: Grammar = {
         '[<show>|open] {listName:name} <list> ([and] <delete> [it]) {scope=list} $',
         '^ (from|on|in|open) {listName:name} <list> _ [and] _ <removeItem> {items:phrase} ?(!it {word}) +2',
         '^ [make [sure]] my {listName:name} <list> ([is|(can|should) be] (blank|empty|clear|cleared)) {scope=all} $ +2',
+        '^ <unwanted> {items:name} ((on|in) <listOwner>) {listName:name} <list> {scope=items} $ +1',
         '^ (move|send) {listName:name} <list> (to [the] trash) {scope=list}',
         `((clear [out]|empty|wipe|reset|clean [out|up]|blank out) {scope=all} +0.1|(<delete>|<unwanted>) {scope=list})
           {listName:name} <list> [(of|for|<named>) {listName:phrase}|...] +1`,

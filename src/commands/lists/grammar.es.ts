@@ -22,13 +22,16 @@ export const grammar: Grammar = {
       buildSlots: buildListSlots,
       patterns: [
         '<addItem> {items:phrase} ((a|en|al) [<listOwner>] <list>) {listName:name} +2',
+        `^ <addItem> {items:phrase} ((a|en) <listOwner> <list>) {listName:name} (y (también !<addItem>|!!<grocery>))
+          {addedItems:name} +2`,
         '^ (<addItem> (a|en)) <list> {listName:name} (:|,) {items:phrase} +3',
         '^ (<addItem> (a|en)) <list> _ ([de] [la] <bareList>) {items:phrase} +3',
         '<addItem> {items:phrase} ((a|en) (<listOwner>|!!(tareas|pendientes|compras))) {listName:name} ?<bareList> +1',
         '^ (en|a|~abrir|~actualizar) <list> {listName:name} (<addItem>|con) {items:phrase} +2',
         '^ (~actualizar|~editar) <list> {listName:name}',
         '^ {items:name} ((tiene que|debe) (ir|estar) en <listOwner> <list>) {listName:name} +1',
-        '^ (<want> !(mi|la|una|ver|saber|todo|lo)) {items:name} (en <listOwner> <list>) {listName:name} +2',
+        `^ (<want> !(mi|la|una|ver|saber|todo|lo)|que no (falte|falten)) {items:name} (en <listOwner> <list>)
+          {listName:name} +2`,
         `^ (no (queda|quedan|hay|tengo|tenemos)|falta|faltan) {items:name} (<addItem> (a|en) <listOwner> <list>)
           {listName:name} +3`,
         '^ ((hay que|necesito|necesitamos) comprar !(un|una|acciones)) {items:name} {listKind=shopping}',
@@ -102,6 +105,7 @@ export const grammar: Grammar = {
         '(<removeItem>|<checkItem>) {items:phrase} ((de|en) [<listOwner>] <list>) {listName:name} +2',
         '<removeItem> {items:phrase} (de <listOwner>) {listName:name} ?<bareList> $',
         '<unwanted> {items:name} (<removeItem> de [<listOwner>] <list>) {listName:name} +2',
+        '^ <unwanted> {items:name} (en <listOwner> <list>) {listName:name} {scope=items} +1',
         '(~deshacer de) {scope=list} <list> {listName:name} +2.5',
         '[<show>] <list> {listName:name} ([y] <delete> [la]) {scope=list} $',
         `^ [esta|la|mi] <list> {listName:name} (debe (ser (eliminada|borrada)|eliminarse|borrarse)

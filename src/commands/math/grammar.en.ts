@@ -8,9 +8,9 @@ export const grammar: Grammar = {
       |problem|answer|[the] (result|value|answer|solution|total) [of|to|for]|the [equation|math|calculation]
       |what [do] (you|i) get [if|when|from] [you|i]|(remains|is left|is remaining|remaining|left) [after|if
       |when] [you|i]|and|then|what number [do] (you|i) get|calculator|crunch|check|quick|exactly|determine
-      |show me|get|:`,
+      |show me|get|like|:`,
     mathLeadOut: `is|are|be|~equal [to]|~make|~come [out] to|what|how much|=|again|in total|altogether|all together
-      |roughly|right|give|gives`,
+      |roughly|right|give|gives|lol`,
   },
   rules: [
     {

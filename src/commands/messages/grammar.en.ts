@@ -67,6 +67,7 @@ export const grammar: Grammar = {
         '^ (<textVerb> <personAhead>) {recipientAndBody:text} +4.5',
         '^ (share (this|that|the) (video|photo|picture|message) with) {recipient:name}',
         '^ (check with) {recipient:name} ?(if|whether) {body:text} {isQuestion=true} +3',
+        "^ <textVerb> {recipient:name} ?((if|whether) (he|she|he's|she's)) {body:text} {isQuestion=true} +5",
         '^ ((post|write|say) in the) {recipient:name} (chat|group) [<bodyLink> {body:text}] +1',
       ],
     },
@@ -91,7 +92,8 @@ export const grammar: Grammar = {
         '((read|show|check|play) [me]) {sender:name} <message> $ +1',
         '^ (read|check) [me] (my notifications|my inbox) $',
         '^ ((new|unread|my) (messages|texts)) $',
-        `^ (did|has|have) {sender:name} ((message|messaged|text|texted|write [to]|written [to]) me|reply|replied
+        `^ (did|has|have|(check|see) if) {sender:name} ((message|messaged|text|texted|write [to]|written [to]) me
+          |reply|replied
           |answered|write|respond|responded|(send|sent) [me] (anything|something|[a|any] <message>)) +2`,
         '^ (<ask>|<show>) * (messaged|texted) * +1',
         '^ (who [just] (texted|messaged|wrote to) [me]) $ +3',

@@ -20,6 +20,7 @@ export const grammar: Grammar = {
         '^ (<open>|use) ... (and|to) <create> <note> {text:phrase} +3',
         '^ ((note|write|jot) [this|it] down [that]|note (that|to self|:)) {text:text} +2.5',
         '^ (add|put|save|write) {text:text} ((to|in|into|as) [my|a|the] [new] (~note|memo)) $ +3',
+        '^ (open a [new] <note> and (write|type|put)) {text:text} +3',
         '^ (take notes) $ +2',
         '^ <create> (<note> <named>) {title:name} +2.5',
         '^ ((jot|write) something down|(create|make|write) notes) $ +1',

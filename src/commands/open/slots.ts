@@ -1,7 +1,7 @@
 import type { ToolName } from './tools';
 
 /** Slots of `app.open`, `file.open` and `tool.open`. The handlers make the final choice among the three. */
-export interface OpenSlots {
+interface OpenSlots {
   /** The whole object phrase in the user's spelling: "latest invoice PDF in downloads". */
   query?: string;
   tool?: ToolName;

@@ -7,7 +7,7 @@ const SELECTION = '<all> | <position> | <existing> | {dateTime}';
 export const grammar: Grammar = {
   classes: {
     reminder: '(reminder|(reminders|remainders|reminder list|list of reminder) {all=true}) +2.5',
-    remindMe: `remind (me|us|myself) | be (reminded|notified|alerted) | (don't|do not) [let me] forget
+    remindMe: `remind (me|us|myself) | be (reminded|notified|alerted) | (don't|do not) ([let me] forget|let me miss)
       | help me [to] remember !what | i need reminding | (keep|stop) me from forgetting
       | make a note to remind me +3 | (make sure|so) i (don't forget|remember)
       | i (don't want to|must not|can't) forget | help me not [to] forget | keep me reminded | make me remember`,
@@ -36,6 +36,7 @@ export const grammar: Grammar = {
         '^ ((i|we) have (a|an|to)) {text:phrase} (<create> [me] a reminder) $ +6',
         '^ (<create> [me] [a|another] [new] reminder) _ (to|that) {text:phrase} +10',
         '{text:phrase} (remind me [(of|about) (it|this|that)]) $ +5',
+        '^ (i (have|need) to|i must) {text:phrase} (remind me [(of|about) (it|this|that)]) $ +10',
         '^ (remember to|tell me to|remember [that] i (have|need) to +2) {text:phrase} +1.5',
         '(<create>|<want> (a|an) +0.5) {text:name} (notification|alert) [_ <reminderLink>] {text:phrase} +0.5',
         `(<create>|<want> !(my|all|the) +1|(id like|i want) to have|how about|give me|send|leave|write|save|keep
@@ -51,6 +52,8 @@ export const grammar: Grammar = {
       patterns: [
         `(<change>|(postpone|push [back]) {isChange=true}) {text:name} reminder [_ <reminderLink> {text:phrase}]
           ((to|for|until) {dateTime:timeAnswer}) $ +6`,
+        '^ (<change>|make (my|the)) {text:name} reminder <shift> {isChange=true} $ +7',
+        '^ (postpone|delay|push [back]) {text:name} reminder ([back] [by] {shiftSeconds:duration}) {isChange=true} $ +6',
       ],
     },
     createCorrectionRule('reminder.set', 'en'),
@@ -81,6 +84,7 @@ export const grammar: Grammar = {
       patterns: [
         `(<delete>|<stop>|<unwanted>|no more|empty|never mind) {query:name} <reminder> [_ <reminderLink>]
           {query:phrase} +3`,
+        '^ mark {query:name} <reminder> ([as] (done|complete|completed)) $ +3',
         '^ (turn|switch) {query:name} <reminder> off +3',
         '^ (<delete>|take) {query:phrase} ((from|off [of]|out of) [my|the] [list of] (reminders|reminder list)) +4',
         `... ((don't|do not|no longer|no) [need to|want to] (remind me|be reminded)

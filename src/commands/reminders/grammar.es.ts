@@ -28,7 +28,8 @@ export const grammar: Grammar = {
       patterns: [
         '^ ([me] ~recordarme [me] !me) [_ <reminderLink>] {text:phrase} +8',
         '... <remindMe> [_ <reminderLink>] {text:phrase} +5',
-        '^ ([me] (<remindMe>|~avisarme|~notificarme|~alertarme) [me]) [_ <reminderLink>] {text:phrase} +5.5',
+        `^ ([me] (<remindMe>|~avisarme|~notificarme|~alertarme|dame un toque) [me])
+          [_ <reminderLink>] {text:phrase} +5.5`,
         '^ (~recordar !(es|a|algo|lo|cuando|cómo|el|los|mis)) [_ <reminderLink>] {text:phrase} +1',
         '^ (~recordar !(lo|cuando|cómo)) [_ <reminderLink>] {text:phrase} {dateTime} {text:phrase} +1.5',
         '^ [un] recordatorio [_ <reminderLink>] {text:phrase} +3.5',
@@ -40,6 +41,7 @@ export const grammar: Grammar = {
         '(~añadir|~agregar|~poner|~apuntar) {text:phrase} ((a|en) [mis|los|mi lista de|la lista de] <reminder>) +1',
         '{text:phrase} (recuérdamelo|recordármelo|recuérdame|avísame) $ +4',
         '^ (cuando (sean|sea|den) {dateTime:timeAnswer}) _ (<remindMe>|~avisarme) [_ <reminderLink>] {text:phrase} +6',
+        '^ (tengo que|debo) {text:phrase} (recuérdamelo|recuérdame|avísame) $ +11',
         '^ (avisa|notifica) _ (de|del|el|la|sobre) {text:phrase}',
         '^ (hazme saber cuando) {text:phrase} ?(empiece|comience|sea) {text:phrase}',
         '^ (~repetir (este|el) recordatorio) {text:phrase} {dateTime} +3',
@@ -51,6 +53,8 @@ export const grammar: Grammar = {
       patterns: [
         `(<change>|(<snooze>|~pasar) {isChange=true}) recordatorio [_ <reminderLink>] {text:phrase}
           (!!(a|al|para) [a] {dateTime}) $ +6`,
+        `^ <shiftVerb> (recordatorio [_ <reminderLink>] {text:name} {shiftSeconds:duration} $
+          |{shiftSeconds:duration} recordatorio [_ <reminderLink>] {text:name}) {isChange=true} +6`,
       ],
     },
     createCorrectionRule('reminder.set', 'es'),
@@ -84,6 +88,7 @@ export const grammar: Grammar = {
           |cancélalos|<unneeded>) $ +3`,
         `... ([ya] no (me (recuerdes|avises)|(necesito|quiero|hace falta) que me [lo] recuerdes)
           |deja de recordarme) [_ <reminderLink>] {query:phrase} +4`,
+        '^ (~marcar como (hecho|completado) el <reminder>) [_ <reminderLink>] {query:phrase} +3',
         '* (<delete> (ese|este|el) recordatorio) $ +3',
       ],
     },

@@ -1,4 +1,6 @@
+import { addSeconds } from 'date-fns/addSeconds';
 import { endOfDay } from 'date-fns/endOfDay';
+import { isSameDay } from 'date-fns/isSameDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { SagaGenerator } from 'typed-redux-saga';
 import { isRepeating, type ClockReading, type ScheduledItem } from '../../domain/schedule/item';
@@ -6,9 +8,10 @@ import { findOccurrence, resolveNamedDays } from '../../domain/schedule/matching
 import { toWallClock } from '../../domain/schedule/occurrences';
 import { moveTiming } from '../../domain/schedule/spokenTiming';
 import { cancelItem, skipOccurrences, type Timing } from '../../domain/schedule/transitions';
+import type { DateTimeParts } from '../../domain/time/types';
 import { readClock } from '../../store/schedule/currentItems';
 import { changeItems, createItem } from '../../store/schedule/sagas';
-import type { ChangeSlots, DueSlots } from '../dueSlots';
+import { addDueAt, type ChangeSlots, type DueSlots } from '../dueSlots';
 import { getPreviousCardProps } from '../previousCard';
 import type { CommandResult } from '../types';
 import { createItemChoice, createNotFoundResult, findItems } from './lookup';
@@ -28,6 +31,16 @@ function findNamedOccurrence(
 ): number | undefined {
   const range = isRepeating(item) && resolveNamedDays(slots.previousDateTime, now);
   return range ? findOccurrence(item, range, timeZone) : undefined;
+}
+
+/** Returns `undefined` without a shift, and for one that takes a repeating item to other weekdays. */
+function getShiftedTime(item: ScheduledItem, { shiftSeconds, sign = 1 }: MoveSlots): DateTimeParts | undefined {
+  if (shiftSeconds === undefined) return undefined;
+  const source = new Date(item.dueAt);
+  const date = addSeconds(source, sign * shiftSeconds);
+  const time = { hour: date.getHours(), minute: date.getMinutes(), is24Hour: true };
+  if (isRepeating(item)) return isSameDay(source, date) && !item.isSnoozed ? { time } : undefined;
+  return { time, day: { year: date.getFullYear(), month: date.getMonth() + 1, dayOfMonth: date.getDate() } };
 }
 
 /** Replaces the occurrence at `occurrenceAt`, or else the one on the new day, by an item of its own. */
@@ -63,9 +76,11 @@ export function* moveItem(kind: TimedKind, slots: MoveSlots, name?: string): Sag
   const reading = yield* readClock();
   const occurrenceAt = findNamedOccurrence(item, slots, reading);
   const source = occurrenceAt
-    ? { ...item, wallClock: toWallClock(occurrenceAt, reading.timeZone), weekdays: [] }
+    ? { ...item, dueAt: occurrenceAt, wallClock: toWallClock(occurrenceAt, reading.timeZone), weekdays: [] }
     : item;
-  const timing = moveTiming(source, timeSlots.dateTime, reading) ?? (yield* obtainTiming(kind, questionSlots));
+  const shiftedTime = slots.isAnswer ? undefined : getShiftedTime(source, slots);
+  const dueSlots = shiftedTime ? addDueAt({ ...questionSlots, dateTime: shiftedTime }, reading) : questionSlots;
+  const timing = moveTiming(source, dueSlots.dateTime, reading) ?? (yield* obtainTiming(kind, dueSlots));
   if ('kind' in timing) return timing;
   return yield* isRepeating(item) && !timing.weekdays?.length
     ? moveOccurrence(kind, item, timing, occurrenceAt)

@@ -11,7 +11,7 @@ export const grammar: Grammar = {
     ring: '(go|goes|going) off|~ring|~sound|~beep|~buzz',
     pause: '~pause|hold|suspend|freeze|mute|snooze|interrupt|break|temporarily stop',
     resume: '~resume|~continue|unpause|un pause|carry on|keep|proceed|reactivate|unfreeze|play|go on|restore',
-    lengthen: '(~add|~extend|~increase|lengthen|prolong|tack on|plus|bump [up]|raise|include|delay) {sign=1}',
+    lengthen: '(~add|~extend|~increase|lengthen|prolong|tack [on]|plus|bump [up]|raise|include|delay) {sign=1}',
     shorten: `(~subtract|~remove|~reduce|~decrease|shorten|take [away|off]|~cut|deduct|delete|minus|knock|shave|lower
       |drop|trim) {sign=-1}`,
     timerDelta: '[another|an (additional|extra)] {deltaSeconds:duration} [more]',

@@ -37,6 +37,8 @@ export const grammar: Grammar = {
         '^ {durationSeconds:duration} <timer> $',
         '^ (un temporizador|temporizador nuevo) $ +3',
         '^ (~poner|~programar|mide|~controlar el tiempo) {durationSeconds:duration} [en el reloj] $',
+        '^ ((~poner|~programar) {durationSeconds:duration} para (el|la|los|las)) {name:name}',
+        '^ (<create> el reloj [para|en|a|por] {durationSeconds:duration}) $',
         '^ (~contar|~cronometrar|~temporizar) {durationSeconds:duration} +1',
         `^ ([(~empezar|~comenzar) a] (~cronometrar|(~tomar|~medir|~contar) el tiempo)) {name:phrase}
           {isStopwatch=true} +1`,

@@ -12,6 +12,7 @@ import { readClock } from '../../store/schedule/currentItems';
 import { changeItems, createItem } from '../../store/schedule/sagas';
 import { getFormatter, getTranslator } from '../../store/settings/localization';
 import { cancelItems, createCancellationHandlers } from '../scheduledItems/cancellation';
+import { cleanItemName } from '../scheduledItems/cleanItemName';
 import {
   createItemChoice,
   createNotFoundResult,
@@ -90,7 +91,8 @@ function* pauseTimers(slots: TimerSelection): SagaGenerator<CommandResult> {
 function* setTimer(slots: TimerSetSlots): SagaGenerator<CommandResult> {
   const t = yield* getTranslator('scheduleReplies');
   const { formatDuration } = yield* getFormatter();
-  const { name, durationSeconds } = slots;
+  const { durationSeconds } = slots;
+  const name = cleanItemName(slots.name);
   if (durationSeconds === undefined) {
     if (slots.isStopwatch) return yield* controlStopwatch(slots.isLap ? 'lap' : 'start');
     const command = { intent: 'timer.set', slots: { name } };

@@ -49,7 +49,7 @@ function resolveBoundedDays(start: DateTimeParts, end: DateTimeParts, now: numbe
 }
 
 function resolveTimedRange(parts: DateTimeParts, now: number): DateRange | null {
-  const startAt = resolveDueAt(parts, now);
+  const startAt = resolveDueAt(parts, now, { avoidsNight: true });
   if (startAt === null) return null;
   const { time, period } = parts.end ?? {};
   if (!time) return { startAt, endAt: startAt + HOUR_MS };

@@ -10,9 +10,14 @@ export interface DueAtOptions {
   prefersMorning?: boolean;
   /** Reads an ambiguous hour as morning only on a later or recurring day, as an alarm does. */
   prefersMorningOnLaterDay?: boolean;
+  /** Reads "at 2", said later that day, as the next afternoon rather than the coming night, as an event does. */
+  avoidsNight?: boolean;
 }
 
 const FIRST_MORNING_HOUR = 7;
+const LAST_NIGHT_HOUR = 5;
+/** From this hour on, "at 1" is the night that has begun. */
+const LATE_EVENING_HOUR = 21;
 
 function listDueDays({ day, offset, recurrence }: DateTimeParts, now: number): Date[] {
   const namedDays = day ? listCandidateDays(day, now) : [startOfDay(now)];
@@ -40,6 +45,7 @@ function listDueHours(parts: DateTimeParts, time: TimeOfDay, isToday: boolean, o
     const namedHour = amHour + (time.isBeforeHour ? 1 : 0);
     return [amHour > 0 && (prefersMorning || namedHour >= FIRST_MORNING_HOUR) ? amHour : pmHour];
   }
+  if (options.avoidsNight && !isToday && amHour > 0 && amHour <= LAST_NIGHT_HOUR) return [pmHour];
   return options.prefersMorning && !hasDay && amHour > 0 ? [amHour] : hours;
 }
 
@@ -65,8 +71,9 @@ export function resolveDueAt(parts: DateTimeParts, now: number, options: DueAtOp
   if (!time) return null;
 
   const todayStart = getZonedDate(now, timeZone).getTime();
+  const avoidsNight = options.avoidsNight && new Date(now).getHours() < LATE_EVENING_HOUR;
   const candidatesByDay = listDueDays(parts, todayStart).map(date =>
-    listDueHours(parts, time, date.getTime() === todayStart, options).map(
+    listDueHours(parts, time, date.getTime() === todayStart, { ...options, avoidsNight }).map(
       hour => createDueAt(date, { ...time, hour }, timeZone) + (offset?.seconds ?? 0) * 1000,
     ),
   );

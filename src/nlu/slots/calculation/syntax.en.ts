@@ -266,10 +266,11 @@ export const ENGLISH_SYNTAX: CalculationSyntax = {
       ['subtractFrom', '<smaller> than {b:product}'],
     ],
     product: [
+      ['multiply', '(hours | days | weeks | months | years) (times | ×) {b:factor}'],
       ['multiply', '(by | (lots | groups | sets) of) {b:factor}'],
       [
         'multiply',
-        '[~item | ~ticket | ~unit | ~hour | ~night | people] at {b:factor} (each | apiece | (an | a | per) (hour | night | person))',
+        '[~item | ~ticket | ~unit | ~hour | ~night | ~pizza | ~coffee | ~drink | ~box | ~bottle | people] at {b:factor} (each | apiece | (an | a | per) (hour | night | person))',
       ],
       ['multiply', '(a | per) (month for {b:numeral} months | week for {b:numeral} weeks | day for {b:numeral} days)'],
       ['divide', '(divided | split | cut) in half {b=2}'],

@@ -271,9 +271,10 @@ export const SPANISH_SYNTAX: CalculationSyntax = {
     product: [
       [
         'multiply',
-        '[~unidad | ~entrada | ~hora | ~noche | ~persona] a {b:factor} (cada (uno | una) | (la | por) (unidad | hora | noche | persona))',
+        '[~unidad | ~entrada | ~hora | ~noche | ~persona | ~pizza | ~cafe | ~caja | ~botella] a {b:factor} (cada (uno | una) | (la | por) (unidad | hora | noche | persona))',
       ],
       ['multiply', 'por {b:factor} <people>'],
+      ['multiply', '(horas | dias | semanas | meses | anos) (por | ×) {b:numeral}'],
       ['multiply', 'al mes (durante | por | en) {b:numeral} meses | al dia (durante | por | en) {b:numeral} dias'],
       ['divide', '(~dividido | dividida | partido) (a | por) la mitad !<of> {b=2}'],
     ],

@@ -100,6 +100,7 @@ export const assistant = {
       deferral: 'I can’t schedule calls or messages, but I can remind you: say “remind me to…” with the time.',
       eventChange: 'I can add and read events, but not move or delete them. You can do that in your calendar app.',
       exception: 'I can’t leave some out, so I haven’t changed anything. Name each one to remove, or say “all”.',
+      listEdit: 'I can add, check off and remove items. For other changes, say “open lists”.',
     },
   },
 };

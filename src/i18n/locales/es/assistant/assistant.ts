@@ -98,6 +98,7 @@ export const assistant: typeof english = {
       eventChange:
         'Puedo añadir y leer eventos, pero no moverlos ni borrarlos. Puedes hacerlo en tu app de calendario.',
       exception: 'No puedo hacer excepciones, así que no he cambiado nada. Dime uno por uno qué quito, o di «todo».',
+      listEdit: 'Puedo añadir, tachar y quitar elementos. Para otros cambios, di «abre las listas».',
     },
   },
 };
