@@ -8,7 +8,7 @@ const QUALIFIERS = [
 const EDGE_PATTERN = new RegExp(`^(?:(?:${QUALIFIERS})(?: |$))+|(?: (?:${QUALIFIERS}))+$`, 'i');
 const PREPOSITION_PATTERN = /^(?:(?:for|para) (?:the |my |el |la )?|del )/i;
 /** What is left of "a quick timer", "más o menos" and "a partir de ahora". */
-const REMNANT_PATTERN = /^(?:quick|second|third|segund[oa]|tercer[oa]?|menos|partir|\d+:\d+)$/i;
+const REMNANT_PATTERN = /^(?:by|quick|second|third|segund[oa]|tercer[oa]?|menos|partir|\d+:\d+)$/i;
 
 export function cleanItemName(name: string | undefined): string | undefined {
   return name?.replace(EDGE_PATTERN, '').replace(PREPOSITION_PATTERN, '').replace(REMNANT_PATTERN, '') || undefined;
