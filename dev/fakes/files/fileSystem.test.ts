@@ -13,8 +13,8 @@ it('writes, copies and moves a directory with its contents', async () => {
 
   expect(await fileSystem.exists(toPath('a/b'))).toBe(false);
   expect(await fileSystem.listDirectory(toPath('c'))).toMatchObject([
-    { name: 'y.txt', size: 4 },
     { name: 'b', isDirectory: true },
+    { name: 'y.txt', size: 4 },
   ]);
   expect(await fileSystem.readFile(toPath('c/b/x.txt'), 'utf8')).toBe('año');
   expect(await fileSystem.readChunk(toPath('c/y.txt'), 3, 9)).toBe(btoa('o'));

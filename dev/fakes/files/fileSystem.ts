@@ -123,8 +123,9 @@ export function createFileOperations(getTree: () => FileTree, hasPermission: () 
     }),
     async listDirectory(path) {
       await waitForLatency();
-      // The order is unspecified, so it differs from the order in which tests create the files.
-      return Array.from(getNode(path, 'directory').children, toDirectoryEntry).reverse();
+      const entries = Array.from(getNode(path, 'directory').children, toDirectoryEntry);
+      // The phone lists neither by name nor by creation time.
+      return [0, 1].flatMap(parity => entries.filter((_, index) => index % 2 === parity));
     },
     stat: convertToAsync(path => toDirectoryEntry(getNode(path))),
     exists: convertToAsync(path => getTree().findNode(path) !== undefined),
