@@ -31,7 +31,7 @@ export function Sheet({ title, onClose, isFullHeight = false, footer, children }
         style={{ marginTop: insets.top + 24, paddingBottom: insets.bottom }}
       >
         <View className="flex-row items-center py-2 pl-5 pr-2">
-          <Text role="heading" variant="header" numberOfLines={2} className="flex-1 py-2">
+          <Text role="heading" variant="header" numberOfLines={2} className="my-2 flex-1">
             {title}
           </Text>
           <IconButton icon={X} color="muted" label={t('close')} onPress={onClose} />

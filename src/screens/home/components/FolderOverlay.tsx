@@ -73,7 +73,7 @@ export function FolderOverlay({ appFolder, onClose }: FolderProps): ReactElement
     <Overlay label={name} onClose={onClose} className="items-center justify-center">
       <ThemeScope name="wallpaper" className="rounded-[32px] border border-separator bg-[#1A1E42] px-3 pb-4 pt-2">
         <View className="flex-row items-center pl-3">
-          <Text role="heading" variant="headline" numberOfLines={2} className="w-0 grow py-2">
+          <Text role="heading" variant="headline" numberOfLines={2} className="my-2 w-0 grow">
             {name}
           </Text>
           <IconButton
