@@ -32,7 +32,7 @@ export function Chip({ label, icon, iconColor = 'foreground', isSelected, onPres
       aria-checked={isSelected}
       aria-label={label}
       onPress={() => onPress()}
-      className="min-h-12 max-w-full justify-center active:opacity-70"
+      className="min-h-12 min-w-12 max-w-full items-center justify-center active:opacity-70"
     >
       {content}
     </Pressable>
