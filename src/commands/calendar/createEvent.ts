@@ -68,5 +68,6 @@ export function* createEvent(request: CalendarCreateSlots): SagaGenerator<Comman
     body: { type: 'calendarEvents', props: { events: [event], hiddenCount: 0 }, replacesText: true },
     undoCommand: { intent: 'calendar.undoCreate', slots: { eventId: event.id } },
     storedText: t('storedCreation'),
+    resolvedSlots: { dueAt: slots.dueAt },
   };
 }

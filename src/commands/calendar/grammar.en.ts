@@ -11,7 +11,7 @@ export const grammar: Grammar = {
     planned: 'scheduled|planned|booked|going on|coming up|lined up|happening|set up|showing',
     // "A speech for the meeting" is not an event.
     objectForEvent: `[a|an|some] !(a|an|time|date|slot|room|up|me|{dateTime}|{duration}) {word} (for|in|during)
-      (a|an|the|my|today's|tomorrow's) [{word}] <event>`,
+      ((a|an|the|my) [{word}]|!!<possessiveDay> {word}) <event>`,
     onCalendar: '(to|on|in|into|onto) [my|the|our] [google|work] (<calendar>|schedule +2)',
     book: `<create>|book|plan|organize|organise|mark [down]|enter|save|insert|pencil in|block [off|out]
       |(note|write) down|note|record|calendar`,

@@ -89,7 +89,7 @@ export const grammar: Grammar = {
         '^ (pause|temporarily stop|hold|halt|freeze|suspend) {action=pause} <playback> +1',
         '^ <stop> <playback> {action=stop} +0.5',
         '^ (resume|unpause|play|continue|keep|start) <playback> [again] {action=play} $ +0.5',
-        '^ (resume|unpause|play) [it] {action=play} $',
+        '^ (resume|unpause|[hit|press] play) [it] {action=play} $',
         '^ (play (that|it|this) again) {action=previous} $',
         `^ [play] (previous [<track>]|(<track>|the one) before [this]|last <track> [again]|replay [that|it]
           |rewind) {action=previous} $`,

@@ -108,7 +108,7 @@ export const grammar: Grammar = {
         '^ (~pausar|~poner [en] pausa) [esto|eso] {action=pause} $',
         '^ ~poner <playback> (en pausa) {action=pause}',
         '^ (~reanudar|~reproducir|~continuar|~seguir|~poner|~retomar) <playback> {action=play} $ +0.5',
-        '^ (~reanudar|~reproducir|[dale al] play|sigue reproduciendo) {action=play} $',
+        '^ (~reanudar|~reproducir|[dale [al]] play|sigue reproduciendo) {action=play} $',
         '^ (!~silenciar <stop>|para|~quitar) <playback> {action=stop} +0.5',
         `^ (~poner|~reproducir|~escuchar|oír|~tocar) (<again> (esa|esta|la) <track>
           |<track> <again>) {action=previous} $ +1`,

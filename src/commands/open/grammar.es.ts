@@ -68,7 +68,8 @@ export const grammar: Grammar = {
       intent: 'tool.open',
       examples: ['Abre el gestor de archivos', 'Escanea un documento'],
       patterns: [
-        '^ (<open>|<goTo>|~iniciar|~usar) {query:strict} ?([el|la|las|los|mi|mis] <tool>) $ +6',
+        `^ (<open>|<goTo>|~iniciar|~usar|~sacar !!(la (cámara|calculadora))) {query:strict} ?([el|la|las|los|mi|mis]
+          <tool>) $ +6`,
         `^ ((~mostrar|~enseñar|~ver) [mis|los|las] (archivos {tool=files}|herramientas {tool=tools}
           |conversaciones {tool=conversations})) $ +3`,
         '^ ((~hacer|~tomar|~sacar) (un|una) (foto|fotografía|selfie|selfi)|~grabar un vídeo) {tool=camera} $ +3',
