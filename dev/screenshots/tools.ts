@@ -63,7 +63,9 @@ export const toolsScenarios: Scenario[] = [
   createScenario('lists-items', { name: 'Lists' }, ({ page }) =>
     page.getByTestId('list-card').getByRole('button').first().click(),
   ),
-  createScenario('converter-units', { name: 'Converter' }, ({ page }) => page.getByRole('textbox').last().fill('1.75')),
+  createScenario('converter-units', { name: 'Converter' }, driver =>
+    driver.page.getByRole('textbox').last().fill(driver.selectText('1.75', '1,75')),
+  ),
   createScenario('converter-currency', { name: 'Converter' }, async driver => {
     await showCurrencies(driver);
     await driver.page.getByText('1 USD =').waitFor();

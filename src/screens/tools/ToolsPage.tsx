@@ -59,7 +59,7 @@ export function ToolsPage({ isVisible, onBack }: ToolsPageProps): ReactElement {
             </Text>
             <BatterySaverChip />
           </View>
-          <ScrollView className="flex-1" contentContainerClassName="gap-3 px-4 pb-4">
+          <ScrollView className="flex-1" contentContainerClassName="grow gap-3 px-4 pb-4">
             <StepsTile />
             <ToolGrid isVisible={isVisible} />
           </ScrollView>

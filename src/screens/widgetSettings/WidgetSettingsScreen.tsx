@@ -1,5 +1,6 @@
 import Blocks from 'lucide-react-native/icons/blocks';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { useAppNavigation, useRouteParams } from '../../components/hooks/useAppNavigation';
@@ -104,7 +105,11 @@ function ItemSettings({ item }: { item: HomeItem }): ReactElement {
     <Screen
       title={useWidgetName(item)}
       isScrollable
-      footer={<Button label={t('done')} onPress={goBack} className="mx-4 my-3" />}
+      footer={
+        <View className="border-t border-separator px-4 py-3">
+          <Button label={t('done')} onPress={goBack} />
+        </View>
+      }
     >
       {isConfigurableType(item.ref) ? (
         <>

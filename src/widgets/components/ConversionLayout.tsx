@@ -105,7 +105,7 @@ export function ConversionLayout({ source, result, warning, renderDivider }: Con
           title={source.unitName}
           fieldLabel={t('amountLabel')}
           initialText={formatPlainNumber(amount, locale)}
-          inputMode="decimal"
+          keyboardType="numeric"
           maxLength={MAX_AMOUNT_LENGTH}
           validateText={text =>
             parseTypedNumber(text, locale.region) === null ? t('invalidAmount', { example: formatNumber(12.5) }) : null

@@ -22,10 +22,10 @@ export interface Tile {
   onPress?: () => void;
 }
 
-/** A grid of the first tiles that fit. */
-export function TileLayout({ tiles }: { tiles: Tile[] }): ReactElement {
+/** A grid of the first tiles that fit. `captionWidth` is the least width of a tile with a caption. */
+export function TileLayout({ tiles, captionWidth = 62 }: { tiles: Tile[]; captionWidth?: number }): ReactElement {
   const widget = useWidget();
-  const minCaptionedCell = { width: 62, height: clampNumber(widget.height / 2, 56, 68) };
+  const minCaptionedCell = { width: captionWidth, height: clampNumber(widget.height / 2, 56, 68) };
   const hasCaptions = widget.height >= minCaptionedCell.height && fitGrid(2, widget, minCaptionedCell).count === 2;
   const { count, cell } = fitGrid(tiles.length, widget, hasCaptions ? minCaptionedCell : MIN_PLAIN_CELL);
   const rowGap = cell.height < widget.height ? cell.height * 0.1 : 0;

@@ -24,6 +24,8 @@ import type { WidgetDefinition } from '../types';
 const FLASHLIGHT_QUERY = createControlQuery('flashlight', service => service.getFlashlight());
 const VOLUME_QUERY = createControlQuery('volume', service => service.getVolume('media'));
 const AUDIBLE_LEVEL = 30;
+/** Fits the longest caption. */
+const CAPTION_WIDTH = 55;
 
 async function setMediaMuted({ deviceControls }: Services, isMuted: boolean): Promise<void> {
   await deviceControls.setMuted('media', isMuted);
@@ -94,7 +96,12 @@ function QuickToggles(): ReactElement {
       createHandler(({ system }) => system.openSettingsPage('bluetooth')),
     ),
   ];
-  return <TileLayout tiles={tiles.filter(({ key }) => key !== 'flashlight' || flashlight !== 'missing')} />;
+  return (
+    <TileLayout
+      captionWidth={CAPTION_WIDTH}
+      tiles={tiles.filter(({ key }) => key !== 'flashlight' || flashlight !== 'missing')}
+    />
+  );
 }
 
 export const quickToggles: WidgetDefinition = { icon: ToggleRight, color: 'primary', Content: QuickToggles };

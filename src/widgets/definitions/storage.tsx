@@ -1,11 +1,11 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactElement } from 'react';
 import { useFormatter, useTranslator } from '../../components/hooks/useLocalization';
+import { Icon } from '../../components/Icon';
 import { getPrimaryVolume } from '../../domain/files/volumes';
 import type { StorageVolume } from '../../services/files/fileSystem';
 import { FigureLayout } from '../components/FigureLayout';
 import { PendingCard } from '../components/states';
-import { WidgetText } from '../components/WidgetText';
 import { useRouteOpener } from '../context';
 import { Ring } from '../graphics/Ring';
 import { MINUTE_MS, useWidgetQuery } from '../refresh/hooks';
@@ -22,7 +22,7 @@ const QUERY: WidgetQuery<StorageVolume> = {
 
 function StorageWidget(): ReactElement {
   const t = useTranslator('widgets');
-  const { formatFileSize, formatNumber } = useFormatter();
+  const { formatFileSize } = useFormatter();
   const openCleaner = useRouteOpener({ name: 'Cleaner' });
   const query = useWidgetQuery(QUERY);
   if (!query.data) return <PendingCard {...query} />;
@@ -36,9 +36,7 @@ function StorageWidget(): ReactElement {
       caption={t('ofTotal', { total: formatFileSize(totalBytes) })}
       renderGraphic={size => (
         <Ring size={size} progress={usedFraction} gradient={usedFraction >= NEARLY_FULL_FRACTION ? 'red' : 'blue'}>
-          <WidgetText size={size * 0.2} weight="semibold">
-            {formatNumber(usedFraction, { style: 'percent' })}
-          </WidgetText>
+          <Icon icon={HardDrive} size={size * 0.34} />
         </Ring>
       )}
       onPress={openCleaner}

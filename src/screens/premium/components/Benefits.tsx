@@ -19,8 +19,8 @@ export function Benefits(): ReactElement {
   const t = useTranslator('plans');
   return (
     <ThemeScope name="wallpaper" className="overflow-hidden rounded-widget">
-      <View className="gap-2.5 bg-background p-5">
-        <View className="flex-row items-center gap-4 pb-1.5">
+      <View className="gap-2 bg-background px-5 py-4">
+        <View className="flex-row items-center gap-4 pb-1">
           <Orb size={56} />
           <Text role="heading" variant="headline" className="flex-1">
             {t('headline')}

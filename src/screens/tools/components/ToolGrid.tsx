@@ -38,7 +38,7 @@ export function ToolGrid({ isVisible }: { isVisible: boolean }): ReactElement[] 
   const navigation = useAppNavigation();
   const figures = useToolFigures(isVisible);
   return TOOL_ROWS.map((row, rowIndex) => (
-    <View key={rowIndex} className="flex-row gap-3">
+    <View key={rowIndex} className="grow flex-row gap-3">
       {row.map(({ id, routeName, icon, color }) => (
         <Pressable
           key={id}
@@ -48,7 +48,7 @@ export function ToolGrid({ isVisible }: { isVisible: boolean }): ReactElement[] 
           className="flex-1 rounded-card bg-card p-3.5 active:opacity-70"
         >
           <IconBadge icon={icon} color={color} size={40} />
-          <Text weight="semibold" className="mt-3">
+          <Text weight="semibold" className="mt-auto pt-3">
             {t(`name.${id}`)}
           </Text>
           <Text variant="caption" tone="muted">

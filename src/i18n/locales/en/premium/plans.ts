@@ -24,7 +24,7 @@ export const plans = {
   lapsedTitle: 'Premium ended on {{date}}',
   lapsedBackup: 'Your backup is kept until {{date}}. Everything on this phone stays as it is.',
   lapsedWithoutBackup: 'Everything on this phone stays as it is.',
-  unavailableTitle: 'Purchases aren’t available in this build',
+  unavailableTitle: 'Purchases aren’t available in this version',
   unavailableMessage: 'If your account has Premium, it works here once you sign in.',
   loadFailedTitle: 'Couldn’t load the plans',
   loadFailedMessage: 'Check your connection and that you’re signed in to Google Play.',

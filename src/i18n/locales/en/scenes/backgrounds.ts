@@ -9,7 +9,7 @@ export const backgrounds = {
   batterySaverNote: 'Battery saver is on, so scenes stay still.',
   lockScreen: {
     title: 'Lock screen',
-    subtitle: 'Show a still picture of your background',
+    subtitle: 'A still picture of your background',
     confirmTitle: 'Replace your lock screen picture?',
     confirmMessage: 'It will follow your Nimbo background. Turning this off won’t bring the old picture back.',
     confirm: 'Replace',

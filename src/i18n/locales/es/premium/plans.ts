@@ -19,7 +19,7 @@ export const plans: typeof english = {
     lifetime: 'Comprar por {{price}}',
   },
   signInFirst: 'Inicia sesión para continuar',
-  renewalNote: 'Se renueva automáticamente. Cancela cuando quieras en Google Play.',
+  renewalNote: 'Renovación automática. Cancela en Google Play.',
   lifetimeNote: 'Un solo pago con Google Play. No se renueva.',
   subscriptionRemainsNote: 'Tu suscripción seguirá activa: cancélala en Google Play.',
   freeNote:
