@@ -7,7 +7,7 @@ import { NO_INTENT, type PatternNode } from '../../src/nlu/grammar/types';
 import { LEXICONS } from '../../src/nlu/lexicon';
 import { createSampleContext, getSampleValue } from './sampleValues';
 
-export interface Expansion {
+interface Expansion {
   intent: string;
   pattern: string;
   /** Words, with `{key}` for each slot. It has no modifiers, politeness or inflected forms. */

@@ -1,18 +1,16 @@
-import type { Chart } from './chart';
-import type { Pattern } from './compiledGrammar';
-import { estimateMaxScore } from './scoreBounds';
 import { ALL_FEATURES } from '../slots/wordFeatures';
 import { isIgnorable } from './analyzeTokens';
+import { passesFilter, type Chart } from './chart';
+import type { Pattern } from './compiledGrammar';
+import { estimateMaxScore } from './scoreBounds';
 
-export interface Candidate {
+interface Candidate {
   pattern: Pattern;
   maxScore: number;
 }
 
-export function meetsPreconditions(chart: Chart, { preconditions }: Pattern): boolean {
-  for (let index = 0; index < preconditions.length; index++) {
-    if (!preconditions[index]!(chart.tokens, chart.context)) return false;
-  }
+export function passesFilters(chart: Chart, { filters }: Pattern): boolean {
+  for (let index = 0; index < filters.length; index++) if (!passesFilter(chart, filters[index]!)) return false;
   return true;
 }
 
@@ -51,7 +49,7 @@ export function listCandidates(chart: Chart, minScore: number): Candidate[] {
     if (start !== null && !(start & (startRequirements ??= getBoundaryRequirements(chart, 1)))) continue;
     if (end !== null && !(end & (endRequirements ??= getBoundaryRequirements(chart, -1)))) continue;
     const pattern = grammar.getPattern(id);
-    if (!meetsPreconditions(chart, pattern)) continue;
+    if (!passesFilters(chart, pattern)) continue;
     const maxScore = estimateMaxScore(chart, pattern.program ?? grammar.getProgram(pattern));
     if (maxScore > minScore) insertCandidate(candidates, pattern, maxScore);
   }

@@ -1,4 +1,4 @@
-import { ALL_FEATURES } from '../slots/wordFeatures';
+import { ALL_FEATURES, NO_FILTER } from '../slots/wordFeatures';
 import { AnchorIndex, type Posting } from './anchorIndex';
 import { buildGrammarIndex, type GrammarIndex } from './grammarIndex';
 import { createClassGetter } from './grammarSources';
@@ -7,26 +7,25 @@ import { createTrie, type Definitions, type Trie } from './phraseTrie';
 import { compileProgram, type Program } from './program';
 import { createSlotTypeLister, getSlotSymbol } from './requirements';
 import { ENGINE_CLASS_NAMES } from './types';
-import type {
-  Grammar,
-  Lemmatizer,
-  Lexicon,
-  PatternNode,
-  Precondition,
-  Rule,
-  SlotFilter,
-  SlotType,
-  SlotTypes,
-} from './types';
+import type { Grammar, Lemmatizer, Lexicon, PatternNode, Rule, SlotFilter, SlotType, SlotTypes } from './types';
 import { Vocabulary } from './vocabulary';
 
 export interface Pattern {
   id: number;
   rule: Rule;
   root: PatternNode;
-  /** That of the rule, and those of the slot types that every match contains. */
-  preconditions: readonly Precondition[];
+  /** Those of the slots that every match contains, and one for the rule's `precondition`. */
+  filters: readonly SlotFilter[];
   program: Program | null;
+}
+
+/** Returns a filter that passes wherever one of its arguments does. */
+function mergeFilters(first: SlotFilter, second: SlotFilter): SlotFilter {
+  return {
+    features: first.features | second.features,
+    startFeatures: first.startFeatures | second.startFeatures,
+    precondition: first.precondition === second.precondition ? first.precondition : null,
+  };
 }
 
 /** The grammars of one language, indexed by word. A pattern is parsed when an utterance first contains its words. */
@@ -40,7 +39,7 @@ export class CompiledGrammar implements Definitions {
   private readonly patternRules: (Rule | null)[] = ENGINE_CLASS_NAMES.map(() => null);
   private readonly patterns: (Pattern | null)[];
   private readonly tries = new Map<string | PatternNode, Trie>();
-  private readonly listSlotTypes: (root: PatternNode) => string[];
+  private readonly listSlotTypes: (root: PatternNode) => string[][];
   private readonly slotPostings: { filter: SlotFilter; posting: Posting }[];
   private readonly slotRequirements = new Map<number, bigint>();
 
@@ -70,11 +69,11 @@ export class CompiledGrammar implements Definitions {
     if (pattern) return pattern;
     const rule = this.patternRules[id]!;
     const root = parsePattern(rule.patterns[id - this.patternRules.indexOf(rule)]!);
-    const slotPreconditions = this.listSlotTypes(root).map(name => this.getSlotType(name).filter.precondition);
-    const preconditions = [rule.precondition ?? null, ...slotPreconditions].filter(
-      precondition => precondition !== null,
+    const filters = this.listSlotTypes(root).map(names =>
+      names.map(name => this.getSlotType(name).filter).reduce(mergeFilters),
     );
-    return (this.patterns[id] = { id, rule, root, preconditions, program: null });
+    if (rule.precondition) filters.unshift({ ...NO_FILTER, precondition: rule.precondition });
+    return (this.patterns[id] = { id, rule, root, filters, program: null });
   }
 
   getSlotType(name: string): SlotType {

@@ -1,6 +1,6 @@
 import type { Slots } from '../../domain/assistantResult';
 import { alignPattern } from './alignPattern';
-import { listCandidates, meetsPreconditions } from './candidates';
+import { listCandidates, passesFilters } from './candidates';
 import type { Chart } from './chart';
 import { collectCaptures } from './collectCaptures';
 import type { Pattern } from './compiledGrammar';
@@ -68,7 +68,7 @@ export function findBestMatch(chart: Chart): Match | null {
   if (search.score < CONCLUSIVE_SCORE) {
     const patterns = chart.grammar.unanchoredPatterns;
     for (let index = 0; index < patterns.length; index++) {
-      if (meetsPreconditions(chart, patterns[index]!)) tryPattern(search, patterns[index]!);
+      if (passesFilters(chart, patterns[index]!)) tryPattern(search, patterns[index]!);
     }
   }
   const { match } = search;

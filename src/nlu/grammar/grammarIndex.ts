@@ -90,7 +90,7 @@ export function buildGrammarIndex(lexicon: Lexicon, grammars: readonly Grammar[]
   function analyzePattern(root: PatternNode, modifiers?: string): PatternRequirements {
     return {
       words: listRequirements(root),
-      slots: [...new Set(listSlotTypes(root))].map(name => [getSlotSymbol(name)]),
+      slots: listSlotTypes(root).map(names => names.map(getSlotSymbol)),
       start: listBoundaryRequirements(root, 'start', modifiers),
       end: listBoundaryRequirements(root, 'end', modifiers),
     };

@@ -15,14 +15,14 @@ export function getSlotSymbol(typeName: string): string {
   return `{${typeName}}`;
 }
 
-/** Returns a function that lists the types of the slots that every match of a pattern contains. */
-export function createSlotTypeLister(getClass: (name: string) => PatternNode): (root: PatternNode) => string[] {
+/** Returns a function that lists sets of slot types. Every match of a pattern contains a slot of each set. */
+export function createSlotTypeLister(getClass: (name: string) => PatternNode): (root: PatternNode) => string[][] {
   const listClassTypes = memoizeByWord(name => listTypes(getClass(name)));
 
-  function listTypes(node: PatternNode): string[] {
+  function listTypes(node: PatternNode): string[][] {
     switch (node.type) {
       case 'slot':
-        return [node.typeName];
+        return [[node.typeName]];
       case 'class':
         return listClassTypes(node.name);
       case 'group':
@@ -31,9 +31,8 @@ export function createSlotTypeLister(getClass: (name: string) => PatternNode): (
       case 'sequence':
         return node.children.flatMap(listTypes);
       case 'choice':
-        return listTypes(node.children[0]!).filter(name =>
-          node.children.slice(1).every(child => listTypes(child).includes(name)),
-        );
+        if (node.children.some(child => listTypes(child).length === 0)) return [];
+        return [[...new Set(node.children.flatMap(child => listTypes(child)[0]!))].sort()];
       default:
         return [];
     }

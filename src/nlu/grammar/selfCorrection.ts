@@ -5,7 +5,7 @@ import type { WordToken } from './vocabulary';
 
 const MAX_REPLACED_TOKEN_COUNT = 6;
 
-export interface SelfCorrection {
+interface SelfCorrection {
   /** Index of the first token of the marker, such as "no wait". */
   markerIndex: number;
   /** Readings of the utterance with the correction applied, most likely first. */

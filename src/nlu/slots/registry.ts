@@ -30,8 +30,7 @@ const containsCurrency = deferPrecondition(() => require('./conversion/currency'
 const containsUnit = deferPrecondition(() => require('./conversion/quantity').containsUnit);
 const mayContainAppLabel = deferPrecondition(() => require('./appLabel').mayContainAppLabel);
 
-const { any, currency, dateTime, dateTimeStart, durationWord, letter, number, numberWord, operand, timeUnit, unit } =
-  FEATURES;
+const { any, currency, dateTime, dateTimeStart, durationWord, number, numberWord, operand, timeUnit, unit } = FEATURES;
 const FILTERS = {
   appLabel: createFilter(any, any, mayContainAppLabel),
   calculation: createFilter(operand, any),
@@ -41,7 +40,7 @@ const FILTERS = {
   money: createFilter(currency, CURRENCY_START_FEATURES | numberWord, containsCurrency),
   number: createFilter(number, numberWord),
   phoneNumber: createFilter(number, any),
-  quantity: createFilter(unit, unit | numberWord | letter, containsUnit),
+  quantity: createFilter(unit, any, containsUnit),
   unit: createFilter(unit, unit, containsUnit),
 };
 
