@@ -191,7 +191,7 @@ it('deletes the other entries when one is protected', async () => {
 it('lists hidden entries only on request', async () => {
   const app = await startStorageApp({ '.nomedia': '', 'a.txt': '' });
   const listNames = async () =>
-    (await app.runSaga(listEntries, { type: 'directory', path: STORAGE_ROOT })).map(entry => entry.name);
+    (await app.runSaga(listEntries, { type: 'directory', path: STORAGE_ROOT })).map(entry => entry.name).sort();
   expect(await listNames()).toEqual(['a.txt']);
   await app.dispatch(filePreferencesChanged({ showsHidden: true }));
   expect(await listNames()).toEqual(['.nomedia', 'a.txt']);
@@ -207,8 +207,9 @@ it('measures collections per volume', async () => {
   expect(await app.runSaga(measureCollections)).toContainEqual({ collection: 'documents', size: 17 });
 });
 
-it('opens a file over the viewer’s limit in another app', async () => {
+it('opens a file over the viewer’s limit in another app, unless it is an installer', async () => {
   const app = await startStorageApp();
   await app.runSaga(openFile, { path: toPath('film.mp4'), size: 2e9 });
+  await app.runSaga(openFile, { path: toPath('game.apk'), size: 2e9 });
   expect(app.listCalls('mediaLibrary.openInOtherApp')).toEqual([toPath('film.mp4')]);
 });

@@ -1,6 +1,7 @@
 import { buffers, channel } from 'redux-saga';
 import { call, cancel, put, race, select, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 import { MAX_DOCUMENT_BYTES } from '../../../contracts/viewerLimits';
+import { getFileCategory } from '../../domain/files/categories';
 import { hasFileErrorCode } from '../../domain/files/errors';
 import { getFileName, getParentPath, isWithinDirectory } from '../../domain/files/paths';
 import {
@@ -142,6 +143,11 @@ export function* renameEntry(path: string, name: string): SagaGenerator<void> {
     yield* applyFileChange(() => fileSystem.movePath(path, `${getParentPath(path)}/${name}`));
 }
 
+/** Android's package installer ignores an app that lacks `REQUEST_INSTALL_PACKAGES`. */
+export function canOpenInOtherApp(path: string): boolean {
+  return getFileCategory(path) !== 'installer';
+}
+
 export function* openFileInOtherApp(path: string): SagaGenerator<void> {
   const { mediaLibrary } = yield* getServices();
   yield* openOtherApp(() => mediaLibrary.openInOtherApp(path));
@@ -154,6 +160,6 @@ export function* shareFiles(paths: string[]): SagaGenerator<void> {
 
 /** Opens the viewer, or another app for a file over the viewer's size limit. */
 export function* openFile({ path, size }: FileInfo): SagaGenerator<void> {
-  if (size > MAX_DOCUMENT_BYTES) yield* openFileInOtherApp(path);
+  if (size > MAX_DOCUMENT_BYTES && canOpenInOtherApp(path)) yield* openFileInOtherApp(path);
   else yield* put(navigationRequested({ name: 'Viewer', params: { path } }));
 }

@@ -13,7 +13,7 @@ import { useRuntime } from '../../../components/hooks/useRuntime';
 import type { SheetAction } from '../../../components/overlays/Sheet';
 import { getParentPath } from '../../../domain/files/paths';
 import type { DirectoryEntry } from '../../../services/files/fileSystem';
-import { openFileInOtherApp, shareFiles } from '../../../store/fileManager/sagas';
+import { canOpenInOtherApp, openFileInOtherApp, shareFiles } from '../../../store/fileManager/sagas';
 import { selectIsOperationRunning } from '../../../store/fileManager/slice';
 import type { BrowserOverlay } from '../components/BrowserOverlays';
 import type { PendingTransfer } from '../components/Footers';
@@ -52,7 +52,12 @@ export function useEntryActions({ history, showOverlay, startTransfer, selectEnt
           ),
       },
       hasOnlyFiles &&
-        entry && { label: t('openWith'), icon: ExternalLink, onPress: () => runSaga(openFileInOtherApp, entry.path) },
+        entry &&
+        canOpenInOtherApp(entry.path) && {
+          label: t('openWith'),
+          icon: ExternalLink,
+          onPress: () => runSaga(openFileInOtherApp, entry.path),
+        },
       isIdle && { label: tCommon('copy'), icon: Copy, onPress: () => startTransfer({ kind: 'copy', entries }) },
       isIdle && { label: t('move'), icon: FolderInput, onPress: () => startTransfer({ kind: 'move', entries }) },
       isIdle &&
