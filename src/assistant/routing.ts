@@ -1,9 +1,11 @@
 import { select, type SagaGenerator } from 'typed-redux-saga';
+import type { Command } from '../domain/assistantResult';
 import type { MatchContext } from '../nlu/types';
 import { selectAppLabels } from '../store/apps/slice';
 import { appendMessage } from '../store/conversations/sessionSagas';
 import { selectMessages } from '../store/conversations/sessionSlice';
 import { getParseContext } from '../store/settings/localization';
+import { cancelPreviousItem } from './cancelPreviousItem';
 import { createCloudCommand } from './cloudQuestion';
 import { repeatLastReply, undoLatestAction } from './dialog';
 import { runCommands, type TurnStep } from './execution';
@@ -33,7 +35,9 @@ export function* preloadGrammar(): SagaGenerator<void> {
   for (const text of ['1 + 1', 'alarm 7:30', 'alarma 7:30']) matchCommands(text, context);
 }
 
-function* answerFromHistory(intent: string | undefined, now: number): SagaGenerator<TurnStep[] | null> {
+function* answerFromHistory(command: Command | undefined, now: number): SagaGenerator<TurnStep[] | null> {
+  const intent = command?.intent;
+  if (intent === 'dialog.cancel' && command?.slots.hasPronoun) return yield* cancelPreviousItem();
   if (intent === 'dialog.repeat') return yield* repeatLastReply();
   if (intent !== 'dialog.undo') return null;
   const messages = yield* select(selectMessages);
@@ -52,7 +56,7 @@ export function* routeUtterance(text: string): SagaGenerator<TurnStep[]> {
   const prompt = yield* select(selectPrompt);
   return (
     (prompt && (yield* answerPrompt(prompt, text, commands[0], context))) ??
-    (yield* answerFromHistory(commands[0]?.intent, context.now)) ??
+    (yield* answerFromHistory(commands[0], context.now)) ??
     (yield* runCommands(commands.length > 0 ? commands : [createCloudCommand(text)]))
   );
 }

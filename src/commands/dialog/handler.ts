@@ -3,7 +3,6 @@ import { getTranslator } from '../../store/settings/localization';
 import { createNavigationAction } from '../cardActions';
 import { stopRingingItems } from '../scheduledItems/ringing';
 import type { CommandHandlers, CommandResult } from '../types';
-import { cancelPreviousItem } from './cancelPreviousItem';
 import type { CancelSlots, UnsupportedSlots } from './slots';
 
 type ReplyKey =
@@ -29,8 +28,7 @@ export const handlers: CommandHandlers = {
   'dialog.yes': () => createReply('nothingToConfirm'),
   'dialog.no': () => createReply('acknowledged'),
   *'dialog.cancel'({ hasPronoun }: CancelSlots) {
-    const result = (yield* stopRingingItems()) ?? (hasPronoun ? yield* cancelPreviousItem() : null);
-    return result ?? (yield* createReply(hasPronoun ? 'nothingToCancel' : 'acknowledged'));
+    return (yield* stopRingingItems()) ?? (yield* createReply(hasPronoun ? 'nothingToCancel' : 'acknowledged'));
   },
   'dialog.repeat': () => createReply('nothingToRepeat'),
   'dialog.undo': () => createReply('nothingToUndo'),
