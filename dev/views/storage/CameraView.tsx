@@ -11,9 +11,8 @@ const VIDEO_SIZE = { width: 450, height: 800 };
 
 /** A camera that sees a drawn scene. It writes JPEG photos, and WebM video since not every browser encodes H.264. */
 export function createCameraView({ cameraFault, device, fileSystem }: FakePhone): ComponentType<CameraViewProps> {
-  async function writeCapture(blob: Blob | null, directoryPath: string, extension: string): Promise<string> {
+  async function writeCapture(blob: Blob | null, path: string): Promise<string> {
     if (!blob?.size || cameraFault.get() === 'captureFails') throw new Error('the capture has no valid data');
-    const path = `${directoryPath}/${createId()}.${extension}`;
     fileSystem.addFiles([{ path, content: new Uint8Array(await blob.arrayBuffer()) }]);
     return path;
   }
@@ -41,9 +40,9 @@ export function createCameraView({ cameraFault, device, fileSystem }: FakePhone)
       async takePhoto() {
         device.logCall('camera.takePhoto', { position, flashMode, zoom });
         const photo = await new Promise<Blob | null>(resolve => canvas.current!.toBlob(resolve, 'image/jpeg', 0.9));
-        return writeCapture(photo, fileSystem.getDirectories().appCache, 'jpg');
+        return writeCapture(photo, `${fileSystem.getDirectories().appCache}/${createId()}.jpg`);
       },
-      async recordVideo({ directoryPath, stopSignal }) {
+      async recordVideo({ pathWithoutExtension, stopSignal }) {
         device.logCall('camera.recordVideo', { position, flashMode, recordsAudio });
         const recorder = new MediaRecorder(canvas.current!.captureStream(), { mimeType: 'video/webm;codecs=vp8' });
         const startTime = performance.now();
@@ -55,7 +54,7 @@ export function createCameraView({ cameraFault, device, fileSystem }: FakePhone)
         recorder.start();
         const { data } = await new Promise<BlobEvent>(resolve => (recorder.ondataavailable = resolve));
         clearInterval(intervalId);
-        return writeCapture(data, directoryPath, 'webm');
+        return writeCapture(data, `${pathWithoutExtension}.webm`);
       },
     }));
 

@@ -16,7 +16,7 @@ async function requestRecording() {
   };
   const output = { createRecorder: async settings => Object.assign(recorder, settings) };
   const recording = recordToFile(output, {
-    directoryPath: '/files/recordings',
+    pathWithoutExtension: '/files/recordings/video',
     maxByteCount: 5e8,
     stopSignal: controller.signal,
   });
@@ -31,10 +31,10 @@ async function startRecording() {
   return request;
 }
 
-it('records into directoryPath, within maxByteCount', async () => {
+it('records to pathWithoutExtension, within maxByteCount', async () => {
   const { controller, recorder, recording } = await startRecording();
   controller.abort();
-  expect(await recording).toMatch(/^\/files\/recordings\/[^/]+\.mp4$/);
+  expect(await recording).toBe('/files/recordings/video.mp4');
   expect(recorder).toMatchObject({ filePath: await recording, maxFileSize: 5e8 });
 });
 

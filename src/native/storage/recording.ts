@@ -1,6 +1,5 @@
 import { unlink } from '@dr.pogodin/react-native-fs';
 import type { CameraVideoOutput, Recorder } from 'react-native-vision-camera';
-import { createId } from '../../domain/ids';
 import type { RecordingOptions } from '../../services/storage/camera';
 
 function runRecorder(recorder: Recorder, stopSignal: AbortSignal): Promise<void> {
@@ -32,9 +31,9 @@ function runRecorder(recorder: Recorder, stopSignal: AbortSignal): Promise<void>
 /** Implements `CameraHandle.recordVideo`. A failure leaves no file. */
 export async function recordToFile(
   output: CameraVideoOutput,
-  { directoryPath, maxByteCount, stopSignal }: RecordingOptions,
+  { pathWithoutExtension, maxByteCount, stopSignal }: RecordingOptions,
 ): Promise<string> {
-  const filePath = `${directoryPath}/${createId()}.mp4`;
+  const filePath = `${pathWithoutExtension}.mp4`;
   try {
     await runRecorder(await output.createRecorder({ filePath, maxFileSize: maxByteCount }), stopSignal);
     return filePath;

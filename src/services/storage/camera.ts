@@ -12,8 +12,8 @@ export interface CameraCapabilities {
 }
 
 export interface RecordingOptions {
-  /** Created if it is missing. */
-  directoryPath: string;
+  /** The camera appends its container's extension, and creates the directory if it is missing. */
+  pathWithoutExtension: string;
   maxByteCount: number;
   stopSignal: AbortSignal;
 }

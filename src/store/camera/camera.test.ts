@@ -46,8 +46,8 @@ it('publishes a recording that an earlier process left, but not one in progress'
     [`${appFiles}/recordings/empty.mp4`]: '',
   });
   const camera = {
-    recordVideo({ directoryPath }) {
-      app.fileSystem.addFiles([{ path: `${directoryPath}/current.mp4`, content: 'first frame' }]);
+    recordVideo({ pathWithoutExtension }) {
+      app.fileSystem.addFiles([{ path: `${pathWithoutExtension}.mp4`, content: 'first frame' }]);
       return new Promise(() => undefined);
     },
   };
@@ -56,7 +56,9 @@ it('publishes a recording that an earlier process left, but not one in progress'
   await flushPromises();
   await app.runSaga(publishPendingCaptures);
   expect(await app.readTree()).toEqual({ 'DCIM/Camera/VID_20270310_142000.mp4': 'frames' });
-  expect(await app.readTree(appFiles)).toEqual({ 'recordings/current.mp4': 'first frame' });
+  expect(Object.entries(await app.readTree(appFiles))).toEqual([
+    [expect.stringMatching(/^recordings\/[^/]+\.mp4$/), 'first frame'],
+  ]);
 });
 
 it('does not start a recording on a full disk', async () => {

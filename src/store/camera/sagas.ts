@@ -4,6 +4,7 @@ import { getFileCategory } from '../../domain/files/categories';
 import { collectNames, createUniqueName } from '../../domain/files/entryNames';
 import { getExtension } from '../../domain/files/paths';
 import { getPrimaryVolume } from '../../domain/files/volumes';
+import { createId } from '../../domain/ids';
 import type { DirectoryEntry, FileSystemService } from '../../services/files/fileSystem';
 import type { CameraHandle } from '../../services/storage/camera';
 import { getServices } from '../effects';
@@ -105,11 +106,11 @@ export function* deleteCapture(path: string): SagaGenerator<void> {
 
 export function* recordVideo(camera: CameraHandle, stopSignal: AbortSignal): SagaGenerator<void> {
   const { fileSystem } = yield* getServices();
-  const directoryPath = getRecordingDirectory(fileSystem);
+  const pathWithoutExtension = `${getRecordingDirectory(fileSystem)}/${createId()}`;
   // Publishing copies the recording, so it may fill only half of the free space.
   const maxByteCount = ((yield* call(getPrimaryVolume, fileSystem)).freeBytes - RESERVED_BYTES) / 2;
   if (maxByteCount < MIN_VIDEO_BYTES)
     yield* put(toastShown({ text: (yield* getTranslator('files'))('errors.diskFull') }));
   else if (!stopSignal.aborted)
-    yield* saveCapture(yield* call(camera.recordVideo, { directoryPath, maxByteCount, stopSignal }));
+    yield* saveCapture(yield* call(camera.recordVideo, { pathWithoutExtension, maxByteCount, stopSignal }));
 }
