@@ -7,6 +7,8 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 }));
 
 /** Resolves when the recorder has been asked to start. `recorder.reportStart` then reports that it has. */
+beforeEach(() => jest.clearAllMocks());
+
 async function requestRecording() {
   const controller = new AbortController();
   const recorder = {
