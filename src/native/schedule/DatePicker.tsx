@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import type { DatePickerProps } from '../../services/schedule';
 
 export function DatePicker({ mode, value, minimumAt, onConfirm, onClose }: DatePickerProps): ReactElement {
+  // A new `date` would reset the selection in the open dialog.
+  const [initialDate] = useState(() => new Date(value));
   return (
     <DateTimePickerModal
       isVisible
       mode={mode}
-      date={new Date(value)}
+      date={initialDate}
       minimumDate={minimumAt === undefined ? undefined : new Date(minimumAt)}
       onCancel={onClose}
       onConfirm={date => {

@@ -7,6 +7,7 @@ import type { DeviceControlService } from './deviceControls';
 export interface DatePickerProps {
   /** The part of `value` that the user changes. */
   mode: 'date' | 'time';
+  /** The initial selection. */
   value: number;
   /** Disables earlier days. */
   minimumAt?: number;
