@@ -64,6 +64,10 @@
       <action android:name="android.intent.action.SENDTO" />
       <data android:scheme="smsto" />
     </intent>
+    <!-- Required by Telephony.Sms.getDefaultSmsPackage. -->
+    <intent>
+      <action android:name="android.provider.Telephony.SMS_DELIVER" />
+    </intent>
     <intent>
       <action android:name="android.intent.action.VIEW" />
       <data android:scheme="https" />
