@@ -37,6 +37,10 @@ test.each([
   ['<c s="1" t="d"><v>2027-03-04T00:00:00</v></c>', '3/4/2027'],
   ['<c s="2"><!-- <v>1</v> --><v>1.2E1</v></c>', '12 kg'],
   ['<c s="3"><v>1250.5</v></c>', '1,250.50'],
+  ['<c t="str"><v>a_x000D_\nb\r\nc</v></c>', 'a\nb\nc'],
+  ['<c><f>A2</f><v>\n  </v></c>', ''],
+  ['<c s="1" t="d"><v>1900-01-15</v></c>', '1/15/1900'],
+  ['<c s="1" t="d"><v>1850-01-02</v></c>', '1850-01-02'],
   ['<c><v>0.30000000000000004</v></c>', '0.3'],
 ])('reads %s', async (cell, expected) => {
   expect((await readSheets(`<row>${cell}</row>`))[0].rows).toEqual([[expected]]);
@@ -45,6 +49,26 @@ test.each([
 test('reads dates of the 1904 system', async () => {
   const [{ rows }] = await readSheets('<row><c s="1"><v>44988</v></c></row>', 'date1904="1"');
   expect(rows).toEqual([['3/4/2027']]);
+});
+
+test.each([
+  ['in another letter case', '<Relationship Id="b" Type="x/sharedStrings" Target="sharedStrings.xml"/>'],
+  ['without a relationship', ''],
+])('finds the shared strings %s', async (_description, relationship) => {
+  const bytes = createZip({
+    'xl/workbook.xml': '<workbook><sheet name="A" r:id="a"/></workbook>',
+    'xl/_rels/workbook.xml.rels': `<Relationships><Relationship Id="a" Target="a.xml"/>${relationship}</Relationships>`,
+    'xl/SharedStrings.xml': SHARED_STRINGS,
+    'xl/A.xml': '<worksheet><sheetData><row><c t="s"><v>1</v></c></row></sheetData></worksheet>',
+  });
+  expect((await readTable(readXlsxValues, bytes))[0].rows).toEqual([['東 京']]);
+});
+
+test('merges a repeated row without shifting later rows', async () => {
+  const [{ rows }] = await readSheets(
+    '<row r="1"><c><v>1</v></c></row><row r="1"><c r="B1"><v>2</v></c></row><row r="2"><c><v>3</v></c></row>',
+  );
+  expect(rows).toEqual([['1', '2'], ['3']]);
 });
 
 test('keeps the addresses of sparse cells, and lists hidden sheets last', async () => {
@@ -58,6 +82,7 @@ test('keeps the addresses of sparse cells, and lists hidden sheets last', async 
 test.each([
   ['<row><c><v>1</v></row>', 'not well-formed'],
   ['<row><c r="A1><v>1</v></c></row>', 'not well-formed'],
+  ['<row><c t="s"><v>2</v></c></row>', 'shared string 2 is not in the table'],
   ['<row r="99999999999"/>', 'row number 99999999999 exceeds'],
 ])('refuses %s', async (sheetData, message) => {
   await expect(readSheets(sheetData)).rejects.toThrow(message);

@@ -9,6 +9,9 @@ const MS_PER_DAY = 86_400_000;
 /** The serial numbers of 1 January 1970 in the two date systems. */
 const UNIX_EPOCH_SERIALS = { 1900: 25_569, 1904: 24_107 };
 
+/** The 1900 system counts a 29 February 1900, so the serial numbers before this one are shifted by a day. */
+const MARCH_1900_SERIAL = 61;
+
 const readReference = createAttributeReader('r');
 const readStyleIndex = createAttributeReader('s');
 const readCellType = createAttributeReader('t');
@@ -33,7 +36,22 @@ function readAttribute(attributes: string, name: string): string {
 
 /** `_x000D_` stands for a character that XML cannot hold. */
 function decodeCellText(text: string): string {
-  return text.replace(/_x([\da-fA-F]{4})_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
+  return text
+    .replace(/_x([\da-fA-F]{4})_/g, (_, code: string) => String.fromCharCode(parseInt(code, 16)))
+    .replaceAll('\r\n', '\n');
+}
+
+/** Part names are case-insensitive. */
+function findPart(archive: Archive, partName: string): string | undefined {
+  return archive.entries.find(({ path }) => path.toLowerCase() === partName.toLowerCase())?.path;
+}
+
+/** Returns the serial number of an ISO 8601 date, or `NaN` if it has none. */
+function parseIsoDate(text: string, date1904: boolean): number {
+  const time = Date.parse(text.replace(/T[\d:.]+$/, '$&Z'));
+  const serial = time / MS_PER_DAY + UNIX_EPOCH_SERIALS[date1904 ? 1904 : 1900];
+  if (serial < 0) return NaN;
+  return !date1904 && serial >= 1 && serial < MARCH_1900_SERIAL ? serial - 1 : serial;
 }
 
 function createPartScanner(archive: Archive, reportProgress: (progress: number) => void): PartScanner {
@@ -44,7 +62,7 @@ function createPartScanner(archive: Archive, reportProgress: (progress: number) 
   let byteCount = 0;
   return async (path, handlers) => {
     const [scanner, decoder] = [new XmlScanner(handlers), new TextDecoder()];
-    await archive.streamBytes(path, chunk => {
+    await archive.streamBytes(findPart(archive, path) ?? path, chunk => {
       scanner.writeChunk(decoder.decode(chunk, { stream: true }));
       reportProgress((byteCount += chunk.length) / totalByteCount);
     });
@@ -127,7 +145,7 @@ async function readSharedStrings(scanPart: PartScanner, path: string): Promise<s
   return strings;
 }
 
-/** A row or a cell without a reference follows the previous one. */
+/** A row or a cell without a reference follows the previous one. Consecutive rows with one number are merged. */
 function createRowHandlers(
   formatCell: (attributes: string, content: string) => string,
   addRow: (row: string[]) => void,
@@ -146,9 +164,11 @@ function createRowHandlers(
       } else if (name === 'row' && isInSheetData) {
         const rowNumber = Number(readReference(attributes) ?? rowCount + 1);
         if (rowNumber > MAX_ROW_NUMBER) throw new Error(`row number ${rowNumber} exceeds ${MAX_ROW_NUMBER}`);
+        column = -1;
+        if (rowNumber === rowCount && rowCount > 0) return;
+        if (rowCount > 0) addRow(row);
         while (++rowCount < rowNumber) addRow([]);
         row = [];
-        column = -1;
       } else if (name === 'sheetData') isInSheetData = true;
     },
     onEnd(name, text) {
@@ -159,9 +179,10 @@ function createRowHandlers(
         if (content === '') return;
         while (row.length < column) row.push('');
         row[column] = formatCell(cellAttributes, content);
-      } else if (name === 'row') addRow(row);
-      else if (name === 'sheetData') isInSheetData = false;
-      else inlineText.handleEnd(name, text);
+      } else if (name === 'sheetData') {
+        isInSheetData = false;
+        if (rowCount > 0) addRow(row);
+      } else inlineText.handleEnd(name, text);
     },
   };
 }
@@ -175,24 +196,29 @@ export const readXlsxValues: TableReader = async (bytes, locale, output) => {
   const scanPart = createPartScanner(archive, output.reportProgress);
   const relationships = await readRelationships(scanPart);
   const { sheets, date1904 } = await readSheetEntries(scanPart);
-  const [stylesPath, stringsPath] = ['/styles', '/sharedStrings'].map(
-    suffix => relationships.find(({ type, path }) => type.endsWith(suffix) && archive.hasEntry(path))?.path,
+  const [stylesPath, stringsPath] = ['styles', 'sharedStrings'].map(name =>
+    findPart(archive, relationships.find(({ type }) => type.endsWith(`/${name}`))?.path ?? `xl/${name}.xml`),
   );
   const formatCodes = stylesPath ? await readFormatCodes(scanPart, stylesPath) : [];
   const sharedStrings = stringsPath ? await readSharedStrings(scanPart, stringsPath) : [];
   const formatValue = createCellFormatter(locale, date1904);
 
+  function getSharedString(index: number): string {
+    const text = sharedStrings[index];
+    if (text === undefined) throw new Error(`shared string ${index} is not in the table of ${sharedStrings.length}`);
+    return decodeCellText(text);
+  }
+
   function formatCell(attributes: string, content: string): string {
     const type = readCellType(attributes) ?? 'n';
     const formatCode = formatCodes[Number(readStyleIndex(attributes) ?? 0)] ?? 'General';
-    if (type === 'b') return ['1', 'true'].includes(content) ? 'TRUE' : 'FALSE';
-    if (type === 's') return formatValue(decodeCellText(sharedStrings[Number(content)] ?? ''), formatCode);
     if (type === 'str' || type === 'inlineStr') return formatValue(decodeCellText(content), formatCode);
-    const number =
-      type === 'd'
-        ? Date.parse(content.replace(/T[\d:.]+$/, '$&Z')) / MS_PER_DAY + UNIX_EPOCH_SERIALS[date1904 ? 1904 : 1900]
-        : Number(content);
-    return Number.isFinite(number) ? formatValue(number, formatCode) : content;
+    const value = content.trim();
+    if (value === '') return '';
+    if (type === 'b') return ['1', 'true'].includes(value) ? 'TRUE' : 'FALSE';
+    if (type === 's') return formatValue(getSharedString(Number(value)), formatCode);
+    const number = type === 'd' ? parseIsoDate(value, date1904) : Number(value);
+    return Number.isFinite(number) ? formatValue(number, formatCode) : value;
   }
 
   for (const { name, relationshipId } of sheets.sort((first, second) => +first.isHidden - +second.isHidden)) {
