@@ -39,6 +39,24 @@ function matchRequest(grammar: CompiledGrammar, text: string, context: MatchCont
   return commands;
 }
 
+/** Chooses between the match of the whole text and that of its `request`, which follows a statement. */
+function selectCommands(wholeCommands: Command[], requestCommands: Command[], request: string): Command[] {
+  const [wholeCommand] = wholeCommands;
+  const [requestCommand] = requestCommands;
+  if (!wholeCommand) return requestCommands;
+  const { intent, slots } = wholeCommand;
+  // In "borré la lista, apúntalo", the verb that removes belongs to the statement.
+  if (intent !== 'list.add' && requestCommand?.intent === 'note.create') return requestCommands;
+  if (ANAPHORIC_INTENT_PATTERN.test(intent) && PRONOUN_PATTERN.test(request)) return wholeCommands;
+  if (requestCommand?.intent !== intent) return requestCommands;
+  // The statement can supply a slot that the request lacks: "I can't miss my flight at 6 am set an alarm".
+  if (intent === 'reminder.set') return slots.text && !requestCommand.slots.text ? wholeCommands : requestCommands;
+  const isScheduled = intent === 'alarm.set' || intent === 'calendar.create';
+  if (!isScheduled || !slots.dateTime || requestCommand.slots.dateTime) return requestCommands;
+  const { dateTime, dueAt } = slots;
+  return [{ intent, slots: { ...requestCommand.slots, dateTime, dueAt } }, ...requestCommands.slice(1)];
+}
+
 /** Returns one command, two joined commands, or none if `text` is a request for the cloud AI. */
 export function matchCommands(text: string, context: MatchContext): Command[] {
   const { language } = context;
@@ -47,6 +65,9 @@ export function matchCommands(text: string, context: MatchContext): Command[] {
   const intent = commands[0]?.intent ?? NO_INTENT;
   const request = removeStatement(text, intent, language, grammar.findLemmas);
   if (request === '') return [];
-  if (request === null || (ANAPHORIC_INTENT_PATTERN.test(intent) && PRONOUN_PATTERN.test(request))) return commands;
-  return matchRequest(grammar, request, context).filter(command => !command.intent.startsWith('dialog.'));
+  if (request === null) return commands;
+  const requestCommands = matchRequest(grammar, request, context).filter(
+    command => !command.intent.startsWith('dialog.'),
+  );
+  return selectCommands(commands, requestCommands, request);
 }

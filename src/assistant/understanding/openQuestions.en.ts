@@ -54,6 +54,11 @@ export const grammar: Grammar = {
         '* ((on|of) <planet>) * +3',
         `* (meaning|definition|singer|actors|founders|release date|explained|recommendations|reviews|origin
           |pros and cons|in (rhyme|verse)) $ +4`,
+        // Idioms, unless an installed app has that name.
+        `^ (open !{appLabel} (fire|sesame|wide|arms|bar|air|wound|and shut|for business|up to {word}
+          |to (suggestions|ideas|interpretation)|[up] your (eyes|ears|mouth|mind|heart))) [(on|at) *] $ +3`,
+        '^ (launch !{appLabel} (party|pad|window|day|codes|[the] (~rocket|~missile))) $ +4',
+        '^ (access (denied|granted)|load (bearing|balancing|the (dishwasher|car|washer))|pull up your socks) $ +4',
         '^ (open (heart|source|ended|relationship|world|water|mic|house|minded)) * +1',
         '* (list of [all] [the] [{integer}] <knowledgeSet> !(i|to)) * +4',
         `^ (<open> (a|an) !(web|new|browser|map|<tool>|[{word}] (<appNoun>|<documentNoun>|<mediaNoun>|<featureNoun>

@@ -141,6 +141,12 @@ export const grammar: Grammar = {
         '^ (la (cena|comida|mesa|ropa) [ya] está lista) $',
         `^ (<open> (un|una) !(nuevo|nueva|<appNoun>|<documentNoun>|<mediaNoun>|<featureNoun>|<popularApp>|navegador
           |dado|moneda|mapa|pestaña|<tool>|{word} <appNoun>)) * +2`,
+        // Idioms, unless an installed app has that name.
+        `^ (~entrar en !{appLabel} (calor|pánico|razón|vigor|coma|crisis|trance|shock|acción|juego|escena|conflicto
+          |guerra|materia|~detalle|erupción|quiebra|recesión|cetosis|confianza|celo|depresión))
+          [(con|por|antes|para) *] $ +3`,
+        `^ (~abrir !{appLabel} (fuego|paso|boca|brecha|los ojos|la mente|el (apetito|corazón|debate|marcador))
+          |~arrancar de (raíz|cero)|~cargar (con {word}|las pilas)) [(a|con|contra|entre) *] $ +4`,
         '^ ((abre|abren) (hoy|mañana|los domingos|los ojos|la boca|tu (mente|corazón))) * +3',
         '* (volumen (de|del) [la|un|una] (ventas|negocio|agua|tráfico|trabajo|datos|cubo|cono|cilindro|esfera)) * +3',
         '^ (~cambiar de tema|(~ir|~llevarme|~llegar) a {word} en (tren|coche|avión|autobús|metro)) $ +2',

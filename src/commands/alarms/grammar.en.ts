@@ -14,6 +14,7 @@ export const grammar: Grammar = {
       |!one {dateTime:timeAnswer} !!alarm`,
     change: '(change|move|reschedule|update|edit|modify|adjust|switch|shift) {isChange=true}',
     shift: '[by|for] {shiftSeconds:duration} (later|(earlier|sooner) {sign=-1})',
+    reason: "(i|we) (have|got)|i've got|we've got",
     snooze: '(~snooze|snoozed|doze) +3',
   },
   rules: [
@@ -39,6 +40,7 @@ export const grammar: Grammar = {
         `^ (wake up|get up|be up|be awake|wake|make sure (i'm|i am) (up|awake)|make sure i (wake|get) up)
           {isWakeUp=true} _ {dateTime} ...`,
         '^ {name:name} ([wake up] (alarm|alarms !!((for|at) {integer})) [set] {dateTime:timeAnswer}) {name:name} +2',
+        '^ <reason> ... (so [an] alarm [at|for] {dateTime:timeAnswer}) $ +5',
         '... <wakeMe> ... +2',
         '(<create>|<want>) (<alarm> (for|at) {dateTime:hour} {addedTimes:addedHours}) +1',
         '<change> ({previousDateTime:timeAnswer} <alarm>) $ +1',

@@ -95,7 +95,8 @@ export const grammar: Grammar = {
         '^ <skip> {action=next} ... <track> ... +1',
         '^ (esta <track>) ... siguiente {action=next} $',
         '^ (~saltar|~saltear|~omitir|~pasar !!esta) [esta|esto] {action=next} $',
-        `^ (no (me gusta|quiero [escuchar|oír]) (esta|este) [<track>]|~poner (otra [cosa]|algo (diferente|distinto)))
+        `^ (no (me gusta|quiero [escuchar|oír]) (esta|este) [<track>]
+          |~poner (otra !vez [cosa]|algo (diferente|distinto)))
           {action=next} $`,
         `^ (~poner|~reproducir|~repetir|~volver|~regresar|~ir|~retroceder|~escuchar|oír|~tocar|~empezar|~comenzar
           |<skip>) ... ((última|último|anterior) <track>|<track> (anterior|previa|pasada|de antes)

@@ -13,6 +13,8 @@ test.each([
   [['turn the volume down by 1 percent'], 'Media volume is at 45%.'],
   [['volume up by 2'], 'Media volume is at 70%.'],
   [['turn the volume all the way up'], 'Media volume is at 100%.'],
+  [['turn the volume up by 10'], 'Media volume is at 60%.'],
+  [['turn the volume down to 10'], 'Media volume is at 10%.'],
   [['set the volume to 7'], 'Media volume is at 70%.'],
   [['set the volume to 1 percent'], 'Media volume is at 5%.'],
   [['set the volume', '70'], 'Media volume is at 70%.'],

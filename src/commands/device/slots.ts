@@ -3,7 +3,7 @@ export interface VolumeSetSlots {
   action?: 'set' | 'up' | 'down' | 'mute' | 'unmute';
   /** The target of `set` (ask for it if absent), or the step of `up` and `down`, in percent. */
   level?: number;
-  /** "Volume 5": a `level` up to 10 is on a scale of 10. */
+  /** "Volume 5": a small `level` is on a scale of 10. */
   isUnitless?: boolean;
   /** Absent for the media stream. */
   stream?: 'ring' | 'alarm';

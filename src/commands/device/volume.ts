@@ -8,10 +8,14 @@ import type { VolumeSetSlots } from './slots';
 
 const DEFAULT_CHANGE_PERCENT = 15;
 const UNMUTED_LEVEL = 30;
+/** The largest unitless amounts on a scale of 10. "Down to 10" and "up by 5" are in percent. */
+const MAX_SCALED_LEVEL = 9;
+const MAX_SCALED_CHANGE = 4;
 
 /** A stream has few steps, so a small change or level is at least one of them. */
 function getTargetLevel({ action, level: amount, isUnitless }: VolumeSetSlots, volume: Volume): number {
-  const level = isUnitless && amount && amount <= 10 ? amount * 10 : amount;
+  const maxScaledAmount = action === 'set' ? MAX_SCALED_LEVEL : MAX_SCALED_CHANGE;
+  const level = isUnitless && amount && amount <= maxScaledAmount ? amount * 10 : amount;
   const percent = Math.max(level ?? DEFAULT_CHANGE_PERCENT, 100 / volume.stepCount);
   if (action === 'up') return Math.min(volume.level + percent, 100);
   if (action === 'down') return Math.max(volume.level - percent, 0);

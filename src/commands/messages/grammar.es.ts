@@ -46,6 +46,7 @@ export const grammar: Grammar = {
         '^ ((~enviar|~mandar) (a|al)) {recipient:name} [<bodyLink> {body:text}]',
         '^ [haz] que {recipient:name} (sepa que) {body:text}',
         '^ ([le|les] ~preguntar (a|al)) {recipient:name} ?<questionLink> {body:text} {isQuestion=true} +8',
+        '^ ([le|les] ~decirle (a|al)) {recipient:name} ?(por qué|a qué hora) {body:text} +9',
         `^ ([le|les] !(dime|~avisarme) (~decir|~avisar|~contarle|~informar|~comentar|~comunicar|~mandar [a] decir
           |~hacerle saber|~notificar|~confirmarle|~ponerle|~explicarle|~pedirle) (a|al) !(tu|alguien|un|una))
           {recipient:name} ([de] que)

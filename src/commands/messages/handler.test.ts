@@ -59,6 +59,7 @@ describe('new messages', () => {
     ['en', 'tell mom that I sent the photos on WhatsApp', 'SMS', 'I sent the photos on WhatsApp'],
     ['es', 'dile a mamá que llego tarde por Telegram', 'Telegram', 'llego tarde'],
     ['es', 'dile a mamá que hablamos por Telegram', 'SMS', 'hablamos por Telegram'],
+    ['es', 'dile a mamá por qué llamaste', 'SMS', 'por qué llamaste'],
   ])('reads the app at the end of (%s) "%s"', async (language, text, appLabel, body) => {
     await app.dispatch(settingsChanged({ language }));
     const { options, resolvedSlots } = await app.submitText(text);

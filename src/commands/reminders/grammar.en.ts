@@ -33,7 +33,7 @@ export const grammar: Grammar = {
         '^ (remind !(me|us)) [_ <reminderLink>] {text:phrase} +3',
         '^ [a] reminder _ (<reminderLink>|{dateTime}|:) {text:phrase} +3.5',
         '^ reminder {text:name} {dateTime} +3',
-        '^ ((i|we) have (a|an|to)) {text:phrase} (<create> [me] a reminder) $ +6',
+        '^ ((i|we) have (a|an|to)) {text:phrase} (<create> [me] a reminder|so [a] reminder) $ +6',
         '^ (<create> [me] [a|another] [new] reminder) _ (to|that) {text:phrase} +10',
         '{text:phrase} (remind me [(of|about) (it|this|that)]) $ +5',
         '^ (i (have|need) to|i must) {text:phrase} (remind me [(of|about) (it|this|that)]) $ +10',

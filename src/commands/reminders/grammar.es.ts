@@ -34,7 +34,7 @@ export const grammar: Grammar = {
         '^ (~recordar !(lo|cuando|cómo)) [_ <reminderLink>] {text:phrase} {dateTime} {text:phrase} +1.5',
         '^ [un] recordatorio [_ <reminderLink>] {text:phrase} +3.5',
         '^ (<create> [un|otro] [nuevo] recordatorio) _ <reminderLink> {text:phrase} +10',
-        '^ (tengo|tenemos) {text:phrase} (<create> un recordatorio) $ +6',
+        '^ (tengo|tenemos) {text:phrase} (<create> un recordatorio|así que [un] recordatorio) $ +6',
         '(<create>|<want>|~enviarme|~mandarme|~darme) <notice> [_ <reminderLink>] {text:phrase} +1',
         `(<create>|<want>|~activar|~darme un|~enviar|~mandar|~escribir|~guardar|~anotar|~apuntar|~dejar) ~recordatorio
           [_ <reminderLink>] {text:phrase} +5`,

@@ -33,6 +33,7 @@ export const grammar: Grammar = {
         '^ (<create>|<want>) {name:name} timers {name:name} +2.5',
         '^ [a] ({durationSeconds:duration}) {name:name} <timer> {name:name}',
         '^ {name:name} <timer> ([for|of|to|in] {durationSeconds:duration}) {name:name} -1',
+        '^ <reason> ... (so [a] timer) _ {durationSeconds:duration} $ +4',
         '^ ([a] timer for) {name:name} +2',
         '^ ([a] timer|a <stopwatch>) $ +3',
         '^ ([(record|mark|log|add|take) [a]] [new|next] lap) [time] [<stopwatch>] {isStopwatch=true} {isLap=true} $ +4',

@@ -9,7 +9,7 @@ import { STATEMENT_LOADERS } from '../registry';
 const DECLARATIVE_INTENT_PATTERN = /^(?:clock|currency|dialog|math|media|unit|weather)\./;
 /** Intents that a question never expresses. */
 const IMPERATIVE_INTENT_PATTERN = /^(?:alarm|app|calendar|contact|flashlight|message|note|reminder|timer)\.(?!query)/;
-const SCHEDULE_INTENT_PATTERN = /^(?:alarm|calendar)\.query/;
+const SCHEDULE_INTENT_PATTERN = /^(?:alarm|calendar|list|reminder)\.query/;
 const POSSESSIVE_PATTERN = /\b(?:my|mis?)\b/;
 /** Only its accent tells "me llamó Ana" from the introduction "me llamo Ana". */
 const RECEIVED_CALL_PATTERN = /^(?:\S+ )?me llamó/;
@@ -29,21 +29,27 @@ function endsWithSpanishPreterite(opening: string, findLemmas: Lemmatizer): bool
   return findLemmas(tokens, tokens.length - 1).some(lemma => /[ai]r$/.test(lemma));
 }
 
+function findReport(text: string, language: Language, findLemmas: Lemmatizer): string | undefined {
+  const opening = getPatterns(language).report.exec(text)?.[0];
+  return opening && (language === 'en' || endsWithSpanishPreterite(opening, findLemmas)) ? opening : undefined;
+}
+
 /** Returns the opening words that make the lowercase `text`, matched as `intent`, a statement or general question. */
 function findOpening(text: string, intent: string, language: Language, findLemmas: Lemmatizer): string | undefined {
   const { isDeclarative, isImperative, isQuery, isScheduleQuery } = classifyIntent(intent);
+  if (intent === 'media.control') return findReport(text, language, findLemmas);
   if (isDeclarative) return undefined;
   if (intent === 'memory.save') return RECEIVED_CALL_PATTERN.exec(text)?.[0];
-  const { advice, evaluation, question, remark, report } = getPatterns(language);
+  const { advice, dictation, evaluation, question, remark } = getPatterns(language);
   const asksAboutOwnSchedule = isScheduleQuery && POSSESSIVE_PATTERN.test(text);
   const adviceOpening = intent === NO_INTENT || asksAboutOwnSchedule ? undefined : advice.exec(text)?.[0];
   if (adviceOpening !== undefined || intent === 'message.read') return adviceOpening;
-  if (intent !== NO_INTENT && evaluation.test(text)) return text;
+  if (intent !== NO_INTENT && evaluation.test(text) && !dictation.test(text)) return text;
   // Spanish asks in the word order of a statement: "ya creé el recordatorio".
   if (isQuery) return text.includes('?') ? undefined : remark.exec(text)?.[0];
-  const reportOpening = report.exec(text)?.[0];
-  if (reportOpening && (language === 'en' || endsWithSpanishPreterite(reportOpening, findLemmas))) return reportOpening;
-  return (remark.exec(text) ?? (isImperative ? question.exec(text) : null))?.[0];
+  return (
+    findReport(text, language, findLemmas) ?? (remark.exec(text) ?? (isImperative ? question.exec(text) : null))?.[0]
+  );
 }
 
 /**

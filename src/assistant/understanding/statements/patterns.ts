@@ -6,6 +6,8 @@ export interface StatementPatterns {
   remark: RegExp;
   /** Matches a sentence that evaluates an activity or a thing. */
   evaluation: RegExp;
+  /** Matches words that introduce dictated text, in which an evaluation is content: "remind me the lift is broken". */
+  dictation: RegExp;
   /** Matches the start of a question that asks for advice or about people in general. */
   advice: RegExp;
   /** Matches a question word, which rules out an action but not a query. */
