@@ -58,3 +58,8 @@ it('returns a prefix of the full order for any limit and listing order', () => {
     { seed: 1 },
   );
 });
+
+it('orders a final sigma like any other sigma', () => {
+  const entries = ['ΟΔΟΣ 1', 'οδος 2', 'ΟΔΟΣ 3'].map(name => createEntry(name));
+  expect(sortEntries(entries.toReversed(), 'nameAscending', Infinity)).toEqual(entries);
+});

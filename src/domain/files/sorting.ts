@@ -44,7 +44,8 @@ function encodeNumber(_match: string, digits: string): string {
 /** Defines the order of names. `Intl.Collator` calls into Java for each comparison on Hermes. */
 function createNameKey(name: string): string {
   // The dot sorts first, so that "a.txt" precedes "a (1).txt".
-  return foldText(name).replaceAll('.', '\0').replace(DIGITS_PATTERN, encodeNumber);
+  // The lower case of a sigma depends on its neighbors, which `getWeight` does not see.
+  return foldText(name).replaceAll('ς', 'σ').replaceAll('.', '\0').replace(DIGITS_PATTERN, encodeNumber);
 }
 
 /** Returns the first code unit of the key of `character`, or `NaN` if that key is empty. */
