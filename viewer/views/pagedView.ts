@@ -30,6 +30,13 @@ export interface PagedContent extends Pick<DocumentModel, 'sectionCount' | 'getP
   ) => Promise<void>;
 }
 
+/** Frees the bitmap at once. Garbage collection can leave several megabytes per page allocated for many seconds. */
+function releaseCanvas(canvas?: HTMLCanvasElement): void {
+  if (!canvas) return;
+  canvas.remove();
+  canvas.width = canvas.height = 0;
+}
+
 function createPagedView(content: PagedContent, container: HTMLElement, onMove: () => void): DocumentView {
   const { unit, sectionCount, getPageSize, paintCanvas } = content;
   const repaintCallbacks = new Set<() => Promise<void>>();
@@ -53,6 +60,7 @@ function createPagedView(content: PagedContent, container: HTMLElement, onMove: 
     if (!paintCanvas) return { root: page };
 
     let requestedWidth = 0;
+    let shownCanvas: HTMLCanvasElement | undefined;
     const repaintPage = async (): Promise<void> => {
       const maxWidth = Math.sqrt((MAX_CANVAS_PIXEL_COUNT * width) / height);
       const pixelWidth = Math.round(Math.min(pageWidth * Math.max(devicePixelRatio, 2), maxWidth));
@@ -60,12 +68,15 @@ function createPagedView(content: PagedContent, container: HTMLElement, onMove: 
       requestedWidth = pixelWidth;
       const canvas = createElement('canvas');
       await paintCanvas(canvas, pageIndex, pixelWidth, signal);
-      if (pixelWidth !== requestedWidth) return;
-      page.querySelector('canvas')?.remove();
-      page.prepend(canvas);
+      if (pixelWidth !== requestedWidth || signal.aborted) return releaseCanvas(canvas);
+      releaseCanvas(shownCanvas);
+      page.prepend((shownCanvas = canvas));
     };
     repaintCallbacks.add(repaintPage);
-    signal.addEventListener('abort', () => repaintCallbacks.delete(repaintPage));
+    signal.addEventListener('abort', () => {
+      repaintCallbacks.delete(repaintPage);
+      releaseCanvas(shownCanvas);
+    });
     await repaintPage();
     return { root: page, addText: addLayer };
   }
