@@ -94,7 +94,7 @@ test('shows every page of a TIFF, or refuses the file @viewer', async ({ viewer,
   await viewer.postMessage({ type: 'goToNumber', number: 3 });
   await waitForIndicator(viewer, { unit: 'page', number: 3, count: 3 });
   expect(await readPageColor(2)).toEqual([30, 30, 30]);
-  for (const pages of [[{}, { fields: { 259: 7 } }], [{ fields: { 258: 16 } }]])
+  for (const pages of [[{}, { fields: { 259: 7 } }], [{ fields: { 258: 16 } }], [{}, { fields: { 274: 6 } }]])
     await expect(loadFile(viewer, 'scan.tif', createTiff(pages))).rejects.toThrow('unsupported');
 });
 
@@ -180,6 +180,25 @@ test('shows a flat OpenDocument file with its styles, picture and formula @viewe
   await expect(page.getByText('Año nuevo', { exact: true })).toHaveCSS('color', 'rgb(255, 0, 0)');
   await expect(page.locator('.page img')).toHaveJSProperty('naturalWidth', 3);
   await expect(page.locator('.page math')).toHaveText('π');
+});
+
+test('shows flat spreadsheets of any size and flat presentations, also after a comment @viewer', async ({ viewer }) => {
+  const namespaces = ['office', 'text', 'table', 'draw', 'svg'].map(prefix => `xmlns:${prefix}="urn:${prefix}"`);
+  const sheet = `<table:table table:name="A"><table:table-row>
+    <table:table-cell office:value-type="string">\n <text:p>Año</text:p>\n </table:table-cell></table:table-row></table:table>`;
+  const slide = `<draw:page><draw:frame svg:width="9cm" svg:height="2cm">
+    <draw:text-box><text:p>Año</text:p></draw:text-box></draw:frame></draw:page>`;
+  for (const [name, type, body] of [
+    ['small.fods', 'spreadsheet', sheet],
+    ['large.fods', 'spreadsheet', sheet.padEnd(12_000_001)],
+    ['slides.fodp', 'presentation', slide],
+  ]) {
+    const xml = `<?xml version="1.0"?>\n<!-- ${'Licence. '.repeat(100)} -->
+      <office:document ${namespaces.join(' ')} office:mimetype="application/vnd.oasis.opendocument.${type}">
+      <office:body><office:${type}>${body}</office:${type}></office:body></office:document>`;
+    await loadFile(viewer, name, xml);
+    expect(await viewer.readText()).toBe('Año');
+  }
 });
 
 test('reports a truncated or mislabelled file of each format @viewer', async ({ viewer }) => {

@@ -4,8 +4,8 @@ import { DocumentError } from '../errors';
 import type { DocumentSource } from '../types';
 import type { Archive } from './archive';
 
-const FLAT_ODF_PATTERN = /^(?:<\?xml[^>]*>)?\s*<office:document\s/;
-const FLAT_ODF_HEADER_BYTES = 256;
+const FLAT_ODF_PATTERN = /^(?:\s|<\?[^>]*>|<!--(?:[^-]|-[^-])*-->)*<office:document\s/;
+const FLAT_ODF_HEADER_BYTES = 8192;
 
 function assertSizeAllowed(byteCount: number): void {
   if (byteCount > MAX_DOCUMENT_BYTES)

@@ -2,11 +2,15 @@ const TAGS = {
   subfileType: 254,
   width: 256,
   height: 257,
+  bitsPerSample: 258,
   compression: 259,
+  samplesPerPixel: 277,
   xResolution: 282,
   yResolution: 283,
   dngVersion: 50_706,
 };
+/** Photometric interpretation, fill order, orientation, samples per pixel, planar configuration, predictor, tile width. */
+const ENCODING_TAGS = [262, 266, 274, 277, 284, 317, 322];
 const FIELD_TYPES = { short: 3, rational: 5 };
 const FIRST_DIRECTORY_POINTER_OFFSET = 4;
 const FIELD_BYTES = 12;
@@ -18,6 +22,8 @@ const AUXILIARY_IMAGE_FLAGS = 0b101;
 export interface TiffPage {
   directoryOffset: number;
   compression: number;
+  /** Equal for pages whose pixels are stored in the same way. */
+  encodingKey: string;
   width: number;
   /** In units of a pixel's width, because the pixels of a fax are not square. */
   height: number;
@@ -57,9 +63,12 @@ export function listTiffPages(bytes: Uint8Array): TiffPage[] {
     const readField = (tag: number): number => (offsetsByTag.has(tag) ? readValue(offsetsByTag.get(tag)!) : 0);
     const [xResolution, yResolution] = [readField(TAGS.xResolution), readField(TAGS.yResolution)];
     if ((readField(TAGS.subfileType) & AUXILIARY_IMAGE_FLAGS) === 0) {
+      // With several samples, the field can hold an offset instead of a value.
+      const bitDepth = readField(TAGS.samplesPerPixel) > 1 ? 0 : readField(TAGS.bitsPerSample);
       pages.push({
         directoryOffset,
         compression: readField(TAGS.compression) || 1,
+        encodingKey: [bitDepth, ...[TAGS.compression, ...ENCODING_TAGS].map(readField)].join(),
         width: readField(TAGS.width),
         height: readField(TAGS.height) * (xResolution && yResolution ? xResolution / yResolution : 1),
       });

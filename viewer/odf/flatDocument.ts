@@ -23,6 +23,8 @@ function addParts(zip: JSZip, root: Element, directory: string): void {
 export async function packageFlatDocument(bytes: Uint8Array): Promise<Uint8Array<ArrayBuffer>> {
   const root = parseXml(decodeText(bytes)).documentElement;
   const zip = new JSZip().file('mimetype', root.getAttribute('office:mimetype') ?? '');
+  // SheetJS, which reads large spreadsheets, recognizes a package by its manifest.
+  zip.file('META-INF/manifest.xml', '<manifest/>');
   root.querySelectorAll('binary-data').forEach((picture, index) => {
     zip.file(`Pictures/${index}`, picture.textContent, { base64: true });
     replaceWithReference(picture, `Pictures/${index}`);

@@ -25,10 +25,12 @@ export async function renderTiff({ bytes, fileName }: DocumentSource): Promise<D
     }));
   }
 
-  // A page that fails later stays blank, so an undecodable file must fail here.
-  await decodePage(0, PROBE_WIDTH).catch(({ message }: Error) => {
-    throw new DocumentError(message.startsWith('Unsupported') ? 'unsupported' : 'corrupt', message);
-  });
+  // A page that fails later stays blank, so the first page of each encoding is decoded here.
+  for (const [pageIndex] of Map.groupBy(pages.keys(), index => pages[index]!.encodingKey).values()) {
+    await decodePage(pageIndex!, PROBE_WIDTH).catch(({ message }: Error) => {
+      throw new DocumentError(message.startsWith('Unsupported') ? 'unsupported' : 'corrupt', message);
+    });
+  }
   const model = createPagedModel({
     unit: pages.length > 1 ? 'page' : null,
     sectionCount: pages.length,
