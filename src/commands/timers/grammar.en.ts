@@ -145,6 +145,7 @@ export const grammar: Grammar = {
           <timer>
           {name:name} +0.2`,
         '[turn|shut|switch|make] {name:name} <timer> _ (off|<unneeded>|<delete>|stop|end) $',
+        '^ (the|my) {name:name} (<timer> (went off|rang|is (ringing|done))) _ (<stop> it|turn it off) $ +2',
       ],
     },
     {

@@ -145,6 +145,7 @@ export const grammar: Grammar = {
         '^ para <timer> {name:name} +0.8',
         '^ (alto|basta|no más|fuera|haz que <stop> +1) <timer> $',
         '<timer> {name:name} (apagado|cancelado|fuera|cancelar|detener|<unneeded>) $',
+        '^ ((el|mi) <timer> [ya] (sonó|terminó|está sonando)) _ (páralo|detenlo|apágalo) $ +2',
       ],
     },
     {

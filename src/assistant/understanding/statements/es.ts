@@ -71,6 +71,7 @@ export const patterns: StatementPatterns = {
       |(?:silencia|lee) (?:el|la)|(?:responde|contesta) que|escribe a|poné|(?:agreg|anot|apunt|borr|cancel|apag)á
       |(?:p[oó]n|haz|crea|a[ñn][aá]de|agr[eé]ga|ap[uú]nta|an[oó]ta|qu[ií]ta|b[oó]rra|canc[eé]la|elim[ií]na|ap[aá]ga
       |desact[ií]va|enci[eé]nde|[aá]bre|s[uú]be|b[aá]ja|recu[eé]rdame|av[ií]same|despi[eé]rtame|mu[eé]strame|dime|dile
-      |m[aá]ndale|av[ií]sale|resp[oó]ndele|cont[eé]stale|prende|devu[eé]lvele|escr[ií]bele)(?:me)?(?:l[oa]s?)?)`,
+      |m[aá]ndale|av[ií]sale|resp[oó]ndele|cont[eé]stale|prende|p[aá]ral[oa]|det[eé]nl[oa]
+      |devu[eé]lvele|escr[ií]bele)(?:me)?(?:l[oa]s?)?)`,
   ),
 };

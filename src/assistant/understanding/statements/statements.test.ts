@@ -85,6 +85,8 @@ test.each([
   ['en', 'I have a checkup so reminder tomorrow at 3', 'reminder.set'],
   ['en', "I've got pasta on so timer for 9 minutes", 'timer.set'],
   ['en', 'I have a day off so cancel my alarm tomorrow', 'alarm.cancel'],
+  ['en', 'the timer went off stop it', 'timer.cancel'],
+  ['es', 'el temporizador sonó páralo', 'timer.cancel'],
   ['en', 'open sesame', 'app.open'],
   ['es', 'tengo examen así que alarma mañana a las 7', 'alarm.set'],
   ['es', 'tengo dentista así que recordatorio mañana a las 3', 'reminder.set'],
