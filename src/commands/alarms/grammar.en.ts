@@ -40,7 +40,7 @@ export const grammar: Grammar = {
         `^ (wake up|get up|be up|be awake|wake|make sure (i'm|i am) (up|awake)|make sure i (wake|get) up)
           {isWakeUp=true} _ {dateTime} ...`,
         '^ {name:name} ([wake up] (alarm|alarms !!((for|at) {integer})) [set] {dateTime:timeAnswer}) {name:name} +2',
-        '^ <reason> ... (so [an] alarm [at|for] {dateTime:timeAnswer}) $ +5',
+        '^ <reason> ... ((so [an]|!!(today|tomorrow|tonight|on) {dateTime}) alarm [at|for] {dateTime:timeAnswer}) $ +5',
         '... <wakeMe> ... +2',
         '(<create>|<want>) (<alarm> (for|at) {dateTime:hour} {addedTimes:addedHours}) +1',
         '<change> ({previousDateTime:timeAnswer} <alarm>) $ +1',

@@ -35,6 +35,8 @@ export const grammar: Grammar = {
         '^ ([haz|has] que) <alarm> <ring> +1',
         '^ ([una] (alarma|despertador)) {name:name} {dateTime:timeAnswer} {name:name} +2',
         '^ (tengo|tenemos) ... (así que [una] (alarma|despertador) {dateTime:timeAnswer}) $ +5',
+        `^ ((tengo|tenemos) !(hoy|mañana|el|para|puesta|puesto|programada|activada|ya) {word}) ...
+          (!!(hoy|mañana|el) {dateTime} (alarma|despertador) {dateTime:timeAnswer}) $ +5`,
         '... <wakeMe> ... +2',
         '^ {dateTime} _ (alarma|despertador) $ +2.5',
         '^ (que suene|llámame|hora de despertar) _ {dateTime} $',

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { requireBareRecipient } from '../messages/buildMessageSlots';
 import { requirePreviousIntent } from '../requirePreviousIntent';
 import { CANCELLABLE_INTENTS } from './slots';
 
@@ -60,6 +61,7 @@ export const grammar: Grammar = {
     },
     {
       intent: 'dialog.unsupported',
+      buildSlots: requireBareRecipient,
       patterns: [
         '(<delete>|<stop>) ... (!(alarm|timer|reminder|note) <removable>) * <except> * +14',
         '(<delete>|<stop>) ((all|everything) <except>) ... <removable> * +14',
@@ -69,8 +71,8 @@ export const grammar: Grammar = {
         `^ (rename|replace|swap|share|(move|send) !({word} [{word}] (off|from|out))) * <list>
           [((to|as|with) !([the] trash)) ...] {reason=listEdit} $`,
         '^ <callVerb> {recipient:name} <laterTime> {reason=deferral} {target=call} $ +2',
-        `^ (<textVerb>|<send> [a] <message> to) {recipient:name} (<laterTime> (saying|that says|and say)) {body:text}
-          {reason=deferral} {target=message} +9`,
+        `^ (<textVerb>|tell !(me|us)|<send> [a] <message> to) {recipient:name}
+          (<laterTime> (saying|that [says]|and say)) {body:text} {reason=deferral} {target=message} +9`,
         `^ (hang up [the (phone|call)]|(end|answer|accept|decline|reject|pick up) [the|this] (call|phone))
           {reason=callControl} $ +5`,
       ],

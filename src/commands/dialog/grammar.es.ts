@@ -1,4 +1,5 @@
 import type { Grammar } from '../../nlu/grammar/types';
+import { requireBareRecipient } from '../messages/buildMessageSlots';
 import { requirePreviousIntent } from '../requirePreviousIntent';
 import { CANCELLABLE_INTENTS } from './slots';
 
@@ -63,6 +64,7 @@ export const grammar: Grammar = {
     },
     {
       intent: 'dialog.unsupported',
+      buildSlots: requireBareRecipient,
       patterns: [
         '(<delete>|<stop>) ... (!(alarma|temporizador|recordatorio|nota) <removable>) * <except> * +14',
         '(<delete>|<stop>) ((todo|todos|todas) <except>) ... <removable> * +14',
@@ -72,8 +74,8 @@ export const grammar: Grammar = {
           |(~pasar|~mover) [el|la|los|las] {word} a la !(basura|papelera)) * (<list> !(de reproducción)) ...
           {reason=listEdit}`,
         '^ (<callVerb> (a|al) !(la|las)) {recipient:name} <laterTime> {reason=deferral} {target=call} $ +2.5',
-        `^ ((<textVerb>|<send> [un] <message>) (a|al)) {recipient:name} (<laterTime> (diciendo|diciéndole|que diga))
-          {body:text} {reason=deferral} {target=message} +9`,
+        `^ ((<textVerb>|dile|avísale|<send> [un] <message>) (a|al)) {recipient:name}
+          (<laterTime> (diciendo|diciéndole|que [diga])) {body:text} {reason=deferral} {target=message} +9`,
         `^ (~colgar [la llamada|el teléfono]|(~contestar|~responder|~rechazar|~terminar|~finalizar) [a] la llamada)
           {reason=callControl} $ +6`,
       ],

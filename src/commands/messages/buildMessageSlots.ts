@@ -65,6 +65,16 @@ function guessNameWordCount(words: readonly string[], language: Language): numbe
   return lowercaseIndex < 0 ? Math.min(words.length, MAX_NAME_WORD_COUNT) : lowercaseIndex;
 }
 
+/** Rejects a match whose `recipient` extends into the message, like "Mom see you" in "text Mom see you at 5". */
+export function requireBareRecipient<Slots extends RecipientSplit>(
+  slots: Slots,
+  { language }: ParseContext,
+): Slots | null {
+  if (!slots.recipient || !slots.body) return slots;
+  const words = listWords(slots.recipient);
+  return guessNameWordCount(words, language) === words.length ? slots : null;
+}
+
 export function buildMessageSlots(
   { isQuestion, isCapitalized, recipientAndBody, ...slots }: MessageCaptures,
   { language }: ParseContext,

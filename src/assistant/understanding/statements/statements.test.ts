@@ -118,6 +118,8 @@ test.each([
 test.each([
   ['en', "I can't be late tomorrow set an alarm for 6"],
   ['en', 'I have an exam tomorrow so alarm at 6'],
+  ['en', 'I have work tomorrow alarm at 6'],
+  ['es', 'tengo trabajo mañana alarma a las 6'],
   ['en', "I can't miss my flight at 6 am set an alarm"],
   ['en', "I told Ana I'd call tomorrow at 6 am remind me"],
   ['es', 'no puedo faltar mañana, pon una alarma a las 6'],
