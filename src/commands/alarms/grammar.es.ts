@@ -35,7 +35,7 @@ export const grammar: Grammar = {
         '^ ([haz|has] que) <alarm> <ring> +1',
         '^ ([una] (alarma|despertador)) {name:name} {dateTime:timeAnswer} {name:name} +2',
         '^ (tengo|tenemos) ... (así que [una] (alarma|despertador) {dateTime:timeAnswer}) $ +5',
-        `^ ((tengo|tenemos) !(hoy|mañana|el|para|puesta|puesto|programada|activada|ya) {word}) ...
+        `^ ((tengo|tenemos) !(hoy|mañana|el|para|puesta|puesto|programada|activada|ya)) {name:name}
           (!!(hoy|mañana|el) {dateTime} (alarma|despertador) {dateTime:timeAnswer}) $ +5`,
         '... <wakeMe> ... +2',
         '^ {dateTime} _ (alarma|despertador) $ +2.5',
@@ -68,7 +68,7 @@ export const grammar: Grammar = {
         '((<ask>|<show>|~abrir|lista) ...|mi|mis|¿) <alarm> [<named> {name:name}|(para|de|del|que) ...] -0.8',
         '[<itemDetail>] <alarm> [<named> {name:name}] -2.2',
         '^ ([a|para|en|de] (<ask>|<howLong>)|~confirmar|~comprobar|~verificar) * <alarm> [<named> {name:name}|*] +1.5',
-        '^ ~recordarme (mis|las|qué) alarmas {all=true} ... +9',
+        '^ ~recordarme _ ([[lo] de|sobre] (mis|las|qué) alarmas) {all=true} ... +9',
         `^ ((a qué hora|cuándo) (me (despierto|despertarás|levanto|(vas a|tengo que) (despertar|levantar))
           |tengo que <wakeMe>)) ... +3`,
         '^ (<didCreate>|<want> ([todas] mis|<show>)|no (tengo|hay) ninguna) <alarm> $ +1',

@@ -85,6 +85,7 @@ export const grammar: Grammar = {
       patterns: [
         '(<book>|<want>) {title:phrase} <onCalendar> {title:phrase} +1',
         '{title:phrase} (<book> <onCalendar>) +1',
+        '^ ((~anotar|~apuntar) que) {title:phrase} <onCalendar> $ +12',
         '^ (<book> [un|una|mi|el|la]) {title:name} ?<occasion> {title:phrase} {dateTime} {title:phrase}',
         `((<book> !<objectForEvent> [un|una|mi|el|la]|<want> (un|una)) [nueva]) {title:name} ?<event>
           {title:phrase} +2`,

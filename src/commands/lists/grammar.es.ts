@@ -41,6 +41,8 @@ export const grammar: Grammar = {
           {listKind=shopping}`,
         '^ <addItem> ([nuevo] (elemento|artículo|ítem)|[nueva] tarea {listKind=todo}) $',
         '^ (~añadir|~agregar|comprar) {items:strict} ?(<grocery> [[y] <grocery>]) {listKind=shopping} $',
+        `^ ((~anotar|~apuntar) (:|que [falta|faltan|(hay|tengo) que comprar|(necesito|necesitamos) [comprar]]))
+          {items:phrase} (en <listOwner> <list>) {listName:name} +12`,
         '^ (no olvides <addItem>) {items:phrase} ((a|en) <listOwner> <list>) {listName:name} +5',
         '^ {items:name} (a la <list>) {listName:name} -1.2',
         '^ (<want>|quiero que) {items:name} ((esté|estén) en <listOwner> <list>) {listName:name}',

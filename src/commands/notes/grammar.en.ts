@@ -18,7 +18,8 @@ export const grammar: Grammar = {
         `(<create>|write [down]|take [down]|jot [down]|leave|compose|draft|save|record|type|dictate|post
           |<want> (a|an)) {title:name} (!(notes|memos) <note>) ($ +0.5|[_ to] {text:phrase}) +2`,
         '^ (<open>|use) ... (and|to) <create> <note> {text:phrase} +3',
-        '^ ((note|write|jot) [this|it] down [that]|note (that|to self|:)) {text:text} +2.5',
+        '^ ((note|write|jot) [this|it] down [that +8]|note (that|to self|:) +8) {text:text} +2.5',
+        '^ ((take a note|(note|write|jot) down) !!((i|we) ((need|have) to|must|should))) {text:text} +10',
         '^ (add|put|save|write) {text:text} ((to|in|into|as) [my|a|the] [new] (~note|memo)) $ +3',
         '^ (open a [new] <note> and (write|type|put)) {text:text} +3',
         '^ (take notes) $ +2',

@@ -23,7 +23,11 @@ export const grammar: Grammar = {
           |las] [nueva] ~nota) $ +3`,
         '^ (!(anotarse|apuntarse) (~anotar|~apuntar) !(a|al|hacia)) {text:text}',
         '^ ((~anotar|~apuntar) (que|esto|lo siguiente|:)) {text:text} +3',
-        '^ (nota (nueva|para|:)) {text:phrase} +1.5',
+        // Dictated text outscores any command within it. "Apunta que tengo cita…" is for the calendar.
+        `^ ((~anotar|~apuntar) (que|lo siguiente|:) !([{dateTime}] [tengo|tenemos|hay] [un|una] (<event>|<occasion>)))
+          {text:text} +12`,
+        '^ ((~anotar|~apuntar) [esto] !!(((hay|tengo|tenemos) que|debo|debemos) !comprar)) {text:text} +12',
+        '^ (nota (nueva|para|: +10)) {text:phrase} +1.5',
         '^ (una [nueva] <note>) {text:phrase}',
         '^ (<open>|~usar) ... (y|para) (<create>|~escribir) <note> {text:phrase} +3',
         '^ (~abrir una [nueva] <note> y (~escribir|~poner|~anotar)) {text:text} +3',
