@@ -169,6 +169,9 @@ test('dragging an item to the edge scrolls the list @tools', async ({ driver, pa
   await page.mouse.down();
   await page.mouse.move(300, page.viewportSize().height - 70, { steps: 8 });
   await expect(page.getByText('Item 59')).toBeInViewport({ ratio: 1, timeout: 30_000 });
+  // The last row becomes visible before the dragged row passes it.
+  const getRowTop = async name => (await page.getByRole('checkbox', { name }).boundingBox()).y;
+  await expect.poll(async () => (await getRowTop('Item 59')) - (await getRowTop('Item 0'))).toBeLessThan(0);
   await page.mouse.up();
   await expect(page.getByTestId('list-item').last()).toHaveText('Item 0');
 });
